@@ -1,0 +1,10 @@
+/** Set on every API response. A response without it came from a proxy or a captive portal. */
+export const API_MARKER_HEADER = "trailmuster-api";
+export const IDEMPOTENCY_KEY_HEADER = "idempotency-key";
+export const TRIP_STAMP_HEADER = "trip-stamp";
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+export const RETRY_DELAYS_MS = [1000, 2000, 4000] as const;
+
+/** Path prefixes of the web app's pages. No API route starts with one of them. */
+export const WEB_APP_PATH_PREFIXES = ["/app", "/join"] as const;

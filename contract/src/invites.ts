@@ -1,0 +1,61 @@
+import * as z from "zod";
+import { COUNT_LIMITS, TEXT_LIMITS } from "./limits";
+import { createRequiredTextSchema, createTextSchema } from "./text";
+
+export const INVITE_CODE_LENGTH = 8;
+export const INVITE_VALIDITY_DAYS = 7;
+export const INVITE_STATUSES = ["active", "used", "revoked", "expired"] as const;
+
+/** An invite as trip events carry it: without its code. */
+export const inviteSummarySchema = z.object({
+  id: z.string(),
+  tripId: z.string(),
+  label: z.string(),
+  createdBy: z.string(),
+  expiresAt: z.string(),
+  status: z.enum(INVITE_STATUSES),
+  usedBy: z.string().nullable(),
+});
+export type InviteSummary = z.infer<typeof inviteSummarySchema>;
+
+export const inviteSchema = inviteSummarySchema.extend({ code: z.string() });
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const newInviteSchema = z.object({
+  label: createTextSchema("Name", TEXT_LIMITS.inviteLabel).default(""),
+});
+
+/** Body of `POST /trips/:tripId/invites/batch`, which answers with a list of invites. */
+export const newInviteBatchSchema = z.object({
+  labels: z
+    .array(createRequiredTextSchema("Name", TEXT_LIMITS.inviteLabel))
+    .min(1, "Enter at least one name.")
+    .max(
+      COUNT_LIMITS.openInvitesPerTrip,
+      `Invite at most ${COUNT_LIMITS.openInvitesPerTrip} people at once.`,
+    ),
+});
+
+export const invitePreviewSchema = z.object({
+  tripName: z.string(),
+  organizerName: z.string(),
+  /** Present only when the caller has already joined. */
+  tripId: z.string().optional(),
+});
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;
+
+export const inviteAnswerSchema = z.object({ tripId: z.string() });
+
+export function normalizeInviteCode(input: string): string {
+  return input.replace(/[\s\u2010-\u2015-]/g, "").toUpperCase();
+}
+
+/** Expiry is never written, so it is derived from `expiresAt`. */
+export function getInviteStatus(
+  invite: Pick<InviteSummary, "status" | "expiresAt">,
+  nowMs: number,
+): InviteSummary["status"] {
+  return invite.status === "active" && Date.parse(invite.expiresAt) <= nowMs
+    ? "expired"
+    : invite.status;
+}

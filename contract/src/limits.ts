@@ -1,0 +1,35 @@
+/** Lengths in Unicode code points, counted after trimming. */
+export const TEXT_LIMITS = {
+  displayName: 40,
+  tripName: 60,
+  location: 200,
+  tripNotes: 2000,
+  inviteLabel: 40,
+  gearName: 60,
+  gearCategory: 60,
+  gearNote: 1000,
+  message: 1000,
+  entryNote: 500,
+  searchQuery: 200,
+} as const;
+
+export const COUNT_LIMITS = {
+  membersPerTrip: 100,
+  gearItemsPerTrip: 2000,
+  openInvitesPerTrip: 100,
+  permitsPerTrip: 20,
+  tripsPerUser: 500,
+  watchesPerUser: 200,
+  socketsPerUser: 100,
+  gearQuantity: 99,
+  gearListRows: 1000,
+  messagesPerPage: 200,
+  galleryPhotos: 20,
+} as const;
+
+export const BYTE_LIMITS = {
+  requestBody: 64 * 1024,
+  socketFrame: 16 * 1024,
+  gearListFile: 1024 * 1024,
+  avatar: 5 * 1024 * 1024,
+} as const;

@@ -1,0 +1,24 @@
+import * as z from "zod";
+
+const BOOKING_URL = /^(?:HTTPS?:\/\/)?(?:WWW\.)?RECREATION\.GOV\/PERMITS\/(\d{1,20})(?:[/?#].*)?$/;
+const PERMIT_ID = /^(?:FAC-)?(?!FAC(?:-|$))([0-9A-Z]{1,20})(?:-([0-9A-Z]{1,20}))?$/;
+
+/** Returns `FAC-<facilityId>-<permitId>`, or null if `input` is neither an id nor a booking URL. */
+export function normalizePermitId(input: string): string | null {
+  const text = input.trim().toUpperCase();
+  const match = BOOKING_URL.exec(text) ?? PERMIT_ID.exec(text);
+  if (!match) return null;
+  // Recreation.gov has one number per permit, so it fills both positions.
+  const [, facilityId, permitNumber = facilityId] = match;
+  return `FAC-${facilityId}-${permitNumber}`;
+}
+
+/** Returns the provider's id for a normalized `permitId`. */
+export function getFacilityId(permitId: string): string {
+  return permitId.slice("FAC-".length, permitId.lastIndexOf("-"));
+}
+
+export const permitIdSchema = z
+  .string("That permit id isn't valid.")
+  .transform(normalizePermitId)
+  .pipe(z.string("That permit id isn't valid."));

@@ -1,0 +1,34 @@
+import * as z from "zod";
+import { TEXT_LIMITS } from "./limits";
+import { createRequiredTextSchema } from "./text";
+
+export const unitSystemSchema = z.enum(["us", "metric"]);
+export type UnitSystem = z.infer<typeof unitSystemSchema>;
+
+export const profileSchema = z.object({
+  id: z.string(),
+  authSubject: z.string(),
+  email: z.string(),
+  /** Empty until Profile Setup is complete. */
+  displayName: z.string(),
+  /** A path relative to the API's origin. */
+  avatarUrl: z.string().nullable(),
+  pushInstallationId: z.string().nullable(),
+  hasPassword: z.boolean(),
+  emailAlerts: z.boolean(),
+  unitSystem: unitSystemSchema,
+  blockedUsers: z.array(z.object({ id: z.string(), displayName: z.string() })),
+  createdAt: z.string(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const displayNameSchema = createRequiredTextSchema("Name", TEXT_LIMITS.displayName);
+
+export const profilePatchSchema = z
+  .object({
+    displayName: displayNameSchema,
+    emailAlerts: z.boolean(),
+    unitSystem: unitSystemSchema,
+  })
+  .partial();
+export type ProfilePatch = z.infer<typeof profilePatchSchema>;

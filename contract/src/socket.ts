@@ -1,0 +1,35 @@
+import * as z from "zod";
+import { tripEventSchema } from "./events";
+import { newMessageSchema } from "./messages";
+import { idSchema, stampSchema } from "./primitives";
+
+/** A client that cannot set headers offers the subprotocols `bearer, <token>`. */
+export const BEARER_SUBPROTOCOL = "bearer";
+
+/** With `noAccess`, the close reason is a `TripAccessCode`. */
+export const SOCKET_CLOSE_CODES = {
+  signedOut: 4401,
+  noAccess: 4404,
+  tooManySockets: 4429,
+} as const;
+
+export const clientFrameSchema = z.discriminatedUnion("type", [
+  newMessageSchema.extend({ type: z.literal("message.send"), id: idSchema }),
+  z.object({ type: z.literal("ping") }),
+]);
+export type ClientFrame = z.infer<typeof clientFrameSchema>;
+
+export const serverFrameSchema = z.discriminatedUnion("type", [
+  ...tripEventSchema.options,
+  z.object({ type: z.literal("ready"), stamp: stampSchema }),
+  z.object({ type: z.literal("ack"), id: z.string(), stamp: stampSchema }),
+  z.object({
+    type: z.literal("error"),
+    id: z.string().optional(),
+    status: z.int(),
+    code: z.string(),
+    message: z.string(),
+  }),
+  z.object({ type: z.literal("pong") }),
+]);
+export type ServerFrame = z.infer<typeof serverFrameSchema>;

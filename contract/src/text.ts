@@ -1,0 +1,28 @@
+import * as z from "zod";
+
+// PostgreSQL rejects NUL, and UTF-8 cannot encode an unpaired surrogate.
+const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+
+/** Counts the code points of the trimmed `text`. */
+export function countCharacters(text: string): number {
+  return Array.from(text.trim()).length;
+}
+
+/** A trimmed string that may be empty. `label` is the field's name in error messages. */
+export function createTextSchema(label: string, maxLength: number): z.ZodString {
+  return z
+    .string(`${label} is required.`)
+    .trim()
+    .refine(
+      text => !UNSTORABLE_CHARACTER.test(text),
+      `${label} has a character that can't be saved.`,
+    )
+    .refine(
+      text => countCharacters(text) <= maxLength,
+      `${label} can be at most ${maxLength.toLocaleString("en-US")} characters.`,
+    );
+}
+
+export function createRequiredTextSchema(label: string, maxLength: number): z.ZodString {
+  return createTextSchema(label, maxLength).min(1, `${label} is required.`);
+}

@@ -1,0 +1,77 @@
+import * as z from "zod";
+import { TEXT_LIMITS } from "./limits";
+import { calendarDateSchema, idSchema, stampSchema } from "./primitives";
+import { createRequiredTextSchema, createTextSchema } from "./text";
+
+export const TRIP_TYPES = ["camping", "backpacking", "rafting", "climbing", "other"] as const;
+export type TripType = (typeof TRIP_TYPES)[number];
+
+export const tripSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  type: z.enum(TRIP_TYPES),
+  startDate: z.string(),
+  endDate: z.string(),
+  locationText: z.string(),
+  lat: z.number().nullable(),
+  lon: z.number().nullable(),
+  notes: z.string(),
+  organizerId: z.string(),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+  deleted: z.boolean(),
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+export const tripSummarySchema = tripSchema.extend({ memberCount: z.int(), stamp: stampSchema });
+export type TripSummary = z.infer<typeof tripSummarySchema>;
+
+const editableFields = {
+  name: createRequiredTextSchema("Trip name", TEXT_LIMITS.tripName),
+  type: z.enum(TRIP_TYPES, "Choose a trip type."),
+  startDate: calendarDateSchema,
+  endDate: calendarDateSchema,
+  locationText: createTextSchema("Location", TEXT_LIMITS.location),
+  lat: z.number("Latitude must be between -90 and 90.").min(-90).max(90).nullable(),
+  lon: z.number("Longitude must be between -180 and 180.").min(-180).max(180).nullable(),
+  notes: createTextSchema("Notes", TEXT_LIMITS.tripNotes),
+};
+
+function checkRelatedFields(
+  trip: Pick<Trip, "startDate" | "endDate" | "lat" | "lon">,
+  context: z.RefinementCtx,
+): void {
+  if (trip.endDate < trip.startDate) {
+    context.addIssue({
+      code: "custom",
+      path: ["endDate"],
+      message: "The end date must be on or after the start date.",
+    });
+  }
+  if ((trip.lat === null) !== (trip.lon === null)) {
+    context.addIssue({
+      code: "custom",
+      path: ["lat"],
+      message: "A pin needs both a latitude and a longitude.",
+    });
+  }
+}
+
+/** Every editable field. It validates the editor's form, and the merged record after a patch. */
+export const tripFieldsSchema = z.object(editableFields).superRefine(checkRelatedFields);
+export type TripFields = z.infer<typeof tripFieldsSchema>;
+
+export const newTripSchema = z
+  .object({
+    ...editableFields,
+    id: idSchema.optional(),
+    locationText: editableFields.locationText.default(""),
+    lat: editableFields.lat.default(null),
+    lon: editableFields.lon.default(null),
+    notes: editableFields.notes.default(""),
+  })
+  .superRefine(checkRelatedFields);
+export type NewTrip = z.infer<typeof newTripSchema>;
+
+export const tripPatchSchema = z.object(editableFields).partial();
+export type TripPatch = z.infer<typeof tripPatchSchema>;
