@@ -1,0 +1,63 @@
+import { API_MARKER_HEADER } from "@trailmuster/contract/http";
+import { alertsRouter, publicAlertsRouter } from "./alerts/router";
+import { authenticateRequest } from "./auth/authenticate";
+import { authRouter, publicAuthRouter } from "./auth/router";
+import { calendarRouter } from "./calendar/router";
+import { chatRouter } from "./chat/router";
+import type { Router } from "./core/router";
+import { diagnosticsRouter } from "./diagnostics/router";
+import { entriesRouter } from "./entries/router";
+import { gearRouter } from "./gear/router";
+import { gearListsRouter } from "./gearLists/router";
+import { invitesRouter } from "./invites/router";
+import { changesRouter, socketRouter } from "./live/router";
+import { membersRouter } from "./members/router";
+import { moderationRouter } from "./moderation/router";
+import { permitsRouter } from "./permits/router";
+import { profilesRouter, publicProfilesRouter } from "./profiles/router";
+import { tripPermitsRouter } from "./tripPermits/router";
+import { tripsRouter } from "./trips/router";
+import { watchRouter } from "./watch/router";
+
+// socketRouter authenticates after the upgrade, so that a refusal can carry a close code.
+const PUBLIC_ROUTERS = [
+  publicAuthRouter,
+  publicProfilesRouter,
+  publicAlertsRouter,
+  diagnosticsRouter,
+  socketRouter,
+];
+
+const SIGNED_IN_ROUTERS = [
+  authRouter,
+  profilesRouter,
+  moderationRouter,
+  tripsRouter,
+  changesRouter,
+  membersRouter,
+  invitesRouter,
+  gearRouter,
+  gearListsRouter,
+  chatRouter,
+  tripPermitsRouter,
+  entriesRouter,
+  calendarRouter,
+  permitsRouter,
+  watchRouter,
+  alertsRouter,
+];
+
+const signedInRouter: Router = async (app, { context }) => {
+  app.decorateRequest("caller");
+  app.addHook("onRequest", request => authenticateRequest(context, request));
+  for (const router of SIGNED_IN_ROUTERS) app.register(router, { context });
+};
+
+export const apiRouter: Router = async (app, { context }) => {
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.header(API_MARKER_HEADER, "1").header("cache-control", "no-store");
+    done();
+  });
+  for (const router of PUBLIC_ROUTERS) app.register(router, { context });
+  app.register(signedInRouter, { context });
+};

@@ -1,0 +1,42 @@
+import cors from "@fastify/cors";
+import { createNotFoundError } from "@trailmuster/contract/errors";
+import { API_MARKER_HEADER, TRIP_STAMP_HEADER } from "@trailmuster/contract/http";
+import { BYTE_LIMITS } from "@trailmuster/contract/limits";
+import {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyPluginAsync,
+  fastify,
+} from "fastify";
+import { validatorCompiler } from "fastify-type-provider-zod";
+import { apiRouter } from "./api";
+import type { AppContext } from "./core/context";
+import { handleError } from "./core/errors";
+import { webRouter } from "./web/router";
+
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+/** `plugins` are registered before the routes, so that they can observe them. */
+export function buildApp(context: AppContext, plugins: FastifyPluginAsync[]): FastifyInstance {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = fastify({
+    loggerInstance,
+    bodyLimit: BYTE_LIMITS.requestBody,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError("There is nothing at that address.");
+  });
+  // Any origin is safe: requests are authorized by bearer token, never by cookie.
+  app.register(cors, {
+    methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+    exposedHeaders: [API_MARKER_HEADER, TRIP_STAMP_HEADER, "retry-after"],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
+  for (const plugin of plugins) app.register(plugin);
+  app.register(apiRouter, { context });
+  app.register(webRouter, { context });
+  return app;
+}

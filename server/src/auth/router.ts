@@ -1,0 +1,5 @@
+import type { Router } from "../core/router";
+
+export const publicAuthRouter: Router = async () => {};
+
+export const authRouter: Router = async () => {};

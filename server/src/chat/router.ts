@@ -1,0 +1,35 @@
+import { messagePageQuerySchema, newMessageSchema } from "@trailmuster/contract/messages";
+import { idSchema } from "@trailmuster/contract/primitives";
+import { type Router, tripParamsSchema } from "../core/router";
+import { sendStamped } from "../live/reply";
+import { deleteMessage, listMessages, sendMessage } from "./service";
+
+const messageParamsSchema = tripParamsSchema.extend({ messageId: idSchema });
+
+export const chatRouter: Router = async (app, { context }) => {
+  app.get(
+    "/trips/:tripId/messages",
+    { schema: { params: tripParamsSchema, querystring: messagePageQuerySchema } },
+    async ({ caller, params, query }) => ({
+      items: await listMessages(context, caller, params.tripId, query.before),
+    }),
+  );
+
+  app.post(
+    "/trips/:tripId/messages",
+    { schema: { params: tripParamsSchema, body: newMessageSchema } },
+    async ({ caller, params, body }, reply) =>
+      sendStamped(reply, 201, await sendMessage(context, caller, params.tripId, body)),
+  );
+
+  app.delete(
+    "/trips/:tripId/messages/:messageId",
+    { schema: { params: messageParamsSchema } },
+    async ({ caller, params }, reply) =>
+      sendStamped(
+        reply,
+        204,
+        await deleteMessage(context, caller, params.tripId, params.messageId),
+      ),
+  );
+};

@@ -1,0 +1,34 @@
+import type { Logger } from "pino";
+import type { PushGateway } from "../alerts/pushGateway";
+import { connectDatabase, type Database } from "../database/connection";
+import { migrateDatabase } from "../database/migrate";
+import { createTripAnnouncer, type TripAnnouncer } from "../live/announcer";
+import type { Mailer } from "../mail/mailer";
+import type { Settings } from "./settings";
+
+/** What an entry point hands to the server. */
+export interface ServerServices {
+  settings: Settings;
+  logger: Logger;
+  /** `Date` in production. All rules read the time here, never from SQL's now(). */
+  clock: { now(): number };
+  mailer: Mailer;
+  pushGateway?: PushGateway;
+}
+
+/** The first parameter of every service function. */
+export interface AppContext extends ServerServices {
+  db: Database;
+  announcer: TripAnnouncer;
+}
+
+export async function openContext(services: ServerServices): Promise<AppContext> {
+  await migrateDatabase(services.settings.DATABASE_URL);
+  const db = connectDatabase(services.settings.DATABASE_URL, services.logger);
+  return { ...services, db, announcer: createTripAnnouncer(db, services.logger) };
+}
+
+export async function closeContext(context: AppContext): Promise<void> {
+  await context.announcer.flush();
+  await context.db.$client.end();
+}

@@ -1,0 +1,34 @@
+import {
+  ApiError,
+  createInvalidInputError,
+  createLimitError,
+  type ErrorBody,
+} from "@trailmuster/contract/errors";
+import { API_MARKER_HEADER } from "@trailmuster/contract/http";
+import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from "fastify";
+import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+
+const UNREADABLE_REQUEST_MESSAGE = "That request couldn't be read.";
+
+/** Maps any thrown value to the contract's error, and logs it if it is a server fault. */
+export function toApiError(error: unknown, logger: FastifyBaseLogger): ApiError {
+  if (error instanceof ApiError) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    return createInvalidInputError(error.validation[0]?.message ?? UNREADABLE_REQUEST_MESSAGE);
+  }
+  const status = error instanceof Error && "statusCode" in error ? Number(error.statusCode) : 500;
+  if (status === 413) return createLimitError("That request is too large.");
+  if (status >= 400 && status < 500)
+    return new ApiError(status, "invalid_input", UNREADABLE_REQUEST_MESSAGE);
+  logger.error({ err: error }, "request failed");
+  return new ApiError(500, "server_error", "Something went wrong on our side. Please try again.");
+}
+
+export function handleError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message, retryAfterSeconds } = toApiError(error, request.log);
+  if (retryAfterSeconds !== undefined) reply.header("retry-after", retryAfterSeconds);
+  reply
+    .code(status)
+    .header(API_MARKER_HEADER, "1")
+    .send({ code, message } satisfies ErrorBody);
+}

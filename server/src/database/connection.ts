@@ -1,0 +1,37 @@
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import pg from "pg";
+import type { Logger } from "pino";
+import { schema } from "./schema";
+
+const POOL_SIZE = 10;
+// Both are below the app's 10 s request timeout, so that it receives a 5xx.
+const CONNECTION_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 8000;
+// Releases the row locks of a server that stopped in the middle of a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 5000;
+
+/** Runs queries: either the pool or one transaction. Repositories take it as first parameter. */
+export type Executor = NodePgDatabase<typeof schema>;
+export type Database = Executor & { $client: pg.Pool };
+
+export function createExecutor<Client extends pg.Pool | pg.PoolClient>(
+  client: Client,
+): Executor & { $client: Client } {
+  return drizzle({ client, schema, casing: "snake_case" }) as Executor & { $client: Client };
+}
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
+  // An unhandled "error" event ends the process. The pool only handles those of idle clients.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ err: error }, "database connection lost");
+  pool.on("error", logConnectionError);
+  pool.on("connect", client => client.on("error", logConnectionError));
+  return createExecutor(pool);
+}

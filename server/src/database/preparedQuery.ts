@@ -1,0 +1,13 @@
+import type { Executor } from "./connection";
+
+/** Drizzle binds a prepared query to one executor, so `build` runs once for each executor. */
+export function definePreparedQuery<Query extends object>(
+  build: (executor: Executor) => Query,
+): (executor: Executor) => Query {
+  const queries = new WeakMap<Executor, Query>();
+  return executor => {
+    const query = queries.get(executor) ?? build(executor);
+    queries.set(executor, query);
+    return query;
+  };
+}

@@ -1,0 +1,3 @@
+import type { Router } from "../core/router";
+
+export const gearRouter: Router = async () => {};

@@ -1,0 +1,32 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { Executor } from "../database/connection";
+import { definePreparedQuery } from "../database/preparedQuery";
+import { type IdempotencyKeyRow, idempotencyKeys } from "./models";
+
+const insertKeyQuery = definePreparedQuery(executor =>
+  executor
+    .insert(idempotencyKeys)
+    .values({
+      userId: sql.placeholder("userId"),
+      key: sql.placeholder("key"),
+      requestHash: sql.placeholder("requestHash"),
+      recordIds: sql.placeholder("recordIds"),
+      createdAt: sql.placeholder("createdAt"),
+    })
+    .onConflictDoNothing()
+    .prepare("insert_idempotency_key"),
+);
+
+/** Inserts `row`, or returns the row that already holds its key. */
+export async function insertOrFindKey(
+  tx: Executor,
+  row: IdempotencyKeyRow,
+): Promise<IdempotencyKeyRow | undefined> {
+  const { rowCount } = await insertKeyQuery(tx).execute(row);
+  if (rowCount === 1) return undefined;
+  const [existingRow] = await tx
+    .select()
+    .from(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.userId, row.userId), eq(idempotencyKeys.key, row.key)));
+  return existingRow;
+}

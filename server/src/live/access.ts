@@ -1,0 +1,20 @@
+import { type ApiError, createTripAccessError } from "@trailmuster/contract/errors";
+import type { Executor } from "../database/connection";
+import { findTripAccess, isTripDeleted, type TripAccess } from "./repository";
+
+export async function buildAccessError(executor: Executor, tripId: string): Promise<ApiError> {
+  return createTripAccessError(
+    (await isTripDeleted(executor, tripId)) ? "trip_deleted" : "not_a_member",
+  );
+}
+
+/** Guards a read: throws 404 unless `userId` has joined the trip. */
+export async function requireTripAccess(
+  executor: Executor,
+  tripId: string,
+  userId: string,
+): Promise<TripAccess> {
+  const access = await findTripAccess(executor, tripId, userId);
+  if (!access) throw await buildAccessError(executor, tripId);
+  return access;
+}

@@ -1,0 +1,69 @@
+import type { Actor } from "@trailmuster/contract/members";
+import type { AppContext } from "../core/context";
+import type { Executor } from "../database/connection";
+import { runTransaction } from "../database/transaction";
+import { lockTripAccess, lockTripRow, updateLatestStamp } from "./repository";
+
+export interface LockedTrip {
+  tx: Executor;
+  tripId: string;
+  /** Advances the trip's clock. Every changed record takes a stamp of its own. */
+  takeStamp(): number;
+  getLatestStamp(): number;
+}
+
+export interface TripWrite extends LockedTrip {
+  actor: Actor;
+}
+
+export interface TripTransaction {
+  tx: Executor;
+  /** Returns undefined if there is no such trip. Lock several trips in ascending id order. */
+  lockTrip(tripId: string): Promise<LockedTrip | undefined>;
+  /** Returns undefined unless `userId` has joined the trip. */
+  lockTripAsMember(tripId: string, userId: string): Promise<TripWrite | undefined>;
+}
+
+/**
+ * The only source of stamps. They are taken under the trip's row lock, so stamp order is commit
+ * order and a reader's cursor cannot pass an uncommitted change. Members' writes use `writeTrip`.
+ */
+export async function runTripTransaction<Result>(
+  context: AppContext,
+  work: (transaction: TripTransaction) => Promise<Result>,
+): Promise<Result> {
+  const newStampsByTripId = new Map<string, number>();
+
+  function createLockedTrip(tx: Executor, tripId: string, storedStamp: number): LockedTrip {
+    const getLatestStamp = (): number => newStampsByTripId.get(tripId) ?? storedStamp;
+    const takeStamp = (): number => {
+      const stamp = Math.max(context.clock.now(), getLatestStamp() + 1);
+      newStampsByTripId.set(tripId, stamp);
+      return stamp;
+    };
+    return { tx, tripId, takeStamp, getLatestStamp };
+  }
+
+  const result = await runTransaction(context.db, async tx => {
+    const workResult = await work({
+      tx,
+      async lockTrip(tripId) {
+        const row = await lockTripRow(tx, tripId);
+        return row && createLockedTrip(tx, tripId, row.latestStamp);
+      },
+      async lockTripAsMember(tripId, userId) {
+        const access = await lockTripAccess(tx, tripId, userId);
+        return (
+          access && {
+            ...createLockedTrip(tx, tripId, access.latestStamp),
+            actor: { userId, role: access.role },
+          }
+        );
+      },
+    });
+    for (const [tripId, stamp] of newStampsByTripId) await updateLatestStamp(tx, tripId, stamp);
+    return workResult;
+  });
+  for (const tripId of newStampsByTripId.keys()) context.announcer.announce(tripId);
+  return result;
+}
