@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ["babel-preset-expo"],
+  // Rewrites Paper's barrel imports, so that a release holds only the components in use.
+  env: { production: { plugins: ["react-native-paper/babel"] } },
+};

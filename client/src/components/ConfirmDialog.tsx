@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { getErrorMessage } from "@/core/errorMessage";
+import { Button } from "./Button";
+import { Dialog } from "./Dialog";
+import { FieldError } from "./FieldError";
+import { Text } from "./Text";
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  /** The mutation that `onConfirm` starts, whose progress and failure the dialog shows. */
+  request?: { isPending: boolean; error: Error | null };
+  onConfirm(): void;
+  onDismiss(): void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  destructive,
+  request,
+  onConfirm,
+  onDismiss,
+}: ConfirmDialogProps): ReactNode {
+  return (
+    <Dialog
+      title={title}
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <Button variant="text" label={cancelLabel} onPress={onDismiss} />
+          <Button
+            variant={destructive ? "destructive" : "primary"}
+            label={confirmLabel}
+            loading={request?.isPending}
+            onPress={onConfirm}
+          />
+        </>
+      }
+    >
+      <Text color="quiet">{message}</Text>
+      <FieldError message={request?.error && getErrorMessage(request.error)} />
+    </Dialog>
+  );
+}

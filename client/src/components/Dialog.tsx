@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Dialog as PaperDialog } from "react-native-paper";
+import { radii, sizes, spacing } from "@/core/theme";
+import { DialogLayer, type DialogLayerProps } from "./DialogLayer";
+import { Text } from "./Text";
+
+interface DialogProps extends DialogLayerProps {
+  actions: ReactNode;
+}
+
+/**
+ * Visible while mounted. `children` render in a portal: navigation hooks are unavailable there,
+ * and text inputs must hold their state inside it (as `FormTextField` does) or the caret jumps.
+ */
+export function Dialog({ title, onDismiss, actions, children }: DialogProps): ReactNode {
+  return (
+    <DialogLayer title={title} onDismiss={onDismiss}>
+      <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+          {title}
+        </Text>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <View style={styles.actions}>{actions}</View>
+      </PaperDialog>
+    </DialogLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: "92%",
+    maxWidth: sizes.formWidth,
+    maxHeight: "92%",
+    alignSelf: "center",
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: radii.card,
+  },
+  title: { paddingHorizontal: spacing.xl },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+});

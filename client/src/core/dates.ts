@@ -1,0 +1,44 @@
+import { MINUTE_MS } from "@trailmuster/contract/durations";
+import { format } from "date-fns/format";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { isSameDay } from "date-fns/isSameDay";
+import { isSameMonth } from "date-fns/isSameMonth";
+import { isSameYear } from "date-fns/isSameYear";
+import { parseISO } from "date-fns/parseISO";
+
+/** Returns `YYYY-MM-DD` in the device's time zone. */
+export function getLocalDate(epochMs: number): string {
+  return format(epochMs, "yyyy-MM-dd");
+}
+
+/** Formats a calendar date or an instant as "Aug 12", with the year if it is not the current one. */
+export function formatDay(isoText: string, nowMs: number): string {
+  const date = parseISO(isoText);
+  return format(date, isSameYear(date, nowMs) ? "MMM d" : "MMM d, yyyy");
+}
+
+export function formatDateRange(startDate: string, endDate: string, nowMs: number): string {
+  if (startDate === endDate) return formatDay(startDate, nowMs);
+  const start = parseISO(startDate);
+  const end = parseISO(endDate);
+  if (!isSameYear(start, end))
+    return `${format(start, "MMM d, yyyy")} – ${format(end, "MMM d, yyyy")}`;
+  const range = `${format(start, "MMM d")} – ${format(end, isSameMonth(start, end) ? "d" : "MMM d")}`;
+  return isSameYear(end, nowMs) ? range : `${range}, ${format(end, "yyyy")}`;
+}
+
+export function formatTime(epochMs: number): string {
+  return format(epochMs, "h:mm a");
+}
+
+/** "7:12 AM" today, otherwise "Aug 3, 7:12 AM". */
+export function formatTimestamp(epochMs: number, nowMs: number): string {
+  if (isSameDay(epochMs, nowMs)) return formatTime(epochMs);
+  return `${formatDay(getLocalDate(epochMs), nowMs)}, ${formatTime(epochMs)}`;
+}
+
+/** A future `epochMs`, from clock skew, also reads "just now". */
+export function formatAge(epochMs: number, nowMs: number): string {
+  if (nowMs - epochMs < MINUTE_MS) return "just now";
+  return formatDistanceStrict(epochMs, nowMs, { addSuffix: true, roundingMethod: "floor" });
+}

@@ -1,0 +1,43 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { StackScreenProps } from "@react-navigation/stack";
+
+export type HomeTabParams = {
+  Trips: undefined;
+  Permits: undefined;
+  Watchlist: undefined;
+  Settings: undefined;
+};
+
+export type TripTabParams = { Overview: undefined; Gear: undefined; Chat: undefined };
+
+export type RootStackParams = {
+  SignIn: undefined;
+  ProfileSetup: undefined;
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  Trip: { tripId: string } & NavigatorScreenParams<TripTabParams>;
+  NewTrip: undefined;
+  EditTrip: { tripId: string };
+  TripSheet: { tripId: string };
+  Invite: { tripId: string };
+  InviteAccept: { code?: string } | undefined;
+  GearImport: { tripId: string };
+  LinkPermit: { tripId: string };
+  TripPermit: { tripId: string; permitId: string };
+  Permit: { permitId: string };
+  Alerts: undefined;
+  Outbox: undefined;
+  EditProfile: undefined;
+  Password: undefined;
+  BlockedUsers: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}

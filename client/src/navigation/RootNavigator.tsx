@@ -1,0 +1,94 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
+import { type ReactNode, useEffect, useMemo } from "react";
+import { useServices } from "@/contexts/ServicesContext";
+import type { RootStackParams } from "@/core/routes";
+import { useSession } from "@/hooks/useSession";
+import { useTheme } from "@/hooks/useTheme";
+import { SignInScreen } from "@/screens/auth/SignInScreen";
+import { AppFrame } from "./AppFrame";
+import { deferScreen, loadDeferredScreens } from "./deferScreen";
+import { HomeNavigator } from "./HomeNavigator";
+import { buildLinking } from "./linking";
+import { buildNavigationTheme } from "./navigationTheme";
+import { renderScreenLayout } from "./screenLayout";
+
+const Stack = createStackNavigator<RootStackParams>();
+
+// Without `flex`, a card on the web grows to its content and lists render every row.
+const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+const ProfileSetupScreen = deferScreen("ProfileSetupScreen");
+
+const PUSHED_SCREENS = (
+  [
+    "Trip",
+    "NewTrip",
+    "EditTrip",
+    "TripSheet",
+    "Invite",
+    "InviteAccept",
+    "GearImport",
+    "LinkPermit",
+    "TripPermit",
+    "Permit",
+    "Alerts",
+    "Outbox",
+    "EditProfile",
+    "Password",
+    "BlockedUsers",
+  ] as const
+).map(name => ({ name, component: deferScreen(`${name}Screen`) }));
+
+function SignedInStack(): ReactNode {
+  return (
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}
+      layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
+    >
+      <Stack.Screen name="Home" component={HomeNavigator} />
+      {PUSHED_SCREENS.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function AuthStack({ hasSession }: { hasSession: boolean }): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {hasSession ? (
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      ) : (
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  const session = useSession();
+  const theme = useTheme();
+  const { publicUrl } = useServices();
+  const linking = useMemo(() => buildLinking(publicUrl), [publicUrl]);
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const isLoading = session.status === "loading";
+  useEffect(() => {
+    if (!isLoading) loadDeferredScreens();
+  }, [isLoading]);
+  if (isLoading) return null;
+
+  const isReady = session.status === "signedIn" && session.profile.displayName !== "";
+  // Linking starts only with the signed-in stack, so a link survives sign-in and Profile Setup.
+  return (
+    <NavigationContainer
+      key={String(isReady)}
+      theme={navigationTheme}
+      linking={isReady ? linking : undefined}
+      documentTitle={{ enabled: false }}
+    >
+      {isReady ? <SignedInStack /> : <AuthStack hasSession={session.status === "signedIn"} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,20 @@
+// The screens that the first paint does not need. On the web they form one separate bundle.
+export { ProfileSetupScreen } from "@/screens/auth/ProfileSetupScreen";
+export { TripPermitScreen } from "@/screens/entries/TripPermitScreen";
+export { GearImportScreen } from "@/screens/gear/GearImportScreen";
+export { InviteAcceptScreen } from "@/screens/invites/InviteAcceptScreen";
+export { InviteScreen } from "@/screens/invites/InviteScreen";
+export { OutboxScreen } from "@/screens/outbox/OutboxScreen";
+export { LinkPermitScreen } from "@/screens/permits/LinkPermitScreen";
+export { PermitScreen } from "@/screens/permits/PermitScreen";
+export { PermitSearchScreen } from "@/screens/permits/PermitSearchScreen";
+export { BlockedUsersScreen } from "@/screens/settings/BlockedUsersScreen";
+export { EditProfileScreen } from "@/screens/settings/EditProfileScreen";
+export { PasswordScreen } from "@/screens/settings/PasswordScreen";
+export { SettingsScreen } from "@/screens/settings/SettingsScreen";
+export { TripSheetScreen } from "@/screens/tripSheet/TripSheetScreen";
+export { EditTripScreen } from "@/screens/trips/EditTripScreen";
+export { NewTripScreen } from "@/screens/trips/NewTripScreen";
+export { TripScreen } from "@/screens/trips/TripScreen";
+export { AlertsScreen } from "@/screens/watchlist/AlertsScreen";
+export { WatchlistScreen } from "@/screens/watchlist/WatchlistScreen";

@@ -1,0 +1,40 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import { createURL, getLinkingURL } from "expo-linking";
+import type { RootStackParams } from "@/core/routes";
+
+/** Paths start with one of the contract's WEB_APP_PATH_PREFIXES, because the API shares the origin. */
+export function buildLinking(publicUrl: string): LinkingOptions<RootStackParams> {
+  return {
+    prefixes: [createURL("/"), publicUrl],
+    // The latest URL, not the launch URL: a link may have arrived during sign-in.
+    getInitialURL: getLinkingURL,
+    config: {
+      initialRouteName: "Home",
+      screens: {
+        Home: {
+          screens: {
+            Trips: "app/trips",
+            Permits: "app/permits",
+            Watchlist: "app/watchlist",
+            Settings: "app/settings",
+          },
+        },
+        NewTrip: "app/trips/new",
+        Trip: { path: "app/trips/:tripId", screens: { Overview: "", Gear: "gear", Chat: "chat" } },
+        EditTrip: "app/trips/:tripId/edit",
+        TripSheet: "app/trips/:tripId/sheet",
+        Invite: "app/trips/:tripId/invite",
+        GearImport: "app/trips/:tripId/gear/import",
+        LinkPermit: "app/trips/:tripId/permits",
+        TripPermit: "app/trips/:tripId/permits/:permitId",
+        InviteAccept: "join/:code?",
+        Permit: "app/permits/:permitId",
+        Alerts: "app/alerts",
+        Outbox: "app/changes",
+        EditProfile: "app/settings/profile",
+        Password: "app/settings/password",
+        BlockedUsers: "app/settings/blocked",
+      },
+    },
+  };
+}

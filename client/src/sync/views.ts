@@ -1,0 +1,32 @@
+// What screens read: confirmed state with the outbox applied on top.
+import type { Entry } from "@trailmuster/contract/entries";
+import type { GearItem } from "@trailmuster/contract/gear";
+import type { InviteSummary } from "@trailmuster/contract/invites";
+import type { Member } from "@trailmuster/contract/members";
+import type { Message } from "@trailmuster/contract/messages";
+import type { TripPermit } from "@trailmuster/contract/tripPermits";
+import type { Trip } from "@trailmuster/contract/trips";
+
+/** Each array, and each record in it, keeps its identity until it changes. */
+export interface TripView {
+  trip: Trip;
+  /** Every status, including `left`, so that old messages keep their sender's name. */
+  members: Member[];
+  invites: InviteSummary[];
+  /** In creation order. */
+  gear: GearItem[];
+  /** Oldest first, with `queued` messages last. Deleted ones remain, without their text. */
+  messages: Message[];
+  hasOlderMessages: boolean;
+  permits: TripPermit[];
+  entries: Entry[];
+  /** Trip, gear item and permit ids with a change that is waiting for a connection. */
+  pendingIds: ReadonlySet<string>;
+}
+
+export interface TripListItem {
+  trip: Trip;
+  memberCount: number;
+  unreadCount: number;
+  isPending: boolean;
+}
