@@ -1,0 +1,24 @@
+const UNTRANSPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@shopify/flash-list",
+  "@iconify-icons",
+  "pretendard-std",
+  "standard-navigation",
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/phone/**/*.test.{ts,tsx}"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
+  };
+}
+
+module.exports = { projects: ["ios", "android"].map(createProject) };
