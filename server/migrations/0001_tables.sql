@@ -142,6 +142,7 @@ CREATE INDEX "messages_trip_id_stamp" ON "messages" USING btree ("trip_id","stam
 CREATE INDEX "messages_trip_id_created_stamp" ON "messages" USING btree ("trip_id","created_stamp");--> statement-breakpoint
 CREATE INDEX "entries_permit_id_user_id" ON "entries" USING btree ("permit_id","user_id");--> statement-breakpoint
 CREATE INDEX "gear_items_trip_id_stamp" ON "gear_items" USING btree ("trip_id","stamp");--> statement-breakpoint
+CREATE INDEX "gear_items_trip_id_created_stamp" ON "gear_items" USING btree ("trip_id","created_stamp","id") WHERE not "gear_items"."deleted";--> statement-breakpoint
 CREATE INDEX "invites_trip_id_stamp" ON "invites" USING btree ("trip_id","stamp");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_trip_id_user_id" ON "memberships" USING btree ("trip_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id" ON "memberships" USING btree ("user_id");--> statement-breakpoint
