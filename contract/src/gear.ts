@@ -5,6 +5,7 @@ import { createRequiredTextSchema, createTextSchema } from "./text";
 
 export const DEFAULT_GEAR_CATEGORY = "Other";
 export const MAX_WEIGHT_GRAMS = 1_000_000;
+export const GEAR_LIMIT_MESSAGE = `A trip can have at most ${COUNT_LIMITS.gearItemsPerTrip.toLocaleString("en-US")} gear items. Delete some to make room.`;
 
 export const gearItemSchema = z.object({
   id: z.string(),
@@ -21,7 +22,7 @@ export const gearItemSchema = z.object({
   everyoneBrings: z.boolean(),
   packedBy: z.array(z.string()),
   createdBy: z.string(),
-  /** The item's first stamp, which orders the list. */
+  /** The item's first stamp, which orders the list. A split keeps the original's. */
   createdAt: z.string(),
   updatedAt: z.string(),
   deleted: z.boolean(),
@@ -43,7 +44,9 @@ export const gearFieldsSchema = z.object({
     .number("Weight must be between 0 and 1,000 kg.")
     .min(0)
     .max(MAX_WEIGHT_GRAMS)
-    .nullable(),
+    .nullable()
+    // Zero means unknown, as it does in LighterPack's files.
+    .overwrite(grams => grams || null),
   note: createTextSchema("Note", TEXT_LIMITS.gearNote),
   everyoneBrings: z.boolean(),
 });
@@ -62,9 +65,18 @@ export const newGearItemSchema = z.object({
 });
 export type NewGearItem = z.infer<typeof newGearItemSchema>;
 
+function hasUniqueIds(items: NewGearItem[]): boolean {
+  const ids = items.flatMap(item => item.id ?? []);
+  return new Set(ids).size === ids.length;
+}
+
 /** Body of `POST /trips/:tripId/gear/batch`, which adds all of the items or none. */
 export const newGearBatchSchema = z.object({
-  items: z.array(newGearItemSchema).min(1).max(COUNT_LIMITS.gearListRows),
+  items: z
+    .array(newGearItemSchema, "Add from 1 to 1,000 items at a time.")
+    .min(1)
+    .max(COUNT_LIMITS.gearListRows)
+    .refine(hasUniqueIds, "Each item needs its own id."),
 });
 
 export const gearPatchSchema = gearFieldsSchema

@@ -1,6 +1,6 @@
 // State transitions of a gear item. The server persists their result and the device displays it
 // optimistically. Each throws an ApiError when the transition is not allowed.
-import { ApiError, createForbiddenError } from "./errors";
+import { ApiError, createForbiddenError, createNotFoundError } from "./errors";
 import type { GearClaim, GearFields, GearItem, GearPatch, GearUnclaim } from "./gear";
 import { type Actor, isOwnerOrOrganizer } from "./members";
 
@@ -28,6 +28,10 @@ function assertExpectedAssignee(
   ) {
     throw createAlreadyClaimedError(context);
   }
+}
+
+function assertNotDeleted({ item }: GearRuleContext): void {
+  if (item.deleted) throw createNotFoundError("That item is no longer on the list.");
 }
 
 function assertCanEdit({ item, actor }: GearRuleContext): void {
@@ -64,6 +68,7 @@ function applyPacked(item: GearItem, userId: string, packed: boolean): GearItem 
 }
 
 export function applyGearPatch(context: GearRuleContext, patch: GearPatch): GearItem {
+  assertNotDeleted(context);
   const { packed, expectedAssigneeId, ...fields } = patch;
   if (Object.keys(fields).length > 0) assertCanEdit(context);
   const edited = applyFields(context.item, fields);
@@ -79,6 +84,7 @@ export interface GearClaimResult {
 }
 
 export function applyGearClaim(context: GearRuleContext, claim: GearClaim): GearClaimResult {
+  assertNotDeleted(context);
   const { item, actor } = context;
   const { assigneeId = actor.userId, split } = claim;
   if (!isOwnerOrOrganizer(actor, assigneeId)) {
@@ -107,7 +113,12 @@ export function applyGearClaim(context: GearRuleContext, claim: GearClaim): Gear
   };
 }
 
+function clearClaim(item: GearItem): GearItem {
+  return { ...item, assigneeId: null, packed: false };
+}
+
 export function applyGearUnclaim(context: GearRuleContext, unclaim: GearUnclaim): GearItem {
+  assertNotDeleted(context);
   const { item, actor } = context;
   if (item.assigneeId === null) return item;
   assertExpectedAssignee(context, unclaim.expectedAssigneeId);
@@ -116,7 +127,13 @@ export function applyGearUnclaim(context: GearRuleContext, unclaim: GearUnclaim)
       "Only the organizer or the person bringing this item can unclaim it.",
     );
   }
-  return { ...item, assigneeId: null, packed: false };
+  return clearClaim(item);
+}
+
+/** Removes the claim and the tick of a member who is no longer in the trip. */
+export function applyMemberDeparture(item: GearItem, userId: string): GearItem {
+  if (item.everyoneBrings) return applyPacked(item, userId, false);
+  return item.assigneeId === userId ? clearClaim(item) : item;
 }
 
 function buildTombstone(item: GearItem): GearItem {

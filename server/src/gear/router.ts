@@ -1,3 +1,77 @@
-import type { Router } from "../core/router";
+import {
+  gearClaimSchema,
+  gearPatchSchema,
+  gearUnclaimSchema,
+  newGearBatchSchema,
+  newGearItemSchema,
+} from "@trailmuster/contract/gear";
+import { COUNT_LIMITS } from "@trailmuster/contract/limits";
+import { idSchema } from "@trailmuster/contract/primitives";
+import { type Router, tripParamsSchema } from "../core/router";
+import { sendStamped } from "../live/reply";
+import { claimGearItem, unclaimGearItem } from "./claimService";
+import { addGearItems, deleteGearItem, editGearItem, listGear } from "./service";
 
-export const gearRouter: Router = async () => {};
+// Fits an item whose 1,120 characters of text each take 6 bytes of JSON.
+const MAX_ITEM_BYTES = 7 * 1024;
+
+const itemParamsSchema = tripParamsSchema.extend({ itemId: idSchema });
+
+export const gearRouter: Router = async (app, { context }) => {
+  app.get(
+    "/trips/:tripId/gear",
+    { schema: { params: tripParamsSchema } },
+    async ({ caller, params }) => ({
+      items: await listGear(context, caller, params.tripId),
+    }),
+  );
+
+  app.post(
+    "/trips/:tripId/gear",
+    { schema: { params: tripParamsSchema, body: newGearItemSchema } },
+    async ({ caller, params, body }, reply) => {
+      const { result, stamp } = await addGearItems(context, caller, params.tripId, [body]);
+      return sendStamped(reply, 201, { result: result[0], stamp });
+    },
+  );
+
+  app.post(
+    "/trips/:tripId/gear/batch",
+    {
+      bodyLimit: COUNT_LIMITS.gearListRows * MAX_ITEM_BYTES,
+      schema: { params: tripParamsSchema, body: newGearBatchSchema },
+    },
+    async ({ caller, params, body }, reply) => {
+      const { result, stamp } = await addGearItems(context, caller, params.tripId, body.items);
+      return sendStamped(reply, 201, { result: { items: result }, stamp });
+    },
+  );
+
+  app.patch(
+    "/trips/:tripId/gear/:itemId",
+    { schema: { params: itemParamsSchema, body: gearPatchSchema } },
+    async ({ caller, params: { tripId, itemId }, body }, reply) =>
+      sendStamped(reply, 200, await editGearItem(context, caller, tripId, itemId, body)),
+  );
+
+  app.delete(
+    "/trips/:tripId/gear/:itemId",
+    { schema: { params: itemParamsSchema } },
+    async ({ caller, params: { tripId, itemId } }, reply) =>
+      sendStamped(reply, 204, await deleteGearItem(context, caller, tripId, itemId)),
+  );
+
+  app.post(
+    "/trips/:tripId/gear/:itemId/claim",
+    { schema: { params: itemParamsSchema, body: gearClaimSchema } },
+    async ({ caller, params: { tripId, itemId }, body }, reply) =>
+      sendStamped(reply, 200, await claimGearItem(context, caller, tripId, itemId, body)),
+  );
+
+  app.delete(
+    "/trips/:tripId/gear/:itemId/claim",
+    { schema: { params: itemParamsSchema, querystring: gearUnclaimSchema } },
+    async ({ caller, params: { tripId, itemId }, query }, reply) =>
+      sendStamped(reply, 200, await unclaimGearItem(context, caller, tripId, itemId, query)),
+  );
+};

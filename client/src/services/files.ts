@@ -1,0 +1,24 @@
+import type { DocumentPickerAsset } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+export interface TextFile {
+  /** May hold user text, such as a trip's name. */
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+const RESERVED_PATH_CHARACTERS = /[\s/\\:*?"<>|#%]+/g;
+
+/** Opens the share sheet. The web implementation downloads the file. */
+export async function shareFile({ name, mimeType, text }: TextFile): Promise<void> {
+  const file = new File(Paths.cache, name.replace(RESERVED_PATH_CHARACTERS, "-"));
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+export function readPickedFile(asset: DocumentPickerAsset): Promise<ArrayBuffer> {
+  return new File(asset.uri).arrayBuffer();
+}

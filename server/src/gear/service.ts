@@ -1,0 +1,138 @@
+import { randomUUID } from "node:crypto";
+import {
+  createIdConflictError,
+  createLimitError,
+  createNotFoundError,
+} from "@trailmuster/contract/errors";
+import {
+  GEAR_LIMIT_MESSAGE,
+  type GearItem,
+  type GearPatch,
+  type NewGearItem,
+} from "@trailmuster/contract/gear";
+import {
+  applyGearDeletion,
+  applyGearPatch,
+  applyMemberDeparture,
+  buildGearItem,
+  type GearRuleContext,
+} from "@trailmuster/contract/gearRules";
+import { COUNT_LIMITS } from "@trailmuster/contract/limits";
+import type { Caller } from "../core/caller";
+import type { AppContext } from "../core/context";
+import { toInstant } from "../database/columns";
+import { requireTripAccess } from "../live/access";
+import type { LockedTrip, TripWrite } from "../live/tripTransaction";
+import { type Stamped, writeTrip, writeTripWithoutResult } from "../live/writeTrip";
+import { type GearItemRow, toGearItem, toGearItemRow } from "./models";
+import {
+  findGearItem,
+  findGearItems,
+  findGearList,
+  findMemberGear,
+  insertGearItems,
+  updateGearItem,
+} from "./repository";
+
+type StoredItem = GearRuleContext & Pick<GearItemRow, "claimedAt">;
+
+/** Also loads a tombstone, which the rules refuse to change. */
+export async function loadItem(
+  { tx, tripId, actor }: TripWrite,
+  itemId: string,
+): Promise<StoredItem> {
+  const row = await findGearItem(tx, tripId, itemId);
+  if (!row) throw createNotFoundError("That item isn't on the list.");
+  return { item: toGearItem(row), actor, assigneeName: row.assigneeName, claimedAt: row.claimedAt };
+}
+
+export async function saveItem(
+  trip: LockedTrip,
+  item: GearItem,
+  claimedAt: string | null = null,
+): Promise<GearItem> {
+  const row = toGearItemRow(item, trip.takeStamp(), claimedAt);
+  await updateGearItem(trip.tx, row);
+  return toGearItem(row);
+}
+
+/** Returns false if an id already exists. Throws 413 if the trip would exceed its item limit. */
+export async function insertWithinLimit(trip: LockedTrip, rows: GearItemRow[]): Promise<boolean> {
+  const { insertedCount, previousCount } = await insertGearItems(trip.tx, trip.tripId, rows);
+  if (previousCount + insertedCount > COUNT_LIMITS.gearItemsPerTrip) {
+    throw createLimitError(GEAR_LIMIT_MESSAGE);
+  }
+  return insertedCount === rows.length;
+}
+
+export async function listGear(
+  { db }: AppContext,
+  caller: Caller,
+  tripId: string,
+): Promise<GearItem[]> {
+  const rows = await findGearList(db, tripId, caller.userId);
+  // Any row proves membership, so only an empty result needs a second query.
+  if (rows.length === 0) await requireTripAccess(db, tripId, caller.userId);
+  return rows.map(toGearItem);
+}
+
+export function addGearItems(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  newItems: NewGearItem[],
+): Promise<Stamped<GearItem[]>> {
+  const items = newItems.map(item => ({ ...item, id: item.id ?? randomUUID() }));
+  const itemIds = items.map(item => item.id);
+  return writeTrip(context, caller, tripId, {
+    recordIds: itemIds,
+    async apply(write) {
+      const rows = items.map(fields => {
+        const stamp = write.takeStamp();
+        const origin = { tripId, createdBy: caller.userId, createdAt: toInstant(stamp) };
+        return toGearItemRow(buildGearItem({ ...fields, ...origin }), stamp, null);
+      });
+      if (await insertWithinLimit(write, rows)) return rows.map(toGearItem);
+
+      const storedRows = await findGearItems(write.tx, tripId, itemIds);
+      const ownRows = storedRows.filter(row => row.createdBy === caller.userId);
+      if (ownRows.length < rows.length) throw createIdConflictError();
+      return ownRows.map(toGearItem);
+    },
+    replay: async ({ tx }, firstIds) => (await findGearItems(tx, tripId, firstIds)).map(toGearItem),
+  });
+}
+
+export function editGearItem(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  itemId: string,
+  patch: GearPatch,
+): Promise<Stamped<GearItem>> {
+  return writeTrip(context, caller, tripId, {
+    async apply(write) {
+      const stored = await loadItem(write, itemId);
+      return saveItem(write, applyGearPatch(stored, patch), stored.claimedAt);
+    },
+    replay: async write => (await loadItem(write, itemId)).item,
+  });
+}
+
+export function deleteGearItem(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  itemId: string,
+): Promise<Stamped<undefined>> {
+  return writeTripWithoutResult(context, caller, tripId, async write => {
+    const stored = await loadItem(write, itemId);
+    if (!stored.item.deleted) await saveItem(write, applyGearDeletion(stored));
+  });
+}
+
+export async function releaseMemberGear(trip: LockedTrip, userId: string): Promise<void> {
+  for (const row of await findMemberGear(trip.tx, trip.tripId, userId)) {
+    await saveItem(trip, applyMemberDeparture(toGearItem(row), userId));
+  }
+}
