@@ -30,6 +30,8 @@ export const permitDetailSchema = permitSchema.extend({
   lotteryRules: z.string(),
   /** Free text from the provider. No status or alert is derived from it. */
   importantDates: z.array(z.object({ description: z.string(), dates: z.string() })),
+  /** True if the provider no longer offers the permit. It stays readable by id. */
+  retired: z.boolean(),
   stale: z.boolean(),
 });
 export type PermitDetail = z.infer<typeof permitDetailSchema>;

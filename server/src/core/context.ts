@@ -4,6 +4,7 @@ import { connectDatabase, type Database } from "../database/connection";
 import { migrateDatabase } from "../database/migrate";
 import { createTripAnnouncer, type TripAnnouncer } from "../live/announcer";
 import type { Mailer } from "../mail/mailer";
+import type { PermitSource } from "../permits/source";
 import type { Settings } from "./settings";
 
 /** What an entry point hands to the server. */
@@ -13,6 +14,7 @@ export interface ServerServices {
   /** `Date` in production. All rules read the time here, never from SQL's now(). */
   clock: { now(): number };
   mailer: Mailer;
+  permitSource: PermitSource;
   pushGateway?: PushGateway;
 }
 
@@ -20,12 +22,19 @@ export interface ServerServices {
 export interface AppContext extends ServerServices {
   db: Database;
   announcer: TripAnnouncer;
+  /** The permit provider calls in progress, by resource key. */
+  pendingRefetches: Map<string, Promise<void>>;
 }
 
 export async function openContext(services: ServerServices): Promise<AppContext> {
   await migrateDatabase(services.settings.DATABASE_URL);
   const db = connectDatabase(services.settings.DATABASE_URL, services.logger);
-  return { ...services, db, announcer: createTripAnnouncer(db, services.logger) };
+  return {
+    ...services,
+    db,
+    announcer: createTripAnnouncer(db, services.logger),
+    pendingRefetches: new Map(),
+  };
 }
 
 export async function closeContext(context: AppContext): Promise<void> {

@@ -1,0 +1,61 @@
+import { DAY_MS } from "@trailmuster/contract/durations";
+import { getFacilityId } from "@trailmuster/contract/permitId";
+import type { AppContext } from "../core/context";
+import { toInstant } from "../database/columns";
+import { runTransaction } from "../database/transaction";
+import type { CachedResource } from "./refetch";
+import {
+  findPermitRow,
+  findSourceEventTime,
+  recordSourceEvent,
+  saveCatalogue,
+  updatePermit,
+} from "./repository";
+
+export function getCatalogueResource({ db, clock, permitSource }: AppContext): CachedResource {
+  return {
+    key: "catalogue",
+    maxAgeMs: DAY_MS,
+    findFetchedAt: () => findSourceEventTime(db, "catalogueFetched"),
+    async refetch(signal) {
+      const { items } = await permitSource.fetchCatalogue(signal);
+      const fetchedAt = toInstant(clock.now());
+      await runTransaction(db, async tx => {
+        // First, because its row lock serializes the processes that save at the same time.
+        await recordSourceEvent(tx, "catalogueFetched", fetchedAt);
+        await saveCatalogue(tx, items, fetchedAt);
+      });
+    },
+  };
+}
+
+export function getContentResource(
+  { db, clock, permitSource }: AppContext,
+  permitId: string,
+): CachedResource {
+  return {
+    key: `content:${permitId}`,
+    maxAgeMs: DAY_MS,
+    findFetchedAt: async () => (await findPermitRow(db, permitId))?.contentFetchedAt ?? null,
+    async refetch(signal) {
+      const content = await permitSource.fetchContent(getFacilityId(permitId), signal);
+      const fields = content ? { content, inactive: false } : { inactive: true };
+      await updatePermit(db, permitId, { ...fields, contentFetchedAt: toInstant(clock.now()) });
+    },
+  };
+}
+
+export function getPhotosResource(
+  { db, clock, permitSource }: AppContext,
+  permitId: string,
+): CachedResource {
+  return {
+    key: `photos:${permitId}`,
+    maxAgeMs: DAY_MS,
+    findFetchedAt: async () => (await findPermitRow(db, permitId))?.photosFetchedAt ?? null,
+    async refetch(signal) {
+      const photos = await permitSource.fetchPhotos(getFacilityId(permitId), signal);
+      await updatePermit(db, permitId, { photos, photosFetchedAt: toInstant(clock.now()) });
+    },
+  };
+}

@@ -1,0 +1,113 @@
+import { createNotFoundError } from "@trailmuster/contract/errors";
+import type { LotterySchedule } from "@trailmuster/contract/lottery";
+import { findProviderPermitId } from "@trailmuster/contract/permitId";
+import {
+  getSearchTerms,
+  MAX_SEARCH_RESULTS,
+  sortSearchResults,
+} from "@trailmuster/contract/permitSearch";
+import type {
+  Permit,
+  PermitDetail,
+  PermitSearchQuery,
+  PermitSearchResult,
+} from "@trailmuster/contract/permits";
+import type { AppContext } from "../core/context";
+import type { Executor } from "../database/connection";
+import { getFeedResource } from "./lotteryFeed";
+import { toPermitDetail } from "./models";
+import { createUnavailableError, ensureFresh } from "./refetch";
+import { findPermitRow, findPermits, findSearchMatches } from "./repository";
+import { getCatalogueResource, getContentResource, getPhotosResource } from "./resources";
+
+// Covers all provider calls of one request, and ends before the app's 10 s timeout.
+const PROVIDER_DEADLINE_MS = 8000;
+
+const NOT_FOUND_MESSAGE = "That permit couldn't be found.";
+
+async function requireSavedPermit(executor: Executor, id: string): Promise<Permit> {
+  const [permit] = await findPermits(executor, [id]);
+  if (!permit) throw createNotFoundError(NOT_FOUND_MESSAGE);
+  return permit;
+}
+
+/** Only the catalogue is consulted, so that unknown ids cannot exhaust the provider's rate limit. */
+async function resolvePermit(
+  context: AppContext,
+  permitId: string,
+  signal: AbortSignal,
+): Promise<Permit> {
+  const id = findProviderPermitId(permitId) ?? permitId;
+  const [savedPermit] = await findPermits(context.db, [id]);
+  if (savedPermit) return savedPermit;
+  const isCatalogueFresh = await ensureFresh(context, getCatalogueResource(context), signal);
+  if (!isCatalogueFresh) throw createUnavailableError();
+  await ensureFresh(context, getFeedResource(context), signal);
+  return requireSavedPermit(context.db, id);
+}
+
+/**
+ * Calls the provider only if the permit is not saved, and so must run outside transactions.
+ * Store the result's `id`: `FAC-234567-89` resolves to `FAC-234567-234567`.
+ */
+export function requirePermit(context: AppContext, permitId: string): Promise<Permit> {
+  return resolvePermit(context, permitId, AbortSignal.timeout(PROVIDER_DEADLINE_MS));
+}
+
+async function findMatchingPermits(
+  executor: Executor,
+  { q, state }: PermitSearchQuery,
+): Promise<Permit[]> {
+  const id = findProviderPermitId(q);
+  const row = id ? await findPermitRow(executor, id) : undefined;
+  if (row) return findPermits(executor, [row.id]);
+
+  const matches = await findSearchMatches(executor, getSearchTerms(q));
+  const exactMatches = matches.filter(match => match.isExact);
+  const ids = (exactMatches.length > 0 ? exactMatches : matches).map(match => match.id);
+  const permits = await findPermits(executor, ids);
+  return permits.filter(permit => !state || permit.state === state);
+}
+
+export async function searchPermits(
+  context: AppContext,
+  query: PermitSearchQuery,
+): Promise<PermitSearchResult> {
+  const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
+  const catalogue = getCatalogueResource(context);
+  const isFresh =
+    (await ensureFresh(context, catalogue, signal)) &&
+    (await ensureFresh(context, getFeedResource(context), signal));
+  const fetchedAt = await catalogue.findFetchedAt();
+  if (!fetchedAt) throw createUnavailableError();
+
+  const permits = await findMatchingPermits(context.db, query);
+  const sorted = sortSearchResults(permits, getSearchTerms(query.q), context.clock.now());
+  return { items: sorted.slice(0, MAX_SEARCH_RESULTS), fetchedAt, stale: !isFresh };
+}
+
+export async function getPermitDetail(
+  context: AppContext,
+  permitId: string,
+): Promise<PermitDetail> {
+  const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
+  const { id } = await resolvePermit(context, permitId, signal);
+  const isFresh = await ensureFresh(context, getContentResource(context, id), signal);
+  // Missing photos do not make the detail stale. The next view requests them again.
+  if (isFresh) await ensureFresh(context, getPhotosResource(context, id), signal);
+  const row = await findPermitRow(context.db, id);
+  if (!row) throw createNotFoundError(NOT_FOUND_MESSAGE);
+  return toPermitDetail(await requireSavedPermit(context.db, id), row, !isFresh);
+}
+
+export async function getLotterySchedule(
+  context: AppContext,
+  permitId: string,
+): Promise<LotterySchedule> {
+  const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
+  const { id } = await resolvePermit(context, permitId, signal);
+  const isFresh = await ensureFresh(context, getFeedResource(context), signal);
+  const { windows, windowsFetchedAt } = await requireSavedPermit(context.db, id);
+  if (!windows || !windowsFetchedAt) throw createUnavailableError();
+  return { windows, fetchedAt: windowsFetchedAt, stale: !isFresh };
+}

@@ -1,0 +1,67 @@
+import type { LotteryWindow } from "@trailmuster/contract/lottery";
+import { and, asc, desc, eq, gt, lte, sql } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
+import type { Executor } from "../database/connection";
+import { definePreparedQuery } from "../database/preparedQuery";
+import { lotteryWindows, permits } from "./models";
+import type { FeedWindow } from "./source";
+
+// A daily lottery has hundreds of windows. These bound what is sent and saved on devices.
+const MAX_OPENED_WINDOWS = 6;
+const MAX_FUTURE_WINDOWS = 30;
+// PostgreSQL accepts 65,535 parameters per statement.
+const INSERT_BATCH_SIZE = 5000;
+
+const findNearestWindowsQuery = definePreparedQuery(executor => {
+  const isOfPermit = eq(lotteryWindows.permitId, permits.id);
+  const opened = executor
+    .select()
+    .from(lotteryWindows)
+    .where(and(isOfPermit, lte(lotteryWindows.opensAt, sql.placeholder("time"))))
+    // By `closesAt`, so that daily windows cannot displace a long one that is still open.
+    .orderBy(desc(lotteryWindows.closesAt))
+    .limit(MAX_OPENED_WINDOWS);
+  const future = executor
+    .select()
+    .from(lotteryWindows)
+    .where(and(isOfPermit, gt(lotteryWindows.opensAt, sql.placeholder("time"))))
+    .orderBy(asc(lotteryWindows.opensAt))
+    .limit(MAX_FUTURE_WINDOWS);
+  const nearest = unionAll(opened, future).as("nearest");
+  const { permitId, opensAt, closesAt, resultsAt, fetchedAt } = nearest;
+  return executor
+    .select({ permitId, opensAt, closesAt, resultsAt, fetchedAt })
+    .from(permits)
+    .crossJoinLateral(nearest)
+    .where(sql`${permits.id} = any(${sql.placeholder("permitIds")})`)
+    .orderBy(opensAt)
+    .prepare("find_nearest_lottery_windows");
+});
+
+/** Returns each permit's windows nearest to `time`, ordered by `opensAt`. */
+export function findNearestWindows(
+  executor: Executor,
+  permitIds: readonly string[],
+  time: string,
+): Promise<LotteryWindow[]> {
+  return findNearestWindowsQuery(executor).execute({ permitIds, time });
+}
+
+/** Replaces the open and future windows. Closed ones are kept even if the feed has dropped them. */
+export async function saveWindows(
+  tx: Executor,
+  windows: readonly FeedWindow[],
+  fetchedAt: string,
+): Promise<void> {
+  await tx.delete(lotteryWindows).where(gt(lotteryWindows.closesAt, fetchedAt));
+  const rows = windows.map(window => ({ ...window, fetchedAt }));
+  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
+    await tx
+      .insert(lotteryWindows)
+      .values(rows.slice(start, start + INSERT_BATCH_SIZE))
+      .onConflictDoUpdate({
+        target: [lotteryWindows.permitId, lotteryWindows.opensAt],
+        set: { closesAt: sql`excluded.closes_at`, resultsAt: sql`excluded.results_at`, fetchedAt },
+      });
+  }
+}
