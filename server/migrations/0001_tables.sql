@@ -121,9 +121,38 @@ CREATE TABLE "message_reports" (
 	CONSTRAINT "message_reports_reporter_id_message_id_pk" PRIMARY KEY("reporter_id","message_id")
 );
 --> statement-breakpoint
+CREATE TABLE "lottery_windows" (
+	"permit_id" text NOT NULL,
+	"opens_at" timestamp(3) with time zone NOT NULL,
+	"closes_at" timestamp(3) with time zone NOT NULL,
+	"results_at" timestamp(3) with time zone,
+	"fetched_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "lottery_windows_permit_id_opens_at_pk" PRIMARY KEY("permit_id","opens_at")
+);
+--> statement-breakpoint
+CREATE TABLE "permit_source_events" (
+	"name" text PRIMARY KEY NOT NULL,
+	"occurred_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "permits" (
 	"id" text PRIMARY KEY NOT NULL,
-	"name" text NOT NULL
+	"name" text NOT NULL,
+	"facility_name" text NOT NULL,
+	"summary" text NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"state" text,
+	"time_zone" text,
+	"preview_url" text,
+	"search_text" text NOT NULL,
+	"listed" boolean DEFAULT true NOT NULL,
+	"fetched_at" timestamp(3) with time zone NOT NULL,
+	"content" jsonb,
+	"inactive" boolean DEFAULT false NOT NULL,
+	"content_fetched_at" timestamp(3) with time zone,
+	"photos" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"photos_fetched_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "avatars" (
@@ -216,5 +245,6 @@ CREATE INDEX "invites_trip_id_stamp" ON "invites" USING btree ("trip_id","stamp"
 CREATE UNIQUE INDEX "memberships_trip_id_user_id" ON "memberships" USING btree ("trip_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_user_id" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
+CREATE INDEX "lottery_windows_closes_at" ON "lottery_windows" USING btree ("closes_at");--> statement-breakpoint
 CREATE INDEX "trip_permits_permit_id" ON "trip_permits" USING btree ("permit_id");--> statement-breakpoint
 CREATE INDEX "watch_items_user_id" ON "watch_items" USING btree ("user_id");
