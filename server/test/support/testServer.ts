@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { pino } from "pino";
 import { createMailbox } from "../../../dev/server/mailbox";
+import { startPermitProvider } from "../../../dev/server/permitProvider/server";
 import { createSession } from "../../src/auth/sessions";
 import type { ServerServices } from "../../src/core/context";
 import { parseSettings } from "../../src/core/settings";
 import { toInstant } from "../../src/database/columns";
+import { createRecreationGovSource } from "../../src/permits/recreationGov/source";
 import { profiles } from "../../src/profiles/models";
 import { startServer } from "../../src/server";
 import { createApiClient } from "./apiClient";
@@ -30,6 +32,7 @@ interface TestServerOptions {
 export async function startTestServer({ environment, services }: TestServerOptions = {}) {
   const database = await createTestDatabase();
   const mailbox = createMailbox();
+  const provider = await startPermitProvider();
   const clock = createTestClock();
   const settings = parseSettings({
     DATABASE_URL: database.url,
@@ -39,10 +42,19 @@ export async function startTestServer({ environment, services }: TestServerOptio
     SUPPORT_EMAIL: "support@trailmuster.example",
     HOST: "127.0.0.1",
     PORT: "0",
+    RECREATION_GOV_URL: provider.url,
+    RIDB_URL: provider.url,
     ...environment,
   });
   const logger = pino({ level: "error" });
-  const server = await startServer({ settings, logger, clock, mailer: mailbox, ...services });
+  const server = await startServer({
+    settings,
+    logger,
+    clock,
+    mailer: mailbox,
+    permitSource: createRecreationGovSource(settings),
+    ...services,
+  });
 
   /** Creates a signed-in user directly, without the sign-in flow and its rate limits. */
   async function createUser(displayName = "Maya") {
@@ -60,11 +72,13 @@ export async function startTestServer({ environment, services }: TestServerOptio
     context: server.context,
     database,
     mailbox,
+    provider,
     clock,
     signedOut: createApiClient(server.url),
     createUser,
     async close() {
       await server.close();
+      await provider.close();
       await database.drop();
     },
   };

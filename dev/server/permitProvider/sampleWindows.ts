@@ -1,0 +1,47 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
+import type { SamplePermit } from "./samplePermits";
+
+/** Times are ISO 8601 strings or epoch milliseconds. */
+export interface SampleWindow {
+  opensAt: string | number;
+  closesAt: string | number;
+  resultsAt?: string | number | null;
+}
+
+// Midnight Pacific Standard Time, as an offset from midnight UTC.
+const DAY_START_MS = 8 * HOUR_MS;
+const DAILY_OFFSETS = [-3, -2, -1, 0, 1, 2, 3, 4, 5, 6];
+const MONTHLY_OFFSETS = [-1, 0, 1];
+
+/** Windows are relative to the start of the day, so that a restart does not move them. */
+export function buildSampleWindows({ lottery }: SamplePermit, nowMs: number): SampleWindow[] {
+  const todayMs = nowMs - ((nowMs - DAY_START_MS) % DAY_MS);
+  const getTime = (days: number, hours = 0): number => todayMs + days * DAY_MS + hours * HOUR_MS;
+  const getMonthStart = (months: number): number => {
+    const today = new Date(todayMs);
+    return Date.UTC(today.getUTCFullYear(), today.getUTCMonth() + months) + DAY_START_MS;
+  };
+
+  if (lottery === null) return [];
+  if (lottery === "daily") {
+    return DAILY_OFFSETS.map(day => ({
+      opensAt: getTime(day, 5),
+      closesAt: getTime(day, 17),
+      resultsAt: getTime(day, 18),
+    }));
+  }
+  if (lottery === "monthly") {
+    return MONTHLY_OFFSETS.map(month => ({
+      opensAt: getMonthStart(month),
+      closesAt: getMonthStart(month + 1) - MINUTE_MS,
+      resultsAt: getMonthStart(month + 1) + 8 * HOUR_MS,
+    }));
+  }
+  return [
+    {
+      opensAt: getTime(lottery.opensInDays, 7),
+      closesAt: getTime(lottery.closesInDays + 1) - MINUTE_MS,
+      resultsAt: getTime(lottery.resultsInDays, 9),
+    },
+  ];
+}

@@ -1,0 +1,76 @@
+export const SCENE_NAMES = ["peaks", "lake", "forest", "river", "canyon", "desert"] as const;
+export type SceneName = (typeof SCENE_NAMES)[number];
+
+export interface Palette {
+  sky: [top: string, horizon: string];
+  /** From the farthest ridge to the nearest. */
+  ridges: [string, string, string, string];
+  isNight?: boolean;
+}
+
+export interface Scene {
+  ridgeShape: "jagged" | "rolling" | "mesa";
+  water?: "lake" | "river";
+  hasTrees?: boolean;
+  hasSnow?: boolean;
+  /** A permit's photos cycle through these. */
+  palettes: Palette[];
+}
+
+const ALPINE: Palette = {
+  sky: ["#BFDBFE", "#FDE9CC"],
+  ridges: ["#93A8D0", "#607DB0", "#35517F", "#1B2E4F"],
+};
+const GLACIER: Palette = {
+  sky: ["#93CDEB", "#EAF7FA"],
+  ridges: ["#8FB4C9", "#5589A3", "#2C5F7A", "#12384D"],
+};
+const DAWN: Palette = {
+  sky: ["#B9B8E8", "#FFD3B6"],
+  ridges: ["#C79AB5", "#936F9E", "#5B4A7D", "#2D2850"],
+};
+const FOREST: Palette = {
+  sky: ["#CDE9E2", "#F7F2D8"],
+  ridges: ["#8DB9A8", "#57917C", "#2F6753", "#173F33"],
+};
+const AUTUMN: Palette = {
+  sky: ["#C6E0E8", "#FDF0C8"],
+  ridges: ["#A9B8A4", "#C2A24E", "#7C7638", "#37452B"],
+};
+const SANDSTONE: Palette = {
+  sky: ["#FED7AA", "#FFF1DC"],
+  ridges: ["#E8A577", "#CC7248", "#9C4628", "#5C2718"],
+};
+const NOON: Palette = {
+  sky: ["#8CC8EE", "#FCEFD9"],
+  ridges: ["#E3BC9A", "#D4905F", "#AE5F38", "#6E3620"],
+};
+const SUNSET: Palette = {
+  sky: ["#E9838A", "#FFD9A0"],
+  ridges: ["#D4837B", "#A95763", "#73364F", "#3D1F38"],
+};
+export const NIGHT: Palette = {
+  sky: ["#0F1B3D", "#4A5C96"],
+  ridges: ["#3A4A7E", "#283763", "#1A2648", "#0C142B"],
+  isNight: true,
+};
+
+export const SCENES: Record<SceneName, Scene> = {
+  peaks: { ridgeShape: "jagged", hasSnow: true, palettes: [ALPINE, DAWN, GLACIER, SUNSET] },
+  lake: {
+    ridgeShape: "jagged",
+    water: "lake",
+    hasSnow: true,
+    hasTrees: true,
+    palettes: [GLACIER, ALPINE, AUTUMN, DAWN],
+  },
+  forest: { ridgeShape: "rolling", hasTrees: true, palettes: [FOREST, DAWN, GLACIER, AUTUMN] },
+  river: {
+    ridgeShape: "rolling",
+    water: "river",
+    hasTrees: true,
+    palettes: [GLACIER, DAWN, AUTUMN, FOREST],
+  },
+  canyon: { ridgeShape: "mesa", water: "river", palettes: [SUNSET, NOON, SANDSTONE, DAWN] },
+  desert: { ridgeShape: "mesa", palettes: [DAWN, SANDSTONE, NOON, SUNSET] },
+};
