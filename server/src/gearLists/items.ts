@@ -1,0 +1,106 @@
+import {
+  DEFAULT_GEAR_CATEGORY,
+  type GearFields,
+  MAX_WEIGHT_GRAMS,
+} from "@trailmuster/contract/gear";
+import { COUNT_LIMITS, TEXT_LIMITS } from "@trailmuster/contract/limits";
+import {
+  AMBIGUOUS_NUMBER,
+  formatWeight,
+  parseNumber,
+  parseWeight,
+  type WeightUnit,
+} from "@trailmuster/contract/weight";
+import { type ItemRow, quoteExcerpt, truncateText } from "./rows";
+import { findNumbers } from "./weightCells";
+
+/** What spreadsheets hold in place of a missing value. */
+const EMPTY_VALUE = /^([-–—?]|n\/?a)?$/i;
+
+interface FieldResult<Value> {
+  value: Value;
+  /** Tells the user how `value` differs from the list. */
+  alteration?: string;
+  /** The original text, which is kept in the item's note. */
+  original?: string;
+}
+
+function readText(label: string, text: string, maxLength: number): FieldResult<string> {
+  const value = truncateText(text, maxLength);
+  return value === text
+    ? { value }
+    : { value, alteration: `The ${label} was shortened.`, original: text };
+}
+
+/** Returns undefined if the quantity is not a number. */
+export function parsePieceCount({ quantity, decimalMark }: ItemRow): number | undefined {
+  if (EMPTY_VALUE.test(quantity)) return 1;
+  return parseNumber(quantity.replace(/^[x×] ?| ?[x×]$/i, ""), decimalMark);
+}
+
+function readQuantity(row: ItemRow): FieldResult<number> {
+  const count = parsePieceCount(row);
+  if (count && Number.isInteger(count) && count <= COUNT_LIMITS.gearQuantity)
+    return { value: count };
+  return {
+    value: 1,
+    alteration: `Quantity ${quoteExcerpt(row.quantity)} became 1, and is kept in the note.`,
+    original: `Quantity: ${row.quantity}`,
+  };
+}
+
+export function isUnitMissing({ weight }: ItemRow): boolean {
+  return weight !== undefined && !weight.unit && Boolean(parseNumber(weight.text));
+}
+
+function readWeight(
+  row: ItemRow,
+  quantity: number,
+  defaultUnit: WeightUnit | undefined,
+): FieldResult<number | null> {
+  const { weight, decimalMark } = row;
+  if (!weight || EMPTY_VALUE.test(weight.text)) return { value: null };
+  const unit = weight.unit ?? defaultUnit;
+  if (!unit && parseNumber(weight.text) !== undefined) return { value: null };
+
+  const excerpt = quoteExcerpt(weight.text);
+  // Keeps the row's total weight when `quantity` differs from the listed one.
+  const scale = (weight.isTotal ? 1 : (parsePieceCount(row) ?? 1)) / quantity;
+  const grams = (parseWeight(weight.text, unit, decimalMark) ?? Number.NaN) * scale;
+  if (Number.isNaN(grams) || grams > MAX_WEIGHT_GRAMS) {
+    const cause = Number.isNaN(grams) ? "couldn't be read" : "comes to over 1,000 kg";
+    return {
+      value: null,
+      alteration: `Weight ${excerpt} ${cause}, and is kept in the note.`,
+      original: `Weight: ${weight.text}`,
+    };
+  }
+  const isAmbiguous =
+    !decimalMark && findNumbers(weight.text).some(number => AMBIGUOUS_NUMBER.test(number));
+  const alteration = `Weight ${excerpt} was read as ${formatWeight(grams / scale, "metric")}.`;
+  return { value: grams || null, alteration: isAmbiguous ? alteration : undefined };
+}
+
+/** Converts `row` to valid fields, and describes each value that had to change. */
+export function buildItem(
+  row: ItemRow,
+  defaultUnit: WeightUnit | undefined,
+): { item: GearFields; alterations: string[] } {
+  const name = readText("name", row.name, TEXT_LIMITS.gearName);
+  const category = readText("category", row.category, TEXT_LIMITS.gearCategory);
+  const quantity = readQuantity(row);
+  const weight = readWeight(row, quantity.value, defaultUnit);
+  const noteParts = [name.original, quantity.original, weight.original, row.note];
+  const note = readText("note", noteParts.filter(Boolean).join("\n"), TEXT_LIMITS.gearNote);
+  return {
+    item: {
+      name: name.value,
+      category: category.value || DEFAULT_GEAR_CATEGORY,
+      quantity: quantity.value,
+      weightGrams: weight.value,
+      note: note.value,
+      everyoneBrings: row.everyoneBrings ?? false,
+    },
+    alterations: [name, category, quantity, weight, note].flatMap(field => field.alteration ?? []),
+  };
+}
