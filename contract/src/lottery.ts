@@ -1,8 +1,4 @@
 import * as z from "zod";
-import { DAY_MS, HOUR_MS } from "./durations";
-
-// The extra hour covers the day on which daylight saving time ends.
-const MAX_DAILY_WINDOW_MS = DAY_MS + HOUR_MS;
 
 export const lotteryWindowSchema = z.object({
   permitId: z.string(),
@@ -58,19 +54,4 @@ export function getLotteryStatus(
     window => window.resultsAt !== null && nowMs < Date.parse(window.resultsAt),
   );
   return awaitingResults ? { kind: "closed", window: awaitingResults } : { kind: "none" };
-}
-
-function isShortWindow({ opensAt, closesAt }: LotteryWindow): boolean {
-  return Date.parse(closesAt) - Date.parse(opensAt) <= MAX_DAILY_WINDOW_MS;
-}
-
-/** True if `window` is one of the short `windows` that open on three or more consecutive days. */
-export function isDailyWindow(window: LotteryWindow, windows: readonly LotteryWindow[]): boolean {
-  if (!isShortWindow(window)) return false;
-  const dayOffsets = new Set(
-    windows
-      .filter(isShortWindow)
-      .map(other => Math.round((Date.parse(other.opensAt) - Date.parse(window.opensAt)) / DAY_MS)),
-  );
-  return [-2, -1, 0].some(first => [first, first + 1, first + 2].every(day => dayOffsets.has(day)));
 }

@@ -4,6 +4,7 @@ import { connectDatabase, type Database } from "../database/connection";
 import { migrateDatabase } from "../database/migrate";
 import { createTripAnnouncer, type TripAnnouncer } from "../live/announcer";
 import type { Mailer } from "../mail/mailer";
+import type { SmsSender } from "../mail/smsSender";
 import type { PermitSource } from "../permits/source";
 import type { Settings } from "./settings";
 
@@ -14,6 +15,7 @@ export interface ServerServices {
   /** `Date` in production. All rules read the time here, never from SQL's now(). */
   clock: { now(): number };
   mailer: Mailer;
+  smsSender?: SmsSender;
   permitSource: PermitSource;
   pushGateway?: PushGateway;
 }

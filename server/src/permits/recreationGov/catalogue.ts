@@ -5,6 +5,7 @@ import {
   facilityIdSchema,
   isAllowedPhotoUrl,
   optionalTextSchema,
+  timeZoneSchema,
   toCoordinates,
   toPermitId,
   toStateCode,
@@ -36,7 +37,7 @@ const recordSchema = z.object({
   longitude: coordinateSchema,
   description: optionalTextSchema,
   preview_image_url: optionalTextSchema,
-  time_zone: optionalTextSchema,
+  time_zone: timeZoneSchema,
 });
 
 function toCatalogueRecord(record: z.infer<typeof recordSchema>, site: Endpoint): CatalogueRecord {
@@ -49,7 +50,7 @@ function toCatalogueRecord(record: z.infer<typeof recordSchema>, site: Endpoint)
     summary: convertHtml(record.description, MAX_SUMMARY_LENGTH),
     ...toCoordinates(record.latitude, record.longitude),
     state: toStateCode(record.state_code) ?? toStateCode(record.addresses[0]?.state_code ?? ""),
-    timeZone: record.time_zone || null,
+    timeZone: record.time_zone,
     previewUrl: isAllowedPhotoUrl(previewUrl, site.baseUrl) ? previewUrl : null,
   };
 }

@@ -4,6 +4,7 @@ import {
   coordinateSchema,
   facilityIdSchema,
   optionalTextSchema,
+  timeZoneSchema,
   toCoordinates,
   toStateCode,
 } from "./fields";
@@ -30,7 +31,7 @@ const payloadSchema = z.object({
     .nullish(),
   latitude: coordinateSchema,
   longitude: coordinateSchema,
-  time_zone: optionalTextSchema,
+  time_zone: timeZoneSchema,
   addresses: z.array(z.object({ state: optionalTextSchema })).catch([]),
   important_dates: z.array(importantDateSchema.nullable().catch(null)).nullish(),
 });
@@ -51,7 +52,7 @@ function toPermitContent(payload: z.infer<typeof payloadSchema>): PermitContent 
     importantDates,
     ...toCoordinates(payload.latitude, payload.longitude),
     state: toStateCode(payload.addresses[0]?.state ?? ""),
-    timeZone: payload.time_zone || null,
+    timeZone: payload.time_zone,
   };
 }
 

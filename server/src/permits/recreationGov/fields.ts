@@ -29,6 +29,17 @@ export const optionalTextSchema = z.string().catch("").transform(cleanText);
 /** Search records hold coordinates as strings, and content as numbers. 0 means unset. */
 export const coordinateSchema = z.coerce.number().catch(0);
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat("en-US", { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z.string().refine(isTimeZone).nullable().catch(null);
+
 export function toPermitId(facilityId: string): string {
   return `FAC-${facilityId}-${facilityId}`;
 }
