@@ -1,0 +1,66 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import type { Message } from "@trailmuster/contract/messages";
+import { memo, type ReactNode, useMemo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { EmptyState } from "@/components/EmptyState";
+import { ScrollContent } from "@/components/ScrollContent";
+import { useProfile } from "@/hooks/useSession";
+import { useTripField } from "@/hooks/useTrips";
+import { Composer } from "./Composer";
+import { MessageActions } from "./MessageActions";
+import { MessageList } from "./MessageList";
+import { excludeBlockedSenders, findSender } from "./senders";
+
+interface ChatTabProps {
+  tripId: string;
+  /** False while another tab or screen covers the chat. */
+  isVisible: boolean;
+}
+
+export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps): ReactNode {
+  const { blockedUsers } = useProfile();
+  const members = useTripField(tripId, "members");
+  const allMessages = useTripField(tripId, "messages");
+  const hasOlderMessages = useTripField(tripId, "hasOlderMessages") ?? false;
+  const listRef = useRef<FlashListRef<Message>>(null);
+  const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
+  const messages = useMemo(
+    () => allMessages && excludeBlockedSenders(allMessages, blockedUsers),
+    [allMessages, blockedUsers],
+  );
+  if (!members || !messages) return null;
+
+  return (
+    <View style={styles.container}>
+      {messages.length > 0 || hasOlderMessages ? (
+        <MessageList
+          listRef={listRef}
+          tripId={tripId}
+          messages={messages}
+          members={members}
+          hasOlderMessages={hasOlderMessages}
+          isVisible={isVisible}
+          onSelect={setSelectedMessage}
+        />
+      ) : (
+        <ScrollContent>
+          <EmptyState
+            landscape="alpine"
+            title="No messages yet"
+            message="Say hello. Anything you write without signal is sent when you're back in range."
+          />
+        </ScrollContent>
+      )}
+      <Composer tripId={tripId} onSend={() => listRef.current?.scrollToEnd({ animated: false })} />
+      {selectedMessage && (
+        <MessageActions
+          message={selectedMessage}
+          senderName={findSender(members, selectedMessage).displayName}
+          onDismiss={() => setSelectedMessage(null)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

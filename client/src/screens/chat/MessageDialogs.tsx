@@ -1,0 +1,116 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { Message } from "@trailmuster/contract/messages";
+import { messageReportSchema } from "@trailmuster/contract/moderation";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { Button } from "@/components/Button";
+import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { Dialog } from "@/components/Dialog";
+import { FieldError } from "@/components/FieldError";
+import { FormTextField } from "@/components/FormTextField";
+import { Text } from "@/components/Text";
+import { getErrorMessage } from "@/core/errorMessage";
+import { useBlockUser, useReportMessage } from "@/hooks/useModeration";
+import { useSync } from "@/hooks/useSync";
+import { useToast } from "@/hooks/useToast";
+
+export interface MessageDialogProps {
+  message: Message;
+  senderName: string;
+  onDismiss(): void;
+}
+
+export function DeleteMessageDialog({ message, onDismiss }: MessageDialogProps): ReactNode {
+  const sync = useSync();
+
+  function deleteMessage(): void {
+    sync.submit({ type: "message.delete", tripId: message.tripId, messageId: message.id });
+    onDismiss();
+  }
+
+  return (
+    <ConfirmDialog
+      title="Delete this message?"
+      message="Nobody in the crew will be able to read it. This can't be undone."
+      confirmLabel="Delete message"
+      destructive
+      onConfirm={deleteMessage}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+export function ReportMessageDialog({
+  message,
+  senderName,
+  onDismiss,
+}: MessageDialogProps): ReactNode {
+  const showToast = useToast();
+  const request = useReportMessage();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(messageReportSchema),
+    defaultValues: { reason: "" },
+  });
+
+  function confirmReport(): void {
+    showToast({ message: "Report sent. Thank you." });
+    onDismiss();
+  }
+
+  const sendReport = handleSubmit(({ reason }) => {
+    if (request.isPending) return;
+    const report = { tripId: message.tripId, messageId: message.id, reason };
+    request.mutate(report, { onSuccess: confirmReport });
+  });
+
+  return (
+    <Dialog
+      title="Report this message?"
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <Button variant="text" label="Cancel" onPress={onDismiss} />
+          <Button label="Send report" loading={request.isPending} onPress={sendReport} />
+        </>
+      }
+    >
+      <Text color="quiet">
+        The message goes to Trailmuster support for review. {senderName} won't be told.
+      </Text>
+      <FormTextField
+        control={control}
+        name="reason"
+        label="What's wrong? (optional)"
+        enterKeyHint="send"
+        onSubmitEditing={() => sendReport()}
+      />
+      <FieldError message={request.error && getErrorMessage(request.error)} />
+    </Dialog>
+  );
+}
+
+export function BlockSenderDialog({
+  message,
+  senderName,
+  onDismiss,
+}: MessageDialogProps): ReactNode {
+  const showToast = useToast();
+  const request = useBlockUser();
+
+  function confirmBlock(): void {
+    showToast({ message: `${senderName} is blocked.` });
+    onDismiss();
+  }
+
+  return (
+    <ConfirmDialog
+      title={`Block ${senderName}?`}
+      message="You won't see their messages in any trip, and they won't be told. You can unblock them in Settings."
+      confirmLabel="Block"
+      destructive
+      request={request}
+      onConfirm={() => request.mutate(message.senderId, { onSuccess: confirmBlock })}
+      onDismiss={onDismiss}
+    />
+  );
+}

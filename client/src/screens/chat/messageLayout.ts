@@ -1,0 +1,56 @@
+import { MINUTE_MS } from "@trailmuster/contract/durations";
+import type { Message } from "@trailmuster/contract/messages";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { formatDay, formatTimestamp } from "@/core/dates";
+
+const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
+const MIN_NOTABLE_DELAY_MS = 15 * MINUTE_MS;
+
+/** A group is a run of messages from one sender, a few minutes apart on the same day. */
+export interface MessageLayout {
+  startsDay: boolean;
+  startsGroup: boolean;
+  endsGroup: boolean;
+}
+
+// Not `!isSameDay`: a queued message follows newer ones, and separators must not go back in time.
+function isOnLaterDay(message: Message, previous: Message): boolean {
+  return differenceInCalendarDays(message.sentAt, previous.sentAt) > 0;
+}
+
+function continuesGroup(message: Message, previous: Message): boolean {
+  return (
+    message.senderId === previous.senderId &&
+    Date.parse(message.sentAt) - Date.parse(previous.sentAt) <= MAX_GROUP_GAP_MS &&
+    !isOnLaterDay(message, previous)
+  );
+}
+
+/** Reads only the adjacent messages, so rendering cost is independent of the chat's length. */
+export function getMessageLayout(
+  previous: Message | undefined,
+  message: Message,
+  next: Message | undefined,
+): MessageLayout {
+  return {
+    startsDay: !previous || isOnLaterDay(message, previous),
+    startsGroup: !previous || !continuesGroup(message, previous),
+    endsGroup: !next || !continuesGroup(next, message),
+  };
+}
+
+export function formatDaySeparator(sentAt: string, nowMs: number): string {
+  const daysAgo = differenceInCalendarDays(nowMs, sentAt);
+  if (daysAgo === 0) return "Today";
+  if (daysAgo === 1) return "Yesterday";
+  return `${format(sentAt, "EEE")}, ${formatDay(sentAt, nowMs)}`;
+}
+
+/** Returns null unless `message` reached the server much later than it was written. */
+export function formatWrittenTime(message: Message, nowMs: number): string | null {
+  if (message.state !== "sent" || !message.writtenAt) return null;
+  const writtenMs = Date.parse(message.writtenAt);
+  if (Date.parse(message.sentAt) - writtenMs < MIN_NOTABLE_DELAY_MS) return null;
+  return `Written ${formatTimestamp(writtenMs, nowMs)}`;
+}

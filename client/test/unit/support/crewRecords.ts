@@ -1,0 +1,35 @@
+import type { Entry } from "@trailmuster/contract/entries";
+import type { Member } from "@trailmuster/contract/members";
+
+export const PERMIT_ID = "FAC-100-100";
+
+/** The member's `userId` equals `displayName`. */
+export function buildMember(displayName: string, fields: Partial<Member> = {}): Member {
+  return {
+    id: `membership-${displayName}`,
+    tripId: "trip",
+    userId: displayName,
+    role: "member",
+    status: "joined",
+    joinedAt: "2027-01-01T00:00:00.000Z",
+    inviteId: null,
+    displayName,
+    avatarUrl: null,
+    ...fields,
+  };
+}
+
+export function buildEntry(userId: string, fields: Partial<Entry> = {}): Entry {
+  return {
+    tripId: "trip",
+    permitId: PERMIT_ID,
+    userId,
+    status: "applied",
+    note: "",
+    acceptBy: null,
+    windowOpensAt: null,
+    updatedAt: "2027-01-01T00:00:00.000Z",
+    deleted: false,
+    ...fields,
+  };
+}
