@@ -1,6 +1,56 @@
-import type { ReactNode } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { type ReactNode, useCallback, useEffect } from "react";
 import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScrollContent } from "@/components/ScrollContent";
+import type { ScreenProps } from "@/core/routes";
+import { useApi } from "@/hooks/useApi";
+import { fetchInvitePreview } from "@/services/invites";
+import { InviteAnswer } from "./InviteAnswer";
+import { InviteCodeForm } from "./InviteCodeForm";
+import { inviteCodeFormSchema } from "./inviteForms";
+import { OfflineNotice } from "./OfflineNotice";
 
-export function InviteAcceptScreen(): ReactNode {
-  return <Screen />;
+export function InviteAcceptScreen({ route, navigation }: ScreenProps<"InviteAccept">): ReactNode {
+  const api = useApi();
+  const routeCode = route.params?.code ?? "";
+  // A link can carry any text, so only a well-formed code goes into a request path.
+  const code = inviteCodeFormSchema.safeParse({ code: routeCode }).data?.code ?? "";
+  const previewQuery = useQuery({
+    queryKey: ["invitePreview", code],
+    queryFn: () => fetchInvitePreview(api, code),
+    enabled: code !== "",
+    gcTime: 0,
+    // Each request for an unknown code counts toward the server's limit on guesses.
+    refetchOnWindowFocus: false,
+  });
+  const preview = previewQuery.data;
+  const joinedTripId = preview?.tripId;
+
+  const openTrip = useCallback(
+    (tripId: string) => navigation.replace("Trip", { tripId, screen: "Overview" }),
+    [navigation],
+  );
+  useEffect(() => {
+    if (joinedTripId) openTrip(joinedTripId);
+  }, [joinedTripId, openTrip]);
+
+  function submitCode(enteredCode: string): void {
+    if (enteredCode === code) previewQuery.refetch({ cancelRefetch: false });
+    else navigation.setParams({ code: enteredCode });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Join a trip" />
+      <OfflineNotice />
+      <ScrollContent>
+        {preview && !joinedTripId ? (
+          <InviteAnswer code={code} preview={preview} onJoin={openTrip} />
+        ) : (
+          <InviteCodeForm submittedCode={routeCode} request={previewQuery} onSubmit={submitCode} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,72 @@
+import alertIcon from "@iconify-icons/mdi/alert-circle-outline";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { getInviteStatus, type InviteSummary } from "@trailmuster/contract/invites";
+import { type ReactNode, useState } from "react";
+import { Banner } from "@/components/Banner";
+import { CardList } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import { Section } from "@/components/Section";
+import { useApi } from "@/hooks/useApi";
+import { useNow } from "@/hooks/useNow";
+import { useSyncStatus } from "@/hooks/useSync";
+import { fetchInvites } from "@/services/invites";
+import type { TripView } from "@/sync/views";
+import { PendingInviteRow } from "./PendingInviteRow";
+import { RevokeInviteDialog } from "./RevokeInviteDialog";
+
+function compareNewestFirst(first: InviteSummary, second: InviteSummary): number {
+  return Date.parse(second.expiresAt) - Date.parse(first.expiresAt);
+}
+
+export function PendingInvites({ view }: { view: TripView }): ReactNode {
+  const api = useApi();
+  const nowMs = useNow();
+  const { isOnline } = useSyncStatus();
+  const [inviteToRevoke, setInviteToRevoke] = useState<InviteSummary | null>(null);
+  const summaries = view.invites
+    .filter(summary => getInviteStatus(summary, nowMs) === "active")
+    .sort(compareNewestFirst);
+
+  // Trip events omit invite codes, so they are fetched whenever the set of invites changes.
+  const invitesQuery = useQuery({
+    queryKey: ["invites", view.trip.id, summaries.map(summary => summary.id)],
+    queryFn: () => fetchInvites(api, view.trip.id),
+    enabled: isOnline && summaries.length > 0,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+
+  return (
+    <Section title="Pending invites">
+      {isOnline && invitesQuery.isError && (
+        <Banner
+          icon={alertIcon}
+          tint="red"
+          message="Couldn't load the invite codes."
+          action={{ label: "Retry", onPress: invitesQuery.refetch }}
+        />
+      )}
+      <CardList>
+        {summaries.length === 0 && (
+          <ListRow
+            title="No pending invites"
+            subtitle="An invite stays here until it's answered or expires."
+          />
+        )}
+        {summaries.map(summary => (
+          <PendingInviteRow
+            key={summary.id}
+            view={view}
+            summary={summary}
+            invite={invitesQuery.data?.find(invite => invite.id === summary.id)}
+            nowMs={nowMs}
+            onRevoke={() => setInviteToRevoke(summary)}
+          />
+        ))}
+      </CardList>
+      {inviteToRevoke && (
+        <RevokeInviteDialog invite={inviteToRevoke} onDismiss={() => setInviteToRevoke(null)} />
+      )}
+    </Section>
+  );
+}
