@@ -1,6 +1,93 @@
+import { useNavigation } from "@react-navigation/native";
+import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
+import { Button } from "@/components/Button";
+import { CardList } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScrollContent } from "@/components/ScrollContent";
+import { Section } from "@/components/Section";
+import { SyncBanner } from "@/components/SyncBanner";
+import { TripGate } from "@/components/TripGate";
+import { listCrewEntries } from "@/core/crewEntries";
+import { findActor } from "@/core/members";
+import type { ScreenProps } from "@/core/routes";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { useSavedPermits } from "@/hooks/useSavedPermits";
+import { useProfile } from "@/hooks/useSession";
+import type { TripView } from "@/sync/views";
+import { EntryRow } from "./EntryRow";
+import { OwnEntrySection } from "./OwnEntrySection";
+import { PermitCard } from "./PermitCard";
+import { TripPermitMenu } from "./TripPermitMenu";
 
-export function TripPermitScreen(): ReactNode {
-  return <Screen />;
+const TITLE = "Lottery entries";
+
+function UnlinkedPermit(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <ScreenHeader title={TITLE} />
+      <ScrollContent>
+        <EmptyState title="Permit not linked" message="This permit is no longer part of the trip.">
+          <Button label="Go back" onPress={navigation.goBack} />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function PermitEntries({ view, permitId }: { view: TripView; permitId: string }): ReactNode {
+  const userId = useProfile().id;
+  const refreshControl = useRefreshControl();
+  const permit = useSavedPermits().get(permitId);
+  const link = view.permits.find(candidate => candidate.permitId === permitId);
+  if (!link) return <UnlinkedPermit />;
+
+  const windows = permit?.windows ?? [];
+  const crewEntries = listCrewEntries(view.members, view.entries, permitId);
+  const ownEntry = crewEntries.find(({ member }) => member.userId === userId);
+  const otherEntries = crewEntries.filter(crewEntry => crewEntry !== ownEntry);
+  return (
+    <Screen>
+      <ScreenHeader title={TITLE} subtitle={view.trip.name}>
+        <TripPermitMenu
+          link={link}
+          hasEntry={ownEntry?.entry !== undefined}
+          canUnlink={isOwnerOrOrganizer(findActor(view.members, userId), link.addedBy)}
+        />
+      </ScreenHeader>
+      <SyncBanner tripId={view.trip.id} />
+      <ScrollContent refreshControl={refreshControl}>
+        <PermitCard link={link} permit={permit} />
+        {ownEntry && (
+          <OwnEntrySection
+            {...ownEntry}
+            link={link}
+            windows={windows}
+            isPending={view.pendingIds.has(permitId)}
+          />
+        )}
+        {otherEntries.length > 0 && (
+          <Section title="Rest of the crew">
+            <CardList>
+              {otherEntries.map(crewEntry => (
+                <EntryRow key={crewEntry.member.userId} {...crewEntry} windows={windows} />
+              ))}
+            </CardList>
+          </Section>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function TripPermitScreen({ route }: ScreenProps<"TripPermit">): ReactNode {
+  const { tripId, permitId } = route.params;
+  return (
+    <TripGate tripId={tripId} title={TITLE}>
+      {view => <PermitEntries view={view} permitId={permitId} />}
+    </TripGate>
+  );
 }

@@ -1,0 +1,42 @@
+import type { Entry } from "@trailmuster/contract/entries";
+import { findLastOpenedWindow, type LotteryWindow } from "@trailmuster/contract/lottery";
+import type { Member } from "@trailmuster/contract/members";
+import { getJoinedMembers } from "@/core/members";
+
+export interface CrewEntry {
+  member: Member;
+  entry: Entry | undefined;
+}
+
+/** Pairs every joined member with their entry for `permitId`, if they have one. */
+export function listCrewEntries(
+  members: readonly Member[],
+  entries: readonly Entry[],
+  permitId: string,
+): CrewEntry[] {
+  return getJoinedMembers(members).map(member => ({
+    member,
+    entry: entries.find(entry => entry.permitId === permitId && entry.userId === member.userId),
+  }));
+}
+
+export function isWin(entry: Entry | undefined): boolean {
+  return entry?.status === "won" || entry?.status === "accepted";
+}
+
+/** A win counts whichever window it belongs to: the permit outlives its lottery. */
+export function listWins(crewEntries: readonly CrewEntry[]): CrewEntry[] {
+  return crewEntries.filter(({ entry }) => isWin(entry));
+}
+
+/** True once a window later than the one that `entry` belongs to has opened. */
+export function isFromEarlierWindow(
+  entry: Entry,
+  windows: readonly LotteryWindow[],
+  nowMs: number,
+): boolean {
+  const lastOpened = findLastOpenedWindow(windows, nowMs);
+  // `windowOpensAt` is null if the entry was saved before any window was known.
+  const entryMs = Date.parse(entry.windowOpensAt ?? entry.updatedAt);
+  return lastOpened !== undefined && entryMs < Date.parse(lastOpened.opensAt);
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Permit } from "@trailmuster/contract/permits";
+import type { TripPermit } from "@trailmuster/contract/tripPermits";
+import type { ReactNode } from "react";
+import { CardList } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import { PermitRow } from "@/components/PermitRow";
+
+interface PermitCardProps {
+  link: TripPermit;
+  /** Undefined until the device has fetched the permit. */
+  permit: Permit | undefined;
+}
+
+export function PermitCard({ link, permit }: PermitCardProps): ReactNode {
+  const navigation = useNavigation();
+  const openPermit = (): void => navigation.navigate("Permit", { permitId: link.permitId });
+  return (
+    <CardList>
+      {permit ? (
+        <PermitRow permit={permit} onPress={openPermit} />
+      ) : (
+        <ListRow title={link.permitName} onPress={openPermit} />
+      )}
+      <ListRow
+        title="Lottery rules"
+        subtitle="Some lotteries allow only one application per group. Check before anyone applies."
+        onPress={openPermit}
+      />
+    </CardList>
+  );
+}
