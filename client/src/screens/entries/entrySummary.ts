@@ -1,14 +1,12 @@
 import { findLastOpenedWindow, type LotteryWindow } from "@trailmuster/contract/lottery";
-import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { type CrewEntry, isFromEarlierWindow, listWins } from "@/core/crewEntries";
 import { formatDay } from "@/core/dates";
+import { formatTimeLeft } from "@/core/lotteryText";
 
 function describeWindowStage(window: LotteryWindow | undefined, nowMs: number): string | null {
   if (!window) return null;
   const { closesAt, resultsAt } = window;
-  if (nowMs < Date.parse(closesAt)) {
-    return `closes in ${formatDistanceStrict(closesAt, nowMs, { roundingMethod: "floor" })}`;
-  }
+  if (nowMs < Date.parse(closesAt)) return formatTimeLeft(closesAt, nowMs);
   if (!resultsAt) return null;
   return nowMs < Date.parse(resultsAt)
     ? `results ${formatDay(resultsAt, nowMs)}`

@@ -46,7 +46,12 @@ export function InviteAcceptScreen({ route, navigation }: ScreenProps<"InviteAcc
       <OfflineNotice />
       <ScrollContent>
         {preview && !joinedTripId ? (
-          <InviteAnswer code={code} preview={preview} onJoin={openTrip} />
+          <InviteAnswer
+            code={code}
+            preview={preview}
+            onJoin={openTrip}
+            onDecline={() => navigation.popTo("Home", { screen: "Trips" })}
+          />
         ) : (
           <InviteCodeForm submittedCode={routeCode} request={previewQuery} onSubmit={submitCode} />
         )}

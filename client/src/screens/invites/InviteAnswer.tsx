@@ -6,7 +6,6 @@ import { EmptyState } from "@/components/EmptyState";
 import { FieldError } from "@/components/FieldError";
 import { getErrorMessage } from "@/core/errorMessage";
 import { useApi } from "@/hooks/useApi";
-import { useReturnToTrips } from "@/hooks/useReturnToTrips";
 import { useSync } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
 import { answerInvite } from "@/services/invites";
@@ -15,12 +14,12 @@ interface InviteAnswerProps {
   code: string;
   preview: InvitePreview;
   onJoin(tripId: string): void;
+  onDecline(): void;
 }
 
-export function InviteAnswer({ code, preview, onJoin }: InviteAnswerProps): ReactNode {
+export function InviteAnswer({ code, preview, onJoin, onDecline }: InviteAnswerProps): ReactNode {
   const api = useApi();
   const sync = useSync();
-  const returnToTrips = useReturnToTrips();
   const showToast = useToast();
   const joinRequest = useMutation({
     mutationFn: () => answerInvite(api, code, "accept"),
@@ -32,7 +31,7 @@ export function InviteAnswer({ code, preview, onJoin }: InviteAnswerProps): Reac
 
   function confirmDecline(): void {
     showToast({ message: "Invite declined. A new one will let you join." });
-    returnToTrips();
+    onDecline();
   }
 
   return (
