@@ -1,6 +1,48 @@
-import type { ReactNode } from "react";
+import type { Trip } from "@trailmuster/contract/trips";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { Screen } from "@/components/Screen";
+import { TripGate } from "@/components/TripGate";
+import type { ScreenProps } from "@/core/routes";
+import { useIsWide } from "@/hooks/useIsWide";
+import { ExitTripDialog } from "./detail/ExitTripDialog";
+import { TripChatPane } from "./detail/TripChat";
+import { TripHeader } from "./detail/TripHeader";
+import { TripTabs } from "./detail/TripTabs";
 
-export function TripScreen(): ReactNode {
-  return <Screen />;
+export function TripScreen({ route, navigation }: ScreenProps<"Trip">): ReactNode {
+  const { tripId } = route.params;
+  const isWide = useIsWide();
+  const [tripToExit, setTripToExit] = useState<Trip | null>(null);
+  return (
+    <>
+      {/* A link to another trip reuses this route. The key discards the previous trip's state. */}
+      <TripGate key={tripId} tripId={tripId} title="Trip">
+        {({ trip, members }) => (
+          <Screen>
+            <View style={styles.panes}>
+              <View style={styles.mainPane}>
+                <TripHeader trip={trip} members={members} onExit={setTripToExit} />
+                <TripTabs tripId={tripId} hasChatTab={!isWide} onExit={setTripToExit} />
+              </View>
+              {isWide && <TripChatPane tripId={tripId} />}
+            </View>
+          </Screen>
+        )}
+      </TripGate>
+      {/* Outside the gate, because the socket can report the lost access before the response. */}
+      {tripToExit && (
+        <ExitTripDialog
+          trip={tripToExit}
+          onSuccess={() => navigation.popTo("Home", { screen: "Trips" })}
+          onDismiss={() => setTripToExit(null)}
+        />
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row" },
+  mainPane: { flex: 1 },
+});

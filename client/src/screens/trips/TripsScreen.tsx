@@ -1,6 +1,51 @@
+import plusIcon from "@iconify-icons/mdi/plus";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { FloatingButton } from "@/components/FloatingButton";
 import { Screen } from "@/components/Screen";
+import { ScrollContent } from "@/components/ScrollContent";
+import { SkeletonList } from "@/components/Skeleton";
+import { SyncBanner } from "@/components/SyncBanner";
+import { TabHeader } from "@/components/TabHeader";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { useTripList } from "@/hooks/useTrips";
+import { TripList } from "./list/TripList";
 
 export function TripsScreen(): ReactNode {
-  return <Screen />;
+  const navigation = useNavigation();
+  const { items, isLoading } = useTripList();
+  const refreshControl = useRefreshControl();
+  const hasTrips = items.length > 0;
+  const openNewTrip = (): void => navigation.navigate("NewTrip");
+  const openCodeEntry = (): void => navigation.navigate("InviteAccept");
+  return (
+    <Screen isTab>
+      <TabHeader title="Trips">
+        {hasTrips && <Button variant="text" compact label="Enter a code" onPress={openCodeEntry} />}
+      </TabHeader>
+      <SyncBanner />
+      {hasTrips ? (
+        <>
+          <TripList items={items} />
+          <FloatingButton icon={plusIcon} label="Create" onPress={openNewTrip} />
+        </>
+      ) : (
+        <ScrollContent refreshControl={refreshControl}>
+          {isLoading ? (
+            <SkeletonList />
+          ) : (
+            <EmptyState
+              title="No trips yet"
+              message="Start one and invite your crew, or join with a code from a friend."
+            >
+              <Button label="Create" onPress={openNewTrip} />
+              <Button variant="text" label="Enter a code" onPress={openCodeEntry} />
+            </EmptyState>
+          )}
+        </ScrollContent>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Trip } from "@trailmuster/contract/trips";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Avatar } from "@/components/Avatar";
+import { Badge } from "@/components/Badge";
+import { CardList } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import { Section } from "@/components/Section";
+import { Text } from "@/components/Text";
+import { radii, type TintName } from "@/core/theme";
+import { useNow } from "@/hooks/useNow";
+import { useProfile } from "@/hooks/useSession";
+import { createStyles } from "@/hooks/useTheme";
+import { useTripField } from "@/hooks/useTrips";
+import { buildCrewList, type CrewEntry, type CrewStatus } from "./crewList";
+import { MemberMenu } from "./MemberMenu";
+
+const STATUS_TINTS: Record<CrewStatus, TintName> = {
+  organizer: "blue",
+  joined: "green",
+  invited: "amber",
+  declined: "neutral",
+};
+
+function InviteeAvatar({ name }: { name: string }): ReactNode {
+  const styles = useStyles();
+  const [initial] = name.toUpperCase();
+  return (
+    <View style={styles.inviteeAvatar}>
+      <Text variant="small" weight="semibold" color="quiet" allowFontScaling={false}>
+        {initial}
+      </Text>
+    </View>
+  );
+}
+
+function CrewRow({ entry, organizerId }: { entry: CrewEntry; organizerId: string }): ReactNode {
+  const profile = useProfile();
+  const { name, status, member } = entry;
+  const canManage = profile.id === organizerId && status === "joined";
+  return (
+    <ListRow
+      title={member?.userId === profile.id ? `${name} (you)` : name}
+      leading={
+        <View aria-hidden>
+          {member ? <Avatar person={member} /> : <InviteeAvatar name={name} />}
+        </View>
+      }
+      trailing={<Badge label={status} tint={STATUS_TINTS[status]} />}
+      control={canManage && member && <MemberMenu member={member} />}
+    />
+  );
+}
+
+export function CrewSection({ trip }: { trip: Trip }): ReactNode {
+  const navigation = useNavigation();
+  const members = useTripField(trip.id, "members") ?? [];
+  const invites = useTripField(trip.id, "invites") ?? [];
+  const entries = buildCrewList(members, invites, useNow());
+  const openInvite = (): void => navigation.navigate("Invite", { tripId: trip.id });
+  return (
+    <Section title="Crew" action={{ label: "Invite", onPress: openInvite }}>
+      <CardList>
+        {entries.map(entry => (
+          <CrewRow key={entry.key} entry={entry} organizerId={trip.organizerId} />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  inviteeAvatar: {
+    width: 32,
+    height: 32,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.outline,
+    borderRadius: radii.round,
+  },
+}));

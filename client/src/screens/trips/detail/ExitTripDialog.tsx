@@ -1,0 +1,45 @@
+import type { Trip } from "@trailmuster/contract/trips";
+import type { ReactNode } from "react";
+import { useApi } from "@/hooks/useApi";
+import { useProfile } from "@/hooks/useSession";
+import { removeMember } from "@/services/members";
+import { deleteTrip } from "@/services/trips";
+import { TripActionDialog } from "./TripActionDialog";
+
+interface ExitTripDialogProps {
+  trip: Trip;
+  onSuccess(): void;
+  onDismiss(): void;
+}
+
+/** A member leaves the trip. The organizer cannot leave, and deletes it. */
+export function ExitTripDialog({ trip, ...callbacks }: ExitTripDialogProps): ReactNode {
+  const api = useApi();
+  const profile = useProfile();
+  if (profile.id === trip.organizerId) {
+    return (
+      <TripActionDialog
+        {...callbacks}
+        tripId={trip.id}
+        title="Delete this trip?"
+        message={`This deletes “${trip.name}” for the whole crew, with its gear, messages, invites and permit links. It can't be undone.`}
+        confirmLabel="Delete"
+        destructive
+        successMessage={`Deleted “${trip.name}”`}
+        sendRequest={() => deleteTrip(api, trip.id)}
+      />
+    );
+  }
+  return (
+    <TripActionDialog
+      {...callbacks}
+      tripId={trip.id}
+      title="Leave this trip?"
+      message="You'll lose access to its gear list and chat, and what you claimed becomes unclaimed. You'd need a new invite to come back."
+      confirmLabel="Leave"
+      destructive
+      successMessage={`You left “${trip.name}”`}
+      sendRequest={() => removeMember(api, trip.id, profile.id)}
+    />
+  );
+}

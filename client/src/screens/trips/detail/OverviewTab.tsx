@@ -1,0 +1,60 @@
+import leaveIcon from "@iconify-icons/mdi/logout";
+import type { Trip } from "@trailmuster/contract/trips";
+import { type ReactNode, useMemo } from "react";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Gallery } from "@/components/Gallery";
+import { ScrollContent } from "@/components/ScrollContent";
+import { Section } from "@/components/Section";
+import { Text } from "@/components/Text";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { useSavedPermits } from "@/hooks/useSavedPermits";
+import { useProfile } from "@/hooks/useSession";
+import { useTripField } from "@/hooks/useTrips";
+import { LinkedPermitsSection } from "@/screens/entries/LinkedPermitsSection";
+import { CrewSection } from "./CrewSection";
+import { PlanCard } from "./PlanCard";
+
+function TripGallery({ tripId }: { tripId: string }): ReactNode {
+  const links = useTripField(tripId, "permits");
+  const savedPermits = useSavedPermits();
+  const permits = useMemo(
+    () => (links ?? []).flatMap(link => savedPermits.get(link.permitId) ?? []),
+    [links, savedPermits],
+  );
+  return <Gallery permits={permits} />;
+}
+
+interface OverviewTabProps {
+  tripId: string;
+  onExit(trip: Trip): void;
+}
+
+export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
+  const profile = useProfile();
+  const trip = useTripField(tripId, "trip");
+  const refreshControl = useRefreshControl();
+  if (!trip) return null;
+  return (
+    <ScrollContent hero={<TripGallery tripId={tripId} />} refreshControl={refreshControl}>
+      <PlanCard trip={trip} />
+      <LinkedPermitsSection tripId={tripId} />
+      <CrewSection trip={trip} />
+      {trip.notes !== "" && (
+        <Section title="Notes">
+          <Card padded>
+            <Text selectable>{trip.notes}</Text>
+          </Card>
+        </Section>
+      )}
+      {trip.organizerId !== profile.id && (
+        <Button
+          variant="outlined"
+          icon={leaveIcon}
+          label="Leave Trip"
+          onPress={() => onExit(trip)}
+        />
+      )}
+    </ScrollContent>
+  );
+}

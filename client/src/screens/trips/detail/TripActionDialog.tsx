@@ -1,0 +1,46 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ComponentProps, ReactNode } from "react";
+import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { useSync, useSyncStatus } from "@/hooks/useSync";
+import { useToast } from "@/hooks/useToast";
+
+interface TripActionDialogProps
+  extends Omit<ComponentProps<typeof ConfirmDialog>, "request" | "onConfirm"> {
+  tripId: string;
+  successMessage: string;
+  sendRequest(): Promise<unknown>;
+  onSuccess?(): void;
+}
+
+/** Confirms and sends a write that cannot wait in the outbox, then refreshes the trip. */
+export function TripActionDialog({
+  tripId,
+  message,
+  successMessage,
+  sendRequest,
+  onSuccess,
+  ...dialogProps
+}: TripActionDialogProps): ReactNode {
+  const sync = useSync();
+  const { isOnline } = useSyncStatus();
+  const showToast = useToast();
+  const request = useMutation({
+    mutationFn: sendRequest,
+    async onSuccess() {
+      dialogProps.onDismiss();
+      onSuccess?.();
+      await sync.refreshTrip(tripId);
+      showToast({ message: successMessage });
+    },
+  });
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      message={
+        isOnline ? message : `${message}\n\nThis needs a connection, and you seem to be offline.`
+      }
+      request={request}
+      onConfirm={request.mutate}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import inviteIcon from "@iconify-icons/mdi/account-plus-outline";
+import calendarIcon from "@iconify-icons/mdi/calendar-plus";
+import sheetIcon from "@iconify-icons/mdi/file-document-outline";
+import leaveIcon from "@iconify-icons/mdi/logout";
+import editIcon from "@iconify-icons/mdi/pencil-outline";
+import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
+import { useNavigation } from "@react-navigation/native";
+import type { Trip } from "@trailmuster/contract/trips";
+import { memo, type ReactNode } from "react";
+import { OverflowMenu } from "@/components/OverflowMenu";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { getJoinedMembers } from "@/core/members";
+import { useNow } from "@/hooks/useNow";
+import { useProfile } from "@/hooks/useSession";
+import type { TripView } from "@/sync/views";
+import { formatTripSubtitle } from "../tripDates";
+import { useShareCalendar } from "./useShareCalendar";
+
+interface TripHeaderProps extends Pick<TripView, "trip" | "members"> {
+  onExit(trip: Trip): void;
+}
+
+export const TripHeader = memo(function TripHeader({
+  trip,
+  members,
+  onExit,
+}: TripHeaderProps): ReactNode {
+  const navigation = useNavigation();
+  const nowMs = useNow();
+  const isOrganizer = useProfile().id === trip.organizerId;
+  const shareCalendar = useShareCalendar(trip);
+  const params = { tripId: trip.id };
+  return (
+    <ScreenHeader
+      title={trip.name}
+      subtitle={formatTripSubtitle(trip, getJoinedMembers(members).length, nowMs)}
+      hideDivider
+    >
+      <OverflowMenu
+        label="Trip options"
+        actions={[
+          isOrganizer && {
+            label: "Edit",
+            icon: editIcon,
+            onPress: () => navigation.navigate("EditTrip", params),
+          },
+          {
+            label: "Invite",
+            icon: inviteIcon,
+            onPress: () => navigation.navigate("Invite", params),
+          },
+          {
+            label: "Trip sheet",
+            icon: sheetIcon,
+            onPress: () => navigation.navigate("TripSheet", params),
+          },
+          { label: "Add to calendar", icon: calendarIcon, onPress: shareCalendar },
+          !isOrganizer && {
+            label: "Leave Trip",
+            icon: leaveIcon,
+            destructive: true,
+            onPress: () => onExit(trip),
+          },
+          isOrganizer && {
+            label: "Delete",
+            icon: deleteIcon,
+            destructive: true,
+            onPress: () => onExit(trip),
+          },
+        ]}
+      />
+    </ScreenHeader>
+  );
+});

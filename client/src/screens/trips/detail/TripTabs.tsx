@@ -1,0 +1,51 @@
+import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
+import type { Trip } from "@trailmuster/contract/trips";
+import { memo, type ReactNode } from "react";
+import { Platform } from "react-native";
+import { FocusBoundary } from "@/components/FocusBoundary";
+import { SyncBanner } from "@/components/SyncBanner";
+import type { TripTabParams } from "@/core/routes";
+import { GearTab } from "@/screens/gear/GearTab";
+import { OverviewTab } from "./OverviewTab";
+import { TripChat } from "./TripChat";
+import { TripTabBar } from "./TripTabBar";
+
+const Tabs = createMaterialTopTabNavigator<TripTabParams>();
+
+// On the web a horizontal drag selects text.
+const SCREEN_OPTIONS = { lazy: true, swipeEnabled: Platform.OS !== "web" };
+// The gallery and the map handle horizontal drags.
+const OVERVIEW_OPTIONS = { swipeEnabled: false };
+
+interface TripTabsProps {
+  tripId: string;
+  hasChatTab: boolean;
+  onExit(trip: Trip): void;
+}
+
+/** Memoized, so that a change to the trip re-renders only the tab that shows it. */
+export const TripTabs = memo(function TripTabs({
+  tripId,
+  hasChatTab,
+  onExit,
+}: TripTabsProps): ReactNode {
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
+      tabBar={props => (
+        <>
+          <TripTabBar {...props} tripId={tripId} />
+          <SyncBanner tripId={tripId} />
+        </>
+      )}
+    >
+      <Tabs.Screen name="Overview" options={OVERVIEW_OPTIONS}>
+        {() => <OverviewTab tripId={tripId} onExit={onExit} />}
+      </Tabs.Screen>
+      <Tabs.Screen name="Gear">{() => <GearTab tripId={tripId} />}</Tabs.Screen>
+      {hasChatTab && <Tabs.Screen name="Chat">{() => <TripChat tripId={tripId} />}</Tabs.Screen>}
+    </Tabs.Navigator>
+  );
+});

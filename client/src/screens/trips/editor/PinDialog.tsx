@@ -1,0 +1,36 @@
+import { type ReactNode, useState } from "react";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Dialog } from "@/components/Dialog";
+import { PinMap } from "@/components/map/PinMap";
+import { Text } from "@/components/Text";
+import { type Coordinates, formatCoordinates } from "@/core/coordinates";
+
+interface PinDialogProps {
+  initialPin: Coordinates | null;
+  onSelect(pin: Coordinates): void;
+  onDismiss(): void;
+}
+
+export function PinDialog({ initialPin, onSelect, onDismiss }: PinDialogProps): ReactNode {
+  const [pin, setPin] = useState(initialPin);
+  return (
+    <Dialog
+      title="Map pin"
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <Button variant="text" label="Cancel" onPress={onDismiss} />
+          <Button label="Use this pin" disabled={!pin} onPress={() => pin && onSelect(pin)} />
+        </>
+      }
+    >
+      <Card>
+        <PinMap pin={pin} height={320} onPress={setPin} />
+      </Card>
+      <Text variant="small" color="quiet" aria-live="polite">
+        {pin ? formatCoordinates(pin) : "Tap the map to drop a pin."}
+      </Text>
+    </Dialog>
+  );
+}

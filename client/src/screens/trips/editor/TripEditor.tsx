@@ -1,0 +1,96 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { TripFields } from "@trailmuster/contract/trips";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { useForm } from "react-hook-form";
+import { Platform, StyleSheet, View } from "react-native";
+import { Button } from "@/components/Button";
+import { FormTextField } from "@/components/FormTextField";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScrollContent } from "@/components/ScrollContent";
+import { UnsavedChangesGuard } from "@/components/UnsavedChangesGuard";
+import { spacing } from "@/core/theme";
+import { DateRangeField } from "./DateRangeField";
+import { PinField } from "./PinField";
+import { TripTypeField } from "./TripTypeField";
+import { buildFormValues, type TripFormValues, tripFormSchema } from "./tripForm";
+
+interface TripEditorProps {
+  title: string;
+  initialFields: TripFields;
+  /** Resolves to false if the change could not be stored, which keeps the editor open. */
+  onSave(fields: TripFields): Promise<boolean>;
+  /** Called after a save, once the unsaved-changes guard is off. */
+  onSaved(): void;
+}
+
+export function TripEditor({ title, initialFields, onSave, onSaved }: TripEditorProps): ReactNode {
+  const { control, handleSubmit, trigger, formState } = useForm<
+    TripFormValues,
+    unknown,
+    TripFields
+  >({
+    resolver: zodResolver(tripFormSchema),
+    defaultValues: buildFormValues(initialFields),
+  });
+  const [isSaved, setIsSaved] = useState(false);
+  const isBusy = formState.isSubmitting || isSaved;
+
+  const notifySaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (isSaved) notifySaved();
+  }, [isSaved]);
+
+  async function submitForm(): Promise<void> {
+    if (isBusy) return;
+    await handleSubmit(async fields => setIsSaved(await onSave(fields)))();
+  }
+
+  // On a phone, Done only closes the keyboard, which covers the fields that remain.
+  const submitOnEnter = Platform.select({ web: submitForm });
+
+  return (
+    <Screen>
+      <ScreenHeader title={title}>
+        <Button label="Save" compact disabled={isBusy} onPress={submitForm} style={styles.save} />
+      </ScreenHeader>
+      <ScrollContent>
+        <View style={styles.form}>
+          <FormTextField
+            control={control}
+            name="name"
+            label="Trip name"
+            returnKeyType="done"
+            onSubmitEditing={submitOnEnter}
+          />
+          <TripTypeField control={control} />
+          <DateRangeField control={control} onChange={() => trigger(["startDate", "endDate"])} />
+          <FormTextField
+            control={control}
+            name="locationText"
+            label="Location (optional)"
+            placeholder="Trailhead, campground or put-in"
+            returnKeyType="done"
+            onSubmitEditing={submitOnEnter}
+          />
+          <PinField control={control} onSubmitEditing={submitOnEnter} />
+          <FormTextField
+            control={control}
+            name="notes"
+            label="Notes (optional)"
+            placeholder="Meeting time, route, who is driving"
+            multiline
+            style={styles.notes}
+          />
+        </View>
+      </ScrollContent>
+      <UnsavedChangesGuard isDirty={formState.isDirty && !isSaved} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  save: { marginRight: spacing.md, paddingHorizontal: spacing.lg },
+  form: { gap: spacing.lg },
+  notes: { minHeight: 140 },
+});

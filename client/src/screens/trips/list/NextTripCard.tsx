@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import type { TripPermit } from "@trailmuster/contract/tripPermits";
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AvatarStack } from "@/components/Avatar";
+import { Badge } from "@/components/Badge";
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { Landscape } from "@/components/Landscape";
+import { PendingMark } from "@/components/PendingMark";
+import { ProgressBar } from "@/components/ProgressBar";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { formatDateRange } from "@/core/dates";
+import { countPacked } from "@/core/gearProgress";
+import { getJoinedMembers } from "@/core/members";
+import { radii, spacing } from "@/core/theme";
+import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
+import { useSavedPermits } from "@/hooks/useSavedPermits";
+import { useTrip } from "@/hooks/useTrips";
+import type { TripListItem, TripView } from "@/sync/views";
+import { formatCountdown } from "../tripDates";
+import type { TripRowProps } from "./TripRow";
+import { UnreadMessages } from "./UnreadMessages";
+
+/** Transparent until the photo loads, so that the trip type's landscape shows without signal. */
+function PermitPhoto({ links }: { links: readonly TripPermit[] }): ReactNode {
+  const permits = useSavedPermits();
+  const [url] = links.flatMap(link => permits.get(link.permitId)?.photoUrls ?? []);
+  if (!url) return null;
+  return <Image source={url} alt="" accessibilityLabel="" style={StyleSheet.absoluteFill} />;
+}
+
+function CrewProgress({ item, view }: { item: TripListItem; view: TripView | null }): ReactNode {
+  const crew = getJoinedMembers(view?.members ?? []);
+  const crewUserIds = crew.map(member => member.userId);
+  const { packedCount, totalCount } = countPacked(view?.gear ?? [], crewUserIds);
+  return (
+    <View style={styles.progress}>
+      {totalCount > 0 && (
+        <View aria-hidden>
+          <ProgressBar label="Packed" value={packedCount} total={totalCount} />
+        </View>
+      )}
+      <View style={[styles.row, styles.crewRow]}>
+        <AvatarStack people={crew} />
+        <Text variant="caption" color="quiet" style={styles.fill}>
+          {item.memberCount} going{totalCount > 0 && ` · ${packedCount}/${totalCount} packed`}
+        </Text>
+        {item.unreadCount > 0 && <UnreadMessages count={item.unreadCount} />}
+      </View>
+    </View>
+  );
+}
+
+/** Paints from the list item at once. Photo, avatars and progress follow when the trip loads. */
+export function NextTripCard({ item, nowMs }: TripRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { trip } = item;
+  const tripState = useTrip(trip.id);
+  const view = tripState.status === "ready" ? tripState.view : null;
+  const { label, icon, landscape } = TRIP_TYPE_DETAILS[trip.type];
+  const dates = formatDateRange(trip.startDate, trip.endDate, nowMs);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate("Trip", { tripId: trip.id, screen: "Overview" })}
+      style={styles.target}
+    >
+      <Card>
+        <View style={styles.cover}>
+          <Landscape name={landscape} />
+          {view && <PermitPhoto links={view.permits} />}
+        </View>
+        <View style={styles.details}>
+          <View style={[styles.row, styles.titleRow]}>
+            <Text weight="semibold" style={styles.title}>
+              {trip.name}
+            </Text>
+            <Badge label={formatCountdown(trip, nowMs)} tint="blue" />
+          </View>
+          <View style={styles.row}>
+            <View role="img" aria-label={label}>
+              <Icon icon={icon} size={16} />
+            </View>
+            <Text variant="caption" color="quiet" numberOfLines={2} style={styles.fill}>
+              {trip.locationText ? `${dates} · ${trip.locationText}` : dates}
+            </Text>
+          </View>
+          {item.isPending && <PendingMark />}
+          <CrewProgress item={item} view={view} />
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { borderRadius: radii.card },
+  cover: { width: "100%", aspectRatio: 2.6 },
+  details: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  titleRow: { flexWrap: "wrap", columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: "55%" },
+  progress: { gap: spacing.sm, marginTop: spacing.sm },
+  crewRow: { minHeight: 32, gap: spacing.sm },
+  fill: { flex: 1 },
+});

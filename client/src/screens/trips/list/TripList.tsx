@@ -1,0 +1,61 @@
+import { type ReactElement, type ReactNode, useMemo } from "react";
+import { SectionList, type SectionListRenderItemInfo, StyleSheet, View } from "react-native";
+import { CardSegment } from "@/components/Card";
+import { FLOATING_BUTTON_INSET } from "@/components/FloatingButton";
+import { Section } from "@/components/Section";
+import { getLocalDate } from "@/core/dates";
+import { sizes, spacing } from "@/core/theme";
+import { useNow } from "@/hooks/useNow";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+import type { TripListItem } from "@/sync/views";
+import { NextTripCard } from "./NextTripCard";
+import { TripRow } from "./TripRow";
+import { buildTripSections, type TripSection } from "./tripSections";
+
+// SectionList, because FlashList would add to the web's first bundle.
+export function TripList({ items }: { items: readonly TripListItem[] }): ReactNode {
+  const nowMs = useNow();
+  const refreshControl = useRefreshControl();
+  const today = getLocalDate(nowMs);
+  const sections = useMemo(() => buildTripSections(items, today), [items, today]);
+
+  function renderTrip({
+    item,
+    index,
+    section,
+  }: SectionListRenderItemInfo<TripListItem, TripSection>): ReactElement {
+    if (section.key === "next") return <NextTripCard item={item} nowMs={nowMs} />;
+    return (
+      <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
+        <TripRow item={item} nowMs={nowMs} />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={item => item.trip.id}
+      renderItem={renderTrip}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.sectionHeader}>
+          {section.title && <Section title={section.title} />}
+        </View>
+      )}
+      stickySectionHeadersEnabled={false}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: "100%",
+    maxWidth: sizes.contentWidth,
+    alignSelf: "center",
+    paddingHorizontal: spacing.lg,
+    paddingBottom: FLOATING_BUTTON_INSET,
+  },
+  sectionHeader: { paddingTop: spacing.md },
+});

@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { PendingMark } from "@/components/PendingMark";
+import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
+import type { TripListItem } from "@/sync/views";
+import { formatTripSubtitle } from "../tripDates";
+import { UnreadMessages } from "./UnreadMessages";
+
+export interface TripRowProps {
+  item: TripListItem;
+  nowMs: number;
+}
+
+export const TripRow = memo(function TripRow({ item, nowMs }: TripRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { trip, memberCount, unreadCount, isPending } = item;
+  const { label, icon, tint } = TRIP_TYPE_DETAILS[trip.type];
+  return (
+    <ListRow
+      title={trip.name}
+      subtitle={formatTripSubtitle(trip, memberCount, nowMs)}
+      leading={
+        <View role="img" aria-label={label}>
+          <IconTile icon={icon} tint={tint} />
+        </View>
+      }
+      trailing={unreadCount > 0 ? <UnreadMessages count={unreadCount} /> : undefined}
+      onPress={() => navigation.navigate("Trip", { tripId: trip.id, screen: "Overview" })}
+    >
+      {isPending && <PendingMark />}
+    </ListRow>
+  );
+});
