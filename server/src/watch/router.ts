@@ -1,3 +1,38 @@
+import { findProviderPermitId, permitIdSchema } from "@trailmuster/contract/permitId";
+import { newWatchSchema, watchPatchSchema } from "@trailmuster/contract/watch";
+import * as z from "zod";
 import type { Router } from "../core/router";
+import { listWatchItems, setWatchNotify, unwatchPermit, watchPermit } from "./service";
 
-export const watchRouter: Router = async () => {};
+const watchParamsSchema = z.object({
+  permitId: permitIdSchema.transform(findProviderPermitId).pipe(z.string()),
+});
+
+export const watchRouter: Router = async (app, { context }) => {
+  app.get("/watch", async ({ caller }) => ({
+    items: await listWatchItems(context, caller.userId),
+  }));
+
+  app.post("/watch", { schema: { body: newWatchSchema } }, async ({ caller, body }, reply) => {
+    const item = await watchPermit(context, caller, body.permitId);
+    return reply.code(item ? 201 : 204).send(item);
+  });
+
+  app.patch(
+    "/watch/:permitId",
+    { schema: { params: watchParamsSchema, body: watchPatchSchema } },
+    async ({ caller, params, body }, reply) => {
+      const item = await setWatchNotify(context, caller, params.permitId, body.notify);
+      return reply.code(item ? 200 : 204).send(item);
+    },
+  );
+
+  app.delete(
+    "/watch/:permitId",
+    { schema: { params: watchParamsSchema } },
+    async ({ caller, params }, reply) => {
+      await unwatchPermit(context, caller, params.permitId);
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,65 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@trailmuster/contract/durations";
+import type { AppContext } from "../core/context";
+import { toInstant } from "../database/columns";
+import { composeAlertMail } from "./alertMail";
+import {
+  claimDeliveries,
+  completeDeliveries,
+  type Delivery,
+  rescheduleDelivery,
+} from "./deliveryRepository";
+
+// Their product is the number of simultaneous SMTP connections. With more than one worker, a
+// stalled send delays no other batch.
+const BATCH_SIZE = 10;
+const WORKER_COUNT = 2;
+// Longer than any send. After a crash, the claimed alerts become due again when it ends.
+const LEASE_MS = 2 * MINUTE_MS;
+const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 6 * HOUR_MS;
+
+async function sendAlert(context: AppContext, delivery: Delivery): Promise<void> {
+  const { pushGateway, mailer, settings, clock } = context;
+  if (Date.parse(delivery.expiresAt) <= clock.now()) return;
+  if (pushGateway && delivery.pushInstallationId !== null) {
+    await pushGateway.send(delivery.userId, delivery.title, delivery.body, delivery.permitId);
+  } else if (delivery.emailAlerts) {
+    await mailer.send(composeAlertMail(settings.PUBLIC_URL, delivery));
+  }
+}
+
+/** Returns false if the send failed, after scheduling its retry. */
+async function attemptDelivery(context: AppContext, delivery: Delivery): Promise<boolean> {
+  try {
+    await sendAlert(context, delivery);
+    return true;
+  } catch (error) {
+    const { id, permitId, attemptCount } = delivery;
+    context.logger.warn({ err: error, permitId, attemptCount }, "alert delivery failed");
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS);
+    await rescheduleDelivery(context.db, id, toInstant(context.clock.now() + delayMs));
+    return false;
+  }
+}
+
+/** Returns the number of alerts attempted. */
+async function deliverBatch(context: AppContext, dueBy: string): Promise<number> {
+  const leaseEndsAt = toInstant(context.clock.now() + LEASE_MS);
+  const deliveries = await claimDeliveries(context.db, { dueBy, leaseEndsAt, limit: BATCH_SIZE });
+  const results = await Promise.all(deliveries.map(item => attemptDelivery(context, item)));
+  const completedIds = deliveries.filter((_, index) => results[index]).map(item => item.id);
+  if (completedIds.length > 0) await completeDeliveries(context.db, completedIds);
+  return deliveries.length;
+}
+
+/** Attempts each alert that is due now, once. `signal` stops it after the batches in progress. */
+export async function deliverDueAlerts(context: AppContext, signal?: AbortSignal): Promise<void> {
+  const dueBy = toInstant(context.clock.now());
+  async function runWorker(): Promise<void> {
+    while (!signal?.aborted) {
+      const attemptedCount = await deliverBatch(context, dueBy);
+      if (attemptedCount < BATCH_SIZE) return;
+    }
+  }
+  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
+}

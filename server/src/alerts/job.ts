@@ -1,0 +1,82 @@
+import { type Subscription, selectAlertEvents } from "@trailmuster/contract/alertAudience";
+import {
+  type AlertEvent,
+  isEventDue,
+  listAlertEvents,
+  RESULTS_PERIOD_MS,
+} from "@trailmuster/contract/alertEvents";
+import { composeAlertText } from "@trailmuster/contract/alertText";
+import type { Permit } from "@trailmuster/contract/permits";
+import type { AppContext } from "../core/context";
+import { withAdvisoryLock } from "../database/advisoryLock";
+import { toInstant } from "../database/columns";
+import { refetchLotteryFeedWithRetries } from "../permits/lotteryFeed";
+import { findPermits } from "../permits/repository";
+import { deliverDueAlerts } from "./delivery";
+import { findAcceptDeadlines, findRecentWindows } from "./eventRepository";
+import { insertAlerts } from "./repository";
+import { readSubscriptionPages } from "./subscriptionRepository";
+
+function groupRecipients(
+  events: AlertEvent[],
+  subscriptions: Map<string, Subscription>,
+  nowMs: number,
+): Map<AlertEvent, string[]> {
+  const userIdsByEvent = new Map(events.map((event): [AlertEvent, string[]] => [event, []]));
+  for (const [userId, subscription] of subscriptions) {
+    for (const event of selectAlertEvents(events, subscription, nowMs)) {
+      userIdsByEvent.get(event)?.push(userId);
+    }
+  }
+  return userIdsByEvent;
+}
+
+async function queuePermitAlerts(
+  { db }: AppContext,
+  permit: Permit,
+  events: AlertEvent[],
+  nowMs: number,
+): Promise<void> {
+  for await (const subscriptions of readSubscriptionPages(db, permit.id)) {
+    for (const [event, userIds] of groupRecipients(events, subscriptions, nowMs)) {
+      if (userIds.length === 0) continue;
+      const text = composeAlertText(event, permit.timeZone ?? "UTC");
+      await insertAlerts(db, { ...event, ...text, createdAt: toInstant(nowMs) }, userIds);
+    }
+  }
+}
+
+async function queueDueAlerts(context: AppContext): Promise<void> {
+  const { db, clock } = context;
+  const nowMs = clock.now();
+  // No event stays due for longer than the results do.
+  const since = toInstant(nowMs - RESULTS_PERIOD_MS);
+  const recentWindows = await findRecentWindows(db, since);
+  const recentDeadlines = await findAcceptDeadlines(db, since);
+  const permitIds = new Set([...recentWindows, ...recentDeadlines].map(row => row.permitId));
+  for (const permit of await findPermits(db, [...permitIds])) {
+    const windows = recentWindows.filter(window => window.permitId === permit.id);
+    const deadlines = recentDeadlines.filter(deadline => deadline.permitId === permit.id);
+    const events = listAlertEvents({ ...permit, windows }, deadlines, nowMs);
+    const dueEvents = events.filter(event => isEventDue(event, nowMs));
+    if (dueEvents.length > 0) await queuePermitAlerts(context, permit, dueEvents, nowMs);
+  }
+}
+
+/** Refetches the lottery feed and queues the alerts that are due. Runs never overlap. */
+export function checkLotteries(context: AppContext): Promise<void> {
+  return withAdvisoryLock(context.settings.DATABASE_URL, "trailmuster_alerts", async () => {
+    try {
+      await refetchLotteryFeedWithRetries(context);
+    } catch (error) {
+      context.logger.warn({ err: error }, "lottery feed unavailable, using the saved windows");
+    }
+    await queueDueAlerts(context);
+  });
+}
+
+/** Runs the hourly job to completion in this process, delivery included. */
+export async function runAlertJob(context: AppContext): Promise<void> {
+  await checkLotteries(context);
+  await deliverDueAlerts(context);
+}

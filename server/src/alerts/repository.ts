@@ -1,0 +1,78 @@
+import type { Alert } from "@trailmuster/contract/alerts";
+import { desc, eq, inArray, lt, sql } from "drizzle-orm";
+import type { Executor } from "../database/connection";
+import { definePreparedQuery } from "../database/preparedQuery";
+import { profiles } from "../profiles/models";
+import { watchItems } from "../watch/models";
+import { alerts, toAlert } from "./models";
+
+const MAX_LISTED_ALERTS = 200;
+
+const findAlertsQuery = definePreparedQuery(executor =>
+  executor
+    .select()
+    .from(alerts)
+    .where(eq(alerts.userId, sql.placeholder("userId")))
+    .orderBy(desc(alerts.createdAt), alerts.id)
+    .limit(MAX_LISTED_ALERTS)
+    .prepare("find_alerts"),
+);
+
+/** Returns the user's newest alerts, newest first. */
+export async function findAlerts(executor: Executor, userId: string): Promise<Alert[]> {
+  const rows = await findAlertsQuery(executor).execute({ userId });
+  return rows.map(toAlert);
+}
+
+/**
+ * Queues `alert` for each of `userIds` that does not have it, and sets `lastNotifiedWindow` in the
+ * same statement. The row lock skips an account that is being deleted instead of failing the batch.
+ */
+export async function insertAlerts(
+  executor: Executor,
+  alert: Omit<Alert, "id">,
+  userIds: string[],
+): Promise<void> {
+  const { permitId, kind, opensAt, expiresAt, title, body, createdAt } = alert;
+  await executor.execute(sql`
+    with inserted as (
+      insert into ${alerts}
+        (user_id, permit_id, kind, opens_at, expires_at, title, body, created_at, next_attempt_at)
+      select id, ${permitId}, ${kind}, ${opensAt}, ${expiresAt}, ${title}, ${body}, ${createdAt}, ${createdAt}
+      from ${profiles}
+      where id = any(${sql.param(userIds)})
+      for key share
+      on conflict do nothing
+      returning user_id, kind
+    )
+    update ${watchItems}
+    set last_notified_window = ${opensAt}
+    where permit_id = ${permitId}
+      and user_id = any(array(select user_id from inserted where kind = 'opens'))
+  `);
+}
+
+export async function deleteAlertsExpiredBefore(executor: Executor, cutoff: string): Promise<void> {
+  await executor.delete(alerts).where(lt(alerts.expiresAt, cutoff));
+}
+
+export async function updatePushInstallation(
+  tx: Executor,
+  userId: string,
+  pushInstallationId: string,
+): Promise<void> {
+  await tx.update(profiles).set({ pushInstallationId }).where(eq(profiles.id, userId));
+}
+
+/** Turns e-mail alerts off for the recipient of `alertId`. Returns false if there is no such alert. */
+export async function disableEmailAlerts(executor: Executor, alertId: string): Promise<boolean> {
+  const recipientIds = executor
+    .select({ userId: alerts.userId })
+    .from(alerts)
+    .where(eq(alerts.id, alertId));
+  const { rowCount } = await executor
+    .update(profiles)
+    .set({ emailAlerts: false })
+    .where(inArray(profiles.id, recipientIds));
+  return rowCount === 1;
+}

@@ -1,0 +1,31 @@
+import { DAY_MS } from "@trailmuster/contract/durations";
+import { idSchema } from "@trailmuster/contract/primitives";
+import type { Caller } from "../core/caller";
+import type { AppContext } from "../core/context";
+import { toInstant } from "../database/columns";
+import { writeOnce } from "../idempotency/service";
+import {
+  deleteAlertsExpiredBefore,
+  disableEmailAlerts,
+  updatePushInstallation,
+} from "./repository";
+
+// An e-mail's unsubscribe link works for as long as its alert is kept.
+const RETENTION_MS = 365 * DAY_MS;
+
+export function registerPushInstallation(
+  context: AppContext,
+  caller: Caller,
+  token: string,
+): Promise<void> {
+  return writeOnce(context, caller, tx => updatePushInstallation(tx, caller.userId, token));
+}
+
+/** Returns false if `alertId` is malformed, as in a truncated link, or unknown. */
+export async function unsubscribeRecipient({ db }: AppContext, alertId: string): Promise<boolean> {
+  return idSchema.safeParse(alertId).success && disableEmailAlerts(db, alertId);
+}
+
+export function deleteOldAlerts({ db, clock }: AppContext): Promise<void> {
+  return deleteAlertsExpiredBefore(db, toInstant(clock.now() - RETENTION_MS));
+}

@@ -1,0 +1,14 @@
+import { deleteOldAlerts } from "../alerts/service";
+import { deleteExpiredCodes } from "../auth/codes";
+import { deleteExpiredSessions } from "../auth/sessions";
+import type { AppContext } from "../core/context";
+import { deleteExpiredRateLimits } from "../core/rateLimit";
+import { deleteExpiredIdempotencyKeys } from "../idempotency/service";
+
+export async function deleteExpiredRows(context: AppContext): Promise<void> {
+  await deleteExpiredCodes(context);
+  await deleteExpiredSessions(context);
+  await deleteExpiredRateLimits(context);
+  await deleteExpiredIdempotencyKeys(context);
+  await deleteOldAlerts(context);
+}

@@ -1,0 +1,90 @@
+import { createLimitError, createNotFoundError } from "@trailmuster/contract/errors";
+import { COUNT_LIMITS } from "@trailmuster/contract/limits";
+import { sortWatchlist, type WatchItem } from "@trailmuster/contract/watch";
+import type { Caller } from "../core/caller";
+import type { AppContext } from "../core/context";
+import { toInstant } from "../database/columns";
+import type { Executor } from "../database/connection";
+import { writeOnce } from "../idempotency/service";
+import { findPermits } from "../permits/repository";
+import { requirePermit } from "../permits/service";
+import type { WatchItemRow } from "./models";
+import {
+  deleteWatchRow,
+  findWatchRow,
+  findWatchRows,
+  insertWatchRow,
+  lockWatchlist,
+  updateWatchNotify,
+  type WatchKey,
+} from "./repository";
+
+async function attachPermits(executor: Executor, rows: WatchItemRow[]): Promise<WatchItem[]> {
+  const permitIds = rows.map(row => row.permitId);
+  const permits = await findPermits(executor, permitIds);
+  const permitsById = new Map(permits.map(permit => [permit.id, permit]));
+  return rows.flatMap(row => {
+    const permit = permitsById.get(row.permitId);
+    return permit ? { ...row, permit } : [];
+  });
+}
+
+async function findWatchItem(executor: Executor, key: WatchKey): Promise<WatchItem | undefined> {
+  const row = await findWatchRow(executor, key);
+  if (!row) return undefined;
+  const [item] = await attachPermits(executor, [row]);
+  return item;
+}
+
+export async function listWatchItems(
+  { db, clock }: AppContext,
+  userId: string,
+): Promise<WatchItem[]> {
+  const rows = await findWatchRows(db, userId);
+  return sortWatchlist(await attachPermits(db, rows), clock.now());
+}
+
+/** Returns undefined for a repeated request whose watch has since been removed. */
+export async function watchPermit(
+  context: AppContext,
+  caller: Caller,
+  permitId: string,
+): Promise<WatchItem | undefined> {
+  const permit = await requirePermit(context, permitId);
+  const key = { userId: caller.userId, permitId: permit.id };
+  await writeOnce(context, caller, async tx => {
+    await lockWatchlist(tx, caller.userId);
+    const rows = await findWatchRows(tx, caller.userId);
+    if (rows.some(row => row.permitId === permit.id)) return;
+    if (rows.length >= COUNT_LIMITS.watchesPerUser) {
+      throw createLimitError(
+        `You can watch up to ${COUNT_LIMITS.watchesPerUser} permits. Unwatch one to make room.`,
+      );
+    }
+    await insertWatchRow(tx, key, toInstant(context.clock.now()));
+  });
+  return findWatchItem(context.db, key);
+}
+
+/** Returns undefined for a repeated request whose watch has since been removed. */
+export async function setWatchNotify(
+  context: AppContext,
+  caller: Caller,
+  permitId: string,
+  notify: boolean,
+): Promise<WatchItem | undefined> {
+  const key = { userId: caller.userId, permitId };
+  await writeOnce(context, caller, async tx => {
+    const isWatched = await updateWatchNotify(tx, key, notify);
+    if (!isWatched) throw createNotFoundError("That permit is no longer on your watchlist.");
+  });
+  return findWatchItem(context.db, key);
+}
+
+export function unwatchPermit(
+  context: AppContext,
+  caller: Caller,
+  permitId: string,
+): Promise<void> {
+  return writeOnce(context, caller, tx => deleteWatchRow(tx, { userId: caller.userId, permitId }));
+}
