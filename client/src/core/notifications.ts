@@ -1,0 +1,28 @@
+/** `unsupported` is a browser without the Notification API. */
+export type NotificationPermissionStatus = "granted" | "denied" | "undetermined" | "unsupported";
+
+export interface LocalNotification {
+  /** Scheduling an `id` again replaces its pending request. */
+  id: string;
+  title: string;
+  body: string;
+  /** The permit that a tap opens. */
+  permitId?: string;
+}
+
+/** The operating system's or the browser's notifications. */
+export interface NotificationCenter {
+  getPermission(): Promise<NotificationPermissionStatus>;
+  requestPermission(): Promise<NotificationPermissionStatus>;
+  /** Absent in a browser, whose settings a page cannot open. */
+  openSettings?(): Promise<void>;
+  show(notification: LocalNotification): Promise<void>;
+  /** `atMs` must be in the future. */
+  schedule(notification: LocalNotification, atMs: number): Promise<void>;
+  listPendingIds(): Promise<string[]>;
+  cancel(id: string): Promise<void>;
+  /** Removes pending and displayed notifications. */
+  clear(): Promise<void>;
+  /** Also reports the tap that launched the app. Returns a function that removes `listener`. */
+  addTapListener(listener: (permitId: string) => void): () => void;
+}
