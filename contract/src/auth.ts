@@ -1,7 +1,15 @@
 import * as z from "zod";
+import { SECOND_MS } from "./durations";
 import { profileSchema } from "./profiles";
 
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_VALIDITY_MINUTES = 10;
+export const CODE_RESEND_INTERVAL_MS = 30 * SECOND_MS;
+export const MIN_PASSWORD_LENGTH = 10;
+const MAX_PASSWORD_LENGTH = 128;
+
 const INVALID_EMAIL_MESSAGE = "Enter a valid e-mail address.";
+const INVALID_CODE_MESSAGE = "Enter the six-digit code.";
 
 export const emailSchema = z
   .string(INVALID_EMAIL_MESSAGE)
@@ -9,6 +17,49 @@ export const emailSchema = z
   .toLowerCase()
   .max(254, INVALID_EMAIL_MESSAGE)
   .pipe(z.email(INVALID_EMAIL_MESSAGE));
+
+export const signInCodeSchema = z
+  .string(INVALID_CODE_MESSAGE)
+  .overwrite(code => code.replace(/[\s-]/g, ""))
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), INVALID_CODE_MESSAGE);
+
+export const passwordSchema = z.string("Enter your password.").min(1);
+
+// Not `countCharacters`: a password is never trimmed.
+export const newPasswordSchema = z
+  .string("Enter a new password.")
+  .refine(
+    password => Array.from(password).length >= MIN_PASSWORD_LENGTH,
+    `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  )
+  .refine(
+    password => Array.from(password).length <= MAX_PASSWORD_LENGTH,
+    `Use at most ${MAX_PASSWORD_LENGTH} characters.`,
+  );
+
+/** Body of `POST /auth/start`. */
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+/** Body of `POST /auth/verify`. */
+export const credentialsSchema = z
+  .object({
+    email: emailSchema,
+    code: signInCodeSchema.optional(),
+    password: passwordSchema.optional(),
+  })
+  .refine(
+    ({ code, password }) => (code === undefined) !== (password === undefined),
+    "Enter either a code or a password.",
+  );
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+/** Body of `PUT /me/password`. Replacing a password takes `currentPassword` or a fresh `code`. */
+export const passwordChangeSchema = z.object({
+  password: newPasswordSchema,
+  currentPassword: passwordSchema.optional(),
+  code: signInCodeSchema.optional(),
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), profile: profileSchema });
 export type Session = z.infer<typeof sessionSchema>;

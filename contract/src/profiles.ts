@@ -2,6 +2,9 @@ import * as z from "zod";
 import { TEXT_LIMITS } from "./limits";
 import { createRequiredTextSchema } from "./text";
 
+/** The width and height of a stored avatar. */
+export const AVATAR_SIZE_PIXELS = 256;
+
 export const unitSystemSchema = z.enum(["us", "metric"]);
 export type UnitSystem = z.infer<typeof unitSystemSchema>;
 

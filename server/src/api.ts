@@ -10,14 +10,22 @@ import { entriesRouter } from "./entries/router";
 import { gearRouter } from "./gear/router";
 import { gearListsRouter } from "./gearLists/router";
 import { invitesRouter } from "./invites/router";
-import { changesRouter, socketRouter } from "./live/router";
+import { changesRouter } from "./live/router";
 import { membersRouter } from "./members/router";
 import { moderationRouter } from "./moderation/router";
 import { permitsRouter } from "./permits/router";
 import { profilesRouter, publicProfilesRouter } from "./profiles/router";
+import { socketRouter } from "./sockets/router";
 import { tripPermitsRouter } from "./tripPermits/router";
 import { tripsRouter } from "./trips/router";
 import { watchRouter } from "./watch/router";
+
+const API_HEADERS = {
+  [API_MARKER_HEADER]: "1",
+  "cache-control": "no-store",
+  "content-security-policy": "default-src 'none'; frame-ancestors 'none'",
+  "x-content-type-options": "nosniff",
+};
 
 // socketRouter authenticates after the upgrade, so that a refusal can carry a close code.
 const PUBLIC_ROUTERS = [
@@ -55,7 +63,7 @@ const signedInRouter: Router = async (app, { context }) => {
 
 export const apiRouter: Router = async (app, { context }) => {
   app.addHook("onRequest", (_request, reply, done) => {
-    reply.header(API_MARKER_HEADER, "1").header("cache-control", "no-store");
+    reply.headers(API_HEADERS);
     done();
   });
   for (const router of PUBLIC_ROUTERS) app.register(router, { context });

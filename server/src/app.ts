@@ -12,18 +12,32 @@ import { validatorCompiler } from "fastify-type-provider-zod";
 import { apiRouter } from "./api";
 import type { AppContext } from "./core/context";
 import { handleError } from "./core/errors";
+import { acceptEmptyJsonBodies } from "./core/jsonBody";
+import { RequestLogController } from "./core/requestLog";
 import { webRouter } from "./web/router";
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+// The time allowed for receiving a request, which bounds connections that trickle a body.
+const RECEIVE_TIMEOUT_MS = 60_000;
+
+/** Fastify's own `true` trusts every hop, including the entries that a client forges. */
+function isNearestProxy(_address: string, hopIndex: number): boolean {
+  return hopIndex === 0;
+}
 
 /** `plugins` are registered before the routes, so that they can observe them. */
 export function buildApp(context: AppContext, plugins: FastifyPluginAsync[]): FastifyInstance {
   const loggerInstance: FastifyBaseLogger = context.logger;
+  const { TRUST_PROXY } = context.settings;
   const app = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
+    trustProxy: TRUST_PROXY === true ? isNearestProxy : TRUST_PROXY,
+    requestTimeout: RECEIVE_TIMEOUT_MS,
     bodyLimit: BYTE_LIMITS.requestBody,
     frameworkErrors: handleError,
   });
+  acceptEmptyJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {

@@ -1,15 +1,17 @@
+import type { IncomingHttpHeaders } from "node:http";
 import { createInvalidInputError } from "@trailmuster/contract/errors";
 import { IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
 import type { FastifyRequest } from "fastify";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { hashText } from "../core/hash";
+import { consumeUserRequest } from "../core/rateLimit";
 import { authenticateToken } from "./sessions";
 
 const IDEMPOTENCY_KEY_FORMAT = /^[\x20-\x7e]{1,255}$/;
 
-export function getBearerToken(request: FastifyRequest): string | undefined {
-  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+export function getBearerToken({ headers }: { headers: IncomingHttpHeaders }): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(headers.authorization ?? "")?.[1];
 }
 
 function getIdempotency(request: FastifyRequest): Caller["idempotency"] {
@@ -26,5 +28,6 @@ export async function authenticateRequest(
   request: FastifyRequest,
 ): Promise<void> {
   const caller = await authenticateToken(context, getBearerToken(request));
+  await consumeUserRequest(context, caller.userId);
   request.caller = { ...caller, idempotency: getIdempotency(request) };
 }

@@ -1,5 +1,31 @@
+import {
+  codeRequestSchema,
+  credentialsSchema,
+  passwordChangeSchema,
+} from "@trailmuster/contract/auth";
+import { getClientNetwork } from "../core/clientNetwork";
 import type { Router } from "../core/router";
+import { sendCode } from "./codes";
+import { setPassword, signIn, signOut } from "./service";
 
-export const publicAuthRouter: Router = async () => {};
+export const publicAuthRouter: Router = async (app, { context }) => {
+  app.post("/auth/start", { schema: { body: codeRequestSchema } }, async (request, reply) => {
+    await sendCode(context, request.body.email, getClientNetwork(request));
+    return reply.code(204).send();
+  });
 
-export const authRouter: Router = async () => {};
+  app.post("/auth/verify", { schema: { body: credentialsSchema } }, request =>
+    signIn(context, request.body, getClientNetwork(request)),
+  );
+};
+
+export const authRouter: Router = async (app, { context }) => {
+  app.post("/auth/sign-out", async ({ caller }, reply) => {
+    await signOut(context, caller);
+    return reply.code(204).send();
+  });
+
+  app.put("/me/password", { schema: { body: passwordChangeSchema } }, request =>
+    setPassword(context, request.caller, request.body, getClientNetwork(request)),
+  );
+};

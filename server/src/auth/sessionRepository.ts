@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, lt, ne, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
 import { sessions } from "./models";
@@ -31,4 +31,21 @@ export async function updateLastUsedAt(
   lastUsedAt: string,
 ): Promise<void> {
   await executor.update(sessions).set({ lastUsedAt }).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function deleteSession(executor: Executor, tokenHash: string): Promise<void> {
+  await executor.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function deleteOtherSessions(
+  executor: Executor,
+  { userId, tokenHash }: Pick<SessionRow, "userId" | "tokenHash">,
+): Promise<void> {
+  await executor
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, tokenHash)));
+}
+
+export async function deleteSessionsUsedBefore(executor: Executor, cutoff: string): Promise<void> {
+  await executor.delete(sessions).where(lt(sessions.lastUsedAt, cutoff));
 }

@@ -5,7 +5,12 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { hashText } from "../core/hash";
 import { toInstant } from "../database/columns";
-import { findSession, insertSession, updateLastUsedAt } from "./sessionRepository";
+import {
+  deleteSessionsUsedBefore,
+  findSession,
+  insertSession,
+  updateLastUsedAt,
+} from "./sessionRepository";
 
 const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 // Avoids a write on every request.
@@ -35,4 +40,8 @@ export async function authenticateToken(
   if (idleMs > LAST_USE_RESOLUTION_MS)
     await updateLastUsedAt(context.db, session.tokenHash, toInstant(nowMs));
   return { userId: session.userId, tokenHash: session.tokenHash };
+}
+
+export function deleteExpiredSessions({ db, clock }: AppContext): Promise<void> {
+  return deleteSessionsUsedBefore(db, toInstant(clock.now() - SESSION_IDLE_TIMEOUT_MS));
 }

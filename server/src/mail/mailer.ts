@@ -5,10 +5,12 @@ export interface Mail {
   html?: string;
   /** Kept the same across retries, so that receivers can discard a duplicate. */
   messageId?: string;
-  /** Sent as RFC 8058 one-click unsubscribe headers. */
+  /** Marks bulk mail. Sent as RFC 8058 one-click unsubscribe headers. */
   unsubscribeUrl?: string;
 }
 
 export interface Mailer {
   send(mail: Mail): Promise<void>;
+  /** Closes pooled connections, which would keep the process alive. */
+  close?(): void;
 }

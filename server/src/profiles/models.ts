@@ -1,4 +1,5 @@
-import { boolean, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { Profile } from "@trailmuster/contract/profiles";
+import { boolean, customType, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
 
 export const profiles = pgTable("profiles", {
@@ -14,3 +15,34 @@ export const profiles = pgTable("profiles", {
     .default("us"),
   createdAt: instant().notNull(),
 });
+export type ProfileRow = typeof profiles.$inferSelect;
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
+
+export const avatars = pgTable("avatars", {
+  /** Random and new for each upload, so that the URL is unguessable and can be cached for good. */
+  id: uuid().primaryKey(),
+  userId: uuid()
+    .notNull()
+    .unique()
+    .references(() => profiles.id, { onDelete: "cascade" }),
+  jpeg: bytea().notNull(),
+});
+export type AvatarRow = typeof avatars.$inferSelect;
+
+export function toProfile(row: ProfileRow, blockedUsers: Profile["blockedUsers"]): Profile {
+  return {
+    id: row.id,
+    // The server is its own identity provider, so the subject is the profile's id.
+    authSubject: row.id,
+    email: row.email,
+    displayName: row.displayName,
+    avatarUrl: row.avatarUrl,
+    pushInstallationId: row.pushInstallationId,
+    hasPassword: row.passwordHash !== null,
+    emailAlerts: row.emailAlerts,
+    unitSystem: row.unitSystem,
+    blockedUsers,
+    createdAt: row.createdAt,
+  };
+}

@@ -1,3 +1,23 @@
+import compress from "@fastify/compress";
+import helmet from "@fastify/helmet";
 import type { Router } from "../core/router";
+import { getSupportEmail } from "../core/settings";
+import { appLinksRouter } from "./appLinks";
+import { sendPage } from "./page";
+import { buildAccountDeletionPage, buildPrivacyPage } from "./privacyPages";
+import { buildHelmetOptions } from "./securityHeaders";
+import { webAppRouter } from "./webApp";
 
-export const webRouter: Router = async () => {};
+// helmet and compress are registered in this scope only, so that API requests do not run them.
+export const webRouter: Router = async (app, { context }) => {
+  await app.register(helmet, buildHelmetOptions(context.settings));
+  await app.register(compress, { encodings: ["br", "gzip"], globalDecompression: false });
+
+  const supportEmail = getSupportEmail(context.settings);
+  app.get("/privacy", (_request, reply) => sendPage(reply, buildPrivacyPage(supportEmail)));
+  app.get("/delete-account", (_request, reply) =>
+    sendPage(reply, buildAccountDeletionPage(supportEmail)),
+  );
+  app.register(appLinksRouter, { context });
+  app.register(webAppRouter, { context });
+};

@@ -1,0 +1,13 @@
+import * as z from "zod";
+import { TEXT_LIMITS } from "./limits";
+import { createTextSchema } from "./text";
+
+/** Body of `POST /trips/:tripId/messages/:messageId/report`. */
+export const messageReportSchema = z.object({
+  reason: createTextSchema("Reason", TEXT_LIMITS.message).optional(),
+});
+
+export interface MessageReport extends z.infer<typeof messageReportSchema> {
+  tripId: string;
+  messageId: string;
+}

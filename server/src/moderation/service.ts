@@ -1,0 +1,104 @@
+import { HOUR_MS } from "@trailmuster/contract/durations";
+import {
+  ApiError,
+  createInvalidInputError,
+  createNotFoundError,
+} from "@trailmuster/contract/errors";
+import { DELETED_ACCOUNT_NAME } from "@trailmuster/contract/members";
+import type { MessageReport } from "@trailmuster/contract/moderation";
+import type { Profile } from "@trailmuster/contract/profiles";
+import type { MessageRow } from "../chat/models";
+import { requireMessage } from "../chat/service";
+import type { Caller } from "../core/caller";
+import type { AppContext } from "../core/context";
+import { consumeLimit, type RateLimit, refundLimit } from "../core/rateLimit";
+import { getSupportEmail } from "../core/settings";
+import { toInstant } from "../database/columns";
+import { writeOnce } from "../idempotency/service";
+import { requireTripAccess } from "../live/access";
+import { renderMail } from "../mail/layout";
+import type { Mail } from "../mail/mailer";
+import { findProfile } from "../profiles/repository";
+import { getProfile } from "../profiles/service";
+import { deleteBlock, hasReport, hasSharedTrip, insertBlock, insertReport } from "./repository";
+
+const REPORTS_PER_USER: RateLimit = {
+  name: "reports_per_user",
+  maxCount: 30,
+  windowMs: HOUR_MS,
+  message: "You have sent a lot of reports.",
+};
+
+async function buildReportMail(
+  context: AppContext,
+  reporterId: string,
+  message: MessageRow,
+  reason: string | undefined,
+): Promise<Mail> {
+  const reporter = await getProfile(context, reporterId);
+  const sender = await findProfile(context.db, message.senderId);
+  return {
+    to: getSupportEmail(context.settings),
+    subject: "A Trailmuster message was reported",
+    ...renderMail({
+      heading: "A message was reported",
+      paragraphs: [
+        `Message: ${message.deleted ? "(deleted by its sender)" : message.text}`,
+        `Sent by: ${sender?.displayName ?? DELETED_ACCOUNT_NAME} (user ${message.senderId})`,
+        `Reported by: ${reporter.displayName} (${reporter.email})`,
+        `Reason: ${reason || "none given"}`,
+      ],
+      footer: `Message ${message.id} in trip ${message.tripId}, sent ${toInstant(message.createdStamp)}.`,
+    }),
+  };
+}
+
+export async function reportMessage(
+  context: AppContext,
+  caller: Caller,
+  { tripId, messageId, reason }: MessageReport,
+): Promise<void> {
+  await requireTripAccess(context.db, tripId, caller.userId);
+  const message = await requireMessage(context.db, tripId, messageId);
+  const row = { reporterId: caller.userId, messageId };
+  if (await hasReport(context.db, row)) return;
+  await consumeLimit(context, REPORTS_PER_USER, caller.userId);
+
+  // The report is recorded after the mail is sent, so that a failed send can be retried.
+  const mail = await buildReportMail(context, caller.userId, message, reason);
+  try {
+    await context.mailer.send(mail);
+  } catch (error) {
+    context.logger.error({ err: error }, "message report delivery failed");
+    await refundLimit(context, REPORTS_PER_USER, caller.userId);
+    throw new ApiError(503, "mail_unavailable", "We couldn't send your report. Please try again.");
+  }
+  await writeOnce(context, caller, tx => insertReport(tx, row));
+}
+
+export async function blockUser(
+  context: AppContext,
+  caller: Caller,
+  blockedUserId: string,
+): Promise<Profile> {
+  const { userId } = caller;
+  if (blockedUserId === userId) throw createInvalidInputError("You can't block yourself.");
+  await writeOnce(context, caller, async tx => {
+    // The answer holds the blocked user's name, which a stranger must not learn from an id.
+    const isKnown =
+      (await hasSharedTrip(tx, userId, blockedUserId)) && (await findProfile(tx, blockedUserId));
+    if (!isKnown) throw createNotFoundError("That person couldn't be found.");
+    await insertBlock(tx, { userId, blockedUserId });
+  });
+  return getProfile(context, userId);
+}
+
+export async function unblockUser(
+  context: AppContext,
+  caller: Caller,
+  blockedUserId: string,
+): Promise<Profile> {
+  const { userId } = caller;
+  await writeOnce(context, caller, tx => deleteBlock(tx, { userId, blockedUserId }));
+  return getProfile(context, userId);
+}

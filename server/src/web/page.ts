@@ -1,0 +1,82 @@
+import escapeHtml from "escape-html";
+import type { FastifyReply } from "fastify";
+import { match, P } from "ts-pattern";
+import { brandColors as colors } from "../core/brandColors";
+
+/** A string is a paragraph. Every field is plain text, which the layout escapes. */
+type PageBlock =
+  | string
+  | { heading: string }
+  | { items: string[] }
+  | { linkLabel: string; url: string }
+  /** A button that POSTs an empty form to the page's own URL. */
+  | { submitLabel: string };
+
+export interface Page {
+  title: string;
+  blocks: PageBlock[];
+}
+
+const CONTENT_SECURITY_POLICY =
+  "default-src 'none'; style-src 'unsafe-inline'; img-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'";
+
+const STYLE_SHEET = `
+body { max-width: 680px; margin: 0 auto; padding: 16px; background: ${colors.page}; color: ${colors.text};
+  font: 1rem/1.55 system-ui, sans-serif; overflow-wrap: anywhere }
+a { display: inline-block; padding: 10px 0; color: ${colors.accent}; font-weight: 600 }
+header a { margin: 0 4px 8px; font-size: 1.25rem; font-weight: 700; text-decoration: none }
+main { padding: 24px; border: 1px solid ${colors.line}; border-radius: 12px; background: ${colors.card} }
+h1 { margin: 0 0 12px; font-size: 1.75rem; line-height: 1.25 }
+h2 { margin: 28px 0 8px; font-size: 1.25rem }
+p, ul { margin: 8px 0 }
+ul { padding-left: 20px }
+li { margin: 6px 0 }
+button { min-height: 48px; margin-top: 12px; padding: 0 20px; border: 0; border-radius: 8px;
+  background: ${colors.accent}; color: ${colors.onAccent}; font: inherit; font-weight: 600; cursor: pointer }`;
+
+function renderBlock(block: PageBlock): string {
+  return match(block)
+    .with(P.string, text => `<p>${escapeHtml(text)}</p>`)
+    .with({ heading: P.string }, ({ heading }) => `<h2>${escapeHtml(heading)}</h2>`)
+    .with(
+      { items: P.array() },
+      ({ items }) => `<ul>${items.map(item => `<li>${escapeHtml(item)}</li>`).join("")}</ul>`,
+    )
+    .with(
+      { url: P.string },
+      ({ linkLabel, url }) =>
+        `<div><a href="${escapeHtml(url)}">${escapeHtml(linkLabel)}</a></div>`,
+    )
+    .with(
+      { submitLabel: P.string },
+      ({ submitLabel }) => `<form method="post"><button>${escapeHtml(submitLabel)}</button></form>`,
+    )
+    .exhaustive();
+}
+
+function renderPage({ title, blocks }: Page): string {
+  return `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escapeHtml(title)} · Trailmuster</title>
+<style>${STYLE_SHEET}</style>
+</head>
+<body>
+<header><a href="/">Trailmuster</a></header>
+<main>
+<h1>${escapeHtml(title)}</h1>
+${blocks.map(renderBlock).join("\n")}
+</main>
+</body>
+</html>`;
+}
+
+/** Sends a server-rendered page, which needs neither scripts nor a session. */
+export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
+  return reply
+    .type("text/html; charset=utf-8")
+    .header("content-security-policy", CONTENT_SECURITY_POLICY)
+    .send(renderPage(page));
+}

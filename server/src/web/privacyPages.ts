@@ -1,0 +1,68 @@
+import type { Page } from "./page";
+
+const DELETED_DATA =
+  "Deleting your account at once erases your e-mail address, name, photo, password, messages, lottery entries, watchlist and alerts. You leave every trip, and gear you claimed becomes unclaimed.";
+const RETAINED_DATA =
+  "Each trip you organize passes to its longest-standing member, or is deleted if nobody else has joined. Trip details and gear items you added stay with the crew, without your name. Backups, and reports already mailed to support, keep their copies until they are discarded.";
+
+export function buildPrivacyPage(supportEmail: string): Page {
+  return {
+    title: "Privacy",
+    blocks: [
+      "Trailmuster has no ads, no subscriptions and no tracking. We keep what the app needs to work, and sell none of it.",
+      { heading: "Linked to your account" },
+      {
+        items: [
+          "Your e-mail address, to sign you in and send the permit alerts you ask for. Other people in the app never see it.",
+          "Your name and photo. Your crews see them, and anyone with an invite code sees the trip's name and its organizer's name. Photos are shrunk and lose their location tags.",
+          "Your trips with their map pins, invites, gear, chat messages and lottery entries. The members of each trip see them. They are not end-to-end encrypted.",
+          "Your watchlist, alerts, settings, the people you block and which messages you reported.",
+          "An account id, when each sign-in was last used, and a notification id if your phone registers for push. Passwords, sign-in codes and sign-in tokens are kept only as hashes.",
+        ],
+      },
+      { heading: "Not linked to you" },
+      {
+        items: [
+          "Your device's location is read only when you tap to center a map. It is not sent to us, unless you then save that spot as a trip's pin.",
+          "Crash reports hold the kind of error, where in the code it happened, the app's version and the platform. They carry no account id and nothing you wrote. You can turn them off in Settings.",
+          "To limit abuse we count sign-in attempts and crash reports under a hash of the network or e-mail address, for two days at most. The app's server logs hold no addresses, searches or messages.",
+        ],
+      },
+      { heading: "On your device" },
+      "Trips, permits and unsent changes are saved on your device so that they work with no signal. Signing out removes them. We set no cookies.",
+      { heading: "Who else receives data" },
+      {
+        items: [
+          "Our mail provider delivers your sign-in codes and alerts.",
+          "Google receives your network address and the area shown when a map is on screen. Its map software may collect device identifiers and usage data under Google's own privacy policy.",
+          "Permit photos load from Recreation.gov and its agencies, which see your network address. Your searches are not passed on to them.",
+          "When someone reports a message, our support staff receive its text, its sender's name and id, and the reporter's name, address and reason.",
+        ],
+      },
+      { heading: "Your choices" },
+      "In Settings you can download your data, turn off e-mail alerts and crash reports, and delete your account.",
+      DELETED_DATA,
+      RETAINED_DATA,
+      { linkLabel: "How to delete your account", url: "/delete-account" },
+      { heading: "Contact" },
+      { linkLabel: supportEmail, url: `mailto:${supportEmail}` },
+    ],
+  };
+}
+
+export function buildAccountDeletionPage(supportEmail: string): Page {
+  return {
+    title: "Delete your account",
+    blocks: [
+      "You can delete your Trailmuster account in the app, or here on the web with nothing to install. Sign in, open Settings and choose Delete account.",
+      { linkLabel: "Open Settings", url: "/app/settings" },
+      { heading: "What is deleted" },
+      DELETED_DATA,
+      { heading: "What stays" },
+      RETAINED_DATA,
+      { heading: "Can't sign in?" },
+      "Write to us from the address of your account.",
+      { linkLabel: supportEmail, url: `mailto:${supportEmail}` },
+    ],
+  };
+}
