@@ -1,6 +1,20 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/Screen";
+import { Button } from "@/components/Button";
+import { ProfileForm } from "@/components/ProfileForm";
+import { useSessionActions } from "@/hooks/useSession";
+import { AuthHeading } from "./AuthHeading";
+import { AuthLayout } from "./AuthLayout";
 
 export function ProfileSetupScreen(): ReactNode {
-  return <Screen />;
+  const { signOut } = useSessionActions();
+  return (
+    <AuthLayout landscape="forest">
+      <AuthHeading
+        title="Set up your profile"
+        message="What does your crew call you? A photo is optional."
+      />
+      <ProfileForm submitLabel="Continue" />
+      <Button variant="text" label="Use a different e-mail" onPress={signOut} />
+    </AuthLayout>
+  );
 }

@@ -1,6 +1,66 @@
+import type { Profile } from "@trailmuster/contract/profiles";
 import type { ReactNode } from "react";
+import { Avatar } from "@/components/Avatar";
+import { Button } from "@/components/Button";
+import { CardList } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
+import { FieldError } from "@/components/FieldError";
+import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScrollContent } from "@/components/ScrollContent";
+import { Text } from "@/components/Text";
+import { getErrorMessage } from "@/core/errorMessage";
+import { useProfileMutation } from "@/hooks/useProfileMutation";
+import { useProfile } from "@/hooks/useSession";
+import { unblockUser } from "@/services/moderation";
+
+function BlockedUserRow({ id, displayName }: Profile["blockedUsers"][number]): ReactNode {
+  const unblock = useProfileMutation(unblockUser);
+  return (
+    <ListRow
+      title={displayName}
+      leading={<Avatar person={{ userId: id, displayName, avatarUrl: null }} />}
+      control={
+        <Button
+          variant="text"
+          compact
+          label="Unblock"
+          aria-label={`Unblock ${displayName}`}
+          loading={unblock.isPending}
+          onPress={() => unblock.mutate(id)}
+        />
+      }
+    >
+      <FieldError message={unblock.error && getErrorMessage(unblock.error)} />
+    </ListRow>
+  );
+}
 
 export function BlockedUsersScreen(): ReactNode {
-  return <Screen />;
+  const { blockedUsers } = useProfile();
+  return (
+    <Screen>
+      <ScreenHeader title="Blocked people" />
+      <ScrollContent>
+        {blockedUsers.length === 0 ? (
+          <EmptyState
+            title="Nobody is blocked"
+            message="To block someone, open one of their messages in a trip's chat."
+          />
+        ) : (
+          <>
+            <Text variant="small" color="quiet">
+              You don't see their messages. They aren't told, and they stay in your trips.
+            </Text>
+            <CardList>
+              {blockedUsers.map(user => (
+                <BlockedUserRow key={user.id} {...user} />
+              ))}
+            </CardList>
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
 }

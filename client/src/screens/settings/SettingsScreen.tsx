@@ -1,6 +1,67 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import Constants from "expo-constants";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Avatar } from "@/components/Avatar";
+import { CardList } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
+import { ScrollContent } from "@/components/ScrollContent";
+import { Section } from "@/components/Section";
+import { TabHeader } from "@/components/TabHeader";
+import { Text } from "@/components/Text";
+import { spacing } from "@/core/theme";
+import { useProfile } from "@/hooks/useSession";
+import { AlertsSection } from "./AlertsSection";
+import { DeleteAccountDialog } from "./DeleteAccountDialog";
+import { PrivacySection } from "./PrivacySection";
+import { SignOutDialog } from "./SignOutDialog";
+import { UnitsSection } from "./UnitsSection";
 
 export function SettingsScreen(): ReactNode {
-  return <Screen />;
+  const navigation = useNavigation();
+  const { id: userId, displayName, avatarUrl, email, hasPassword } = useProfile();
+  const [openDialog, setOpenDialog] = useState<"signOut" | "deleteAccount" | null>(null);
+  const closeDialog = (): void => setOpenDialog(null);
+  return (
+    <Screen isTab>
+      <TabHeader title="Settings" />
+      <ScrollContent>
+        <CardList>
+          <ListRow
+            title={displayName}
+            subtitle={email}
+            leading={<Avatar person={{ userId, displayName, avatarUrl }} size={52} />}
+            onPress={() => navigation.navigate("EditProfile")}
+          />
+          <ListRow
+            title={hasPassword ? "Change password" : "Set a password"}
+            subtitle={hasPassword ? undefined : "Sign in without waiting for a code"}
+            onPress={() => navigation.navigate("Password")}
+          />
+        </CardList>
+        <AlertsSection />
+        <UnitsSection />
+        <PrivacySection />
+        <Section title="Account">
+          <CardList>
+            <ListRow title="Sign out" trailing={null} onPress={() => setOpenDialog("signOut")} />
+            <ListRow
+              title="Delete account"
+              titleColor="error"
+              trailing={null}
+              onPress={() => setOpenDialog("deleteAccount")}
+            />
+          </CardList>
+        </Section>
+        <Text variant="caption" color="quiet" style={styles.version}>
+          Trailmuster {Constants.expoConfig?.version} · No ads. No subscriptions.
+        </Text>
+      </ScrollContent>
+      {openDialog === "signOut" && <SignOutDialog onDismiss={closeDialog} />}
+      {openDialog === "deleteAccount" && <DeleteAccountDialog onDismiss={closeDialog} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ version: { marginVertical: spacing.sm, textAlign: "center" } });

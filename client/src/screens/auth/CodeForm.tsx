@@ -1,0 +1,71 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { signInCodeSchema } from "@trailmuster/contract/auth";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import * as z from "zod";
+import { Button } from "@/components/Button";
+import { FormTextField } from "@/components/FormTextField";
+import { ResendCodeButton } from "@/components/ResendCodeButton";
+import { getErrorMessage } from "@/core/errorMessage";
+import { CODE_INPUT_PROPS } from "@/core/inputProps";
+import { fontFamilies, spacing, typography } from "@/core/theme";
+import { useSignIn } from "./useSignIn";
+
+const formSchema = z.object({ code: signInCodeSchema });
+
+interface CodeFormProps {
+  email: string;
+  onChangeEmail(): void;
+}
+
+export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
+  const signIn = useSignIn();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { code: "" },
+  });
+  const submitForm = handleSubmit(({ code }) => {
+    if (!signIn.isPending) signIn.mutate({ email, code });
+  });
+
+  const completeCode = signInCodeSchema.safeParse(useWatch({ control, name: "code" })).data;
+  const submitCompleteCode = useEffectEvent(submitForm);
+  useEffect(() => {
+    if (completeCode) submitCompleteCode();
+  }, [completeCode]);
+
+  return (
+    <>
+      <FormTextField
+        {...CODE_INPUT_PROPS}
+        control={control}
+        name="code"
+        label="Code"
+        autoFocus
+        hint="No e-mail? Check your spam folder."
+        onSubmitEditing={() => submitForm()}
+        error={signIn.error && completeCode ? getErrorMessage(signIn.error) : undefined}
+        style={styles.code}
+      />
+      <Button label="Sign in" loading={signIn.isPending} onPress={submitForm} />
+      <ResendCodeButton email={email} />
+      <Button
+        variant="text"
+        label="Use a different e-mail"
+        onPress={onChangeEmail}
+        style={styles.lastAction}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: typography.title.fontSize,
+    letterSpacing: spacing.sm,
+    textAlign: "center",
+  },
+  lastAction: { marginTop: -spacing.lg },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { match } from "ts-pattern";
+import { Badge } from "@/components/Badge";
+import { CardList } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import { Section } from "@/components/Section";
+import { Switch } from "@/components/Switch";
+import { useNotificationPermission } from "@/hooks/useNotificationPermission";
+import { usePreference } from "./usePreference";
+
+function NotificationRow(): ReactNode {
+  const { status, request, openSettings } = useNotificationPermission();
+  const rowProps = match(status)
+    .with("loading", () => ({}))
+    .with("granted", () => ({
+      subtitle: "Allowed on this device",
+      trailing: <Badge label="On" tint="green" />,
+    }))
+    .with("undetermined", () => ({
+      subtitle: "Allow them on this device",
+      trailing: <Badge label="Off" />,
+      onPress: request,
+    }))
+    .with("denied", () => ({
+      subtitle: "Allow them in your device's settings",
+      trailing: <Badge label="Blocked" tint="amber" />,
+      onPress: openSettings,
+    }))
+    .with("unsupported", () => ({ subtitle: "Not available in this browser" }))
+    .exhaustive();
+  return <ListRow title="Notifications" {...rowProps} />;
+}
+
+export function AlertsSection(): ReactNode {
+  const [emailAlerts, setEmailAlerts] = usePreference("emailAlerts");
+  return (
+    <Section title="Permit alerts">
+      <CardList>
+        <NotificationRow />
+        <ListRow
+          title="E-mail alerts"
+          subtitle="Lottery openings, deadlines and results"
+          control={<Switch label="E-mail alerts" checked={emailAlerts} onChange={setEmailAlerts} />}
+        />
+      </CardList>
+    </Section>
+  );
+}

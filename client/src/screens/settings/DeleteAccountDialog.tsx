@@ -1,0 +1,36 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { useApi } from "@/hooks/useApi";
+import { useToast } from "@/hooks/useToast";
+import { deleteAccount } from "@/services/account";
+import { useSignOut } from "./useSignOut";
+
+const MESSAGE = [
+  "Your profile, messages and watchlist are erased, and gear you claimed becomes unclaimed. This can't be undone.",
+  "Each trip you organize passes to its longest-standing member, or is deleted if nobody else has joined.",
+].join("\n\n");
+
+export function DeleteAccountDialog({ onDismiss }: { onDismiss(): void }): ReactNode {
+  const api = useApi();
+  const signOut = useSignOut();
+  const showToast = useToast();
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(api),
+    async onSuccess() {
+      await signOut();
+      showToast({ message: "Your account was deleted." });
+    },
+  });
+  return (
+    <ConfirmDialog
+      title="Delete your account?"
+      message={MESSAGE}
+      confirmLabel="Delete my account"
+      destructive
+      request={deletion}
+      onConfirm={deletion.mutate}
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import openIcon from "@iconify-icons/mdi/open-in-new";
+import downloadIcon from "@iconify-icons/mdi/tray-arrow-down";
+import { useNavigation } from "@react-navigation/native";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+import { CardList } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { ListRow } from "@/components/ListRow";
+import { Section } from "@/components/Section";
+import { Switch } from "@/components/Switch";
+import { getErrorMessage } from "@/core/errorMessage";
+import { formatCount } from "@/core/pluralize";
+import { useApi } from "@/hooks/useApi";
+import { useOpenPrivacyPage } from "@/hooks/useOpenPrivacyPage";
+import { useProfile } from "@/hooks/useSession";
+import { useTheme } from "@/hooks/useTheme";
+import { useToast } from "@/hooks/useToast";
+import { fetchDataExport } from "@/services/account";
+import { isCrashReportingEnabled, setCrashReportingEnabled } from "@/services/crashReports";
+import { shareFile } from "@/services/files";
+
+function CrashReportsRow(): ReactNode {
+  const showToast = useToast();
+  const setting = useQuery({ queryKey: ["crashReporting"], queryFn: isCrashReportingEnabled });
+  const save = useMutation({
+    mutationFn: setCrashReportingEnabled,
+    onSuccess: () => setting.refetch(),
+    onError: () => showToast({ message: "That setting couldn't be saved on this device." }),
+  });
+  return (
+    <ListRow
+      title="Crash reports"
+      subtitle="Anonymous, and never include what you write"
+      control={
+        setting.isSuccess && (
+          <Switch label="Crash reports" checked={setting.data} onChange={save.mutate} />
+        )
+      }
+    />
+  );
+}
+
+function DataExportRow(): ReactNode {
+  const api = useApi();
+  const showToast = useToast();
+  const { colors } = useTheme();
+  const download = useMutation({
+    mutationFn: () => fetchDataExport(api),
+    onSuccess: data =>
+      shareFile({
+        name: "trailmuster-data.json",
+        mimeType: "application/json",
+        text: JSON.stringify(data, null, 2),
+      }).catch(() => showToast({ message: "Couldn't save the file. Please try again." })),
+    onError: error => showToast({ message: getErrorMessage(error) }),
+  });
+  return (
+    <ListRow
+      title="Download my data"
+      trailing={
+        download.isPending ? (
+          <ActivityIndicator aria-label="Downloading" color={colors.accent} />
+        ) : (
+          <Icon icon={downloadIcon} size={20} />
+        )
+      }
+      onPress={() => {
+        if (!download.isPending) download.mutate();
+      }}
+    />
+  );
+}
+
+export function PrivacySection(): ReactNode {
+  const navigation = useNavigation();
+  const blockedCount = useProfile().blockedUsers.length;
+  const openPrivacyPage = useOpenPrivacyPage();
+  return (
+    <Section title="Privacy">
+      <CardList>
+        <CrashReportsRow />
+        <ListRow
+          title="Blocked people"
+          subtitle={blockedCount > 0 ? formatCount(blockedCount, "person", "people") : undefined}
+          onPress={() => navigation.navigate("BlockedUsers")}
+        />
+        <DataExportRow />
+        <ListRow
+          title="Privacy policy and contact"
+          trailing={<Icon icon={openIcon} size={20} />}
+          onPress={openPrivacyPage}
+        />
+      </CardList>
+    </Section>
+  );
+}

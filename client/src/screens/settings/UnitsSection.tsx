@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { Section } from "@/components/Section";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { usePreference } from "./usePreference";
+
+const UNIT_OPTIONS = [
+  { value: "us", label: "US (lb, oz)" },
+  { value: "metric", label: "Metric (kg, g)" },
+] as const;
+
+export function UnitsSection(): ReactNode {
+  const [unitSystem, setUnitSystem] = usePreference("unitSystem");
+  return (
+    <Section title="Units">
+      <SegmentedControl
+        label="Units"
+        options={UNIT_OPTIONS}
+        value={unitSystem}
+        onChange={setUnitSystem}
+      />
+    </Section>
+  );
+}

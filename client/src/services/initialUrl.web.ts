@@ -1,0 +1,4 @@
+// expo-linking's version does nothing on the web, where the initial URL is the page's address.
+export function clearInitialURL(): void {
+  window.history.replaceState(null, "", "/");
+}
