@@ -1,28 +1,61 @@
-import type { EntryFields } from "@trailmuster/contract/entries";
-import type { GearClaim, GearFields, GearPatch, GearUnclaim } from "@trailmuster/contract/gear";
-import type { TripFields, TripPatch } from "@trailmuster/contract/trips";
+import { entryFieldsSchema } from "@trailmuster/contract/entries";
+import {
+  gearClaimSchema,
+  gearFieldsSchema,
+  gearPatchSchema,
+  gearUnclaimSchema,
+} from "@trailmuster/contract/gear";
+import { tripFieldsSchema, tripPatchSchema } from "@trailmuster/contract/trips";
+import * as z from "zod";
 
-export type TripChange = { tripId: string } & (
-  | { type: "trip.create"; fields: TripFields }
-  | { type: "trip.edit"; patch: TripPatch }
-  | { type: "gear.add"; items: (GearFields & { id: string })[] }
-  | { type: "gear.edit"; itemId: string; patch: GearPatch }
-  | { type: "gear.claim"; itemId: string; claim: GearClaim }
-  | { type: "gear.unclaim"; itemId: string; unclaim: GearUnclaim }
-  | { type: "gear.delete"; itemId: string }
-  | { type: "message.send"; messageId: string; text: string; writtenAt: string }
-  | { type: "message.delete"; messageId: string }
-  | { type: "permit.link"; permitId: string; permitName: string }
-  | { type: "permit.unlink"; permitId: string }
-  | { type: "entry.save"; permitId: string; fields: EntryFields }
-  | { type: "entry.delete"; permitId: string }
-);
-
-export type WatchChange = { permitId: string } & (
-  | { type: "watch.add" }
-  | { type: "watch.edit"; notify: boolean }
-  | { type: "watch.remove" }
-);
+const trip = { tripId: z.string() };
+const item = { ...trip, itemId: z.string() };
+const message = { ...trip, messageId: z.string() };
+const permit = { permitId: z.string() };
+const newItemsSchema = z.array(gearFieldsSchema.extend({ id: z.string() }));
 
 /** A user action that the outbox stores and replays. Its shape is part of the storage format. */
-export type Change = TripChange | WatchChange;
+export const changeSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("trip.create"), ...trip, fields: tripFieldsSchema }),
+  z.object({ type: z.literal("trip.edit"), ...trip, patch: tripPatchSchema }),
+  z.object({ type: z.literal("gear.add"), ...trip, items: newItemsSchema }),
+  z.object({ type: z.literal("gear.edit"), ...item, patch: gearPatchSchema }),
+  z.object({ type: z.literal("gear.claim"), ...item, claim: gearClaimSchema }),
+  z.object({ type: z.literal("gear.unclaim"), ...item, unclaim: gearUnclaimSchema }),
+  z.object({ type: z.literal("gear.delete"), ...item }),
+  z.object({
+    type: z.literal("message.send"),
+    ...message,
+    text: z.string(),
+    writtenAt: z.string(),
+  }),
+  z.object({ type: z.literal("message.delete"), ...message }),
+  z.object({ type: z.literal("permit.link"), ...trip, ...permit, permitName: z.string() }),
+  z.object({ type: z.literal("permit.unlink"), ...trip, ...permit }),
+  z.object({ type: z.literal("entry.save"), ...trip, ...permit, fields: entryFieldsSchema }),
+  z.object({ type: z.literal("entry.delete"), ...trip, ...permit }),
+  z.object({ type: z.literal("watch.add"), ...permit }),
+  z.object({ type: z.literal("watch.edit"), ...permit, notify: z.boolean() }),
+  z.object({ type: z.literal("watch.remove"), ...permit }),
+]);
+
+export type Change = z.infer<typeof changeSchema>;
+export type TripChange = Extract<Change, { tripId: string }>;
+export type GearChange = Extract<Change, { type: `gear.${string}` }>;
+
+export const WATCHLIST_QUEUE_ID = "watchlist";
+
+/** Changes in one queue are sent one at a time, in order. */
+export function getQueueId(change: Change): string {
+  return "tripId" in change ? change.tripId : WATCHLIST_QUEUE_ID;
+}
+
+/** Returns the ids of the trip, gear items, message or permit that `change` alters. */
+export function getSubjectIds(change: Change): string[] {
+  if (change.type === "gear.add") return change.items.map(({ id }) => id);
+  if (change.type === "gear.claim") return [change.claim.split?.id ?? change.itemId];
+  if ("itemId" in change) return [change.itemId];
+  if ("messageId" in change) return [change.messageId];
+  if ("permitId" in change) return [change.permitId];
+  return [change.tripId];
+}

@@ -6,6 +6,7 @@ import type { Member } from "@trailmuster/contract/members";
 import type { Message } from "@trailmuster/contract/messages";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import type { Trip } from "@trailmuster/contract/trips";
+import type { WatchItem } from "@trailmuster/contract/watch";
 
 /** Each array, and each record in it, keeps its identity until it changes. */
 export interface TripView {
@@ -25,8 +26,26 @@ export interface TripView {
 }
 
 export interface TripListItem {
+  /** Its `notes` are only in the `TripView`. */
   trip: Trip;
   memberCount: number;
   unreadCount: number;
   isPending: boolean;
+}
+
+export type TripStatus =
+  | { status: "loading" }
+  | { status: "unavailable"; message: string }
+  | { status: "ready"; view: TripView };
+
+export type WatchlistItem = WatchItem & { isPending: boolean };
+
+export interface SyncStatus {
+  /** False while the server is unreachable or slow. */
+  isOnline: boolean;
+  /** When the saved data was last known to be current, in epoch milliseconds. */
+  savedAt: number | null;
+  /** Changes that are waiting for a connection, or have not been answered promptly. */
+  pendingCount: number;
+  refusedCount: number;
 }

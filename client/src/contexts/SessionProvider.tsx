@@ -1,0 +1,59 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useAtomValue, useStore } from "jotai";
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from "react";
+import { AppState } from "react-native";
+import { systemClock } from "@/services/clock";
+import { subscribeToNetwork } from "@/services/network";
+import { openSocket } from "@/services/socket";
+import { deviceStorage } from "@/services/storage";
+import { tokenStore } from "@/services/token";
+import { createHttpClient } from "@/services/transport";
+import { createSessionManager } from "@/sync/session";
+import { useServices } from "./ServicesContext";
+import { SessionContext } from "./SessionContext";
+
+/** Hands the sync layer the device's facilities and lifecycle events. */
+export function SessionProvider({ children }: PropsWithChildren): ReactNode {
+  const { apiUrl } = useServices();
+  const store = useStore();
+  const queryClient = useQueryClient();
+  const [manager] = useState(() =>
+    createSessionManager({
+      store,
+      storage: deviceStorage,
+      tokenStore,
+      clock: systemClock,
+      http: createHttpClient(apiUrl),
+      openSocket,
+      createId: randomUUID,
+      getRandom: Math.random,
+      reportError: console.error,
+    }),
+  );
+  const current = useAtomValue(manager.current);
+  const runningEngine = current.session.status === "signedIn" ? current.engine : null;
+
+  useEffect(() => {
+    manager.start();
+    return manager.stop;
+  }, [manager]);
+
+  useEffect(() => {
+    if (!runningEngine) return;
+    const unsubscribeFromNetwork = subscribeToNetwork(apiUrl, runningEngine.handleNetworkChange);
+    const appStateSubscription = AppState.addEventListener("change", appState => {
+      if (appState === "active") runningEngine.handleForeground();
+      else runningEngine.handleBackground();
+    });
+    return () => {
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+      // The next user must not be shown this one's responses.
+      queryClient.clear();
+    };
+  }, [runningEngine, apiUrl, queryClient]);
+
+  const value = useMemo(() => ({ ...current, actions: manager }), [current, manager]);
+  return <SessionContext value={value}>{children}</SessionContext>;
+}

@@ -1,0 +1,40 @@
+import type { Entry } from "@trailmuster/contract/entries";
+import { atom, useAtomValue } from "jotai";
+import { useEffect, useMemo } from "react";
+import { useEngine } from "@/contexts/SessionContext";
+import type { TripListItem, TripStatus, TripView } from "@/sync/views";
+
+/** The items are in no particular order. */
+export function useTripList(): { items: TripListItem[]; isLoading: boolean } {
+  return useAtomValue(useEngine().selectors.tripList);
+}
+
+/** Loads the trip and keeps it live while the component is mounted. */
+function useOpenTrip(tripId: string): void {
+  const { openTrip } = useEngine();
+  useEffect(() => openTrip(tripId), [openTrip, tripId]);
+}
+
+export function useTrip(tripId: string): TripStatus {
+  useOpenTrip(tripId);
+  return useAtomValue(useEngine().selectors.getTripStatus(tripId));
+}
+
+/** Renders again only when `field` changes. Returns undefined until the trip is ready. */
+export function useTripField<Field extends keyof TripView>(
+  tripId: string,
+  field: Field,
+): TripView[Field] | undefined {
+  useOpenTrip(tripId);
+  const viewAtom = useEngine().selectors.getTripView(tripId);
+  return useAtomValue(useMemo(() => atom(get => get(viewAtom)?.[field]), [viewAtom, field]));
+}
+
+export function useUnreadCount(tripId: string): number {
+  return useAtomValue(useEngine().selectors.getUnreadCount(tripId));
+}
+
+/** Returns the user's lottery entries in all saved trips. */
+export function useOwnEntries(): Entry[] {
+  return useAtomValue(useEngine().selectors.ownEntries);
+}

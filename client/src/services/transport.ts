@@ -1,0 +1,75 @@
+import { ApiError, errorBodySchema } from "@trailmuster/contract/errors";
+import {
+  API_MARKER_HEADER,
+  REQUEST_TIMEOUT_MS,
+  TRIP_STAMP_HEADER,
+} from "@trailmuster/contract/http";
+import axios, { type AxiosInstance, type AxiosResponse } from "axios";
+import type * as z from "zod";
+
+/** No reply in our contract arrived. A proxy's or a captive portal's page is one of these too. */
+export class NetworkError extends Error {
+  override name = "NetworkError";
+}
+
+export interface HttpRequest<Body> {
+  method?: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  url: string;
+  params?: object;
+  data?: unknown;
+  headers?: Record<string, string>;
+  /** Validates the response's body. */
+  schema?: z.ZodType<Body>;
+  responseType?: "json" | "text";
+  signal?: AbortSignal;
+}
+
+/** Makes one attempt. `tripStamp` is 0 unless the request changed a trip. */
+export type Transport = <Body>(
+  request: HttpRequest<Body>,
+) => Promise<{ body: Body; tripStamp: number }>;
+
+const TRANSIENT_STATUSES = [401, 408, 429];
+
+/** True if the server declined the request itself, so that repeating it cannot help. */
+export function isRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError && error.status < 500 && !TRANSIENT_STATUSES.includes(error.status)
+  );
+}
+
+export function createHttpClient(apiUrl: string): AxiosInstance {
+  return axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+}
+
+function buildApiError({ status, headers, data }: AxiosResponse<unknown>): ApiError {
+  // With `responseType: "text"`, axios leaves an error's JSON unparsed too.
+  const { code, message } = errorBodySchema.parse(
+    typeof data === "string" ? JSON.parse(data) : data,
+  );
+  return new ApiError(status, code, message, Number(headers["retry-after"]) || undefined);
+}
+
+export function createTransport(http: AxiosInstance, token?: string): Transport {
+  return async <Body>({ schema, headers, ...config }: HttpRequest<Body>) => {
+    try {
+      const response = await http.request<Body>({
+        ...config,
+        headers: {
+          // Otherwise axios labels a bodiless POST as a form, which the server refuses.
+          ...(config.data === undefined && { "content-type": false }),
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...headers,
+        },
+      });
+      if (!response.headers[API_MARKER_HEADER]) throw new Error(`No ${API_MARKER_HEADER} header`);
+      if (response.status >= 400) throw buildApiError(response);
+      return {
+        body: schema ? schema.parse(response.data) : response.data,
+        tripStamp: Number(response.headers[TRIP_STAMP_HEADER] ?? 0),
+      };
+    } catch (cause) {
+      throw cause instanceof ApiError ? cause : new NetworkError("The request failed", { cause });
+    }
+  };
+}

@@ -1,0 +1,95 @@
+import type { LotterySchedule } from "@trailmuster/contract/lottery";
+import type { Permit } from "@trailmuster/contract/permits";
+import type { Profile } from "@trailmuster/contract/profiles";
+import type { ApiClient } from "@/services/api";
+import type { Transport } from "@/services/transport";
+import type { SyncContext } from "./context";
+import type { Selectors } from "./optimistic/selectors";
+import type { Submitter } from "./outbox/submitter";
+import { createEngineParts } from "./parts";
+import type { SavedPermit } from "./permits/savedPermits";
+import { saveProfile } from "./profile";
+import { createRefresher } from "./refresher";
+import { followOtherTabs, restoreState } from "./restore";
+import type { SyncState } from "./state";
+import { saveDraft } from "./trips/drafts";
+import { loadOlderMessages } from "./trips/olderMessages";
+
+/** What screens call. */
+export interface SyncActions extends Pick<Submitter, "submit" | "cancel"> {
+  /** Never rejects. */
+  refresh(): Promise<void>;
+  /** Follows an online-only write. It drops the trip if access is gone, and never rejects. */
+  refreshTrip(tripId: string): Promise<void>;
+  loadOlderMessages(tripId: string): Promise<void>;
+  markRead(tripId: string): void;
+  savePermit(permit: SavedPermit): void;
+  saveLotterySchedule(permitId: string, schedule: LotterySchedule): void;
+  saveSearchResults(permits: readonly Permit[]): void;
+}
+
+/** The sync layer of one signed-in user. */
+export interface SyncEngine extends SyncActions, Pick<SyncState, "profile" | "notice"> {
+  api: ApiClient;
+  selectors: Selectors;
+  /** Loads the trip and keeps it live until the returned function is called. */
+  openTrip(tripId: string): () => void;
+  saveDraft(tripId: string, text: string): void;
+  saveProfile(profile: Profile): Promise<void>;
+  handleNetworkChange(isConnected: boolean): void;
+  handleForeground(): void;
+  /** Resolves when everything in memory is in storage. */
+  handleBackground(): Promise<unknown>;
+}
+
+/** Resolves once saved data can be displayed. The engine runs until `context.signal` aborts. */
+export async function startEngine(context: SyncContext, transport: Transport): Promise<SyncEngine> {
+  const { store, state } = context;
+  const parts = createEngineParts(context, transport);
+  const { api, connection, trips, catchUp, permits, submitter } = parts;
+  const refresher = createRefresher(context, parts);
+  await restoreState(context, parts);
+  followOtherTabs(context, parts);
+  refresher.start();
+
+  async function loadTrip(tripId: string): Promise<void> {
+    await trips.load(tripId);
+    if (!trips.get(tripId)) catchUp.run(tripId);
+  }
+
+  function openTrip(tripId: string): () => void {
+    store.set(state.openTripIds, ids => [...ids, tripId]);
+    loadTrip(tripId);
+    return () =>
+      store.set(state.openTripIds, ids =>
+        ids.filter((_id, index) => index !== ids.indexOf(tripId)),
+      );
+  }
+
+  return {
+    api,
+    selectors: parts.selectors,
+    profile: state.profile,
+    notice: state.notice,
+    submit: submitter.submit,
+    cancel: submitter.cancel,
+    refresh: refresher.refreshAll,
+    async refreshTrip(tripId) {
+      await catchUp.run(tripId);
+    },
+    openTrip,
+    loadOlderMessages: tripId => loadOlderMessages(api, trips, tripId),
+    markRead: parts.readMarks.markRead,
+    saveDraft: (tripId, text) => saveDraft(context, tripId, text),
+    saveProfile: profile => saveProfile(context, profile),
+    savePermit: permit => permits.save([permit]),
+    saveLotterySchedule: permits.saveSchedule,
+    saveSearchResults: permits.save,
+    handleNetworkChange: connection.handleNetworkChange,
+    handleForeground() {
+      parts.sockets.replaceAll();
+      refresher.refreshAll();
+    },
+    handleBackground: trips.flush,
+  };
+}

@@ -1,0 +1,90 @@
+import type { Entry } from "@trailmuster/contract/entries";
+import { type Atom, atom, type Getter } from "jotai/vanilla";
+import { memoizeByKey } from "../keyed";
+import { isUnanswered, type OutboxEntry } from "../outbox/entry";
+import type { SavedPermits } from "../permits/savedPermits";
+import type { SyncState } from "../state";
+import type { SyncStatus, TripListItem, TripStatus, TripView, WatchlistItem } from "../views";
+import { createSharedAtom } from "./sharing";
+import { createOutlinesAtom, createOwnEntriesAtom, createTripListAtom } from "./tripList";
+import { createTripViewAtom } from "./tripView";
+import { createWatchlistAtom } from "./watchlist";
+
+const UNSAVED_TRIP_MESSAGE =
+  "This trip isn't saved on this device. It will open once you're back online.";
+
+/** The read-only atoms that screens subscribe to. */
+export interface Selectors {
+  status: Atom<SyncStatus>;
+  waitingEntries: Atom<OutboxEntry[]>;
+  refusedEntries: Atom<OutboxEntry[]>;
+  tripList: Atom<{ items: TripListItem[]; isLoading: boolean }>;
+  ownEntries: Atom<Entry[]>;
+  watchlist: Atom<{ items: WatchlistItem[]; isLoading: boolean }>;
+  permits: Atom<SavedPermits>;
+  getTripView(tripId: string): Atom<TripView | undefined>;
+  getTripStatus(tripId: string): Atom<TripStatus>;
+  getUnreadCount(tripId: string): Atom<number>;
+  getDraft(tripId: string): Atom<string>;
+}
+
+export function createSelectors(state: SyncState): Selectors {
+  const isOnline = atom(
+    get => get(state.connection) !== "offline" && get(state.slowRequestCount) === 0,
+  );
+  const waitingEntries = createSharedAtom(get => {
+    const unanswered = get(state.outbox).filter(isUnanswered);
+    if (!get(isOnline)) return unanswered;
+    const recentIds = get(state.recentEntryIds);
+    return unanswered.filter(
+      entry => entry.state.status !== "held" && !recentIds.includes(entry.id),
+    );
+  });
+  const refusedEntries = createSharedAtom(get =>
+    get(state.outbox).filter(entry => entry.state.status === "refused"),
+  );
+  const outlines = createOutlinesAtom(state);
+  const tripItems = createTripListAtom(state, outlines, waitingEntries);
+  const getTripView = memoizeByKey(tripId => createTripViewAtom(state, waitingEntries, tripId));
+
+  /** A list is loading while it is empty, was never fetched, and may yet arrive. */
+  function createListAtom<Item>(
+    items: Atom<Item[]>,
+    fetched: Atom<unknown>,
+  ): Atom<{ items: Item[]; isLoading: boolean }> {
+    const isLoading = atom(
+      get =>
+        get(items).length === 0 && get(fetched) === null && get(state.connection) !== "offline",
+    );
+    return atom(get => ({ items: get(items), isLoading: get(isLoading) }));
+  }
+
+  function readTripStatus(get: Getter, tripId: string): TripStatus {
+    const view = get(getTripView(tripId));
+    if (view) return { status: "ready", view };
+    const isUnsaved = get(state.loadedTripIds)[tripId] && get(state.connection) === "offline";
+    const message = get(state.accessErrors)[tripId] ?? (isUnsaved ? UNSAVED_TRIP_MESSAGE : null);
+    return message ? { status: "unavailable", message } : { status: "loading" };
+  }
+
+  return {
+    status: createSharedAtom(get => ({
+      isOnline: get(isOnline),
+      savedAt: get(state.refreshedAt),
+      pendingCount: get(waitingEntries).length,
+      refusedCount: get(refusedEntries).length,
+    })),
+    waitingEntries,
+    refusedEntries,
+    tripList: createListAtom(tripItems, state.refreshedAt),
+    ownEntries: createOwnEntriesAtom(outlines),
+    watchlist: createListAtom(createWatchlistAtom(state, waitingEntries), state.watchlist),
+    permits: state.permits,
+    getTripView,
+    getTripStatus: memoizeByKey(tripId => atom(get => readTripStatus(get, tripId))),
+    getUnreadCount: memoizeByKey(tripId =>
+      atom(get => get(tripItems).find(({ trip }) => trip.id === tripId)?.unreadCount ?? 0),
+    ),
+    getDraft: memoizeByKey(tripId => atom(get => get(state.drafts)[tripId] ?? "")),
+  };
+}

@@ -1,0 +1,69 @@
+import type { Entry } from "@trailmuster/contract/entries";
+import { type Atom, atom } from "jotai/vanilla";
+import { type Change, getQueueId } from "../changes";
+import type { OutboxEntry } from "../outbox/entry";
+import type { SyncState } from "../state";
+import { buildEmptySnapshot, type TripSnapshot } from "../trips/snapshot";
+import type { TripListItem } from "../views";
+import { applyOutbox } from "./applyOutbox";
+import { createSharedAtom, shareRecords } from "./sharing";
+
+/** What the index knows of a trip, with the outbox applied. */
+type TripOutline = Pick<TripSnapshot, "trip" | "entries">;
+
+function altersOutline({ type }: Change): boolean {
+  return type.startsWith("trip.") || type.startsWith("entry.") || type === "permit.unlink";
+}
+
+export function createOutlinesAtom(state: SyncState): Atom<TripOutline[]> {
+  const relevantEntries = createSharedAtom(get =>
+    get(state.outbox).filter(({ change }) => altersOutline(change)),
+  );
+  return atom(get => {
+    const index = get(state.tripIndex);
+    const outbox = get(relevantEntries);
+    const inputs = { profile: get(state.profile), permits: get(state.permits) };
+    const tripIds = new Set([
+      ...Object.keys(index),
+      ...outbox.map(({ change }) => getQueueId(change)),
+    ]);
+    return [...tripIds].flatMap(tripId => {
+      const indexed = index[tripId];
+      const confirmed = indexed && {
+        ...buildEmptySnapshot(indexed.trip),
+        stamp: indexed.stamp,
+        entries: indexed.ownEntries,
+      };
+      return applyOutbox(tripId, confirmed, outbox, inputs) ?? [];
+    });
+  });
+}
+
+export function createTripListAtom(
+  state: SyncState,
+  outlines: Atom<TripOutline[]>,
+  waitingEntries: Atom<OutboxEntry[]>,
+): Atom<TripListItem[]> {
+  return createSharedAtom(
+    get => {
+      const index = get(state.tripIndex);
+      const blockedIds = get(state.profile).blockedUsers.map(({ id }) => id);
+      const pendingIds = get(waitingEntries)
+        .filter(({ change }) => change.type.startsWith("trip."))
+        .map(({ change }) => getQueueId(change));
+      return get(outlines).map(({ trip }) => ({
+        trip,
+        memberCount: index[trip.id]?.memberCount ?? 1,
+        unreadCount: Object.entries(index[trip.id]?.unreadCounts ?? {})
+          .filter(([senderId]) => !blockedIds.includes(senderId))
+          .reduce((sum, [, count]) => sum + count, 0),
+        isPending: pendingIds.includes(trip.id),
+      }));
+    },
+    (next, previous) => shareRecords(next, previous, item => item.trip.id),
+  );
+}
+
+export function createOwnEntriesAtom(outlines: Atom<TripOutline[]>): Atom<Entry[]> {
+  return createSharedAtom(get => get(outlines).flatMap(outline => outline.entries));
+}

@@ -1,0 +1,66 @@
+import type { WatchItem } from "@trailmuster/contract/watch";
+import type { Atom } from "jotai/vanilla";
+import { getQueueId, getSubjectIds, WATCHLIST_QUEUE_ID } from "../changes";
+import type { OutboxEntry } from "../outbox/entry";
+import type { SyncState } from "../state";
+import type { WatchlistItem } from "../views";
+import type { OptimisticInputs } from "./applyOutbox";
+import { createSharedAtom, shareRecords } from "./sharing";
+
+function applyWatchChange(
+  items: readonly WatchItem[],
+  { id, change, createdAt }: OutboxEntry,
+  { profile, permits }: OptimisticInputs,
+): readonly WatchItem[] {
+  switch (change.type) {
+    case "watch.add": {
+      const permit = permits.get(change.permitId);
+      if (!permit || items.some(item => item.permitId === permit.id)) return items;
+      const added: WatchItem = {
+        id,
+        userId: profile.id,
+        permitId: permit.id,
+        notify: true,
+        lastNotifiedWindow: null,
+        createdAt: new Date(createdAt).toISOString(),
+        permit,
+      };
+      return [...items, added];
+    }
+    case "watch.edit":
+      return items.map(item =>
+        item.permitId === change.permitId ? { ...item, notify: change.notify } : item,
+      );
+    case "watch.remove":
+      return items.filter(item => item.permitId !== change.permitId);
+    default:
+      return items;
+  }
+}
+
+/** The order depends on the time, so the screen sorts the items. */
+export function createWatchlistAtom(
+  state: SyncState,
+  waitingEntries: Atom<OutboxEntry[]>,
+): Atom<WatchlistItem[]> {
+  return createSharedAtom<WatchlistItem[]>(
+    get => {
+      const inputs = { profile: get(state.profile), permits: get(state.permits) };
+      const pendingIds = get(waitingEntries)
+        .filter(({ change }) => getQueueId(change) === WATCHLIST_QUEUE_ID)
+        .flatMap(({ change }) => getSubjectIds(change));
+      return get(state.outbox)
+        .filter(entry => entry.state.status !== "refused")
+        .reduce(
+          (items, entry) => applyWatchChange(items, entry, inputs),
+          get(state.watchlist) ?? [],
+        )
+        .map(item => ({
+          ...item,
+          permit: inputs.permits.get(item.permitId) ?? item.permit,
+          isPending: pendingIds.includes(item.permitId),
+        }));
+    },
+    (next, previous) => shareRecords(next, previous, item => item.permitId),
+  );
+}

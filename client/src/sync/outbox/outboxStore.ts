@@ -1,0 +1,83 @@
+import type { SyncContext } from "../context";
+import { writeUserInput } from "../storage/budget";
+import { KEYS } from "../storage/format";
+import { compareEntries, type EntryState, type OutboxEntry, outboxEntrySchema } from "./entry";
+
+/** The outbox in memory and in storage. Each method changes memory synchronously. */
+export interface OutboxStore {
+  /** Reads the entries at launch. */
+  load(ids: readonly string[]): Promise<void>;
+  /** Reads an entry that another browser tab has changed. */
+  reload(id: string): Promise<void>;
+  find(id: string): OutboxEntry | undefined;
+  /** Resolves to false, having removed `entry` again, if it could not be stored. */
+  add(entry: OutboxEntry): Promise<boolean>;
+  setState(id: string, state: EntryState): Promise<void>;
+  remove(predicate: (entry: OutboxEntry) => boolean): Promise<void>;
+}
+
+export function createOutboxStore(context: SyncContext): OutboxStore {
+  const { store, state, storage } = context;
+  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  /** Storage operations run in call order, so a slow write cannot restore a removed entry. */
+  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = lastOperation.then(operation);
+    lastOperation = result;
+    return result;
+  }
+
+  function find(id: string): OutboxEntry | undefined {
+    return store.get(state.outbox).find(entry => entry.id === id);
+  }
+
+  function replaceEntry(id: string, entry: OutboxEntry | undefined): void {
+    const others = store.get(state.outbox).filter(other => other.id !== id);
+    store.set(state.outbox, entry ? [...others, entry].sort(compareEntries) : others);
+  }
+
+  function readEntry(id: string): Promise<OutboxEntry | undefined> {
+    return storage.read(KEYS.outbox + id, outboxEntrySchema);
+  }
+
+  return {
+    find,
+
+    async load(ids) {
+      const entries = await Promise.all(ids.map(readEntry));
+      store.set(state.outbox, entries.filter(entry => entry !== undefined).sort(compareEntries));
+      for (const id of ids.filter((_id, index) => !entries[index])) {
+        store.set(state.notice, { kind: "changeUnreadable" });
+        await storage.remove(KEYS.outbox + id);
+      }
+    },
+
+    reload: id => enqueue(async () => replaceEntry(id, await readEntry(id))),
+
+    add(entry) {
+      replaceEntry(entry.id, entry);
+      return enqueue(async () => {
+        if (await writeUserInput(context, KEYS.outbox + entry.id, entry)) return true;
+        replaceEntry(entry.id, undefined);
+        store.set(state.notice, { kind: "changeNotSaved" });
+        return false;
+      });
+    },
+
+    async setState(id, entryState) {
+      const entry = find(id);
+      if (!entry) return;
+      const updated = { ...entry, state: entryState };
+      replaceEntry(id, updated);
+      // If this write fails, the next launch repeats the request, which is idempotent.
+      await enqueue(async () => find(id) && writeUserInput(context, KEYS.outbox + id, updated));
+    },
+
+    async remove(predicate) {
+      const removed = store.get(state.outbox).filter(predicate);
+      if (removed.length === 0) return;
+      store.set(state.outbox, entries => entries.filter(entry => !predicate(entry)));
+      await enqueue(() => Promise.all(removed.map(({ id }) => storage.remove(KEYS.outbox + id))));
+    },
+  };
+}

@@ -1,0 +1,114 @@
+import { type ApiError, isTripAccessCode } from "@trailmuster/contract/errors";
+import { IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
+import { isRefusal } from "@/services/transport";
+import { getQueueId, getSubjectIds } from "../changes";
+import type { Connection } from "../connection";
+import type { SyncContext } from "../context";
+import { memoizeByKey } from "../keyed";
+import type { WatchlistSync } from "../permits/watchlistSync";
+import { createTask } from "../task";
+import type { CatchUp } from "../trips/catchUp";
+import type { SocketPool } from "../trips/socketPool";
+import { buildChangeRequest } from "./changeRequest";
+import { isUnanswered, type OutboxEntry } from "./entry";
+import type { OutboxStore } from "./outboxStore";
+
+/** Sends each queue's changes one at a time, in order, while the device is online. */
+export interface Sender {
+  drainQueue(queueId: string): void;
+  drainAll(): void;
+}
+
+interface SenderParts {
+  connection: Connection;
+  outbox: OutboxStore;
+  sockets: SocketPool;
+  catchUp: CatchUp;
+  watchlist: WatchlistSync;
+}
+
+function haveSameSubject(a: OutboxEntry, b: OutboxEntry): boolean {
+  const subjectIds = getSubjectIds(a.change);
+  return getSubjectIds(b.change).some(id => subjectIds.includes(id));
+}
+
+/** Later changes overtake a held one, except that one to the same record ends the hold. */
+function findNextEntry(entries: readonly OutboxEntry[], queueId: string): OutboxEntry | undefined {
+  const queue = entries.filter(
+    entry => isUnanswered(entry) && getQueueId(entry.change) === queueId,
+  );
+  const firstDue = queue.find(entry => entry.state.status !== "held");
+  return firstDue && queue.find(entry => entry === firstDue || haveSameSubject(entry, firstDue));
+}
+
+export function createSender(context: SyncContext, parts: SenderParts): Sender {
+  const { store, state } = context;
+  const { connection, outbox, sockets, catchUp, watchlist } = parts;
+
+  /** Resolves to the trip's stamp after the change. */
+  async function transmit({ id, change }: OutboxEntry): Promise<number> {
+    if (change.type === "message.send") {
+      const { tripId, messageId, text, writtenAt } = change;
+      const socket = sockets.findReady(tripId);
+      if (socket) return socket.sendMessage({ id: messageId, text, writtenAt });
+    }
+    const headers = { [IDEMPOTENCY_KEY_HEADER]: id };
+    const { tripStamp } = await connection.send({ ...buildChangeRequest(change), headers });
+    return tripStamp;
+  }
+
+  async function acceptEntry({ id, change }: OutboxEntry, stamp: number): Promise<void> {
+    await outbox.setState(id, { status: "accepted", stamp });
+    if ("tripId" in change) catchUp.expectStamp(change.tripId, stamp);
+    else watchlist.refresh();
+  }
+
+  async function refuseEntry(entry: OutboxEntry, { code, message }: ApiError): Promise<void> {
+    const queueId = getQueueId(entry.change);
+    // The server would refuse the changes to an uncreated trip for a misleading reason.
+    const refused = store
+      .get(state.outbox)
+      .filter(({ id, change }) =>
+        entry.change.type === "trip.create" ? getQueueId(change) === queueId : id === entry.id,
+      );
+    for (const { id } of refused) await outbox.setState(id, { status: "refused", reason: message });
+    if (refused.length > 0) store.set(state.notice, { kind: "refused", reason: message });
+    if (isTripAccessCode(code)) catchUp.run(queueId);
+  }
+
+  async function sendEntry(entry: OutboxEntry): Promise<void> {
+    // This also waits for the entry's first write, which removes the entry if it fails.
+    if (entry.state.status !== "attempted")
+      await outbox.setState(entry.id, { status: "attempted" });
+    if (!outbox.find(entry.id) || context.signal.aborted) return;
+    try {
+      await acceptEntry(entry, await transmit(entry));
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      await refuseEntry(entry, error);
+    }
+  }
+
+  const getQueueTask = memoizeByKey(queueId =>
+    createTask(context, async () => {
+      while (connection.isOnline()) {
+        const entry = findNextEntry(store.get(state.outbox), queueId);
+        if (!entry) return;
+        await sendEntry(entry);
+      }
+    }),
+  );
+
+  function drainQueue(queueId: string): void {
+    getQueueTask(queueId).run();
+  }
+
+  return {
+    drainQueue,
+    drainAll() {
+      for (const { change } of store.get(state.outbox).filter(isUnanswered)) {
+        drainQueue(getQueueId(change));
+      }
+    },
+  };
+}

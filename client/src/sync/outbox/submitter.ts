@@ -1,0 +1,91 @@
+import { type Change, changeSchema, getQueueId } from "../changes";
+import type { SyncContext } from "../context";
+import type { Selectors } from "../optimistic/selectors";
+import { isUnanswered, type OutboxEntry } from "./entry";
+import { buildLabels } from "./labels";
+import type { OutboxStore } from "./outboxStore";
+import type { Sender } from "./sender";
+
+/** A change that is answered within this time is never marked as waiting. */
+const PENDING_MARK_DELAY_MS = 1500;
+
+/** Takes the user's changes into the outbox and out of it. */
+export interface Submitter {
+  /** Updates the views synchronously. Resolves to null if the change could not be stored. */
+  submit(change: Change, options?: { holdMs?: number }): Promise<{ changeId: string } | null>;
+  /** Undoes a held change, or discards a waiting or refused one. */
+  cancel(changeId: string): Promise<void>;
+  /** Starts the hold of an entry that was read from storage. */
+  resumeHold(entry: OutboxEntry): void;
+}
+
+interface SubmitterParts {
+  outbox: OutboxStore;
+  sender: Sender;
+  selectors: Selectors;
+}
+
+export function createSubmitter(context: SyncContext, parts: SubmitterParts): Submitter {
+  const { store, state, clock } = context;
+  const { outbox, sender, selectors } = parts;
+
+  function findUnattemptedMessage(messageId: string): OutboxEntry | undefined {
+    return store
+      .get(state.outbox)
+      .find(
+        ({ change, state: { status } }) =>
+          change.type === "message.send" && change.messageId === messageId && status === "queued",
+      );
+  }
+
+  function markRecent(id: string): void {
+    store.set(state.recentEntryIds, ids => [...ids, id]);
+    clock.setTimer(
+      () => store.set(state.recentEntryIds, ids => ids.filter(other => other !== id)),
+      PENDING_MARK_DELAY_MS,
+    );
+  }
+
+  function resumeHold(entry: OutboxEntry): void {
+    if (entry.state.status !== "held") return;
+    clock.setTimer(() => {
+      if (outbox.find(entry.id)?.state.status !== "held") return;
+      markRecent(entry.id);
+      outbox.setState(entry.id, { status: "queued" });
+      sender.drainQueue(getQueueId(entry.change));
+    }, entry.state.holdMs);
+  }
+
+  async function cancel(changeId: string): Promise<void> {
+    const entry = outbox.find(changeId);
+    if (!entry || entry.state.status === "accepted") return;
+    const isWholeTrip = entry.change.type === "trip.create" && isUnanswered(entry);
+    await outbox.remove(({ id, change }) =>
+      isWholeTrip ? getQueueId(change) === getQueueId(entry.change) : id === changeId,
+    );
+  }
+
+  const submit: Submitter["submit"] = async (change, { holdMs } = {}) => {
+    const unsent = change.type === "message.delete" && findUnattemptedMessage(change.messageId);
+    if (unsent) {
+      await cancel(unsent.id);
+      return { changeId: unsent.id };
+    }
+    const entry: OutboxEntry = {
+      id: context.createId(),
+      sequence: (store.get(state.outbox).at(-1)?.sequence ?? 0) + 1,
+      createdAt: clock.now(),
+      // A change that does not parse now would be unreadable at the next launch.
+      change: changeSchema.parse(change),
+      labels: buildLabels(store, selectors, change),
+      state: holdMs ? { status: "held", holdMs } : { status: "queued" },
+    };
+    markRecent(entry.id);
+    if (!(await outbox.add(entry))) return null;
+    resumeHold(entry);
+    sender.drainQueue(getQueueId(change));
+    return { changeId: entry.id };
+  };
+
+  return { submit, cancel, resumeHold };
+}

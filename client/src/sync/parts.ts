@@ -1,0 +1,60 @@
+import { type ApiClient, createApiClient } from "@/services/api";
+import type { Transport } from "@/services/transport";
+import { type Connection, createConnection } from "./connection";
+import type { SyncContext } from "./context";
+import { createSelectors, type Selectors } from "./optimistic/selectors";
+import { createOutboxStore, type OutboxStore } from "./outbox/outboxStore";
+import { createSender, type Sender } from "./outbox/sender";
+import { createSubmitter, type Submitter } from "./outbox/submitter";
+import { createPermitStore, type PermitStore } from "./permits/permitStore";
+import { createWatchlistSync, type WatchlistSync } from "./permits/watchlistSync";
+import { type CatchUp, createCatchUp } from "./trips/catchUp";
+import { createReadMarks, type ReadMarks } from "./trips/readMarks";
+import { createSocketPool, type SocketPool } from "./trips/socketPool";
+import { createTripStore, type TripStore } from "./trips/tripStore";
+
+export interface EngineParts {
+  connection: Connection;
+  /** For requests that the user is waiting for. */
+  api: ApiClient;
+  selectors: Selectors;
+  outbox: OutboxStore;
+  trips: TripStore;
+  readMarks: ReadMarks;
+  catchUp: CatchUp;
+  sockets: SocketPool;
+  permits: PermitStore;
+  watchlist: WatchlistSync;
+  sender: Sender;
+  submitter: Submitter;
+}
+
+/** Each part depends only on those before it. */
+export function createEngineParts(context: SyncContext, transport: Transport): EngineParts {
+  const connection = createConnection(context, transport);
+  const api = createApiClient(connection.sendUntimed, context);
+  const selectors = createSelectors(context.state);
+  const outbox = createOutboxStore(context);
+  const trips = createTripStore(context, outbox);
+  const readMarks = createReadMarks(context, trips);
+  const catchUp = createCatchUp(context, { connection, trips, readMarks });
+  const sockets = createSocketPool(context, { connection, catchUp });
+  const permits = createPermitStore(context);
+  const watchlist = createWatchlistSync(context, { connection, outbox, permits });
+  const sender = createSender(context, { connection, outbox, sockets, catchUp, watchlist });
+  const submitter = createSubmitter(context, { outbox, sender, selectors });
+  return {
+    connection,
+    api,
+    selectors,
+    outbox,
+    trips,
+    readMarks,
+    catchUp,
+    sockets,
+    permits,
+    watchlist,
+    sender,
+    submitter,
+  };
+}

@@ -1,0 +1,61 @@
+import { MINUTE_MS } from "@trailmuster/contract/durations";
+import type { SyncContext } from "./context";
+import type { EngineParts } from "./parts";
+import { createLinkedPermitsTask } from "./permits/linkedPermits";
+import { refreshProfile } from "./profile";
+import { createTask } from "./task";
+import { refreshTrips } from "./trips/refreshTrips";
+
+const TRIP_POLL_INTERVAL_MS = MINUTE_MS;
+const ACCOUNT_POLL_INTERVAL_MS = 15 * MINUTE_MS;
+
+/** Decides when saved data is fetched again. */
+export interface Refresher {
+  /** Connects, then refreshes on every reconnection and by polling. */
+  start(): void;
+  /** Resolves when every request has succeeded or failed once. */
+  refreshAll(): Promise<void>;
+}
+
+export function createRefresher(context: SyncContext, parts: EngineParts): Refresher {
+  const { store, state, clock, signal } = context;
+  const { connection, sender, watchlist } = parts;
+  const tripsTask = createTask(context, () => refreshTrips(context, parts));
+  const profileTask = createTask(context, () => refreshProfile(context, connection.api));
+  const linkedPermitsTask = createLinkedPermitsTask(context, parts);
+
+  function syncTrips(): Promise<unknown> {
+    sender.drainAll();
+    return tripsTask.run();
+  }
+
+  function refreshAccount(): Promise<unknown> {
+    return Promise.all([profileTask.run(), watchlist.refresh()]);
+  }
+
+  async function refreshAll(): Promise<void> {
+    await Promise.all([syncTrips(), refreshAccount()]);
+  }
+
+  function startPolling(refresh: () => unknown, intervalMs: number): void {
+    clock.setTimer(() => {
+      if (connection.isOnline()) refresh();
+      startPolling(refresh, intervalMs);
+    }, intervalMs);
+  }
+
+  function handleConnectionChange(): void {
+    if (connection.isOnline()) refreshAll();
+  }
+
+  return {
+    refreshAll,
+    start() {
+      signal.addEventListener("abort", store.sub(state.connection, handleConnectionChange));
+      signal.addEventListener("abort", store.sub(state.tripIndex, linkedPermitsTask.run));
+      startPolling(syncTrips, TRIP_POLL_INTERVAL_MS);
+      startPolling(refreshAccount, ACCOUNT_POLL_INTERVAL_MS);
+      connection.check();
+    },
+  };
+}

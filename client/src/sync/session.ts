@@ -1,0 +1,158 @@
+import type { Session } from "@trailmuster/contract/auth";
+import type { Profile } from "@trailmuster/contract/profiles";
+import { runWithRetries } from "@trailmuster/contract/retry";
+import type { AxiosInstance } from "axios";
+import { type Atom, atom } from "jotai/vanilla";
+import type { Clock, KeyValueStorage, Socket, TokenStore } from "@/core/device";
+import { type ApiClient, createApiClient } from "@/services/api";
+import { sleep } from "@/services/clock";
+import { fetchProfile, revokeSession } from "@/services/session";
+import { createTransport } from "@/services/transport";
+import { bindClock, type SyncContext } from "./context";
+import { type SyncEngine, startEngine } from "./engine";
+import { createSyncState } from "./state";
+import { ACCOUNT_KEY, readSession, removeSession, writeSession } from "./storage/sessionStorage";
+import { clearUserData, createUserStorage } from "./storage/userStorage";
+
+/** Everything outside the sync layer that it uses. */
+export interface SyncDependencies
+  extends Pick<SyncContext, "store" | "createId" | "getRandom" | "reportError"> {
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  clock: Clock;
+  http: AxiosInstance;
+  openSocket(url: string, token: string): Socket;
+}
+
+export type SessionState =
+  { status: "loading" } | { status: "signedOut" } | { status: "signedIn"; profile: Profile };
+
+export interface SessionActions {
+  signIn(session: Session): Promise<void>;
+  /** Revokes the session if the server can be reached, and always clears the user's data. */
+  signOut(): Promise<void>;
+  saveProfile(profile: Profile): Promise<void>;
+}
+
+/** Starts an engine for each sign-in, and stops it when the sign-in ends. */
+export interface SessionManager extends SessionActions {
+  /** After a sign-out, `engine` is the stopped one, which screens read until they unmount. */
+  current: Atom<{ session: SessionState; engine: SyncEngine | null; api: ApiClient }>;
+  /** Restores the stored session, and follows the other browser tabs' sign-ins, until `stop`. */
+  start(): Promise<void>;
+  stop(): void;
+}
+
+export function createSessionManager(dependencies: SyncDependencies): SessionManager {
+  const { store, storage, clock, http, createId, getRandom, reportError } = dependencies;
+  const statusAtom = atom<SessionState["status"]>("loading");
+  const engineAtom = atom<SyncEngine | null>(null);
+  const signedOutApi = createApiClient(createTransport(http), dependencies);
+  let engineController = new AbortController();
+  let unsubscribe: (() => void) | undefined;
+
+  /** Stops the engine, even one that is starting. Returns the signal for its successor. */
+  function stopEngine(): AbortSignal {
+    engineController.abort();
+    engineController = new AbortController();
+    return engineController.signal;
+  }
+
+  /** Keeps the user's data, so that the outbox is sent after they sign in again. */
+  async function endSession(): Promise<void> {
+    stopEngine();
+    store.set(statusAtom, "signedOut");
+    await removeSession(dependencies).catch(reportError);
+  }
+
+  async function activate({ token, profile }: Session, signal: AbortSignal): Promise<void> {
+    const context: SyncContext = {
+      userId: profile.id,
+      store,
+      state: createSyncState(profile),
+      storage: createUserStorage(storage, profile.id, signal),
+      clock: bindClock(clock, signal),
+      signal,
+      openTripSocket(tripId) {
+        const url = http.getUri({ url: "/ws", params: { tripId } }).replace(/^http/, "ws");
+        return dependencies.openSocket(url, token);
+      },
+      createId,
+      getRandom,
+      reportError,
+      onSignedOut() {
+        if (!signal.aborted) endSession();
+      },
+    };
+    const engine = await startEngine(context, createTransport(http, token));
+    if (signal.aborted) return;
+    store.set(engineAtom, engine);
+    store.set(statusAtom, "signedIn");
+  }
+
+  async function loadSession(): Promise<Session | null> {
+    // The keychain can fail briefly, as just after the phone starts.
+    const stored = await runWithRetries(() => readSession(dependencies), {
+      isRetryable: () => true,
+      sleep: durationMs => sleep(clock, durationMs),
+    });
+    if (!stored) return null;
+    const api = createApiClient(createTransport(http, stored.token), dependencies);
+    return { token: stored.token, profile: stored.profile ?? (await fetchProfile(api)) };
+  }
+
+  async function restoreSession(): Promise<void> {
+    const signal = stopEngine();
+    store.set(statusAtom, "loading");
+    // A failure removes nothing, so the next launch tries again.
+    const session = await loadSession().catch(reportError);
+    if (signal.aborted) return;
+    if (session) await activate(session, signal);
+    else store.set(statusAtom, "signedOut");
+  }
+
+  return {
+    current: atom(get => {
+      const status = get(statusAtom);
+      const engine = get(engineAtom);
+      if (status === "signedIn" && engine) {
+        return { session: { status, profile: get(engine.profile) }, engine, api: engine.api };
+      }
+      return {
+        session: { status: status === "loading" ? status : "signedOut" },
+        engine,
+        api: signedOutApi,
+      };
+    }),
+
+    start() {
+      unsubscribe = storage.subscribe?.(key => {
+        if (key === ACCOUNT_KEY) restoreSession();
+      });
+      return restoreSession();
+    },
+
+    stop() {
+      unsubscribe?.();
+      stopEngine();
+    },
+
+    async signIn(session) {
+      const signal = stopEngine();
+      await writeSession(dependencies, session);
+      await activate(session, signal);
+    },
+
+    async signOut() {
+      const engine = store.get(engineAtom);
+      if (!engine) return;
+      await Promise.allSettled([revokeSession(engine.api)]);
+      await endSession();
+      await clearUserData(storage, store.get(engine.profile).id);
+    },
+
+    async saveProfile(profile) {
+      await store.get(engineAtom)?.saveProfile(profile);
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import type { Profile } from "@trailmuster/contract/profiles";
+import type { WatchItem } from "@trailmuster/contract/watch";
+import { atom, type createStore, type PrimitiveAtom } from "jotai/vanilla";
+import type { OutboxEntry } from "./outbox/entry";
+import type { SavedPermits } from "./permits/savedPermits";
+import type { TripSnapshot } from "./trips/snapshot";
+import type { TripIndex } from "./trips/tripIndex";
+
+export type Store = ReturnType<typeof createStore>;
+
+export type SyncNotice =
+  | { kind: "refused"; reason: string }
+  | { kind: "changeNotSaved" | "changeUnreadable" | "cacheNotSaved" };
+
+type ByTripId<Value> = PrimitiveAtom<Readonly<Record<string, Value>>>;
+
+/** Everything that the device holds in memory for the signed-in user. */
+export interface SyncState {
+  profile: PrimitiveAtom<Profile>;
+  connection: PrimitiveAtom<"connecting" | "online" | "offline">;
+  slowRequestCount: PrimitiveAtom<number>;
+  /** Device time of the last refresh that brought every saved trip up to date. */
+  refreshedAt: PrimitiveAtom<number | null>;
+  /** Set for the UI, which clears it once displayed. */
+  notice: PrimitiveAtom<SyncNotice | null>;
+  /** In sending order. */
+  outbox: PrimitiveAtom<readonly OutboxEntry[]>;
+  /** Entries too new to be marked as waiting while the device is online. */
+  recentEntryIds: PrimitiveAtom<readonly string[]>;
+  tripIndex: PrimitiveAtom<TripIndex>;
+  /** Only the trips that were needed since launch. */
+  snapshots: ByTripId<TripSnapshot>;
+  /** Why the server refuses to give a trip. */
+  accessErrors: ByTripId<string>;
+  /** Trips whose snapshot was looked up in storage, whether or not one was found. */
+  loadedTripIds: ByTripId<true>;
+  /** One element per mounted screen. */
+  openTripIds: PrimitiveAtom<readonly string[]>;
+  lastReadAt: ByTripId<string>;
+  drafts: ByTripId<string>;
+  permits: PrimitiveAtom<SavedPermits>;
+  /** Null until it has been fetched once. */
+  watchlist: PrimitiveAtom<readonly WatchItem[] | null>;
+}
+
+export function createSyncState(profile: Profile): SyncState {
+  return {
+    profile: atom(profile),
+    connection: atom<"connecting" | "online" | "offline">("connecting"),
+    slowRequestCount: atom(0),
+    refreshedAt: atom<number | null>(null),
+    notice: atom<SyncNotice | null>(null),
+    outbox: atom<readonly OutboxEntry[]>([]),
+    recentEntryIds: atom<readonly string[]>([]),
+    tripIndex: atom({}),
+    snapshots: atom({}),
+    accessErrors: atom({}),
+    loadedTripIds: atom({}),
+    openTripIds: atom<readonly string[]>([]),
+    lastReadAt: atom({}),
+    drafts: atom({}),
+    permits: atom<SavedPermits>(new Map()),
+    watchlist: atom<readonly WatchItem[] | null>(null),
+  };
+}

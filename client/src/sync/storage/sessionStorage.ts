@@ -1,0 +1,48 @@
+import type { Session } from "@trailmuster/contract/auth";
+import { type Profile, profileSchema } from "@trailmuster/contract/profiles";
+import type { KeyValueStorage, TokenStore } from "@/core/device";
+import { decodeValue, encodeValue, KEYS } from "./format";
+import { clearOtherUsersCaches, getUserPrefix } from "./userStorage";
+
+/**
+ * Holds the signed-in user's id. It is also the install marker: the iOS keychain outlives an
+ * uninstall and this value does not.
+ */
+export const ACCOUNT_KEY = "account";
+
+interface SessionStores {
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+}
+
+/** `profile` is undefined if its value is damaged. */
+export async function readSession({
+  storage,
+  tokenStore,
+}: SessionStores): Promise<{ token: string; profile: Profile | undefined } | null> {
+  const [userId, token] = await Promise.all([storage.getItem(ACCOUNT_KEY), tokenStore.read()]);
+  if (token === null) return null;
+  if (userId === null) {
+    await tokenStore.clear();
+    return null;
+  }
+  const text = await storage.getItem(getUserPrefix(userId) + KEYS.profile);
+  return { token, profile: decodeValue(text ?? "", profileSchema) };
+}
+
+export async function writeSession(
+  { storage, tokenStore }: SessionStores,
+  { token, profile }: Session,
+): Promise<void> {
+  await clearOtherUsersCaches(storage, profile.id);
+  await storage.setItem(getUserPrefix(profile.id) + KEYS.profile, encodeValue(profile));
+  // The marker is absent while the token changes, so a kill cannot pair it with another user.
+  await storage.removeItem(ACCOUNT_KEY);
+  await tokenStore.write(token);
+  await storage.setItem(ACCOUNT_KEY, profile.id);
+}
+
+export async function removeSession({ storage, tokenStore }: SessionStores): Promise<void> {
+  await storage.removeItem(ACCOUNT_KEY);
+  await tokenStore.clear();
+}

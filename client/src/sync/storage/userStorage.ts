@@ -1,0 +1,79 @@
+import type * as z from "zod";
+import type { KeyValueStorage } from "@/core/device";
+import { decodeValue, encodeValue, KEYS, selectIds } from "./format";
+
+const USERS_PREFIX = "user/";
+
+/** One user's part of the device's storage. No method rejects. */
+export interface UserStorage {
+  listKeys(): Promise<string[]>;
+  /** Returns undefined for a value that is missing or unreadable. */
+  read<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | undefined>;
+  /** Resolves to whether the value was stored. */
+  write(key: string, data: unknown): Promise<boolean>;
+  remove(key: string): Promise<boolean>;
+  /** Reports each key that another browser tab changes. */
+  subscribe(listener: (key: string) => void): void;
+}
+
+export function getUserPrefix(userId: string): string {
+  return `${USERS_PREFIX}${userId}/`;
+}
+
+/** After `signal` aborts nothing is written, so a late reply cannot undo a sign-out. */
+export function createUserStorage(
+  device: KeyValueStorage,
+  userId: string,
+  signal: AbortSignal,
+): UserStorage {
+  const prefix = getUserPrefix(userId);
+
+  async function mutate(operation: () => Promise<void>): Promise<boolean> {
+    if (signal.aborted) return false;
+    try {
+      await operation();
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  return {
+    listKeys: async () => selectIds(await device.getAllKeys().catch(() => []), prefix),
+    async read(key, schema) {
+      const text = await device.getItem(prefix + key).catch(() => null);
+      return text === null ? undefined : decodeValue(text, schema);
+    },
+    write: (key, data) => mutate(() => device.setItem(prefix + key, encodeValue(data))),
+    remove: key => mutate(() => device.removeItem(prefix + key)),
+    subscribe(listener) {
+      const unsubscribe = device.subscribe?.(key => {
+        if (key.startsWith(prefix)) listener(key.slice(prefix.length));
+      });
+      if (unsubscribe) signal.addEventListener("abort", unsubscribe);
+    },
+  };
+}
+
+async function removeKeys(
+  device: KeyValueStorage,
+  predicate: (key: string) => boolean,
+): Promise<void> {
+  const keys = await device.getAllKeys();
+  await Promise.all(keys.filter(predicate).map(key => device.removeItem(key)));
+}
+
+export function clearUserData(device: KeyValueStorage, userId: string): Promise<void> {
+  return removeKeys(device, key => key.startsWith(getUserPrefix(userId)));
+}
+
+/** Keeps the other users' outboxes: their sessions expired, and they may sign in again. */
+export function clearOtherUsersCaches(device: KeyValueStorage, userId: string): Promise<void> {
+  return removeKeys(
+    device,
+    key =>
+      key.startsWith(USERS_PREFIX) &&
+      !key.startsWith(getUserPrefix(userId)) &&
+      !key.includes(`/${KEYS.outbox}`),
+  );
+}

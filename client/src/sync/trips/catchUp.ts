@@ -1,0 +1,119 @@
+import { type ApiError, isTripAccessCode } from "@trailmuster/contract/errors";
+import type { TripEvent } from "@trailmuster/contract/events";
+import { isRefusal } from "@/services/transport";
+import { fetchTripChanges } from "@/services/tripSync";
+import type { Connection } from "../connection";
+import type { SyncContext } from "../context";
+import { memoizeByKey, omitKey } from "../keyed";
+import { isAwaitingCreation } from "../outbox/entry";
+import { createTask } from "../task";
+import type { ReadMarks } from "./readMarks";
+import { buildSnapshot, reduceChanges, reduceEvents } from "./reducer";
+import type { TripStore } from "./tripStore";
+
+/** How long an accepted change's event may take to arrive by socket before it is fetched. */
+const EVENT_TIMEOUT_MS = 500;
+/** Events that arrive within one frame are applied, and rendered, together. */
+const EVENT_BATCH_MS = 16;
+
+/** Advances confirmed trips: by live events, and by fetching what those have missed. */
+export interface CatchUp {
+  /** Resolves to whether the server answered. A failure is retried in the background. */
+  run(tripId: string): Promise<boolean>;
+  /** Runs unless the device already has the trip at `serverStamp`. */
+  runIfBehind(tripId: string, serverStamp: number): Promise<boolean>;
+  /** Runs unless events bring the trip to `stamp` shortly. */
+  expectStamp(tripId: string, stamp: number): void;
+  receiveEvent(tripId: string, event: TripEvent): void;
+}
+
+interface CatchUpParts {
+  connection: Connection;
+  trips: TripStore;
+  readMarks: ReadMarks;
+}
+
+export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchUp {
+  const { store, state, clock } = context;
+  const { connection, trips, readMarks } = parts;
+
+  async function fetchWholeTrip(tripId: string): Promise<void> {
+    const snapshot = buildSnapshot(await fetchTripChanges(connection.api, tripId));
+    readMarks.initialize(snapshot);
+    trips.put(snapshot);
+  }
+
+  async function fetchChanges(tripId: string): Promise<void> {
+    const initial = trips.get(tripId);
+    if (!initial) return fetchWholeTrip(tripId);
+    const changes = await fetchTripChanges(connection.api, tripId, initial.stamp);
+    // A stamp goes back only when the server's database is restored from a backup.
+    if (changes.stamp < initial.stamp) return fetchWholeTrip(tripId);
+    trips.put(reduceChanges(trips.get(tripId) ?? initial, changes));
+    if (changes.more) await fetchChanges(tripId);
+  }
+
+  function dropTrip(tripId: string, { message }: ApiError): void {
+    store.set(state.accessErrors, errors => ({ ...errors, [tripId]: message }));
+    trips.drop(tripId);
+  }
+
+  const getFetchTask = memoizeByKey(tripId =>
+    createTask(context, async () => {
+      await trips.load(tripId);
+      if (isAwaitingCreation(store.get(state.outbox), tripId)) return;
+      try {
+        await fetchChanges(tripId);
+        store.set(state.accessErrors, errors => omitKey(errors, tripId));
+      } catch (error) {
+        // With nothing saved, any refusal is final: a link can hold a malformed id.
+        const isFinal = isRefusal(error) && (isTripAccessCode(error.code) || !trips.get(tripId));
+        if (!isFinal) throw error;
+        dropTrip(tripId, error);
+      }
+      await trips.flush();
+    }),
+  );
+
+  function run(tripId: string): Promise<boolean> {
+    return getFetchTask(tripId).run();
+  }
+
+  const getEventQueue = memoizeByKey(tripId => {
+    const events: TripEvent[] = [];
+    const task = createTask(context, async () => {
+      await trips.load(tripId);
+      const batch = events.splice(0);
+      const initial = trips.get(tripId);
+      const result = initial && reduceEvents(initial, batch);
+      if (result) trips.put(result.snapshot);
+      if (!result || result.hasGap) run(tripId);
+    });
+    return { events, task };
+  });
+
+  return {
+    run,
+
+    async runIfBehind(tripId, serverStamp) {
+      const local = trips.get(tripId) ?? store.get(state.tripIndex)[tripId]?.stored;
+      return local?.stamp === serverStamp || run(tripId);
+    },
+
+    expectStamp(tripId, stamp) {
+      const delayMs = trips.get(tripId) ? EVENT_TIMEOUT_MS : 0;
+      clock.setTimer(() => {
+        const snapshot = trips.get(tripId);
+        // The save that `put` schedules removes the accepted change from the outbox.
+        if (snapshot && snapshot.stamp >= stamp) trips.put(snapshot);
+        else run(tripId);
+      }, delayMs);
+    },
+
+    receiveEvent(tripId, event) {
+      const { events, task } = getEventQueue(tripId);
+      events.push(event);
+      task.schedule(EVENT_BATCH_MS);
+    },
+  };
+}

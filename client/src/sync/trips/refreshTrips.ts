@@ -1,0 +1,69 @@
+import type { TripSummary } from "@trailmuster/contract/trips";
+import { getLocalDate } from "@/core/dates";
+import { fetchTripSummaries } from "@/services/tripSync";
+import type { Connection } from "../connection";
+import type { SyncContext } from "../context";
+import { writeCache } from "../storage/budget";
+import { KEYS } from "../storage/format";
+import type { CatchUp } from "./catchUp";
+import { indexSummary, isUpcoming, sortByRelevance } from "./tripIndex";
+import type { TripStore } from "./tripStore";
+
+interface RefreshParts {
+  connection: Connection;
+  trips: TripStore;
+  catchUp: CatchUp;
+}
+
+function indexSummaries({ store, state }: SyncContext, summaries: readonly TripSummary[]): void {
+  const index = { ...store.get(state.tripIndex) };
+  const accessErrors = store.get(state.accessErrors);
+  for (const summary of summaries.filter(({ id }) => !accessErrors[id])) {
+    index[summary.id] = indexSummary(index[summary.id], summary);
+  }
+  store.set(state.tripIndex, index);
+}
+
+/**
+ * Returns the trips that only their own `changes` can settle. The list can predate a creation,
+ * a join or a removal, so it never drops a trip or restores a dropped one.
+ */
+function findUnsettledTripIds(
+  { store, state }: SyncContext,
+  serverStamps: ReadonlyMap<string, number>,
+): Set<string> {
+  const unlisted = Object.keys(store.get(state.tripIndex)).filter(id => !serverStamps.has(id));
+  const relisted = Object.keys(store.get(state.accessErrors)).filter(id => serverStamps.has(id));
+  const withAcceptedChanges = store
+    .get(state.outbox)
+    .filter(entry => entry.state.status === "accepted")
+    .flatMap(({ change }) => ("tripId" in change ? [change.tripId] : []));
+  return new Set([...unlisted, ...relisted, ...withAcceptedChanges]);
+}
+
+/** Fetches the list of trips, then catches up on each one that is upcoming, open or saved. */
+export async function refreshTrips(context: SyncContext, parts: RefreshParts): Promise<void> {
+  const { store, state, clock } = context;
+  const { connection, trips, catchUp } = parts;
+  const startedAt = clock.now();
+  const today = getLocalDate(startedAt);
+  const summaries = await fetchTripSummaries(connection.api);
+  const serverStamps = new Map(summaries.map(({ id, stamp }) => [id, stamp]));
+  indexSummaries(context, summaries);
+  await trips.flush();
+
+  const results = await Promise.all(
+    [...findUnsettledTripIds(context, serverStamps)].map(catchUp.run),
+  );
+  // One at a time, so that a weak signal is spent on the soonest trip first.
+  for (const { trip, stored } of sortByRelevance(store.get(state.tripIndex), today)) {
+    const serverStamp = serverStamps.get(trip.id);
+    const isKept =
+      isUpcoming(trip, today) || stored || store.get(state.openTripIds).includes(trip.id);
+    if (!connection.isOnline()) return;
+    if (serverStamp && isKept) results.push(await catchUp.runIfBehind(trip.id, serverStamp));
+  }
+  if (results.includes(false)) return;
+  store.set(state.refreshedAt, startedAt);
+  await writeCache(context, KEYS.refreshedAt, startedAt);
+}

@@ -1,0 +1,72 @@
+// One small value that describes every trip, so that a cold start reads no snapshot.
+import { entrySchema } from "@trailmuster/contract/entries";
+import { stampSchema } from "@trailmuster/contract/primitives";
+import { type Trip, type TripSummary, tripSchema } from "@trailmuster/contract/trips";
+import * as z from "zod";
+import type { TripSnapshot } from "./snapshot";
+
+const indexEntrySchema = z.object({
+  /** Without its notes, which would take 500 trips past the size limit of a value. */
+  trip: tripSchema,
+  memberCount: z.int(),
+  stamp: stampSchema,
+  permitIds: z.array(z.string()),
+  /** The user's lottery entries, from which the phone schedules reminders. */
+  ownEntries: z.array(entrySchema),
+  /** By sender, so that blocking a user corrects the counts without reading a snapshot. */
+  unreadCounts: z.record(z.string(), z.int()),
+  /** The snapshot in storage, if there is one. */
+  stored: z.object({ stamp: stampSchema, byteCount: z.int() }).nullable(),
+});
+export type IndexEntry = z.infer<typeof indexEntrySchema>;
+
+export const tripIndexSchema = z.record(z.string(), indexEntrySchema);
+export type TripIndex = z.infer<typeof tripIndexSchema>;
+
+export function indexSummary(
+  existing: IndexEntry | undefined,
+  { memberCount, stamp, ...trip }: TripSummary,
+): IndexEntry {
+  if (existing && existing.stamp >= stamp) return existing;
+  const defaults = { permitIds: [], ownEntries: [], unreadCounts: {}, stored: null };
+  return { ...defaults, ...existing, trip: { ...trip, notes: "" }, memberCount, stamp };
+}
+
+/** `lastReadAt` is the `sentAt` of the newest message that the user has seen. */
+export function indexSnapshot(
+  existing: IndexEntry | undefined,
+  snapshot: TripSnapshot,
+  { userId, lastReadAt }: { userId: string; lastReadAt: string },
+): IndexEntry {
+  const unreadCounts: Record<string, number> = {};
+  for (const { sentAt, state, senderId } of snapshot.messages) {
+    if (sentAt > lastReadAt && state === "sent" && senderId !== userId) {
+      unreadCounts[senderId] = (unreadCounts[senderId] ?? 0) + 1;
+    }
+  }
+  return {
+    trip: { ...snapshot.trip, notes: "" },
+    memberCount: snapshot.members.filter(member => member.status === "joined").length,
+    stamp: snapshot.stamp,
+    permitIds: snapshot.permits.map(link => link.permitId),
+    ownEntries: snapshot.entries.filter(entry => entry.userId === userId),
+    unreadCounts,
+    stored: existing?.stored ?? null,
+  };
+}
+
+/** A trip is upcoming through its last day. `today` is the device's local date. */
+export function isUpcoming(trip: Trip, today: string): boolean {
+  return trip.endDate >= today;
+}
+
+/** Upcoming trips from the soonest, then past trips from the most recent. */
+export function sortByRelevance(index: TripIndex, today: string): IndexEntry[] {
+  const entries = Object.values(index).sort(
+    (a, b) => Date.parse(a.trip.startDate) - Date.parse(b.trip.startDate),
+  );
+  return [
+    ...entries.filter(({ trip }) => isUpcoming(trip, today)),
+    ...entries.filter(({ trip }) => !isUpcoming(trip, today)).reverse(),
+  ];
+}

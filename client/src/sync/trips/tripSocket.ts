@@ -1,0 +1,122 @@
+import { SECOND_MS } from "@trailmuster/contract/durations";
+import { ApiError } from "@trailmuster/contract/errors";
+import type { TripEvent } from "@trailmuster/contract/events";
+import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
+import type { NewMessage } from "@trailmuster/contract/messages";
+import {
+  type ClientFrame,
+  type ServerFrame,
+  serverFrameSchema,
+} from "@trailmuster/contract/socket";
+import { NetworkError } from "@/services/transport";
+import type { SyncContext } from "../context";
+
+const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
+
+/** One WebSocket connection. It closes itself if a `ready`, `pong` or `ack` is overdue. */
+export interface TripSocket {
+  isReady(): boolean;
+  /** Resolves to the stamp in the ack. At most one message may be in flight. */
+  sendMessage(message: Required<NewMessage>): Promise<number>;
+  /** Closes without calling `onLost`. */
+  close(): void;
+}
+
+interface TripSocketListener {
+  onReady(stamp: number): void;
+  onEvent(event: TripEvent): void;
+  /** `closeCode` is undefined after a timeout. */
+  onLost(closeCode?: number): void;
+}
+
+interface PendingMessage {
+  id: string;
+  resolve(stamp: number): void;
+  reject(error: Error): void;
+}
+
+/** Returns undefined for a frame of a later release. If it was an event, the next shows a gap. */
+function parseFrame(data: unknown): ServerFrame | undefined {
+  try {
+    return serverFrameSchema.parse(JSON.parse(String(data)));
+  } catch {
+    return undefined;
+  }
+}
+
+export function connectTripSocket(
+  context: SyncContext,
+  tripId: string,
+  listener: TripSocketListener,
+): TripSocket {
+  const { clock } = context;
+  const socket = context.openTripSocket(tripId);
+  let status: "connecting" | "ready" | "closed" = "connecting";
+  let pendingMessage: PendingMessage | undefined;
+  let cancelHeartbeat = clock.setTimer(handleLoss, REQUEST_TIMEOUT_MS);
+
+  function sendFrame(frame: ClientFrame): void {
+    socket.send(JSON.stringify(frame));
+  }
+
+  function close(): void {
+    status = "closed";
+    cancelHeartbeat();
+    pendingMessage?.reject(new NetworkError("The socket closed before the ack"));
+    socket.close();
+  }
+
+  function handleLoss(closeCode?: number): void {
+    if (status === "closed") return;
+    close();
+    listener.onLost(closeCode);
+  }
+
+  function restartHeartbeat(): void {
+    cancelHeartbeat();
+    cancelHeartbeat = clock.setTimer(() => {
+      cancelHeartbeat = clock.setTimer(handleLoss, REQUEST_TIMEOUT_MS);
+      sendFrame({ type: "ping" });
+    }, HEARTBEAT_INTERVAL_MS);
+  }
+
+  function handleFrame(frame: ServerFrame): void {
+    switch (frame.type) {
+      case "ready":
+        status = "ready";
+        listener.onReady(frame.stamp);
+        break;
+      case "ack":
+        if (frame.id === pendingMessage?.id) pendingMessage.resolve(frame.stamp);
+        break;
+      case "error":
+        if (frame.id !== pendingMessage?.id) break;
+        pendingMessage?.reject(new ApiError(frame.status, frame.code, frame.message));
+        break;
+      case "pong":
+        break;
+      default:
+        listener.onEvent(frame);
+    }
+  }
+
+  socket.addEventListener("close", ({ code }) => handleLoss(code));
+  socket.addEventListener("message", ({ data }) => {
+    const frame = parseFrame(data);
+    if (status === "closed" || !frame) return;
+    restartHeartbeat();
+    handleFrame(frame);
+  });
+
+  return {
+    isReady: () => status === "ready",
+    close,
+    sendMessage(message) {
+      const cancelTimeout = clock.setTimer(handleLoss, REQUEST_TIMEOUT_MS);
+      return new Promise<number>((resolve, reject) => {
+        pendingMessage = { id: message.id, resolve, reject };
+        sendFrame({ type: "message.send", ...message });
+      }).finally(cancelTimeout);
+    },
+  };
+}
