@@ -8,15 +8,21 @@ export const BEARER_SUBPROTOCOL = "bearer";
 
 /** With `noAccess`, the close reason is a `TripAccessCode`. */
 export const SOCKET_CLOSE_CODES = {
+  shuttingDown: 1001,
+  tryAgainLater: 1013,
   signedOut: 4401,
   noAccess: 4404,
   tooManySockets: 4429,
 } as const;
 
-export const clientFrameSchema = z.discriminatedUnion("type", [
-  newMessageSchema.extend({ type: z.literal("message.send"), id: idSchema }),
-  z.object({ type: z.literal("ping") }),
-]);
+export const clientFrameSchema = z.discriminatedUnion(
+  "type",
+  [
+    newMessageSchema.extend({ type: z.literal("message.send"), id: idSchema }),
+    z.object({ type: z.literal("ping") }),
+  ],
+  "That frame couldn't be read.",
+);
 export type ClientFrame = z.infer<typeof clientFrameSchema>;
 
 export const serverFrameSchema = z.discriminatedUnion("type", [

@@ -1,5 +1,5 @@
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
-import { and, desc, eq, lt, sql } from "drizzle-orm";
+import { and, desc, eq, lt, not, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
 import type { LockedTrip } from "../live/tripTransaction";
@@ -64,9 +64,27 @@ export async function findMessagePage(
   return rows.reverse();
 }
 
-export async function markMessageDeleted(trip: LockedTrip, messageId: string): Promise<void> {
+export async function findSentMessageIds(
+  executor: Executor,
+  tripId: string,
+  senderId: string,
+): Promise<string[]> {
+  const rows = await executor
+    .select({ id: messages.id })
+    .from(messages)
+    .where(
+      and(eq(messages.tripId, tripId), eq(messages.senderId, senderId), not(messages.deleted)),
+    );
+  return rows.map(row => row.id);
+}
+
+export async function markMessagesDeleted(trip: LockedTrip, messageIds: string[]): Promise<void> {
+  const stamps = messageIds.map(() => trip.takeStamp());
   await trip.tx
     .update(messages)
-    .set({ text: "", writtenAt: null, deleted: true, stamp: trip.takeStamp() })
-    .where(eq(messages.id, messageId));
+    .set({ text: "", writtenAt: null, deleted: true, stamp: sql`stamped.stamp` })
+    .from(
+      sql`unnest(${sql.param(messageIds)}::uuid[], ${sql.param(stamps)}::bigint[]) as stamped(id, stamp)`,
+    )
+    .where(eq(messages.id, sql`stamped.id`));
 }

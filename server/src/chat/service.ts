@@ -11,7 +11,7 @@ import type { Executor } from "../database/connection";
 import { requireTripAccess } from "../live/access";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../live/writeTrip";
 import { type MessageRow, toMessage } from "./models";
-import { findMessage, findMessagePage, insertMessage, markMessageDeleted } from "./repository";
+import { findMessage, findMessagePage, insertMessage, markMessagesDeleted } from "./repository";
 
 export async function requireMessage(
   executor: Executor,
@@ -43,7 +43,7 @@ export function sendMessage(
 ): Promise<Stamped<Message>> {
   return writeTrip(context, caller, tripId, {
     recordIds: [id],
-    async apply({ tx, takeStamp }) {
+    async apply({ tx, takeStamp, discardStamps }) {
       const stamp = takeStamp();
       const row = {
         id,
@@ -56,6 +56,7 @@ export function sendMessage(
         deleted: false,
       };
       if (await insertMessage(tx, row)) return toMessage(row);
+      discardStamps();
       const existingRow = await findMessage(tx, tripId, id);
       if (existingRow?.senderId !== caller.userId) throw createIdConflictError();
       return toMessage(existingRow);
@@ -72,8 +73,9 @@ export function deleteMessage(
 ): Promise<Stamped<undefined>> {
   return writeTripWithoutResult(context, caller, tripId, async write => {
     const row = await requireMessage(write.tx, tripId, messageId);
-    if (row.senderId !== caller.userId)
+    if (row.senderId !== caller.userId) {
       throw createForbiddenError("You can only delete your own messages.");
-    if (!row.deleted) await markMessageDeleted(write, messageId);
+    }
+    if (!row.deleted) await markMessagesDeleted(write, [messageId]);
   });
 }

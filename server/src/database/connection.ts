@@ -27,6 +27,10 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Dates and instants are parsed from text, so their format must not follow the server's locale.
+    options: "-c TimeZone=UTC -c DateStyle=ISO",
+    // Sends a statement without waiting for the previous one's result. See runTransaction.
+    pipeline: true,
   });
   // An unhandled "error" event ends the process. The pool only handles those of idle clients.
   const logConnectionError = (error: Error): void =>

@@ -40,6 +40,7 @@ export const schema = {
   membershipRelations: relations(memberships, ({ one }) => ({
     trip: one(trips, { fields: [memberships.tripId], references: [trips.id] }),
     profile: one(profiles, { fields: [memberships.userId], references: [profiles.id] }),
+    invite: one(invites, { fields: [memberships.inviteId], references: [invites.id] }),
   })),
   messageRelations: relations(messages, ({ one }) => ({
     trip: one(trips, { fields: [messages.tripId], references: [trips.id] }),

@@ -1,3 +1,27 @@
-import type { Router } from "../core/router";
+import { entryFieldsSchema } from "@trailmuster/contract/entries";
+import { type Router, tripParamsSchema } from "../core/router";
+import { sendStamped } from "../live/reply";
+import { tripPermitParamsSchema } from "../tripPermits/router";
+import { deleteEntry, listEntries, saveEntry } from "./service";
 
-export const entriesRouter: Router = async () => {};
+export const entriesRouter: Router = async (app, { context }) => {
+  app.get(
+    "/trips/:tripId/entries",
+    { schema: { params: tripParamsSchema } },
+    async ({ caller, params }) => ({ items: await listEntries(context, caller, params.tripId) }),
+  );
+
+  app.put(
+    "/trips/:tripId/permits/:permitId/entry",
+    { schema: { params: tripPermitParamsSchema, body: entryFieldsSchema } },
+    async ({ caller, params: { tripId, permitId }, body }, reply) =>
+      sendStamped(reply, 200, await saveEntry(context, caller, tripId, permitId, body)),
+  );
+
+  app.delete(
+    "/trips/:tripId/permits/:permitId/entry",
+    { schema: { params: tripPermitParamsSchema } },
+    async ({ caller, params: { tripId, permitId } }, reply) =>
+      sendStamped(reply, 204, await deleteEntry(context, caller, tripId, permitId)),
+  );
+};

@@ -1,4 +1,4 @@
-import { pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
 
 export const idempotencyKeys = pgTable(
@@ -13,6 +13,9 @@ export const idempotencyKeys = pgTable(
     recordIds: uuid().array().notNull(),
     createdAt: instant().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.key] })],
+  table => [
+    primaryKey({ columns: [table.userId, table.key] }),
+    index("idempotency_keys_created_at").on(table.createdAt),
+  ],
 );
 export type IdempotencyKeyRow = typeof idempotencyKeys.$inferSelect;

@@ -1,4 +1,4 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, lt, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
 import { type IdempotencyKeyRow, idempotencyKeys } from "./models";
@@ -29,4 +29,26 @@ export async function insertOrFindKey(
     .from(idempotencyKeys)
     .where(and(eq(idempotencyKeys.userId, row.userId), eq(idempotencyKeys.key, row.key)));
   return existingRow;
+}
+
+/** Deletes at most `limit` keys, and returns their count. */
+export async function deleteKeysCreatedBefore(
+  executor: Executor,
+  cutoff: string,
+  limit: number,
+): Promise<number> {
+  const { userId, key, createdAt } = idempotencyKeys;
+  const batch = executor
+    .select({ userId, key })
+    .from(idempotencyKeys)
+    .where(lt(createdAt, cutoff))
+    .limit(limit);
+  const { rowCount } = await executor
+    .delete(idempotencyKeys)
+    .where(sql`(${userId}, ${key}) in ${batch}`);
+  return rowCount ?? 0;
+}
+
+export async function deleteUserKeys(tx: Executor, userId: string): Promise<void> {
+  await tx.delete(idempotencyKeys).where(eq(idempotencyKeys.userId, userId));
 }

@@ -1,10 +1,16 @@
+import { DAY_MS } from "@trailmuster/contract/durations";
 import { ApiError } from "@trailmuster/contract/errors";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
 import { runTransaction } from "../database/transaction";
-import { insertOrFindKey } from "./repository";
+import { deleteKeysCreatedBefore, insertOrFindKey } from "./repository";
+
+// Twice the session timeout: a device may replay its outbox after months without a connection.
+const KEY_RETENTION_MS = 360 * DAY_MS;
+// Keeps each statement well inside the query timeout.
+const CLEANUP_BATCH_SIZE = 10_000;
 
 /**
  * Stores the caller's idempotency key, if it sent one, in the transaction that makes the change.
@@ -40,4 +46,12 @@ export function writeOnce(
     const { isRepeat } = await registerRequest(context, tx, caller);
     if (!isRepeat) await apply(tx);
   });
+}
+
+export async function deleteExpiredIdempotencyKeys({ db, clock }: AppContext): Promise<void> {
+  const cutoff = toInstant(clock.now() - KEY_RETENTION_MS);
+  let deletedCount: number;
+  do {
+    deletedCount = await deleteKeysCreatedBefore(db, cutoff, CLEANUP_BATCH_SIZE);
+  } while (deletedCount === CLEANUP_BATCH_SIZE);
 }

@@ -1,4 +1,9 @@
-import { INVITE_STATUSES, type InviteSummary } from "@trailmuster/contract/invites";
+import {
+  getInviteStatus,
+  INVITE_STATUSES,
+  type Invite,
+  type InviteSummary,
+} from "@trailmuster/contract/invites";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant, stamp } from "../database/columns";
 import { tripRecordColumns } from "../trips/models";
@@ -23,4 +28,8 @@ export type InviteRow = typeof invites.$inferSelect;
 export function toInviteSummary(row: InviteRow): InviteSummary {
   const { id, tripId, label, createdBy, expiresAt, status, usedBy } = row;
   return { id, tripId, label, createdBy, expiresAt, status, usedBy };
+}
+
+export function toInvite(row: InviteRow, nowMs: number): Invite {
+  return { ...toInviteSummary(row), status: getInviteStatus(row, nowMs), code: row.code };
 }

@@ -1,3 +1,65 @@
-import type { Router } from "../core/router";
+import {
+  newInviteBatchSchema,
+  newInviteSchema,
+  normalizeInviteCode,
+} from "@trailmuster/contract/invites";
+import { idSchema } from "@trailmuster/contract/primitives";
+import * as z from "zod";
+import { type Router, tripParamsSchema } from "../core/router";
+import { sendStamped } from "../live/reply";
+import { answerInvite, openInvite } from "./redemption";
+import { createInvites, listInvites, revokeInvite } from "./service";
 
-export const invitesRouter: Router = async () => {};
+const inviteParamsSchema = tripParamsSchema.extend({ inviteId: idSchema });
+const codeParamsSchema = z.object({ code: z.string().overwrite(normalizeInviteCode) });
+
+export const invitesRouter: Router = async (app, { context }) => {
+  app.get(
+    "/trips/:tripId/invites",
+    { schema: { params: tripParamsSchema } },
+    async ({ caller, params }) => ({ items: await listInvites(context, caller, params.tripId) }),
+  );
+
+  app.post(
+    "/trips/:tripId/invites",
+    { schema: { params: tripParamsSchema, body: newInviteSchema } },
+    async ({ caller, params, body }, reply) => {
+      const { result, stamp } = await createInvites(context, caller, params.tripId, [body.label]);
+      return sendStamped(reply, 201, { result: result[0], stamp });
+    },
+  );
+
+  app.post(
+    "/trips/:tripId/invites/batch",
+    { schema: { params: tripParamsSchema, body: newInviteBatchSchema } },
+    async ({ caller, params, body }, reply) => {
+      const { result, stamp } = await createInvites(context, caller, params.tripId, body.labels);
+      return sendStamped(reply, 201, { result: { items: result }, stamp });
+    },
+  );
+
+  app.delete(
+    "/trips/:tripId/invites/:inviteId",
+    { schema: { params: inviteParamsSchema } },
+    async ({ caller, params }, reply) =>
+      sendStamped(reply, 204, await revokeInvite(context, caller, params.tripId, params.inviteId)),
+  );
+
+  app.get("/invites/:code", { schema: { params: codeParamsSchema } }, ({ caller, params }) =>
+    openInvite(context, caller, params.code),
+  );
+
+  app.post(
+    "/invites/:code/accept",
+    { schema: { params: codeParamsSchema } },
+    async ({ caller, params }, reply) =>
+      sendStamped(reply, 200, await answerInvite(context, caller, params.code, "joined")),
+  );
+
+  app.post(
+    "/invites/:code/decline",
+    { schema: { params: codeParamsSchema } },
+    async ({ caller, params }, reply) =>
+      sendStamped(reply, 200, await answerInvite(context, caller, params.code, "declined")),
+  );
+};

@@ -1,4 +1,9 @@
-import { type ApiError, createTripAccessError } from "@trailmuster/contract/errors";
+import {
+  type ApiError,
+  createForbiddenError,
+  createTripAccessError,
+} from "@trailmuster/contract/errors";
+import type { Actor } from "@trailmuster/contract/members";
 import type { Executor } from "../database/connection";
 import { findTripAccess, isTripDeleted, type TripAccess } from "./repository";
 
@@ -17,4 +22,8 @@ export async function requireTripAccess(
   const access = await findTripAccess(executor, tripId, userId);
   if (!access) throw await buildAccessError(executor, tripId);
   return access;
+}
+
+export function assertOrganizer(actor: Actor, errorMessage: string): void {
+  if (actor.role !== "organizer") throw createForbiddenError(errorMessage);
 }

@@ -1,5 +1,13 @@
-import type { Router } from "../core/router";
+import { tripChangesQuerySchema } from "@trailmuster/contract/events";
+import { type Router, tripParamsSchema } from "../core/router";
+import { listChanges } from "./changes";
 
-export const socketRouter: Router = async () => {};
+export { socketRouter } from "../sockets/router";
 
-export const changesRouter: Router = async () => {};
+export const changesRouter: Router = async (app, { context }) => {
+  app.get(
+    "/trips/:tripId/changes",
+    { schema: { params: tripParamsSchema, querystring: tripChangesQuerySchema } },
+    ({ caller, params, query }) => listChanges(context, caller, params.tripId, query.since),
+  );
+};

@@ -9,6 +9,8 @@ export interface LockedTrip {
   tripId: string;
   /** Advances the trip's clock. Every changed record takes a stamp of its own. */
   takeStamp(): number;
+  /** Resets the trip's clock after a write that stored nothing, since no event would reach it. */
+  discardStamps(): void;
   getLatestStamp(): number;
 }
 
@@ -41,11 +43,14 @@ export async function runTripTransaction<Result>(
       newStampsByTripId.set(tripId, stamp);
       return stamp;
     };
-    return { tx, tripId, takeStamp, getLatestStamp };
+    const discardStamps = (): void => {
+      newStampsByTripId.delete(tripId);
+    };
+    return { tx, tripId, takeStamp, discardStamps, getLatestStamp };
   }
 
-  const result = await runTransaction(context.db, async tx => {
-    const workResult = await work({
+  function createTripTransaction(tx: Executor): TripTransaction {
+    return {
       tx,
       async lockTrip(tripId) {
         const row = await lockTripRow(tx, tripId);
@@ -53,17 +58,18 @@ export async function runTripTransaction<Result>(
       },
       async lockTripAsMember(tripId, userId) {
         const access = await lockTripAccess(tx, tripId, userId);
-        return (
-          access && {
-            ...createLockedTrip(tx, tripId, access.latestStamp),
-            actor: { userId, role: access.role },
-          }
-        );
+        if (!access) return undefined;
+        const actor = { userId, role: access.role };
+        return Object.assign(createLockedTrip(tx, tripId, access.latestStamp), { actor });
       },
-    });
-    for (const [tripId, stamp] of newStampsByTripId) await updateLatestStamp(tx, tripId, stamp);
-    return workResult;
-  });
+    };
+  }
+
+  const result = await runTransaction(
+    context.db,
+    tx => work(createTripTransaction(tx)),
+    tx => [...newStampsByTripId].map(([tripId, stamp]) => updateLatestStamp(tx, tripId, stamp)),
+  );
   for (const tripId of newStampsByTripId.keys()) context.announcer.announce(tripId);
   return result;
 }

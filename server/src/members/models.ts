@@ -5,7 +5,7 @@ import {
   type Member,
 } from "@trailmuster/contract/members";
 import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { instant } from "../database/columns";
+import { instant, stamp } from "../database/columns";
 import { tripRecordColumns } from "../trips/models";
 
 export const memberships = pgTable(
@@ -19,6 +19,8 @@ export const memberships = pgTable(
     status: text({ enum: MEMBER_STATUSES }).notNull(),
     joinedAt: instant(),
     inviteId: uuid(),
+    /** When the organizer last removed the user. Invites created earlier do not admit them. */
+    removedStamp: stamp().default(0),
   },
   table => [
     uniqueIndex("memberships_trip_id_user_id").on(table.tripId, table.userId),
@@ -27,9 +29,11 @@ export const memberships = pgTable(
 );
 export type MembershipRow = typeof memberships.$inferSelect;
 
-export function toMember(
-  row: MembershipRow & { profile: Pick<Member, "displayName" | "avatarUrl"> | null },
-): Member {
+export interface MemberRow extends MembershipRow {
+  profile: Pick<Member, "displayName" | "avatarUrl"> | null;
+}
+
+export function toMember(row: MemberRow): Member {
   return {
     id: row.id,
     tripId: row.tripId,

@@ -1,3 +1,23 @@
-import type { Router } from "../core/router";
+import { organizerTransferSchema } from "@trailmuster/contract/members";
+import { idSchema } from "@trailmuster/contract/primitives";
+import { type Router, tripParamsSchema } from "../core/router";
+import { sendStamped } from "../live/reply";
+import { removeMember, transferTrip } from "./service";
 
-export const membersRouter: Router = async () => {};
+const memberParamsSchema = tripParamsSchema.extend({ userId: idSchema });
+
+export const membersRouter: Router = async (app, { context }) => {
+  app.delete(
+    "/trips/:tripId/members/:userId",
+    { schema: { params: memberParamsSchema } },
+    async ({ caller, params }, reply) =>
+      sendStamped(reply, 204, await removeMember(context, caller, params.tripId, params.userId)),
+  );
+
+  app.put(
+    "/trips/:tripId/organizer",
+    { schema: { params: tripParamsSchema, body: organizerTransferSchema } },
+    async ({ caller, params, body }, reply) =>
+      sendStamped(reply, 204, await transferTrip(context, caller, params.tripId, body.userId)),
+  );
+};

@@ -20,7 +20,11 @@ export const tripPermits = pgTable(
 );
 export type TripPermitRow = typeof tripPermits.$inferSelect;
 
-export function toTripPermit(row: TripPermitRow & { permit: { name: string } }): TripPermit {
+export interface NamedTripPermitRow extends TripPermitRow {
+  permit: { name: string };
+}
+
+export function toTripPermit(row: NamedTripPermitRow): TripPermit {
   const { tripId, permitId, addedBy, deleted } = row;
   return { tripId, permitId, permitName: row.permit.name, addedBy, deleted };
 }

@@ -1,3 +1,24 @@
-import type { Router } from "../core/router";
+import { findProviderPermitId, permitIdSchema } from "@trailmuster/contract/permitId";
+import { type Router, tripParamsSchema } from "../core/router";
+import { sendStamped } from "../live/reply";
+import { linkPermit, unlinkPermit } from "./service";
 
-export const tripPermitsRouter: Router = async () => {};
+export const tripPermitParamsSchema = tripParamsSchema.extend({
+  permitId: permitIdSchema.transform(id => findProviderPermitId(id) ?? id),
+});
+
+export const tripPermitsRouter: Router = async (app, { context }) => {
+  app.put(
+    "/trips/:tripId/permits/:permitId",
+    { schema: { params: tripPermitParamsSchema } },
+    async ({ caller, params }, reply) =>
+      sendStamped(reply, 204, await linkPermit(context, caller, params.tripId, params.permitId)),
+  );
+
+  app.delete(
+    "/trips/:tripId/permits/:permitId",
+    { schema: { params: tripPermitParamsSchema } },
+    async ({ caller, params }, reply) =>
+      sendStamped(reply, 204, await unlinkPermit(context, caller, params.tripId, params.permitId)),
+  );
+};

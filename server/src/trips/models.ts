@@ -13,6 +13,7 @@ export const trips = pgTable("trips", {
   lon: doublePrecision(),
   notes: text().notNull(),
   organizerId: uuid().notNull(),
+  createdBy: uuid().notNull(),
   createdStamp: stamp(),
   /** The last change to this record's own fields. */
   stamp: stamp(),

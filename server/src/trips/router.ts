@@ -1,3 +1,31 @@
-import type { Router } from "../core/router";
+import { newTripSchema, tripPatchSchema } from "@trailmuster/contract/trips";
+import { type Router, tripParamsSchema } from "../core/router";
+import { sendStamped } from "../live/reply";
+import { createTrip } from "./creation";
+import { deleteTrip, editTrip, getTripDetail, listTrips } from "./service";
 
-export const tripsRouter: Router = async () => {};
+export const tripsRouter: Router = async (app, { context }) => {
+  app.get("/trips", async ({ caller }) => ({ items: await listTrips(context, caller) }));
+
+  app.post("/trips", { schema: { body: newTripSchema } }, async ({ caller, body }, reply) =>
+    sendStamped(reply, 201, await createTrip(context, caller, body)),
+  );
+
+  app.get("/trips/:tripId", { schema: { params: tripParamsSchema } }, ({ caller, params }) =>
+    getTripDetail(context, caller, params.tripId),
+  );
+
+  app.patch(
+    "/trips/:tripId",
+    { schema: { params: tripParamsSchema, body: tripPatchSchema } },
+    async ({ caller, params, body }, reply) =>
+      sendStamped(reply, 200, await editTrip(context, caller, params.tripId, body)),
+  );
+
+  app.delete(
+    "/trips/:tripId",
+    { schema: { params: tripParamsSchema } },
+    async ({ caller, params }, reply) =>
+      sendStamped(reply, 204, await deleteTrip(context, caller, params.tripId)),
+  );
+};

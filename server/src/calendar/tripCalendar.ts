@@ -1,0 +1,57 @@
+import { DAY_MS } from "@trailmuster/contract/durations";
+import type { Permit } from "@trailmuster/contract/permits";
+import type { Trip } from "@trailmuster/contract/trips";
+import { ICalCalendar, type ICalEventData } from "ical-generator";
+
+const LOTTERY_EVENTS = [
+  { field: "opensAt", title: "Lottery opens" },
+  { field: "closesAt", title: "Lottery closes" },
+  { field: "resultsAt", title: "Lottery results" },
+] as const;
+
+/** iCalendar text can hold no control character other than a tab or an escaped line break. */
+function toCalendarText(text: string): string {
+  return text.replace(/\r\n?/g, "\n").replace(/(?![\t\n])\p{Cc}/gu, " ");
+}
+
+function buildTripEvent(trip: Trip): ICalEventData {
+  const title = toCalendarText(trip.locationText);
+  const geo = trip.lat !== null && trip.lon !== null && { lat: trip.lat, lon: trip.lon };
+  return {
+    id: `${trip.id}@trailmuster`,
+    allDay: true,
+    start: new Date(trip.startDate),
+    // DTEND is exclusive.
+    end: new Date(Date.parse(trip.endDate) + DAY_MS),
+    summary: toCalendarText(trip.name),
+    description: toCalendarText(trip.notes) || null,
+    location: geo ? { title, geo } : title || null,
+    lastModified: trip.updatedAt,
+  };
+}
+
+function buildLotteryEvents(permit: Permit): ICalEventData[] {
+  return (permit.windows ?? []).flatMap(window =>
+    LOTTERY_EVENTS.flatMap(({ field, title }) => {
+      const instant = window[field];
+      if (instant === null) return [];
+      return {
+        // Independent of the trip, so that two trips with one permit add its dates once.
+        id: `${permit.id}-${Date.parse(window.opensAt)}-${field}@trailmuster`,
+        start: instant,
+        summary: `${title}: ${toCalendarText(permit.name)}`,
+        url: permit.bookingUrl,
+      };
+    }),
+  );
+}
+
+export function buildTripCalendar(trip: Trip, permits: Permit[], nowMs: number): string {
+  const events = [buildTripEvent(trip), ...permits.flatMap(buildLotteryEvents)];
+  return new ICalCalendar({
+    // ical-generator writes the calendar's name unescaped, so it must stay on one line.
+    name: toCalendarText(trip.name).replaceAll("\n", " "),
+    prodId: { company: "Trailmuster", product: "Trips" },
+    events: events.map(event => ({ ...event, stamp: new Date(nowMs) })),
+  }).toString();
+}

@@ -1,0 +1,66 @@
+import { type Entry, type EntryFields, resolveEntryWindow } from "@trailmuster/contract/entries";
+import { createNotFoundError } from "@trailmuster/contract/errors";
+import type { Caller } from "../core/caller";
+import type { AppContext } from "../core/context";
+import { requireTripAccess } from "../live/access";
+import { type Stamped, writeTrip, writeTripWithoutResult } from "../live/writeTrip";
+import { findPermits } from "../permits/repository";
+import { findPermitLink } from "../tripPermits/repository";
+import { toEntry } from "./models";
+import { findEntries, findEntry, markEntriesDeleted, upsertEntry } from "./repository";
+
+const NOT_LINKED_MESSAGE = "That permit isn't linked to this trip.";
+
+export async function listEntries(
+  { db }: AppContext,
+  caller: Caller,
+  tripId: string,
+): Promise<Entry[]> {
+  await requireTripAccess(db, tripId, caller.userId);
+  const rows = await findEntries(db, tripId);
+  return rows.map(toEntry);
+}
+
+export function saveEntry(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  permitId: string,
+  fields: EntryFields,
+): Promise<Stamped<Entry>> {
+  const key = { tripId, permitId, userId: caller.userId };
+  return writeTrip(context, caller, tripId, {
+    async apply(write) {
+      if (!(await findPermitLink(write.tx, tripId, permitId))) {
+        throw createNotFoundError(NOT_LINKED_MESSAGE);
+      }
+      const [permit] = await findPermits(write.tx, [permitId]);
+      const previousRow = await findEntry(write.tx, key);
+      const windowOpensAt = resolveEntryWindow(
+        fields.status,
+        previousRow && toEntry(previousRow),
+        permit?.windows ?? [],
+        context.clock.now(),
+      );
+      return toEntry(
+        await upsertEntry(write, { ...fields, ...key, windowOpensAt, deleted: false }),
+      );
+    },
+    async replay({ tx }) {
+      const row = await findEntry(tx, key);
+      if (!row) throw createNotFoundError(NOT_LINKED_MESSAGE);
+      return toEntry(row);
+    },
+  });
+}
+
+export function deleteEntry(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  permitId: string,
+): Promise<Stamped<undefined>> {
+  return writeTripWithoutResult(context, caller, tripId, write =>
+    markEntriesDeleted(write, { permitId, userId: caller.userId }),
+  );
+}

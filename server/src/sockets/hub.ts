@@ -1,0 +1,109 @@
+import { ApiError, createSignedOutError } from "@trailmuster/contract/errors";
+import { COUNT_LIMITS } from "@trailmuster/contract/limits";
+import type { AppContext } from "../core/context";
+import { startListener } from "../database/listener";
+import { TRIP_CHANNEL } from "../live/announcer";
+import { SESSION_CHANNEL } from "../live/sessionChannel";
+import type { Connection } from "./connection";
+import { findExistingTokenHashes, findLatestStamps } from "./repository";
+import { Room } from "./room";
+
+// Bounds the delay of an event whose process stopped between its COMMIT and its NOTIFY.
+const STAMP_CHECK_INTERVAL_MS = 2500;
+const HEARTBEAT_INTERVAL_MS = 30_000;
+
+export interface Hub {
+  /** Subscribes `connection` to its trip. Its room's next read checks the membership. */
+  add(connection: Connection): Promise<void>;
+  remove(connection: Connection): void;
+  /** Stops listening and drains every connection. */
+  stop(): Promise<void>;
+}
+
+/** Routes PostgreSQL's notifications to this process's connections. */
+export function startHub(context: AppContext): Hub {
+  const roomsByTripId = new Map<string, Room>();
+  const connectionsByUserId = new Map<string, Connection[]>();
+
+  const getConnections = (): Connection[] => [...connectionsByUserId.values()].flat();
+  const getUserConnections = (userId: string): Connection[] =>
+    connectionsByUserId.get(userId) ?? [];
+  const logCheckFailure = (error: unknown): void =>
+    context.logger.warn({ err: error }, "socket check failed; the periodic check will retry it");
+
+  async function refreshOutdatedRooms(): Promise<void> {
+    const tripIds = [...roomsByTripId.keys()];
+    if (tripIds.length === 0) return;
+    const latestStamps = await findLatestStamps(context.db, tripIds);
+    for (const tripId of tripIds) {
+      const room = roomsByTripId.get(tripId);
+      if (room && room.stamp !== latestStamps.get(tripId)) room.refresh();
+    }
+  }
+
+  async function closeSignedOut(connections: Connection[]): Promise<void> {
+    if (connections.length === 0) return;
+    const tokenHashes = connections.map(connection => connection.caller.tokenHash);
+    const existingHashes = await findExistingTokenHashes(context.db, tokenHashes);
+    for (const connection of connections) {
+      if (existingHashes.has(connection.caller.tokenHash)) continue;
+      connection.close(createSignedOutError());
+    }
+  }
+
+  const checkStamps = (): void => void refreshOutdatedRooms().catch(logCheckFailure);
+  const checkSessions = (connections: Connection[]): void =>
+    void closeSignedOut(connections).catch(logCheckFailure);
+
+  const listener = startListener({
+    databaseUrl: context.settings.DATABASE_URL,
+    logger: context.logger,
+    handlers: {
+      [TRIP_CHANNEL]: tripId => roomsByTripId.get(tripId)?.refresh(),
+      [SESSION_CHANNEL]: userId => checkSessions(getUserConnections(userId)),
+    },
+    onListening() {
+      checkSessions(getConnections());
+      checkStamps();
+    },
+  });
+  const stampTimer = setInterval(checkStamps, STAMP_CHECK_INTERVAL_MS);
+  const heartbeatTimer = setInterval(() => {
+    const connections = getConnections();
+    for (const connection of connections) connection.sendHeartbeat();
+    checkSessions(connections);
+  }, HEARTBEAT_INTERVAL_MS);
+
+  return {
+    async add(connection) {
+      const { caller, tripId } = connection;
+      const userConnections = getUserConnections(caller.userId);
+      if (userConnections.length >= COUNT_LIMITS.socketsPerUser) {
+        throw new ApiError(429, "too_many_sockets", "Too many open connections.");
+      }
+      connectionsByUserId.set(caller.userId, userConnections.concat(connection));
+      // A sign-out that was announced during the handshake found no connection to close.
+      await closeSignedOut([connection]);
+      if (!connection.isOpen) return;
+      const room = roomsByTripId.get(tripId) ?? new Room(context, tripId);
+      roomsByTripId.set(tripId, room);
+      room.connections.add(connection);
+      room.refresh();
+    },
+    remove(connection) {
+      const { caller, tripId } = connection;
+      const remaining = getUserConnections(caller.userId).filter(other => other !== connection);
+      if (remaining.length > 0) connectionsByUserId.set(caller.userId, remaining);
+      else connectionsByUserId.delete(caller.userId);
+      const room = roomsByTripId.get(tripId);
+      room?.connections.delete(connection);
+      if (room?.connections.size === 0) roomsByTripId.delete(tripId);
+    },
+    stop() {
+      clearInterval(stampTimer);
+      clearInterval(heartbeatTimer);
+      for (const connection of getConnections()) connection.drain();
+      return listener.stop();
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { and, eq, not } from "drizzle-orm";
+import type { Executor } from "../database/connection";
+import type { LockedTrip } from "../live/tripTransaction";
+import { type TripPermitRow, tripPermits } from "./models";
+
+/** Ignores the tombstone of an unlinked permit. */
+export async function findPermitLink(
+  executor: Executor,
+  tripId: string,
+  permitId: string,
+): Promise<TripPermitRow | undefined> {
+  const [row] = await executor
+    .select()
+    .from(tripPermits)
+    .where(
+      and(
+        eq(tripPermits.tripId, tripId),
+        eq(tripPermits.permitId, permitId),
+        not(tripPermits.deleted),
+      ),
+    );
+  return row;
+}
+
+export async function countPermitLinks(executor: Executor, tripId: string): Promise<number> {
+  return executor.$count(
+    tripPermits,
+    and(eq(tripPermits.tripId, tripId), not(tripPermits.deleted)),
+  );
+}
+
+export async function savePermitLink(
+  trip: LockedTrip,
+  permitId: string,
+  fields: Pick<TripPermitRow, "addedBy" | "deleted">,
+): Promise<void> {
+  const stampedFields = { ...fields, stamp: trip.takeStamp() };
+  await trip.tx
+    .insert(tripPermits)
+    .values({ tripId: trip.tripId, permitId, ...stampedFields })
+    .onConflictDoUpdate({ target: [tripPermits.tripId, tripPermits.permitId], set: stampedFields });
+}

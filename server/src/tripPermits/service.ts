@@ -1,0 +1,50 @@
+import { createForbiddenError, createLimitError } from "@trailmuster/contract/errors";
+import { COUNT_LIMITS } from "@trailmuster/contract/limits";
+import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
+import type { Caller } from "../core/caller";
+import type { AppContext } from "../core/context";
+import { markEntriesDeleted } from "../entries/repository";
+import { requireTripAccess } from "../live/access";
+import { type Stamped, writeTripWithoutResult } from "../live/writeTrip";
+import { requirePermit } from "../permits/service";
+import { countPermitLinks, findPermitLink, savePermitLink } from "./repository";
+
+export async function linkPermit(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  permitId: string,
+): Promise<Stamped<undefined>> {
+  // requirePermit may call the provider: never for a non-member, and never under the trip's lock.
+  await requireTripAccess(context.db, tripId, caller.userId);
+  await requirePermit(context, permitId);
+  return writeTripWithoutResult(context, caller, tripId, async write => {
+    if (await findPermitLink(write.tx, tripId, permitId)) return;
+    if ((await countPermitLinks(write.tx, tripId)) >= COUNT_LIMITS.permitsPerTrip) {
+      throw createLimitError(
+        `A trip can have at most ${COUNT_LIMITS.permitsPerTrip} permits. Unlink one first.`,
+      );
+    }
+    await savePermitLink(write, permitId, { addedBy: caller.userId, deleted: false });
+  });
+}
+
+/** Also deletes the permit's lottery entries, which stops their reminders. */
+export function unlinkPermit(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  permitId: string,
+): Promise<Stamped<undefined>> {
+  return writeTripWithoutResult(context, caller, tripId, async write => {
+    const link = await findPermitLink(write.tx, tripId, permitId);
+    if (!link) return;
+    if (!isOwnerOrOrganizer(write.actor, link.addedBy)) {
+      throw createForbiddenError(
+        "Only the organizer or the person who linked this permit can unlink it.",
+      );
+    }
+    await markEntriesDeleted(write, { permitId });
+    await savePermitLink(write, permitId, { addedBy: link.addedBy, deleted: true });
+  });
+}

@@ -1,0 +1,73 @@
+import { randomUUID } from "node:crypto";
+import { createIdConflictError } from "@trailmuster/contract/errors";
+import type { NewTrip, Trip } from "@trailmuster/contract/trips";
+import type { Caller } from "../core/caller";
+import type { AppContext } from "../core/context";
+import { toInstant } from "../database/columns";
+import { registerRequest } from "../idempotency/service";
+import { requireTripAccess } from "../live/access";
+import { isTripDeleted } from "../live/repository";
+import { runTripTransaction, type TripTransaction } from "../live/tripTransaction";
+import type { Stamped } from "../live/writeTrip";
+import { assertBelowTripLimit, lockAccount } from "../members/admission";
+import { saveMembership } from "../members/repository";
+import { type TripRow, toTrip } from "./models";
+import { findTrip, insertTrip } from "./repository";
+
+/** Returns the answer to a repeated request, or undefined if `row.id` has never been used. */
+async function findEarlierResult(
+  { tx }: TripTransaction,
+  row: TripRow,
+): Promise<Stamped<Trip> | undefined> {
+  const existingRow = await findTrip(tx, row.id);
+  if (existingRow) {
+    if (existingRow.createdBy !== row.createdBy) throw createIdConflictError();
+    await requireTripAccess(tx, row.id, row.createdBy);
+    return { result: toTrip(existingRow), stamp: existingRow.latestStamp };
+  }
+  // A deleted trip keeps no content, so the answer echoes the request.
+  const isDeleted = await isTripDeleted(tx, row.id);
+  return isDeleted ? { result: { ...toTrip(row), deleted: true }, stamp: 0 } : undefined;
+}
+
+async function insertTripWithOrganizer(
+  { tx, lockTrip }: TripTransaction,
+  row: TripRow,
+): Promise<Stamped<Trip>> {
+  const isInserted = await insertTrip(tx, row);
+  const trip = isInserted && (await lockTrip(row.id));
+  if (!trip) throw createIdConflictError();
+  await saveMembership(trip, row.organizerId, {
+    role: "organizer",
+    status: "joined",
+    joinedAt: toInstant(row.createdStamp),
+  });
+  return { result: toTrip(row), stamp: trip.getLatestStamp() };
+}
+
+export function createTrip(
+  context: AppContext,
+  caller: Caller,
+  { id: requestedId = randomUUID(), ...fields }: NewTrip,
+): Promise<Stamped<Trip>> {
+  return runTripTransaction(context, async transaction => {
+    const { tx } = transaction;
+    await lockAccount(tx, caller.userId);
+    const { recordIds } = await registerRequest(context, tx, caller, [requestedId]);
+    const [id = requestedId] = recordIds;
+    const stamp = context.clock.now();
+    const row = {
+      ...fields,
+      id,
+      organizerId: caller.userId,
+      createdBy: caller.userId,
+      createdStamp: stamp,
+      stamp,
+      latestStamp: stamp,
+    };
+    const earlierResult = await findEarlierResult(transaction, row);
+    if (earlierResult) return earlierResult;
+    await assertBelowTripLimit(tx, caller.userId);
+    return insertTripWithOrganizer(transaction, row);
+  });
+}
