@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ErrorBoundary } from "@/components/ErrorBoundary";
 import { ToastHost } from "@/components/ToastHost";
 import { QueryProvider } from "@/contexts/QueryProvider";
 import { ServicesContext } from "@/contexts/ServicesContext";
@@ -15,7 +16,9 @@ export function App({ services }: { services: AppServices }): ReactNode {
         <QueryProvider>
           <SessionProvider>
             <ThemeProvider>
-              <RootNavigator />
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
               <ToastHost />
             </ThemeProvider>
           </SessionProvider>

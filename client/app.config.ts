@@ -1,12 +1,147 @@
 import type { ExpoConfig } from "expo/config";
+import { match } from "ts-pattern";
+import * as z from "zod";
+
+const environment = z
+  .object({
+    APP_PROFILE: z.enum(["development", "preview", "production"]).default("production"),
+    APP_ID: z.string().default("com.trailmuster.app"),
+    APP_BUILD_NUMBER: z.coerce.number().int().positive().default(1),
+    EXPO_PUBLIC_API_URL: z.url({ protocol: /^https$/ }).optional(),
+    EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY: z.string().optional(),
+    EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY: z.string().optional(),
+  })
+  .parse(process.env);
+
+// Each profile has its own id, so that the builds install side by side.
+const { name, appId } = match(environment.APP_PROFILE)
+  .with("development", () => ({ name: "Trailmuster Dev", appId: `${environment.APP_ID}.dev` }))
+  .with("preview", () => ({ name: "Trailmuster Preview", appId: `${environment.APP_ID}.preview` }))
+  .with("production", () => ({ name: "Trailmuster", appId: environment.APP_ID }))
+  .exhaustive();
+
+const linkHosts = environment.EXPO_PUBLIC_API_URL
+  ? [new URL(environment.EXPO_PUBLIC_API_URL).hostname]
+  : [];
+
+function describeCollectedData(type: string, isLinkedToUser: boolean) {
+  return {
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: isLinkedToUser,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+  };
+}
+
+const LINKED_DATA_TYPES = [
+  "EmailAddress",
+  "Name",
+  "UserID",
+  "PhotosorVideos",
+  "EmailsOrTextMessages",
+  "OtherUserContent",
+];
+
+// The union of the PrivacyInfo.xcprivacy files of the native dependencies.
+const ACCESSED_API_REASONS = {
+  UserDefaults: ["CA92.1", "1C8F.1"],
+  FileTimestamp: ["C617.1", "0A2A.1", "3B52.1"],
+  SystemBootTime: ["35F9.1"],
+  DiskSpace: ["85F4.1", "E174.1"],
+};
 
 const config: ExpoConfig = {
-  name: "Trailmuster",
+  name,
   slug: "trailmuster",
   scheme: "trailmuster",
   version: "1.0.0",
   userInterfaceStyle: "automatic",
-  web: { bundler: "metro", output: "single" },
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber: String(environment.APP_BUILD_NUMBER),
+    supportsTablet: true,
+    associatedDomains: linkHosts.map(host => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [
+        ...LINKED_DATA_TYPES.map(type => describeCollectedData(type, true)),
+        describeCollectedData("CrashData", false),
+      ],
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(
+        ([category, reasons]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+          NSPrivacyAccessedAPITypeReasons: reasons,
+        }),
+      ),
+    },
+  },
+  android: {
+    package: appId,
+    versionCode: environment.APP_BUILD_NUMBER,
+    // A backup would copy saved chat off the device, and restore an outbox that was already sent.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: "#2563EB",
+    },
+    intentFilters: linkHosts.map(host => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: [{ scheme: "https", host, pathPrefix: "/join/" }],
+    })),
+    // Added by the template or by libraries. Centring a map needs only the approximate location.
+    blockedPermissions: [
+      "android.permission.ACCESS_FINE_LOCATION",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
+  plugins: [
+    "expo-font",
+    "expo-web-browser",
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#2563EB" }],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Trailmuster uses the photo that you choose as your profile picture.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Trailmuster uses your location to centre the map. It stays on this device.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 120,
+        backgroundColor: "#F8FAFC",
+        dark: { backgroundColor: "#0B1220" },
+      },
+    ],
+    [
+      "react-native-maps",
+      {
+        iosGoogleMapsApiKey: environment.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: environment.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
+      },
+    ],
+  ],
 };
 
 export default config;

@@ -12,9 +12,11 @@ export const calendarDateSchema = z.iso
   .date("Choose a valid date.")
   .refine(isSupportedYear, "Choose a date between 1900 and 2999.");
 
+/** Normalized to UTC, because PostgreSQL rejects some offsets that ISO 8601 allows. */
 export const instantSchema = z.iso
   .datetime({ offset: true, error: "That time isn't valid." })
-  .refine(isSupportedYear, "That time isn't valid.");
+  .refine(isSupportedYear, "That time isn't valid.")
+  .transform(text => new Date(text).toISOString());
 
 /** A trip's logical clock: epoch milliseconds, strictly increasing within the trip. */
 export const stampSchema = z.int().nonnegative();

@@ -9,7 +9,7 @@ import { TextField, type TextFieldProps } from "./TextField";
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
+  name: FieldPathByValue<Values, string | undefined>;
 }
 
 export function FormTextField<Values extends FieldValues, Output>({

@@ -3,6 +3,7 @@ import { createStackNavigator, type StackNavigationOptions } from "@react-naviga
 import { type ReactNode, useEffect, useMemo } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import type { RootStackParams } from "@/core/routes";
+import { useClearAlertsOnSignOut } from "@/hooks/useClearAlertsOnSignOut";
 import { useSession } from "@/hooks/useSession";
 import { useTheme } from "@/hooks/useTheme";
 import { SignInScreen } from "@/screens/auth/SignInScreen";
@@ -73,6 +74,7 @@ export function RootNavigator(): ReactNode {
   const { publicUrl } = useServices();
   const linking = useMemo(() => buildLinking(publicUrl), [publicUrl]);
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  useClearAlertsOnSignOut();
   const isLoading = session.status === "loading";
   useEffect(() => {
     if (!isLoading) loadDeferredScreens();
