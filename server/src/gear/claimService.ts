@@ -46,7 +46,8 @@ async function saveClaim(write: TripWrite, itemId: string, claim: GearClaim): Pr
 
   await saveItem(write, remainder);
   const row = toGearItemRow(claimed, write.takeStamp(), claim.claimedAt);
-  if (!(await insertWithinLimit(write, [row]))) throw createIdConflictError();
+  const insertedCount = await insertWithinLimit(write, [row]);
+  if (insertedCount === 0) throw createIdConflictError();
   return toGearItem(row);
 }
 

@@ -56,13 +56,13 @@ export async function saveItem(
   return toGearItem(row);
 }
 
-/** Returns false if an id already exists. Throws 413 if the trip would exceed its item limit. */
-export async function insertWithinLimit(trip: LockedTrip, rows: GearItemRow[]): Promise<boolean> {
+/** Returns the number of rows whose id was new. Throws 413 past the trip's item limit. */
+export async function insertWithinLimit(trip: LockedTrip, rows: GearItemRow[]): Promise<number> {
   const { insertedCount, previousCount } = await insertGearItems(trip.tx, trip.tripId, rows);
   if (previousCount + insertedCount > COUNT_LIMITS.gearItemsPerTrip) {
     throw createLimitError(GEAR_LIMIT_MESSAGE);
   }
-  return insertedCount === rows.length;
+  return insertedCount;
 }
 
 export async function listGear(
@@ -92,11 +92,14 @@ export function addGearItems(
         const origin = { tripId, createdBy: caller.userId, createdAt: toInstant(stamp) };
         return toGearItemRow(buildGearItem({ ...fields, ...origin }), stamp, null);
       });
-      if (await insertWithinLimit(write, rows)) return rows.map(toGearItem);
+      const insertedCount = await insertWithinLimit(write, rows);
+      if (insertedCount === rows.length) return rows.map(toGearItem);
 
       const storedRows = await findGearItems(write.tx, tripId, itemIds);
       const ownRows = storedRows.filter(row => row.createdBy === caller.userId);
-      if (ownRows.length < rows.length) throw createIdConflictError();
+      const isRepeat = insertedCount === 0 && ownRows.length === rows.length;
+      if (!isRepeat) throw createIdConflictError();
+      write.discardStamps();
       return ownRows.map(toGearItem);
     },
     replay: async ({ tx }, firstIds) => (await findGearItems(tx, tripId, firstIds)).map(toGearItem),

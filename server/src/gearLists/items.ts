@@ -92,6 +92,7 @@ export function buildItem(
   const weight = readWeight(row, quantity.value, defaultUnit);
   const noteParts = [name.original, quantity.original, weight.original, row.note];
   const note = readText("note", noteParts.filter(Boolean).join("\n"), TEXT_LIMITS.gearNote);
+  const fieldAlterations = [name, category, quantity, weight, note].map(field => field.alteration);
   return {
     item: {
       name: name.value,
@@ -101,6 +102,6 @@ export function buildItem(
       note: note.value,
       everyoneBrings: row.everyoneBrings ?? false,
     },
-    alterations: [name, category, quantity, weight, note].flatMap(field => field.alteration ?? []),
+    alterations: [row.warning, ...fieldAlterations].filter(text => text !== undefined),
   };
 }

@@ -20,6 +20,8 @@ export interface ItemRow {
   weight?: WeightCell;
   note: string;
   everyoneBrings?: boolean;
+  /** Why the values may have been misread. */
+  warning?: string;
   /** The decimal mark that the list's numbers use, if they show one. */
   decimalMark?: DecimalMark;
 }

@@ -1,6 +1,5 @@
 import type { DecimalMark } from "@trailmuster/contract/weight";
 import { parseHeading } from "./checklist";
-import type { Columns } from "./columns";
 import { parseRecords, type TableRecord } from "./records";
 import {
   createRowLimitError,
@@ -27,63 +26,96 @@ function isRowNumberColumn(records: TableRecord[], columnIndex: number): boolean
   );
 }
 
+interface Table extends TableLayout {
+  decimalMark: DecimalMark | undefined;
+  /** The lines outside this range hold titles and footers. */
+  firstLine: number;
+  lastLine: number;
+}
+
+function hasSeveralValues({ cells }: TableRecord): boolean {
+  return cells.filter(Boolean).length > 1;
+}
+
+/** A footer follows a blank row and has one value, in a table whose items all have several. */
+function findLastLine(records: TableRecord[]): number {
+  const footerIndex = records.findIndex(record => !hasSeveralValues(record));
+  const lastItem = records[footerIndex - 1];
+  const footer = records.slice(footerIndex);
+  const hasFooter =
+    lastItem &&
+    footer.every(record => record.line > lastItem.line + 1 && !hasSeveralValues(record));
+  return hasFooter ? lastItem.line : Number.POSITIVE_INFINITY;
+}
+
+function inspectTable(layout: TableLayout, records: TableRecord[]): Table {
+  const firstLine = (layout.header ?? records.find(hasSeveralValues))?.line ?? 1;
+  const body = records.filter(({ line }) => line >= firstLine);
+  const countColumns = layout.columns.number.filter(index => !isRowNumberColumn(body, index));
+  const columns = { ...layout.columns, quantity: [...layout.columns.quantity, ...countColumns] };
+  const decimalMark = detectDecimalMark(body, columns, layout.delimiter);
+  return { ...layout, columns, decimalMark, firstLine, lastLine: findLastLine(body) };
+}
+
 function readItemRow(
   { line, cells }: TableRecord,
-  columns: Columns,
-  decimalMark: DecimalMark | undefined,
+  { columns, header, decimalMark }: Table,
 ): ItemRow {
   const readCell = ([index = -1]: number[]): string => cells[index] ?? "";
+  const hasExtraCells = header && cells.slice(header.cells.length).some(Boolean);
   return {
     line,
     name: readCell(columns.name),
     category: readCell(columns.category),
-    quantity: readCell(columns.quantity),
+    quantity: readCell(columns.quantity).normalize("NFKC"),
     weight: readWeightCell(cells, columns),
     note: columns.note.flatMap(index => cells[index] || []).join("\n"),
     everyoneBrings: AFFIRMATIVE.test(readCell(columns.everyoneBrings)),
+    warning: hasExtraCells
+      ? "This row has more cells than the header, so check its values."
+      : undefined,
     decimalMark,
   };
 }
 
 function findSkipReason(
-  record: TableRecord,
+  { line, cells }: TableRecord,
   row: ItemRow,
-  header: TableRecord | undefined,
+  table: Table,
 ): string | undefined {
-  const excerpt = quoteExcerpt(record.cells.filter(Boolean).join(", "));
-  if (header && record.line < header.line) return `${excerpt} is above the header row.`;
-  if (header?.cells.join() === record.cells.join()) return "The header row is repeated here.";
-  if (row.name === "") return `${excerpt} has no item name.`;
+  const describeRow = (text: string): string =>
+    `${quoteExcerpt(cells.filter(Boolean).join(", "))} ${text}`;
+  if (line < table.firstLine) return describeRow("is above the table.");
+  if (line > table.lastLine) return describeRow("is below the table.");
+  if (table.header?.cells.join() === cells.join()) return "The header row is repeated here.";
+  if (row.name === "") return describeRow("has no item name.");
   const isTotal = TOTAL_LABEL.test(row.name) && (row.category === "" || row.quantity === "");
-  return isTotal ? `${excerpt} is a total, not an item.` : undefined;
+  return isTotal ? describeRow("is a total, not an item.") : undefined;
 }
 
-/** A row with a single cell, which is a category or a heading, titles the rows below it. */
-function readSectionTitle({ cells }: TableRecord, row: ItemRow): string | undefined {
-  const [text = "", ...otherCells] = cells.filter(Boolean);
-  if (otherCells.length > 0) return undefined;
-  return parseHeading(text) ?? (row.category || undefined);
+/** A row whose only value is a heading or a category titles the rows below it. */
+function readSectionTitle(record: TableRecord, row: ItemRow, table: Table): string | undefined {
+  // Above the table such a row is the list's title, but in Markdown it is the table's.
+  const isListTitle = record.line < table.firstLine && table.delimiter !== "|";
+  if (isListTitle || hasSeveralValues(record)) return undefined;
+  return parseHeading(record.cells.join("")) ?? (row.category || undefined);
 }
 
 export function readTable(text: string, layout: TableLayout): ListRow[] {
-  const { delimiter, header } = layout;
-  const allRecords = parseRecords(text, delimiter, MAX_ROW_COUNT + 1);
+  const allRecords = parseRecords(text, layout.delimiter, MAX_ROW_COUNT + 1);
   if (allRecords.length > MAX_ROW_COUNT) throw createRowLimitError();
   const records = allRecords.filter(
-    ({ line, cells }) => line !== header?.line && !cells.every(cell => SEPARATOR_CELL.test(cell)),
+    ({ line, cells }) =>
+      line !== layout.header?.line && !cells.every(cell => SEPARATOR_CELL.test(cell)),
   );
-  const countColumns = layout.columns.number.filter(index => !isRowNumberColumn(records, index));
-  const columns = { ...layout.columns, quantity: [...layout.columns.quantity, ...countColumns] };
-  const decimalMark = detectDecimalMark(records, columns, delimiter);
+  const table = inspectTable(layout, records);
 
   const rows: ListRow[] = [];
   let sectionTitle = "";
   for (const record of records) {
-    const row = readItemRow(record, columns, decimalMark);
-    // In Markdown, a section's heading precedes the header of its table.
-    const isInBody = record.line > (header?.line ?? 0) || delimiter === "|";
-    const title = isInBody ? readSectionTitle(record, row) : undefined;
-    const reason = findSkipReason(record, row, header);
+    const row = readItemRow(record, table);
+    const title = readSectionTitle(record, row, table);
+    const reason = findSkipReason(record, row, table);
     if (title !== undefined) sectionTitle = title;
     else if (reason) rows.push({ line: record.line, reason });
     else rows.push({ ...row, category: row.category || sectionTitle });

@@ -44,9 +44,9 @@ function joinPoundsAndOunces(weightCells: WeightCell[]): WeightCell | undefined 
 
 /** Of several weight columns, prefers a small unit, whose values are the least rounded. */
 export function readWeightCell(cells: string[], columns: Columns): WeightCell | undefined {
-  const unitName = columns.unit.map(index => cells[index]).find(Boolean);
+  const unitName = columns.unit.map(index => cells[index]?.normalize("NFKC")).find(Boolean);
   const weightCells = columns.weight.flatMap(({ index, unit, isTotal }) => {
-    const text = cells[index];
+    const text = cells[index]?.normalize("NFKC");
     if (!text) return [];
     const takesRowUnit = unitName && !unit && parseNumber(text) !== undefined;
     return [{ text: takesRowUnit ? `${text} ${unitName}` : text, unit, isTotal }];
