@@ -20,7 +20,7 @@ export type RootStackParams = {
   TripSheet: { tripId: string };
   Invite: { tripId: string };
   InviteAccept: { code?: string } | undefined;
-  GearImport: { tripId: string };
+  GearImport: { tripId: string; source?: "starter" | "trip" | "file" };
   LinkPermit: { tripId: string };
   TripPermit: { tripId: string; permitId: string };
   Permit: { permitId: string };
