@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@trailmuster/contract/durations";
+import { runWithRetries } from "@trailmuster/contract/retry";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import { composeAlertMail } from "./alertMail";
@@ -46,9 +48,14 @@ async function attemptDelivery(context: AppContext, delivery: Delivery): Promise
 async function deliverBatch(context: AppContext, dueBy: string): Promise<number> {
   const leaseEndsAt = toInstant(context.clock.now() + LEASE_MS);
   const deliveries = await claimDeliveries(context.db, { dueBy, leaseEndsAt, limit: BATCH_SIZE });
+  if (deliveries.length === 0) return 0;
   const results = await Promise.all(deliveries.map(item => attemptDelivery(context, item)));
   const completedIds = deliveries.filter((_, index) => results[index]).map(item => item.id);
-  if (completedIds.length > 0) await completeDeliveries(context.db, completedIds);
+  // If this is not recorded, the batch is sent again when its lease ends.
+  await runWithRetries(() => completeDeliveries(context.db, completedIds), {
+    isRetryable: () => true,
+    sleep,
+  });
   return deliveries.length;
 }
 
