@@ -1,6 +1,92 @@
-import type { ReactNode } from "react";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { GearFields } from "@trailmuster/contract/gear";
+import { type ReactNode, useEffect, useState } from "react";
+import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScrollContent } from "@/components/ScrollContent";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { TripGate } from "@/components/TripGate";
+import { UnsavedChangesGuard } from "@/components/UnsavedChangesGuard";
+import { formatCount } from "@/core/pluralize";
+import type { RootStackParams, ScreenProps } from "@/core/routes";
+import { useToast } from "@/hooks/useToast";
+import type { TripView } from "@/sync/views";
+import { ChosenListPreview } from "./importing/ChosenListPreview";
+import { FileSource } from "./importing/FileSource";
+import { type ChosenList, IMPORT_SOURCES } from "./importing/importSources";
+import { StarterSource } from "./importing/StarterSource";
+import { TripSource } from "./importing/TripSource";
+import { useGearActions } from "./useGearActions";
 
-export function GearImportScreen(): ReactNode {
-  return <Screen />;
+const TITLE = "Add a list";
+
+interface GearImportProps {
+  view: TripView;
+  initialSource: RootStackParams["GearImport"]["source"];
+}
+
+function GearImport({
+  view: { trip, gear },
+  initialSource = "starter",
+}: GearImportProps): ReactNode {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const actions = useGearActions(trip.id);
+  const [source, setSource] = useState(initialSource);
+  const [pastedText, setPastedText] = useState("");
+  const [list, setList] = useState<ChosenList>();
+  const [status, setStatus] = useState<"choosing" | "adding" | "added">("choosing");
+
+  useEffect(() => {
+    if (status !== "added") return;
+    navigation.dispatch(StackActions.popTo("Trip", { tripId: trip.id, screen: "Gear" }));
+  }, [status, navigation, trip.id]);
+
+  async function addItems(items: GearFields[]): Promise<void> {
+    setStatus("adding");
+    const itemIds = await actions.addItems(items);
+    if (itemIds) showToast({ message: `Added ${formatCount(itemIds.length, "item")}` });
+    setStatus(itemIds ? "added" : "choosing");
+  }
+
+  return (
+    <Screen>
+      <UnsavedChangesGuard isDirty={pastedText.trim() !== "" && status !== "added"} />
+      <ScreenHeader title={list?.title ?? TITLE} subtitle={`For ${trip.name}`}>
+        {list && (
+          <Button variant="text" compact label="Change" onPress={() => setList(undefined)} />
+        )}
+      </ScreenHeader>
+      {list ? (
+        <ChosenListPreview
+          list={list}
+          target={{ gear, isAdding: status !== "choosing", addItems }}
+          onChangeList={() => setList(undefined)}
+        />
+      ) : (
+        <ScrollContent>
+          <SegmentedControl
+            label="Source"
+            options={IMPORT_SOURCES}
+            value={source}
+            onChange={setSource}
+          />
+          {source === "starter" && <StarterSource tripType={trip.type} onChoose={setList} />}
+          {source === "trip" && <TripSource targetTripId={trip.id} onChoose={setList} />}
+          {source === "file" && (
+            <FileSource text={pastedText} onChangeText={setPastedText} onChoose={setList} />
+          )}
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}
+
+export function GearImportScreen({ route }: ScreenProps<"GearImport">): ReactNode {
+  return (
+    <TripGate tripId={route.params.tripId} title={TITLE}>
+      {view => <GearImport view={view} initialSource={route.params.source} />}
+    </TripGate>
+  );
 }

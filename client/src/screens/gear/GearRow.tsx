@@ -1,0 +1,102 @@
+import type { GearItem } from "@trailmuster/contract/gear";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Avatar, AvatarStack } from "@/components/Avatar";
+import { Button } from "@/components/Button";
+import { CardSegment } from "@/components/Card";
+import { Checkbox } from "@/components/Checkbox";
+import { PendingMark } from "@/components/PendingMark";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { isPacked } from "@/core/gearProgress";
+import { spacing } from "@/core/theme";
+import { isUnclaimed } from "./checklistRows";
+import { formatItemTitle, formatItemWeight, joinDetails } from "./itemLabels";
+import type { GearScope } from "./useGearScope";
+
+const MAX_PACKER_AVATARS = 2;
+
+interface GearRowProps {
+  scope: GearScope;
+  item: GearItem;
+  isFirst: boolean;
+  isLast: boolean;
+  isPending: boolean;
+  onOpen(itemId: string): void;
+}
+
+export const GearRow = memo(function GearRow({
+  scope,
+  item,
+  isFirst,
+  isLast,
+  isPending,
+  onOpen,
+}: GearRowProps): ReactNode {
+  const { actor, crew, unitSystem, actions } = scope;
+  const assignee = crew.find(member => member.userId === item.assigneeId);
+  const packers = crew.filter(member => item.packedBy.includes(member.userId));
+  const details = joinDetails([
+    isUnclaimed(item) && "Unclaimed",
+    assignee !== undefined && (assignee.userId === actor.userId ? "You" : assignee.displayName),
+    item.everyoneBrings
+      ? `Everyone brings · ${packers.length} of ${crew.length} packed`
+      : formatItemWeight(item, unitSystem),
+  ]);
+  return (
+    <CardSegment role="group" aria-label={item.name} isFirst={isFirst} isLast={isLast}>
+      <View style={styles.row}>
+        <Checkbox
+          label={`Packed: ${item.name}`}
+          checked={isPacked(item, [actor.userId])}
+          onChange={packed => actions.setPacked(item, packed)}
+        />
+        <Touchable onPress={() => onOpen(item.id)} style={styles.content}>
+          <View style={styles.texts}>
+            <Text weight="medium">{formatItemTitle(item)}</Text>
+            <Text variant="caption" color="quiet">
+              {details}
+            </Text>
+            {item.note !== "" && (
+              <Text variant="caption" color="quiet" numberOfLines={1}>
+                {item.note}
+              </Text>
+            )}
+            {isPending && <PendingMark />}
+          </View>
+          {assignee && <Avatar person={assignee} size={28} />}
+          {packers.length > 0 && <AvatarStack people={packers} maxCount={MAX_PACKER_AVATARS} />}
+        </Touchable>
+        {isUnclaimed(item) && (
+          <Button
+            label="Claim"
+            aria-label={`Claim ${item.name}`}
+            variant="outlined"
+            compact
+            onPress={() => actions.claimItem(item)}
+          />
+        )}
+      </View>
+    </CardSegment>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+  },
+  content: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    outlineOffset: -2,
+  },
+  texts: { flex: 1, gap: 2 },
+});

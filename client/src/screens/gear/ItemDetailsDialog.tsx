@@ -1,0 +1,111 @@
+import assignIcon from "@iconify-icons/mdi/account-arrow-right-outline";
+import splitIcon from "@iconify-icons/mdi/call-split";
+import unclaimIcon from "@iconify-icons/mdi/hand-back-right-off-outline";
+import claimIcon from "@iconify-icons/mdi/hand-back-right-outline";
+import editIcon from "@iconify-icons/mdi/pencil-outline";
+import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
+import type { GearItem } from "@trailmuster/contract/gear";
+import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
+import type { ReactNode } from "react";
+import { Button } from "@/components/Button";
+import { CardList } from "@/components/Card";
+import { Dialog } from "@/components/Dialog";
+import { Icon } from "@/components/Icon";
+import { ListRow } from "@/components/ListRow";
+import type { MenuAction } from "@/components/OverflowMenu";
+import { Text } from "@/components/Text";
+import { useTheme } from "@/hooks/useTheme";
+import { isUnclaimed } from "./checklistRows";
+import { formatItemTitle, formatItemWeight, joinDetails } from "./itemLabels";
+import { PackerList } from "./PackerList";
+import type { GearScope } from "./useGearScope";
+
+export type ItemTask = "bringSome" | "assign" | "edit";
+
+interface ItemDetailsDialogProps {
+  scope: GearScope;
+  item: GearItem;
+  onSelectTask(task: ItemTask): void;
+  onDismiss(): void;
+}
+
+function listItemActions({
+  scope,
+  item,
+  onSelectTask,
+  onDismiss,
+}: ItemDetailsDialogProps): MenuAction[] {
+  const { actor, crew, actions } = scope;
+  const canClaim = isUnclaimed(item);
+  const canSplit = canClaim && item.quantity > 1;
+  const canAssign = canClaim && actor.role === "organizer" && crew.length > 1;
+  const canUnclaim = item.assigneeId !== null && isOwnerOrOrganizer(actor, item.assigneeId);
+  const canEdit = isOwnerOrOrganizer(actor, item.createdBy);
+  const dismissAfter = (action: (item: GearItem) => void) => (): void => {
+    action(item);
+    onDismiss();
+  };
+  return [
+    canClaim && {
+      label: canSplit ? `Claim all ${item.quantity}` : "Claim",
+      icon: claimIcon,
+      onPress: dismissAfter(actions.claimItem),
+    },
+    canSplit && { label: "Bring some", icon: splitIcon, onPress: () => onSelectTask("bringSome") },
+    canAssign && {
+      label: "Assign to someone",
+      icon: assignIcon,
+      onPress: () => onSelectTask("assign"),
+    },
+    canUnclaim && {
+      label: "Unclaim",
+      icon: unclaimIcon,
+      onPress: dismissAfter(actions.unclaimItem),
+    },
+    canEdit && { label: "Edit", icon: editIcon, onPress: () => onSelectTask("edit") },
+    canEdit && {
+      label: "Delete",
+      icon: deleteIcon,
+      destructive: true,
+      onPress: dismissAfter(actions.deleteItem),
+    },
+  ].filter(action => action !== false);
+}
+
+export function ItemDetailsDialog(props: ItemDetailsDialogProps): ReactNode {
+  const { scope, item, onDismiss } = props;
+  const { colors } = useTheme();
+  const itemActions = listItemActions(props);
+  return (
+    <Dialog
+      title={formatItemTitle(item)}
+      onDismiss={onDismiss}
+      actions={<Button variant="text" label="Close" onPress={onDismiss} />}
+    >
+      <Text variant="small" color="quiet">
+        {joinDetails([
+          item.category,
+          formatItemWeight(item, scope.unitSystem),
+          isUnclaimed(item) && "Unclaimed",
+          item.everyoneBrings && "Everyone brings",
+        ])}
+      </Text>
+      {item.note !== "" && <Text selectable>{item.note}</Text>}
+      <PackerList item={item} crew={scope.crew} />
+      {itemActions.length > 0 && (
+        <CardList>
+          {itemActions.map(({ label, icon, destructive, onPress }) => (
+            <ListRow
+              key={label}
+              title={label}
+              titleColor={destructive ? "error" : "text"}
+              leading={<Icon icon={icon} color={destructive ? colors.error : colors.quiet} />}
+              trailing={null}
+              onPress={onPress}
+            />
+          ))}
+        </CardList>
+      )}
+    </Dialog>
+  );
+}

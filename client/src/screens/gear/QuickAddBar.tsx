@@ -1,0 +1,87 @@
+import closeIcon from "@iconify-icons/mdi/close";
+import plusIcon from "@iconify-icons/mdi/plus";
+import detailsIcon from "@iconify-icons/mdi/tune-variant";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { FormTextField } from "@/components/FormTextField";
+import { IconButton } from "@/components/IconButton";
+import { sizes, spacing } from "@/core/theme";
+import { createStyles } from "@/hooks/useTheme";
+import { useTripField } from "@/hooks/useTrips";
+import { CategoryChips } from "./CategoryChips";
+import { suggestCategories } from "./categories";
+import type { GearForm } from "./useGearForm";
+
+interface QuickAddBarProps {
+  tripId: string;
+  form: GearForm;
+  onSubmit(): void;
+  onShowDetails(): void;
+  onClose(): void;
+}
+
+export function QuickAddBar({
+  tripId,
+  form,
+  onSubmit,
+  onShowDetails,
+  onClose,
+}: QuickAddBarProps): ReactNode {
+  const styles = useStyles();
+  const categories = suggestCategories(useTripField(tripId, "gear") ?? []);
+  const focusName = (): void => form.setFocus("name");
+  return (
+    <View style={styles.bar}>
+      <View style={styles.row}>
+        <CategoryChips control={form.control} categories={categories} onSelect={focusName} />
+        <IconButton icon={closeIcon} label="Close" onPress={onClose} />
+      </View>
+      <View style={styles.row}>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="Item name"
+          hideLabel
+          placeholder="Item name"
+          autoFocus
+          enterKeyHint="next"
+          submitBehavior="submit"
+          // react-native-web does not support `submitBehavior`.
+          blurOnSubmit={false}
+          onSubmitEditing={() => onSubmit()}
+          containerStyle={styles.field}
+        />
+        <IconButton icon={detailsIcon} label="More details" onPress={onShowDetails} />
+        <IconButton
+          icon={plusIcon}
+          label="Add"
+          filled
+          onPress={() => {
+            onSubmit();
+            focusName();
+          }}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    alignItems: "center",
+    gap: spacing.xs,
+    padding: spacing.md,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  row: {
+    width: "100%",
+    maxWidth: sizes.contentWidth,
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.xs,
+  },
+  field: { flex: 1 },
+}));

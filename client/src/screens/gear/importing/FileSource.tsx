@@ -1,0 +1,77 @@
+import offlineIcon from "@iconify-icons/mdi/cloud-off-outline";
+import fileIcon from "@iconify-icons/mdi/file-document-outline";
+import { useMutation } from "@tanstack/react-query";
+import { ApiError } from "@trailmuster/contract/errors";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { CardList } from "@/components/Card";
+import { FieldError } from "@/components/FieldError";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { TextField } from "@/components/TextField";
+import { useSyncStatus } from "@/hooks/useSync";
+import { pickGearListFile } from "@/services/gearLists";
+import type { ChosenList } from "./importSources";
+
+const EXAMPLE_TEXT = "Kitchen:\nStove\nFuel canister x2";
+
+interface FileSourceProps {
+  text: string;
+  onChangeText(text: string): void;
+  onChoose(list: ChosenList): void;
+}
+
+function describePickerError(error: Error): string {
+  return error instanceof ApiError
+    ? error.message
+    : "Couldn't open that file. Try again, or paste its text.";
+}
+
+export function FileSource({ text, onChangeText, onChoose }: FileSourceProps): ReactNode {
+  const { isOnline } = useSyncStatus();
+  const picker = useMutation({
+    mutationFn: pickGearListFile,
+    onSuccess(file) {
+      if (file) onChoose({ source: "file", title: file.name, bytes: file.bytes });
+    },
+  });
+
+  function chooseText(): void {
+    onChoose({
+      source: "file",
+      title: "Pasted list",
+      bytes: new TextEncoder().encode(text).buffer,
+    });
+  }
+
+  return (
+    <>
+      {!isOnline && (
+        <Banner icon={offlineIcon} message="Reading a file or pasted text needs a connection." />
+      )}
+      <CardList>
+        <ListRow
+          title="Choose a file"
+          subtitle="A LighterPack export, a spreadsheet saved as CSV or TSV, Markdown or plain text"
+          leading={<IconTile icon={fileIcon} tint="blue" />}
+          onPress={picker.mutate}
+        />
+      </CardList>
+      <FieldError message={picker.error && describePickerError(picker.error)} />
+      <TextField
+        label="Or paste a list"
+        hint="Rows copied from a spreadsheet, a checklist, or one item per line."
+        placeholder={EXAMPLE_TEXT}
+        multiline
+        value={text}
+        onChangeText={onChangeText}
+        style={styles.input}
+      />
+      <Button label="Preview" disabled={text.trim() === ""} onPress={chooseText} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 160, maxHeight: 240 } });

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { CardList } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { SkeletonList } from "@/components/Skeleton";
+import { Text } from "@/components/Text";
+import { formatDateRange } from "@/core/dates";
+import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
+import { useNow } from "@/hooks/useNow";
+import { useTripList } from "@/hooks/useTrips";
+import type { ChosenList } from "./importSources";
+
+interface TripSourceProps {
+  targetTripId: string;
+  onChoose(list: ChosenList): void;
+}
+
+export function TripSource({ targetTripId, onChoose }: TripSourceProps): ReactNode {
+  const nowMs = useNow();
+  const { items, isLoading } = useTripList();
+  if (isLoading) return <SkeletonList />;
+
+  const trips = items
+    .map(item => item.trip)
+    .filter(trip => trip.id !== targetTripId)
+    .sort((first, second) => second.startDate.localeCompare(first.startDate));
+  if (trips.length === 0) {
+    return (
+      <EmptyState
+        title="No other trips yet"
+        message="Next time you can copy this trip's list. For now, try a starter list."
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="small" color="quiet">
+        Items are copied without their claims and ticks.
+      </Text>
+      <CardList>
+        {trips.map(trip => {
+          const { icon, tint } = TRIP_TYPE_DETAILS[trip.type];
+          return (
+            <ListRow
+              key={trip.id}
+              title={trip.name}
+              subtitle={formatDateRange(trip.startDate, trip.endDate, nowMs)}
+              leading={<IconTile icon={icon} tint={tint} />}
+              onPress={() => onChoose({ source: "trip", title: trip.name, tripId: trip.id })}
+            />
+          );
+        })}
+      </CardList>
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { useCallback, useState } from "react";
+
+type UpdateKeys<Key> = (keys: readonly Key[], isIncluded: boolean) => void;
+
+/** Holds a set, such as that of the collapsed sections. The updater's identity is stable. */
+export function useKeySet<Key>(initialKeys?: Key[]): [ReadonlySet<Key>, UpdateKeys<Key>] {
+  const [keySet, setKeySet] = useState(() => new Set(initialKeys));
+  const updateKeys = useCallback<UpdateKeys<Key>>((keys, isIncluded) => {
+    setKeySet(previous => {
+      const otherKeys = [...previous].filter(key => !keys.includes(key));
+      return new Set(isIncluded ? [...otherKeys, ...keys] : otherKeys);
+    });
+  }, []);
+  return [keySet, updateKeys];
+}
