@@ -1,4 +1,8 @@
 import * as z from "zod";
+import { HOUR_MS } from "./durations";
+
+/** The longest window of a daily lottery: the calendar day on which daylight saving time ends. */
+export const SHORT_WINDOW_MS = 25 * HOUR_MS;
 
 export const lotteryWindowSchema = z.object({
   permitId: z.string(),

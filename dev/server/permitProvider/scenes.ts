@@ -50,7 +50,7 @@ const SUNSET: Palette = {
   ridges: ["#D4837B", "#A95763", "#73364F", "#3D1F38"],
 };
 export const NIGHT: Palette = {
-  sky: ["#0F1B3D", "#4A5C96"],
+  sky: ["#16244F", "#8496CC"],
   ridges: ["#3A4A7E", "#283763", "#1A2648", "#0C142B"],
   isNight: true,
 };

@@ -41,5 +41,6 @@ export async function openContext(services: ServerServices): Promise<AppContext>
 
 export async function closeContext(context: AppContext): Promise<void> {
   await context.announcer.flush();
+  context.mailer.close?.();
   await context.db.$client.end();
 }

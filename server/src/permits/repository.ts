@@ -1,6 +1,6 @@
 import { buildSearchText } from "@trailmuster/contract/permitSearch";
 import type { Permit } from "@trailmuster/contract/permits";
-import { and, eq, notInArray, sql } from "drizzle-orm";
+import { and, eq, gte, notInArray, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
 import {
@@ -13,7 +13,7 @@ import {
 import type { CatalogueRecord } from "./source";
 import { findNearestWindows } from "./windowRepository";
 
-// "yosemtie" scores 0.55 against "yosemite"; "whitney" scores 0.5 against "white".
+// "ranier" scores 0.5 against "rainier".
 const MIN_WORD_SIMILARITY = 0.5;
 
 const findSourceEventQuery = definePreparedQuery(executor =>
@@ -36,19 +36,13 @@ const findPermitRowsQuery = definePreparedQuery(executor =>
 const findSearchMatchesQuery = definePreparedQuery(executor => {
   const terms = sql`unnest(${sql.placeholder("terms")}::text[]) as term`;
   const isWordPrefix = sql`strpos(${permits.searchText}, ' ' || term) > 0`;
-  const isSimilar = sql`word_similarity(term, ${permits.searchText}) > ${MIN_WORD_SIMILARITY}`;
+  const termScore = sql`greatest((${isWordPrefix})::int, word_similarity(term, ${permits.searchText}))`;
+  const score = sql<number>`(select coalesce(min(${termScore}), 1) from ${terms})`;
   return executor
-    .select({
-      id: permits.id,
-      isExact: sql<boolean>`true = all(select ${isWordPrefix} from ${terms})`,
-    })
+    .select({ id: permits.id, score })
     .from(permits)
     .where(
-      and(
-        eq(permits.listed, true),
-        eq(permits.inactive, false),
-        sql`true = all(select ${isWordPrefix} or ${isSimilar} from ${terms})`,
-      ),
+      and(eq(permits.listed, true), eq(permits.inactive, false), gte(score, MIN_WORD_SIMILARITY)),
     )
     .prepare("find_permit_search_matches");
 });
@@ -97,11 +91,11 @@ export async function findPermits(executor: Executor, ids: readonly string[]): P
     );
 }
 
-/** Finds the permits that match every term: as a word prefix (`isExact`), or as a misspelling. */
+/** `score` is 1 if every term is a word prefix, else the trigram similarity of the worst term. */
 export function findSearchMatches(
   executor: Executor,
   terms: readonly string[],
-): Promise<{ id: string; isExact: boolean }[]> {
+): Promise<{ id: string; score: number }[]> {
   return findSearchMatchesQuery(executor).execute({ terms });
 }
 

@@ -36,22 +36,25 @@ async function resolvePermit(
   context: AppContext,
   permitId: string,
   signal: AbortSignal,
-): Promise<Permit> {
+): Promise<{ permit: Permit; wasSaved: boolean }> {
   const id = findProviderPermitId(permitId) ?? permitId;
   const [savedPermit] = await findPermits(context.db, [id]);
-  if (savedPermit) return savedPermit;
+  if (savedPermit) return { permit: savedPermit, wasSaved: true };
   const isCatalogueFresh = await ensureFresh(context, getCatalogueResource(context), signal);
   if (!isCatalogueFresh) throw createUnavailableError();
-  await ensureFresh(context, getFeedResource(context), signal);
-  return requireSavedPermit(context.db, id);
+  return { permit: await requireSavedPermit(context.db, id), wasSaved: false };
 }
 
 /**
  * Calls the provider only if the permit is not saved, and so must run outside transactions.
  * Store the result's `id`: `FAC-234567-89` resolves to `FAC-234567-234567`.
  */
-export function requirePermit(context: AppContext, permitId: string): Promise<Permit> {
-  return resolvePermit(context, permitId, AbortSignal.timeout(PROVIDER_DEADLINE_MS));
+export async function requirePermit(context: AppContext, permitId: string): Promise<Permit> {
+  const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
+  const { permit, wasSaved } = await resolvePermit(context, permitId, signal);
+  if (wasSaved) return permit;
+  await ensureFresh(context, getFeedResource(context), signal);
+  return requireSavedPermit(context.db, permit.id);
 }
 
 async function findMatchingPermits(
@@ -63,8 +66,9 @@ async function findMatchingPermits(
   if (row) return findPermits(executor, [row.id]);
 
   const matches = await findSearchMatches(executor, getSearchTerms(q));
-  const exactMatches = matches.filter(match => match.isExact);
-  const ids = (exactMatches.length > 0 ? exactMatches : matches).map(match => match.id);
+  // Misspellings are corrected only to the closest word, and only if nothing matches as typed.
+  const bestScore = Math.max(...matches.map(match => match.score));
+  const ids = matches.filter(match => match.score === bestScore).map(match => match.id);
   const permits = await findPermits(executor, ids);
   return permits.filter(permit => !state || permit.state === state);
 }
@@ -91,10 +95,13 @@ export async function getPermitDetail(
   permitId: string,
 ): Promise<PermitDetail> {
   const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
-  const { id } = await resolvePermit(context, permitId, signal);
+  const { id } = (await resolvePermit(context, permitId, signal)).permit;
   const isFresh = await ensureFresh(context, getContentResource(context, id), signal);
-  // Missing photos do not make the detail stale. The next view requests them again.
-  if (isFresh) await ensureFresh(context, getPhotosResource(context, id), signal);
+  if (isFresh) {
+    // A failure of these does not make the detail stale. The next view requests them again.
+    const extras = [getPhotosResource(context, id), getCatalogueResource(context)];
+    await Promise.all(extras.map(resource => ensureFresh(context, resource, signal)));
+  }
   const row = await findPermitRow(context.db, id);
   if (!row) throw createNotFoundError(NOT_FOUND_MESSAGE);
   return toPermitDetail(await requireSavedPermit(context.db, id), row, !isFresh);
@@ -105,7 +112,7 @@ export async function getLotterySchedule(
   permitId: string,
 ): Promise<LotterySchedule> {
   const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
-  const { id } = await resolvePermit(context, permitId, signal);
+  const { id } = (await resolvePermit(context, permitId, signal)).permit;
   const isFresh = await ensureFresh(context, getFeedResource(context), signal);
   const { windows, windowsFetchedAt } = await requireSavedPermit(context.db, id);
   if (!windows || !windowsFetchedAt) throw createUnavailableError();

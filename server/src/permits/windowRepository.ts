@@ -1,5 +1,5 @@
-import type { LotteryWindow } from "@trailmuster/contract/lottery";
-import { and, asc, desc, eq, gt, lte, sql } from "drizzle-orm";
+import { type LotteryWindow, SHORT_WINDOW_MS } from "@trailmuster/contract/lottery";
+import { and, asc, desc, eq, gt, lte, not, type SQL, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
@@ -13,21 +13,23 @@ const MAX_FUTURE_WINDOWS = 30;
 const INSERT_BATCH_SIZE = 5000;
 
 const findNearestWindowsQuery = definePreparedQuery(executor => {
-  const isOfPermit = eq(lotteryWindows.permitId, permits.id);
-  const opened = executor
-    .select()
-    .from(lotteryWindows)
-    .where(and(isOfPermit, lte(lotteryWindows.opensAt, sql.placeholder("time"))))
-    // By `closesAt`, so that daily windows cannot displace a long one that is still open.
-    .orderBy(desc(lotteryWindows.closesAt))
-    .limit(MAX_OPENED_WINDOWS);
-  const future = executor
-    .select()
-    .from(lotteryWindows)
-    .where(and(isOfPermit, gt(lotteryWindows.opensAt, sql.placeholder("time"))))
-    .orderBy(asc(lotteryWindows.opensAt))
-    .limit(MAX_FUTURE_WINDOWS);
-  const nearest = unionAll(opened, future).as("nearest");
+  const hasOpened = lte(lotteryWindows.opensAt, sql.placeholder("time"));
+  const duration = sql`${lotteryWindows.closesAt} - ${lotteryWindows.opensAt}`;
+  const isShort = lte(duration, `${SHORT_WINDOW_MS} milliseconds`);
+  const selectWindows = (conditions: SQL[], direction: typeof asc, limit: number) =>
+    executor
+      .select()
+      .from(lotteryWindows)
+      .where(and(eq(lotteryWindows.permitId, permits.id), ...conditions))
+      .orderBy(direction(lotteryWindows.opensAt))
+      .limit(limit);
+  // Short and long windows are limited separately, so that daily ones never displace a seasonal one.
+  const nearest = unionAll(
+    selectWindows([hasOpened, isShort], desc, MAX_OPENED_WINDOWS),
+    selectWindows([hasOpened, not(isShort)], desc, MAX_OPENED_WINDOWS),
+    selectWindows([not(hasOpened), isShort], asc, MAX_FUTURE_WINDOWS),
+    selectWindows([not(hasOpened), not(isShort)], asc, MAX_FUTURE_WINDOWS),
+  ).as("nearest");
   const { permitId, opensAt, closesAt, resultsAt, fetchedAt } = nearest;
   return executor
     .select({ permitId, opensAt, closesAt, resultsAt, fetchedAt })

@@ -59,26 +59,32 @@ function selectUsablePhotos(photos: PermitPhoto[], site: Endpoint): PermitPhoto[
     .slice(0, COUNT_LIMITS.galleryPhotos);
 }
 
-/** Returns the first lookup's photos that has any. The result is empty only if none failed. */
+/** Returns the photos of the first lookup that has any. It is empty only if no lookup failed. */
 export async function fetchPhotos(
   site: Endpoint,
   ridb: Endpoint | undefined,
   facilityId: string,
   signal: AbortSignal,
 ): Promise<PermitPhoto[]> {
-  // It is unconfirmed which of the site's two paths serves permits.
-  const lookups = [
-    ...(ridb ? [() => fetchRidbPhotos(ridb, facilityId, signal)] : []),
-    () => fetchSitePhotos(site, `/api/media/public/asset/${facilityId}`, signal),
-    () => fetchSitePhotos(site, `/api/media/public/permit/${facilityId}`, signal),
-  ];
+  // It is unconfirmed which of the site's two entity types serves permits.
+  const lookups = ["asset", "permit"].map(entityType => ({
+    run: () => fetchSitePhotos(site, `/api/media/public/${entityType}/${facilityId}`, signal),
+    rateLimitStatuses: [403, 429],
+  }));
+  if (ridb) {
+    // From RIDB, 403 means a revoked key, which must not pause the requests for lottery dates.
+    lookups.unshift({
+      run: () => fetchRidbPhotos(ridb, facilityId, signal),
+      rateLimitStatuses: [429],
+    });
+  }
   let lastError: unknown;
-  for (const lookup of lookups) {
+  for (const { run, rateLimitStatuses } of lookups) {
     try {
-      const photos = selectUsablePhotos(await lookup(), site);
+      const photos = selectUsablePhotos(await run(), site);
       if (photos.length > 0) return photos;
     } catch (error) {
-      if (hasSourceStatus(error, 403, 429)) throw error;
+      if (hasSourceStatus(error, ...rateLimitStatuses)) throw error;
       if (!hasSourceStatus(error, 400, 404)) lastError = error;
     }
   }
