@@ -14,9 +14,14 @@ function toCalendarText(text: string): string {
   return text.replace(/\r\n?/g, "\n").replace(/(?![\t\n])\p{Cc}/gu, " ");
 }
 
+/** ical-generator throws on an empty title. */
+function buildLocation({ locationText, lat, lon }: Trip): ICalEventData["location"] {
+  const title = toCalendarText(locationText);
+  if (lat === null || lon === null) return title || null;
+  return title ? { title, geo: { lat, lon } } : { geo: { lat, lon } };
+}
+
 function buildTripEvent(trip: Trip): ICalEventData {
-  const title = toCalendarText(trip.locationText);
-  const geo = trip.lat !== null && trip.lon !== null && { lat: trip.lat, lon: trip.lon };
   return {
     id: `${trip.id}@trailmuster`,
     allDay: true,
@@ -25,7 +30,7 @@ function buildTripEvent(trip: Trip): ICalEventData {
     end: new Date(Date.parse(trip.endDate) + DAY_MS),
     summary: toCalendarText(trip.name),
     description: toCalendarText(trip.notes) || null,
-    location: geo ? { title, geo } : title || null,
+    location: buildLocation(trip),
     lastModified: trip.updatedAt,
   };
 }

@@ -2,8 +2,6 @@ import { tripChangesQuerySchema } from "@trailmuster/contract/events";
 import { type Router, tripParamsSchema } from "../core/router";
 import { listChanges } from "./changes";
 
-export { socketRouter } from "../sockets/router";
-
 export const changesRouter: Router = async (app, { context }) => {
   app.get(
     "/trips/:tripId/changes",
