@@ -1,0 +1,83 @@
+import gearIcon from "@iconify-icons/mdi/bag-personal-outline";
+import watchIcon from "@iconify-icons/mdi/bell-outline";
+import messageIcon from "@iconify-icons/mdi/message-outline";
+import tripIcon from "@iconify-icons/mdi/tent";
+import permitIcon from "@iconify-icons/mdi/ticket-outline";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/Button";
+import type { IconData } from "@/components/Icon";
+import { IconTile } from "@/components/IconTile";
+import { Text } from "@/components/Text";
+import { formatTimestamp } from "@/core/dates";
+import { spacing } from "@/core/theme";
+import { useCopyText } from "@/hooks/useCopyText";
+import type { Change } from "@/sync/changes";
+import type { OutboxEntry } from "@/sync/outbox/entry";
+import { describeChange, getTypedText } from "./changeText";
+
+const PREVIEW_LINE_COUNT = 4;
+
+interface OutboxRowProps {
+  entry: OutboxEntry;
+  nowMs: number;
+  onDiscard(entry: OutboxEntry): void;
+}
+
+function getChangeIcon(change: Change): IconData {
+  if (!("tripId" in change)) return watchIcon;
+  if ("permitId" in change) return permitIcon;
+  if ("messageId" in change) return messageIcon;
+  return change.type.startsWith("gear.") ? gearIcon : tripIcon;
+}
+
+export function OutboxRow({ entry, nowMs, onDiscard }: OutboxRowProps): ReactNode {
+  const copyText = useCopyText();
+  const { change, labels, state, createdAt } = entry;
+  const title = describeChange(entry);
+  const subtitle = [labels.tripName, formatTimestamp(createdAt, nowMs)].filter(Boolean).join(" · ");
+  const typedText = getTypedText(change);
+  const isTextRepeated = title === `Add ${typedText}` || typedText === labels.tripName;
+  return (
+    <View role="group" aria-label={title} style={styles.row}>
+      <IconTile
+        icon={getChangeIcon(change)}
+        tint={state.status === "refused" ? "red" : "neutral"}
+      />
+      <View style={styles.content}>
+        <Text weight="medium">{title}</Text>
+        <Text variant="caption" color="quiet">
+          {subtitle}
+        </Text>
+        {typedText !== "" && !isTextRepeated && (
+          <Text variant="small" numberOfLines={PREVIEW_LINE_COUNT} style={styles.detail}>
+            {typedText}
+          </Text>
+        )}
+        {state.status === "refused" && (
+          <Text variant="small" weight="medium" color="error" style={styles.detail}>
+            {state.reason}
+          </Text>
+        )}
+        <View style={styles.actions}>
+          {typedText !== "" && (
+            <Button variant="text" compact label="Copy" onPress={() => copyText(typedText)} />
+          )}
+          <Button variant="text" compact label="Discard" onPress={() => onDiscard(entry)} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  content: { flex: 1 },
+  detail: { marginTop: spacing.sm },
+  actions: { flexDirection: "row", flexWrap: "wrap", marginLeft: -spacing.md },
+});
