@@ -1,4 +1,5 @@
-import type { FastifyPluginAsync } from "fastify";
+import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
+import type { FastifyInstance, FastifyPluginAsync } from "fastify";
 import { buildApp } from "./app";
 import { type AppContext, closeContext, openContext, type ServerServices } from "./core/context";
 
@@ -11,6 +12,21 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+// Node closes only the connections that are idle when it stops listening, and waits for the rest.
+async function drainApp(app: FastifyInstance): Promise<void> {
+  const idleTimer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  // By then the app has abandoned its request.
+  const deadlineTimer = setTimeout(() => app.server.closeAllConnections(), REQUEST_TIMEOUT_MS);
+  try {
+    await app.close();
+  } finally {
+    clearInterval(idleTimer);
+    clearTimeout(deadlineTimer);
+  }
+}
+
 export async function startServer(
   services: ServerServices,
   plugins: FastifyPluginAsync[] = [],
@@ -19,13 +35,17 @@ export async function startServer(
     throw new Error("Cannot open the database at DATABASE_URL", { cause });
   });
   const app = buildApp(context, plugins);
-  const url = await app.listen({ host: services.settings.HOST, port: services.settings.PORT });
+  await app.ready();
+  const { HOST: host, PORT: port } = services.settings;
+  const url = await app.listen({ host, port }).catch(cause => {
+    throw new Error("Cannot listen on HOST and PORT", { cause });
+  });
   return {
     url,
     context,
-    drain: () => app.close(),
+    drain: () => drainApp(app),
     async close() {
-      await app.close();
+      await drainApp(app);
       await closeContext(context);
     },
   };
