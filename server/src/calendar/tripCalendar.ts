@@ -14,11 +14,10 @@ function toCalendarText(text: string): string {
   return text.replace(/\r\n?/g, "\n").replace(/(?![\t\n])\p{Cc}/gu, " ");
 }
 
-/** ical-generator throws on an empty title. */
 function buildLocation({ locationText, lat, lon }: Trip): ICalEventData["location"] {
   const title = toCalendarText(locationText);
   if (lat === null || lon === null) return title || null;
-  return title ? { title, geo: { lat, lon } } : { geo: { lat, lon } };
+  return { title: title || `${lat}, ${lon}`, geo: { lat, lon } };
 }
 
 function buildTripEvent(trip: Trip): ICalEventData {

@@ -19,6 +19,7 @@ interface ListenerOptions {
 async function listenOnce(options: ListenerOptions, stopSignal: AbortSignal): Promise<never> {
   const client = new pg.Client({
     connectionString: options.databaseUrl,
+    application_name: "trailmuster-listener",
     connectionTimeoutMillis: TIMEOUT_MS,
     query_timeout: TIMEOUT_MS,
   });

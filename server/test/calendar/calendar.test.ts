@@ -65,9 +65,10 @@ test("writes no bare carriage return or other control character", async () => {
 });
 
 test("carries a pin that has no location text", async () => {
-  const { events } = await fetchCalendar({ lat: 0, lon: -78.5 });
+  const { events } = await fetchCalendar({ lat: 36.5, lon: -118.25 });
 
-  expect(events[0].component.getFirstPropertyValue("geo")).toEqual([0, -78.5]);
+  expect(events[0].component.getFirstPropertyValue("geo")).toEqual([36.5, -118.25]);
+  expect(events[0].location).toBe("36.5, -118.25");
 });
 
 test("has the opening, closing and results times of each permit with a lottery", async () => {

@@ -24,31 +24,27 @@ async function insertTrips(user: TestUser, tripCount: number) {
   const template = await findTrip(db, (await createTrip(user)).id);
   const rows = Array.from({ length: tripCount - 1 }, () => ({ ...template, id: randomUUID() }));
   await db.insert(trips).values(rows);
-  await db
-    .insert(memberships)
-    .values(
-      rows.map(({ id }) => ({
-        tripId: id,
-        userId: user.id,
-        role: "organizer",
-        status: "joined",
-        stamp: 1,
-      })),
-    );
+  await db.insert(memberships).values(
+    rows.map(({ id }) => ({
+      tripId: id,
+      userId: user.id,
+      role: "organizer",
+      status: "joined",
+      stamp: 1,
+    })),
+  );
 }
 
 async function insertMembers(tripId: string, status: "joined" | "invited", memberCount: number) {
-  await server.context.db
-    .insert(memberships)
-    .values(
-      Array.from({ length: memberCount }, (_, index) => ({
-        tripId,
-        userId: randomUUID(),
-        role: "member",
-        status,
-        stamp: index + 1,
-      })),
-    );
+  await server.context.db.insert(memberships).values(
+    Array.from({ length: memberCount }, (_, index) => ({
+      tripId,
+      userId: randomUUID(),
+      role: "member",
+      status,
+      stamp: index + 1,
+    })),
+  );
 }
 
 function createLabels(labelCount: number) {
