@@ -2,7 +2,7 @@ import chevronLeftIcon from "@iconify-icons/mdi/chevron-left";
 import chevronRightIcon from "@iconify-icons/mdi/chevron-right";
 import type { Permit, PermitDetail } from "@trailmuster/contract/permits";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type NativeSyntheticEvent, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { collectGalleryPhotos, type GalleryPhoto } from "@/core/galleryPhotos";
@@ -24,11 +24,15 @@ interface PageControlProps {
 function PageControl({ label, onMove }: PageControlProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  // Spread, because React Native's type definitions omit View's `onKeyDown`.
+  const keyboardProps = {
+    onKeyDown({ nativeEvent }: NativeSyntheticEvent<{ key: string }>): void {
+      const step = STEPS_BY_KEY[nativeEvent.key];
+      if (step) onMove(step);
+    },
+  };
   return (
-    <View
-      style={styles.pageControl}
-      onKeyDown={({ nativeEvent }) => onMove(STEPS_BY_KEY[nativeEvent.key] ?? 0)}
-    >
+    <View {...keyboardProps} style={styles.pageControl}>
       <View style={styles.pageControlBackground} />
       <Touchable aria-label="Previous photo" onPress={() => onMove(-1)} style={styles.arrow}>
         <Icon icon={chevronLeftIcon} size={20} color={colors.onDark} />

@@ -13,8 +13,8 @@ import {
 import type { CatalogueRecord } from "./source";
 import { findNearestWindows } from "./windowRepository";
 
-// "ranier" scores 0.5 against "rainier".
-const MIN_WORD_SIMILARITY = 0.5;
+// "yosemtie" scores 0.38 against "yosemite", and "everest" 0.25 against "forest".
+const MIN_WORD_SIMILARITY = 0.35;
 
 const findSourceEventQuery = definePreparedQuery(executor =>
   executor
@@ -36,7 +36,7 @@ const findPermitRowsQuery = definePreparedQuery(executor =>
 const findSearchMatchesQuery = definePreparedQuery(executor => {
   const terms = sql`unnest(${sql.placeholder("terms")}::text[]) as term`;
   const isWordPrefix = sql`strpos(${permits.searchText}, ' ' || term) > 0`;
-  const termScore = sql`greatest((${isWordPrefix})::int, word_similarity(term, ${permits.searchText}))`;
+  const termScore = sql`greatest((${isWordPrefix})::int, strict_word_similarity(term, ${permits.searchText}))`;
   const score = sql<number>`(select coalesce(min(${termScore}), 1) from ${terms})`;
   return executor
     .select({ id: permits.id, score })

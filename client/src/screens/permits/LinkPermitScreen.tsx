@@ -1,6 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Permit } from "@trailmuster/contract/permits";
 import type { ReactNode } from "react";
+import { PermitRow } from "@/components/PermitRow";
 import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { Text } from "@/components/Text";
+import { TripGate } from "@/components/TripGate";
+import type { ScreenProps } from "@/core/routes";
+import type { TripView } from "@/sync/views";
+import { PermitSearch } from "./search/PermitSearch";
+import { useLinkPermit } from "./useLinkPermit";
 
-export function LinkPermitScreen(): ReactNode {
-  return <Screen />;
+function LinkablePermitRow({ permit, view }: { permit: Permit; view: TripView }): ReactNode {
+  const navigation = useNavigation();
+  const linkPermit = useLinkPermit(permit);
+  const isLinked = view.permits.some(link => link.permitId === permit.id);
+
+  function selectPermit(): void {
+    // A second tap can land while the screen is closing.
+    if (!navigation.isFocused()) return;
+    if (!isLinked) linkPermit(view.trip);
+    navigation.goBack();
+  }
+
+  return (
+    <PermitRow permit={permit} onPress={selectPermit}>
+      {isLinked && (
+        <Text variant="caption" weight="semibold" color="success">
+          Linked to this trip
+        </Text>
+      )}
+    </PermitRow>
+  );
+}
+
+export function LinkPermitScreen({ route }: ScreenProps<"LinkPermit">): ReactNode {
+  return (
+    <TripGate tripId={route.params.tripId} title="Link Permit">
+      {view => (
+        <Screen>
+          <ScreenHeader title="Link Permit" subtitle={`Choose a permit for ${view.trip.name}`} />
+          <PermitSearch renderRow={permit => <LinkablePermitRow permit={permit} view={view} />} />
+        </Screen>
+      )}
+    </TripGate>
+  );
 }

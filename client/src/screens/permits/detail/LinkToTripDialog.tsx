@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Permit } from "@trailmuster/contract/permits";
+import type { Trip } from "@trailmuster/contract/trips";
+import type { ReactNode } from "react";
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
+import { CardList } from "@/components/Card";
+import { Dialog } from "@/components/Dialog";
+import { ListRow } from "@/components/ListRow";
+import { SkeletonList } from "@/components/Skeleton";
+import { Text } from "@/components/Text";
+import { formatDateRange, getLocalDate } from "@/core/dates";
+import { useNow } from "@/hooks/useNow";
+import { useTripList } from "@/hooks/useTrips";
+import { buildTripSections } from "../../trips/list/tripSections";
+import { useLinkPermit } from "../useLinkPermit";
+
+interface LinkToTripDialogProps {
+  permit: Permit;
+  onDismiss(): void;
+}
+
+export function LinkToTripDialog({ permit, onDismiss }: LinkToTripDialogProps): ReactNode {
+  const navigation = useNavigation();
+  const nowMs = useNow();
+  const linkPermit = useLinkPermit(permit);
+  const { items, isLoading } = useTripList();
+  const sortedItems = buildTripSections(items, getLocalDate(nowMs)).flatMap(({ data }) => data);
+  const hasNoTrips = !isLoading && items.length === 0;
+
+  function selectTrip(trip: Trip): void {
+    onDismiss();
+    linkPermit(trip);
+  }
+
+  function createTrip(): void {
+    onDismiss();
+    navigation.navigate("NewTrip");
+  }
+
+  return (
+    <Dialog
+      title="Link to Trip"
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <Button variant="text" label="Cancel" onPress={onDismiss} />
+          {hasNoTrips && <Button label="Create a trip" onPress={createTrip} />}
+        </>
+      }
+    >
+      {isLoading && <SkeletonList />}
+      {hasNoTrips && (
+        <Text color="quiet">You have no trips yet. Create one, then link this permit to it.</Text>
+      )}
+      {items.length > 0 && (
+        <CardList>
+          {sortedItems.map(({ trip, permitIds }) => {
+            const isLinked = permitIds.includes(permit.id);
+            return (
+              <ListRow
+                key={trip.id}
+                title={trip.name}
+                subtitle={formatDateRange(trip.startDate, trip.endDate, nowMs)}
+                trailing={isLinked ? <Badge label="Linked" tint="green" /> : undefined}
+                onPress={isLinked ? undefined : () => selectTrip(trip)}
+              />
+            );
+          })}
+        </CardList>
+      )}
+    </Dialog>
+  );
+}

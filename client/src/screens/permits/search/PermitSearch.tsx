@@ -1,0 +1,84 @@
+import offlineIcon from "@iconify-icons/mdi/cloud-off-outline";
+import type { Permit } from "@trailmuster/contract/permits";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { ScrollContent } from "@/components/ScrollContent";
+import { Text } from "@/components/Text";
+import { formatCount } from "@/core/pluralize";
+import { sizes, spacing } from "@/core/theme";
+import { useNow } from "@/hooks/useNow";
+import { formatUpdatedTime } from "../formatUpdatedTime";
+import { RequestBanner, RequestPlaceholder } from "../RequestStatus";
+import { ResultList } from "./ResultList";
+import { SearchField } from "./SearchField";
+import { StateFilter } from "./StateFilter";
+import { usePermitSearch } from "./usePermitSearch";
+
+/** The search controls and their results. It fills the screen below the header. */
+export function PermitSearch({ renderRow }: { renderRow(permit: Permit): ReactNode }): ReactNode {
+  const nowMs = useNow();
+  const [text, setText] = useState("");
+  const [state, setState] = useState("");
+  const { permits, request } = usePermitSearch({ q: text.trim(), state });
+  const hasResults = permits.length > 0;
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchField text={text} onChange={setText} />
+        <View style={styles.filterRow}>
+          <Text variant="caption" color="quiet">
+            {hasResults &&
+              `${formatCount(permits.length, "permit")} · ${formatUpdatedTime(permits, nowMs)}`}
+          </Text>
+          <StateFilter state={state} onChange={setState} />
+        </View>
+        {hasResults && <RequestBanner request={request} />}
+        {hasResults && request.state === "offline" && (
+          <Banner icon={offlineIcon} message="You're offline. Searching saved permits." />
+        )}
+      </View>
+      {hasResults ? (
+        <ResultList
+          permits={permits}
+          searchKey={`${state}:${text}`}
+          renderRow={renderRow}
+          onRefresh={request.refetch}
+        />
+      ) : (
+        <ScrollContent>
+          {request.state === "loaded" ? (
+            <EmptyState
+              landscape="canyon"
+              title="No permits found"
+              message="Try the name of the park, or paste a link from Recreation.gov."
+            >
+              {state !== "" && <Button label="Search all states" onPress={() => setState("")} />}
+            </EmptyState>
+          ) : (
+            <RequestPlaceholder request={request} />
+          )}
+        </ScrollContent>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    width: "100%",
+    maxWidth: sizes.contentWidth,
+    alignSelf: "center",
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  filterRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    marginTop: spacing.xs,
+  },
+});

@@ -1,0 +1,69 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { MAX_SEARCH_RESULTS } from "@trailmuster/contract/permitSearch";
+import type { Permit } from "@trailmuster/contract/permits";
+import { type ReactNode, useEffect, useRef } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { CardSegment } from "@/components/Card";
+import { Text } from "@/components/Text";
+import { sizes, spacing } from "@/core/theme";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+
+// By default the list would keep a visible row in place and hide new results above it.
+const SCROLL_ANCHORING = { disabled: true };
+
+interface ResultListProps {
+  permits: Permit[];
+  /** The list scrolls to the top when this changes. */
+  searchKey: string;
+  renderRow(permit: Permit): ReactNode;
+  onRefresh(): Promise<unknown>;
+}
+
+export function ResultList({
+  permits,
+  searchKey,
+  renderRow,
+  onRefresh,
+}: ResultListProps): ReactNode {
+  const listRef = useRef<FlashListRef<Permit>>(null);
+  const refreshControl = useRefreshControl(onRefresh);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchKey]);
+  return (
+    <FlashList
+      ref={listRef}
+      data={permits}
+      keyExtractor={permit => permit.id}
+      renderItem={({ item, index }) => (
+        <View style={styles.column}>
+          <CardSegment isFirst={index === 0} isLast={index === permits.length - 1}>
+            {renderRow(item)}
+          </CardSegment>
+        </View>
+      )}
+      ListFooterComponent={
+        <Text variant="caption" color="quiet" style={styles.footer}>
+          {permits.length >= MAX_SEARCH_RESULTS && "Search or choose a state to find more.\n"}
+          Data source: Recreation.gov
+        </Text>
+      }
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm },
+  column: {
+    width: "100%",
+    maxWidth: sizes.contentWidth,
+    alignSelf: "center",
+    paddingHorizontal: spacing.lg,
+  },
+  footer: { padding: spacing.lg, textAlign: "center" },
+});

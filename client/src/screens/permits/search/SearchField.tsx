@@ -1,0 +1,56 @@
+import closeIcon from "@iconify-icons/mdi/close";
+import magnifyIcon from "@iconify-icons/mdi/magnify";
+import { TEXT_LIMITS } from "@trailmuster/contract/limits";
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, type TextInput, View } from "react-native";
+import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { TextField } from "@/components/TextField";
+import { sizes, spacing } from "@/core/theme";
+
+interface SearchFieldProps {
+  text: string;
+  onChange(text: string): void;
+}
+
+export function SearchField({ text, onChange }: SearchFieldProps): ReactNode {
+  const inputRef = useRef<TextInput>(null);
+
+  function clearText(): void {
+    onChange("");
+    inputRef.current?.focus();
+  }
+
+  return (
+    <View style={styles.container}>
+      <TextField
+        ref={inputRef}
+        label="Search permits"
+        hideLabel
+        placeholder="Permit, park or booking link"
+        value={text}
+        onChangeText={onChange}
+        maxLength={TEXT_LIMITS.searchQuery}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      <View style={styles.icon}>
+        <Icon icon={magnifyIcon} />
+      </View>
+      {text !== "" && (
+        <View style={styles.clearButton}>
+          <IconButton icon={closeIcon} label="Clear search" onPress={clearText} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: "center" },
+  input: { paddingHorizontal: sizes.touchTarget },
+  icon: { position: "absolute", left: spacing.md, pointerEvents: "none" },
+  clearButton: { position: "absolute", right: 2 },
+});
