@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, type View } from "react-native";
 import { radii, sizes } from "@/core/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { Icon, type IconData } from "./Icon";
@@ -12,12 +12,21 @@ interface IconButtonProps {
   onPress(): void;
   filled?: boolean;
   disabled?: boolean;
+  ref?: Ref<View>;
 }
 
-export function IconButton({ icon, label, onPress, filled, disabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  filled,
+  disabled,
+  ref,
+}: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
+      ref={ref}
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}

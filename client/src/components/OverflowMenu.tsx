@@ -1,5 +1,6 @@
 import dotsVerticalIcon from "@iconify-icons/mdi/dots-vertical";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { Menu } from "react-native-paper";
 import { useTheme } from "@/hooks/useTheme";
 import { Icon, type IconData } from "./Icon";
@@ -22,30 +23,56 @@ interface OverflowMenuProps {
 export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
+  const buttonRef = useRef<View>(null);
+
+  function closeMenu(): void {
+    setIsOpen(false);
+    if (Platform.OS === "web") buttonRef.current?.focus();
+  }
+
+  function renderAction(action: MenuAction): ReactNode {
+    const color = action.destructive ? colors.error : colors.text;
+    return (
+      <Menu.Item
+        key={action.label}
+        title={action.label}
+        titleStyle={{ color }}
+        leadingIcon={() => <Icon icon={action.icon} color={color} />}
+        onPress={() => {
+          closeMenu();
+          action.onPress();
+        }}
+      />
+    );
+  }
+
+  // The menu is mounted only while open, because a hidden Paper Menu takes the focus on mount.
   return (
-    <Menu
-      visible={isOpen}
-      onDismiss={() => setIsOpen(false)}
-      anchorPosition="bottom"
-      anchor={<IconButton icon={dotsVerticalIcon} label={label} onPress={() => setIsOpen(true)} />}
-    >
-      {actions
-        .filter(action => action !== false)
-        .map(action => {
-          const color = action.destructive ? colors.error : colors.text;
-          return (
-            <Menu.Item
-              key={action.label}
-              title={action.label}
-              titleStyle={{ color }}
-              leadingIcon={() => <Icon icon={action.icon} color={color} />}
-              onPress={() => {
-                setIsOpen(false);
-                action.onPress();
-              }}
-            />
-          );
-        })}
-    </Menu>
+    <View>
+      <IconButton
+        ref={buttonRef}
+        icon={dotsVerticalIcon}
+        label={label}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <View style={StyleSheet.absoluteFill}>
+          <Menu
+            visible
+            onDismiss={closeMenu}
+            anchorPosition="bottom"
+            anchor={<View style={styles.anchor} />}
+          >
+            <View role="menu" aria-label={label}>
+              {actions.filter(action => action !== false).map(renderAction)}
+            </View>
+          </Menu>
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  anchor: { width: sizes.touchTarget, height: sizes.touchTarget },
+});
