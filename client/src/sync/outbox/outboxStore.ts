@@ -46,10 +46,7 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
     async load(ids) {
       const entries = await Promise.all(ids.map(readEntry));
       store.set(state.outbox, entries.filter(entry => entry !== undefined).sort(compareEntries));
-      for (const id of ids.filter((_id, index) => !entries[index])) {
-        store.set(state.notice, { kind: "changeUnreadable" });
-        await storage.remove(KEYS.outbox + id);
-      }
+      if (entries.includes(undefined)) store.set(state.notice, { kind: "changeUnreadable" });
     },
 
     reload: id => enqueue(async () => replaceEntry(id, await readEntry(id))),

@@ -34,6 +34,11 @@ export function decodeValue<Data>(text: string, schema: z.ZodType<Data>): Data |
   }
 }
 
+/** True if a later release wrote `text`, as one in another browser tab can. */
+export function hasNewerVersion(text: string): boolean {
+  return Number(/^\{"version":(\d+)/.exec(text)?.[1]) > FORMAT_VERSION;
+}
+
 /** Returns the size of `data` in storage. */
 export function countBytes(data: unknown): number {
   return new TextEncoder().encode(encodeValue(data)).length;

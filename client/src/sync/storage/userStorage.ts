@@ -1,13 +1,13 @@
 import type * as z from "zod";
 import type { KeyValueStorage } from "@/core/device";
-import { decodeValue, encodeValue, KEYS, selectIds } from "./format";
+import { decodeValue, encodeValue, hasNewerVersion, KEYS, selectIds } from "./format";
 
 const USERS_PREFIX = "user/";
 
 /** One user's part of the device's storage. No method rejects. */
 export interface UserStorage {
   listKeys(): Promise<string[]>;
-  /** Returns undefined for a value that is missing or unreadable. */
+  /** Returns undefined for a value that is missing or unreadable, and removes a damaged one. */
   read<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | undefined>;
   /** Resolves to whether the value was stored. */
   write(key: string, data: unknown): Promise<boolean>;
@@ -38,14 +38,21 @@ export function createUserStorage(
     }
   }
 
+  function remove(key: string): Promise<boolean> {
+    return mutate(() => device.removeItem(prefix + key));
+  }
+
   return {
     listKeys: async () => selectIds(await device.getAllKeys().catch(() => []), prefix),
     async read(key, schema) {
       const text = await device.getItem(prefix + key).catch(() => null);
-      return text === null ? undefined : decodeValue(text, schema);
+      if (text === null) return undefined;
+      const data = decodeValue(text, schema);
+      if (data === undefined && !hasNewerVersion(text)) await remove(key);
+      return data;
     },
     write: (key, data) => mutate(() => device.setItem(prefix + key, encodeValue(data))),
-    remove: key => mutate(() => device.removeItem(prefix + key)),
+    remove,
     subscribe(listener) {
       const unsubscribe = device.subscribe?.(key => {
         if (key.startsWith(prefix)) listener(key.slice(prefix.length));

@@ -1,0 +1,58 @@
+import type { KeyValueStorage } from "@/core/device";
+
+/** A device's storage, which outlives the app's processes. */
+export function createMemoryDisk(initialValues: Record<string, string> = {}) {
+  const values = new Map(Object.entries(initialValues));
+  const listeners = new Map<KeyValueStorage, Set<(key: string) => void>>();
+
+  function countUsedBytes() {
+    return [...values.values()].reduce((sum, value) => sum + Buffer.byteLength(value), 0);
+  }
+
+  function assertCapacity(key: string, value: string) {
+    if (disk.capacityBytes === Number.POSITIVE_INFINITY) return;
+    const addedBytes = Buffer.byteLength(value) - Buffer.byteLength(values.get(key) ?? "");
+    if (countUsedBytes() + addedBytes > disk.capacityBytes) throw new Error("The disk is full");
+  }
+
+  function notifyOthers(writer: KeyValueStorage, key: string) {
+    for (const [storage, callbacks] of listeners) {
+      if (storage !== writer) for (const callback of callbacks) setImmediate(callback, key);
+    }
+  }
+
+  /** Returns the storage as one process, or one browser tab, sees it. */
+  function connect(): KeyValueStorage {
+    const callbacks = new Set<(key: string) => void>();
+    const storage: KeyValueStorage = {
+      getAllKeys: async () => [...values.keys()],
+      getItem: async key => values.get(key) ?? null,
+      async setItem(key, value) {
+        disk.beforeWrite();
+        assertCapacity(key, value);
+        if (values.get(key) !== value) notifyOthers(storage, key);
+        values.set(key, value);
+      },
+      async removeItem(key) {
+        disk.beforeWrite();
+        if (values.delete(key)) notifyOthers(storage, key);
+      },
+      subscribe(callback) {
+        callbacks.add(callback);
+        return () => void callbacks.delete(callback);
+      },
+    };
+    listeners.set(storage, callbacks);
+    return storage;
+  }
+
+  const disk = {
+    values,
+    capacityBytes: Number.POSITIVE_INFINITY,
+    /** A test replaces it with a function that throws, to fail a write. */
+    beforeWrite() {},
+    countUsedBytes,
+    connect,
+  };
+  return disk;
+}

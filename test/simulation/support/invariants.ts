@@ -1,0 +1,162 @@
+import assert from "node:assert/strict";
+import { MINUTE_MS } from "@trailmuster/contract/durations";
+import { getQueueId } from "@/sync/changes";
+import { advanceTime, type SimulatedDevice } from "./simulatedDevice";
+import { COOLERS } from "./userActions";
+
+/** Shorter than the socket's timeouts, so that a healthy socket has time to answer. */
+const ROUND_MS = 7500;
+const MAX_ROUND_COUNT = 60;
+
+function listUnsettledEntries({ disk }: SimulatedDevice) {
+  return [...disk.values]
+    .filter(
+      ([key, value]) =>
+        key.includes("/outbox/") && JSON.parse(value).data.state.status !== "refused",
+    )
+    .map(([, value]) => value);
+}
+
+/** Lets time pass, with no other help, until the outboxes drain and every device has polled. */
+export async function waitForConvergence(devices: SimulatedDevice[]) {
+  const countAcceptances = () => devices.flatMap(({ network }) => network.acceptances).length;
+  let quietMs = 0;
+  for (let round = 0; quietMs < MINUTE_MS; round++) {
+    const initialCount = countAcceptances();
+    await advanceTime(ROUND_MS, ...devices);
+    const unsettled = devices.flatMap(listUnsettledEntries);
+    assert(round < MAX_ROUND_COUNT, `An outbox did not drain: ${unsettled}`);
+    const isQuiet = countAcceptances() === initialCount && unsettled.length === 0;
+    quietMs = isQuiet ? quietMs + ROUND_MS : 0;
+  }
+}
+
+/** Reads a trip without the device's reducer, which is under test. */
+async function fetchTrip(user, tripId: string) {
+  const { events, stamp } = (await user.get(`/trips/${tripId}/changes`)).body;
+  const listRecords = (field: string) =>
+    events.flatMap(event => event[field] ?? []).filter(record => !record.deleted);
+  const view = {
+    trip: listRecords("trip")[0],
+    members: new Set(listRecords("member")),
+    invites: new Set(listRecords("invite")),
+    gear: new Set(listRecords("item")),
+    messages: listRecords("message").sort((a, b) => a.sentAt.localeCompare(b.sentAt)),
+    permits: new Set(listRecords("permit")),
+    entries: new Set(listRecords("entry")),
+    pendingIds: new Set(),
+  };
+  return { stamp, view };
+}
+
+/** Adds the device's trips to `serverTrips`. */
+async function assertDeviceMatchesServer(
+  device: SimulatedDevice,
+  serverTrips: Map<string, object>,
+) {
+  const message = `${device.user.displayName}'s device differs from a fresh fetch`;
+  const summaries = (await device.user.get("/trips")).body.items;
+  assert.deepEqual(
+    new Map(device.tripList.map(({ trip, memberCount }) => [trip.id, memberCount])),
+    new Map(summaries.map(({ id, memberCount }) => [id, memberCount])),
+    `${message}: trip list`,
+  );
+  for (const { id } of summaries) {
+    if (!serverTrips.has(id)) serverTrips.set(id, await fetchTrip(device.user, id));
+    const view = await device.openTrip(id);
+    for (const [field, expected] of Object.entries(serverTrips.get(id).view)) {
+      const actual = expected instanceof Set ? new Set(view?.[field]) : view?.[field];
+      assert.deepEqual(actual, expected, `${message}: ${field}`);
+    }
+  }
+  const listWatches = ({ items }) => items.map(({ id, notify }) => ({ id, notify }));
+  assert.deepEqual(
+    listWatches(device.read(device.engine.selectors.watchlist)),
+    listWatches((await device.user.get("/watch")).body),
+    `${message}: watchlist`,
+  );
+}
+
+/** Returns the stamp at which each change was first accepted, in order of acceptance. */
+function collectFirstStamps({ devices, submissions }, messages) {
+  const firstStamps = new Map<string, number>();
+  for (const { key, stamp } of devices.flatMap(({ network }) => network.acceptances)) {
+    if (!firstStamps.has(key) || (stamp > 0 && stamp < firstStamps.get(key)))
+      firstStamps.set(key, stamp);
+  }
+  for (const { id, change } of submissions.filter(({ change }) => change.type === "message.send")) {
+    const message = messages.find(({ id }) => id === change.messageId);
+    if (message) firstStamps.set(id, Date.parse(message.sentAt));
+  }
+  return firstStamps;
+}
+
+/** Every write takes a new stamp, so a repeat that wrote leaves a stamp that no first request did. */
+function assertAppliedOnce(world, knownStamps: Set<number>, serverTrips) {
+  const acceptances = world.devices.flatMap(({ network }) => network.acceptances);
+  for (const [tripId, trip] of serverTrips) {
+    for (const { stamp } of [trip, ...acceptances.filter(({ url }) => url.includes(tripId))]) {
+      assert(stamp === 0 || knownStamps.has(stamp), "A change was applied twice");
+    }
+  }
+}
+
+function assertAppliedOrRefused({ id, device, change }, firstStamps, cancelledIds) {
+  const isRefused = device
+    .read(device.engine.selectors.refusedEntries)
+    .some(entry => entry.id === id);
+  if (cancelledIds.has(id)) assert(!firstStamps.has(id), `A cancelled ${change.type} was applied`);
+  else assert(firstStamps.has(id) || isRefused, `A ${change.type} was neither applied nor refused`);
+}
+
+function assertAuthorOrder(submissions, firstStamps: Map<string, number>) {
+  const acceptedIds = [...firstStamps.keys()];
+  const lastPositions = new Map<string, number>();
+  for (const { id, device, change, isHeld } of submissions) {
+    if (isHeld || !firstStamps.has(id)) continue;
+    const queue = `${device.user.id}/${getQueueId(change)}`;
+    // Watchlist changes have no stamp.
+    const position = change.tripId ? firstStamps.get(id) : acceptedIds.indexOf(id);
+    assert(
+      position >= (lastPositions.get(queue) ?? 0),
+      `A ${change.type} was applied out of order`,
+    );
+    lastPositions.set(queue, position);
+  }
+}
+
+export async function assertInvariants(world) {
+  const serverTrips = new Map();
+  for (const device of world.devices) {
+    assert.deepEqual(device.reportedErrors, []);
+    // An offline restart leaves only what the device saved by itself.
+    device.setConnected(false);
+    await device.engine.handleBackground();
+    await device.restart();
+    await assertDeviceMatchesServer(device, serverTrips);
+  }
+
+  const messages = [...serverTrips.values()].flatMap(({ view }) => view.messages);
+  const firstStamps = collectFirstStamps(world, messages);
+  const messageStamps = messages.map(({ sentAt }) => Date.parse(sentAt));
+  assertAppliedOnce(
+    world,
+    new Set([world.initialStamp, ...firstStamps.values(), ...messageStamps]),
+    serverTrips,
+  );
+  // A deleted trip keeps no record of its messages.
+  const submissions = world.submissions.filter(
+    ({ change }) => !change.tripId || serverTrips.has(change.tripId),
+  );
+  for (const submission of submissions)
+    assertAppliedOrRefused(submission, firstStamps, world.cancelledIds);
+  assertAuthorOrder(submissions, firstStamps);
+
+  const sharedTrip = serverTrips.get(world.tripIds[0]);
+  if (!sharedTrip) return;
+  const coolers = [...sharedTrip.view.gear].filter(({ name }) => name === COOLERS.name);
+  assert.equal(
+    coolers.reduce((sum, { quantity }) => sum + quantity, 0),
+    COOLERS.quantity,
+  );
+}

@@ -1,0 +1,124 @@
+import { createTrip, joinTrip, postOrFail } from "@trailmuster/server/test/support/crew";
+import type { Change } from "@/sync/changes";
+import type { Cluster } from "./cluster";
+import { DEVICE_FAULTS } from "./faults";
+import type { Defect } from "./faultyNetwork";
+import { assertInvariants, waitForConvergence } from "./invariants";
+import { DEVICE_COUNT } from "./schedule";
+import { type SimulatedDevice, startDevice, waitForIdle } from "./simulatedDevice";
+import { CHANGE_ACTIONS, COOLERS, PERMIT_IDS, ROSTER_ACTIONS } from "./userActions";
+
+const UNDO_HOLD_MS = 5000;
+
+/** Four users, each on a device, in one trip that has coolers and a linked permit. */
+async function createWorld(cluster: Cluster, defect?: Defect) {
+  const users = await Promise.all(
+    Array.from({ length: DEVICE_COUNT }, (_, index) => cluster.createUser(`User ${index}`)),
+  );
+  const [organizer, ...members] = users;
+  const { id: tripId } = await createTrip(organizer);
+  await Promise.all(members.map(member => joinTrip(organizer, tripId, member)));
+  await postOrFail(organizer, `/trips/${tripId}/gear`, COOLERS);
+  const { headers } = await organizer.put(`/trips/${tripId}/permits/${PERMIT_IDS[0]}`);
+  const devices = await Promise.all(users.map(user => startDevice(cluster, user, { defect })));
+  await waitForIdle(...devices);
+  return {
+    cluster,
+    devices,
+    /** The shared trip, then the trips that devices created. */
+    tripIds: [tripId],
+    initialStamp: Number(headers.get("trip-stamp")),
+    killedDevices: new Set<SimulatedDevice>(),
+    /** The changes that `submit` confirmed as stored, in order. */
+    submissions: [] as { id: string; device: SimulatedDevice; change: Change; isHeld: boolean }[],
+    cancelledIds: new Set<string>(),
+  };
+}
+
+type World = Awaited<ReturnType<typeof createWorld>>;
+
+/** Opens the shared trip, or for one `choice` in five the newest one that the device lists. */
+async function buildActionInput(world: World, device: SimulatedDevice, { choice, index }) {
+  const listedIds = world.tripIds.filter(id => device.tripList.some(({ trip }) => trip.id === id));
+  const tripId = listedIds.at(choice % 5 === 4 ? -1 : 0);
+  const view = tripId && (await device.openTrip(tripId));
+  const now = new Date(device.clock.now()).toISOString();
+  return view && !world.killedDevices.has(device) && { view, choice, text: `step ${index}`, now };
+}
+
+async function submitChange(world: World, device: SimulatedDevice, step) {
+  const input = await buildActionInput(world, device, step);
+  const fields = input && CHANGE_ACTIONS[step.name](input);
+  if (!fields) return;
+  const change = fields.type.startsWith("watch.")
+    ? fields
+    : { tripId: input.view.trip.id, ...fields };
+  if (change.type === "trip.create") world.tripIds.push(change.tripId);
+  if (step.fault) device.network.writeFaults.push(step.fault);
+
+  const isHeld = change.type === "gear.delete";
+  const result = await device.engine.submit(change, isHeld ? { holdMs: UNDO_HOLD_MS } : {});
+  if (!result) return;
+  // Deleting a message that was never attempted resolves to the id of the cancelled change.
+  const isCancellation = world.submissions.some(({ id }) => id === result.changeId);
+  const isUndone = isHeld && step.choice % 3 === 0;
+  if (!isCancellation) world.submissions.push({ id: result.changeId, device, change, isHeld });
+  if (isUndone) await device.engine.cancel(result.changeId);
+  if ((isCancellation || isUndone) && !world.killedDevices.has(device))
+    world.cancelledIds.add(result.changeId);
+}
+
+async function changeRoster(world: World, device: SimulatedDevice, step) {
+  const input = await buildActionInput(world, device, step);
+  if (!input) return;
+  const { api, refreshTrip } = device.engine;
+  const invitee = world.devices[step.choice % DEVICE_COUNT].engine.api;
+  // Not awaited: its retries wait for the manual clock. A screen would display a failure.
+  Promise.allSettled([ROSTER_ACTIONS[step.name](api, input, invitee)]).then(() =>
+    refreshTrip(input.view.trip.id),
+  );
+}
+
+const STEP_RUNNERS = {
+  change: submitChange,
+  roster: changeRoster,
+  fault: (world, device, step) =>
+    DEVICE_FAULTS[step.name](device, step.choice, world.killedDevices),
+  wait: ({ devices }, _device, step) =>
+    Promise.all(devices.map(({ clock }) => clock.advance(step.durationMs))),
+  restartServer: ({ cluster }) => cluster.restart(),
+};
+
+async function restartKilledDevices({ killedDevices }: World) {
+  for (const device of killedDevices) {
+    killedDevices.delete(device);
+    await device.restart();
+  }
+}
+
+async function endFaults(world: World) {
+  for (const device of world.devices) {
+    device.disk.beforeWrite = () => {};
+    device.setConnected(true, false);
+    device.network.clearFaults();
+  }
+  await restartKilledDevices(world);
+}
+
+/** Runs `steps` on a new crew, ends the faults, and throws if an invariant does not hold. */
+export async function runSchedule(cluster: Cluster, steps: object[], defect?: Defect) {
+  const world = await createWorld(cluster, defect);
+  try {
+    for (const [index, step] of steps.entries()) {
+      await restartKilledDevices(world);
+      await STEP_RUNNERS[step.kind](world, world.devices[step.deviceIndex], { ...step, index });
+      if (step.waitsForIdle) await waitForIdle(...world.devices);
+    }
+    await endFaults(world);
+    await waitForConvergence(world.devices);
+    await assertInvariants(world);
+  } finally {
+    for (const { manager } of world.devices) manager.stop();
+    await waitForIdle(...world.devices);
+  }
+}

@@ -1,0 +1,39 @@
+import fc from "fast-check";
+import { DEVICE_FAULTS } from "./faults";
+import { REQUEST_FAULTS } from "./faultyNetwork";
+import { CHANGE_ACTIONS } from "./userActions";
+
+export const DEVICE_COUNT = 4;
+
+function defineStep(kind: string, weight: number, fields: object = {}) {
+  const arbitrary = fc.record({
+    kind: fc.constant(kind),
+    deviceIndex: fc.nat(DEVICE_COUNT - 1),
+    choice: fc.nat(99),
+    /** If false, the next step starts while this one's requests are in flight. */
+    waitsForIdle: fc.boolean(),
+    ...fields,
+  });
+  return { weight, arbitrary };
+}
+
+const stepArbitrary = fc.oneof(
+  defineStep("change", 280, {
+    name: fc.constantFrom(
+      ...Object.keys(CHANGE_ACTIONS),
+      "sendMessage",
+      "sendMessage",
+      "claimSome",
+    ),
+    fault: fc.option(fc.constantFrom(...REQUEST_FAULTS), { freq: 2 }),
+  }),
+  defineStep("fault", 140, { name: fc.constantFrom(...Object.keys(DEVICE_FAULTS)) }),
+  defineStep("wait", 50, { durationMs: fc.constantFrom(20, 600, 2000, 6000, 40_000) }),
+  defineStep("roster", 26, { name: fc.constantFrom("removeMember", "handOver", "inviteAndJoin") }),
+  defineStep("roster", 3, { name: fc.constant("deleteTrip") }),
+  defineStep("restartServer", 1),
+);
+
+export const scheduleArbitrary = fc.noBias(
+  fc.array(stepArbitrary, { minLength: 10, maxLength: 40, size: "max" }),
+);
