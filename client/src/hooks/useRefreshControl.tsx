@@ -4,10 +4,13 @@ import { RefreshControl, type RefreshControlProps } from "react-native";
 import { useSync } from "./useSync";
 import { useTheme } from "./useTheme";
 
-/** Returns a list's pull-to-refresh control, which refreshes all saved data. */
-export function useRefreshControl(): ReactElement<RefreshControlProps> {
+/** Returns a list's pull-to-refresh control, which by default refreshes all saved data. */
+export function useRefreshControl(
+  refresh?: () => Promise<unknown>,
+): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
-  const { mutate, isPending } = useMutation({ mutationFn: useSync().refresh });
+  const sync = useSync();
+  const { mutate, isPending } = useMutation({ mutationFn: () => (refresh ?? sync.refresh)() });
   return (
     <RefreshControl
       refreshing={isPending}

@@ -23,6 +23,7 @@ export interface SyncState {
   refreshedAt: PrimitiveAtom<number | null>;
   /** Set for the UI, which clears it once displayed. */
   notice: PrimitiveAtom<SyncNotice | null>;
+  hasReportedCacheFailure: PrimitiveAtom<boolean>;
   /** In sending order. */
   outbox: PrimitiveAtom<readonly OutboxEntry[]>;
   /** Entries too new to be marked as waiting while the device is online. */
@@ -50,6 +51,7 @@ export function createSyncState(profile: Profile): SyncState {
     slowRequestCount: atom(0),
     refreshedAt: atom<number | null>(null),
     notice: atom<SyncNotice | null>(null),
+    hasReportedCacheFailure: atom(false),
     outbox: atom<readonly OutboxEntry[]>([]),
     recentEntryIds: atom<readonly string[]>([]),
     tripIndex: atom({}),

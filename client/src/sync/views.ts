@@ -29,6 +29,7 @@ export interface TripListItem {
   /** Its `notes` are only in the `TripView`. */
   trip: Trip;
   memberCount: number;
+  permitIds: string[];
   unreadCount: number;
   isPending: boolean;
 }

@@ -14,13 +14,15 @@ export function shareRecords<Item>(
   getKey: (item: Item) => string,
 ): Item[] {
   if (next === previous) return previous;
-  const previousByKey = new Map(previous.map(item => [getKey(item), item]));
-  const shared = next.map(item => shareValue(item, previousByKey.get(getKey(item)) ?? item));
+  // Most records are already identical at the same index, and need no lookup.
+  const displaced = previous.filter((item, index) => item !== next[index]);
+  const displacedByKey = new Map(displaced.map(item => [getKey(item), item]));
+  const shared = next.map((item, index) =>
+    item === previous[index] ? item : shareValue(item, displacedByKey.get(getKey(item)) ?? item),
+  );
   const isUnchanged =
     shared.length === previous.length && shared.every((item, index) => item === previous[index]);
-  if (isUnchanged) return previous;
-  // Returning `next` itself lets the following call take the identity shortcut.
-  return shared.every((item, index) => item === next[index]) ? next : shared;
+  return isUnchanged ? previous : shared;
 }
 
 export function shareSet(

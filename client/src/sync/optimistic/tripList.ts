@@ -9,10 +9,10 @@ import { applyOutbox } from "./applyOutbox";
 import { createSharedAtom, shareRecords } from "./sharing";
 
 /** What the index knows of a trip, with the outbox applied. */
-type TripOutline = Pick<TripSnapshot, "trip" | "entries">;
+type TripOutline = Pick<TripSnapshot, "trip" | "permits" | "entries">;
 
 function altersOutline({ type }: Change): boolean {
-  return type.startsWith("trip.") || type.startsWith("entry.") || type === "permit.unlink";
+  return type.startsWith("trip.") || type.startsWith("entry.") || type.startsWith("permit.");
 }
 
 export function createOutlinesAtom(state: SyncState): Atom<TripOutline[]> {
@@ -32,6 +32,7 @@ export function createOutlinesAtom(state: SyncState): Atom<TripOutline[]> {
       const confirmed = indexed && {
         ...buildEmptySnapshot(indexed.trip),
         stamp: indexed.stamp,
+        permits: indexed.permits,
         entries: indexed.ownEntries,
       };
       return applyOutbox(tripId, confirmed, outbox, inputs) ?? [];
@@ -51,8 +52,9 @@ export function createTripListAtom(
       const pendingIds = get(waitingEntries)
         .filter(({ change }) => change.type.startsWith("trip."))
         .map(({ change }) => getQueueId(change));
-      return get(outlines).map(({ trip }) => ({
+      return get(outlines).map(({ trip, permits }) => ({
         trip,
+        permitIds: permits.map(link => link.permitId),
         memberCount: index[trip.id]?.memberCount ?? 1,
         unreadCount: Object.entries(index[trip.id]?.unreadCounts ?? {})
           .filter(([senderId]) => !blockedIds.includes(senderId))

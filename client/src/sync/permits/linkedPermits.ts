@@ -40,7 +40,7 @@ export function createLinkedPermitsTask(context: SyncContext, parts: LinkedPermi
     const openTripIds = store.get(state.openTripIds);
     return sortByRelevance(store.get(state.tripIndex), today)
       .filter(({ trip }) => isUpcoming(trip, today) || openTripIds.includes(trip.id))
-      .flatMap(entry => entry.permitIds)
+      .flatMap(entry => entry.permits.map(link => link.permitId))
       .find(id => !answeredIds.has(id) && !isFresh(store.get(state.permits).get(id), clock.now()));
   }
 

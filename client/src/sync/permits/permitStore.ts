@@ -21,7 +21,9 @@ export function createPermitStore(context: SyncContext): PermitStore {
 
   function getPinnedIds(): Set<string> {
     return new Set([
-      ...Object.values(store.get(state.tripIndex)).flatMap(entry => entry.permitIds),
+      ...Object.values(store.get(state.tripIndex)).flatMap(entry =>
+        entry.permits.map(link => link.permitId),
+      ),
       ...(store.get(state.watchlist) ?? []).map(item => item.permitId),
       ...store
         .get(state.outbox)

@@ -72,7 +72,10 @@ export async function writeCache(context: SyncContext, key: string, data: unknow
   if (!(await context.storage.write(key, data))) reportCacheFailure(context);
 }
 
+/** Reports once per launch: while storage is full, every poll fails to save. */
 export function reportCacheFailure({ store, state }: SyncContext): void {
+  if (store.get(state.hasReportedCacheFailure)) return;
+  store.set(state.hasReportedCacheFailure, true);
   store.set(state.notice, { kind: "cacheNotSaved" });
 }
 

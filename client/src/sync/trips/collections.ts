@@ -30,6 +30,23 @@ export const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>>
   },
 };
 
+/** A binary search, because a whole trip is built by one insertion per record. */
+function findInsertionIndex<Item>(
+  sorted: readonly Item[],
+  record: Item,
+  getSortKey: (record: Item) => string,
+): number {
+  const sortKey = getSortKey(record);
+  let low = 0;
+  let high = sorted.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (getSortKey(sorted[middle] as Item) > sortKey) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /** Inserts or replaces `record` in sort order. A tombstone removes the record with its key. */
 export function putRecord<Name extends CollectionName>(
   snapshot: TripSnapshot,
@@ -38,13 +55,9 @@ export function putRecord<Name extends CollectionName>(
 ): TripSnapshot {
   const { getKey, getSortKey } = COLLECTIONS[name];
   const key = getKey(record);
-  const sortKey = getSortKey(record);
   const existing: RecordOf<Name>[] = snapshot[name];
   const records = existing.filter(other => getKey(other) !== key);
   const isTombstone = "deleted" in record && record.deleted;
-  if (!isTombstone) {
-    const index = records.findIndex(other => getSortKey(other) > sortKey);
-    records.splice(index === -1 ? records.length : index, 0, record);
-  }
+  if (!isTombstone) records.splice(findInsertionIndex(records, record, getSortKey), 0, record);
   return { ...snapshot, [name]: records };
 }

@@ -41,6 +41,11 @@ function findUnsettledTripIds(
   return new Set([...unlisted, ...relisted, ...withAcceptedChanges]);
 }
 
+function saveRefreshedAt(context: SyncContext, epochMs: number): Promise<void> {
+  context.store.set(context.state.refreshedAt, epochMs);
+  return writeCache(context, KEYS.refreshedAt, epochMs);
+}
+
 /** Fetches the list of trips, then catches up on each one that is upcoming, open or saved. */
 export async function refreshTrips(context: SyncContext, parts: RefreshParts): Promise<void> {
   const { store, state, clock } = context;
@@ -51,6 +56,8 @@ export async function refreshTrips(context: SyncContext, parts: RefreshParts): P
   const serverStamps = new Map(summaries.map(({ id, stamp }) => [id, stamp]));
   indexSummaries(context, summaries);
   await trips.flush();
+  // The list alone is saved data, and needs a time even if the first refresh gets no further.
+  if (store.get(state.refreshedAt) === null) await saveRefreshedAt(context, startedAt);
 
   const results = await Promise.all(
     [...findUnsettledTripIds(context, serverStamps)].map(catchUp.run),
@@ -63,7 +70,5 @@ export async function refreshTrips(context: SyncContext, parts: RefreshParts): P
     if (!connection.isOnline()) return;
     if (serverStamp && isKept) results.push(await catchUp.runIfBehind(trip.id, serverStamp));
   }
-  if (results.includes(false)) return;
-  store.set(state.refreshedAt, startedAt);
-  await writeCache(context, KEYS.refreshedAt, startedAt);
+  if (!results.includes(false)) await saveRefreshedAt(context, startedAt);
 }

@@ -1,6 +1,7 @@
 // One small value that describes every trip, so that a cold start reads no snapshot.
 import { entrySchema } from "@trailmuster/contract/entries";
 import { stampSchema } from "@trailmuster/contract/primitives";
+import { tripPermitSchema } from "@trailmuster/contract/tripPermits";
 import { type Trip, type TripSummary, tripSchema } from "@trailmuster/contract/trips";
 import * as z from "zod";
 import type { TripSnapshot } from "./snapshot";
@@ -10,7 +11,7 @@ const indexEntrySchema = z.object({
   trip: tripSchema,
   memberCount: z.int(),
   stamp: stampSchema,
-  permitIds: z.array(z.string()),
+  permits: z.array(tripPermitSchema),
   /** The user's lottery entries, from which the phone schedules reminders. */
   ownEntries: z.array(entrySchema),
   /** By sender, so that blocking a user corrects the counts without reading a snapshot. */
@@ -28,7 +29,7 @@ export function indexSummary(
   { memberCount, stamp, ...trip }: TripSummary,
 ): IndexEntry {
   if (existing && existing.stamp >= stamp) return existing;
-  const defaults = { permitIds: [], ownEntries: [], unreadCounts: {}, stored: null };
+  const defaults = { permits: [], ownEntries: [], unreadCounts: {}, stored: null };
   return { ...defaults, ...existing, trip: { ...trip, notes: "" }, memberCount, stamp };
 }
 
@@ -48,7 +49,7 @@ export function indexSnapshot(
     trip: { ...snapshot.trip, notes: "" },
     memberCount: snapshot.members.filter(member => member.status === "joined").length,
     stamp: snapshot.stamp,
-    permitIds: snapshot.permits.map(link => link.permitId),
+    permits: snapshot.permits,
     ownEntries: snapshot.entries.filter(entry => entry.userId === userId),
     unreadCounts,
     stored: existing?.stored ?? null,
