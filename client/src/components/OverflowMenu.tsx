@@ -2,6 +2,7 @@ import dotsVerticalIcon from "@iconify-icons/mdi/dots-vertical";
 import { type ReactNode, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Menu } from "react-native-paper";
+import { sizes } from "@/core/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { Icon, type IconData } from "./Icon";
 import { IconButton } from "./IconButton";
