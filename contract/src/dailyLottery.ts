@@ -1,8 +1,6 @@
 import { HOUR_MS } from "./durations";
-import type { LotteryWindow } from "./lottery";
+import { type LotteryWindow, SHORT_WINDOW_MS } from "./lottery";
 
-// The longest calendar day, on which daylight saving time ends.
-const SHORT_WINDOW_MS = 25 * HOUR_MS;
 const MAX_CONSECUTIVE_DAY_GAP_MS = 36 * HOUR_MS;
 
 export function isShortWindow(opensAt: string, closesAt: string): boolean {

@@ -2,6 +2,8 @@ import { readFile } from "node:fs/promises";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import { runAlertJob } from "@trailmuster/server/alerts/job";
 import type { AppContext } from "@trailmuster/server/core/context";
+import type { Settings } from "@trailmuster/server/core/settings";
+import type { Mail } from "@trailmuster/server/mail/mailer";
 import { refetchLotteryFeedWithRetries } from "@trailmuster/server/permits/lotteryFeed";
 import { profiles } from "@trailmuster/server/profiles/models";
 import { eq } from "drizzle-orm";
@@ -26,6 +28,15 @@ type FormRoute = { Body: URLSearchParams };
 const WINDOW_DURATION_MS = 14 * DAY_MS;
 const RESULTS_DELAY_MS = 7 * DAY_MS;
 
+/** In development PUBLIC_URL is Expo's server, which does not serve the API's pages. */
+function pointUnsubscribeLinkAtApi(mail: Mail, { PUBLIC_URL, PORT }: Settings): Mail {
+  const apiUrl = `http://localhost:${PORT}`;
+  return {
+    ...mail,
+    html: mail.html?.replace(`${PUBLIC_URL}/unsubscribe`, `${apiUrl}/unsubscribe`),
+  };
+}
+
 export async function startDevPage({
   port,
   context,
@@ -34,7 +45,6 @@ export async function startDevPage({
   pushGateway,
 }: DevPageOptions): Promise<{ url: string; close(): Promise<void> }> {
   const app = fastify({ forceCloseConnections: true });
-  const { mails } = mailbox;
   const { pushes } = pushGateway;
   let isProviderDown = false;
 
@@ -45,6 +55,7 @@ export async function startDevPage({
   );
 
   app.get<{ Querystring: PageQuery }>("/", ({ query }, reply) => {
+    const mails = mailbox.mails.map(mail => pointUnsubscribeLinkAtApi(mail, context.settings));
     const providerState = provider && { isDown: isProviderDown };
     reply.type("text/html; charset=utf-8");
     return renderPage({ mails, pushes, providerState, query });
@@ -55,7 +66,7 @@ export async function startDevPage({
     return readFile(new URL("./styles.css", import.meta.url));
   });
 
-  app.get("/message-count", () => mails.length + pushes.length);
+  app.get("/message-count", () => mailbox.mails.length + pushes.length);
 
   app.post("/run-job", async (_request, reply) => {
     await runAlertJob(context);

@@ -1,6 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { findCurrentWindow } from "@trailmuster/contract/lottery";
+import { sortWatchlist, type WatchItem } from "@trailmuster/contract/watch";
 import type { ReactNode } from "react";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
+import { ScrollContent } from "@/components/ScrollContent";
+import { SkeletonList } from "@/components/Skeleton";
+import { SyncBanner } from "@/components/SyncBanner";
+import { TabHeader } from "@/components/TabHeader";
+import { useNow } from "@/hooks/useNow";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { useWatchlist } from "@/hooks/useSavedPermits";
+import { AlertsButton } from "./AlertsButton";
+import { PermissionBanner } from "./PermissionBanner";
+import { WatchSection } from "./WatchSection";
+
+function WatchlistContent(): ReactNode {
+  const navigation = useNavigation();
+  const { items, isLoading } = useWatchlist();
+  const nowMs = useNow();
+  if (isLoading) return <SkeletonList />;
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        landscape="canyon"
+        title="Watch a permit to get alerts."
+        message="We'll tell you when its lottery opens, and remind you before it closes."
+      >
+        <Button
+          label="Find a permit"
+          onPress={() => navigation.navigate("Home", { screen: "Permits" })}
+        />
+      </EmptyState>
+    );
+  }
+
+  const sortedItems = sortWatchlist(items, nowMs);
+  const hasWindow = ({ permit }: WatchItem): boolean =>
+    findCurrentWindow(permit.windows ?? [], nowMs) !== undefined;
+  return (
+    <>
+      <WatchSection title="Lotteries" items={sortedItems.filter(hasWindow)} />
+      <WatchSection title="No dates yet" items={sortedItems.filter(item => !hasWindow(item))} />
+    </>
+  );
+}
 
 export function WatchlistScreen(): ReactNode {
-  return <Screen />;
+  const refreshControl = useRefreshControl();
+  return (
+    <Screen isTab>
+      <TabHeader title="Watchlist">
+        <AlertsButton />
+      </TabHeader>
+      <SyncBanner />
+      <ScrollContent refreshControl={refreshControl}>
+        <PermissionBanner />
+        <WatchlistContent />
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,38 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { useServices } from "@/contexts/ServicesContext";
+import type { PushGateway } from "@/core/services";
+import { savePushToken } from "@/services/alerts";
+import type { ApiClient } from "@/services/api";
+import { useApi } from "./useApi";
+import { useNotificationPermission } from "./useNotificationPermission";
+import { useProfile } from "./useSession";
+import { useSyncStatus } from "./useSync";
+
+type PushRegistration = "pending" | "registered" | "unregistered";
+
+async function registerDevice(api: ApiClient, gateway: PushGateway): Promise<PushRegistration> {
+  const token = await gateway.register();
+  if (token === null) return "unregistered";
+  await savePushToken(api, token);
+  return "registered";
+}
+
+/** Registers the device with the push gateway, if the entry point handed one in. */
+export function usePushRegistration(): PushRegistration {
+  const api = useApi();
+  const profile = useProfile();
+  const { pushGateway } = useServices();
+  const { isOnline } = useSyncStatus();
+  const { status: permission } = useNotificationPermission();
+  const registration = useQuery({
+    // A gateway has no token until notifications are allowed.
+    queryKey: ["pushRegistration", profile.id, permission],
+    queryFn: pushGateway ? () => registerDevice(api, pushGateway) : skipToken,
+    enabled: isOnline && permission !== "loading",
+    // Sign-out clears the server's registration, so a result must not outlive its session.
+    gcTime: 0,
+  });
+  if (!pushGateway) return "unregistered";
+  // After a failed attempt the server may or may not hold a token, so the outcome stays pending.
+  return registration.data ?? "pending";
+}

@@ -1,0 +1,14 @@
+import { type Alert, alertSchema } from "@trailmuster/contract/alerts";
+import { createListSchema } from "@trailmuster/contract/primitives";
+import type { ApiClient } from "./api";
+
+const alertListSchema = createListSchema(alertSchema);
+
+export async function fetchAlerts(api: ApiClient, signal: AbortSignal): Promise<Alert[]> {
+  const { items } = await api.request({ url: "/alerts", schema: alertListSchema, signal });
+  return items;
+}
+
+export async function savePushToken(api: ApiClient, token: string): Promise<void> {
+  await api.request({ method: "PUT", url: "/me/push", data: { token } });
+}
