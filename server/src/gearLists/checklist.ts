@@ -6,8 +6,8 @@ const BULLET = /^(?:(?:[-*+–]|\d{1,4}[.)])(?: |$)|[•◦▪●○·☐☑☒�
 const MARKDOWN_HEADING = /^#{1,6}(?: |(?=\p{L}))(.*)/u;
 /** "Kitchen:" and "**Kitchen**", of at most four words. */
 const INFORMAL_HEADING = /^(?:(?:\S+ ){0,3}\S+:|\*\*[^*]+\*\*)$/;
-/** A horizontal rule, or the underline of a heading. */
-const RULE = /^(?:[-*_=] ?){3,}$/;
+/** A horizontal rule, a code fence, or the underline of a heading. */
+const RULE = /^(?:[-*_=] ?){3,}$|^```/;
 const HEADING_UNDERLINE = /^(={3,}|-{3,})$/;
 
 type Line = { line: number; text: string; kind: "heading" | "bullet" | "plain" };

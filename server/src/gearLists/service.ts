@@ -12,8 +12,6 @@ import { detectTableLayout } from "./tableLayout";
 // Blank lines count too, because spreadsheets can save tens of thousands of empty rows.
 const MAX_LINE_COUNT = 100_000;
 const MAX_LINE_LENGTH = 10_000;
-/** A Markdown code fence, or Excel's separator hint. */
-const WRAPPER_LINE = /^(```\w*|"?sep=."?)\s*$/;
 
 function decodeLines(bytes: Uint8Array): string[] {
   if (!isUtf8(bytes) || bytes.includes(0)) {
@@ -48,8 +46,7 @@ function addItemRow(preview: GearListPreview, row: ItemRow, unit: WeightUnit | u
   }
 }
 
-function readRows(allLines: string[]): ListRow[] {
-  const lines = allLines.map(line => (WRAPPER_LINE.test(line) ? "" : line));
+function readRows(lines: string[]): ListRow[] {
   const layout = detectTableLayout(lines);
   return layout ? readTable(lines.join("\n"), layout) : readChecklist(lines);
 }

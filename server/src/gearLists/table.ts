@@ -14,8 +14,8 @@ import { detectDecimalMark, readWeightCell } from "./weightCells";
 const TOTAL_LABEL =
   /^((grand |sub-?)?totals?|sum|(total |base |pack |worn )+weight)( \(\w+\))?:?$| (sub-?)?total:?$/i;
 const AFFIRMATIVE = /^(yes|y|true|x|1)$/i;
-/** The row under a Markdown table's header. */
-const SEPARATOR_CELL = /^(:?-+:?)?$/;
+/** The row under a Markdown table's header, a code fence, or Excel's separator hint. */
+const MARKUP_ROW = /^([-:]+|```\w*|sep=.?)$/;
 const MIN_NUMBERED_ROW_COUNT = 3;
 
 /** A column headed "Number" or "#" that counts 1, 2, 3… holds row numbers, not quantities. */
@@ -105,8 +105,7 @@ export function readTable(text: string, layout: TableLayout): ListRow[] {
   const allRecords = parseRecords(text, layout.delimiter, MAX_ROW_COUNT + 1);
   if (allRecords.length > MAX_ROW_COUNT) throw createRowLimitError();
   const records = allRecords.filter(
-    ({ line, cells }) =>
-      line !== layout.header?.line && !cells.every(cell => SEPARATOR_CELL.test(cell)),
+    ({ line, cells }) => line !== layout.header?.line && !MARKUP_ROW.test(cells.join("")),
   );
   const table = inspectTable(layout, records);
 

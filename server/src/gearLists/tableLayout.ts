@@ -4,6 +4,7 @@ import { hasBullet } from "./checklist";
 import { type Columns, countMatchedFields, LIGHTERPACK_COLUMNS, matchColumns } from "./columns";
 import { DELIMITERS, type Delimiter, parseRecords, type TableRecord } from "./records";
 
+const SAMPLE_LENGTH = 32 * 1024;
 const SAMPLE_RECORD_COUNT = 30;
 
 export interface TableLayout {
@@ -45,7 +46,7 @@ function isTable({ delimiter, records }: Sample, lines: string[]): boolean {
   const tightDelimiter = new RegExp(`[^\\d\\s][${delimiter}](?! |$)|\\d[${delimiter}][^\\d ]`);
   return isTrueForMost(records, ({ line, cells }) => {
     const text = lines[line - 1]?.trim() ?? "";
-    const hasValues = cells.length > 2 && cells.slice(1).some(isNumber);
+    const hasValues = cells.length > 3 && cells.slice(1).some(isNumber);
     return !hasBullet(text) && (hasValues || tightDelimiter.test(text));
   });
 }
@@ -63,7 +64,7 @@ function isInLighterPackOrder({ cells }: TableRecord): boolean {
 
 /** Returns undefined if `lines` are not a table. Throws 400 for a table with unknown columns. */
 export function detectTableLayout(lines: string[]): TableLayout | undefined {
-  const text = lines.join("\n");
+  const text = lines.join("\n").slice(0, SAMPLE_LENGTH);
   const samples = DELIMITERS.map(delimiter => ({
     delimiter,
     records: parseRecords(text, delimiter, SAMPLE_RECORD_COUNT),

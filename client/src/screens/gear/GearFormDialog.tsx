@@ -24,7 +24,7 @@ interface GearFormDialogProps {
   submitLabel: string;
   initialValues: GearFormValues;
   /** Resolves to true if the fields were saved, which dismisses the dialog. */
-  onSubmit(fields: GearFields): Promise<boolean>;
+  onSubmit(fields: GearFields, values: GearFormValues): Promise<boolean>;
   onDismiss(): void;
 }
 
@@ -36,14 +36,17 @@ export function GearFormDialog({
   onSubmit,
   onDismiss,
 }: GearFormDialogProps): ReactNode {
-  const { control, handleSubmit, formState } = useGearForm(initialValues, scope.unitSystem);
+  const { control, getValues, handleSubmit, formState } = useGearForm(
+    initialValues,
+    scope.unitSystem,
+  );
   const { isDirty, isSubmitting } = formState;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const categories = suggestCategories(useTripField(scope.tripId, "gear") ?? []);
 
   const requestDismiss = isDirty ? () => setIsConfirmingDiscard(true) : onDismiss;
   const saveFields = handleSubmit(async fields => {
-    if (await onSubmit(fields)) onDismiss();
+    if (await onSubmit(fields, getValues())) onDismiss();
   });
   function submitForm(): void {
     if (!isSubmitting) saveFields();

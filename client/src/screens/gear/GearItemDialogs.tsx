@@ -22,8 +22,8 @@ function EditItemDialog({ scope, item, onDismiss }: GearItemDialogsProps): React
       title="Edit item"
       submitLabel="Save"
       initialValues={initialValues}
-      onSubmit={fields =>
-        actions.editItem(item, pickEditedFields(fields, initialValues, unitSystem))
+      onSubmit={(fields, values) =>
+        actions.editItem(item, pickEditedFields(fields, values, initialValues))
       }
       onDismiss={onDismiss}
     />

@@ -46,17 +46,16 @@ export function toGearFormValues(item: GearFields, unitSystem: UnitSystem): Gear
 }
 
 /**
- * Returns the `fields` that differ from the form's `initialValues`. An untouched weight is left
- * out, although its text is rounded, and so is a field that another member changed meanwhile.
+ * Returns the `fields` whose text was edited. Sending the others would round an untouched weight,
+ * and overwrite what another member changed meanwhile.
  */
 export function pickEditedFields(
   fields: GearFields,
+  values: GearFormValues,
   initialValues: GearFormValues,
-  unitSystem: UnitSystem,
 ): Partial<GearFields> {
-  const initialFields: Record<string, unknown> =
-    createGearFormSchema(unitSystem).parse(initialValues);
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== initialFields[name]),
-  );
+  const editedNames = gearFieldsSchema
+    .keyof()
+    .options.filter(name => values[name] !== initialValues[name]);
+  return Object.fromEntries(editedNames.map(name => [name, fields[name]]));
 }

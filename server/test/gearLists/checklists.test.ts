@@ -1,0 +1,60 @@
+import { describe, expect, test } from "vitest";
+import { previewLines } from "./previewLines";
+
+describe("an item's text", () => {
+  test.each([
+    ["- [x] Stove", "Stove", 1, ""],
+    ["3. Stove", "Stove", 1, ""],
+    ["☐ Stove", "Stove", 1, ""],
+    ["- Stakes x4", "Stakes", 4, ""],
+    ["- Stakes × 4", "Stakes", 4, ""],
+    ["- Stakes (4)", "Stakes", 4, ""],
+    ["4x Stakes", "Stakes", 4, ""],
+    ["- 750 ml pot", "750 ml pot", 1, ""],
+    ["- Tarp 8 x 10", "Tarp 8 x 10", 1, ""],
+    ["- Tent (2 person)", "Tent (2 person)", 1, ""],
+    ["- [Stove](https://example.com/a_(b)) x2", "Stove", 2, ""],
+    ["- ~~Pillow~~", "Pillow", 1, ""],
+    ["* **Mugs (2)**---any *light* kind", "Mugs", 2, "any light kind"],
+    ["* **Mugs** x2", "Mugs", 2, ""],
+    ["* **Liners (2-4 pairs)**", "Liners", 1, "Quantity: 2-4 pairs"],
+    ["Pot, 1,5 L", "Pot, 1,5 L", 1, ""],
+  ])("%j", (line, name, quantity, note) => {
+    expect(previewLines(line, line).items[0]).toMatchObject({ name, quantity, note });
+  });
+});
+
+describe("categories", () => {
+  test.each([
+    ["the nearest Markdown heading", "# Trip\n## Kitchen\n- Stove\n- Pot"],
+    ["an underlined heading", "Kitchen\n-------\n* Stove\n\n* Pot"],
+    ["a bold line", "**Kitchen**\n- Stove\n- Pot"],
+    ["a line that ends in a colon", "Kitchen:\nStove\nPot"],
+    ["a plain line above bullets", "Kitchen\n\t• Stove\n\t• Pot"],
+    ["a heading after front matter", "---\ntitle: List\n---\n# Kitchen\n- Stove\n- Pot"],
+  ])("come from %s", (_label, text) => {
+    expect(previewLines(text)).toMatchObject({
+      items: [
+        { name: "Stove", category: "Kitchen" },
+        { name: "Pot", category: "Kitchen" },
+      ],
+      skipped: [],
+    });
+  });
+});
+
+test("prose in Markdown is listed as skipped", () => {
+  const { skipped } = previewLines("# Camp", "Please do **not** bring glass.", "- Chair");
+  expect(skipped).toEqual([
+    { line: 2, reason: "“Please do **not** bring glass.” isn't a list item." },
+  ]);
+});
+
+test("plain lines with commas are not a table", () => {
+  const lines = ["Tent, with poles", "Salt, pepper, oil", "Pot, 2L"];
+  expect(previewLines(...lines).items.map(item => item.name)).toEqual(lines);
+});
+
+test("one bullet among plain lines loses none of them", () => {
+  expect(previewLines("Tent", "Stove", "- Fuel").items).toHaveLength(3);
+});

@@ -1,0 +1,91 @@
+import { gearListPreviewSchema } from "@trailmuster/contract/gearLists";
+import fc from "fast-check";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+
+const MAX_FILE_BYTES = 1024 * 1024;
+
+let server: TestServer;
+let user: TestUser;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  user = await server.createUser();
+});
+afterAll(() => server.close());
+
+function postList(content: string | Uint8Array, query = "") {
+  return user.post(`/gear-lists/preview${query}`, Buffer.from(content), {
+    "content-type": "application/octet-stream",
+  });
+}
+
+async function expectPreviewOrRefusal(content: string | Uint8Array) {
+  const { status, body } = await postList(content);
+  if (status === 200) expect(gearListPreviewSchema.parse(body)).toEqual(body);
+  else expect([400, 413]).toContain(status);
+}
+
+test("asks for the unit when the list names none", async () => {
+  const { body } = await postList("Item,Weight\nTent,2");
+  expect(body).toMatchObject({ needsUnit: true, items: [{ name: "Tent", weightGrams: null }] });
+});
+
+test("applies the query's unit only to weights without one", async () => {
+  const { body } = await postList("Item,Weight\nTent,2\nStake,9 g", "?unit=kg");
+  expect(body).toMatchObject({
+    needsUnit: false,
+    items: [{ weightGrams: 2000 }, { weightGrams: 9 }],
+  });
+});
+
+test("accepts 1,000 items under a title and a header", async () => {
+  const { body } = await postList(`Our list\nItem,Qty\n${"Tent,1\n".repeat(1000)}`);
+  expect(body.items).toHaveLength(1000);
+});
+
+test.each([
+  ["an empty file", "", 400, "no items"],
+  ["a workbook", "PK\u0003\u0004\0\0", 400, "Save it as “CSV UTF-8”"],
+  ["Latin-1 text", Buffer.from("Löffel", "latin1"), 400, "isn't UTF-8"],
+  ["1,001 items", "Tent\n".repeat(1001), 413, "more than 1,000 rows"],
+  ["a very long line", `Tent\n${"a".repeat(10_001)}`, 413, "Line 2 is longer"],
+  ["a file over 1 MB", "a".repeat(MAX_FILE_BYTES + 1), 413, "larger than 1 MB"],
+])("names the cause of refusing %s", async (_label, content, status, cause) => {
+  expect(await postList(content)).toMatchObject({
+    status,
+    body: { message: expect.stringContaining(cause) },
+  });
+});
+
+test("any bytes give a valid preview or a refusal", async () => {
+  const token = fc.constantFrom(
+    ..."\n\r,;\t|\"' -#*[]()=.:x×01🔥\uFEFF\u2028\u0085",
+    ...[
+      "Item,Qty,Weight,Unit,Note\n",
+      "\n- ",
+      "**",
+      "1,250",
+      "1e999",
+      "kg",
+      "Tent",
+      "Total",
+      "a".repeat(70),
+    ],
+  );
+  const listLikeText = fc
+    .array(token, { maxLength: 60, size: "max" })
+    .map(tokens => tokens.join(""));
+  const content = fc.oneof(fc.uint8Array(), { arbitrary: listLikeText, weight: 5 });
+  await fc.assert(fc.asyncProperty(content, expectPreviewOrRefusal), { seed: 1, numRuns: 500 });
+});
+
+// Quadratic work on any of these would exceed the test's timeout.
+test.each(['"', '"a" ', '"",', '""\n', ",", " ", "[", "[a](", "*a ", "- ", "1,", "(1", "#"])(
+  "1 MB of %j gives a preview or a refusal",
+  async fragment => {
+    const line = `${fragment.repeat(Math.floor(9990 / fragment.length))}x\n`;
+    await expectPreviewOrRefusal(line.repeat(100));
+    await expectPreviewOrRefusal(`Item,Weight\n${line.repeat(100)}`);
+  },
+);
