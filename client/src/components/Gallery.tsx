@@ -7,6 +7,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { collectGalleryPhotos, type GalleryPhoto } from "@/core/galleryPhotos";
 import { radii, sizes, spacing } from "@/core/theme";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useSwipePager } from "@/hooks/useSwipePager";
 import { createStyles, useTheme } from "@/hooks/useTheme";
 import { Icon } from "./Icon";
@@ -98,12 +99,20 @@ function Carousel({ photos }: { photos: GalleryPhoto[] }): ReactNode {
 
 /** A swipeable gallery of the photos of `permits`. It renders nothing if they have none. */
 export function Gallery({ permits }: { permits: readonly (Permit | PermitDetail)[] }): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
   const photos = collectGalleryPhotos(permits);
-  return photos.length > 0 ? <Carousel photos={photos} /> : null;
+  if (photos.length === 0) return null;
+  return (
+    <View style={isWide && styles.wideFrame}>
+      <Carousel photos={photos} />
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   frame: { width: "100%", aspectRatio: 2.1, overflow: "hidden", backgroundColor: colors.track },
+  wideFrame: { overflow: "hidden", margin: spacing.lg, marginBottom: 0, borderRadius: radii.card },
   slide: { position: "absolute", width: "100%", height: "100%" },
   credit: {
     position: "absolute",

@@ -6,6 +6,8 @@ import { ListRow } from "./ListRow";
 import { LotteryBadge } from "./LotteryBadge";
 import { Photo } from "./Photo";
 
+const NON_BREAKING_SEPARATOR = "\u00a0·\u00a0";
+
 interface PermitRowProps extends PropsWithChildren {
   permit: Permit;
   /** An interactive element beside the row, such as a switch. */
@@ -18,7 +20,7 @@ export function PermitRow({ permit, control, onPress, children }: PermitRowProps
   return (
     <ListRow
       title={permit.name}
-      subtitle={[permit.facilityName, permit.state].filter(Boolean).join(" · ")}
+      subtitle={[permit.facilityName, permit.state].filter(Boolean).join(NON_BREAKING_SEPARATOR)}
       leading={
         <View style={styles.thumbnail}>
           <Photo url={permit.photoUrls[0]} />

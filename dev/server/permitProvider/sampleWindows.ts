@@ -17,9 +17,9 @@ const MONTHLY_OFFSETS = [-1, 0, 1];
 export function buildSampleWindows({ lottery }: SamplePermit, nowMs: number): SampleWindow[] {
   const todayMs = nowMs - ((nowMs - DAY_START_MS) % DAY_MS);
   const getTime = (days: number, hours = 0): number => todayMs + days * DAY_MS + hours * HOUR_MS;
-  const getMonthStart = (months: number): number => {
-    const today = new Date(todayMs);
-    return Date.UTC(today.getUTCFullYear(), today.getUTCMonth() + months) + DAY_START_MS;
+  const getMonthStart = (months: number, fromMs = todayMs): number => {
+    const date = new Date(fromMs);
+    return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + months) + DAY_START_MS;
   };
 
   if (lottery === null) return [];
@@ -37,9 +37,11 @@ export function buildSampleWindows({ lottery }: SamplePermit, nowMs: number): Sa
       resultsAt: getMonthStart(month + 1) + 8 * HOUR_MS,
     }));
   }
+  const opensAtMs = getTime(lottery.opensInDays, 7);
   return [
     {
-      opensAt: getTime(lottery.opensInDays, 7),
+      // Entries and alerts identify a window by `opensAt`, so a past one moves only once a month.
+      opensAt: lottery.opensInDays < 0 ? getMonthStart(0, opensAtMs) : opensAtMs,
       closesAt: getTime(lottery.closesInDays + 1) - MINUTE_MS,
       resultsAt: getTime(lottery.resultsInDays, 9),
     },

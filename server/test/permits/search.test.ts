@@ -44,7 +44,7 @@ describe("GET /permits", () => {
     ["the enchantments", "Enchantment Permit Area"],
     ["mt saint helens", "Mount St. Helens Climbing Permit"],
     ["mt ranier", "Mount Rainier Wilderness Permits"],
-    ["hell’s canyon", "Hells Canyon - Snake River (4 Rivers)"],
+    ["hell’s canyon", "Hells Canyon - Snake River"],
     ["halfdome", "Half Dome Permits"],
     ["glacier np", "Glacier Wilderness Permits"],
   ])("finds %j", async (q, expectedName) => {

@@ -19,6 +19,7 @@ const PAGE_SIZE = 500;
 const MAX_RECORD_COUNT = 5000;
 // A search record's description is the whole web page run together, about 19 KB.
 const MAX_SUMMARY_LENGTH = 300;
+const MAX_SUMMARY_HTML_LENGTH = 1500;
 
 const pageSchema = z.object({
   total: z.int().max(MAX_RECORD_COUNT),
@@ -35,7 +36,7 @@ const recordSchema = z.object({
   addresses: z.array(z.object({ state_code: optionalTextSchema })).catch([]),
   latitude: coordinateSchema,
   longitude: coordinateSchema,
-  description: optionalTextSchema,
+  description: z.string().catch(""),
   preview_image_url: optionalTextSchema,
   time_zone: timeZoneSchema,
 });
@@ -47,7 +48,7 @@ function toCatalogueRecord(record: z.infer<typeof recordSchema>, site: Endpoint)
     name: formatName(record.name),
     facilityName: formatName(record.parent_name),
     city: record.city,
-    summary: convertHtml(record.description, MAX_SUMMARY_LENGTH),
+    summary: convertHtml(record.description.slice(0, MAX_SUMMARY_HTML_LENGTH), MAX_SUMMARY_LENGTH),
     ...toCoordinates(record.latitude, record.longitude),
     state: toStateCode(record.state_code) ?? toStateCode(record.addresses[0]?.state_code ?? ""),
     timeZone: record.time_zone,

@@ -1,25 +1,44 @@
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
+import { spacing } from "@/core/theme";
 
-const COLLAPSED_LINE_COUNT = 6;
-// More characters than the collapsed lines hold on the widest layout.
-const MIN_COLLAPSIBLE_LENGTH = 600;
+// Paragraphs that start after this many characters are hidden until "Read more".
+const COLLAPSED_LENGTH = 300;
+// The server starts each list item with a bullet.
+const PARAGRAPH = /^(• )?(.+)$/gm;
 
 /** A section of the provider's prose. It renders nothing for an empty `text`. */
 export function TextSection({ title, text }: { title: string; text: string }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   if (text === "") return null;
-  const isCollapsible = text.length >= MIN_COLLAPSIBLE_LENGTH;
+  const paragraphs = Array.from(text.matchAll(PARAGRAPH), match => ({
+    offset: match.index,
+    isListItem: match[1] !== undefined,
+    content: match[2],
+  }));
+  const firstParagraphs = paragraphs.filter(({ offset }) => offset < COLLAPSED_LENGTH);
   const toggle = {
     label: isExpanded ? "Show less" : "Read more",
     onPress: () => setIsExpanded(!isExpanded),
   };
   return (
-    <Section title={title} action={isCollapsible ? toggle : undefined}>
-      <Text numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}>
-        {text}
-      </Text>
+    <Section title={title} action={firstParagraphs.length < paragraphs.length ? toggle : undefined}>
+      <View style={styles.paragraphs}>
+        {(isExpanded ? paragraphs : firstParagraphs).map(({ offset, isListItem, content }) => (
+          <View key={offset} style={styles.paragraph}>
+            {isListItem && <Text aria-hidden>•</Text>}
+            <Text style={styles.content}>{content}</Text>
+          </View>
+        ))}
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  paragraphs: { gap: spacing.sm },
+  paragraph: { flexDirection: "row", gap: spacing.sm },
+  content: { flex: 1 },
+});
