@@ -1,7 +1,11 @@
+import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import type { Trip, TripFields } from "@trailmuster/contract/trips";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
+import { Icon } from "@/components/Icon";
+import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScrollContent } from "@/components/ScrollContent";
@@ -9,13 +13,27 @@ import { TripGate } from "@/components/TripGate";
 import type { ScreenProps } from "@/core/routes";
 import { useProfile } from "@/hooks/useSession";
 import { useSync } from "@/hooks/useSync";
+import { useTheme } from "@/hooks/useTheme";
+import { ExitTripDialog } from "./ExitTripDialog";
 import { TripEditor } from "./editor/TripEditor";
 import { buildTripPatch } from "./editor/tripForm";
 
 const TITLE = "Edit trip";
 
-function ExistingTripEditor({ trip, onSaved }: { trip: Trip; onSaved(): void }): ReactNode {
+interface ExistingTripEditorProps {
+  trip: Trip;
+  isDeleting: boolean;
+  onDelete(): void;
+  onSaved(): void;
+}
+
+function ExistingTripEditor({
+  trip,
+  onDelete,
+  ...editorProps
+}: ExistingTripEditorProps): ReactNode {
   const sync = useSync();
+  const { colors } = useTheme();
   // Comparing with the live trip would revert edits that arrive while the editor is open.
   const [original] = useState(trip);
 
@@ -25,32 +43,61 @@ function ExistingTripEditor({ trip, onSaved }: { trip: Trip; onSaved(): void }):
     return (await sync.submit({ type: "trip.edit", tripId: trip.id, patch })) !== null;
   }
 
-  return <TripEditor title={TITLE} initialFields={original} onSave={saveTrip} onSaved={onSaved} />;
+  return (
+    <TripEditor {...editorProps} title={TITLE} initialFields={original} onSave={saveTrip}>
+      <Card>
+        <ListRow
+          title="Delete trip"
+          titleColor="error"
+          leading={<Icon icon={deleteIcon} color={colors.error} />}
+          trailing={null}
+          onPress={onDelete}
+        />
+      </Card>
+    </TripEditor>
+  );
+}
+
+function OrganizerOnlyScreen({ onOpenTrip }: { onOpenTrip(): void }): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title={TITLE} />
+      <ScrollContent>
+        <EmptyState
+          title="Only the organizer can edit"
+          message="Suggest your change in the trip's chat."
+        >
+          <Button label="Open trip" onPress={onOpenTrip} />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
 }
 
 export function EditTripScreen({ route, navigation }: ScreenProps<"EditTrip">): ReactNode {
   const { tripId } = route.params;
   const profile = useProfile();
+  const [tripToDelete, setTripToDelete] = useState<Trip | null>(null);
   const openTrip = (): void => navigation.popTo("Trip", { tripId, screen: "Overview" });
   return (
-    <TripGate key={tripId} tripId={tripId} title={TITLE}>
-      {({ trip }) =>
-        trip.organizerId === profile.id ? (
-          <ExistingTripEditor trip={trip} onSaved={openTrip} />
-        ) : (
-          <Screen>
-            <ScreenHeader title={TITLE} />
-            <ScrollContent>
-              <EmptyState
-                title="Only the organizer can edit"
-                message="Suggest your change in the trip's chat."
-              >
-                <Button label="Open trip" onPress={openTrip} />
-              </EmptyState>
-            </ScrollContent>
-          </Screen>
-        )
-      }
-    </TripGate>
+    <>
+      <TripGate key={tripId} tripId={tripId} title={TITLE}>
+        {({ trip }) =>
+          trip.organizerId === profile.id ? (
+            <ExistingTripEditor
+              trip={trip}
+              isDeleting={tripToDelete !== null}
+              onDelete={() => setTripToDelete(trip)}
+              onSaved={openTrip}
+            />
+          ) : (
+            <OrganizerOnlyScreen onOpenTrip={openTrip} />
+          )
+        }
+      </TripGate>
+      {tripToDelete && (
+        <ExitTripDialog trip={tripToDelete} onDismiss={() => setTripToDelete(null)} />
+      )}
+    </>
   );
 }

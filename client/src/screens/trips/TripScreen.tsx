@@ -5,12 +5,12 @@ import { Screen } from "@/components/Screen";
 import { TripGate } from "@/components/TripGate";
 import type { ScreenProps } from "@/core/routes";
 import { useIsWide } from "@/hooks/useIsWide";
-import { ExitTripDialog } from "./detail/ExitTripDialog";
 import { TripChatPane } from "./detail/TripChat";
 import { TripHeader } from "./detail/TripHeader";
 import { TripTabs } from "./detail/TripTabs";
+import { ExitTripDialog } from "./ExitTripDialog";
 
-export function TripScreen({ route, navigation }: ScreenProps<"Trip">): ReactNode {
+export function TripScreen({ route }: ScreenProps<"Trip">): ReactNode {
   const { tripId } = route.params;
   const isWide = useIsWide();
   const [tripToExit, setTripToExit] = useState<Trip | null>(null);
@@ -30,14 +30,7 @@ export function TripScreen({ route, navigation }: ScreenProps<"Trip">): ReactNod
           </Screen>
         )}
       </TripGate>
-      {/* Outside the gate, because the socket can report the lost access before the response. */}
-      {tripToExit && (
-        <ExitTripDialog
-          trip={tripToExit}
-          onSuccess={() => navigation.popTo("Home", { screen: "Trips" })}
-          onDismiss={() => setTripToExit(null)}
-        />
-      )}
+      {tripToExit && <ExitTripDialog trip={tripToExit} onDismiss={() => setTripToExit(null)} />}
     </>
   );
 }

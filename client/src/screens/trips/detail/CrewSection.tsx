@@ -8,7 +8,7 @@ import { CardList } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
-import { radii, type TintName } from "@/core/theme";
+import { radii, sizes, type TintName } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";
 import { useProfile } from "@/hooks/useSession";
 import { createStyles } from "@/hooks/useTheme";
@@ -35,10 +35,17 @@ function InviteeAvatar({ name }: { name: string }): ReactNode {
   );
 }
 
-function CrewRow({ entry, organizerId }: { entry: CrewEntry; organizerId: string }): ReactNode {
+function CrewRow({
+  entry,
+  hasMenuColumn,
+}: {
+  entry: CrewEntry;
+  hasMenuColumn: boolean;
+}): ReactNode {
+  const styles = useStyles();
   const profile = useProfile();
   const { name, status, member } = entry;
-  const canManage = profile.id === organizerId && status === "joined";
+  const menu = member && status === "joined" && <MemberMenu member={member} />;
   return (
     <ListRow
       title={member?.userId === profile.id ? `${name} (you)` : name}
@@ -48,7 +55,7 @@ function CrewRow({ entry, organizerId }: { entry: CrewEntry; organizerId: string
         </View>
       }
       trailing={<Badge label={status} tint={STATUS_TINTS[status]} />}
-      control={canManage && member && <MemberMenu member={member} />}
+      control={hasMenuColumn && <View style={styles.menuColumn}>{menu}</View>}
     />
   );
 }
@@ -58,12 +65,14 @@ export function CrewSection({ trip }: { trip: Trip }): ReactNode {
   const members = useTripField(trip.id, "members") ?? [];
   const invites = useTripField(trip.id, "invites") ?? [];
   const entries = buildCrewList(members, invites, useNow());
+  const isOrganizer = useProfile().id === trip.organizerId;
+  const hasMenuColumn = isOrganizer && entries.some(entry => entry.status === "joined");
   const openInvite = (): void => navigation.navigate("Invite", { tripId: trip.id });
   return (
     <Section title="Crew" action={{ label: "Invite", onPress: openInvite }}>
       <CardList>
         {entries.map(entry => (
-          <CrewRow key={entry.key} entry={entry} organizerId={trip.organizerId} />
+          <CrewRow key={entry.key} entry={entry} hasMenuColumn={hasMenuColumn} />
         ))}
       </CardList>
     </Section>
@@ -71,6 +80,8 @@ export function CrewSection({ trip }: { trip: Trip }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // Rows without a menu keep the column, so that the badges line up.
+  menuColumn: { width: sizes.touchTarget },
   inviteeAvatar: {
     width: 32,
     height: 32,

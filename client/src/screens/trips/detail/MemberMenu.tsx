@@ -5,7 +5,7 @@ import { type ReactNode, useState } from "react";
 import { OverflowMenu } from "@/components/OverflowMenu";
 import { useApi } from "@/hooks/useApi";
 import { removeMember, transferOrganizer } from "@/services/members";
-import { TripActionDialog } from "./TripActionDialog";
+import { TripActionDialog } from "../TripActionDialog";
 
 /** The organizer's actions on another joined member. */
 export function MemberMenu({ member }: { member: Member }): ReactNode {

@@ -24,6 +24,8 @@ export function PinField({ control, onSubmitEditing }: PinFieldProps): ReactNode
   const isMapAvailable = useIsMapAvailable();
   const [isMapOpen, setIsMapOpen] = useState(false);
   const { pin } = parsePin(field.value);
+  const interpretation = pin && formatCoordinates(pin);
+  const isReformatted = interpretation !== null && interpretation !== field.value;
   return (
     <View style={styles.field}>
       <TextField
@@ -31,7 +33,7 @@ export function PinField({ control, onSubmitEditing }: PinFieldProps): ReactNode
         label="Map pin (optional)"
         placeholder="Latitude, longitude"
         hint={
-          pin ? `Pin at ${formatCoordinates(pin)}` : "Type or paste coordinates, or a map link."
+          isReformatted ? `Pin at ${interpretation}` : "Type or paste coordinates, or a map link."
         }
         error={fieldState.error?.message}
         value={field.value}

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { TripFields } from "@trailmuster/contract/trips";
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Platform, StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
@@ -15,16 +15,26 @@ import { PinField } from "./PinField";
 import { TripTypeField } from "./TripTypeField";
 import { buildFormValues, type TripFormValues, tripFormSchema } from "./tripForm";
 
-interface TripEditorProps {
+interface TripEditorProps extends PropsWithChildren {
   title: string;
   initialFields: TripFields;
+  /** Turns the unsaved-changes guard off, so that a deletion can close the screen. */
+  isDeleting?: boolean;
   /** Resolves to false if the change could not be stored, which keeps the editor open. */
   onSave(fields: TripFields): Promise<boolean>;
   /** Called after a save, once the unsaved-changes guard is off. */
   onSaved(): void;
 }
 
-export function TripEditor({ title, initialFields, onSave, onSaved }: TripEditorProps): ReactNode {
+/** `children` appear below the fields. */
+export function TripEditor({
+  title,
+  initialFields,
+  isDeleting,
+  onSave,
+  onSaved,
+  children,
+}: TripEditorProps): ReactNode {
   const { control, handleSubmit, trigger, formState } = useForm<
     TripFormValues,
     unknown,
@@ -82,9 +92,10 @@ export function TripEditor({ title, initialFields, onSave, onSaved }: TripEditor
             multiline
             style={styles.notes}
           />
+          {children}
         </View>
       </ScrollContent>
-      <UnsavedChangesGuard isDirty={formState.isDirty && !isSaved} />
+      <UnsavedChangesGuard isDirty={formState.isDirty && !isSaved && !isDeleting} />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import { countPacked } from "@/core/gearProgress";
 import { getJoinedMembers } from "@/core/members";
 import { radii, spacing } from "@/core/theme";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useSavedPermits } from "@/hooks/useSavedPermits";
 import { useTrip } from "@/hooks/useTrips";
 import type { TripListItem, TripView } from "@/sync/views";
@@ -57,6 +58,7 @@ function CrewProgress({ item, view }: { item: TripListItem; view: TripView | nul
 /** Paints from the list item at once. Photo, avatars and progress follow when the trip loads. */
 export function NextTripCard({ item, nowMs }: TripRowProps): ReactNode {
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const { trip } = item;
   const tripState = useTrip(trip.id);
   const view = tripState.status === "ready" ? tripState.view : null;
@@ -68,7 +70,7 @@ export function NextTripCard({ item, nowMs }: TripRowProps): ReactNode {
       style={styles.target}
     >
       <Card>
-        <View style={styles.cover}>
+        <View style={isWide ? styles.wideCover : styles.cover}>
           <Landscape name={landscape} />
           {view && <PermitPhoto links={view.permits} />}
         </View>
@@ -97,7 +99,8 @@ export function NextTripCard({ item, nowMs }: TripRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   target: { borderRadius: radii.card },
-  cover: { width: "100%", aspectRatio: 2.6 },
+  cover: { height: 136 },
+  wideCover: { height: 220 },
   details: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   titleRow: { flexWrap: "wrap", columnGap: spacing.sm },

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
 import { useApi } from "@/hooks/useApi";
@@ -8,18 +9,22 @@ import { TripActionDialog } from "./TripActionDialog";
 
 interface ExitTripDialogProps {
   trip: Trip;
-  onSuccess(): void;
   onDismiss(): void;
 }
 
-/** A member leaves the trip. The organizer cannot leave, and deletes it. */
-export function ExitTripDialog({ trip, ...callbacks }: ExitTripDialogProps): ReactNode {
+/**
+ * A member leaves the trip; the organizer cannot leave, and deletes it. Mount it outside
+ * `TripGate`, because the socket can report the lost access before the response arrives.
+ */
+export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactNode {
   const api = useApi();
   const profile = useProfile();
+  const navigation = useNavigation();
+  const openTrips = (): void =>
+    navigation.dispatch(StackActions.popTo("Home", { screen: "Trips" }));
   if (profile.id === trip.organizerId) {
     return (
       <TripActionDialog
-        {...callbacks}
         tripId={trip.id}
         title="Delete this trip?"
         message={`This deletes “${trip.name}” for the whole crew, with its gear, messages, invites and permit links. It can't be undone.`}
@@ -27,12 +32,13 @@ export function ExitTripDialog({ trip, ...callbacks }: ExitTripDialogProps): Rea
         destructive
         successMessage={`Deleted “${trip.name}”`}
         sendRequest={() => deleteTrip(api, trip.id)}
+        onSuccess={openTrips}
+        onDismiss={onDismiss}
       />
     );
   }
   return (
     <TripActionDialog
-      {...callbacks}
       tripId={trip.id}
       title="Leave this trip?"
       message="You'll lose access to its gear list and chat, and what you claimed becomes unclaimed. You'd need a new invite to come back."
@@ -40,6 +46,8 @@ export function ExitTripDialog({ trip, ...callbacks }: ExitTripDialogProps): Rea
       destructive
       successMessage={`You left “${trip.name}”`}
       sendRequest={() => removeMember(api, trip.id, profile.id)}
+      onSuccess={openTrips}
+      onDismiss={onDismiss}
     />
   );
 }
