@@ -28,7 +28,8 @@ export function useShareCalendar(trip: Trip): () => void {
   });
 
   return () => {
-    if (!isOnline) showToast({ message: "Adding to your calendar needs a connection." });
-    else if (!download.isPending) download.mutate();
+    // The request is still made, because `isOnline` is also false while the server is only slow.
+    if (!isOnline) showToast({ message: "This needs a connection. Trying to connect…" });
+    if (!download.isPending) download.mutate();
   };
 }
