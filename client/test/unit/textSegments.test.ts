@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { splitAtLinks } from "@/screens/chat/textSegments";
+import { splitAtLinks } from "@/core/textSegments";
 
 function listUrls(text: string) {
   return splitAtLinks(text).flatMap(segment => segment.url ?? []);

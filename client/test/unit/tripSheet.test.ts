@@ -45,11 +45,11 @@ North trailhead
 Coordinates: 47.5, -120.8207
 
 CREW OF 2
-Maya (organizer)
-Priya
+- Maya (organizer)
+- Priya
 
 PERMITS
-Granite Basin (held by Priya)
+- Granite Basin (held by Priya)
 
 NOTES
 Blue van.
@@ -60,9 +60,9 @@ test("who brings what is appended on request", () => {
   expect(getSheetText({}, true)).toBe(`${getSheetText()}
 
 WHO BRINGS WHAT
-Priya: Pot, 2L; Fuel x2
-Everyone: Headlamp
-Unclaimed: Filter`);
+- Priya: Pot, 2L; Fuel x2
+- Everyone: Headlamp
+- Unclaimed: Filter`);
 });
 
 test("a winner who has not accepted is not called the holder", () => {
@@ -86,6 +86,6 @@ WHEN
 Sunday, August 1, 2027
 
 CREW OF 2
-Maya (organizer)
-Priya`);
+- Maya (organizer)
+- Priya`);
 });

@@ -1,6 +1,5 @@
-import type { FlashListRef } from "@shopify/flash-list";
 import type { Message } from "@trailmuster/contract/messages";
-import { memo, type ReactNode, useMemo, useRef, useState } from "react";
+import { memo, type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
 import { ScrollContent } from "@/components/ScrollContent";
@@ -10,6 +9,7 @@ import { Composer } from "./Composer";
 import { MessageActions } from "./MessageActions";
 import { MessageList } from "./MessageList";
 import { excludeBlockedSenders, findSender } from "./senders";
+import { useFollowBottom } from "./useFollowBottom";
 
 interface ChatTabProps {
   tripId: string;
@@ -22,7 +22,7 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
   const members = useTripField(tripId, "members");
   const allMessages = useTripField(tripId, "messages");
   const hasOlderMessages = useTripField(tripId, "hasOlderMessages") ?? false;
-  const listRef = useRef<FlashListRef<Message>>(null);
+  const follower = useFollowBottom();
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const messages = useMemo(
     () => allMessages && excludeBlockedSenders(allMessages, blockedUsers),
@@ -34,7 +34,7 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
     <View style={styles.container}>
       {messages.length > 0 || hasOlderMessages ? (
         <MessageList
-          listRef={listRef}
+          follower={follower}
           tripId={tripId}
           messages={messages}
           members={members}
@@ -51,7 +51,7 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
           />
         </ScrollContent>
       )}
-      <Composer tripId={tripId} onSend={() => listRef.current?.scrollToEnd({ animated: false })} />
+      <Composer tripId={tripId} onSend={follower.scrollToBottom} />
       {selectedMessage && (
         <MessageActions
           message={selectedMessage}

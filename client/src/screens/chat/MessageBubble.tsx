@@ -1,22 +1,23 @@
 import type { Message } from "@trailmuster/contract/messages";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
+import { LinkedText } from "@/components/LinkedText";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { radii, sizes, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
-import { MessageLink } from "./MessageLink";
-import { splitAtLinks } from "./textSegments";
+import { formatWrittenTime } from "./messageLayout";
 
 interface MessageBubbleProps {
   message: Message;
   isOwn: boolean;
+  nowMs: number;
   onPress(): void;
 }
 
-export function MessageBubble({ message, isOwn, onPress }: MessageBubbleProps): ReactNode {
+export function MessageBubble({ message, isOwn, nowMs, onPress }: MessageBubbleProps): ReactNode {
   const styles = useStyles();
-  const segments = useMemo(() => splitAtLinks(message.text), [message.text]);
+  const writtenTime = formatWrittenTime(message, nowMs);
   const bubbleStyle = [styles.bubble, isOwn ? styles.rightTail : styles.leftTail];
   if (message.state === "deleted") {
     return (
@@ -38,10 +39,13 @@ export function MessageBubble({ message, isOwn, onPress }: MessageBubbleProps): 
       style={[bubbleStyle, isOwn && styles.own]}
     >
       <Text color={isOwn ? "onAccent" : "text"}>
-        {segments.map(({ startIndex, text, url }) =>
-          url ? <MessageLink key={startIndex} text={text} url={url} onLongPress={onPress} /> : text,
-        )}
+        <LinkedText text={message.text} onLongPress={onPress} />
       </Text>
+      {writtenTime && (
+        <Text variant="caption" color={isOwn ? "onAccent" : "quiet"}>
+          {writtenTime}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -49,6 +53,7 @@ export function MessageBubble({ message, isOwn, onPress }: MessageBubbleProps): 
 const useStyles = createStyles(({ colors }) => ({
   bubble: {
     flexShrink: 1,
+    gap: spacing.xs,
     minWidth: sizes.touchTarget,
     maxWidth: sizes.formWidth,
     paddingHorizontal: spacing.md,

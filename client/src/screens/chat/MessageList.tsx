@@ -1,10 +1,10 @@
 import arrowDownIcon from "@iconify-icons/mdi/arrow-down";
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import type { Member } from "@trailmuster/contract/members";
 import type { Message } from "@trailmuster/contract/messages";
-import { type ReactElement, type ReactNode, type RefObject, useEffect, useState } from "react";
-import { type NativeScrollEvent, StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 import { FloatingButton } from "@/components/FloatingButton";
 import { formatCount } from "@/core/pluralize";
 import { useIsAppActive } from "@/hooks/useIsAppActive";
@@ -16,24 +16,12 @@ import { MessageRow } from "./MessageRow";
 import { getMessageLayout } from "./messageLayout";
 import { OlderMessagesHeader } from "./OlderMessagesHeader";
 import { findSender } from "./senders";
+import type { BottomFollower } from "./useFollowBottom";
 
-/** The distance from the bottom that counts as the bottom, as a fraction of the list's height. */
-const BOTTOM_THRESHOLD = 0.1;
-
-const CONTENT_POSITION = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: BOTTOM_THRESHOLD,
-  // An animation passes through offsets beyond the threshold, so a burst would stop the autoscroll.
-  animateAutoScrollToBottom: false,
-};
-
-function isScrolledToBottom(event: NativeScrollEvent): boolean {
-  const { height } = event.layoutMeasurement;
-  return event.contentSize.height - event.contentOffset.y - height <= height * BOTTOM_THRESHOLD;
-}
+const CONTENT_POSITION = { startRenderingFromBottom: true };
 
 interface MessageListProps {
-  listRef: RefObject<FlashListRef<Message> | null>;
+  follower: BottomFollower;
   tripId: string;
   messages: readonly Message[];
   members: readonly Member[];
@@ -43,7 +31,7 @@ interface MessageListProps {
 }
 
 export function MessageList({
-  listRef,
+  follower: { listRef, listProps, isFollowing, scrollToBottom },
   tripId,
   messages,
   members,
@@ -56,10 +44,9 @@ export function MessageList({
   const nowMs = useNow();
   const isAppActive = useIsAppActive();
   const unreadCount = useUnreadCount(tripId);
-  const [isAtBottom, setIsAtBottom] = useState(true);
   const pageRequest = useMutation({ mutationFn: () => sync.loadOlderMessages(tripId) });
 
-  const isNewestVisible = isVisible && isAppActive && isAtBottom;
+  const isNewestVisible = isVisible && isAppActive && isFollowing;
   useEffect(() => {
     if (isNewestVisible && unreadCount > 0) sync.markRead(tripId);
   }, [isNewestVisible, unreadCount, sync, tripId]);
@@ -68,7 +55,12 @@ export function MessageList({
     if (hasOlderMessages && !pageRequest.isPending) pageRequest.mutate();
   }
 
-  function renderMessage({ item, index }: ListRenderItemInfo<Message>): ReactElement {
+  // A row's layout depends on its predecessor. The oldest message stays hidden until that is
+  // loaded, or its row would resize and shift the list when the older page arrives.
+  const hiddenCount = hasOlderMessages && messages.length > 1 ? 1 : 0;
+
+  function renderMessage({ item, index: rowIndex }: ListRenderItemInfo<Message>): ReactElement {
+    const index = rowIndex + hiddenCount;
     return (
       <MessageRow
         {...getMessageLayout(messages[index - 1], item, messages[index + 1])}
@@ -84,24 +76,24 @@ export function MessageList({
   return (
     <View role="region" aria-label="Messages" style={styles.container}>
       <FlashList
+        {...listProps}
         ref={listRef}
-        data={messages}
+        data={messages.slice(hiddenCount)}
         keyExtractor={message => message.id}
         renderItem={renderMessage}
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardDismissMode="interactive"
-        onScroll={event => setIsAtBottom(isScrolledToBottom(event.nativeEvent))}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={2}
         ListHeaderComponent={
           <OlderMessagesHeader hasOlderMessages={hasOlderMessages} request={pageRequest} />
         }
       />
-      {!isAtBottom && (
+      {!isFollowing && (
         <FloatingButton
           icon={arrowDownIcon}
           label={unreadCount > 0 ? formatCount(unreadCount, "new message") : "Latest"}
-          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+          onPress={scrollToBottom}
         />
       )}
     </View>

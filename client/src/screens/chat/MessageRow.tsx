@@ -8,7 +8,7 @@ import { formatTime } from "@/core/dates";
 import { spacing } from "@/core/theme";
 import { MessageBubble } from "./MessageBubble";
 import { MessageOptionsButton } from "./MessageOptionsButton";
-import { formatDaySeparator, formatWrittenTime, type MessageLayout } from "./messageLayout";
+import { formatDaySeparator, type MessageLayout } from "./messageLayout";
 
 const AVATAR_SIZE = 28;
 
@@ -20,14 +20,12 @@ interface MessageRowProps extends MessageLayout {
   onSelect(message: Message): void;
 }
 
-function MessageFooter({ message, isOwn, endsGroup, nowMs }: MessageRowProps): ReactNode {
+function MessageFooter({ message, isOwn, endsGroup }: MessageRowProps): ReactNode {
   if (message.state === "queued") return <PendingMark label="sending" />;
-  const sentTime = isOwn && endsGroup ? formatTime(Date.parse(message.sentAt)) : null;
-  const caption = formatWrittenTime(message, nowMs) ?? sentTime;
-  if (!caption) return null;
+  if (!isOwn || !endsGroup) return null;
   return (
     <Text variant="caption" color="quiet">
-      {caption}
+      {formatTime(Date.parse(message.sentAt))}
     </Text>
   );
 }
@@ -46,7 +44,12 @@ function MessageBody({ message, sender, isOwn, endsGroup, onSelect }: MessageRow
           <Avatar person={sender} size={AVATAR_SIZE} />
         </View>
       )}
-      <MessageBubble message={message} isOwn={isOwn} onPress={() => onSelect(message)} />
+      <MessageBubble
+        message={message}
+        isOwn={isOwn}
+        nowMs={nowMs}
+        onPress={() => onSelect(message)}
+      />
       {message.state !== "deleted" && (
         <MessageOptionsButton
           label={`Options for ${owner} message at ${formatTime(Date.parse(message.sentAt))}`}

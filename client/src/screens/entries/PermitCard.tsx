@@ -1,10 +1,13 @@
+import openInNewIcon from "@iconify-icons/mdi/open-in-new";
 import { useNavigation } from "@react-navigation/native";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import type { ReactNode } from "react";
 import { CardList } from "@/components/Card";
+import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { PermitRow } from "@/components/PermitRow";
+import { useBookingSite } from "@/hooks/useBookingSite";
 
 interface PermitCardProps {
   link: TripPermit;
@@ -14,6 +17,7 @@ interface PermitCardProps {
 
 export function PermitCard({ link, permit }: PermitCardProps): ReactNode {
   const navigation = useNavigation();
+  const openBookingSite = useBookingSite();
   const openPermit = (): void => navigation.navigate("Permit", { permitId: link.permitId });
   return (
     <CardList>
@@ -25,7 +29,8 @@ export function PermitCard({ link, permit }: PermitCardProps): ReactNode {
       <ListRow
         title="Lottery rules"
         subtitle="Some lotteries allow only one application per group. Check before anyone applies."
-        onPress={openPermit}
+        trailing={permit && <Icon icon={openInNewIcon} size={20} />}
+        onPress={permit ? () => openBookingSite(permit.bookingUrl) : openPermit}
       />
     </CardList>
   );

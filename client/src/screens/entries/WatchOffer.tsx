@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import { spacing } from "@/core/theme";
+import { radii, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import { useWatchPermit } from "@/hooks/useWatchPermit";
 
@@ -36,10 +36,11 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    marginLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    borderTopWidth: 1,
-    borderColor: colors.line,
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.sm,
+    paddingLeft: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.page,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
 }));

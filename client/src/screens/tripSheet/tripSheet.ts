@@ -39,13 +39,13 @@ function describePermit(
       ? `held by ${member.displayName}`
       : `won by ${member.displayName}, not yet accepted`,
   );
-  return holders.length > 0 ? `${permitName} (${holders.join("; ")})` : permitName;
+  return holders.length > 0 ? `- ${permitName} (${holders.join("; ")})` : `- ${permitName}`;
 }
 
 function describeGear(owner: string, items: readonly GearItem[]): string {
   const names = items.map(({ name, quantity }) => (quantity > 1 ? `${name} x${quantity}` : name));
   // Semicolons, because item names often contain commas.
-  return names.length > 0 ? `${owner}: ${names.join("; ")}` : "";
+  return names.length > 0 ? `- ${owner}: ${names.join("; ")}` : "";
 }
 
 function listGear({ members, gear }: TripPlan): string[] {
@@ -74,7 +74,7 @@ export function buildTripSheet(
 ): TripSheet {
   const { trip } = plan;
   const crew = getJoinedMembers(plan.members).map(({ displayName, role }) =>
-    role === "organizer" ? `${displayName} (organizer)` : displayName,
+    role === "organizer" ? `- ${displayName} (organizer)` : `- ${displayName}`,
   );
   const sections = [
     { heading: "When", lines: listDates(trip) },

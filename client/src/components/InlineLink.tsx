@@ -2,15 +2,15 @@ import type { ReactNode } from "react";
 import { Linking, StyleSheet, Text } from "react-native";
 import { useToast } from "@/hooks/useToast";
 
-export interface MessageLinkProps {
+export interface InlineLinkProps {
   text: string;
   url: string;
-  /** On a phone the link takes the touch from its bubble, so it repeats the bubble's handler. */
-  onLongPress(): void;
+  /** On a phone the link takes the touch from a pressable parent, so it needs the same handler. */
+  onLongPress?(): void;
 }
 
 /** Inherits the font and color of the enclosing text. */
-export function MessageLink({ text, url, onLongPress }: MessageLinkProps): ReactNode {
+export function InlineLink({ text, url, onLongPress }: InlineLinkProps): ReactNode {
   const showToast = useToast();
   function openLink(): void {
     Linking.openURL(url).catch(() => showToast({ message: "Couldn't open that link." }));

@@ -1,8 +1,8 @@
 import type { CSSProperties, ReactNode } from "react";
-import type { MessageLinkProps } from "./MessageLink";
+import type { InlineLinkProps } from "./InlineLink";
 
 /** An anchor, so that the keyboard and the browser's link menu work. */
-export function MessageLink({ text, url }: MessageLinkProps): ReactNode {
+export function InlineLink({ text, url }: InlineLinkProps): ReactNode {
   return (
     <a
       href={url}
