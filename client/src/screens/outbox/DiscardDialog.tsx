@@ -1,39 +1,35 @@
 import type { ReactNode } from "react";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
-import { useSync } from "@/hooks/useSync";
 import type { OutboxEntry } from "@/sync/outbox/entry";
 
-function describeConsequence({ change, state }: OutboxEntry): string {
-  if (state.status === "refused") return "What you typed will be gone. Copy it first to keep it.";
+interface DiscardDialogProps {
+  /** One waiting change, or any number of refused ones. */
+  entries: OutboxEntry[];
+  onConfirm(): void;
+  onDismiss(): void;
+}
+
+function describeConsequence(entries: OutboxEntry[]): string {
+  const waiting = entries.find(({ state }) => state.status !== "refused");
+  if (!waiting) return "What you typed will be gone. Copy it first to keep it.";
   const loss =
-    change.type === "trip.create"
+    waiting.change.type === "trip.create"
       ? "The trip and everything you added to it will be removed from this device."
-      : "It will be undone on this device.";
-  return state.status === "attempted"
+      : "It will be undone and won't be sent.";
+  return waiting.state.status === "attempted"
     ? `${loss} If it got through before the signal dropped, it will come back.`
     : loss;
 }
 
-export function DiscardDialog({
-  entry,
-  onClose,
-}: {
-  entry: OutboxEntry;
-  onClose(): void;
-}): ReactNode {
-  const { cancel } = useSync();
+export function DiscardDialog({ entries, ...handlers }: DiscardDialogProps): ReactNode {
   return (
     <ConfirmDialog
-      title="Discard this change?"
-      message={describeConsequence(entry)}
+      title={entries.length === 1 ? "Discard this change?" : `Discard ${entries.length} changes?`}
+      message={describeConsequence(entries)}
       confirmLabel="Discard"
       cancelLabel="Keep"
       destructive
-      onConfirm={() => {
-        cancel(entry.id);
-        onClose();
-      }}
-      onDismiss={onClose}
+      {...handlers}
     />
   );
 }

@@ -21,7 +21,7 @@ const PREVIEW_LINE_COUNT = 4;
 interface OutboxRowProps {
   entry: OutboxEntry;
   nowMs: number;
-  onDiscard(entry: OutboxEntry): void;
+  onDiscard(): void;
 }
 
 function getChangeIcon(change: Change): IconData {
@@ -35,7 +35,7 @@ export function OutboxRow({ entry, nowMs, onDiscard }: OutboxRowProps): ReactNod
   const copyText = useCopyText();
   const { change, labels, state, createdAt } = entry;
   const title = describeChange(entry);
-  const subtitle = [labels.tripName, formatTimestamp(createdAt, nowMs)].filter(Boolean).join(" · ");
+  const subtitle = [formatTimestamp(createdAt, nowMs), labels.tripName].filter(Boolean).join(" · ");
   const typedText = getTypedText(change);
   const isTextRepeated = title === `Add ${typedText}` || typedText === labels.tripName;
   return (
@@ -63,7 +63,7 @@ export function OutboxRow({ entry, nowMs, onDiscard }: OutboxRowProps): ReactNod
           {typedText !== "" && (
             <Button variant="text" compact label="Copy" onPress={() => copyText(typedText)} />
           )}
-          <Button variant="text" compact label="Discard" onPress={() => onDiscard(entry)} />
+          <Button variant="text" compact label="Discard" onPress={onDiscard} />
         </View>
       </View>
     </View>

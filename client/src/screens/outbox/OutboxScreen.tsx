@@ -20,21 +20,32 @@ export function OutboxScreen(): ReactNode {
   const { isOnline } = useSyncStatus();
   const retry = useMutation({ mutationFn: refresh });
   const nowMs = useNow();
-  const [discardId, setDiscardId] = useState<string | null>(null);
+  const [discardIds, setDiscardIds] = useState<string[]>([]);
   // The dialog closes by itself if its change goes through meanwhile.
-  const discardEntry = [...refused, ...waiting].find(({ id }) => id === discardId);
+  const discardEntries = [...refused, ...waiting].filter(({ id }) => discardIds.includes(id));
 
-  function requestDiscard({ id, change, state }: OutboxEntry): void {
-    const hasNothingToLose = state.status === "refused" && getTypedText(change) === "";
-    if (hasNothingToLose) cancel(id);
-    else setDiscardId(id);
+  function discardAll(entries: OutboxEntry[]): void {
+    for (const { id } of entries) cancel(id);
+  }
+
+  function requestDiscard(entries: OutboxEntry[]): void {
+    const losesNothing = entries.every(
+      ({ state, change }) => state.status === "refused" && getTypedText(change) === "",
+    );
+    if (losesNothing) discardAll(entries);
+    else setDiscardIds(entries.map(({ id }) => id));
   }
 
   function renderEntries(entries: OutboxEntry[]): ReactNode {
     return (
       <CardList>
         {entries.map(entry => (
-          <OutboxRow key={entry.id} entry={entry} nowMs={nowMs} onDiscard={requestDiscard} />
+          <OutboxRow
+            key={entry.id}
+            entry={entry}
+            nowMs={nowMs}
+            onDiscard={() => requestDiscard([entry])}
+          />
         ))}
       </CardList>
     );
@@ -45,7 +56,16 @@ export function OutboxScreen(): ReactNode {
       <ScreenHeader title="Unsent changes" />
       <ScrollContent>
         {refused.length > 0 && (
-          <Section title="Didn't go through">{renderEntries(refused)}</Section>
+          <Section
+            title="Didn't go through"
+            action={
+              refused.length > 1
+                ? { label: "Discard all", onPress: () => requestDiscard(refused) }
+                : undefined
+            }
+          >
+            {renderEntries(refused)}
+          </Section>
         )}
         {waiting.length > 0 && (
           <Section
@@ -66,7 +86,13 @@ export function OutboxScreen(): ReactNode {
           />
         )}
       </ScrollContent>
-      {discardEntry && <DiscardDialog entry={discardEntry} onClose={() => setDiscardId(null)} />}
+      {discardEntries.length > 0 && (
+        <DiscardDialog
+          entries={discardEntries}
+          onConfirm={() => discardAll(discardEntries)}
+          onDismiss={() => setDiscardIds([])}
+        />
+      )}
     </Screen>
   );
 }

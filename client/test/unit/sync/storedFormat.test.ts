@@ -1,0 +1,114 @@
+// The fixture is what a released app left on a device. Never regenerate it: if a test here fails,
+// raise FORMAT_VERSION, upgrade the old shape in decodeValue, and add a fixture for the new one.
+import { beforeAll, expect, test } from "vitest";
+import { describeChange, getTypedText } from "@/screens/outbox/changeText";
+import { changeSchema } from "@/sync/changes";
+import storedValues from "../../fixtures/deviceStorage.v1.json";
+import { createMemoryDisk } from "../support/memoryDisk";
+import { createTestDevice } from "../support/testDevice";
+
+const disk = createMemoryDisk(
+  Object.fromEntries(
+    Object.entries(storedValues).map(([key, value]) => [
+      key,
+      typeof value === "string" ? value : JSON.stringify(value),
+    ]),
+  ),
+);
+const device = createTestDevice({ disk });
+let tripId: string;
+
+beforeAll(async () => {
+  await device.manager.start();
+  tripId = device.tripList[0].trip.id;
+  await device.openTrip(tripId);
+});
+
+function listWaitingEntries() {
+  return device.read(device.engine.selectors.waitingEntries);
+}
+
+test("no stored value is discarded as damaged", () => {
+  expect([...disk.values.keys()]).toEqual(Object.keys(storedValues));
+});
+
+test("the fixture has a waiting change of every type", () => {
+  expect(new Set(listWaitingEntries().map(({ change }) => change.type))).toEqual(
+    new Set(changeSchema.options.map(({ shape }) => shape.type.value)),
+  );
+});
+
+test("the waiting changes are described in order", () => {
+  expect(listWaitingEntries().map(describeChange)).toEqual([
+    "Edit the trip",
+    "Create the trip",
+    "Add Kettle",
+    "Claim Cooler × 3",
+    "Mark Cooler as packed",
+    "Unclaim Tarp",
+    "Delete a message",
+    "Send a message",
+    "Mark your Mt. Whitney entry as won",
+    "Remove your Desolation Wilderness Permit entry",
+    "Unlink Desolation Wilderness Permit",
+    "Link Enchantment Permit Area",
+    "Watch Enchantment Permit Area",
+    "Turn off alerts for Mt. Whitney",
+    "Stop watching Desolation Wilderness Permit",
+    "Delete Lantern",
+  ]);
+});
+
+test("the typed text of the waiting changes can be copied", () => {
+  expect(listWaitingEntries().flatMap(({ change }) => getTypedText(change) || [])).toEqual([
+    "Park at the upper lot",
+    "Desert weekend",
+    "Kettle",
+    "Meet at six",
+    "August 1",
+  ]);
+});
+
+test("the refused change keeps its reason", () => {
+  expect(device.read(device.engine.selectors.refusedEntries)).toMatchObject([
+    { state: { reason: "Already claimed by Jonas" } },
+  ]);
+});
+
+test("the trip list has the saved trip and the one created offline", () => {
+  expect(device.tripList).toMatchObject([
+    { trip: { name: "Granite Basin" }, memberCount: 2, unreadCount: 1 },
+    { trip: { name: "Desert weekend" }, memberCount: 1, isPending: true },
+  ]);
+});
+
+test("the saved trip opens with the outbox applied", () => {
+  expect(device.getView(tripId)).toMatchObject({
+    trip: { notes: "Park at the upper lot" },
+    invites: [{ status: "used" }, { label: "Theo" }],
+    messages: [
+      { state: "deleted" },
+      { text: "Too early" },
+      { text: "Meet at six", state: "queued" },
+    ],
+    permits: [{ permitName: "Enchantment Permit Area" }, { permitName: "Mt. Whitney" }],
+    entries: [{ status: "won" }],
+  });
+});
+
+test("the saved gear opens with the outbox applied", () => {
+  const rows = device.getView(tripId).gear.map(({ name, quantity }) => `${quantity} ${name}`);
+
+  expect(rows.sort()).toEqual(["1 Cooler", "1 Kettle", "1 Rope", "1 Stove", "1 Tarp", "3 Cooler"]);
+});
+
+test("the watchlist opens with the outbox applied", () => {
+  expect(device.read(device.engine.selectors.watchlist).items).toMatchObject([
+    { permit: { name: "Mt. Whitney" }, notify: false },
+    { permit: { name: "Enchantment Permit Area" }, notify: true },
+  ]);
+});
+
+test("the draft opens", () => {
+  expect(device.read(device.engine.selectors.getDraft(tripId))).toBe("One more thing");
+});
