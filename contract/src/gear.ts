@@ -34,6 +34,13 @@ const quantitySchema = z
   .min(1)
   .max(COUNT_LIMITS.gearQuantity);
 
+const WEIGHT_PRECISION = 14;
+
+/** Drops a conversion's floating-point error. Zero means unknown, as in LighterPack's files. */
+export function normalizeWeight(grams: number | null): number | null {
+  return grams ? Number(grams.toPrecision(WEIGHT_PRECISION)) : null;
+}
+
 export const gearFieldsSchema = z.object({
   name: createRequiredTextSchema("Item name", TEXT_LIMITS.gearName),
   category: createTextSchema("Category", TEXT_LIMITS.gearCategory).overwrite(
@@ -45,8 +52,7 @@ export const gearFieldsSchema = z.object({
     .min(0)
     .max(MAX_WEIGHT_GRAMS)
     .nullable()
-    // Zero means unknown, as it does in LighterPack's files.
-    .overwrite(grams => grams || null),
+    .overwrite(normalizeWeight),
   note: createTextSchema("Note", TEXT_LIMITS.gearNote),
   everyoneBrings: z.boolean(),
 });

@@ -22,6 +22,8 @@ export const gearListPreviewSchema = z.object({
   items: z.array(gearFieldsSchema),
   skipped: z.array(lineReportSchema),
   altered: z.array(lineReportSchema.extend({ itemIndex: z.int() })),
+  /** The headers of the columns that hold values but match no field. */
+  ignoredColumns: z.array(z.string()),
   /** True if a weight names no unit and the query gave none. Its `weightGrams` is then null. */
   needsUnit: z.boolean(),
 });

@@ -2,7 +2,8 @@
 import { parseItemText, stripMarkdown } from "./itemText";
 import { createRowLimitError, type ListRow, MAX_ROW_COUNT, quoteExcerpt } from "./rows";
 
-const BULLET = /^(?:(?:[-*+–]|\d{1,4}[.)])(?: |$)|[•◦▪●○·☐☑☒□✓✔✅]\uFE0F? ?|\[[ xX]?\](?: |$))+/u;
+const BULLET =
+  /^(?:(?:[-*+–]|\d{1,4}[.)])(?: |$)|-(?=\p{L})|[•◦▪●○·☐☑☒□✓✔✅]\uFE0F? ?|\[[ xX]?\](?: |$))+/u;
 const MARKDOWN_HEADING = /^#{1,6}(?: |(?=\p{L}))(.*)/u;
 /** "Kitchen:" and "**Kitchen**", of at most four words. */
 const INFORMAL_HEADING = /^(?:(?:\S+ ){0,3}\S+:|\*\*[^*]+\*\*)$/;

@@ -50,6 +50,8 @@ const FIELD_HEADERS = {
 };
 type Field = keyof typeof FIELD_HEADERS;
 
+/** Matches headers such as "Total qty", "Quantity (pcs)" and "No. of items". */
+const QUALIFIED_QUANTITY = /^(\w+ )?(qty|quantity)( \w+)?$|^(no|number|#) of (items|pieces)$/;
 const FILLER_WORDS = ["s", "needed", "required"];
 const WEIGHT_WORDS = ["weight", "weights", "wt", "wgt", "mass"];
 const TOTAL_WORDS = ["total", "subtotal", "sum"];
@@ -103,12 +105,15 @@ export function matchColumns(headerCells: string[]): Columns | undefined {
   const [nameIndex = descriptionIndex] = findIndexes("name");
   if (nameIndex === undefined) return undefined;
 
+  const qualifiedQuantityIndexes = headers.flatMap((header, index) =>
+    QUALIFIED_QUANTITY.test(header) ? [index] : [],
+  );
   const weightColumns = headerWords.flatMap(matchWeightColumn);
   const pieceColumns = weightColumns.filter(column => !column.isTotal);
   return {
     name: [nameIndex],
     category: findIndexes("category"),
-    quantity: findIndexes("quantity"),
+    quantity: [...findIndexes("quantity"), ...qualifiedQuantityIndexes],
     number: findIndexes("number"),
     note: noteIndexes.filter(index => index !== nameIndex),
     weight: pieceColumns.length > 0 ? pieceColumns : weightColumns,

@@ -2,6 +2,7 @@ import {
   DEFAULT_GEAR_CATEGORY,
   type GearFields,
   MAX_WEIGHT_GRAMS,
+  normalizeWeight,
 } from "@trailmuster/contract/gear";
 import { COUNT_LIMITS, TEXT_LIMITS } from "@trailmuster/contract/limits";
 import {
@@ -78,7 +79,7 @@ function readWeight(
   const isAmbiguous =
     !decimalMark && findNumbers(weight.text).some(number => AMBIGUOUS_NUMBER.test(number));
   const alteration = `Weight ${excerpt} was read as ${formatWeight(grams / scale, "metric")}.`;
-  return { value: grams || null, alteration: isAmbiguous ? alteration : undefined };
+  return { value: normalizeWeight(grams), alteration: isAmbiguous ? alteration : undefined };
 }
 
 /** Converts `row` to valid fields, and describes each value that had to change. */

@@ -26,12 +26,17 @@ export interface ItemRow {
   decimalMark?: DecimalMark;
 }
 
-export interface SkippedRow {
+interface SkippedRow {
   line: number;
   reason: string;
 }
 
 export type ListRow = ItemRow | SkippedRow;
+
+export interface ParsedList {
+  rows: ListRow[];
+  ignoredColumns?: string[];
+}
 
 /** Bounds the work of a reader. Titles, headings and skipped rows come on top of the items. */
 export const MAX_ROW_COUNT = 2 * COUNT_LIMITS.gearListRows;

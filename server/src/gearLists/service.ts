@@ -5,7 +5,7 @@ import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import type { WeightUnit } from "@trailmuster/contract/weight";
 import { readChecklist } from "./checklist";
 import { buildItem, isUnitMissing, parsePieceCount } from "./items";
-import { createRowLimitError, type ItemRow, type ListRow, quoteExcerpt } from "./rows";
+import { createRowLimitError, type ItemRow, type ParsedList, quoteExcerpt } from "./rows";
 import { readTable } from "./table";
 import { detectTableLayout } from "./tableLayout";
 
@@ -46,18 +46,24 @@ function addItemRow(preview: GearListPreview, row: ItemRow, unit: WeightUnit | u
   }
 }
 
-function readRows(lines: string[]): ListRow[] {
+function parseList(lines: string[]): ParsedList {
   const layout = detectTableLayout(lines);
-  return layout ? readTable(lines.join("\n"), layout) : readChecklist(lines);
+  return layout ? readTable(lines.join("\n"), layout) : { rows: readChecklist(lines) };
 }
 
 /** `unit` applies to weights that name none. */
 export function previewGearList(bytes: Uint8Array, unit?: WeightUnit): GearListPreview {
-  const rows = readRows(decodeLines(bytes));
+  const { rows, ignoredColumns = [] } = parseList(decodeLines(bytes));
   if (rows.length === 0) {
     throw createInvalidInputError("This list has no items. Put each item on a line of its own.");
   }
-  const preview: GearListPreview = { items: [], skipped: [], altered: [], needsUnit: false };
+  const preview: GearListPreview = {
+    items: [],
+    skipped: [],
+    altered: [],
+    ignoredColumns,
+    needsUnit: false,
+  };
   for (const row of rows) {
     if ("reason" in row) preview.skipped.push(row);
     else addItemRow(preview, row, unit);

@@ -6,6 +6,7 @@ import {
   type ItemRow,
   type ListRow,
   MAX_ROW_COUNT,
+  type ParsedList,
   quoteExcerpt,
 } from "./rows";
 import type { TableLayout } from "./tableLayout";
@@ -101,7 +102,19 @@ function readSectionTitle(record: TableRecord, row: ItemRow, table: Table): stri
   return parseHeading(record.cells.join("")) ?? (row.category || undefined);
 }
 
-export function readTable(text: string, layout: TableLayout): ListRow[] {
+function findIgnoredColumns(records: TableRecord[], { header, columns }: Table): string[] {
+  const { weight, ...otherColumns } = columns;
+  const readIndexes = new Set([
+    ...Object.values(otherColumns).flat(),
+    ...weight.map(({ index }) => index),
+  ]);
+  return (header?.cells ?? []).filter(
+    (title, index) =>
+      title !== "" && !readIndexes.has(index) && records.some(({ cells }) => cells[index]),
+  );
+}
+
+export function readTable(text: string, layout: TableLayout): ParsedList {
   const allRecords = parseRecords(text, layout.delimiter, MAX_ROW_COUNT + 1);
   if (allRecords.length > MAX_ROW_COUNT) throw createRowLimitError();
   const records = allRecords.filter(
@@ -119,5 +132,5 @@ export function readTable(text: string, layout: TableLayout): ListRow[] {
     else if (reason) rows.push({ line: record.line, reason });
     else rows.push({ ...row, category: row.category || sectionTitle });
   }
-  return rows;
+  return { rows, ignoredColumns: findIgnoredColumns(records, table) };
 }

@@ -29,14 +29,23 @@ function isTrueForMost(
   return records.filter(predicate).length > records.length / 2;
 }
 
+function isChecklistLine({ cells: [firstCell = "", ...otherCells] }: TableRecord): boolean {
+  return hasBullet(firstCell) && !otherCells.some(isNumber) && otherCells.length < 2;
+}
+
+/** Decides on a first row in which only the name's header is recognized. */
+function isSparseHeader(cells: string[]): boolean {
+  // "Gear" may also be the title of a plain list, or a category in LighterPack's order.
+  return !/^(gear|equipment)$/i.test(cells[1] || (cells[0] ?? ""));
+}
+
 function findHeaderLayouts({ delimiter, records }: Sample): TableLayout[] {
+  if (isTrueForMost(records, isChecklistLine)) return [];
   return records.flatMap((header, index) => {
     const columns = header.cells.some(isNumber) ? undefined : matchColumns(header.cells);
     if (!columns) return [];
-    // One match is weak evidence: "Gear" is also a category, and "Name" may be any line of a list.
     const isHeader =
-      countMatchedFields(columns) > 1 ||
-      (index === 0 && header.cells.some(cell => /^(items?|name|item name)$/i.test(cell)));
+      countMatchedFields(columns) > 1 || (index === 0 && isSparseHeader(header.cells));
     return isHeader ? [{ delimiter, columns, header }] : [];
   });
 }

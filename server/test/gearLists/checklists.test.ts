@@ -4,6 +4,7 @@ import { previewLines } from "./previewLines";
 describe("an item's text", () => {
   test.each([
     ["- [x] Stove", "Stove", 1, ""],
+    ["-Stove", "Stove", 1, ""],
     ["3. Stove", "Stove", 1, ""],
     ["☐ Stove", "Stove", 1, ""],
     ["- Stakes x4", "Stakes", 4, ""],
@@ -53,6 +54,11 @@ test("prose in Markdown is listed as skipped", () => {
 test("plain lines with commas are not a table", () => {
   const lines = ["Tent, with poles", "Salt, pepper, oil", "Pot, 2L"];
   expect(previewLines(...lines).items.map(item => item.name)).toEqual(lines);
+});
+
+test("a bullet that resembles a header is an item", () => {
+  const { items } = previewLines("Items", "- Tent", "- Gear, notes");
+  expect(items.map(item => item.name)).toEqual(["Tent", "Gear, notes"]);
 });
 
 test("one bullet among plain lines loses none of them", () => {

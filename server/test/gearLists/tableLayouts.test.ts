@@ -90,6 +90,17 @@ test("a single column keeps its commas", () => {
   expect(previewLines("Item", "Pot, 2L").items).toMatchObject([{ name: "Pot, 2L" }]);
 });
 
+test.each(["Quantity (pcs)", "Total qty", "No. of items"])("%j is a quantity header", header => {
+  expect(previewLines(`Item,${header}`, "Stake,8").items).toMatchObject([{ quantity: 8 }]);
+});
+
+test("a column with values but an unknown header is reported", () => {
+  expect(previewLines("Who,What,Price", "Maya,Tent,")).toMatchObject({
+    items: [{ name: "Tent" }],
+    ignoredColumns: ["Who"],
+  });
+});
+
 test("row numbers are not quantities", () => {
   const { items } = previewLines("#,Item", "1,Tent", "2,Stove", "3,Pot");
   expect(items.map(item => item.quantity)).toEqual([1, 1, 1]);

@@ -40,6 +40,10 @@ describe("weights", () => {
     ]);
   });
 
+  test("a conversion leaves no floating-point tail", () => {
+    expect(listWeights("Item,Qty,Weight", "Pot,1,1.1 kg", "Salt,0.1,3 g")).toEqual([1100, 0.3]);
+  });
+
   test("a pounds column and an ounces column add up", () => {
     expect(listWeights("Item,lbs,oz", "Tent,2,3")).toEqual([expect.closeTo(992.23)]);
   });

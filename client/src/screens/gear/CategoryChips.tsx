@@ -24,7 +24,6 @@ export function CategoryChips({ control, categories, onSelect }: CategoryChipsPr
       role="radiogroup"
       aria-label="Suggested categories"
       keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.chips}
     >
       {categories.map(category => {

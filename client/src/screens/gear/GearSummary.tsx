@@ -1,7 +1,7 @@
 import type { GearItem } from "@trailmuster/contract/gear";
 import { formatTotalWeight } from "@trailmuster/contract/weight";
 import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Avatar, type AvatarPerson } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
@@ -13,6 +13,8 @@ import { isUnclaimed } from "./checklistRows";
 import { sumWeightByAssignee } from "./gearWeight";
 import type { GearScope } from "./useGearScope";
 
+const LOAD_MIN_WIDTH = 76;
+
 const MemberLoad = memo(function MemberLoad({
   member,
   weight,
@@ -20,12 +22,13 @@ const MemberLoad = memo(function MemberLoad({
   member: AvatarPerson;
   weight: string;
 }): ReactNode {
+  const minWidth = LOAD_MIN_WIDTH * useWindowDimensions().fontScale;
   return (
     <View
       accessible
       role="img"
       aria-label={`${member.displayName} carries ${weight}`}
-      style={styles.load}
+      style={[styles.load, { minWidth }]}
     >
       <Avatar person={member} size={24} />
       <View style={styles.loadTexts}>
@@ -90,6 +93,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   loads: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
-  load: { width: "25%", minWidth: 80, flexDirection: "row", alignItems: "center", gap: 6 },
+  load: { width: "25%", flexDirection: "row", alignItems: "center", gap: 6 },
   loadTexts: { flex: 1, paddingRight: spacing.xs },
 });

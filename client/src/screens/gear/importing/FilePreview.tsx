@@ -68,6 +68,11 @@ export function FilePreview({ bytes, target, onChangeList }: FilePreviewProps): 
           />
         </Card>
       )}
+      {preview.ignoredColumns.length > 0 && (
+        <Text variant="small" color="quiet">
+          {`Columns left out: ${preview.ignoredColumns.join(", ")}`}
+        </Text>
+      )}
     </ImportPreview>
   );
 }
