@@ -191,3 +191,18 @@ test("a message deleted while its page is in flight does not keep its text", asy
 
   expect(device.getView(tripId).messages[0]).toMatchObject({ id: oldest.id, state: "deleted" });
 });
+
+test("a trip whose stamp is ahead of the server's, as after a restore, is replaced", async ({
+  crew: { device, tripId },
+}) => {
+  const [key, text] = [...device.disk.values].find(([key]) => key.endsWith(`/trip/${tripId}`));
+  const value = JSON.parse(text);
+  Object.assign(value.data, { stamp: value.data.stamp + 1, gear: [] });
+  device.disk.values.set(key, JSON.stringify(value));
+  await device.restart();
+  await device.openTrip(tripId);
+
+  await device.engine.refresh();
+
+  expect(device.getView(tripId).gear).toMatchObject([{ name: "Stove" }]);
+});

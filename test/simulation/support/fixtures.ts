@@ -18,8 +18,8 @@ export const test = base.extend({
   /** Signs a user in on a new device, and waits for its first sync. */
   async openDevice({ cluster }, use) {
     const devices: SimulatedDevice[] = [];
-    await use(async (user, options) => {
-      const device = await startDevice(cluster, user, options);
+    await use(async user => {
+      const device = await startDevice(cluster, user);
       devices.push(device);
       await waitForIdle(device);
       return device;

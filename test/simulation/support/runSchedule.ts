@@ -20,7 +20,7 @@ async function createWorld(cluster: Cluster, defect?: Defect) {
   await Promise.all(members.map(member => joinTrip(organizer, tripId, member)));
   await postOrFail(organizer, `/trips/${tripId}/gear`, COOLERS);
   const { headers } = await organizer.put(`/trips/${tripId}/permits/${PERMIT_IDS[0]}`);
-  const devices = await Promise.all(users.map(user => startDevice(cluster, user, { defect })));
+  const devices = await Promise.all(users.map(user => startDevice(cluster, user, defect)));
   await waitForIdle(...devices);
   return {
     cluster,

@@ -4,19 +4,10 @@ import type { TestUser } from "@trailmuster/server/test/support/testServer";
 import type { Cluster } from "./cluster";
 import { createFaultyNetwork, type Defect } from "./faultyNetwork";
 
-interface DeviceOptions {
-  defect?: Defect;
-  disk?: ReturnType<typeof createTestDevice>["disk"];
-}
-
 /** Signs `user` in on a device that reaches `cluster` through a faulty network. */
-export async function startDevice(
-  cluster: Cluster,
-  user: TestUser,
-  { defect, disk }: DeviceOptions = {},
-) {
+export async function startDevice(cluster: Cluster, user: TestUser, defect?: Defect) {
   const network = createFaultyNetwork(cluster.getUrl, defect);
-  const device = createTestDevice({ network, disk });
+  const device = createTestDevice({ network });
   const { body: profile } = await user.get("/me");
   await device.manager.signIn({ token: user.token, profile });
   return Object.assign(device, {
