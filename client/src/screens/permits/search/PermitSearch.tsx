@@ -1,8 +1,6 @@
-import offlineIcon from "@iconify-icons/mdi/cloud-off-outline";
 import type { Permit } from "@trailmuster/contract/permits";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ScrollContent } from "@/components/ScrollContent";
@@ -11,7 +9,7 @@ import { formatCount } from "@/core/pluralize";
 import { sizes, spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";
 import { formatUpdatedTime } from "../formatUpdatedTime";
-import { RequestBanner, RequestPlaceholder } from "../RequestStatus";
+import { RequestPlaceholder } from "../RequestStatus";
 import { ResultList } from "./ResultList";
 import { SearchField } from "./SearchField";
 import { StateFilter } from "./StateFilter";
@@ -35,17 +33,13 @@ export function PermitSearch({ renderRow }: { renderRow(permit: Permit): ReactNo
           </Text>
           <StateFilter state={state} onChange={setState} />
         </View>
-        {hasResults && <RequestBanner request={request} />}
-        {hasResults && request.state === "offline" && (
-          <Banner icon={offlineIcon} message="You're offline. Searching saved permits." />
-        )}
       </View>
       {hasResults ? (
         <ResultList
           permits={permits}
           searchKey={`${state}:${text}`}
           renderRow={renderRow}
-          onRefresh={request.refetch}
+          request={request}
         />
       ) : (
         <ScrollContent>

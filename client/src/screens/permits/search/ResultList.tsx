@@ -1,32 +1,31 @@
+import offlineIcon from "@iconify-icons/mdi/cloud-off-outline";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { MAX_SEARCH_RESULTS } from "@trailmuster/contract/permitSearch";
 import type { Permit } from "@trailmuster/contract/permits";
 import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { Banner } from "@/components/Banner";
 import { CardSegment } from "@/components/Card";
 import { Text } from "@/components/Text";
 import { sizes, spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { RequestBanner } from "../RequestStatus";
+import type { PermitRequest } from "../usePermitRequest";
 
 // By default the list would keep a visible row in place and hide new results above it.
 const SCROLL_ANCHORING = { disabled: true };
 
 interface ResultListProps {
   permits: Permit[];
+  request: PermitRequest;
   /** The list scrolls to the top when this changes. */
   searchKey: string;
   renderRow(permit: Permit): ReactNode;
-  onRefresh(): Promise<unknown>;
 }
 
-export function ResultList({
-  permits,
-  searchKey,
-  renderRow,
-  onRefresh,
-}: ResultListProps): ReactNode {
+export function ResultList({ permits, searchKey, renderRow, request }: ResultListProps): ReactNode {
   const listRef = useRef<FlashListRef<Permit>>(null);
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(request.refetch);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchKey]);
@@ -42,6 +41,14 @@ export function ResultList({
           </CardSegment>
         </View>
       )}
+      ListHeaderComponent={
+        <View style={[styles.column, styles.header]}>
+          <RequestBanner request={request} />
+          {request.state === "offline" && (
+            <Banner icon={offlineIcon} message="You're offline. Searching saved permits." />
+          )}
+        </View>
+      }
       ListFooterComponent={
         <Text variant="caption" color="quiet" style={styles.footer}>
           {permits.length >= MAX_SEARCH_RESULTS && "Search or choose a state to find more.\n"}
@@ -52,13 +59,12 @@ export function ResultList({
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.sm },
+  header: { paddingBottom: spacing.sm },
   column: {
     width: "100%",
     maxWidth: sizes.contentWidth,
