@@ -1,12 +1,12 @@
-import { openBrowserAsync } from "expo-web-browser";
 import { useServices } from "@/contexts/ServicesContext";
+import { openInBrowser } from "@/services/browser";
 import { useToast } from "./useToast";
 
 export function useOpenPrivacyPage(): () => void {
   const { apiUrl } = useServices();
   const showToast = useToast();
   return () => {
-    openBrowserAsync(`${apiUrl}/privacy`).catch(() =>
+    openInBrowser(`${apiUrl}/privacy`).catch(() =>
       showToast({ message: "Couldn't open the privacy page. Please try again." }),
     );
   };

@@ -31,7 +31,7 @@ function CrashReportsRow(): ReactNode {
   return (
     <ListRow
       title="Crash reports"
-      subtitle="Anonymous, and never include what you write"
+      subtitle="Anonymous, and without anything you wrote"
       control={
         setting.isSuccess && (
           <Switch label="Crash reports" checked={setting.data} onChange={save.mutate} />

@@ -1,0 +1,109 @@
+import type { Page } from "@playwright/test";
+import { CODE_RESEND_INTERVAL_MS } from "@trailmuster/contract/auth";
+import { createPhoto } from "@trailmuster/server/test/support/photos";
+import { createWrongCode, getLatestCode } from "@trailmuster/server/test/support/signIn";
+import { getButton } from "./support/crewActions";
+import { expect, test } from "./support/fixtures";
+
+const EMAIL = "maya@example.com";
+const PASSWORD = "granite marmot ridge";
+
+async function submitField(page: Page, label: string, text: string) {
+  await page.getByLabel(label, { exact: true }).fill(text);
+  await page.keyboard.press("Enter");
+}
+
+async function choosePhoto(page: Page, buffer: Buffer) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await getButton(page, "Add a photo").click();
+  await (await fileChooser).setFiles({ name: "photo.png", mimeType: "image/png", buffer });
+}
+
+test("acceptance check 1: a new account sees No trips yet and a Create button", async ({
+  openApp,
+}) => {
+  const page = await openApp({ email: EMAIL });
+  await page.getByLabel("Your name").fill("Maya");
+  await getButton(page, "Continue").click();
+  await expect(page.getByText("No trips yet")).toBeVisible();
+  await expect(getButton(page, "Create")).toBeVisible();
+});
+
+test("a malformed address is explained", async ({ openSignedOut }) => {
+  const page = await openSignedOut();
+  await submitField(page, "E-mail", "maya@example");
+  await expect(page.getByRole("alert")).toHaveText("Enter a valid e-mail address.");
+});
+
+test("a wrong code is explained and can be corrected", async ({ server, openSignedOut }) => {
+  const page = await openSignedOut();
+  await submitField(page, "E-mail", EMAIL);
+  await expect(page.getByLabel("Code")).toBeFocused();
+  const code = getLatestCode(server, EMAIL);
+  await page.keyboard.type(createWrongCode(code));
+  await expect(page.getByRole("alert")).toContainText("That code is wrong or has expired.");
+  await page.getByLabel("Code").fill(code);
+  await expect(page.getByLabel("Your name")).toBeVisible();
+});
+
+test("an unreachable server is explained", async ({ openSignedOut }) => {
+  const page = await openSignedOut({ serviceWorkers: "block" });
+  await page.route("**/auth/start", route => route.abort());
+  await submitField(page, "E-mail", EMAIL);
+  await expect(page.getByRole("alert")).toContainText("cannot be reached");
+});
+
+test("a new code can be requested after the countdown", async ({ server, openSignedOut }) => {
+  const page = await openSignedOut();
+  await submitField(page, "E-mail", EMAIL);
+  await expect(page.getByRole("button", { name: /Send a new code in/ })).toBeDisabled();
+  server.clock.advance(CODE_RESEND_INTERVAL_MS);
+  await page.clock.setSystemTime(server.clock.now());
+  await getButton(page, "Send a new code").click();
+  await expect(page.getByText("We sent a new code.")).toBeVisible();
+  expect(server.mailbox.mails).toHaveLength(2);
+});
+
+test("a wrong password is explained and can be corrected", async ({ server, openSignedOut }) => {
+  const user = await server.createUser();
+  await user.put("/me/password", { password: PASSWORD });
+  const page = await openSignedOut();
+  await page.getByLabel("E-mail").fill(user.email);
+  await getButton(page, "Use a password").click();
+  await submitField(page, "Password", "not the password");
+  await expect(page.getByRole("alert")).toHaveText("That e-mail or password is wrong.");
+  await submitField(page, "Password", PASSWORD);
+  await expect(page.getByText("No trips yet")).toBeVisible();
+});
+
+test("Sign In says that an invite is waiting", async ({ openSignedOut }) => {
+  const page = await openSignedOut({ path: "/join/ABCD2345" });
+  await expect(page.getByText("You're invited to a trip.")).toBeVisible();
+});
+
+test("the privacy page opens without an account", async ({ openSignedOut }) => {
+  const page = await openSignedOut();
+  const popup = page.context().waitForEvent("page");
+  await page.getByRole("link", { name: "Privacy" }).click();
+  await expect((await popup).getByRole("heading", { level: 1 })).toHaveText("Privacy");
+});
+
+test.describe("Profile Setup", () => {
+  test("requires a name", async ({ openApp }) => {
+    const page = await openApp({ email: EMAIL });
+    await submitField(page, "Your name", "   ");
+    await expect(page.getByRole("alert")).toHaveText("Name is required.");
+  });
+
+  test("shows the chosen photo", async ({ openApp }) => {
+    const page = await openApp({ email: EMAIL });
+    await choosePhoto(page, await createPhoto().png().toBuffer());
+    await expect(page.locator("img[src*='/avatars/']")).toHaveJSProperty("naturalWidth", 256);
+  });
+
+  test("explains a file that is not an image", async ({ openApp }) => {
+    const page = await openApp({ email: EMAIL });
+    await choosePhoto(page, Buffer.from("not an image"));
+    await expect(page.getByRole("alert")).toContainText("That photo couldn't be read.");
+  });
+});
