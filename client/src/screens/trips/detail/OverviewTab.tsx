@@ -4,6 +4,7 @@ import { type ReactNode, useMemo } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Gallery } from "@/components/Gallery";
+import { LinkedText } from "@/components/LinkedText";
 import { ScrollContent } from "@/components/ScrollContent";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
@@ -43,7 +44,9 @@ export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
       {trip.notes !== "" && (
         <Section title="Notes">
           <Card padded>
-            <Text selectable>{trip.notes}</Text>
+            <Text selectable>
+              <LinkedText text={trip.notes} />
+            </Text>
           </Card>
         </Section>
       )}

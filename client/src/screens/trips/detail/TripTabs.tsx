@@ -12,8 +12,11 @@ import { TripTabBar } from "./TripTabBar";
 
 const Tabs = createMaterialTopTabNavigator<TripTabParams>();
 
-// On the web a horizontal drag selects text.
-const SCREEN_OPTIONS = { lazy: true, swipeEnabled: Platform.OS !== "web" };
+// On the web a horizontal drag selects text, and the outgoing tab is hidden before it could slide.
+const HAS_PAGING = Platform.OS !== "web";
+const SCREEN_OPTIONS = { lazy: true, swipeEnabled: HAS_PAGING, animationEnabled: HAS_PAGING };
+// A browser scrolls an `overflow: hidden` box to reveal a focused element, which offsets the tabs.
+const NAVIGATOR_STYLE = Platform.select<object>({ web: { overflow: "clip" } });
 // The gallery and the map handle horizontal drags.
 const OVERVIEW_OPTIONS = { swipeEnabled: false };
 
@@ -32,6 +35,7 @@ export const TripTabs = memo(function TripTabs({
   return (
     <Tabs.Navigator
       backBehavior="none"
+      style={NAVIGATOR_STYLE}
       screenOptions={SCREEN_OPTIONS}
       screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
       tabBar={props => (
