@@ -94,9 +94,10 @@ test("a client that stops reading is disconnected, not buffered for", async () =
     await postOrFail(load.organizer, `/trips/${load.tripId}/gear/batch`, { items });
   }
 
-  // A paused socket notices the disconnection only when it writes.
+  // A paused socket notices the disconnection only when it writes. Pongs also satisfy the heartbeat,
+  // which leaves the buffer limit as the only cause.
   await vi.waitFor(() => {
-    socket.ping();
+    socket.pong();
     expect(socket.readyState).toBe(socket.CLOSED);
   }, RECOVERY_WAIT);
   expect((await closed).code).toBe(1006);

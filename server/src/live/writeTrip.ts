@@ -10,7 +10,7 @@ export interface Stamped<Result> {
   stamp: number;
 }
 
-export interface TripOperation<Result> {
+interface TripOperation<Result> {
   /** Ids of the records in the result. They are stored with the idempotency key. */
   recordIds?: string[];
   apply(write: TripWrite): Promise<Result>;

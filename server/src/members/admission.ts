@@ -2,7 +2,8 @@ import { createLimitError, createSignedOutError } from "@trailmuster/contract/er
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import type { Executor } from "../database/connection";
 import type { LockedTrip } from "../live/tripTransaction";
-import { countJoinedTrips, countMembers, lockProfile } from "./repository";
+import { lockProfile } from "../profiles/repository";
+import { countJoinedTrips, countMembers } from "./repository";
 
 /**
  * Serializes the creation of a user's memberships with the account's edit and deletion, so that

@@ -1,22 +1,9 @@
 import { and, eq, ne } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import type { LockedTrip } from "../live/tripTransaction";
-import { profiles } from "../profiles/models";
 import { type MembershipRow, memberships } from "./models";
 
 type MembershipFields = Partial<Omit<MembershipRow, "id" | "tripId" | "userId" | "stamp">>;
-
-export async function lockProfile(
-  tx: Executor,
-  userId: string,
-): Promise<{ displayName: string } | undefined> {
-  const [row] = await tx
-    .select({ displayName: profiles.displayName })
-    .from(profiles)
-    .where(eq(profiles.id, userId))
-    .for("no key update");
-  return row;
-}
 
 export async function findMembership(
   executor: Executor,

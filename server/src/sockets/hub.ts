@@ -12,7 +12,7 @@ import { Room } from "./room";
 const STAMP_CHECK_INTERVAL_MS = 2500;
 const HEARTBEAT_INTERVAL_MS = 30_000;
 
-export interface Hub {
+interface Hub {
   /** Subscribes `connection` to its trip. Its room's next read checks the membership. */
   add(connection: Connection): Promise<void>;
   remove(connection: Connection): void;

@@ -25,7 +25,7 @@ import {
   updateTrip,
 } from "./repository";
 
-export interface TripDetail extends TripSummary {
+interface TripDetail extends TripSummary {
   members: Member[];
   permits: (Permit & Pick<TripPermit, "permitId" | "addedBy">)[];
 }
