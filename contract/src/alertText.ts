@@ -2,7 +2,7 @@ import { match } from "ts-pattern";
 import type { AlertEvent } from "./alertEvents";
 import type { Alert } from "./alerts";
 
-export type AlertText = Pick<Alert, "title" | "body">;
+type AlertText = Pick<Alert, "title" | "body">;
 
 const DAY_FORMAT = { weekday: "short", month: "short", day: "numeric" } as const;
 const TIME_FORMAT = { hour: "numeric", minute: "2-digit", timeZoneName: "short" } as const;

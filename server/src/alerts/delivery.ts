@@ -11,9 +11,9 @@ import {
   rescheduleDelivery,
 } from "./deliveryRepository";
 
-// Their product is the number of simultaneous SMTP connections. With more than one worker, a
-// stalled send delays no other batch.
+// A batch is sent concurrently, and is the most that a crashed worker can send twice.
 const BATCH_SIZE = 10;
+// While one worker waits for a stalled send, the other continues with the queue.
 const WORKER_COUNT = 2;
 // Longer than any send. After a crash, the claimed alerts become due again when it ends.
 const LEASE_MS = 2 * MINUTE_MS;
