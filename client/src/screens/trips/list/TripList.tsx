@@ -12,6 +12,9 @@ import { NextTripCard } from "./NextTripCard";
 import { TripRow } from "./TripRow";
 import { buildTripSections, type TripSection } from "./tripSections";
 
+// The next trip and four rows, about one phone screen. Section headers and footers count too.
+const INITIAL_CELL_COUNT = 8;
+
 // SectionList, because FlashList would add to the web's first bundle.
 export function TripList({ items }: { items: readonly TripListItem[] }): ReactNode {
   const nowMs = useNow();
@@ -42,6 +45,7 @@ export function TripList({ items }: { items: readonly TripListItem[] }): ReactNo
           {section.title && <Section title={section.title} />}
         </View>
       )}
+      initialNumToRender={INITIAL_CELL_COUNT}
       stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
