@@ -6,6 +6,7 @@ import type { Message } from "@trailmuster/contract/messages";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { FloatingButton } from "@/components/FloatingButton";
+import { ListCell } from "@/components/ListCell";
 import { formatCount } from "@/core/pluralize";
 import { useIsAppActive } from "@/hooks/useIsAppActive";
 import { useNow } from "@/hooks/useNow";
@@ -81,6 +82,7 @@ export function MessageList({
         data={messages.slice(hiddenCount)}
         keyExtractor={message => message.id}
         renderItem={renderMessage}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardDismissMode="interactive"
         onStartReached={loadOlderMessages}

@@ -30,7 +30,14 @@ function MessageFooter({ message, isOwn, endsGroup }: MessageRowProps): ReactNod
   );
 }
 
-function MessageBody({ message, sender, isOwn, endsGroup, onSelect }: MessageRowProps): ReactNode {
+function MessageBody({
+  message,
+  sender,
+  isOwn,
+  endsGroup,
+  nowMs,
+  onSelect,
+}: MessageRowProps): ReactNode {
   const [isHovered, setIsHovered] = useState(false);
   const owner = isOwn ? "your" : `${sender.displayName}'s`;
   return (
