@@ -55,6 +55,23 @@ test("an item added to a long, filtered list is scrolled into view", async ({ op
   await expect(getGearRow(page, "Mallet")).toBeInViewport();
 });
 
+test("the Tab key visits the rows of a long list in order", async ({ openApp }) => {
+  const items = Array.from({ length: 45 }, (_, index) => ({ name: `Stake ${index}` }));
+  await trip.maya.post(`${trip.gearPath}/batch`, { items });
+  const page = await openApp(trip.maya, { path });
+  await page.getByRole("button", { name: "Other", expanded: true }).focus();
+
+  for (const { name } of items) {
+    const checkbox = getGearRow(page, name).getByRole("checkbox");
+    await expect(checkbox).toBeAttached();
+    await page.keyboard.press("Tab");
+    await expect(checkbox).toBeFocused();
+    // Skips the row's details and Claim buttons.
+    await page.keyboard.press("Tab");
+    await page.keyboard.press("Tab");
+  }
+});
+
 test("a typed weight counts toward the assignee's share, in the profile's units", async ({
   openApp,
 }) => {

@@ -16,7 +16,7 @@ const MAX_LINE_LENGTH = 10_000;
 function decodeLines(bytes: Uint8Array): string[] {
   if (!isUtf8(bytes) || bytes.includes(0)) {
     throw createInvalidInputError(
-      "This file isn't UTF-8 text. Save it as “CSV UTF-8”, or copy its rows and paste them here.",
+      "This file isn't UTF-8 text. Save it as “CSV UTF-8”, or paste its rows instead.",
     );
   }
   const lines = new TextDecoder().decode(bytes).split(/\r\n|\r|\n/, MAX_LINE_COUNT + 1);

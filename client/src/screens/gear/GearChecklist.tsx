@@ -3,6 +3,7 @@ import type { GearItem } from "@trailmuster/contract/gear";
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { FLOATING_BUTTON_INSET } from "@/components/FloatingButton";
+import { ListCell } from "@/components/ListCell";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { Text } from "@/components/Text";
 import { countPacked } from "@/core/gearProgress";
@@ -98,6 +99,7 @@ export function GearChecklist({
         ref={listRef}
         data={rows}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
         // Anchoring to a row would scroll the filter away when its rows change.

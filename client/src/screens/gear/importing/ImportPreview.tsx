@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { CardSegment } from "@/components/Card";
 import { FieldError } from "@/components/FieldError";
+import { ListCell } from "@/components/ListCell";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { formatCount } from "@/core/pluralize";
@@ -95,6 +96,7 @@ export function ImportPreview({
         <FlashList
           data={buildPreviewRows(list, collapsedKeys)}
           renderItem={renderRow}
+          CellRendererComponent={ListCell}
           keyExtractor={row => row.key}
           getItemType={row => row.type}
           contentContainerStyle={styles.content}
