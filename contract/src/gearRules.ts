@@ -77,7 +77,7 @@ export function applyGearPatch(context: GearRuleContext, patch: GearPatch): Gear
   return applyPacked(edited, context.actor.userId, packed);
 }
 
-export interface GearClaimResult {
+interface GearClaimResult {
   claimed: GearItem;
   /** After a split, the original item with the unclaimed pieces: a tombstone if none is left. */
   remainder?: GearItem;

@@ -1,7 +1,6 @@
 import plusIcon from "@iconify-icons/mdi/plus";
 import type { GearFields } from "@trailmuster/contract/gear";
 import { memo, type ReactNode, useState } from "react";
-import { Keyboard } from "react-native";
 import { FloatingButton } from "@/components/FloatingButton";
 import type { AddedItem } from "./GearChecklist";
 import { GearFormDialog } from "./GearFormDialog";
@@ -29,12 +28,6 @@ export const QuickAdd = memo(function QuickAdd({ scope, onAdded }: QuickAddProps
     return id !== undefined;
   }
 
-  function showDetails(): void {
-    // Otherwise the keyboard keeps typing into the bar, behind the dialog.
-    Keyboard.dismiss();
-    setMode("dialog");
-  }
-
   if (mode === "closed") {
     return <FloatingButton label="Add item" icon={plusIcon} onPress={() => setMode("bar")} />;
   }
@@ -44,7 +37,7 @@ export const QuickAdd = memo(function QuickAdd({ scope, onAdded }: QuickAddProps
         tripId={scope.tripId}
         form={form}
         onSubmit={form.handleSubmit(addItem)}
-        onShowDetails={showDetails}
+        onShowDetails={() => setMode("dialog")}
         onClose={() => setMode("closed")}
       />
       {mode === "dialog" && (

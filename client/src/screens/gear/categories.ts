@@ -2,7 +2,7 @@ import { DEFAULT_GEAR_CATEGORY } from "@trailmuster/contract/gear";
 
 const COMMON_CATEGORIES = ["Shelter", "Sleep", "Kitchen", "Food", "Water", "Clothing", "Safety"];
 
-export interface CategoryGroup<Item> {
+interface CategoryGroup<Item> {
   key: string;
   /** The spelling of the group's first item. */
   title: string;
