@@ -24,7 +24,10 @@ const linkHosts = environment.EXPO_PUBLIC_API_URL
   ? [new URL(environment.EXPO_PUBLIC_API_URL).hostname]
   : [];
 
-function describeCollectedData(type: string, isLinkedToUser: boolean) {
+type PrivacyManifest = NonNullable<NonNullable<ExpoConfig["ios"]>["privacyManifests"]>;
+type CollectedData = NonNullable<PrivacyManifest["NSPrivacyCollectedDataTypes"]>[number];
+
+function describeCollectedData(type: string, isLinkedToUser: boolean): CollectedData {
   return {
     NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
     NSPrivacyCollectedDataTypeLinked: isLinkedToUser,
@@ -63,6 +66,8 @@ const config: ExpoConfig = {
     supportsTablet: true,
     associatedDomains: linkHosts.map(host => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
+    // Centering a map needs only the approximate location.
+    infoPlist: { NSLocationDefaultAccuracyReduced: true },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [
@@ -93,16 +98,12 @@ const config: ExpoConfig = {
       category: ["BROWSABLE", "DEFAULT"],
       data: [{ scheme: "https", host, pathPrefix: "/join/" }],
     })),
-    // Added by the template or by libraries. Centring a map needs only the approximate location.
-    blockedPermissions: [
-      "android.permission.ACCESS_FINE_LOCATION",
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-    ],
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
   plugins: [
+    // Plugins edit the native files in reverse order, so this one has to be first.
+    "./plugins/withoutUnusedPermissions",
+    "./plugins/withRequiredApiUrl",
     "expo-font",
     "expo-web-browser",
     ["expo-secure-store", { faceIDPermission: false }],
@@ -119,7 +120,7 @@ const config: ExpoConfig = {
       "expo-location",
       {
         locationWhenInUsePermission:
-          "Trailmuster uses your location to centre the map. It stays on this device.",
+          "Trailmuster uses your location to center the map. It stays on this device.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
