@@ -2,13 +2,13 @@ import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { type Cluster, startCluster } from "./support/cluster";
 import type { Defect } from "./support/faultyNetwork";
-import { runSchedule } from "./support/runSchedule";
-import { scheduleArbitrary } from "./support/schedule";
+import { runSchedules } from "./support/runSchedule";
+import { crewSchedulesArbitrary, SCHEDULES_PER_CREW } from "./support/schedule";
 
-const SCHEDULE_COUNT = Number(process.env.SIMULATION_SCHEDULES ?? 40);
+const SCHEDULE_COUNT = Number(process.env.SIMULATION_SCHEDULES ?? 100);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const SCHEDULE_TIMEOUT_MS = 10_000;
-const DEFECT_SCHEDULE_COUNT = 200;
+const DEFECT_SCHEDULE_COUNT = 500;
 
 let cluster: Cluster;
 beforeAll(async () => {
@@ -17,15 +17,19 @@ beforeAll(async () => {
 afterAll(() => cluster.close());
 
 function defineProperty(defect?: Defect) {
-  return fc.asyncProperty(scheduleArbitrary, steps => runSchedule(cluster, steps, defect));
+  return fc.asyncProperty(crewSchedulesArbitrary, schedules =>
+    runSchedules(cluster, schedules, defect),
+  );
 }
 
-// The seed fixes the schedules but not the timing of real I/O, so failures are not shrunk.
-const PARAMETERS = { seed: SEED, endOnFailure: true };
+/** The seed fixes the schedules but not the timing of real I/O, so failures are not shrunk. */
+function buildParameters(scheduleCount: number) {
+  return { seed: SEED, numRuns: Math.ceil(scheduleCount / SCHEDULES_PER_CREW), endOnFailure: true };
+}
 
 test(
   "devices converge, and each change is applied once and in order or is refused",
-  () => fc.assert(defineProperty(), { ...PARAMETERS, numRuns: SCHEDULE_COUNT }),
+  () => fc.assert(defineProperty(), buildParameters(SCHEDULE_COUNT)),
   SCHEDULE_COUNT * SCHEDULE_TIMEOUT_MS,
 );
 
@@ -35,10 +39,7 @@ test.each([
 ])(
   "the simulation detects the defect %s",
   async (defect, expectedMessage) => {
-    const result = await fc.check(defineProperty(defect), {
-      ...PARAMETERS,
-      numRuns: DEFECT_SCHEDULE_COUNT,
-    });
+    const result = await fc.check(defineProperty(defect), buildParameters(DEFECT_SCHEDULE_COUNT));
 
     expect(result.errorInstance?.message).toContain(expectedMessage);
   },

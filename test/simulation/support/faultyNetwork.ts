@@ -66,8 +66,7 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
     return response;
   }
 
-  function filterFrame(data: Buffer) {
-    const frame = JSON.parse(String(data));
+  function filterFrame(frame: { previous?: number }) {
     if (network.droppedFrameCount > 0) {
       network.droppedFrameCount -= 1;
       return undefined;
@@ -84,14 +83,19 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
     });
     const link = { socket, isHalfOpen: !network.isConnected };
     sockets.add(link);
-    track(new Promise(resolve => socket.once("message", resolve).once("close", resolve)));
+    const replyWaiters: (() => void)[] = [];
+    const expectReply = () => track(new Promise<void>(resolve => replyWaiters.push(resolve)));
+    expectReply();
     // A close event follows every error.
     socket.on("error", () => {});
     socket.on("close", code => {
       sockets.delete(link);
+      for (const resolve of replyWaiters) resolve();
       if (!link.isHalfOpen) emitter.emit("close", { code });
     });
-    socket.on("message", frame => {
+    socket.on("message", bytes => {
+      const frame = JSON.parse(String(bytes));
+      if (!("previous" in frame)) replyWaiters.shift()?.();
       const data = !link.isHalfOpen && filterFrame(frame);
       if (data) emitter.emit("message", { data });
     });
@@ -99,7 +103,9 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
       addEventListener: (type, listener) => void emitter.on(type, listener),
       close: () => socket.terminate(),
       send(frame: string) {
-        if (network.isConnected) socket.send(frame);
+        if (!network.isConnected || socket.readyState !== WebSocket.OPEN) return;
+        expectReply();
+        socket.send(frame);
       },
     };
   }

@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { createMemoryDisk } from "@trailmuster/client/test/unit/support/memoryDisk";
+import { createTestDevice } from "@trailmuster/client/test/unit/support/testDevice";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { getQueueId } from "@/sync/changes";
 import { advanceTime, type SimulatedDevice } from "./simulatedDevice";
@@ -49,21 +51,32 @@ async function fetchTrip(user, tripId: string) {
   return { stamp, view };
 }
 
-/** Adds the device's trips to `serverTrips`. */
-async function assertDeviceMatchesServer(
-  device: SimulatedDevice,
-  serverTrips: Map<string, object>,
-) {
-  const message = `${device.user.displayName}'s device differs from a fresh fetch`;
-  const summaries = (await device.user.get("/trips")).body.items;
+/** Returns the app as it would start with no network: with only what `device` has stored. */
+async function launchFromStorage(device: SimulatedDevice) {
+  await device.engine.handleBackground();
+  const copy = createTestDevice({ disk: createMemoryDisk(Object.fromEntries(device.disk.values)) });
+  await copy.manager.start();
+  return copy;
+}
+
+/** Fetches what `user` should see, and adds their trips to `serverTrips`. */
+async function fetchExpectedState(user, serverTrips: Map<string, object>) {
+  const [trips, watchlist] = await Promise.all([user.get("/trips"), user.get("/watch")]);
+  for (const { id } of trips.body.items) {
+    if (!serverTrips.has(id)) serverTrips.set(id, await fetchTrip(user, id));
+  }
+  return { summaries: trips.body.items, watchlist: watchlist.body, serverTrips };
+}
+
+async function assertDeviceMatches(device, { summaries, watchlist, serverTrips }) {
+  const message = `${device.session.profile.displayName}'s device differs from a fresh fetch`;
   assert.deepEqual(
     new Map(device.tripList.map(({ trip, memberCount }) => [trip.id, memberCount])),
     new Map(summaries.map(({ id, memberCount }) => [id, memberCount])),
     `${message}: trip list`,
   );
   for (const { id } of summaries) {
-    if (!serverTrips.has(id)) serverTrips.set(id, await fetchTrip(device.user, id));
-    const view = await device.openTrip(id);
+    const view = device.getView(id) ?? (await device.openTrip(id));
     for (const [field, expected] of Object.entries(serverTrips.get(id).view)) {
       const actual = expected instanceof Set ? new Set(view?.[field]) : view?.[field];
       assert.deepEqual(actual, expected, `${message}: ${field}`);
@@ -72,7 +85,7 @@ async function assertDeviceMatchesServer(
   const listWatches = ({ items }) => items.map(({ id, notify }) => ({ id, notify }));
   assert.deepEqual(
     listWatches(device.read(device.engine.selectors.watchlist)),
-    listWatches((await device.user.get("/watch")).body),
+    listWatches(watchlist),
     `${message}: watchlist`,
   );
 }
@@ -129,11 +142,9 @@ export async function assertInvariants(world) {
   const serverTrips = new Map();
   for (const device of world.devices) {
     assert.deepEqual(device.reportedErrors, []);
-    // An offline restart leaves only what the device saved by itself.
-    device.setConnected(false);
-    await device.engine.handleBackground();
-    await device.restart();
-    await assertDeviceMatchesServer(device, serverTrips);
+    const expected = await fetchExpectedState(device.user, serverTrips);
+    await assertDeviceMatches(await launchFromStorage(device), expected);
+    await assertDeviceMatches(device, expected);
   }
 
   const messages = [...serverTrips.values()].flatMap(({ view }) => view.messages);

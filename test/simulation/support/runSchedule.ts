@@ -38,12 +38,20 @@ async function createWorld(cluster: Cluster, defect?: Defect) {
 type World = Awaited<ReturnType<typeof createWorld>>;
 
 /** Opens the shared trip, or for one `choice` in five the newest one that the device lists. */
-async function buildActionInput(world: World, device: SimulatedDevice, { choice, index }) {
+async function buildActionInput(world: World, device: SimulatedDevice, { choice }) {
   const listedIds = world.tripIds.filter(id => device.tripList.some(({ trip }) => trip.id === id));
   const tripId = listedIds.at(choice % 5 === 4 ? -1 : 0);
   const view = tripId && (await device.openTrip(tripId));
   const now = new Date(device.clock.now()).toISOString();
-  return view && !world.killedDevices.has(device) && { view, choice, text: `step ${index}`, now };
+  return (
+    view &&
+    !world.killedDevices.has(device) && {
+      view,
+      choice,
+      text: `change ${world.submissions.length}`,
+      now,
+    }
+  );
 }
 
 async function submitChange(world: World, device: SimulatedDevice, step) {
@@ -105,18 +113,22 @@ async function endFaults(world: World) {
   await restartKilledDevices(world);
 }
 
-/** Runs `steps` on a new crew, ends the faults, and throws if an invariant does not hold. */
-export async function runSchedule(cluster: Cluster, steps: object[], defect?: Defect) {
+async function runSchedule(world: World, steps: object[]) {
+  for (const step of steps) {
+    await restartKilledDevices(world);
+    await STEP_RUNNERS[step.kind](world, world.devices[step.deviceIndex], step);
+    if (step.waitsForIdle) await waitForIdle(...world.devices);
+  }
+  await endFaults(world);
+  await waitForConvergence(world.devices);
+  await assertInvariants(world);
+}
+
+/** Runs `schedules` on a new crew, and throws if an invariant does not hold after one of them. */
+export async function runSchedules(cluster: Cluster, schedules: object[][], defect?: Defect) {
   const world = await createWorld(cluster, defect);
   try {
-    for (const [index, step] of steps.entries()) {
-      await restartKilledDevices(world);
-      await STEP_RUNNERS[step.kind](world, world.devices[step.deviceIndex], { ...step, index });
-      if (step.waitsForIdle) await waitForIdle(...world.devices);
-    }
-    await endFaults(world);
-    await waitForConvergence(world.devices);
-    await assertInvariants(world);
+    for (const steps of schedules) await runSchedule(world, steps);
   } finally {
     for (const { manager } of world.devices) manager.stop();
     await waitForIdle(...world.devices);

@@ -34,6 +34,11 @@ const stepArbitrary = fc.oneof(
   defineStep("restartServer", 1),
 );
 
-export const scheduleArbitrary = fc.noBias(
-  fc.array(stepArbitrary, { minLength: 10, maxLength: 40, size: "max" }),
+const scheduleArbitrary = fc.array(stepArbitrary, { minLength: 5, maxLength: 20, size: "max" });
+
+/** Creating a crew costs more than a schedule does, so one crew runs several in a row. */
+export const SCHEDULES_PER_CREW = 10;
+
+export const crewSchedulesArbitrary = fc.noBias(
+  fc.array(scheduleArbitrary, { minLength: SCHEDULES_PER_CREW, maxLength: SCHEDULES_PER_CREW }),
 );
