@@ -1,3 +1,4 @@
+import type { AddressInfo } from "node:net";
 import { type FastifyRequest, fastify } from "fastify";
 import sharp from "sharp";
 import { drawLandscape } from "./landscape";
@@ -50,7 +51,8 @@ export async function startPermitProvider({
     SAMPLE_PERMITS.map(permit => [permit.facilityId, buildSampleWindows(permit, Date.now())]),
   );
   let hasOutage = false;
-  const getOrigin = (host = LOOPBACK_HOST): string => `http://${host}:${app.addresses()[0]?.port}`;
+  const getOrigin = (host = LOOPBACK_HOST): string =>
+    `http://${host}:${(app.server.address() as AddressInfo).port}`;
 
   app.addHook("onRequest", async (request, reply) => {
     if (!request.url.startsWith("/api/")) return;

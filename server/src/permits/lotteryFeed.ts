@@ -34,11 +34,28 @@ function isRetryable(error: unknown): boolean {
   return error instanceof PermitSourceError && (error.status === undefined || error.status >= 500);
 }
 
-/** For jobs. If every attempt fails, it rejects and the saved windows are unchanged. */
-export function refetchLotteryFeedWithRetries(context: AppContext): Promise<void> {
-  const feed = getFeedResource(context);
-  return runWithRetries(
-    () => refetchResource(context, feed, AbortSignal.timeout(REQUEST_TIMEOUT_MS)),
-    { isRetryable, sleep },
-  );
+async function refetchFeedOnce(context: AppContext, signal: AbortSignal): Promise<void> {
+  // AbortSignal.any holds its sources weakly, so an AbortSignal.timeout could be collected unfired.
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    await refetchResource(
+      context,
+      getFeedResource(context),
+      AbortSignal.any([signal, timeout.signal]),
+    );
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** For jobs. If every attempt fails or `signal` aborts, it rejects and no saved window changes. */
+export function refetchLotteryFeedWithRetries(
+  context: AppContext,
+  signal: AbortSignal = new AbortController().signal,
+): Promise<void> {
+  return runWithRetries(() => refetchFeedOnce(context, signal), {
+    isRetryable,
+    sleep: durationMs => sleep(durationMs, undefined, { signal }),
+  });
 }

@@ -133,6 +133,16 @@ describe("refetchLotteryFeedWithRetries", () => {
     expect(provider.countRequests(FEED_PATH)).toBe(2);
   });
 
+  test("stops when its signal aborts during a request", async () => {
+    const { provider, context } = await startStubbedServer();
+    const controller = new AbortController();
+    provider.responses[FEED_PATH] = () => new Promise(() => controller.abort());
+    await expect(refetchLotteryFeedWithRetries(context, controller.signal)).rejects.toThrow(
+      "aborted",
+    );
+    expect(provider.countRequests(FEED_PATH)).toBe(1);
+  });
+
   test("does not retry after a 4xx", async () => {
     const { provider, context } = await startStubbedServer();
     provider.responses[FEED_PATH] = 404;
