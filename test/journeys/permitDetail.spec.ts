@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
 import { createTrip } from "@trailmuster/server/test/support/crew";
 import { expect, test } from "./support/fixtures";
+import { goOffline } from "./support/offline";
 
 const WHITNEY_PAGE = { path: "/app/permits/FAC-445860-445860" };
 const WHITNEY_BOOKING_URL = "https://www.recreation.gov/permits/445860";
@@ -79,9 +80,8 @@ test("a failed check shows Retry and never No lottery info", async ({ server, op
 test("a viewed permit opens offline from saved data", async ({ server, openApp }) => {
   const page = await openApp(await server.createUser(), WHITNEY_PAGE);
   await expect(getLotteryCard(page)).toContainText("Updated just now");
-  await page.evaluate(() => navigator.serviceWorker.ready);
 
-  await page.context().setOffline(true);
+  await goOffline(page, "opensAt");
   await page.clock.setSystemTime(Date.now() + 2.5 * DAY_MS);
   await page.reload();
   await expect(getLotteryCard(page)).toContainText(/Opens.*Updated 2 days ago/);

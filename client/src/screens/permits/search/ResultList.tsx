@@ -6,6 +6,7 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Banner } from "@/components/Banner";
 import { CardSegment } from "@/components/Card";
+import { ListCell } from "@/components/ListCell";
 import { Text } from "@/components/Text";
 import { sizes, spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
@@ -33,6 +34,7 @@ export function ResultList({ permits, searchKey, renderRow, request }: ResultLis
     <FlashList
       ref={listRef}
       data={permits}
+      CellRendererComponent={ListCell}
       keyExtractor={permit => permit.id}
       renderItem={({ item, index }) => (
         <View style={styles.column}>
