@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { Member } from "@trailmuster/contract/members";
 import type { Message } from "@trailmuster/contract/messages";
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { FloatingButton } from "@/components/FloatingButton";
 import { ListCell } from "@/components/ListCell";
 import { formatCount } from "@/core/pluralize";
@@ -84,7 +84,7 @@ export function MessageList({
         renderItem={renderMessage}
         CellRendererComponent={ListCell}
         maintainVisibleContentPosition={CONTENT_POSITION}
-        keyboardDismissMode="interactive"
+        onScrollBeginDrag={Keyboard.dismiss}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={2}
         ListHeaderComponent={

@@ -1,14 +1,17 @@
-import type { FlashListRef } from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import type { Message } from "@trailmuster/contract/messages";
 import { type RefObject, useRef, useState } from "react";
-import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from "react-native";
+import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 
 /** Absorbs the rounding of fractional offsets and heights. */
 const BOTTOM_TOLERANCE = 4;
 
 export interface BottomFollower {
   listRef: RefObject<FlashListRef<Message> | null>;
-  listProps: Pick<ScrollViewProps, "onScroll" | "onLayout" | "onContentSizeChange">;
+  listProps: Pick<
+    FlashListProps<Message>,
+    "onLoad" | "onScroll" | "onLayout" | "onContentSizeChange"
+  >;
   /** False from when the user scrolls up until the list is back at the bottom. */
   isFollowing: boolean;
   scrollToBottom(): void;
@@ -44,6 +47,7 @@ export function useFollowBottom(): BottomFollower {
   return {
     listRef,
     listProps: {
+      onLoad: scrollToBottom,
       onScroll: handleScroll,
       onLayout: handleResize,
       onContentSizeChange: handleResize,

@@ -17,6 +17,9 @@ import { useTripField } from "@/hooks/useTrips";
 import { summarizeEntries, summarizeWinners } from "./entrySummary";
 import { WatchOffer } from "./WatchOffer";
 
+/** A longer badge goes under the title, because beside it the names would wrap mid-word. */
+const MAX_TRAILING_BADGE_LENGTH = 14;
+
 interface LinkedPermitRowProps {
   link: TripPermit;
   crewEntries: readonly CrewEntry[];
@@ -30,20 +33,19 @@ function LinkedPermitRow({ link, crewEntries, isPending }: LinkedPermitRowProps)
   const permit = useSavedPermits().get(permitId);
   const summary = summarizeEntries(crewEntries, permit?.windows ?? [], nowMs);
   const winners = summarizeWinners(crewEntries);
+  const winnersBadge = winners && <Badge label={winners} tint="green" />;
+  const isBadgeTrailing = winners !== null && winners.length <= MAX_TRAILING_BADGE_LENGTH;
   return (
     <>
       <ListRow
         title={permitName}
         subtitle={summary ?? permit?.facilityName}
         trailing={
-          winners ? (
-            <View style={styles.winners}>
-              <Badge label={winners} tint="green" />
-            </View>
-          ) : undefined
+          isBadgeTrailing ? <View style={styles.trailingBadge}>{winnersBadge}</View> : undefined
         }
         onPress={() => navigation.navigate("TripPermit", { tripId, permitId })}
       >
+        {winnersBadge && !isBadgeTrailing && <View style={styles.badgeRow}>{winnersBadge}</View>}
         {permit && !summary && <LotteryBadge windows={permit.windows} />}
         {isPending && <PendingMark />}
       </ListRow>
@@ -87,4 +89,7 @@ export function LinkedPermitsSection({ tripId }: { tripId: string }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ winners: { maxWidth: "40%" } });
+const styles = StyleSheet.create({
+  trailingBadge: { maxWidth: "40%" },
+  badgeRow: { flexDirection: "row" },
+});

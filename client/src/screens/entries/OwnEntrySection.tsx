@@ -52,7 +52,7 @@ export function OwnEntrySection({
   return (
     <Section title="Your entry">
       {renderContent()}
-      {isPending && <PendingMark />}
+      {entry && isPending && <PendingMark />}
     </Section>
   );
 }

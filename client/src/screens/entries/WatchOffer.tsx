@@ -18,7 +18,7 @@ export function WatchOffer({ permit }: { permit: Permit }): ReactNode {
     <View style={styles.offer}>
       <Icon icon={bellIcon} size={16} />
       <Text variant="caption" color="quiet" style={styles.message}>
-        Get alerts for this permit's lottery
+        Want lottery alerts?
       </Text>
       <Button
         variant="text"

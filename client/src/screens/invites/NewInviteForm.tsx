@@ -10,6 +10,7 @@ import { Card } from "@/components/Card";
 import { FieldError } from "@/components/FieldError";
 import { FormTextField } from "@/components/FormTextField";
 import { Text } from "@/components/Text";
+import { UnsavedChangesGuard } from "@/components/UnsavedChangesGuard";
 import { getErrorMessage } from "@/core/errorMessage";
 import { useApi } from "@/hooks/useApi";
 import { useSync } from "@/hooks/useSync";
@@ -71,6 +72,7 @@ export function NewInviteForm({ trip }: { trip: Trip }): ReactNode {
         loading={request.isPending}
         onPress={submitNames}
       />
+      <UnsavedChangesGuard isDirty={nameCount > 0} />
     </Card>
   );
 }
