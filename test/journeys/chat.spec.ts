@@ -1,0 +1,189 @@
+import { createChat } from "./support/chatFixture";
+import {
+  getButton,
+  getComposer,
+  getMessage,
+  readClipboard,
+  sendMessage,
+} from "./support/crewActions";
+import { expect, test } from "./support/fixtures";
+
+test.describe("messages", () => {
+  test("arrive live in both directions", async ({ server, openApp }) => {
+    const { maya, jonas, path } = await createChat(server);
+    const mayaPage = await openApp(maya, { path });
+    const jonasPage = await openApp(jonas, { path });
+
+    await sendMessage(mayaPage, "Who has a stove?");
+    await expect(getMessage(jonasPage, "Who has a stove?")).toContainText("Maya ·");
+    await sendMessage(jonasPage, "I do.");
+
+    await expect(getMessage(mayaPage, "I do.")).toContainText("Jonas ·");
+    await expect(jonasPage.getByText("sending")).toBeHidden();
+  });
+
+  test("show when they were written if they arrived much later", async ({ server, openApp }) => {
+    const { maya, path, postAsJonas } = await createChat(server);
+    await postAsJonas("At the pass.", "2020-08-01T19:12:00Z");
+
+    const page = await openApp(maya, { path });
+
+    await expect(getMessage(page, "At the pass.")).toContainText("Written Aug 1, 2020, 12:12 PM");
+  });
+
+  test("open their links in a new tab", async ({ server, openApp }) => {
+    const { maya, path, postAsJonas } = await createChat(server);
+    const url = `${server.url}/health`;
+    await postAsJonas(`Check ${url}, then go.`);
+    const page = await openApp(maya, { path });
+
+    const newPage = page.context().waitForEvent("page");
+    await page.getByRole("link", { name: url }).click();
+
+    await expect(await newPage).toHaveURL(url);
+    await expect(page.getByRole("dialog")).toBeHidden();
+  });
+
+  test("stay unread until the chat is visible", async ({ server, openApp }) => {
+    const { maya, path, postAsJonas } = await createChat(server);
+    const page = await openApp(maya, { path });
+    await page.getByRole("tab", { name: "Overview" }).click();
+    const chatTab = page.getByRole("tab", { name: "Chat" });
+
+    await postAsJonas("Leaving at six.");
+    await postAsJonas("Bring coffee.");
+    await expect(chatTab).toContainText("2");
+    await chatTab.click();
+
+    await expect(chatTab).toHaveText("Chat");
+  });
+});
+
+test.describe("message options", () => {
+  test("Delete replaces the text for everyone", async ({ server, openApp }) => {
+    const { maya, jonas, path, postAsJonas } = await createChat(server);
+    await postAsJonas("Wrong chat");
+    const mayaPage = await openApp(maya, { path });
+    const jonasPage = await openApp(jonas, { path, hasTouch: true });
+
+    await jonasPage.getByText("Wrong chat").tap();
+    await getButton(jonasPage, "Delete").tap();
+    await getButton(jonasPage, "Delete message").tap();
+
+    await expect(jonasPage.getByText("Message deleted")).toBeVisible();
+    await expect(mayaPage.getByText("Message deleted")).toBeVisible();
+    await expect(mayaPage.getByText("Wrong chat")).toBeHidden();
+  });
+
+  test("Copy works by keyboard alone", async ({ server, openApp }) => {
+    const { maya, path, postAsJonas } = await createChat(server);
+    await postAsJonas("Gate code 4471");
+    const page = await openApp(maya, { path });
+    await expect(getMessage(page, "Gate code 4471")).toBeVisible();
+
+    await getComposer(page).press("Shift+Tab");
+    await page.keyboard.press("Enter");
+    await getButton(page, "Copy").press("Enter");
+
+    await expect.poll(() => readClipboard(page)).toBe("Gate code 4471");
+  });
+
+  test("Report mails the message and the reason to support", async ({ server, openApp }) => {
+    const { maya, path, postAsJonas } = await createChat(server);
+    await postAsJonas("Buy my watches");
+    const page = await openApp(maya, { path });
+
+    await page.getByRole("button", { name: "Options for Jonas's message" }).click();
+    await getButton(page, "Report").click();
+    await page.getByRole("textbox", { name: "What's wrong?" }).fill("Advertising");
+    await getButton(page, "Send report").click();
+
+    await expect(page.getByText("Report sent.")).toBeVisible();
+    const report = server.mailbox.mails.find(mail => mail.to === "support@trailmuster.example");
+    expect(report?.text).toContain("Buy my watches");
+    expect(report?.text).toContain("Advertising");
+  });
+
+  test("Block hides the sender's past and future messages", async ({ server, openApp }) => {
+    const { maya, path, postAsJonas } = await createChat(server);
+    await postAsJonas("Buy my watches");
+    const page = await openApp(maya, { path });
+
+    await page.getByText("Buy my watches").click();
+    await getButton(page, "Block Jonas").click();
+    await getButton(page, "Block").click();
+    await expect(page.getByText("Jonas is blocked.")).toBeVisible();
+    await postAsJonas("Half price");
+    // Events arrive in order, so once this message is sent the device has the one before it.
+    await sendMessage(page, "Anyone else?");
+    await expect(getMessage(page, "Anyone else?")).not.toContainText("sending");
+
+    await expect(page.getByRole("article")).toHaveCount(1);
+  });
+});
+
+test.describe("the composer", () => {
+  test("sends on Enter and breaks the line on Shift+Enter", async ({ server, openApp }) => {
+    const { maya, path } = await createChat(server);
+    const page = await openApp(maya, { path });
+
+    await getComposer(page).pressSequentially("Stove");
+    await page.keyboard.press("Shift+Enter");
+    await page.keyboard.type("Fuel");
+    await expect(getComposer(page)).toHaveValue("Stove\nFuel");
+    await page.keyboard.press("Enter");
+
+    await expect(getMessage(page, "Stove Fuel")).toBeVisible();
+    await expect(getComposer(page)).toBeEmpty();
+    await expect(getComposer(page)).toBeFocused();
+  });
+
+  test("ignores Enter during IME composition", async ({ server, openApp }) => {
+    const { maya, path } = await createChat(server);
+    const page = await openApp(maya, { path });
+
+    await getComposer(page).fill("やま");
+    await getComposer(page).dispatchEvent("keydown", { key: "Enter", isComposing: true });
+    await page.keyboard.type("!");
+
+    await expect(getComposer(page)).toHaveValue("やま!");
+  });
+
+  test("grows with its text and shrinks after sending", async ({ server, openApp }) => {
+    const { maya, path } = await createChat(server);
+    const page = await openApp(maya, { path });
+    const getHeight = () => getComposer(page).evaluate(element => element.clientHeight);
+    const initialHeight = await getHeight();
+
+    await getComposer(page).fill("Stove\nFuel\nPot");
+    await expect.poll(getHeight).toBeGreaterThan(initialHeight);
+    await page.keyboard.press("Enter");
+
+    await expect.poll(getHeight).toBe(initialHeight);
+  });
+
+  test("explains an over-long message and keeps all of it", async ({ server, openApp }) => {
+    const { maya, path } = await createChat(server);
+    const page = await openApp(maya, { path });
+    const longText = "🌲".repeat(1003);
+
+    await getComposer(page).fill(longText);
+    await page.keyboard.press("Enter");
+
+    await expect(page.getByRole("alert")).toHaveText(
+      "Message can be at most 1,000 characters. Shorten it by 3 to send.",
+    );
+    await expect(getComposer(page)).toHaveValue(longText);
+  });
+
+  test("keeps its draft after leaving the trip and reloading", async ({ server, openApp }) => {
+    const { maya, path } = await createChat(server);
+    const page = await openApp(maya, { path });
+
+    await getComposer(page).fill("Half a thought");
+    await getButton(page, "Back").click();
+    await page.goto(path);
+
+    await expect(getComposer(page)).toHaveValue("Half a thought");
+  });
+});

@@ -1,0 +1,97 @@
+import type { Locator, Page, Route } from "@playwright/test";
+import type { TestServer } from "@trailmuster/server/test/support/testServer";
+import { createChat } from "./support/chatFixture";
+import { getButton, getMessage, sendMessage } from "./support/crewActions";
+import { expect, test } from "./support/fixtures";
+
+/** The texts run from "Message 1" to "Message `messageCount`". */
+async function createLongChat(server: TestServer, messageCount: number) {
+  const chat = await createChat(server);
+  for (let number = 1; number <= messageCount; number++)
+    await chat.postAsJonas(`Message ${number}`);
+  return chat;
+}
+
+async function scrollUpTo(page: Page, target: Locator) {
+  await page.getByRole("region", { name: "Messages" }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -400);
+    await expect(target).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
+test("a long chat opens at the newest message and follows new ones", async ({
+  server,
+  openApp,
+}) => {
+  const { maya, path, postAsJonas } = await createLongChat(server, 60);
+  const page = await openApp(maya, { path });
+  await expect(getMessage(page, "Message 60")).toBeInViewport();
+
+  for (const text of ["Long\n".repeat(12), "Short", "Last"]) await postAsJonas(text);
+
+  await expect(getMessage(page, "Last")).toBeInViewport();
+});
+
+test("a new message does not move the messages being read", async ({ server, openApp }) => {
+  const { maya, path, postAsJonas } = await createLongChat(server, 60);
+  const page = await openApp(maya, { path });
+  const oldMessage = getMessage(page, "Message 20");
+  await scrollUpTo(page, oldMessage);
+  const expectedBox = await oldMessage.boundingBox();
+
+  await postAsJonas("Change of plan");
+  await expect(getButton(page, "1 new message")).toBeVisible();
+
+  expect(await oldMessage.boundingBox()).toEqual(expectedBox);
+});
+
+test("the new messages button scrolls to the newest message", async ({ server, openApp }) => {
+  const { maya, path, postAsJonas } = await createLongChat(server, 60);
+  const page = await openApp(maya, { path });
+  await scrollUpTo(page, getMessage(page, "Message 5"));
+  await postAsJonas("Change of plan");
+
+  await getButton(page, "1 new message").click();
+
+  await expect(getMessage(page, "Change of plan")).toBeInViewport();
+  await expect(getButton(page, "1 new message")).toBeHidden();
+});
+
+test("sending scrolls to the sent message", async ({ server, openApp }) => {
+  const { maya, path } = await createLongChat(server, 60);
+  const page = await openApp(maya, { path });
+  await scrollUpTo(page, getMessage(page, "Message 5"));
+
+  await sendMessage(page, "Caught up");
+
+  await expect(getMessage(page, "Caught up")).toBeInViewport();
+});
+
+test("scrolling to the top loads older messages without a jump", async ({ server, openApp }) => {
+  const { maya, path } = await createLongChat(server, 230);
+  const page = await openApp(maya, { path, serviceWorkers: "block" });
+  const heldRequests: Route[] = [];
+  await page.route("**/messages?before=*", route => heldRequests.push(route));
+  await scrollUpTo(page, getButton(page, "Load older messages"));
+  const visibleText = page.getByText("Message 33", { exact: true });
+  const expectedBox = await visibleText.boundingBox();
+
+  await expect.poll(() => heldRequests.length).toBe(1);
+  await heldRequests[0]?.continue();
+  await expect(getButton(page, "Load older messages")).toBeHidden();
+
+  await expect.poll(() => visibleText.boundingBox()).toEqual(expectedBox);
+  await scrollUpTo(page, getMessage(page, "Message 1"));
+});
+
+test("the newest message stays visible when the list shrinks", async ({ server, openApp }) => {
+  const { maya, path } = await createLongChat(server, 60);
+  const page = await openApp(maya, { path });
+  await expect(getMessage(page, "Message 60")).toBeInViewport();
+
+  // The height that an on-screen keyboard leaves.
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(getMessage(page, "Message 60")).toBeInViewport();
+});
