@@ -16,6 +16,8 @@ async function scrollUpTo(page: Page, target: Locator) {
   await page.getByRole("region", { name: "Messages" }).hover();
   await expect(async () => {
     await page.mouse.wheel(0, -400);
+    // `wheel` resolves before the scroll is applied, which happens in the next frame.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await expect(target).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
 }
