@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import type { Logger } from "pino";
 import type { Database } from "../database/connection";
+import { createBatchQueue } from "./batchQueue";
 
 export const TRIP_CHANNEL = "trip_changed";
 
@@ -11,12 +12,7 @@ export interface TripAnnouncer {
 
 /** Sends NOTIFY after the commit and in batches, because it takes a database-wide lock. */
 export function createTripAnnouncer(db: Database, logger: Logger): TripAnnouncer {
-  const pendingTripIds = new Set<string>();
-  let lastBatch = Promise.resolve();
-
-  async function sendBatch(): Promise<void> {
-    const tripIds = [...pendingTripIds];
-    pendingTripIds.clear();
+  const queue = createBatchQueue<string>(async tripIds => {
     try {
       await db.execute(
         sql`select pg_notify(${TRIP_CHANNEL}, unnest(${sql.param(tripIds)}::text[]))`,
@@ -27,13 +23,6 @@ export function createTripAnnouncer(db: Database, logger: Logger): TripAnnouncer
         "NOTIFY failed; the periodic stamp check will deliver the events",
       );
     }
-  }
-
-  return {
-    announce(tripId) {
-      if (pendingTripIds.size === 0) lastBatch = lastBatch.then(sendBatch);
-      pendingTripIds.add(tripId);
-    },
-    flush: () => lastBatch,
-  };
+  });
+  return { announce: queue.add, flush: queue.flush };
 }

@@ -68,7 +68,7 @@ export async function listChanges(
   const records =
     since === undefined
       ? await findAllRecords(db, tripId)
-      : await findChangedRecords(db, tripId, since);
+      : (await findChangedRecords(db, [{ tripId, stamp: since }])).get(tripId);
   if (!records?.joinedUserIds.includes(caller.userId)) throw await buildAccessError(db, tripId);
   return since === undefined
     ? { events: toEvents(records, 0), stamp: records.latestStamp, more: false }

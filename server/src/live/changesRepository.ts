@@ -24,29 +24,32 @@ export interface TripRecords extends TripRow {
   entries: EntryRow[];
 }
 
-const tripQuery = {
-  where: eq(trips.id, sql.placeholder("tripId")),
-  extras: {
-    // Plain identifiers, because Drizzle would qualify interpolated columns with the trip's alias.
-    joinedUserIds: sql<string[]>`to_json(array(
-      select user_id from memberships where trip_id = trips.id and status = 'joined'
-    ))`.as("joined_user_ids"),
-  },
+// These fragments have plain identifiers, because Drizzle would qualify an interpolated column with
+// the alias of the table that it is reading.
+const extras = {
+  joinedUserIds: sql<string[]>`to_json(array(
+    select user_id from memberships where trip_id = trips.id and status = 'joined'
+  ))`.as("joined_user_ids"),
 };
+const cursorTripIds = sql`${sql.placeholder("tripIds")}::uuid[]`;
+const cursorStamp = sql`(${sql.placeholder("stamps")}::bigint[])[array_position(${cursorTripIds}, trips.id)]`;
+
 const memberProfile = { profile: { columns: { displayName: true, avatarUrl: true } } } as const;
 const permitName = { permit: { columns: { name: true } } } as const;
 
 // One row more than a page from each table shows whether another page follows.
 const changedRows = {
-  where: ({ stamp }: { stamp: AnyColumn }): SQL => gt(stamp, sql.placeholder("since")),
+  where: ({ stamp }: { stamp: AnyColumn }): SQL => gt(stamp, cursorStamp),
   orderBy: ({ stamp }: { stamp: AnyColumn }): AnyColumn => stamp,
   limit: EVENTS_PER_PAGE + 1,
 };
 
 const findChangedRecordsQuery = definePreparedQuery(executor =>
   executor.query.trips
-    .findFirst({
-      ...tripQuery,
+    .findMany({
+      // The subquery hides the array's length. Otherwise PostgreSQL replans for each short array.
+      where: sql`${trips.id} = any(array(select unnest(${cursorTripIds})))`,
+      extras,
       with: {
         memberships: { ...changedRows, with: memberProfile },
         invites: changedRows,
@@ -62,7 +65,8 @@ const findChangedRecordsQuery = definePreparedQuery(executor =>
 const findAllRecordsQuery = definePreparedQuery(executor =>
   executor.query.trips
     .findFirst({
-      ...tripQuery,
+      where: eq(trips.id, sql.placeholder("tripId")),
+      extras,
       with: {
         memberships: { with: memberProfile },
         invites: true,
@@ -79,12 +83,16 @@ const findAllRecordsQuery = definePreparedQuery(executor =>
     .prepare("find_all_trip_records"),
 );
 
-export function findChangedRecords(
+/** Returns, by trip id, the records stamped after each trip's cursor. A deleted trip has no entry. */
+export async function findChangedRecords(
   executor: Executor,
-  tripId: string,
-  since: number,
-): Promise<TripRecords | undefined> {
-  return findChangedRecordsQuery(executor).execute({ tripId, since });
+  cursors: { tripId: string; stamp: number }[],
+): Promise<Map<string, TripRecords>> {
+  const rows = await findChangedRecordsQuery(executor).execute({
+    tripIds: cursors.map(cursor => cursor.tripId),
+    stamps: cursors.map(cursor => cursor.stamp),
+  });
+  return new Map(rows.map(row => [row.id, row]));
 }
 
 export function findAllRecords(

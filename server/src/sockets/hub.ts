@@ -6,7 +6,7 @@ import { TRIP_CHANNEL } from "../live/announcer";
 import { SESSION_CHANNEL } from "../live/sessionChannel";
 import type { Connection } from "./connection";
 import { findExistingTokenHashes, findLatestStamps } from "./repository";
-import { Room } from "./room";
+import { createRefreshQueue, createRoom, type Room } from "./room";
 
 // Bounds the delay of an event whose process stopped between its COMMIT and its NOTIFY.
 const STAMP_CHECK_INTERVAL_MS = 2500;
@@ -24,6 +24,7 @@ interface Hub {
 export function startHub(context: AppContext): Hub {
   const roomsByTripId = new Map<string, Room>();
   const connectionsByUserId = new Map<string, Connection[]>();
+  const refreshQueue = createRefreshQueue(context);
 
   const getConnections = (): Connection[] => [...connectionsByUserId.values()].flat();
   const getUserConnections = (userId: string): Connection[] =>
@@ -31,13 +32,17 @@ export function startHub(context: AppContext): Hub {
   const logCheckFailure = (error: unknown): void =>
     context.logger.warn({ err: error }, "socket check failed; the periodic check will retry it");
 
+  function refreshRoom(tripId: string): void {
+    const room = roomsByTripId.get(tripId);
+    if (room) refreshQueue.add(room);
+  }
+
   async function refreshOutdatedRooms(): Promise<void> {
     const tripIds = [...roomsByTripId.keys()];
     if (tripIds.length === 0) return;
     const latestStamps = await findLatestStamps(context.db, tripIds);
     for (const tripId of tripIds) {
-      const room = roomsByTripId.get(tripId);
-      if (room && room.stamp !== latestStamps.get(tripId)) room.refresh();
+      if (roomsByTripId.get(tripId)?.stamp !== latestStamps.get(tripId)) refreshRoom(tripId);
     }
   }
 
@@ -59,7 +64,7 @@ export function startHub(context: AppContext): Hub {
     databaseUrl: context.settings.DATABASE_URL,
     logger: context.logger,
     handlers: {
-      [TRIP_CHANNEL]: tripId => roomsByTripId.get(tripId)?.refresh(),
+      [TRIP_CHANNEL]: refreshRoom,
       [SESSION_CHANNEL]: userId => checkSessions(getUserConnections(userId)),
     },
     onListening() {
@@ -85,10 +90,10 @@ export function startHub(context: AppContext): Hub {
       // A sign-out that was announced during the handshake found no connection to close.
       await closeSignedOut([connection]);
       if (!connection.isOpen) return;
-      const room = roomsByTripId.get(tripId) ?? new Room(context, tripId);
+      const room = roomsByTripId.get(tripId) ?? createRoom(tripId);
       roomsByTripId.set(tripId, room);
       room.connections.add(connection);
-      room.refresh();
+      refreshQueue.add(room);
     },
     remove(connection) {
       const { caller, tripId } = connection;

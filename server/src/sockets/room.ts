@@ -1,68 +1,76 @@
-import { createTripAccessError } from "@trailmuster/contract/errors";
+import { type ApiError, createTripAccessError } from "@trailmuster/contract/errors";
 import type { AppContext } from "../core/context";
 import { toApiError } from "../core/errors";
 import { buildAccessError } from "../live/access";
+import { type BatchQueue, createBatchQueue } from "../live/batchQueue";
 import { toChangesPage } from "../live/changes";
-import { findChangedRecords } from "../live/changesRepository";
+import { findChangedRecords, type TripRecords } from "../live/changesRepository";
 import { type Connection, serializeFrame } from "./connection";
 
+// Bounds the size of one result when every room is behind, as after a database outage.
+const MAX_ROOMS_PER_READ = 50;
+
 /** This process's connections to one trip. */
-export class Room {
-  readonly connections = new Set<Connection>();
-  /** The last stamp sent. The initial value makes the first read return only the trip's stamp. */
-  stamp = Number.MAX_SAFE_INTEGER;
-  private isReading = false;
-  private isStale = false;
+export interface Room {
+  tripId: string;
+  connections: Set<Connection>;
+  /** The last stamp sent. */
+  stamp: number;
+}
 
-  constructor(
-    private readonly context: AppContext,
-    readonly tripId: string,
-  ) {}
+export function createRoom(tripId: string): Room {
+  // This stamp makes the first read return no events, only the trip's own stamp.
+  return { tripId, connections: new Set(), stamp: Number.MAX_SAFE_INTEGER };
+}
 
-  /** Sends new events. Calls made during a read are coalesced into one further read. */
-  refresh(): void {
-    this.isStale = true;
-    if (!this.isReading) void this.readWhileStale();
+function closeConnections(connections: Connection[], error: ApiError): void {
+  for (const connection of connections) connection.close(error);
+}
+
+/** Returns true if another page follows. */
+function sendPage(room: Room, connections: Connection[], records: TripRecords): boolean {
+  const page = toChangesPage(records, room.stamp);
+  const frames = page.events.map(serializeFrame);
+  for (const connection of connections) {
+    if (!records.joinedUserIds.includes(connection.caller.userId)) {
+      connection.close(createTripAccessError("not_a_member"));
+    } else if (connection.isReady) {
+      connection.sendFrames(frames);
+    } else {
+      connection.markReady(page.stamp);
+    }
   }
+  room.stamp = page.stamp;
+  return page.more;
+}
 
-  private async readWhileStale(): Promise<void> {
-    this.isReading = true;
-    while (this.isStale && this.connections.size > 0) {
-      this.isStale = false;
-      // A connection added during the read waits for the next one: its user may have joined the
-      // trip after this read's snapshot.
-      const connections = [...this.connections];
-      try {
-        await this.sendNextPage(connections);
-      } catch (error) {
-        // Ready connections stay open, and the hub's periodic stamp check retries for them.
-        const apiError = toApiError(error, this.context.logger);
-        for (const connection of connections) if (!connection.isReady) connection.close(apiError);
+/** Sends each added room its new events. Rooms that wait together share one statement. */
+export function createRefreshQueue({ db, logger }: AppContext): BatchQueue<Room> {
+  async function refreshRooms(rooms: Room[]): Promise<void> {
+    // A connection added during the read waits for the next one: its user may have joined the
+    // trip after this read's snapshot.
+    const connectionsByRoom = new Map(rooms.map(room => [room, [...room.connections]]));
+    try {
+      const recordsByTripId = await findChangedRecords(db, rooms);
+      for (const [room, connections] of connectionsByRoom) {
+        const records = recordsByTripId.get(room.tripId);
+        if (!records) closeConnections(connections, await buildAccessError(db, room.tripId));
+        else if (sendPage(room, connections, records)) queue.add(room);
       }
+    } catch (error) {
+      // Ready connections stay open, and the hub's periodic stamp check retries for them.
+      const connections = [...connectionsByRoom.values()].flat();
+      closeConnections(
+        connections.filter(connection => !connection.isReady),
+        toApiError(error, logger),
+      );
     }
-    this.isReading = false;
   }
 
-  private async sendNextPage(connections: Connection[]): Promise<void> {
-    const records = await findChangedRecords(this.context.db, this.tripId, this.stamp);
-    if (!records) {
-      const error = await buildAccessError(this.context.db, this.tripId);
-      for (const connection of connections) connection.close(error);
-      return;
-    }
-    const page = toChangesPage(records, this.stamp);
-    const frames = page.events.map(serializeFrame);
-    const joinedUserIds = new Set(records.joinedUserIds);
-    for (const connection of connections) {
-      if (!joinedUserIds.has(connection.caller.userId)) {
-        connection.close(createTripAccessError("not_a_member"));
-      } else if (connection.isReady) {
-        connection.sendFrames(frames);
-      } else {
-        connection.markReady(page.stamp);
-      }
-    }
-    this.stamp = page.stamp;
-    if (page.more) this.isStale = true;
-  }
+  const queue = createBatchQueue<Room>(async queuedRooms => {
+    // The hub discards a room once it is empty, so this also leaves at most one room per trip.
+    const rooms = queuedRooms.filter(room => room.connections.size > 0);
+    while (rooms.length > 0) await refreshRooms(rooms.splice(0, MAX_ROOMS_PER_READ));
+  });
+  return queue;
 }

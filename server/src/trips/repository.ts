@@ -1,5 +1,5 @@
 import type { TripFields } from "@trailmuster/contract/trips";
-import { and, eq, ne, not, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, ne, not, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
@@ -21,7 +21,7 @@ const findJoinedTripsQuery = definePreparedQuery(executor => {
     and(eq(memberships.tripId, trips.id), eq(memberships.status, "joined")),
   );
   return executor
-    .select({ trip: trips, memberCount })
+    .select({ ...getTableColumns(trips), memberCount })
     .from(own)
     .innerJoin(trips, eq(trips.id, own.tripId))
     .where(and(eq(own.userId, sql.placeholder("userId")), eq(own.status, "joined")))
@@ -54,7 +54,7 @@ const findTripDetailQuery = definePreparedQuery(executor =>
 export function findJoinedTrips(
   executor: Executor,
   userId: string,
-): Promise<{ trip: TripRow; memberCount: number }[]> {
+): Promise<(TripRow & { memberCount: number })[]> {
   return findJoinedTripsQuery(executor).execute({ userId });
 }
 

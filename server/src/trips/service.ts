@@ -42,7 +42,7 @@ async function requireTrip(executor: Executor, tripId: string): Promise<TripRow>
 
 export async function listTrips({ db }: AppContext, caller: Caller): Promise<TripSummary[]> {
   const rows = await findJoinedTrips(db, caller.userId);
-  return rows.map(({ trip, memberCount }) => toTripSummary(trip, memberCount));
+  return rows.map(row => toTripSummary(row, row.memberCount));
 }
 
 export async function getTripDetail(
