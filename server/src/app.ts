@@ -12,7 +12,7 @@ import { validatorCompiler } from "fastify-type-provider-zod";
 import { apiRouter } from "./api";
 import type { AppContext } from "./core/context";
 import { handleError } from "./core/errors";
-import { acceptEmptyJsonBodies } from "./core/jsonBody";
+import { acceptEmptyBodies } from "./core/jsonBody";
 import { RequestLogController } from "./core/requestLog";
 import { webRouter } from "./web/router";
 
@@ -37,7 +37,7 @@ export function buildApp(context: AppContext, plugins: FastifyPluginAsync[]): Fa
     bodyLimit: BYTE_LIMITS.requestBody,
     frameworkErrors: handleError,
   });
-  acceptEmptyJsonBodies(app);
+  acceptEmptyBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {

@@ -18,8 +18,7 @@ export function toApiError(error: unknown, logger: FastifyBaseLogger): ApiError 
   }
   const status = error instanceof Error && "statusCode" in error ? Number(error.statusCode) : 500;
   if (status === 413) return createLimitError("That request is too large.");
-  if (status >= 400 && status < 500)
-    return new ApiError(status, "invalid_input", UNREADABLE_REQUEST_MESSAGE);
+  if (status >= 400 && status < 500) return createInvalidInputError(UNREADABLE_REQUEST_MESSAGE);
   logger.error({ err: error }, "request failed");
   return new ApiError(500, "server_error", "Something went wrong on our side. Please try again.");
 }

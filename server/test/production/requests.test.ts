@@ -12,12 +12,24 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-test.each([
-  ["PATCH", "/me"],
-  ["DELETE", "/me/avatar"],
-])("%s %s accepts an empty body that is declared as JSON", async (method, path) => {
-  expect((await user.sendRequest(method, path, "")).status).toBe(200);
+test.each(["application/json", "application/x-www-form-urlencoded", "text/plain"])(
+  "an empty body that is declared as %s is accepted",
+  async contentType => {
+    expect((await user.patch("/me", "", { "content-type": contentType })).status).toBe(200);
+  },
+);
+
+test("a DELETE accepts an empty body that is declared as JSON", async () => {
+  expect((await user.sendRequest("DELETE", "/me/avatar", "")).status).toBe(200);
 });
+
+test.each(["application/x-www-form-urlencoded", "text/plain", "not a media type"])(
+  "a body that is declared as %s gets 400",
+  async contentType => {
+    const response = await user.patch("/me", "displayName=Sam", { "content-type": contentType });
+    expect(response).toMatchObject({ status: 400, body: { code: "invalid_input" } });
+  },
+);
 
 test.each(["{", "null", "[]", '{"__proto__": {}}'])("the body %s gets 400", async body => {
   expect(await user.patch("/me", body)).toMatchObject({
