@@ -26,7 +26,8 @@ export const alertSchema = pastAlertSchema.extend({
 export type Alert = z.infer<typeof alertSchema>;
 
 export const pushRegistrationSchema = z.object({
-  token: createRequiredTextSchema("Token", MAX_PUSH_TOKEN_LENGTH),
+  /** Null if the device cannot receive pushes. Alerts then go by e-mail. */
+  token: createRequiredTextSchema("Token", MAX_PUSH_TOKEN_LENGTH).nullable(),
 });
 
 /** A user receives at most one alert per key. */

@@ -56,14 +56,6 @@ export async function deleteAlertsExpiredBefore(executor: Executor, cutoff: stri
   await executor.delete(alerts).where(lt(alerts.expiresAt, cutoff));
 }
 
-export async function updatePushInstallation(
-  tx: Executor,
-  userId: string,
-  pushInstallationId: string,
-): Promise<void> {
-  await tx.update(profiles).set({ pushInstallationId }).where(eq(profiles.id, userId));
-}
-
 /** Turns e-mail alerts off for the recipient of `alertId`. Returns false if there is no such alert. */
 export async function disableEmailAlerts(executor: Executor, alertId: string): Promise<boolean> {
   const recipientIds = executor

@@ -3,12 +3,9 @@ import { idSchema } from "@trailmuster/contract/primitives";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
-import { writeOnce } from "../idempotency/service";
-import {
-  deleteAlertsExpiredBefore,
-  disableEmailAlerts,
-  updatePushInstallation,
-} from "./repository";
+import { updateProfile } from "../profiles/repository";
+import { writeAccount } from "../profiles/writeAccount";
+import { deleteAlertsExpiredBefore, disableEmailAlerts } from "./repository";
 
 // An e-mail's unsubscribe link works for as long as its alert is kept.
 const RETENTION_MS = 365 * DAY_MS;
@@ -16,9 +13,11 @@ const RETENTION_MS = 365 * DAY_MS;
 export function registerPushInstallation(
   context: AppContext,
   caller: Caller,
-  token: string,
+  token: string | null,
 ): Promise<void> {
-  return writeOnce(context, caller, tx => updatePushInstallation(tx, caller.userId, token));
+  return writeAccount(context, caller, ({ tx }) =>
+    updateProfile(tx, caller.userId, { pushInstallationId: token }),
+  );
 }
 
 /** Returns false if `alertId` is malformed, as in a truncated link, or unknown. */

@@ -4,10 +4,16 @@ import type { Profile } from "@trailmuster/contract/profiles";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
-import { writeOnce } from "../idempotency/service";
+import { runTransaction } from "../database/transaction";
 import { announceSessionsEnded } from "../live/sessionChannel";
-import { findOrInsertProfileId, updateProfile } from "../profiles/repository";
+import {
+  findOrInsertProfileId,
+  findProfileByEmail,
+  lockProfile,
+  updateProfile,
+} from "../profiles/repository";
 import { getProfile } from "../profiles/service";
+import { writeAccount } from "../profiles/writeAccount";
 import { verifyCredentials } from "./credentials";
 import { hashPassword } from "./passwords";
 import { deleteOtherSessions, deleteSession } from "./sessionRepository";
@@ -15,26 +21,53 @@ import { createSession } from "./sessions";
 
 const INVALID_CODE_MESSAGE = "That code is wrong or has expired. Check it, or ask for a new one.";
 
-export async function signIn(
+function createInvalidPasswordError(): ApiError {
+  return new ApiError(401, "invalid_password", "That e-mail or password is wrong.");
+}
+
+async function signInWithCode(
   context: AppContext,
   credentials: Credentials,
   network: string,
 ): Promise<Session> {
   if (!(await verifyCredentials(context, credentials, network))) {
-    throw credentials.code
-      ? new ApiError(401, "invalid_code", INVALID_CODE_MESSAGE)
-      : new ApiError(401, "invalid_password", "That e-mail or password is wrong.");
+    throw new ApiError(401, "invalid_code", INVALID_CODE_MESSAGE);
   }
   const createdAt = toInstant(context.clock.now());
   const userId = await findOrInsertProfileId(context.db, credentials.email, createdAt);
-  return {
-    token: await createSession(context, userId),
-    profile: await getProfile(context, userId),
-  };
+  const token = await createSession(context, userId);
+  return { token, profile: await getProfile(context, userId) };
+}
+
+async function signInWithPassword(
+  context: AppContext,
+  credentials: Credentials,
+  network: string,
+): Promise<Session> {
+  const row = await findProfileByEmail(context.db, credentials.email);
+  const isVerified = await verifyCredentials(context, credentials, network);
+  if (!row || !isVerified) throw createInvalidPasswordError();
+  const token = await runTransaction(context.db, async tx => {
+    // A password change during the verification has ended the other sessions, but not this one.
+    const lockedRow = await lockProfile(tx, row.id);
+    if (lockedRow?.passwordHash !== row.passwordHash) throw createInvalidPasswordError();
+    return createSession({ db: tx, clock: context.clock }, row.id);
+  });
+  return { token, profile: await getProfile(context, row.id) };
+}
+
+export function signIn(
+  context: AppContext,
+  credentials: Credentials,
+  network: string,
+): Promise<Session> {
+  return credentials.code
+    ? signInWithCode(context, credentials, network)
+    : signInWithPassword(context, credentials, network);
 }
 
 export function signOut(context: AppContext, caller: Caller): Promise<void> {
-  return writeOnce(context, caller, async tx => {
+  return writeAccount(context, caller, async ({ tx }) => {
     await updateProfile(tx, caller.userId, { pushInstallationId: null });
     await deleteSession(tx, caller.tokenHash);
     await announceSessionsEnded(tx, caller.userId);
@@ -52,7 +85,7 @@ export async function setPassword(
     !hasPassword ||
     (await verifyCredentials(context, { email, code, password: currentPassword }, network));
   const passwordHash = await hashPassword(password);
-  await writeOnce(context, caller, async tx => {
+  await writeAccount(context, caller, async ({ tx }) => {
     // Checked after the idempotency key, because a repeat carries credentials that are now spent.
     // The status is 403, because the app ends its session on a 401.
     if (!isAuthorized) {

@@ -5,6 +5,7 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { hashText } from "../core/hash";
 import { toInstant } from "../database/columns";
+import type { Executor } from "../database/connection";
 import {
   deleteSessionsUsedBefore,
   findSession,
@@ -17,12 +18,15 @@ const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 const LAST_USE_RESOLUTION_MS = HOUR_MS;
 
 /** Returns the new session's token: unpadded base64url, so it is also a valid subprotocol name. */
-export async function createSession(context: AppContext, userId: string): Promise<string> {
+export async function createSession(
+  { db, clock }: { db: Executor; clock: AppContext["clock"] },
+  userId: string,
+): Promise<string> {
   const token = randomBytes(32).toString("base64url");
-  await insertSession(context.db, {
+  await insertSession(db, {
     tokenHash: hashText(token),
     userId,
-    lastUsedAt: toInstant(context.clock.now()),
+    lastUsedAt: toInstant(clock.now()),
   });
   return token;
 }

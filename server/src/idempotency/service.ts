@@ -4,7 +4,6 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
-import { runTransaction } from "../database/transaction";
 import { deleteKeysCreatedBefore, insertOrFindKey } from "./repository";
 
 // Twice the session timeout: a device may replay its outbox after months without a connection.
@@ -34,18 +33,6 @@ export async function registerRequest(
     );
   }
   return { isRepeat: true, recordIds: firstRequest.recordIds };
-}
-
-/** Runs a write that changes no trip, at most once per idempotency key. */
-export function writeOnce(
-  context: AppContext,
-  caller: Caller,
-  apply: (tx: Executor) => Promise<void>,
-): Promise<void> {
-  return runTransaction(context.db, async tx => {
-    const { isRepeat } = await registerRequest(context, tx, caller);
-    if (!isRepeat) await apply(tx);
-  });
 }
 
 export async function deleteExpiredIdempotencyKeys({ db, clock }: AppContext): Promise<void> {

@@ -2,7 +2,6 @@ import { findSentMessageIds, markMessagesDeleted } from "../chat/repository";
 import { findInvitesNaming, updateInvite } from "../invites/repository";
 import type { LockedTrip, TripTransaction } from "../live/tripTransaction";
 import { replaceTripWithTombstone } from "../trips/repository";
-import { lockAccount } from "./admission";
 import type { MembershipRow } from "./models";
 import {
   findMembership,
@@ -12,7 +11,7 @@ import {
 } from "./repository";
 import { endMembership, replaceOrganizer } from "./service";
 
-/** Includes the trips that the user has left, whose chat still shows their name. */
+/** Requires `lockAccount`. Includes trips that the user has left, whose chat shows their name. */
 async function lockUserTrips(
   { tx, lockTrip }: TripTransaction,
   userId: string,
@@ -30,7 +29,6 @@ export async function restampMemberships(
   transaction: TripTransaction,
   userId: string,
 ): Promise<void> {
-  await lockAccount(transaction.tx, userId);
   for (const trip of await lockUserTrips(transaction, userId)) {
     await updateMembership(trip, userId, {});
   }
@@ -59,8 +57,8 @@ async function eraseMember(
 export async function removeUserFromTrips(
   transaction: TripTransaction,
   userId: string,
+  displayName: string,
 ): Promise<void> {
-  const { displayName } = await lockAccount(transaction.tx, userId);
   for (const trip of await lockUserTrips(transaction, userId)) {
     // Read under the trip's lock, because a transfer may have changed the role.
     const membership = await findMembership(trip.tx, trip.tripId, userId);

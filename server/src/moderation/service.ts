@@ -14,12 +14,12 @@ import type { AppContext } from "../core/context";
 import { consumeLimit, type RateLimit, refundLimit } from "../core/rateLimit";
 import { getSupportEmail } from "../core/settings";
 import { toInstant } from "../database/columns";
-import { writeOnce } from "../idempotency/service";
 import { requireTripAccess } from "../live/access";
 import { renderMail } from "../mail/layout";
 import type { Mail } from "../mail/mailer";
 import { findProfile } from "../profiles/repository";
 import { getProfile } from "../profiles/service";
+import { writeAccount } from "../profiles/writeAccount";
 import { deleteBlock, hasReport, hasSharedTrip, insertBlock, insertReport } from "./repository";
 
 const REPORTS_PER_USER: RateLimit = {
@@ -73,7 +73,7 @@ export async function reportMessage(
     await refundLimit(context, REPORTS_PER_USER, caller.userId);
     throw new ApiError(503, "mail_unavailable", "We couldn't send your report. Please try again.");
   }
-  await writeOnce(context, caller, tx => insertReport(tx, row));
+  await writeAccount(context, caller, ({ tx }) => insertReport(tx, row));
 }
 
 export async function blockUser(
@@ -83,7 +83,7 @@ export async function blockUser(
 ): Promise<Profile> {
   const { userId } = caller;
   if (blockedUserId === userId) throw createInvalidInputError("You can't block yourself.");
-  await writeOnce(context, caller, async tx => {
+  await writeAccount(context, caller, async ({ tx }) => {
     // The answer holds the blocked user's name, which a stranger must not learn from an id.
     const isKnown =
       (await hasSharedTrip(tx, userId, blockedUserId)) && (await findProfile(tx, blockedUserId));
@@ -99,6 +99,6 @@ export async function unblockUser(
   blockedUserId: string,
 ): Promise<Profile> {
   const { userId } = caller;
-  await writeOnce(context, caller, tx => deleteBlock(tx, { userId, blockedUserId }));
+  await writeAccount(context, caller, ({ tx }) => deleteBlock(tx, { userId, blockedUserId }));
   return getProfile(context, userId);
 }

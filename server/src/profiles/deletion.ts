@@ -6,14 +6,14 @@ import { deleteUserKeys } from "../idempotency/repository";
 import { announceSessionsEnded } from "../live/sessionChannel";
 import { runTripTransaction } from "../live/tripTransaction";
 import { removeUserFromTrips } from "../members/accountChanges";
-import { deleteProfile, lockProfile } from "./repository";
+import { deleteProfile } from "./repository";
+import { lockAccount } from "./writeAccount";
 
 export function deleteAccount(context: AppContext, userId: string): Promise<void> {
   return runTripTransaction(context, async transaction => {
     const { tx } = transaction;
-    const profile = await lockProfile(tx, userId);
-    if (!profile) return;
-    await removeUserFromTrips(transaction, userId);
+    const profile = await lockAccount(tx, userId);
+    await removeUserFromTrips(transaction, userId, profile.displayName);
     await deleteUserKeys(tx, userId);
     await deleteAddressCode(tx, hashText(profile.email));
     await deleteRateLimits(tx, [userId, profile.email]);

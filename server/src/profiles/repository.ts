@@ -27,8 +27,13 @@ export async function findProfileByEmail(
   return row;
 }
 
+/** This lock mode lets other transactions insert rows that reference the profile. */
 export async function lockProfile(tx: Executor, userId: string): Promise<ProfileRow | undefined> {
-  const [row] = await tx.select().from(profiles).where(eq(profiles.id, userId)).for("update");
+  const [row] = await tx
+    .select()
+    .from(profiles)
+    .where(eq(profiles.id, userId))
+    .for("no key update");
   return row;
 }
 

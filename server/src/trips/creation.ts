@@ -9,8 +9,9 @@ import { requireTripAccess } from "../live/access";
 import { isTripDeleted } from "../live/repository";
 import { runTripTransaction, type TripTransaction } from "../live/tripTransaction";
 import type { Stamped } from "../live/writeTrip";
-import { assertBelowTripLimit, lockAccount } from "../members/admission";
+import { assertBelowTripLimit } from "../members/admission";
 import { saveMembership } from "../members/repository";
+import { lockAccount } from "../profiles/writeAccount";
 import { type TripRow, toTrip } from "./models";
 import { findTrip, insertTrip } from "./repository";
 

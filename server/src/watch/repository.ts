@@ -1,7 +1,6 @@
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
-import { profiles } from "../profiles/models";
 import { type WatchItemRow, watchItems } from "./models";
 
 export type WatchKey = Pick<WatchItemRow, "userId" | "permitId">;
@@ -28,15 +27,6 @@ export async function findWatchRow(
 ): Promise<WatchItemRow | undefined> {
   const [row] = await executor.select().from(watchItems).where(matchKey(key));
   return row;
-}
-
-/** Serializes a user's inserts, so that simultaneous requests cannot exceed the limit. */
-export async function lockWatchlist(tx: Executor, userId: string): Promise<void> {
-  await tx
-    .select({ id: profiles.id })
-    .from(profiles)
-    .where(eq(profiles.id, userId))
-    .for("no key update");
 }
 
 export async function insertWatchRow(

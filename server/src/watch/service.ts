@@ -5,16 +5,15 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
-import { writeOnce } from "../idempotency/service";
 import { findPermits } from "../permits/repository";
 import { requirePermit } from "../permits/service";
+import { writeAccount } from "../profiles/writeAccount";
 import type { WatchItemRow } from "./models";
 import {
   deleteWatchRow,
   findWatchRow,
   findWatchRows,
   insertWatchRow,
-  lockWatchlist,
   updateWatchNotify,
   type WatchKey,
 } from "./repository";
@@ -52,8 +51,7 @@ export async function watchPermit(
 ): Promise<WatchItem | undefined> {
   const permit = await requirePermit(context, permitId);
   const key = { userId: caller.userId, permitId: permit.id };
-  await writeOnce(context, caller, async tx => {
-    await lockWatchlist(tx, caller.userId);
+  await writeAccount(context, caller, async ({ tx }) => {
     const rows = await findWatchRows(tx, caller.userId);
     if (rows.some(row => row.permitId === permit.id)) return;
     if (rows.length >= COUNT_LIMITS.watchesPerUser) {
@@ -74,7 +72,7 @@ export async function setWatchNotify(
   notify: boolean,
 ): Promise<WatchItem | undefined> {
   const key = { userId: caller.userId, permitId };
-  await writeOnce(context, caller, async tx => {
+  await writeAccount(context, caller, async ({ tx }) => {
     const isWatched = await updateWatchNotify(tx, key, notify);
     if (!isWatched) throw createNotFoundError("That permit is no longer on your watchlist.");
   });
@@ -86,5 +84,7 @@ export function unwatchPermit(
   caller: Caller,
   permitId: string,
 ): Promise<void> {
-  return writeOnce(context, caller, tx => deleteWatchRow(tx, { userId: caller.userId, permitId }));
+  return writeAccount(context, caller, ({ tx }) =>
+    deleteWatchRow(tx, { userId: caller.userId, permitId }),
+  );
 }

@@ -61,6 +61,15 @@ describe("channel", () => {
     expect(findMailsTo(server, watcher)).toHaveLength(1);
   });
 
+  test("a user whose device then registers a null token gets an e-mail", async () => {
+    await watcher.put("/me/push", { token: "installation-1" });
+    await watcher.put("/me/push", { token: null });
+
+    await runAlertJob(server.context);
+
+    expect(findMailsTo(server, watcher)).toHaveLength(1);
+  });
+
   test("with e-mail alerts off, the alert is only listed", async () => {
     await watcher.patch("/me", { emailAlerts: false });
 

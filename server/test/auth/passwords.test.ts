@@ -1,5 +1,7 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
-import { findProfile } from "../../src/profiles/repository";
+import { hashPassword } from "../../src/auth/passwords";
+import { deleteProfile, findProfile, updateProfile } from "../../src/profiles/repository";
+import { sendDuringWrite } from "../support/lockContention";
 import { createEmailAddress, requestCode, signInByCode } from "../support/signIn";
 import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
 
@@ -51,6 +53,31 @@ test("a wrong password, an unset password and an unknown address get the same 40
   const expected = { status: 401, body: unsetResponse.body };
   expect(await signIn(NEW_PASSWORD)).toMatchObject(expected);
   expect(await signIn(PASSWORD, createEmailAddress())).toMatchObject(expected);
+});
+
+describe("a password sign-in in progress gets 401", () => {
+  beforeEach(async () => {
+    await user.put("/me/password", { password: PASSWORD });
+  });
+
+  test("if the password is changed", async () => {
+    const passwordHash = await hashPassword(NEW_PASSWORD);
+    const response = await sendDuringWrite(
+      server,
+      tx => updateProfile(tx, user.id, { passwordHash }),
+      () => signIn(PASSWORD),
+    );
+    expect(response.status).toBe(401);
+  });
+
+  test("if the account is deleted", async () => {
+    const response = await sendDuringWrite(
+      server,
+      tx => deleteProfile(tx, user.id),
+      () => signIn(PASSWORD),
+    );
+    expect(response.status).toBe(401);
+  });
 });
 
 describe("changing a password", () => {

@@ -2,7 +2,10 @@ import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { runAlertJob } from "../../src/alerts/job";
 import { hashText } from "../../src/core/hash";
-import { createInvite, createTrip, joinTrip, postOrFail } from "../support/crew";
+import { deleteProfile } from "../../src/profiles/repository";
+import { WHITNEY_ID } from "../support/alerts";
+import { createInvite, createTrip, joinTrip, postOrFail, TRIP_FIELDS } from "../support/crew";
+import { sendDuringWrite } from "../support/lockContention";
 import { createPhoto, uploadAvatar } from "../support/photos";
 import { requestCode, signInByCode } from "../support/signIn";
 import { connectSocket } from "../support/socketClient";
@@ -131,6 +134,20 @@ test("two members can delete their accounts concurrently", async () => {
   await member.put(`/me/blocks/${organizer.id}`);
   const responses = await Promise.all([organizer.delete("/me"), member.delete("/me")]);
   expect(responses.map(({ status }) => status)).toEqual([204, 204]);
+});
+
+test.each([
+  ["POST", "/trips", TRIP_FIELDS],
+  ["POST", "/watch", { permitId: WHITNEY_ID }],
+  ["PUT", "/me/push", { token: "installation-1" }],
+])("%s %s gets 401 during the account's deletion", async (method, path, body) => {
+  const user = await server.createUser();
+  const response = await sendDuringWrite(
+    server,
+    tx => deleteProfile(tx, user.id),
+    () => user.sendRequest(method, path, body),
+  );
+  expect(response.status).toBe(401);
 });
 
 test("the address of a deleted account signs in to a new, empty one", async () => {

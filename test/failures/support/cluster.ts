@@ -7,7 +7,6 @@ import { pino } from "pino";
 import { runMaintenanceQuery } from "../../../dev/server/localDatabase";
 import { startPermitProvider } from "../../../dev/server/permitProvider/server";
 import { createSession } from "../../../server/src/auth/sessions";
-import type { AppContext } from "../../../server/src/core/context";
 import { connectDatabase } from "../../../server/src/database/connection";
 import { findOrInsertProfileId } from "../../../server/src/profiles/repository";
 import { createEmailAddress } from "../../../server/test/support/signIn";
@@ -74,7 +73,7 @@ export async function startCluster() {
         createEmailAddress(),
         new Date().toISOString(),
       );
-      return createSession({ db, clock: Date } as AppContext, userId);
+      return createSession({ db, clock: Date }, userId);
     },
     async dropDatabaseConnections() {
       await runMaintenanceQuery(
