@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
 import { createTrip } from "@trailmuster/server/test/support/crew";
 import { expect, test } from "./support/fixtures";
-import { goOffline } from "./support/offline";
+import { waitForServiceWorker } from "./support/offline";
 
 const SEARCH_PAGE = { path: "/app/permits" };
 
@@ -59,7 +59,8 @@ test("check 10: offline, saved results show with an Updated time", async ({ serv
   const page = await openApp(await server.createUser(), SEARCH_PAGE);
   await expect(page.getByText("25 permits")).toBeVisible();
 
-  await goOffline(page, "Mt. Whitney");
+  await waitForServiceWorker(page);
+  await page.context().setOffline(true);
   await page.clock.setSystemTime(Date.now() + 3 * HOUR_MS);
   await page.reload();
   await expect(page.getByText("25 permits · Updated 3 hours ago")).toBeVisible();

@@ -1,6 +1,6 @@
 import { buildSearchText } from "@trailmuster/contract/permitSearch";
 import type { Permit } from "@trailmuster/contract/permits";
-import { and, eq, gte, notInArray, sql } from "drizzle-orm";
+import { and, eq, gte, not, notInArray, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
 import {
@@ -38,12 +38,13 @@ const findSearchMatchesQuery = definePreparedQuery(executor => {
   const isWordPrefix = sql`strpos(${permits.searchText}, ' ' || term) > 0`;
   const termScore = sql`greatest((${isWordPrefix})::int, strict_word_similarity(term, ${permits.searchText}))`;
   const score = sql<number>`(select coalesce(min(${termScore}), 1) from ${terms})`;
+  // Only a view refetches `inactive`, so a permit that stayed hidden could never become active.
+  const isRecentlyInactive = sql`(${permits.inactive}
+    and ${permits.fetchedAt} - ${permits.contentFetchedAt} < interval '1 day')`;
   return executor
     .select({ id: permits.id, score })
     .from(permits)
-    .where(
-      and(eq(permits.listed, true), eq(permits.inactive, false), gte(score, MIN_WORD_SIMILARITY)),
-    )
+    .where(and(eq(permits.listed, true), not(isRecentlyInactive), gte(score, MIN_WORD_SIMILARITY)))
     .prepare("find_permit_search_matches");
 });
 

@@ -113,6 +113,14 @@ describe("detail", () => {
     expect((await user.get("/permits/100")).body.retired).toBe(true);
     expect((await user.get("/permits?q=granite")).body.items).toEqual([]);
   });
+
+  test("lists an inactive permit again if the catalogue still has it a day later", async () => {
+    const { provider, clock, user } = await startStubbedServer();
+    provider.responses[CONTENT_PATH] = 404;
+    await user.get("/permits/100");
+    clock.advance(DAY_MS);
+    expect((await user.get("/permits?q=granite")).body.items).toHaveLength(1);
+  });
 });
 
 describe("provider requests", () => {
