@@ -31,9 +31,7 @@ export async function startServer(
   services: ServerServices,
   plugins: FastifyPluginAsync[] = [],
 ): Promise<RunningServer> {
-  const context = await openContext(services).catch(cause => {
-    throw new Error("Cannot open the database at DATABASE_URL", { cause });
-  });
+  const context = await openContext(services);
   const app = buildApp(context, plugins);
   await app.ready();
   const { HOST: host, PORT: port } = services.settings;

@@ -64,15 +64,19 @@ async function queueDueAlerts(context: AppContext): Promise<void> {
 }
 
 /** Refetches the lottery feed and queues the alerts that are due. Runs never overlap. */
-export function checkLotteries(context: AppContext): Promise<void> {
-  return withAdvisoryLock(context.settings.DATABASE_URL, "trailmuster_alerts", async () => {
+export function checkLotteries(context: AppContext, signal?: AbortSignal): Promise<void> {
+  async function refetchAndQueue(): Promise<void> {
     try {
-      await refetchLotteryFeedWithRetries(context);
+      await refetchLotteryFeedWithRetries(context, signal);
     } catch (error) {
+      // An aborted run fails, so that another server process repeats it.
+      signal?.throwIfAborted();
       context.logger.warn({ err: error }, "lottery feed unavailable, using the saved windows");
     }
     await queueDueAlerts(context);
-  });
+  }
+  const { DATABASE_URL } = context.settings;
+  return withAdvisoryLock(DATABASE_URL, "trailmuster_alerts", refetchAndQueue, signal);
 }
 
 /** Runs the hourly job to completion in this process, delivery included. */

@@ -29,7 +29,9 @@ export interface AppContext extends ServerServices {
 }
 
 export async function openContext(services: ServerServices): Promise<AppContext> {
-  await migrateDatabase(services.settings.DATABASE_URL);
+  await migrateDatabase(services.settings.DATABASE_URL).catch(cause => {
+    throw new Error("Cannot open the database at DATABASE_URL", { cause });
+  });
   const db = connectDatabase(services.settings.DATABASE_URL, services.logger);
   return {
     ...services,

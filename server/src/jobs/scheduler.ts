@@ -18,27 +18,24 @@ function createWorkerLogger(logger: Logger): WorkerLogger {
 }
 
 /** A failed job's message is stored and logged unredacted, and a query error quotes its values. */
-async function runTask(
-  context: AppContext,
-  task: (context: AppContext) => Promise<void>,
-): Promise<void> {
+async function runTask(logger: Logger, task: () => Promise<void>): Promise<void> {
   try {
-    await task(context);
+    await task();
   } catch (error) {
-    context.logger.error({ err: error }, "job failed");
+    logger.error({ err: error }, "job failed");
     throw new Error('see the preceding "job failed" log entry');
   }
 }
 
-function buildRunnerOptions(context: AppContext): RunnerOptions {
+function buildRunnerOptions(context: AppContext, signal: AbortSignal): RunnerOptions {
   return {
     pgPool: context.db.$client,
     logger: createWorkerLogger(context.logger),
     noHandleSignals: true,
     crontab: CRONTAB,
     taskList: {
-      checkLotteries: () => runTask(context, checkLotteries),
-      deleteExpiredRows: () => runTask(context, deleteExpiredRows),
+      checkLotteries: () => runTask(context.logger, () => checkLotteries(context, signal)),
+      deleteExpiredRows: () => runTask(context.logger, () => deleteExpiredRows(context)),
     },
     // Without batching, a database outage at the end of a job is an unhandled rejection, which
     // ends the process. With it, only the runner stops.
@@ -51,7 +48,7 @@ function buildRunnerOptions(context: AppContext): RunnerOptions {
  * Returns when `signal` aborts, or when the runner stops after losing the database.
  */
 export async function runScheduler(context: AppContext, signal: AbortSignal): Promise<void> {
-  const runner = await run(buildRunnerOptions(context));
+  const runner = await run(buildRunnerOptions(context, signal));
   let isRunning = true;
   runner.events.once("stop", () => {
     isRunning = false;

@@ -1,11 +1,13 @@
+import { once } from "node:events";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import { pino } from "pino";
-import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { runMaintenanceQuery } from "../../../dev/server/localDatabase";
-import { runAlertJob } from "../../src/alerts/job";
+import { checkLotteries, runAlertJob } from "../../src/alerts/job";
 import { alerts } from "../../src/alerts/models";
 import { deleteExpiredRows } from "../../src/jobs/cleanup";
 import { startJobs } from "../../src/jobs/runner";
+import { PermitSourceError } from "../../src/permits/source";
 import { createWhitneyWatcher, setWhitneyWindows } from "../support/alerts";
 import { startTestServer, type TestServer } from "../support/testServer";
 
@@ -75,6 +77,30 @@ test("the alert is sent after a database outage in the middle of the job", async
   await waitForMail();
 
   expect(server.mailbox.mails).toHaveLength(1);
+});
+
+describe("while the provider does not answer a running job", () => {
+  beforeEach(async () => {
+    const { permitSource } = server.context;
+    vi.spyOn(permitSource, "fetchLotteryFeed").mockImplementation(async signal => {
+      await once(signal, "abort");
+      throw new PermitSourceError("no response");
+    });
+    await startRunner();
+    await vi.waitFor(() => expect(permitSource.fetchLotteryFeed).toHaveBeenCalled(), {
+      timeout: 20_000,
+    });
+  });
+
+  test("stopping makes no further attempt", async () => {
+    await stopRunners();
+
+    expect(server.context.permitSource.fetchLotteryFeed).toHaveBeenCalledTimes(1);
+  });
+
+  test("a second run stops waiting for it when aborted", async () => {
+    await expect(checkLotteries(server.context, AbortSignal.abort())).rejects.toThrow("aborted");
+  });
 });
 
 test("the daily cleanup deletes an alert a year after it expires", async () => {
