@@ -1,11 +1,21 @@
+import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { createLimitError } from "@trailmuster/contract/errors";
 import { GEAR_LIST_SIZE_MESSAGE, gearListQuerySchema } from "@trailmuster/contract/gearLists";
 import { BYTE_LIMITS } from "@trailmuster/contract/limits";
 import { errorCodes } from "fastify";
+import { consumeLimit, type RateLimit } from "../core/rateLimit";
 import type { Router } from "../core/router";
 import { previewGearList } from "./service";
 
-export const gearListsRouter: Router = async app => {
+// Parsing is synchronous, and the worst 1 MiB file blocks the event loop for about half a second.
+const PREVIEWS_PER_USER: RateLimit = {
+  name: "gear_list_previews_per_user",
+  maxCount: 60,
+  windowMs: 10 * MINUTE_MS,
+  message: "You have opened a lot of lists.",
+};
+
+export const gearListsRouter: Router = async (app, { context }) => {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
   app.setErrorHandler(error => {
@@ -16,7 +26,9 @@ export const gearListsRouter: Router = async app => {
   app.post(
     "/gear-lists/preview",
     { bodyLimit: BYTE_LIMITS.gearListFile, schema: { querystring: gearListQuerySchema } },
-    async ({ body, query }) =>
-      previewGearList(Buffer.isBuffer(body) ? body : Buffer.of(), query.unit),
+    async ({ caller, body, query }) => {
+      await consumeLimit(context, PREVIEWS_PER_USER, caller.userId);
+      return previewGearList(Buffer.isBuffer(body) ? body : Buffer.of(), query.unit);
+    },
   );
 };
