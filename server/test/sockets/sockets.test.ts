@@ -4,6 +4,7 @@ import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { createSession } from "../../src/auth/sessions";
 import { sendMessage } from "../../src/chat/service";
 import { EVENTS_PER_PAGE } from "../../src/live/changesRepository";
+import { MAX_ROOMS_PER_READ } from "../../src/sockets/room";
 import { createTrip, joinTrip, postOrFail } from "../support/crew";
 import { connectSocket, openSocket } from "../support/socketClient";
 import { startTestServer, type TestServer } from "../support/testServer";
@@ -147,6 +148,22 @@ describe("events", () => {
     await postOrFail(organizer, `${tripPath}/messages`, { text: "This trip" });
 
     expect((await client.waitForFrame("message.new")).message.text).toBe("This trip");
+  });
+
+  test("follow each trip's own stamp when one write changes more trips than a read holds", async () => {
+    const user = await server.createUser();
+    const clients = [];
+    while (clients.length <= MAX_ROOMS_PER_READ) {
+      clients.push(await connectSocket(server.url, user.token, (await createTrip(user)).id));
+    }
+
+    await user.patch("/me", { displayName: "Maya R." });
+
+    for (const client of clients) {
+      await client.waitForFrame("member.changed");
+      const [ready, ...events] = client.frames;
+      expect(events).toMatchObject([{ previous: ready.stamp, member: { displayName: "Maya R." } }]);
+    }
   });
 
   test("arrive through the periodic check when their NOTIFY was never sent", async () => {
