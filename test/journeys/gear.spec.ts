@@ -1,3 +1,4 @@
+import { MINUTE_MS, SECOND_MS } from "@trailmuster/contract/durations";
 import { createGearTrip, type GearTrip } from "@trailmuster/server/test/gear/gearTrip";
 import { expect, test } from "./support/fixtures";
 import { chooseItemAction, getGearRow } from "./support/gearPages";
@@ -53,6 +54,24 @@ test("an item added to a long, filtered list is scrolled into view", async ({ op
   await page.getByRole("button", { name: "Add", exact: true }).click();
 
   await expect(getGearRow(page, "Mallet")).toBeInViewport();
+});
+
+test("a list that shrinks while its rows are being measured throws no error", async ({
+  openApp,
+}) => {
+  for (const name of ["Tent", "Tarp", "Rope"]) await trip.addItem({ name });
+  await trip.claimItem(trip.maya, (await trip.addItem({ name: "Stove" })).id);
+  const page = await openApp(trip.maya, { path });
+  await expect(getGearRow(page, "Stove")).toBeVisible();
+
+  // Resizing a row starts the timer of its measurement, which the paused clock holds.
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+  await getGearRow(page, "Stove").evaluate(row => row.style.setProperty("height", "100px"));
+  await page.getByRole("radio", { name: "Mine" }).click();
+  await expect(getGearRow(page, "Tent")).toBeHidden();
+  await page.clock.runFor(SECOND_MS);
+
+  await expect(getGearRow(page, "Stove")).toBeVisible();
 });
 
 test("the Tab key visits the rows of a long list in order", async ({ openApp }) => {

@@ -32,7 +32,7 @@ interface ListCellProps extends ViewProps {
  * FlashList's `CellRendererComponent`. Recycling leaves cells in any DOM order, which the Tab key
  * and screen readers follow, so this restores the displayed order.
  */
-export function ListCell({ index, ref, ...props }: ListCellProps): ReactNode {
+export function ListCell({ index, ref, onLayout, ...props }: ListCellProps): ReactNode {
   const cellRef = useRef<View & HTMLElement>(null);
   useImperativeHandle<View | null, View | null>(ref, () => cellRef.current, []);
   useLayoutEffect(() => {
@@ -41,5 +41,13 @@ export function ListCell({ index, ref, ...props }: ListCellProps): ReactNode {
     // Deferred until every cell of this commit has its index.
     if (container) queueMicrotask(() => sortCells(container));
   }, [index]);
-  return <View {...props} ref={cellRef} />;
+
+  // react-native-web calls `onLayout` from a timer. If the cell was recycled meanwhile, its earlier
+  // handler reads an index that the list may no longer have, and throws.
+  const onLayoutRef = useRef(onLayout);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+  }, [onLayout]);
+
+  return <View {...props} ref={cellRef} onLayout={event => onLayoutRef.current?.(event)} />;
 }
