@@ -1,40 +1,41 @@
 import { randomUUID } from "node:crypto";
 import { createIdConflictError } from "@trailmuster/contract/errors";
-import type { NewTrip, Trip } from "@trailmuster/contract/trips";
+import type { NewTrip, TripSummary } from "@trailmuster/contract/trips";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import { registerRequest } from "../idempotency/service";
-import { requireTripAccess } from "../live/access";
+import { buildAccessError } from "../live/access";
 import { isTripDeleted } from "../live/repository";
 import { runTripTransaction, type TripTransaction } from "../live/tripTransaction";
-import type { Stamped } from "../live/writeTrip";
 import { assertBelowTripLimit } from "../members/admission";
 import { saveMembership } from "../members/repository";
 import { lockAccount } from "../profiles/writeAccount";
 import { type TripRow, toTrip } from "./models";
 import { findTrip, insertTrip } from "./repository";
+import { loadTripSummary } from "./service";
 
 /** Returns the answer to a repeated request, or undefined if `row.id` has never been used. */
 async function findEarlierResult(
-  { tx }: TripTransaction,
+  { tx, lockTripAsMember }: TripTransaction,
   row: TripRow,
-): Promise<Stamped<Trip> | undefined> {
+): Promise<TripSummary | undefined> {
   const existingRow = await findTrip(tx, row.id);
   if (existingRow) {
     if (existingRow.createdBy !== row.createdBy) throw createIdConflictError();
-    await requireTripAccess(tx, row.id, row.createdBy);
-    return { result: toTrip(existingRow), stamp: existingRow.latestStamp };
+    const trip = await lockTripAsMember(row.id, row.createdBy);
+    if (!trip) throw await buildAccessError(tx, row.id);
+    return loadTripSummary(trip);
   }
   // A deleted trip keeps no content, so the answer echoes the request.
   const isDeleted = await isTripDeleted(tx, row.id);
-  return isDeleted ? { result: { ...toTrip(row), deleted: true }, stamp: 0 } : undefined;
+  return isDeleted ? { ...toTrip(row), deleted: true, memberCount: 0, stamp: 0 } : undefined;
 }
 
 async function insertTripWithOrganizer(
   { tx, lockTrip }: TripTransaction,
   row: TripRow,
-): Promise<Stamped<Trip>> {
+): Promise<TripSummary> {
   const isInserted = await insertTrip(tx, row);
   const trip = isInserted && (await lockTrip(row.id));
   if (!trip) throw createIdConflictError();
@@ -43,14 +44,14 @@ async function insertTripWithOrganizer(
     status: "joined",
     joinedAt: toInstant(row.createdStamp),
   });
-  return { result: toTrip(row), stamp: trip.getLatestStamp() };
+  return loadTripSummary(trip);
 }
 
 export function createTrip(
   context: AppContext,
   caller: Caller,
   { id: requestedId = randomUUID(), ...fields }: NewTrip,
-): Promise<Stamped<Trip>> {
+): Promise<TripSummary> {
   return runTripTransaction(context, async transaction => {
     const { tx } = transaction;
     await lockAccount(tx, caller.userId);

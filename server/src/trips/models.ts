@@ -1,4 +1,4 @@
-import { TRIP_TYPES, type Trip } from "@trailmuster/contract/trips";
+import { TRIP_TYPES, type Trip, type TripSummary } from "@trailmuster/contract/trips";
 import { date, doublePrecision, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { stamp, toInstant } from "../database/columns";
 
@@ -49,4 +49,8 @@ export function toTrip(row: TripRow): Trip {
     updatedAt: toInstant(row.stamp),
     deleted: false,
   };
+}
+
+export function toTripSummary(row: TripRow, memberCount: number): TripSummary {
+  return Object.assign(toTrip(row), { memberCount, stamp: row.latestStamp });
 }

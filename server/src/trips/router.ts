@@ -7,9 +7,10 @@ import { deleteTrip, editTrip, getTripDetail, listTrips } from "./service";
 export const tripsRouter: Router = async (app, { context }) => {
   app.get("/trips", async ({ caller }) => ({ items: await listTrips(context, caller) }));
 
-  app.post("/trips", { schema: { body: newTripSchema } }, async ({ caller, body }, reply) =>
-    sendStamped(reply, 201, await createTrip(context, caller, body)),
-  );
+  app.post("/trips", { schema: { body: newTripSchema } }, async ({ caller, body }, reply) => {
+    const trip = await createTrip(context, caller, body);
+    return sendStamped(reply, 201, { result: trip, stamp: trip.stamp });
+  });
 
   app.get("/trips/:tripId", { schema: { params: tripParamsSchema } }, ({ caller, params }) =>
     getTripDetail(context, caller, params.tripId),

@@ -3,20 +3,17 @@ import { getInviteStatus } from "@trailmuster/contract/invites";
 import type { Member } from "@trailmuster/contract/members";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
-import {
-  type Trip,
-  type TripPatch,
-  type TripSummary,
-  tripFieldsSchema,
-} from "@trailmuster/contract/trips";
+import { type TripPatch, type TripSummary, tripFieldsSchema } from "@trailmuster/contract/trips";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import type { Executor } from "../database/connection";
 import { assertOrganizer, buildAccessError } from "../live/access";
+import type { LockedTrip } from "../live/tripTransaction";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../live/writeTrip";
 import { toMember } from "../members/models";
+import { countMembers } from "../members/repository";
 import { findPermits } from "../permits/repository";
-import { type TripRow, toTrip } from "./models";
+import { type TripRow, toTripSummary } from "./models";
 import {
   findJoinedTrips,
   findTrip,
@@ -30,14 +27,21 @@ interface TripDetail extends TripSummary {
   permits: (Permit & Pick<TripPermit, "permitId" | "addedBy">)[];
 }
 
-function toTripSummary(row: TripRow, memberCount: number): TripSummary {
-  return Object.assign(toTrip(row), { memberCount, stamp: row.latestStamp });
-}
-
 async function requireTrip(executor: Executor, tripId: string): Promise<TripRow> {
   const row = await findTrip(executor, tripId);
   if (!row) throw createTripAccessError("trip_deleted");
   return row;
+}
+
+export async function loadTripSummary({
+  tx,
+  tripId,
+  getLatestStamp,
+}: LockedTrip): Promise<TripSummary> {
+  const row = await requireTrip(tx, tripId);
+  const memberCount = await countMembers(tx, tripId, "joined");
+  // The row's own `latestStamp` is written at the commit.
+  return toTripSummary({ ...row, latestStamp: getLatestStamp() }, memberCount);
 }
 
 export async function listTrips({ db }: AppContext, caller: Caller): Promise<TripSummary[]> {
@@ -76,7 +80,7 @@ export function editTrip(
   caller: Caller,
   tripId: string,
   patch: TripPatch,
-): Promise<Stamped<Trip>> {
+): Promise<Stamped<TripSummary>> {
   return writeTrip(context, caller, tripId, {
     async apply(write) {
       assertOrganizer(write.actor, "Only the organizer can edit this trip.");
@@ -86,9 +90,9 @@ export function editTrip(
         throw createInvalidInputError(merged.error.issues.map(issue => issue.message).join(" "));
       }
       await updateTrip(write, merged.data);
-      return toTrip({ ...row, ...merged.data, stamp: write.getLatestStamp() });
+      return loadTripSummary(write);
     },
-    replay: async ({ tx }) => toTrip(await requireTrip(tx, tripId)),
+    replay: loadTripSummary,
   });
 }
 

@@ -30,6 +30,14 @@ describe("creating a trip", () => {
     expect(Number(headers.get("trip-stamp"))).toBe((await fetchSnapshot(user, body.id)).stamp);
   });
 
+  test("answers with the record that the list holds", async () => {
+    const user = await server.createUser();
+
+    const trip = await createTrip(user);
+
+    expect((await user.get("/trips")).body.items).toEqual([trip]);
+  });
+
   test("joins the creator as organizer", async () => {
     const user = await server.createUser("Maya");
     const trip = await createTrip(user);
@@ -91,7 +99,13 @@ describe("editing a trip", () => {
       organizerId: member.id,
     });
 
-    expect(body).toEqual({ ...trip, name: "Granite Pass", updatedAt: expect.any(String) });
+    expect(body).toEqual({
+      ...trip,
+      name: "Granite Pass",
+      memberCount: 2,
+      stamp: expect.any(Number),
+      updatedAt: expect.any(String),
+    });
     expect((await member.get(tripPath)).body).toMatchObject(body);
   });
 
