@@ -7,6 +7,7 @@ import {
   postOrFail,
 } from "@trailmuster/server/test/support/crew";
 import type { TestUser } from "@trailmuster/server/test/support/testServer";
+import { readClipboard } from "./support/crewActions";
 import { test as base, expect } from "./support/fixtures";
 import { chooseTripOption, getCrewRow, pressDialogButton } from "./support/tripPages";
 
@@ -75,6 +76,20 @@ test.describe("deleting and leaving", () => {
 
     await expect(page.getByRole("heading", { name: "No trips yet" })).toBeVisible();
     expect((await crew.member.get(`/trips/${crew.trip.id}`)).status).toBe(404);
+  });
+
+  test("a deletion in progress does not offer to be cancelled", async ({ crew, openApp }) => {
+    const page = await openApp(crew.organizer, { path: crew.path, serviceWorkers: "block" });
+    // The request is never answered.
+    await page.route(`/trips/${crew.trip.id}`, () => {});
+    await chooseTripOption(page, "Delete");
+    await pressDialogButton(page, "Delete");
+    const cancelButton = page.getByRole("dialog").getByRole("button", { name: "Cancel" });
+    await expect(cancelButton).toBeDisabled();
+
+    await page.keyboard.press("Escape");
+
+    await expect(cancelButton).toBeVisible();
   });
 
   test("a member who has the trip open is told that it was deleted", async ({ crew, openApp }) => {
@@ -146,9 +161,7 @@ test("without a map key, the pin's coordinates can be copied", async ({ crew, op
   const page = await openApp(crew.member, { path: crew.path });
   await page.getByRole("button", { name: "Copy coordinates" }).click();
 
-  await expect
-    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-    .toBe("47.525, -120.82");
+  await expect.poll(() => readClipboard(page)).toBe("47.525, -120.82");
 });
 
 test("Add to calendar downloads the trip as an .ics file", async ({ crew, openApp }) => {

@@ -27,17 +27,24 @@ export function ConfirmDialog({
   onConfirm,
   onDismiss,
 }: ConfirmDialogProps): ReactNode {
+  // Closing would read as a cancellation, but a request in progress goes on and can still succeed.
+  const isPending = request?.isPending ?? false;
+
+  function dismissUnlessPending(): void {
+    if (!isPending) onDismiss();
+  }
+
   return (
     <Dialog
       title={title}
-      onDismiss={onDismiss}
+      onDismiss={dismissUnlessPending}
       actions={
         <>
-          <Button variant="text" label={cancelLabel} onPress={onDismiss} />
+          <Button variant="text" label={cancelLabel} disabled={isPending} onPress={onDismiss} />
           <Button
             variant={destructive ? "destructive" : "primary"}
             label={confirmLabel}
-            loading={request?.isPending}
+            loading={isPending}
             onPress={onConfirm}
           />
         </>

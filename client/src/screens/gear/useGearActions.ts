@@ -4,7 +4,9 @@ import { useMemo } from "react";
 import { useSync } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
 
-const UNDO_DURATION_MS = 5000;
+const DELETE_HOLD_MS = 5000;
+// A toast's timer starts after its fade-in, and Undo must be gone before the hold ends.
+const UNDO_TOAST_DURATION_MS = DELETE_HOLD_MS - 500;
 
 export interface GearActions {
   /** Resolves to the new items' ids, or null if the change could not be stored. */
@@ -47,12 +49,12 @@ export function useGearActions(tripId: string): GearActions {
       },
       async deleteItem(item) {
         const deletion = { type: "gear.delete", tripId, itemId: item.id } as const;
-        const submission = await submit(deletion, { holdMs: UNDO_DURATION_MS });
+        const submission = await submit(deletion, { holdMs: DELETE_HOLD_MS });
         if (!submission) return;
         showToast({
           message: `Deleted ${item.name}`,
           action: { label: "Undo", onPress: () => cancel(submission.changeId) },
-          durationMs: UNDO_DURATION_MS,
+          durationMs: UNDO_TOAST_DURATION_MS,
         });
       },
     }),
