@@ -41,8 +41,7 @@ async function removeOtherMember(write: TripWrite, userId: string): Promise<void
   assertOrganizer(write.actor, "Only the organizer can remove a member.");
   const membership = await findMembership(write.tx, write.tripId, userId);
   if (!membership) throw createNotFoundError(NOT_A_MEMBER_MESSAGE);
-  if (membership.status === "left") return;
-  await endMembership(write, userId);
+  if (membership.status !== "left") await endMembership(write, userId);
   await updateMembership(write, userId, { removedStamp: write.getLatestStamp() });
 }
 

@@ -97,6 +97,15 @@ describe("returning to a trip", () => {
     expect((await otherUser.post(`/invites/${code}/accept`)).status).toBe(200);
   });
 
+  test("leaving just before the removal does not keep an earlier code usable", async () => {
+    const { organizer, member, trip, tripPath } = await createCrew(server);
+    const { code } = await createInvite(organizer, trip.id);
+    await member.delete(`${tripPath}/members/${member.id}`);
+    await organizer.delete(`${tripPath}/members/${member.id}`);
+
+    expect((await member.post(`/invites/${code}/accept`)).body.code).toBe("invite_revoked");
+  });
+
   test("a code made after the removal admits them", async () => {
     const { organizer, member, trip, tripPath } = await createCrew(server);
     await organizer.delete(`${tripPath}/members/${member.id}`);
