@@ -25,7 +25,7 @@ export const ledgerSchema = z.object({
   shown: z.array(pastAlertSchema),
   scheduled: z.array(pastAlertSchema.extend({ dueAt: z.string() })),
 });
-export type Ledger = z.infer<typeof ledgerSchema>;
+type Ledger = z.infer<typeof ledgerSchema>;
 
 export const EMPTY_LEDGER: Ledger = { hasSeenServerAlerts: false, shown: [], scheduled: [] };
 

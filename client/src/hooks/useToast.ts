@@ -1,6 +1,6 @@
 import { atom, useSetAtom } from "jotai";
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
   durationMs?: number;

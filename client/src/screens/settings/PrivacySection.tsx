@@ -14,11 +14,11 @@ import { formatCount } from "@/core/pluralize";
 import { useApi } from "@/hooks/useApi";
 import { useOpenPrivacyPage } from "@/hooks/useOpenPrivacyPage";
 import { useProfile } from "@/hooks/useSession";
+import { useShareFile } from "@/hooks/useShareFile";
 import { useTheme } from "@/hooks/useTheme";
 import { useToast } from "@/hooks/useToast";
 import { fetchDataExport } from "@/services/account";
 import { isCrashReportingEnabled, setCrashReportingEnabled } from "@/services/crashReports";
-import { shareFile } from "@/services/files";
 
 function CrashReportsRow(): ReactNode {
   const showToast = useToast();
@@ -44,6 +44,7 @@ function CrashReportsRow(): ReactNode {
 function DataExportRow(): ReactNode {
   const api = useApi();
   const showToast = useToast();
+  const shareFile = useShareFile();
   const { colors } = useTheme();
   const download = useMutation({
     mutationFn: () => fetchDataExport(api),
@@ -52,7 +53,7 @@ function DataExportRow(): ReactNode {
         name: "trailmuster-data.json",
         mimeType: "application/json",
         text: JSON.stringify(data, null, 2),
-      }).catch(() => showToast({ message: "Couldn't save the file. Please try again." })),
+      }),
     onError: error => showToast({ message: getErrorMessage(error) }),
   });
   return (

@@ -2,7 +2,7 @@ import checkIcon from "@iconify-icons/mdi/check";
 import filterIcon from "@iconify-icons/mdi/filter-variant";
 import { STATE_NAMES } from "@trailmuster/contract/states";
 import { type ReactNode, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Dialog } from "@/components/Dialog";
 import { Icon } from "@/components/Icon";
@@ -24,11 +24,6 @@ export function StateFilter({ state, onChange }: StateFilterProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = (): void => setIsOpen(false);
 
-  function openDialog(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectState(code: string): void {
     onChange(code);
     closeDialog();
@@ -42,7 +37,7 @@ export function StateFilter({ state, onChange }: StateFilterProps): ReactNode {
         icon={filterIcon}
         label={LABELS_BY_STATE[state] ?? state}
         aria-label={`Filter by state: ${LABELS_BY_STATE[state]}`}
-        onPress={openDialog}
+        onPress={() => setIsOpen(true)}
         style={styles.button}
       />
       {isOpen && (

@@ -2,28 +2,20 @@ import { useMutation } from "@tanstack/react-query";
 import type { Trip } from "@trailmuster/contract/trips";
 import { getErrorMessage } from "@/core/errorMessage";
 import { useApi } from "@/hooks/useApi";
+import { useShareFile } from "@/hooks/useShareFile";
 import { useSyncStatus } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
 import { fetchTripCalendar } from "@/services/calendar";
-import { shareFile } from "@/services/files";
 
 /** Returns a function that fetches the trip's `.ics` file and opens the share sheet with it. */
 export function useShareCalendar(trip: Trip): () => void {
   const api = useApi();
   const { isOnline } = useSyncStatus();
   const showToast = useToast();
-
-  async function shareCalendarFile(text: string): Promise<void> {
-    try {
-      await shareFile({ name: `${trip.name}.ics`, mimeType: "text/calendar", text });
-    } catch {
-      showToast({ message: "Couldn't share the calendar file. Please try again." });
-    }
-  }
-
+  const shareFile = useShareFile();
   const download = useMutation({
     mutationFn: () => fetchTripCalendar(api, trip.id),
-    onSuccess: shareCalendarFile,
+    onSuccess: text => shareFile({ name: `${trip.name}.ics`, mimeType: "text/calendar", text }),
     onError: error => showToast({ message: getErrorMessage(error) }),
   });
 

@@ -1,7 +1,7 @@
 import calendarIcon from "@iconify-icons/mdi/calendar-blank-outline";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 import { DatePickerDialog } from "@/components/calendar/DatePickerDialog";
 import { FieldError } from "@/components/FieldError";
 import { Icon } from "@/components/Icon";
@@ -55,11 +55,6 @@ export function DateRangeField({ control, onChange }: DateRangeFieldProps): Reac
   const [editedName, setEditedName] = useState<DateName | null>(null);
   const range = { startDate: start.field.value, endDate: end.field.value };
 
-  function openCalendar(name: DateName): void {
-    Keyboard.dismiss();
-    setEditedName(name);
-  }
-
   /** A start after the end moves the end with it, and the calendar goes on to ask for the end. */
   function selectStartDate(date: string): void {
     const isAfterEnd = date > range.endDate;
@@ -82,13 +77,13 @@ export function DateRangeField({ control, onChange }: DateRangeFieldProps): Reac
           label={LABELS.startDate}
           date={range.startDate}
           isInvalid={start.fieldState.invalid}
-          onPress={() => openCalendar("startDate")}
+          onPress={() => setEditedName("startDate")}
         />
         <DateButton
           label={LABELS.endDate}
           date={range.endDate}
           isInvalid={end.fieldState.invalid}
-          onPress={() => openCalendar("endDate")}
+          onPress={() => setEditedName("endDate")}
         />
       </View>
       <FieldError message={(start.fieldState.error ?? end.fieldState.error)?.message} />

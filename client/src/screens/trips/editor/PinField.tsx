@@ -1,7 +1,7 @@
 import markerIcon from "@iconify-icons/mdi/map-marker-outline";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { TextField } from "@/components/TextField";
 import { formatCoordinates } from "@/core/coordinates";
@@ -50,10 +50,7 @@ export function PinField({ control, onSubmitEditing }: PinFieldProps): ReactNode
           compact
           icon={markerIcon}
           label="Choose on map"
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsMapOpen(true);
-          }}
+          onPress={() => setIsMapOpen(true)}
         />
       )}
       {isMapOpen && (
