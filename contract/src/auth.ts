@@ -11,7 +11,7 @@ const MAX_PASSWORD_LENGTH = 128;
 const INVALID_EMAIL_MESSAGE = "Enter a valid e-mail address.";
 const INVALID_CODE_MESSAGE = "Enter the six-digit code.";
 
-export const emailSchema = z
+const emailSchema = z
   .string(INVALID_EMAIL_MESSAGE)
   .trim()
   .toLowerCase()

@@ -18,13 +18,13 @@ export function getFacilityId(permitId: string): string {
   return permitId.slice("FAC-".length, permitId.lastIndexOf("-"));
 }
 
-export const permitIdSchema = z
-  .string("That permit id isn't valid.")
-  .transform(normalizePermitId)
-  .pipe(z.string("That permit id isn't valid."));
-
 /** Returns the id under which the permit named by `input` is saved: its first number, twice. */
 export function findProviderPermitId(input: string): string | null {
   const permitId = normalizePermitId(input);
   return permitId && normalizePermitId(getFacilityId(permitId));
 }
+
+export const permitIdSchema = z
+  .string("That permit id isn't valid.")
+  .transform(findProviderPermitId)
+  .pipe(z.string("That permit id isn't valid."));

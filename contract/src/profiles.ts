@@ -5,7 +5,7 @@ import { createRequiredTextSchema } from "./text";
 /** The width and height of a stored avatar. */
 export const AVATAR_SIZE_PIXELS = 256;
 
-export const unitSystemSchema = z.enum(["us", "metric"]);
+const unitSystemSchema = z.enum(["us", "metric"]);
 export type UnitSystem = z.infer<typeof unitSystemSchema>;
 
 export const profileSchema = z.object({

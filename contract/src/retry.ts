@@ -1,6 +1,6 @@
 import { RETRY_DELAYS_MS } from "./http";
 
-export interface RetryOptions {
+interface RetryOptions {
   isRetryable(error: unknown): boolean;
   /** Rejecting, as on an aborted signal, ends the retries. */
   sleep(durationMs: number): Promise<unknown>;

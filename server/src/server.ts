@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyPluginAsync } from "fastify";
 import { buildApp } from "./app";
 import { type AppContext, closeContext, openContext, type ServerServices } from "./core/context";
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   context: AppContext;
   /** Stops listening, closes the sockets and finishes the requests in progress. */

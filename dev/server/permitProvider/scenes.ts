@@ -1,5 +1,5 @@
 export const SCENE_NAMES = ["peaks", "lake", "forest", "river", "canyon", "desert"] as const;
-export type SceneName = (typeof SCENE_NAMES)[number];
+type SceneName = (typeof SCENE_NAMES)[number];
 
 export interface Palette {
   sky: [top: string, horizon: string];

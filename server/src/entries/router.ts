@@ -1,7 +1,6 @@
 import { entryFieldsSchema } from "@trailmuster/contract/entries";
-import { type Router, tripParamsSchema } from "../core/router";
+import { type Router, tripParamsSchema, tripPermitParamsSchema } from "../core/router";
 import { sendStamped } from "../live/reply";
-import { tripPermitParamsSchema } from "../tripPermits/router";
 import { deleteEntry, listEntries, saveEntry } from "./service";
 
 export const entriesRouter: Router = async (app, { context }) => {

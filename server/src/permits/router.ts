@@ -1,10 +1,6 @@
-import { permitIdSchema } from "@trailmuster/contract/permitId";
 import { permitSearchQuerySchema } from "@trailmuster/contract/permits";
-import * as z from "zod";
-import type { Router } from "../core/router";
+import { permitParamsSchema, type Router } from "../core/router";
 import { getLotterySchedule, getPermitDetail, searchPermits } from "./service";
-
-const permitParamsSchema = z.object({ permitId: permitIdSchema });
 
 export const permitsRouter: Router = async (app, { context }) => {
   app.get("/permits", { schema: { querystring: permitSearchQuerySchema } }, ({ query }) =>

@@ -32,29 +32,23 @@ async function requireSavedPermit(executor: Executor, id: string): Promise<Permi
 }
 
 /** Only the catalogue is consulted, so that unknown ids cannot exhaust the provider's rate limit. */
-async function resolvePermit(
+async function ensurePermitSaved(
   context: AppContext,
-  permitId: string,
+  id: string,
   signal: AbortSignal,
-): Promise<{ permit: Permit; wasSaved: boolean }> {
-  const id = findProviderPermitId(permitId) ?? permitId;
-  const [savedPermit] = await findPermits(context.db, [id]);
-  if (savedPermit) return { permit: savedPermit, wasSaved: true };
+): Promise<void> {
+  if (await findPermitRow(context.db, id)) return;
   const isCatalogueFresh = await ensureFresh(context, getCatalogueResource(context), signal);
   if (!isCatalogueFresh) throw createUnavailableError();
-  return { permit: await requireSavedPermit(context.db, id), wasSaved: false };
+  await requireSavedPermit(context.db, id);
 }
 
-/**
- * Calls the provider only if the permit is not saved, and so must run outside transactions.
- * Store the result's `id`: `FAC-234567-89` resolves to `FAC-234567-234567`.
- */
-export async function requirePermit(context: AppContext, permitId: string): Promise<Permit> {
+/** Calls the provider if the permit is not saved, and so must run outside transactions. */
+export async function requirePermit(context: AppContext, id: string): Promise<void> {
+  if (await findPermitRow(context.db, id)) return;
   const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
-  const { permit, wasSaved } = await resolvePermit(context, permitId, signal);
-  if (wasSaved) return permit;
+  await ensurePermitSaved(context, id, signal);
   await ensureFresh(context, getFeedResource(context), signal);
-  return requireSavedPermit(context.db, permit.id);
 }
 
 async function findMatchingPermits(
@@ -90,12 +84,9 @@ export async function searchPermits(
   return { items: sorted.slice(0, MAX_SEARCH_RESULTS), fetchedAt, stale: !isFresh };
 }
 
-export async function getPermitDetail(
-  context: AppContext,
-  permitId: string,
-): Promise<PermitDetail> {
+export async function getPermitDetail(context: AppContext, id: string): Promise<PermitDetail> {
   const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
-  const { id } = (await resolvePermit(context, permitId, signal)).permit;
+  await ensurePermitSaved(context, id, signal);
   const isFresh = await ensureFresh(context, getContentResource(context, id), signal);
   if (isFresh) {
     // A failure of these does not make the detail stale. The next view requests them again.
@@ -109,10 +100,10 @@ export async function getPermitDetail(
 
 export async function getLotterySchedule(
   context: AppContext,
-  permitId: string,
+  id: string,
 ): Promise<LotterySchedule> {
   const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
-  const { id } = (await resolvePermit(context, permitId, signal)).permit;
+  await ensurePermitSaved(context, id, signal);
   const isFresh = await ensureFresh(context, getFeedResource(context), signal);
   const { windows, windowsFetchedAt } = await requireSavedPermit(context.db, id);
   if (!windows || !windowsFetchedAt) throw createUnavailableError();

@@ -1,12 +1,6 @@
-import { findProviderPermitId, permitIdSchema } from "@trailmuster/contract/permitId";
-import * as z from "zod";
-import { type Router, tripParamsSchema } from "../core/router";
+import { type Router, tripPermitParamsSchema } from "../core/router";
 import { sendStamped } from "../live/reply";
 import { linkPermit, unlinkPermit } from "./service";
-
-export const tripPermitParamsSchema = tripParamsSchema.extend({
-  permitId: permitIdSchema.transform(findProviderPermitId).pipe(z.string()),
-});
 
 export const tripPermitsRouter: Router = async (app, { context }) => {
   app.put(

@@ -1,12 +1,6 @@
-import { findProviderPermitId, permitIdSchema } from "@trailmuster/contract/permitId";
 import { newWatchSchema, watchPatchSchema } from "@trailmuster/contract/watch";
-import * as z from "zod";
-import type { Router } from "../core/router";
+import { permitParamsSchema, type Router } from "../core/router";
 import { listWatchItems, setWatchNotify, unwatchPermit, watchPermit } from "./service";
-
-const watchParamsSchema = z.object({
-  permitId: permitIdSchema.transform(findProviderPermitId).pipe(z.string()),
-});
 
 export const watchRouter: Router = async (app, { context }) => {
   app.get("/watch", async ({ caller }) => ({
@@ -20,7 +14,7 @@ export const watchRouter: Router = async (app, { context }) => {
 
   app.patch(
     "/watch/:permitId",
-    { schema: { params: watchParamsSchema, body: watchPatchSchema } },
+    { schema: { params: permitParamsSchema, body: watchPatchSchema } },
     async ({ caller, params, body }, reply) => {
       const item = await setWatchNotify(context, caller, params.permitId, body.notify);
       return reply.code(item ? 200 : 204).send(item);
@@ -29,7 +23,7 @@ export const watchRouter: Router = async (app, { context }) => {
 
   app.delete(
     "/watch/:permitId",
-    { schema: { params: watchParamsSchema } },
+    { schema: { params: permitParamsSchema } },
     async ({ caller, params }, reply) => {
       await unwatchPermit(context, caller, params.permitId);
       return reply.code(204).send();

@@ -49,11 +49,11 @@ export async function watchPermit(
   caller: Caller,
   permitId: string,
 ): Promise<WatchItem | undefined> {
-  const permit = await requirePermit(context, permitId);
-  const key = { userId: caller.userId, permitId: permit.id };
+  await requirePermit(context, permitId);
+  const key = { userId: caller.userId, permitId };
   await writeAccount(context, caller, async ({ tx }) => {
     const rows = await findWatchRows(tx, caller.userId);
-    if (rows.some(row => row.permitId === permit.id)) return;
+    if (rows.some(row => row.permitId === permitId)) return;
     if (rows.length >= COUNT_LIMITS.watchesPerUser) {
       throw createLimitError(
         `You can watch up to ${COUNT_LIMITS.watchesPerUser} permits. Unwatch one to make room.`,

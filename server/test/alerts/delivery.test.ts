@@ -4,11 +4,11 @@ import { deliverDueAlerts } from "../../src/alerts/delivery";
 import { checkLotteries, runAlertJob } from "../../src/alerts/job";
 import {
   createWhitneyWatcher,
-  findMailsTo,
   listAlertKinds,
   setWhitneyWindows,
   WHITNEY_ID,
 } from "../support/alerts";
+import { getMailsTo } from "../support/signIn";
 import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
 
 let server: TestServer;
@@ -47,7 +47,7 @@ describe("channel", () => {
     const permitUrl = expect.stringContaining(
       `https://trailmuster.example/app/permits/${WHITNEY_ID}`,
     );
-    expect(findMailsTo(server, watcher)).toMatchObject([
+    expect(getMailsTo(server, watcher.email)).toMatchObject([
       { subject: "Mt. Whitney: applications are open", text: permitUrl, html: permitUrl },
     ]);
     expect(sendPush).not.toHaveBeenCalled();
@@ -58,7 +58,7 @@ describe("channel", () => {
 
     await runAlertJob({ ...server.context, pushGateway: undefined });
 
-    expect(findMailsTo(server, watcher)).toHaveLength(1);
+    expect(getMailsTo(server, watcher.email)).toHaveLength(1);
   });
 
   test("a user whose device then registers a null token gets an e-mail", async () => {
@@ -67,7 +67,7 @@ describe("channel", () => {
 
     await runAlertJob(server.context);
 
-    expect(findMailsTo(server, watcher)).toHaveLength(1);
+    expect(getMailsTo(server, watcher.email)).toHaveLength(1);
   });
 
   test("with e-mail alerts off, the alert is only listed", async () => {

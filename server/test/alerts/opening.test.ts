@@ -5,11 +5,11 @@ import { checkLotteries, runAlertJob } from "../../src/alerts/job";
 import { alerts } from "../../src/alerts/models";
 import {
   createWhitneyWatcher,
-  findMailsTo,
   listAlertKinds,
   setWhitneyWindows,
   WHITNEY_ID,
 } from "../support/alerts";
+import { getMailsTo } from "../support/signIn";
 import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
 
 let server: TestServer;
@@ -23,7 +23,7 @@ afterEach(() => server.close());
 
 async function expectOpeningAlerts(user: TestUser, expectedCount: number) {
   expect(await listAlertKinds(user)).toEqual(Array(expectedCount).fill("opens"));
-  expect(findMailsTo(server, user)).toHaveLength(expectedCount);
+  expect(getMailsTo(server, user.email)).toHaveLength(expectedCount);
 }
 
 describe("exactly one alert", () => {
@@ -136,7 +136,7 @@ test("next year's window alerts again", async () => {
 
   await runAlertJob(server.context);
 
-  expect(findMailsTo(server, watcher)).toHaveLength(2);
+  expect(getMailsTo(server, watcher.email)).toHaveLength(2);
 });
 
 test("an alert sets lastNotifiedWindow", async () => {
@@ -158,7 +158,7 @@ test("a daily lottery alerts once in 30 days", async () => {
   const alertedDays = [];
   for (const day of days) {
     await runAlertJob(server.context);
-    if (findMailsTo(server, watcher).length > alertedDays.length) alertedDays.push(day);
+    if (getMailsTo(server, watcher.email).length > alertedDays.length) alertedDays.push(day);
     server.clock.advance(DAY_MS);
   }
 

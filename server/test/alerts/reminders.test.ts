@@ -2,8 +2,9 @@ import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { runAlertJob } from "../../src/alerts/job";
 import { refetchLotteryFeedWithRetries } from "../../src/permits/lotteryFeed";
-import { findMailsTo, listAlertKinds, setWhitneyWindows, WHITNEY_ID } from "../support/alerts";
+import { listAlertKinds, setWhitneyWindows, WHITNEY_ID } from "../support/alerts";
 import { createTrip, joinTrip } from "../support/crew";
+import { getMailsTo } from "../support/signIn";
 import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
 
 const OPEN_WINDOW = { opensInMs: -5 * DAY_MS, closesInMs: 5 * DAY_MS, resultsInMs: 15 * DAY_MS };
@@ -47,7 +48,7 @@ async function runJobTwiceAfter(delayMs: number) {
 
 async function expectAlerts(expectedKinds: string[]) {
   expect(await listAlertKinds(member)).toEqual(expectedKinds);
-  expect(findMailsTo(server, member)).toHaveLength(expectedKinds.length);
+  expect(getMailsTo(server, member.email)).toHaveLength(expectedKinds.length);
 }
 
 describe("the closing reminder", () => {

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import { runAlertJob } from "../../src/alerts/job";
-import { createWhitneyWatcher, findMailsTo, setWhitneyWindows } from "../support/alerts";
+import { createWhitneyWatcher, setWhitneyWindows } from "../support/alerts";
+import { getMailsTo } from "../support/signIn";
 import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
 
 let server: TestServer;
@@ -15,7 +16,7 @@ beforeAll(async () => {
 beforeEach(async () => {
   watcher = await createWhitneyWatcher(server);
   await runAlertJob(server.context);
-  const [mail] = findMailsTo(server, watcher);
+  const [mail] = getMailsTo(server, watcher.email);
   unsubscribeUrl = new URL(new URL(mail.unsubscribeUrl).pathname, server.url);
 });
 afterAll(() => server.close());

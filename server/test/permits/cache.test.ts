@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
 import { describe, expect, test } from "vitest";
-import { requirePermit } from "../../src/permits/service";
 import { PREVIEW_URL, startStubbedServer } from "./stubbedServer";
 import {
   ASSET_MEDIA_PATH,
@@ -55,11 +54,11 @@ describe("catalogue", () => {
     expect((await user.get("/permits/100")).body.name).toBe("Granite Basin");
   });
 
-  test("is not refetched by requirePermit for a saved permit", async () => {
-    const { provider, context, clock, user } = await startStubbedServer();
+  test("is not refetched to watch a saved permit", async () => {
+    const { provider, clock, user } = await startStubbedServer();
     await user.get("/permits");
     clock.advance(2 * DAY_MS);
-    expect(await requirePermit(context, "FAC-100-100")).toMatchObject({ name: "Granite Basin" });
+    expect((await user.post("/watch", { permitId: "100" })).status).toBe(201);
     expect(provider.countRequests(SEARCH_PATH)).toBe(1);
   });
 });

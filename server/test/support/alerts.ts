@@ -38,7 +38,3 @@ export async function listAlertKinds(user: TestUser) {
   const { body } = await user.get("/alerts");
   return body.items.map((alert: { kind: string }) => alert.kind).reverse();
 }
-
-export function findMailsTo(server: TestServer, user: TestUser) {
-  return server.mailbox.mails.filter(mail => mail.to === user.email);
-}

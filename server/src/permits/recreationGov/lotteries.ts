@@ -7,9 +7,6 @@ import { isTestRecordName } from "./text";
 
 const feedSchema = z.object({ lotteries: z.array(z.unknown()) });
 
-// `instantSchema` rejects the year 0001, which is the provider's unset time.
-const timestampSchema = instantSchema.transform(text => new Date(text).toISOString());
-
 // `status` is left out because the clock decides what is open, and `inventory_type` because
 // some permit lotteries have the type "queuelottery".
 const runSchema = z
@@ -19,9 +16,10 @@ const runSchema = z
     inventory_info: z
       .object({ facility_id: facilityIdSchema.catch(""), facility_name: optionalTextSchema })
       .catch({ facility_id: "", facility_name: "" }),
-    open_at: timestampSchema,
-    close_at: timestampSchema,
-    announced_at: timestampSchema.nullable().catch(null),
+    // `instantSchema` rejects the year 0001, which is the provider's unset time.
+    open_at: instantSchema,
+    close_at: instantSchema,
+    announced_at: instantSchema.nullable().catch(null),
   })
   .refine(run => run.inventory_info.facility_id || run.inventory_id, {
     path: ["inventory_id"],
