@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
 import { createGearTrip, type GearTrip } from "@trailmuster/server/test/gear/gearTrip";
 import { createTrip } from "@trailmuster/server/test/support/crew";
+import { selectMenuItem } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
-import { chooseGearOption, getGearRow } from "./support/gearPages";
+import { getGearRow } from "./support/gearPages";
 
 let trip: GearTrip;
 let path: string;
@@ -71,7 +72,7 @@ test("a list exported offline imports unchanged into another trip", async ({ ope
 
   await page.context().setOffline(true);
   const download = page.waitForEvent("download");
-  await chooseGearOption(page, "Export as CSV");
+  await selectMenuItem(page, "Gear list options", "Export as CSV");
   const filePath = await (await download).path();
   await page.context().setOffline(false);
   await page.goto(`/app${nextGearPath}`);

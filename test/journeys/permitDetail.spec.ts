@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
 import { createTrip } from "@trailmuster/server/test/support/crew";
+import { readClipboard } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
 import { goOffline } from "./support/offline";
 
@@ -12,7 +13,7 @@ const DAILY_LOTTERY_PAGE = { path: "/app/permits/4251909" };
 
 const getLotteryCard = (page: Page) => page.getByRole("region", { name: "Lottery" });
 
-test("check 7: a permit with no lottery data shows No lottery info and Open Booking Site", async ({
+test("acceptance check 7: a permit with no lottery data shows No lottery info and Open Booking Site", async ({
   server,
   openApp,
 }) => {
@@ -112,9 +113,7 @@ test("a blocked booking site shows the error and copies the link", async ({ serv
     page.getByText("Couldn't open the booking site. Try again or copy the link"),
   ).toBeVisible();
   await page.getByRole("button", { name: "Copy", exact: true }).click();
-  await expect
-    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-    .toBe(WHITNEY_BOOKING_URL);
+  await expect.poll(() => readClipboard(page)).toBe(WHITNEY_BOOKING_URL);
 });
 
 test("Link to Trip links the permit to the chosen trip", async ({ server, openApp }) => {

@@ -10,8 +10,3 @@ export async function chooseItemAction(row: Locator, action: string): Promise<vo
   await row.getByRole("button").first().click();
   await pressDialogButton(row.page(), action);
 }
-
-export async function chooseGearOption(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name: "Gear list options" }).click();
-  await page.getByRole("menuitem", { name }).click();
-}

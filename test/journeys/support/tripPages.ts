@@ -1,8 +1,8 @@
 import type { Locator, Page } from "@playwright/test";
+import { selectMenuItem } from "./crewActions";
 
-export async function chooseTripOption(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name: "Trip options" }).click();
-  await page.getByRole("menuitem", { name, exact: true }).click();
+export function chooseTripOption(page: Page, name: string): Promise<void> {
+  return selectMenuItem(page, "Trip options", name);
 }
 
 export async function pressDialogButton(page: Page, name: string): Promise<void> {
