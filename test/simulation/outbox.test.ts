@@ -63,6 +63,49 @@ test("an accepted change stays displayed, and unmarked, until catch-up confirms 
   expect([...device.disk.values.keys()].filter(key => key.includes("/outbox/"))).toEqual([]);
 });
 
+test("preferences changed offline arrive in order", async ({ crew: { device, maya } }) => {
+  device.setConnected(false);
+  for (const patch of [{ unitSystem: "us" }, { emailAlerts: false }, { unitSystem: "metric" }]) {
+    await device.engine.submit({ type: "preferences.edit", patch });
+  }
+
+  device.setConnected(true);
+
+  await expectLive(device, () => maya.get("/me")).toMatchObject({
+    body: { unitSystem: "metric", emailAlerts: false },
+  });
+});
+
+test("a profile response that predates an accepted preference does not undo it", async ({
+  crew: { device },
+}) => {
+  const displayed: string[] = [];
+  const { profile } = device.engine.selectors;
+  device.subscribe(profile, () => displayed.push(device.read(profile).unitSystem));
+  device.network.readFaults.push("delayReply", "delayReply", "delayReply");
+  device.engine.refresh();
+  await waitForIdle(device);
+
+  await device.engine.submit({ type: "preferences.edit", patch: { unitSystem: "metric" } });
+  await waitForIdle(device);
+  device.network.releaseDelayed();
+  await waitForIdle(device);
+
+  expect(displayed).toEqual(["metric"]);
+});
+
+test("a sent preference gives way to a later one from another device", async ({
+  crew: { device, maya },
+}) => {
+  await device.engine.submit({ type: "preferences.edit", patch: { unitSystem: "metric" } });
+  await waitForIdle(device);
+
+  await maya.patch("/me", { unitSystem: "us" });
+  await device.engine.refresh();
+
+  expect(device.session.profile.unitSystem).toBe("us");
+});
+
 test("a message whose ack is lost is stored once", async ({
   crew: { device, tripId, tripUrl, jonas },
 }) => {
@@ -117,6 +160,32 @@ test("a refused change is explained, and the next one is sent", async ({
 
   await expectLive(device, () => fetchItems(jonas, `${tripUrl}/messages`)).toHaveLength(1);
   expect(listRefusals(device)).toEqual(["Already claimed by Jonas"]);
+});
+
+test("a refused claim shows the winner even if the event was missed", async ({
+  crew: { device, tripId, tripUrl, itemId, jonas },
+}) => {
+  device.network.makeSocketsHalfOpen();
+  await postOrFail(jonas, `${tripUrl}/gear/${itemId}/claim`, CLAIM);
+
+  await device.engine.submit({ type: "gear.claim", tripId, itemId, claim: CLAIM });
+  await waitForIdle(device);
+
+  expect(device.getView(tripId).gear).toMatchObject([{ assigneeId: jonas.id }]);
+});
+
+test("muting a permit that another device has unwatched removes its row", async ({
+  crew: { device, maya },
+}) => {
+  const [permitId] = PERMIT_IDS;
+  await postOrFail(maya, "/watch", { permitId });
+  await device.engine.refresh();
+  await maya.delete(`/watch/${permitId}`);
+
+  await device.engine.submit({ type: "watch.edit", permitId, notify: false });
+  await waitForIdle(device);
+
+  expect(device.read(device.engine.selectors.watchlist).items).toEqual([]);
 });
 
 test("the text of a message to a deleted trip is kept across a restart", async ({

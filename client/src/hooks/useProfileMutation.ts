@@ -2,14 +2,14 @@ import { type UseMutationResult, useMutation } from "@tanstack/react-query";
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { ApiClient } from "@/services/api";
 import { useApi } from "./useApi";
-import { useSessionActions } from "./useSession";
+import { useSync } from "./useSync";
 
 /** A mutation whose request answers with the profile, which then replaces the saved one. */
 export function useProfileMutation<Variables>(
   sendRequest: (api: ApiClient, variables: Variables) => Promise<Profile>,
 ): UseMutationResult<Profile, Error, Variables> {
   const api = useApi();
-  const { saveProfile } = useSessionActions();
+  const { saveProfile } = useSync();
   return useMutation({
     // One scope runs the mutations in order, so that an older answer cannot replace a newer one.
     scope: { id: "profile" },

@@ -9,7 +9,7 @@ export function useSession(): SessionState {
 
 /** For screens that exist only while a user is signed in. */
 export function useProfile(): Profile {
-  return useAtomValue(useEngine().profile);
+  return useAtomValue(useEngine().selectors.profile);
 }
 
 export function useSessionActions(): SessionActions {

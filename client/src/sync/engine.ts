@@ -8,7 +8,6 @@ import type { Selectors } from "./optimistic/selectors";
 import type { Submitter } from "./outbox/submitter";
 import { createEngineParts } from "./parts";
 import type { SavedPermit } from "./permits/savedPermits";
-import { saveProfile } from "./profile";
 import { createRefresher } from "./refresher";
 import { followOtherTabs, restoreState } from "./restore";
 import type { SyncState } from "./state";
@@ -23,19 +22,19 @@ export interface SyncActions extends Pick<Submitter, "submit" | "cancel"> {
   refreshTrip(tripId: string): Promise<void>;
   loadOlderMessages(tripId: string): Promise<void>;
   markRead(tripId: string): void;
+  saveProfile(profile: Profile): Promise<void>;
   savePermit(permit: SavedPermit): void;
   saveLotterySchedule(permitId: string, schedule: LotterySchedule): void;
   saveSearchResults(permits: readonly Permit[]): void;
 }
 
 /** The sync layer of one signed-in user. */
-export interface SyncEngine extends SyncActions, Pick<SyncState, "profile" | "notice"> {
+export interface SyncEngine extends SyncActions, Pick<SyncState, "notice"> {
   api: ApiClient;
   selectors: Selectors;
   /** Loads the trip and keeps it live until the returned function is called. */
   openTrip(tripId: string): () => void;
   saveDraft(tripId: string, text: string): void;
-  saveProfile(profile: Profile): Promise<void>;
   handleNetworkChange(isConnected: boolean): void;
   handleForeground(): void;
   /** Resolves when everything in memory is in storage. */
@@ -69,7 +68,6 @@ export async function startEngine(context: SyncContext, transport: Transport): P
   return {
     api,
     selectors: parts.selectors,
-    profile: state.profile,
     notice: state.notice,
     submit: submitter.submit,
     cancel: submitter.cancel,
@@ -81,7 +79,7 @@ export async function startEngine(context: SyncContext, transport: Transport): P
     loadOlderMessages: tripId => loadOlderMessages(api, trips, tripId),
     markRead: parts.readMarks.markRead,
     saveDraft: (tripId, text) => saveDraft(context, tripId, text),
-    saveProfile: profile => saveProfile(context, profile),
+    saveProfile: parts.profile.save,
     savePermit: permit => permits.save([permit]),
     saveLotterySchedule: permits.saveSchedule,
     saveSearchResults: permits.save,

@@ -8,6 +8,7 @@ import { createSender, type Sender } from "./outbox/sender";
 import { createSubmitter, type Submitter } from "./outbox/submitter";
 import { createPermitStore, type PermitStore } from "./permits/permitStore";
 import { createWatchlistSync, type WatchlistSync } from "./permits/watchlistSync";
+import { createProfileSync, type ProfileSync } from "./profileSync";
 import { type CatchUp, createCatchUp } from "./trips/catchUp";
 import { createReadMarks, type ReadMarks } from "./trips/readMarks";
 import { createSocketPool, type SocketPool } from "./trips/socketPool";
@@ -25,6 +26,7 @@ export interface EngineParts {
   sockets: SocketPool;
   permits: PermitStore;
   watchlist: WatchlistSync;
+  profile: ProfileSync;
   sender: Sender;
   submitter: Submitter;
 }
@@ -41,7 +43,15 @@ export function createEngineParts(context: SyncContext, transport: Transport): E
   const sockets = createSocketPool(context, { connection, catchUp });
   const permits = createPermitStore(context);
   const watchlist = createWatchlistSync(context, { connection, outbox, permits });
-  const sender = createSender(context, { connection, outbox, sockets, catchUp, watchlist });
+  const profile = createProfileSync(context, { connection, outbox });
+  const sender = createSender(context, {
+    connection,
+    outbox,
+    sockets,
+    catchUp,
+    watchlist,
+    profile,
+  });
   const submitter = createSubmitter(context, { outbox, sender, selectors });
   return {
     connection,
@@ -54,6 +64,7 @@ export function createEngineParts(context: SyncContext, transport: Transport): E
     sockets,
     permits,
     watchlist,
+    profile,
     sender,
     submitter,
   };

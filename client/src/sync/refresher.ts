@@ -2,7 +2,6 @@ import { MINUTE_MS } from "@trailmuster/contract/durations";
 import type { SyncContext } from "./context";
 import type { EngineParts } from "./parts";
 import { createLinkedPermitsTask } from "./permits/linkedPermits";
-import { refreshProfile } from "./profile";
 import { createTask } from "./task";
 import { refreshTrips } from "./trips/refreshTrips";
 
@@ -10,7 +9,7 @@ const TRIP_POLL_INTERVAL_MS = MINUTE_MS;
 const ACCOUNT_POLL_INTERVAL_MS = 15 * MINUTE_MS;
 
 /** Decides when saved data is fetched again. */
-export interface Refresher {
+interface Refresher {
   /** Connects, then refreshes on every reconnection and by polling. */
   start(): void;
   /** Resolves when every request has succeeded or failed once. */
@@ -19,9 +18,8 @@ export interface Refresher {
 
 export function createRefresher(context: SyncContext, parts: EngineParts): Refresher {
   const { store, state, clock, signal } = context;
-  const { connection, sender, watchlist } = parts;
+  const { connection, sender, watchlist, profile } = parts;
   const tripsTask = createTask(context, () => refreshTrips(context, parts));
-  const profileTask = createTask(context, () => refreshProfile(context, connection.api));
   const linkedPermitsTask = createLinkedPermitsTask(context, parts);
 
   function syncTrips(): Promise<unknown> {
@@ -30,7 +28,7 @@ export function createRefresher(context: SyncContext, parts: EngineParts): Refre
   }
 
   function refreshAccount(): Promise<unknown> {
-    return Promise.all([profileTask.run(), watchlist.refresh()]);
+    return Promise.all([profile.refresh(), watchlist.refresh()]);
   }
 
   async function refreshAll(): Promise<void> {

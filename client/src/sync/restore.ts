@@ -1,7 +1,6 @@
 import * as z from "zod";
 import type { SyncContext } from "./context";
 import type { EngineParts } from "./parts";
-import { loadProfile } from "./profile";
 import { setStoredInfo } from "./storage/budget";
 import { KEYS, selectIds } from "./storage/format";
 import { loadDraft } from "./trips/drafts";
@@ -45,7 +44,7 @@ export async function restoreState(context: SyncContext, parts: EngineParts): Pr
 export function followOtherTabs(context: SyncContext, parts: EngineParts): void {
   const { outbox, submitter, trips, catchUp } = parts;
   const loaders: Record<string, (id: string) => Promise<void>> = {
-    [KEYS.profile]: () => loadProfile(context),
+    [KEYS.profile]: parts.profile.load,
     [KEYS.lastReadAt]: parts.readMarks.load,
     [KEYS.permits]: parts.permits.load,
     [KEYS.watchlist]: parts.watchlist.load,

@@ -31,7 +31,6 @@ export interface SessionActions {
   signIn(session: Session): Promise<void>;
   /** Revokes the session if the server can be reached, and always clears the user's data. */
   signOut(): Promise<void>;
-  saveProfile(profile: Profile): Promise<void>;
 }
 
 /** Starts an engine for each sign-in, and stops it when the sign-in ends. */
@@ -116,7 +115,11 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
       const status = get(statusAtom);
       const engine = get(engineAtom);
       if (status === "signedIn" && engine) {
-        return { session: { status, profile: get(engine.profile) }, engine, api: engine.api };
+        return {
+          session: { status, profile: get(engine.selectors.profile) },
+          engine,
+          api: engine.api,
+        };
       }
       return {
         session: { status: status === "loading" ? status : "signedOut" },
@@ -148,11 +151,7 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
       if (!engine) return;
       await Promise.allSettled([revokeSession(engine.api)]);
       await endSession();
-      await clearUserData(storage, store.get(engine.profile).id);
-    },
-
-    async saveProfile(profile) {
-      await store.get(engineAtom)?.saveProfile(profile);
+      await clearUserData(storage, store.get(engine.selectors.profile).id);
     },
   };
 }

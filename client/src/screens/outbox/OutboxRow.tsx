@@ -1,5 +1,6 @@
 import gearIcon from "@iconify-icons/mdi/bag-personal-outline";
 import watchIcon from "@iconify-icons/mdi/bell-outline";
+import settingsIcon from "@iconify-icons/mdi/cog-outline";
 import messageIcon from "@iconify-icons/mdi/message-outline";
 import tripIcon from "@iconify-icons/mdi/tent";
 import permitIcon from "@iconify-icons/mdi/ticket-outline";
@@ -25,6 +26,7 @@ interface OutboxRowProps {
 }
 
 function getChangeIcon(change: Change): IconData {
+  if (change.type === "preferences.edit") return settingsIcon;
   if (!("tripId" in change)) return watchIcon;
   if ("permitId" in change) return permitIcon;
   if ("messageId" in change) return messageIcon;

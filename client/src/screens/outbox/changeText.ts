@@ -1,6 +1,6 @@
 import type { GearPatch } from "@trailmuster/contract/gear";
 import { formatCount } from "@/core/pluralize";
-import type { Change, GearChange } from "@/sync/changes";
+import type { Change, GearChange, Preferences } from "@/sync/changes";
 import type { OutboxEntry } from "@/sync/outbox/entry";
 
 function describeGearEdit({ packed }: GearPatch, name: string): string {
@@ -25,6 +25,11 @@ function describeGearChange(change: GearChange, name: string): string {
     case "gear.delete":
       return `Delete ${name}`;
   }
+}
+
+function describePreferences({ unitSystem, emailAlerts }: Preferences): string {
+  if (unitSystem) return `Use ${unitSystem === "us" ? "US" : "metric"} units`;
+  return `Turn ${emailAlerts ? "on" : "off"} e-mail alerts`;
 }
 
 /** Returns what the user did, such as "Claim Stove". */
@@ -53,6 +58,8 @@ export function describeChange({ change, labels }: Pick<OutboxEntry, "change" | 
       return `Turn ${change.notify ? "on" : "off"} alerts for ${name}`;
     case "watch.remove":
       return `Stop watching ${name}`;
+    case "preferences.edit":
+      return describePreferences(change.patch);
     default:
       return describeGearChange(change, name);
   }

@@ -3,6 +3,7 @@ import { match } from "ts-pattern";
 import { Badge } from "@/components/Badge";
 import { CardList } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
+import { PendingMark } from "@/components/PendingMark";
 import { Section } from "@/components/Section";
 import { Switch } from "@/components/Switch";
 import { useNotificationPermission } from "@/hooks/useNotificationPermission";
@@ -32,7 +33,7 @@ function NotificationRow(): ReactNode {
 }
 
 export function AlertsSection(): ReactNode {
-  const [emailAlerts, setEmailAlerts] = usePreference("emailAlerts");
+  const { value, isPending, setValue } = usePreference("emailAlerts");
   return (
     <Section title="Permit alerts">
       <CardList>
@@ -40,8 +41,10 @@ export function AlertsSection(): ReactNode {
         <ListRow
           title="E-mail alerts"
           subtitle="Lottery openings, deadlines and results"
-          control={<Switch label="E-mail alerts" checked={emailAlerts} onChange={setEmailAlerts} />}
-        />
+          control={<Switch label="E-mail alerts" checked={value} onChange={setValue} />}
+        >
+          {isPending && <PendingMark />}
+        </ListRow>
       </CardList>
     </Section>
   );

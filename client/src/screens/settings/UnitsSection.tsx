@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { PendingMark } from "@/components/PendingMark";
 import { Section } from "@/components/Section";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { usePreference } from "./usePreference";
@@ -9,15 +10,11 @@ const UNIT_OPTIONS = [
 ] as const;
 
 export function UnitsSection(): ReactNode {
-  const [unitSystem, setUnitSystem] = usePreference("unitSystem");
+  const { value, isPending, setValue } = usePreference("unitSystem");
   return (
     <Section title="Units">
-      <SegmentedControl
-        label="Units"
-        options={UNIT_OPTIONS}
-        value={unitSystem}
-        onChange={setUnitSystem}
-      />
+      <SegmentedControl label="Units" options={UNIT_OPTIONS} value={value} onChange={setValue} />
+      {isPending && <PendingMark />}
     </Section>
   );
 }

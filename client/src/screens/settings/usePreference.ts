@@ -1,20 +1,24 @@
 import type { Profile } from "@trailmuster/contract/profiles";
-import { getErrorMessage } from "@/core/errorMessage";
-import { useProfileMutation } from "@/hooks/useProfileMutation";
 import { useProfile } from "@/hooks/useSession";
-import { useToast } from "@/hooks/useToast";
-import { editProfile } from "@/services/account";
+import { useOutbox, useSync } from "@/hooks/useSync";
+import { PROFILE_QUEUE_ID, type Preferences } from "@/sync/changes";
+import { listSubjectIds } from "@/sync/outbox/entry";
 
-/** Shows a new value at once, and restores the saved one if the request fails. */
-export function usePreference<Name extends "emailAlerts" | "unitSystem">(
+interface Preference<Value> {
+  value: Value;
+  isPending: boolean;
+  setValue(value: Value): void;
+}
+
+export function usePreference<Name extends keyof Preferences>(
   name: Name,
-): [Profile[Name], (value: Profile[Name]) => void] {
-  const savedValue = useProfile()[name];
-  const showToast = useToast();
-  const save = useProfileMutation((api, value: Profile[Name]) =>
-    editProfile(api, { [name]: value }),
-  );
-  const onError = (error: Error): void =>
-    showToast({ message: `That setting wasn't saved. ${getErrorMessage(error)}` });
-  return [save.isPending ? save.variables : savedValue, value => save.mutate(value, { onError })];
+): Preference<Profile[Name]> {
+  const profile = useProfile();
+  const { submit } = useSync();
+  const { waiting } = useOutbox();
+  return {
+    value: profile[name],
+    isPending: listSubjectIds(waiting, PROFILE_QUEUE_ID).includes(name),
+    setValue: value => submit({ type: "preferences.edit", patch: { [name]: value } }),
+  };
 }

@@ -1,10 +1,12 @@
 import type { Entry } from "@trailmuster/contract/entries";
+import type { Profile } from "@trailmuster/contract/profiles";
 import { type Atom, atom, type Getter } from "jotai/vanilla";
 import { memoizeByKey } from "../keyed";
 import { isUnanswered, type OutboxEntry } from "../outbox/entry";
 import type { SavedPermits } from "../permits/savedPermits";
 import type { SyncState } from "../state";
 import type { SyncStatus, TripListItem, TripStatus, TripView, WatchlistItem } from "../views";
+import { createProfileAtom } from "./profile";
 import { createSharedAtom } from "./sharing";
 import { createOutlinesAtom, createOwnEntriesAtom, createTripListAtom } from "./tripList";
 import { createTripViewAtom } from "./tripView";
@@ -15,6 +17,7 @@ const UNSAVED_TRIP_MESSAGE =
 
 /** The read-only atoms that screens subscribe to. */
 export interface Selectors {
+  profile: Atom<Profile>;
   status: Atom<SyncStatus>;
   waitingEntries: Atom<OutboxEntry[]>;
   refusedEntries: Atom<OutboxEntry[]>;
@@ -68,6 +71,7 @@ export function createSelectors(state: SyncState): Selectors {
   }
 
   return {
+    profile: createProfileAtom(state),
     status: createSharedAtom(get => ({
       isOnline: get(isOnline),
       savedAt: get(state.refreshedAt),

@@ -1,6 +1,5 @@
 import type { Atom } from "jotai/vanilla";
-import { getQueueId, getSubjectIds } from "../changes";
-import type { OutboxEntry } from "../outbox/entry";
+import { listSubjectIds, type OutboxEntry } from "../outbox/entry";
 import type { SyncState } from "../state";
 import { COLLECTIONS } from "../trips/collections";
 import type { TripView } from "../views";
@@ -33,9 +32,7 @@ export function createTripViewAtom(
       const inputs = { profile: get(state.profile), permits: get(state.permits) };
       const snapshot = applyOutbox(tripId, get(state.snapshots)[tripId], get(state.outbox), inputs);
       if (!snapshot) return undefined;
-      const pendingIds = get(waitingEntries)
-        .filter(({ change }) => getQueueId(change) === tripId)
-        .flatMap(({ change }) => getSubjectIds(change));
+      const pendingIds = listSubjectIds(get(waitingEntries), tripId);
       const { stamp, olderMessagesStamp, ...records } = snapshot;
       return { ...records, pendingIds: new Set(pendingIds) };
     },

@@ -1,7 +1,7 @@
 import type { WatchItem } from "@trailmuster/contract/watch";
 import type { Atom } from "jotai/vanilla";
-import { getQueueId, getSubjectIds, WATCHLIST_QUEUE_ID } from "../changes";
-import type { OutboxEntry } from "../outbox/entry";
+import { WATCHLIST_QUEUE_ID } from "../changes";
+import { listSubjectIds, type OutboxEntry } from "../outbox/entry";
 import type { SyncState } from "../state";
 import type { WatchlistItem } from "../views";
 import type { OptimisticInputs } from "./applyOutbox";
@@ -46,9 +46,7 @@ export function createWatchlistAtom(
   return createSharedAtom<WatchlistItem[]>(
     get => {
       const inputs = { profile: get(state.profile), permits: get(state.permits) };
-      const pendingIds = get(waitingEntries)
-        .filter(({ change }) => getQueueId(change) === WATCHLIST_QUEUE_ID)
-        .flatMap(({ change }) => getSubjectIds(change));
+      const pendingIds = listSubjectIds(get(waitingEntries), WATCHLIST_QUEUE_ID);
       return get(state.outbox)
         .filter(entry => entry.state.status !== "refused")
         .reduce(

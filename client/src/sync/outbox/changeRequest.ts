@@ -47,5 +47,7 @@ export function buildChangeRequest(change: Change): HttpRequest<unknown> {
       return { method: "PATCH", url: `/watch/${change.permitId}`, data: { notify: change.notify } };
     case "watch.remove":
       return { method: "DELETE", url: `/watch/${change.permitId}` };
+    case "preferences.edit":
+      return { method: "PATCH", url: "/me", data: change.patch };
   }
 }

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { changeSchema } from "../changes";
+import { changeSchema, getQueueId, getSubjectIds } from "../changes";
 
 const entryStateSchema = z.discriminatedUnion("status", [
   /** Not sent for `holdMs`, so that the user can undo it. */
@@ -44,6 +44,20 @@ export function isAwaitingCreation(entries: readonly OutboxEntry[], tripId: stri
     entry =>
       entry.change.type === "trip.create" && entry.change.tripId === tripId && isUnanswered(entry),
   );
+}
+
+/** Returns the ids of the records that the `entries` of one queue alter. */
+export function listSubjectIds(entries: readonly OutboxEntry[], queueId: string): string[] {
+  return entries
+    .filter(({ change }) => getQueueId(change) === queueId)
+    .flatMap(({ change }) => getSubjectIds(change));
+}
+
+/** The watchlist and the profile have no stamp. A later response includes these entries' changes. */
+export function listAcceptedEntryIds(entries: readonly OutboxEntry[], queueId: string): string[] {
+  return entries
+    .filter(({ change, state }) => getQueueId(change) === queueId && state.status === "accepted")
+    .map(entry => entry.id);
 }
 
 /** Two browser tabs can take the same `sequence`, and the id gives both the same order. */

@@ -10,6 +10,7 @@ export function buildLabels(
   change: Change,
 ): OutboxEntry["labels"] {
   if (change.type === "trip.create") return { tripName: change.fields.name, subjectName: "" };
+  if (change.type === "preferences.edit") return { tripName: "", subjectName: "" };
   if (!("tripId" in change)) {
     const permit = store.get(selectors.permits).get(change.permitId);
     return { tripName: "", subjectName: permit?.name ?? change.permitId };

@@ -1,11 +1,12 @@
-import { type ApiError, isTripAccessCode } from "@trailmuster/contract/errors";
+import type { ApiError } from "@trailmuster/contract/errors";
 import { IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
 import { isRefusal } from "@/services/transport";
-import { getQueueId, getSubjectIds } from "../changes";
+import { getQueueId, getSubjectIds, PROFILE_QUEUE_ID, WATCHLIST_QUEUE_ID } from "../changes";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { memoizeByKey } from "../keyed";
 import type { WatchlistSync } from "../permits/watchlistSync";
+import type { ProfileSync } from "../profileSync";
 import { createTask } from "../task";
 import type { CatchUp } from "../trips/catchUp";
 import type { SocketPool } from "../trips/socketPool";
@@ -25,6 +26,7 @@ interface SenderParts {
   sockets: SocketPool;
   catchUp: CatchUp;
   watchlist: WatchlistSync;
+  profile: ProfileSync;
 }
 
 function haveSameSubject(a: OutboxEntry, b: OutboxEntry): boolean {
@@ -43,7 +45,7 @@ function findNextEntry(entries: readonly OutboxEntry[], queueId: string): Outbox
 
 export function createSender(context: SyncContext, parts: SenderParts): Sender {
   const { store, state } = context;
-  const { connection, outbox, sockets, catchUp, watchlist } = parts;
+  const { connection, outbox, sockets, catchUp, watchlist, profile } = parts;
 
   /** Resolves to the trip's stamp after the change. */
   async function transmit({ id, change }: OutboxEntry): Promise<number> {
@@ -57,13 +59,19 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
     return tripStamp;
   }
 
+  function refreshConfirmedState(queueId: string): void {
+    if (queueId === WATCHLIST_QUEUE_ID) watchlist.refresh();
+    else if (queueId === PROFILE_QUEUE_ID) profile.refresh();
+    else catchUp.run(queueId);
+  }
+
   async function acceptEntry({ id, change }: OutboxEntry, stamp: number): Promise<void> {
     await outbox.setState(id, { status: "accepted", stamp });
     if ("tripId" in change) catchUp.expectStamp(change.tripId, stamp);
-    else watchlist.refresh();
+    else refreshConfirmedState(getQueueId(change));
   }
 
-  async function refuseEntry(entry: OutboxEntry, { code, message }: ApiError): Promise<void> {
+  async function refuseEntry(entry: OutboxEntry, { message }: ApiError): Promise<void> {
     const queueId = getQueueId(entry.change);
     // The server would refuse the changes to an uncreated trip for a misleading reason.
     const refused = store
@@ -73,7 +81,8 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
       );
     for (const { id } of refused) await outbox.setState(id, { status: "refused", reason: message });
     if (refused.length > 0) store.set(state.notice, { kind: "refused", reason: message });
-    if (isTripAccessCode(code)) catchUp.run(queueId);
+    // A refusal usually means that the user acted on outdated data.
+    refreshConfirmedState(queueId);
   }
 
   async function sendEntry(entry: OutboxEntry): Promise<void> {

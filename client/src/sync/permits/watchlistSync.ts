@@ -1,9 +1,10 @@
 import { watchItemSchema } from "@trailmuster/contract/watch";
 import * as z from "zod";
 import { fetchWatchlist } from "@/services/watch";
-import { getQueueId, WATCHLIST_QUEUE_ID } from "../changes";
+import { WATCHLIST_QUEUE_ID } from "../changes";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
+import { listAcceptedEntryIds } from "../outbox/entry";
 import type { OutboxStore } from "../outbox/outboxStore";
 import { writeCache } from "../storage/budget";
 import { KEYS } from "../storage/format";
@@ -29,12 +30,7 @@ export function createWatchlistSync(context: SyncContext, parts: WatchlistParts)
   const { connection, outbox, permits } = parts;
 
   const refreshTask = createTask(context, async () => {
-    // The watchlist has no stamp. A response includes the changes accepted before its request.
-    const includedIds = store
-      .get(state.outbox)
-      .filter(entry => entry.state.status === "accepted")
-      .filter(entry => getQueueId(entry.change) === WATCHLIST_QUEUE_ID)
-      .map(entry => entry.id);
+    const includedIds = listAcceptedEntryIds(store.get(state.outbox), WATCHLIST_QUEUE_ID);
     const fetched = await fetchWatchlist(connection.api);
     // The permit store has the full records. These copies are displayed if it was evicted.
     const items = fetched.map(({ permit, ...item }) => ({

@@ -56,6 +56,7 @@ test("the waiting changes are described in order", () => {
     "Turn off alerts for Mt. Whitney",
     "Stop watching Desolation Wilderness Permit",
     "Delete Lantern",
+    "Use metric units",
   ]);
 });
 
@@ -107,6 +108,10 @@ test("the watchlist opens with the outbox applied", () => {
     { permit: { name: "Mt. Whitney" }, notify: false },
     { permit: { name: "Enchantment Permit Area" }, notify: true },
   ]);
+});
+
+test("the profile opens with the outbox applied", () => {
+  expect(device.session.profile.unitSystem).toBe("metric");
 });
 
 test("the draft opens", () => {

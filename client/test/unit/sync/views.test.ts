@@ -96,7 +96,7 @@ test("own, deleted and blocked users' messages are not unread", async () => {
     }),
   );
 
-  await device.manager.saveProfile({
+  await device.engine.saveProfile({
     ...buildSession().profile,
     blockedUsers: [{ id: "theo", displayName: "Theo" }],
   });

@@ -1,0 +1,57 @@
+import { type Profile, profileSchema } from "@trailmuster/contract/profiles";
+import { fetchProfile } from "@/services/session";
+import { PROFILE_QUEUE_ID } from "./changes";
+import type { Connection } from "./connection";
+import type { SyncContext } from "./context";
+import { shareValue } from "./optimistic/sharing";
+import { listAcceptedEntryIds } from "./outbox/entry";
+import type { OutboxStore } from "./outbox/outboxStore";
+import { writeCache } from "./storage/budget";
+import { KEYS } from "./storage/format";
+import { createTask } from "./task";
+
+/** The confirmed profile, in memory and in storage. */
+export interface ProfileSync {
+  /** Reads the profile after another browser tab has changed it. */
+  load(): Promise<void>;
+  save(profile: Profile): Promise<void>;
+  refresh(): Promise<boolean>;
+}
+
+interface ProfileParts {
+  connection: Connection;
+  outbox: OutboxStore;
+}
+
+export function createProfileSync(context: SyncContext, parts: ProfileParts): ProfileSync {
+  const { store, state, storage } = context;
+  const { connection, outbox } = parts;
+
+  function setProfile(profile: Profile): void {
+    store.set(state.profile, previous => shareValue(profile, previous));
+  }
+
+  function saveProfile(profile: Profile): Promise<void> {
+    setProfile(profile);
+    return writeCache(context, KEYS.profile, profile);
+  }
+
+  async function refreshProfile(): Promise<void> {
+    const includedIds = listAcceptedEntryIds(store.get(state.outbox), PROFILE_QUEUE_ID);
+    const initial = store.get(state.profile);
+    const profile = await fetchProfile(connection.api);
+    // An edit that was saved during the request may be newer than the response.
+    if (store.get(state.profile) !== initial) return refreshProfile();
+    await saveProfile(profile);
+    await outbox.remove(entry => includedIds.includes(entry.id));
+  }
+
+  return {
+    save: saveProfile,
+    refresh: createTask(context, refreshProfile).run,
+    async load() {
+      const profile = await storage.read(KEYS.profile, profileSchema);
+      if (profile) setProfile(profile);
+    },
+  };
+}
