@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { DialogHost } from "@/components/DialogLayer";
 import { ErrorBoundary } from "@/components/ErrorBoundary";
+import { SplashScreen } from "@/components/SplashScreen";
 import { ToastHost } from "@/components/ToastHost";
 import { QueryProvider } from "@/contexts/QueryProvider";
 import { ServicesContext } from "@/contexts/ServicesContext";
@@ -17,9 +19,12 @@ export function App({ services }: { services: AppServices }): ReactNode {
           <SessionProvider>
             <ThemeProvider>
               <ErrorBoundary>
-                <RootNavigator />
+                <DialogHost>
+                  <RootNavigator />
+                </DialogHost>
               </ErrorBoundary>
               <ToastHost />
+              <SplashScreen />
             </ThemeProvider>
           </SessionProvider>
         </QueryProvider>

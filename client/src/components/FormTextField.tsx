@@ -20,6 +20,8 @@ export function FormTextField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField
+      // iOS moves a multiline field above the keyboard only if the field itself cannot scroll.
+      scrollEnabled={props.multiline ? false : undefined}
       {...props}
       ref={field.ref}
       value={field.value}

@@ -1,8 +1,9 @@
 import dotsVerticalIcon from "@iconify-icons/mdi/dots-vertical";
 import { type ReactNode, useRef, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { Menu } from "react-native-paper";
 import { sizes } from "@/core/theme";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useTheme } from "@/hooks/useTheme";
 import { Icon, type IconData } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -25,6 +26,13 @@ export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const buttonRef = useRef<View>(null);
+  // Paper's own handler lets the press through, which would close the screen too.
+  useHardwareBack(isOpen, closeMenu);
+
+  function openMenu(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
 
   function closeMenu(): void {
     setIsOpen(false);
@@ -50,12 +58,7 @@ export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
   // The menu is mounted only while open, because a hidden Paper Menu takes the focus on mount.
   return (
     <View>
-      <IconButton
-        ref={buttonRef}
-        icon={dotsVerticalIcon}
-        label={label}
-        onPress={() => setIsOpen(true)}
-      />
+      <IconButton ref={buttonRef} icon={dotsVerticalIcon} label={label} onPress={openMenu} />
       {isOpen && (
         <View style={StyleSheet.absoluteFill}>
           <Menu

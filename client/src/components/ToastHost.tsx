@@ -1,20 +1,22 @@
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { Portal, Snackbar } from "react-native-paper";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
 import { sizes } from "@/core/theme";
 import { toastAtom } from "@/hooks/useToast";
-import { KeyboardAvoider } from "./KeyboardAvoider";
+import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 
 const DEFAULT_DURATION_MS = 5000;
 
 export function ToastHost(): ReactNode {
   const [toast, setToast] = useAtom(toastAtom);
-  if (!toast) return null;
+  useVoiceOverAnnouncement(toast?.message);
+  // Mounted without a toast too, because it does not notice a keyboard that is already open.
   return (
-    <Portal key={toast.sequence}>
-      <KeyboardAvoider>
+    <KeyboardAvoidingView behavior="padding" style={styles.host}>
+      {toast && (
         <Snackbar
+          key={toast.sequence}
           visible
           duration={toast.durationMs ?? DEFAULT_DURATION_MS}
           action={toast.action}
@@ -23,12 +25,18 @@ export function ToastHost(): ReactNode {
         >
           {toast.message}
         </Snackbar>
-      </KeyboardAvoider>
-    </Portal>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  // Clears the tab bar, the floating button and the chat composer.
-  wrapper: { bottom: 68, maxWidth: sizes.formWidth, alignSelf: "center" },
+  host: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
+  wrapper: {
+    position: "relative",
+    maxWidth: sizes.formWidth,
+    alignSelf: "center",
+    // Clears the tab bar, the floating button and the chat composer.
+    marginBottom: 68,
+  },
 });

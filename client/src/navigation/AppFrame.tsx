@@ -4,12 +4,18 @@ import {
   StackActions,
   useNavigation,
 } from "@react-navigation/native";
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAlertNotifications } from "@/hooks/useAlertNotifications";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useSyncToasts } from "@/hooks/useSyncToasts";
 import { SideRail } from "./SideRail";
+
+function AppListeners(): null {
+  useAlertNotifications();
+  useSyncToasts();
+  return null;
+}
 
 /** Surrounds the signed-in stack: the side rail, and the listeners that outlive any one screen. */
 export function AppFrame({
@@ -18,11 +24,14 @@ export function AppFrame({
 }: PropsWithChildren<{ state: NavigationState }>): ReactNode {
   const navigation = useNavigation();
   const isWide = useIsWide();
-  useAlertNotifications();
-  useSyncToasts();
+  // The navigator's effects run after these, and until then it drops navigation, such as that of
+  // the notification tap that launched the app.
+  const [isNavigatorMounted, setIsNavigatorMounted] = useState(false);
+  useEffect(() => setIsNavigatorMounted(true), []);
   const [homeRoute = {}] = state.routes;
   return (
     <View style={styles.frame}>
+      {isNavigatorMounted && <AppListeners />}
       {isWide && (
         <SideRail
           selectedTab={getFocusedRouteNameFromRoute(homeRoute) ?? "Trips"}

@@ -1,13 +1,13 @@
 import type { LinkingOptions } from "@react-navigation/native";
-import { createURL, getLinkingURL } from "expo-linking";
+import { createURL } from "expo-linking";
 import type { RootStackParams } from "@/core/routes";
+import { getInitialURL } from "@/services/initialUrl";
 
 /** Paths start with one of the contract's WEB_APP_PATH_PREFIXES, because the API shares the origin. */
 export function buildLinking(publicUrl: string): LinkingOptions<RootStackParams> {
   return {
     prefixes: [createURL("/"), publicUrl],
-    // The latest URL, not the launch URL: a link may have arrived during sign-in.
-    getInitialURL: getLinkingURL,
+    getInitialURL,
     config: {
       initialRouteName: "Home",
       screens: {

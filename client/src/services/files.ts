@@ -9,7 +9,8 @@ export interface TextFile {
   text: string;
 }
 
-const RESERVED_PATH_CHARACTERS = /[\s/\\:*?"<>|#%]+/g;
+// Includes brackets and the caret, which stay unescaped in the file's URI and make Android throw.
+const RESERVED_PATH_CHARACTERS = /[\s/\\:*?"<>|#%[\]^]+/g;
 
 /** Opens the share sheet. The web implementation downloads the file. */
 export async function shareFile({ name, mimeType, text }: TextFile): Promise<void> {

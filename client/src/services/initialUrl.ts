@@ -1,2 +1,18 @@
-// Without the URL that the app was last opened with, the next navigator starts on Trips.
-export { clearInitialURL } from "expo-linking";
+import * as Linking from "expo-linking";
+
+// On iOS, `getLinkingURL` keeps the first universal link and ignores later ones.
+let latestUrl: string | null = null;
+Linking.addEventListener("url", ({ url }) => {
+  latestUrl = url;
+});
+
+/** Returns the latest link, not the launch link, because one may have arrived during sign-in. */
+export function getInitialURL(): string | null {
+  return latestUrl ?? Linking.getLinkingURL();
+}
+
+/** Makes the next navigator start on Trips. */
+export function clearInitialURL(): void {
+  latestUrl = null;
+  Linking.clearInitialURL();
+}

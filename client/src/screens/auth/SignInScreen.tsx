@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { sizes, spacing } from "@/core/theme";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useOpenPrivacyPage } from "@/hooks/useOpenPrivacyPage";
 import { AuthHeading } from "./AuthHeading";
 import { AuthLayout } from "./AuthLayout";
@@ -35,6 +36,7 @@ function PrivacyFooter(): ReactNode {
 
 export function SignInScreen(): ReactNode {
   const [state, setState] = useState<SignInState>({ step: "email", email: "" });
+  useHardwareBack(state.step !== "email", () => setState({ ...state, step: "email" }));
   return (
     <AuthLayout landscape="alpine" footer={<PrivacyFooter />}>
       {state.step === "code" ? (
