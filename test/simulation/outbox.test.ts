@@ -3,12 +3,23 @@ import { newGearItemSchema } from "@trailmuster/contract/gear";
 import { newTripSchema } from "@trailmuster/contract/trips";
 import { postOrFail, TRIP_FIELDS } from "@trailmuster/server/test/support/crew";
 import { expect } from "vitest";
+import { createTestDevice } from "../../client/test/unit/support/testDevice";
+import { createTrip } from "../../server/test/support/crew";
 import { CLAIM, expectLive, fetchItems, listTexts, submitMessage, test } from "./support/fixtures";
 import { advanceTime, waitForIdle } from "./support/simulatedDevice";
 import { COOLERS, PERMIT_IDS } from "./support/userActions";
 
 function listRefusals(device) {
   return device.read(device.engine.selectors.refusedEntries).map(({ state }) => state.reason);
+}
+
+/** Creates a trip while offline and opens it, as the trip editor does. */
+async function openUnsentTrip(device, tripId = randomUUID()) {
+  device.setConnected(false);
+  const fields = newTripSchema.parse(TRIP_FIELDS);
+  const { changeId } = await device.engine.submit({ type: "trip.create", tripId, fields });
+  await device.openTrip(tripId);
+  return { changeId, getStatus: () => device.read(device.engine.selectors.getTripStatus(tripId)) };
 }
 
 function buildNewItem(name: string) {
@@ -203,6 +214,43 @@ test("the text of a message to a deleted trip is kept across a restart", async (
   expect(device.read(device.engine.selectors.refusedEntries)).toMatchObject([
     { change: { text: "A long trip report" }, state: { reason: "This trip was deleted." } },
   ]);
+});
+
+test("an open trip whose creation is refused shows the reason", async ({
+  crew: { device, jonas },
+}) => {
+  const { id: takenId } = await createTrip(jonas);
+  const { getStatus } = await openUnsentTrip(device, takenId);
+
+  device.setConnected(true);
+  await waitForIdle(device);
+
+  expect(getStatus()).toEqual({ status: "unavailable", message: "That id is already in use." });
+});
+
+test("an open trip whose creation is discarded says so", async ({ crew: { device } }) => {
+  const { changeId, getStatus } = await openUnsentTrip(device);
+
+  await device.engine.cancel(changeId);
+  device.setConnected(true);
+  await waitForIdle(device);
+
+  expect(getStatus()).toEqual({ status: "unavailable", message: "You discarded this trip." });
+});
+
+test("an open trip whose creation another tab discards stops loading", async ({
+  crew: { device },
+}) => {
+  const { changeId, getStatus } = await openUnsentTrip(device);
+  const otherTab = createTestDevice({ disk: device.disk });
+  await otherTab.manager.start();
+
+  await otherTab.engine.cancel(changeId);
+  await waitForIdle(device);
+  device.setConnected(true);
+  await waitForIdle(device);
+
+  expect(getStatus().status).toBe("unavailable");
 });
 
 test("a captive portal's page neither accepts nor refuses a change", async ({

@@ -52,7 +52,7 @@ export function createEngineParts(context: SyncContext, transport: Transport): E
     watchlist,
     profile,
   });
-  const submitter = createSubmitter(context, { outbox, sender, selectors });
+  const submitter = createSubmitter(context, { outbox, sender, selectors, catchUp });
   return {
     connection,
     api,

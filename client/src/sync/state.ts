@@ -31,7 +31,7 @@ export interface SyncState {
   tripIndex: PrimitiveAtom<TripIndex>;
   /** Only the trips that were needed since launch. */
   snapshots: ByTripId<TripSnapshot>;
-  /** Why the server refuses to give a trip. */
+  /** Why each dropped trip is unavailable. */
   accessErrors: ByTripId<string>;
   /** Trips whose snapshot was looked up in storage, whether or not one was found. */
   loadedTripIds: ByTripId<true>;

@@ -73,16 +73,16 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
 
   async function refuseEntry(entry: OutboxEntry, { message }: ApiError): Promise<void> {
     const queueId = getQueueId(entry.change);
+    const isWholeTrip = entry.change.type === "trip.create";
     // The server would refuse the changes to an uncreated trip for a misleading reason.
     const refused = store
       .get(state.outbox)
-      .filter(({ id, change }) =>
-        entry.change.type === "trip.create" ? getQueueId(change) === queueId : id === entry.id,
-      );
+      .filter(({ id, change }) => (isWholeTrip ? getQueueId(change) === queueId : id === entry.id));
     for (const { id } of refused) await outbox.setState(id, { status: "refused", reason: message });
     if (refused.length > 0) store.set(state.notice, { kind: "refused", reason: message });
+    if (isWholeTrip) catchUp.dropTrip(queueId, message);
     // A refusal usually means that the user acted on outdated data.
-    refreshConfirmedState(queueId);
+    else refreshConfirmedState(queueId);
   }
 
   async function sendEntry(entry: OutboxEntry): Promise<void> {

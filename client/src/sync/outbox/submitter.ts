@@ -1,6 +1,7 @@
 import { type Change, changeSchema, getQueueId } from "../changes";
 import type { SyncContext } from "../context";
 import type { Selectors } from "../optimistic/selectors";
+import type { CatchUp } from "../trips/catchUp";
 import { isUnanswered, type OutboxEntry } from "./entry";
 import { buildLabels } from "./labels";
 import type { OutboxStore } from "./outboxStore";
@@ -23,11 +24,12 @@ interface SubmitterParts {
   outbox: OutboxStore;
   sender: Sender;
   selectors: Selectors;
+  catchUp: CatchUp;
 }
 
 export function createSubmitter(context: SyncContext, parts: SubmitterParts): Submitter {
   const { store, state, clock } = context;
-  const { outbox, sender, selectors } = parts;
+  const { outbox, sender, selectors, catchUp } = parts;
 
   function findUnattemptedMessage(messageId: string): OutboxEntry | undefined {
     return store
@@ -59,9 +61,11 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
   async function cancel(changeId: string): Promise<void> {
     const entry = outbox.find(changeId);
     if (!entry || entry.state.status === "accepted") return;
+    const queueId = getQueueId(entry.change);
     const isWholeTrip = entry.change.type === "trip.create" && isUnanswered(entry);
+    if (isWholeTrip) catchUp.dropTrip(queueId, "You discarded this trip.");
     await outbox.remove(({ id, change }) =>
-      isWholeTrip ? getQueueId(change) === getQueueId(entry.change) : id === changeId,
+      isWholeTrip ? getQueueId(change) === queueId : id === changeId,
     );
   }
 

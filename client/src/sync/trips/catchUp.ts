@@ -1,4 +1,4 @@
-import { type ApiError, isTripAccessCode } from "@trailmuster/contract/errors";
+import { isTripAccessCode } from "@trailmuster/contract/errors";
 import type { TripEvent } from "@trailmuster/contract/events";
 import { isRefusal } from "@/services/transport";
 import { fetchTripChanges } from "@/services/tripSync";
@@ -25,6 +25,8 @@ export interface CatchUp {
   /** Runs unless events bring the trip to `stamp` shortly. */
   expectStamp(tripId: string, stamp: number): void;
   receiveEvent(tripId: string, event: TripEvent): void;
+  /** Removes the trip from the device. A screen that has it open shows `reason`. */
+  dropTrip(tripId: string, reason: string): void;
 }
 
 interface CatchUpParts {
@@ -53,8 +55,8 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
     if (changes.more) await fetchChanges(tripId);
   }
 
-  function dropTrip(tripId: string, { message }: ApiError): void {
-    store.set(state.accessErrors, errors => ({ ...errors, [tripId]: message }));
+  function dropTrip(tripId: string, reason: string): void {
+    store.set(state.accessErrors, errors => ({ ...errors, [tripId]: reason }));
     trips.drop(tripId);
   }
 
@@ -69,7 +71,7 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
         // With nothing saved, any refusal is final: a link can hold a malformed id.
         const isFinal = isRefusal(error) && (isTripAccessCode(error.code) || !trips.get(tripId));
         if (!isFinal) throw error;
-        dropTrip(tripId, error);
+        dropTrip(tripId, error.message);
       }
       await trips.flush();
     }),
@@ -94,6 +96,7 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
 
   return {
     run,
+    dropTrip,
 
     async runIfBehind(tripId, serverStamp) {
       const local = trips.get(tripId) ?? store.get(state.tripIndex)[tripId]?.stored;

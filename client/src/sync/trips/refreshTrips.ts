@@ -32,8 +32,11 @@ function findUnsettledTripIds(
   { store, state }: SyncContext,
   serverStamps: ReadonlyMap<string, number>,
 ): Set<string> {
-  const unlisted = Object.keys(store.get(state.tripIndex)).filter(id => !serverStamps.has(id));
-  const relisted = Object.keys(store.get(state.accessErrors)).filter(id => serverStamps.has(id));
+  const droppedIds = Object.keys(store.get(state.accessErrors));
+  const openIds = store.get(state.openTripIds).filter(id => !droppedIds.includes(id));
+  const indexedIds = Object.keys(store.get(state.tripIndex));
+  const unlisted = [...indexedIds, ...openIds].filter(id => !serverStamps.has(id));
+  const relisted = droppedIds.filter(id => serverStamps.has(id));
   const withAcceptedChanges = store
     .get(state.outbox)
     .filter(entry => entry.state.status === "accepted")
