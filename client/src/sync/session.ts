@@ -6,13 +6,13 @@ import { type Atom, atom } from "jotai/vanilla";
 import type { Clock, KeyValueStorage, Socket, TokenStore } from "@/core/device";
 import { type ApiClient, createApiClient } from "@/services/api";
 import { sleep } from "@/services/clock";
-import { fetchProfile, revokeSession } from "@/services/session";
+import { revokeSession } from "@/services/session";
 import { createTransport } from "@/services/transport";
 import { bindClock, type SyncContext } from "./context";
 import { type SyncEngine, startEngine } from "./engine";
 import { createSyncState } from "./state";
 import { ACCOUNT_KEY, readSession, removeSession, writeSession } from "./storage/sessionStorage";
-import { clearUserData, createUserStorage } from "./storage/userStorage";
+import { clearUserCaches, clearUserData, createUserStorage } from "./storage/userStorage";
 
 /** Everything outside the sync layer that it uses. */
 export interface SyncDependencies
@@ -24,8 +24,11 @@ export interface SyncDependencies
   openSocket(url: string, token: string): Socket;
 }
 
+/** `isExpired` is true if the server ended the session since launch. */
 export type SessionState =
-  { status: "loading" } | { status: "signedOut" } | { status: "signedIn"; profile: Profile };
+  | { status: "loading" }
+  | { status: "signedOut"; isExpired: boolean }
+  | { status: "signedIn"; profile: Profile };
 
 export interface SessionActions {
   signIn(session: Session): Promise<void>;
@@ -44,7 +47,7 @@ export interface SessionManager extends SessionActions {
 
 export function createSessionManager(dependencies: SyncDependencies): SessionManager {
   const { store, storage, clock, http, createId, getRandom, reportError } = dependencies;
-  const statusAtom = atom<SessionState["status"]>("loading");
+  const statusAtom = atom<SessionState["status"] | "expired">("loading");
   const engineAtom = atom<SyncEngine | null>(null);
   const signedOutApi = createApiClient(createTransport(http), dependencies);
   let engineController = new AbortController();
@@ -57,11 +60,12 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
     return engineController.signal;
   }
 
-  /** Keeps the user's data, so that the outbox is sent after they sign in again. */
-  async function endSession(): Promise<void> {
-    stopEngine();
-    store.set(statusAtom, "signedOut");
+  /** Keeps the outbox, which is sent after the same user signs in again. */
+  async function expireSession(userId: string): Promise<void> {
+    const signal = stopEngine();
     await removeSession(dependencies).catch(reportError);
+    await clearUserCaches(storage, userId).catch(reportError);
+    if (!signal.aborted) store.set(statusAtom, "expired");
   }
 
   async function activate({ token, profile }: Session, signal: AbortSignal): Promise<void> {
@@ -80,7 +84,7 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
       getRandom,
       reportError,
       onSignedOut() {
-        if (!signal.aborted) endSession();
+        if (!signal.aborted) expireSession(profile.id);
       },
     };
     const engine = await startEngine(context, createTransport(http, token));
@@ -89,15 +93,12 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
     store.set(statusAtom, "signedIn");
   }
 
-  async function loadSession(): Promise<Session | null> {
+  function loadSession(): Promise<Session | null> {
     // The keychain can fail briefly, as just after the phone starts.
-    const stored = await runWithRetries(() => readSession(dependencies), {
+    return runWithRetries(() => readSession(dependencies), {
       isRetryable: () => true,
       sleep: durationMs => sleep(clock, durationMs),
     });
-    if (!stored) return null;
-    const api = createApiClient(createTransport(http, stored.token), dependencies);
-    return { token: stored.token, profile: stored.profile ?? (await fetchProfile(api)) };
   }
 
   async function restoreSession(): Promise<void> {
@@ -121,11 +122,11 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
           api: engine.api,
         };
       }
-      return {
-        session: { status: status === "loading" ? status : "signedOut" },
-        engine,
-        api: signedOutApi,
-      };
+      const session: SessionState =
+        status === "loading"
+          ? { status }
+          : { status: "signedOut", isExpired: status === "expired" };
+      return { session, engine, api: signedOutApi };
     }),
 
     start() {
@@ -149,9 +150,13 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
     async signOut() {
       const engine = store.get(engineAtom);
       if (!engine) return;
-      await Promise.allSettled([revokeSession(engine.api)]);
-      await endSession();
-      await clearUserData(storage, store.get(engine.selectors.profile).id);
+      const signal = stopEngine();
+      // The device is cleared meanwhile, because a weak signal can hold this request for 10 s.
+      const revocation = Promise.allSettled([revokeSession(engine.api)]);
+      await removeSession(dependencies).catch(reportError);
+      await clearUserData(storage, store.get(engine.selectors.profile).id).catch(reportError);
+      await revocation;
+      if (!signal.aborted) store.set(statusAtom, "signedOut");
     },
   };
 }

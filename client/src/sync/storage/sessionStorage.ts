@@ -15,11 +15,24 @@ interface SessionStores {
   tokenStore: TokenStore;
 }
 
-/** `profile` is undefined if its value is damaged. */
-export async function readSession({
-  storage,
-  tokenStore,
-}: SessionStores): Promise<{ token: string; profile: Profile | undefined } | null> {
+/** Replaces a damaged profile until the next fetch, so that the saved trips still open offline. */
+function buildFallbackProfile(userId: string): Profile {
+  return {
+    id: userId,
+    authSubject: "",
+    email: "",
+    displayName: "You",
+    avatarUrl: null,
+    pushInstallationId: null,
+    hasPassword: false,
+    emailAlerts: true,
+    unitSystem: "us",
+    blockedUsers: [],
+    createdAt: "",
+  };
+}
+
+export async function readSession({ storage, tokenStore }: SessionStores): Promise<Session | null> {
   const [userId, token] = await Promise.all([storage.getItem(ACCOUNT_KEY), tokenStore.read()]);
   if (token === null) return null;
   if (userId === null) {
@@ -27,7 +40,7 @@ export async function readSession({
     return null;
   }
   const text = await storage.getItem(getUserPrefix(userId) + KEYS.profile);
-  return { token, profile: decodeValue(text ?? "", profileSchema) };
+  return { token, profile: decodeValue(text ?? "", profileSchema) ?? buildFallbackProfile(userId) };
 }
 
 export async function writeSession(

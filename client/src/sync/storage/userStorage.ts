@@ -74,13 +74,20 @@ export function clearUserData(device: KeyValueStorage, userId: string): Promise<
   return removeKeys(device, key => key.startsWith(getUserPrefix(userId)));
 }
 
-/** Keeps the other users' outboxes: their sessions expired, and they may sign in again. */
+/** False for the outbox and the drafts, which the server cannot restore. */
+function isCacheKey(key: string): boolean {
+  return !key.includes(`/${KEYS.outbox}`) && !key.includes(`/${KEYS.draft}`);
+}
+
+export function clearUserCaches(device: KeyValueStorage, userId: string): Promise<void> {
+  return removeKeys(device, key => key.startsWith(getUserPrefix(userId)) && isCacheKey(key));
+}
+
+/** Finishes the cleanup after a session that ended just before the app was killed. */
 export function clearOtherUsersCaches(device: KeyValueStorage, userId: string): Promise<void> {
   return removeKeys(
     device,
     key =>
-      key.startsWith(USERS_PREFIX) &&
-      !key.startsWith(getUserPrefix(userId)) &&
-      !key.includes(`/${KEYS.outbox}`),
+      key.startsWith(USERS_PREFIX) && !key.startsWith(getUserPrefix(userId)) && isCacheKey(key),
   );
 }

@@ -140,6 +140,16 @@ test("a damaged snapshot costs only that trip", async () => {
   expect((await device.openTrip("trip")).trip.name).toBe("Trip trip");
 });
 
+test("a damaged profile does not keep the saved trips from opening offline", async () => {
+  const device = await launchWithTrips(buildTripSnapshot());
+  device.disk.values.set(getStorageKey("profile"), "not JSON");
+
+  await device.restart();
+
+  expect(device.session.status).toBe("signedIn");
+  expect((await device.openTrip("trip")).trip.name).toBe("Trip trip");
+});
+
 test("a damaged index is rebuilt from the snapshots", async () => {
   const device = await launchWithTrips(buildTripSnapshot());
   device.disk.values.set(getStorageKey("tripIndex"), "not JSON");
