@@ -11,6 +11,11 @@ export function getLocalDate(epochMs: number): string {
   return format(epochMs, "yyyy-MM-dd");
 }
 
+/** A trip is upcoming through its last day. `today` is the device's local date. */
+export function isUpcoming(trip: { endDate: string }, today: string): boolean {
+  return trip.endDate >= today;
+}
+
 /** Formats a calendar date or an instant as "Aug 12", with the year if it is not the current one. */
 export function formatDay(isoText: string, nowMs: number): string {
   const date = parseISO(isoText);

@@ -2,6 +2,10 @@ import { type Profile, type ProfilePatch, profileSchema } from "@trailmuster/con
 import * as z from "zod";
 import type { ApiClient } from "./api";
 
+export function fetchProfile(api: ApiClient): Promise<Profile> {
+  return api.request({ url: "/me", schema: profileSchema });
+}
+
 export function editProfile(api: ApiClient, data: ProfilePatch): Promise<Profile> {
   return api.request({ method: "PATCH", url: "/me", data, schema: profileSchema });
 }

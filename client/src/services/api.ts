@@ -1,9 +1,8 @@
-import { ApiError } from "@trailmuster/contract/errors";
 import { IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
 import { runWithRetries } from "@trailmuster/contract/retry";
 import type { Clock } from "@/core/device";
 import { sleep } from "./clock";
-import type { HttpRequest, Transport } from "./transport";
+import { type HttpRequest, isClientError, type Transport } from "./transport";
 
 export interface ApiRequest<Body = unknown> extends HttpRequest<Body> {
   /** Pass false for a single attempt. */
@@ -29,8 +28,7 @@ export function createApiClient(
         ...request.headers,
       };
       const { body } = await runWithRetries(() => transport({ ...request, headers }), {
-        isRetryable: error =>
-          retry && !request.signal?.aborted && !(error instanceof ApiError && error.status < 500),
+        isRetryable: error => retry && !request.signal?.aborted && !isClientError(error),
         sleep: durationMs => sleep(clock, durationMs),
         onRetry,
       });

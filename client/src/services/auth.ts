@@ -18,3 +18,7 @@ export function verifyCredentials(api: ApiClient, data: Credentials): Promise<Se
 export function setPassword(api: ApiClient, data: PasswordChange): Promise<Profile> {
   return api.request({ method: "PUT", url: "/me/password", data, schema: profileSchema });
 }
+
+export function revokeSession(api: ApiClient): Promise<void> {
+  return api.request({ method: "POST", url: "/auth/sign-out", retry: false });
+}

@@ -31,11 +31,14 @@ export type Transport = <Body>(
 
 const TRANSIENT_STATUSES = [401, 408, 429];
 
+/** True for a 4xx response in our contract. */
+export function isClientError(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status < 500;
+}
+
 /** True if the server declined the request itself, so that repeating it cannot help. */
 export function isRefusal(error: unknown): error is ApiError {
-  return (
-    error instanceof ApiError && error.status < 500 && !TRANSIENT_STATUSES.includes(error.status)
-  );
+  return isClientError(error) && !TRANSIENT_STATUSES.includes(error.status);
 }
 
 export function createHttpClient(apiUrl: string): AxiosInstance {

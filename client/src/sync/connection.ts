@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@trailmuster/contract/durations";
 import { ApiError } from "@trailmuster/contract/errors";
 import type { ApiClient } from "@/services/api";
-import { checkHealth } from "@/services/session";
+import { checkHealth } from "@/services/health";
 import { NetworkError, type Transport } from "@/services/transport";
 import type { SyncContext } from "./context";
 import { createTask } from "./task";

@@ -1,5 +1,5 @@
 import { type Profile, profileSchema } from "@trailmuster/contract/profiles";
-import { fetchProfile } from "@/services/session";
+import { fetchProfile } from "@/services/account";
 import { PROFILE_QUEUE_ID } from "./changes";
 import type { Connection } from "./connection";
 import type { SyncContext } from "./context";

@@ -8,7 +8,7 @@ import type { TripIndex } from "./trips/tripIndex";
 
 export type Store = ReturnType<typeof createStore>;
 
-export type SyncNotice =
+type SyncNotice =
   | { kind: "refused"; reason: string }
   | { kind: "changeNotSaved" | "changeUnreadable" | "cacheNotSaved" };
 

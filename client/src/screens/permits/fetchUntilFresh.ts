@@ -1,8 +1,8 @@
-import { ApiError } from "@trailmuster/contract/errors";
 import { runWithRetries } from "@trailmuster/contract/retry";
 import type { Clock } from "@/core/device";
 import { sleep } from "@/services/clock";
 import type { PermitRequestOptions } from "@/services/permits";
+import { isClientError } from "@/services/transport";
 
 interface FetchOptions<Data> {
   clock: Clock;
@@ -26,7 +26,7 @@ export function fetchUntilFresh<Data extends { stale: boolean }>(
     return data;
   }
   return runWithRetries(fetchOnce, {
-    isRetryable: error => !signal.aborted && !(error instanceof ApiError && error.status < 500),
+    isRetryable: error => !signal.aborted && !isClientError(error),
     sleep: durationMs => sleep(clock, durationMs),
     onRetry,
   });

@@ -1,11 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type QueryKey, useQuery } from "@tanstack/react-query";
-import { ApiError } from "@trailmuster/contract/errors";
+import type { ApiError } from "@trailmuster/contract/errors";
 import { useState } from "react";
 import { useIsAppActive } from "@/hooks/useIsAppActive";
 import { useSyncStatus } from "@/hooks/useSync";
 import { systemClock } from "@/services/clock";
 import type { PermitRequestOptions } from "@/services/permits";
+import { isClientError } from "@/services/transport";
 import { fetchUntilFresh } from "./fetchUntilFresh";
 
 export interface PermitRequest {
@@ -62,6 +63,6 @@ export function usePermitRequest<Data extends { stale: boolean }>({
     return error ? "failed" : "loaded";
   }
 
-  const refusal = error instanceof ApiError && error.status < 500 ? error : undefined;
+  const refusal = isClientError(error) ? error : undefined;
   return { data, state: getState(), refusal, refetch };
 }

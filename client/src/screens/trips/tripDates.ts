@@ -2,7 +2,7 @@ import type { Trip } from "@trailmuster/contract/trips";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { formatDateRange, formatDay, getLocalDate } from "@/core/dates";
+import { formatDateRange, formatDay, getLocalDate, isUpcoming } from "@/core/dates";
 
 type TripDates = Pick<Trip, "startDate" | "endDate">;
 
@@ -32,6 +32,6 @@ export function formatWeekdayRange({ startDate, endDate }: TripDates, nowMs: num
 
 /** "Aug 12 – 16 · 4 going", or "4 went" once the trip has ended. */
 export function formatTripSubtitle(trip: TripDates, memberCount: number, nowMs: number): string {
-  const verb = trip.endDate < getLocalDate(nowMs) ? "went" : "going";
+  const verb = isUpcoming(trip, getLocalDate(nowMs)) ? "going" : "went";
   return `${formatDateRange(trip.startDate, trip.endDate, nowMs)} · ${memberCount} ${verb}`;
 }

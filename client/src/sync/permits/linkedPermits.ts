@@ -1,12 +1,12 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
-import { getLocalDate } from "@/core/dates";
+import { getLocalDate, isUpcoming } from "@/core/dates";
 import type { ApiClient } from "@/services/api";
 import { fetchPermit } from "@/services/permits";
 import { NetworkError } from "@/services/transport";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { createTask, type Task } from "../task";
-import { isUpcoming, sortByRelevance } from "../trips/tripIndex";
+import { sortByRelevance } from "../trips/tripIndex";
 import type { PermitStore } from "./permitStore";
 import { isPermitDetail, type SavedPermit } from "./savedPermits";
 

@@ -1,7 +1,7 @@
 import { isTripAccessCode } from "@trailmuster/contract/errors";
 import type { TripEvent } from "@trailmuster/contract/events";
 import { isRefusal } from "@/services/transport";
-import { fetchTripChanges } from "@/services/tripSync";
+import { fetchTripChanges } from "@/services/trips";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { memoizeByKey, omitKey } from "../keyed";

@@ -1,7 +1,7 @@
 import type { TripSnapshot } from "./snapshot";
 
-export type CollectionName = "members" | "invites" | "gear" | "messages" | "permits" | "entries";
-export type RecordOf<Name extends CollectionName> = TripSnapshot[Name][number];
+type CollectionName = "members" | "invites" | "gear" | "messages" | "permits" | "entries";
+type RecordOf<Name extends CollectionName> = TripSnapshot[Name][number];
 
 interface Collection<Item> {
   getKey(record: Item): string;

@@ -1,5 +1,5 @@
 import type { ApiClient } from "@/services/api";
-import { fetchMessagesBefore } from "@/services/tripSync";
+import { fetchMessagesBefore } from "@/services/trips";
 import { prependMessages } from "./reducer";
 import type { TripStore } from "./tripStore";
 

@@ -1,12 +1,12 @@
 import type { TripSummary } from "@trailmuster/contract/trips";
-import { getLocalDate } from "@/core/dates";
-import { fetchTripSummaries } from "@/services/tripSync";
+import { getLocalDate, isUpcoming } from "@/core/dates";
+import { fetchTripSummaries } from "@/services/trips";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { writeCache } from "../storage/budget";
 import { KEYS } from "../storage/format";
 import type { CatchUp } from "./catchUp";
-import { indexSummary, isUpcoming, sortByRelevance } from "./tripIndex";
+import { indexSummary, sortByRelevance } from "./tripIndex";
 import type { TripStore } from "./tripStore";
 
 interface RefreshParts {

@@ -1,11 +1,11 @@
 import { SOCKET_CLOSE_CODES } from "@trailmuster/contract/socket";
 import { atom } from "jotai/vanilla";
-import { getLocalDate } from "@/core/dates";
+import { getLocalDate, isUpcoming } from "@/core/dates";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { getBackoffMs } from "../task";
 import type { CatchUp } from "./catchUp";
-import { isUpcoming, sortByRelevance } from "./tripIndex";
+import { sortByRelevance } from "./tripIndex";
 import { connectTripSocket, type TripSocket } from "./tripSocket";
 
 /** The soonest trips have a socket without being open, for their unread counts. The rest poll. */

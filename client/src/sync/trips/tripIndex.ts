@@ -1,9 +1,11 @@
 // One small value that describes every trip, so that a cold start reads no snapshot.
+
 import { entrySchema } from "@trailmuster/contract/entries";
 import { stampSchema } from "@trailmuster/contract/primitives";
 import { tripPermitSchema } from "@trailmuster/contract/tripPermits";
-import { type Trip, type TripSummary, tripSchema } from "@trailmuster/contract/trips";
+import { type TripSummary, tripSchema } from "@trailmuster/contract/trips";
 import * as z from "zod";
+import { isUpcoming } from "@/core/dates";
 import type { TripSnapshot } from "./snapshot";
 
 const indexEntrySchema = z.object({
@@ -54,11 +56,6 @@ export function indexSnapshot(
     unreadCounts,
     stored: existing?.stored ?? null,
   };
-}
-
-/** A trip is upcoming through its last day. `today` is the device's local date. */
-export function isUpcoming(trip: Trip, today: string): boolean {
-  return trip.endDate >= today;
 }
 
 /** Upcoming trips from the soonest, then past trips from the most recent. */

@@ -1,4 +1,4 @@
-import { getLocalDate } from "@/core/dates";
+import { getLocalDate, isUpcoming } from "@/core/dates";
 import { getQueueId } from "../changes";
 import type { SyncContext } from "../context";
 import { memoizeByKey, omitKey } from "../keyed";
@@ -7,7 +7,7 @@ import { reportCacheFailure, setStoredInfo, writeCache, writeSnapshot } from "..
 import { countBytes, KEYS } from "../storage/format";
 import { createTask } from "../task";
 import { type TripSnapshot, tripSnapshotSchema } from "./snapshot";
-import { indexSnapshot, isUpcoming } from "./tripIndex";
+import { indexSnapshot } from "./tripIndex";
 
 /** Groups a burst of events into one write. A kill in between loses only what catch-up restores. */
 const SAVE_DELAY_MS = 500;

@@ -1,3 +1,4 @@
+import { isUpcoming } from "@/core/dates";
 import type { TripListItem } from "@/sync/views";
 
 export interface TripSection {
@@ -15,12 +16,12 @@ function compareByDates({ trip: first }: TripListItem, { trip: second }: TripLis
 
 /**
  * Returns the non-empty sections: the next trip, later trips ascending, past trips descending.
- * A trip is upcoming through its last day. `today` is the device's local `YYYY-MM-DD`.
+ * `today` is the device's local `YYYY-MM-DD`.
  */
 export function buildTripSections(items: readonly TripListItem[], today: string): TripSection[] {
   const sortedItems = [...items].sort(compareByDates);
-  const upcomingItems = sortedItems.filter(({ trip }) => trip.endDate >= today);
-  const pastItems = sortedItems.filter(({ trip }) => trip.endDate < today).reverse();
+  const upcomingItems = sortedItems.filter(({ trip }) => isUpcoming(trip, today));
+  const pastItems = sortedItems.filter(({ trip }) => !isUpcoming(trip, today)).reverse();
   const sections: TripSection[] = [
     { key: "next", title: "Upcoming", data: upcomingItems.slice(0, 1) },
     { key: "later", data: upcomingItems.slice(1) },

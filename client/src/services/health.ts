@@ -1,0 +1,5 @@
+import type { ApiClient } from "./api";
+
+export function checkHealth(api: ApiClient): Promise<void> {
+  return api.request({ url: "/health" });
+}
