@@ -237,6 +237,7 @@ CREATE INDEX "alerts_next_attempt_at" ON "alerts" USING btree ("next_attempt_at"
 CREATE INDEX "sessions_user_id" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "messages_trip_id_stamp" ON "messages" USING btree ("trip_id","stamp");--> statement-breakpoint
 CREATE INDEX "messages_trip_id_created_stamp" ON "messages" USING btree ("trip_id","created_stamp");--> statement-breakpoint
+CREATE INDEX "rate_limits_subject_hash" ON "rate_limits" USING btree (split_part("key", ':', 2));--> statement-breakpoint
 CREATE INDEX "entries_permit_id_user_id" ON "entries" USING btree ("permit_id","user_id");--> statement-breakpoint
 CREATE INDEX "gear_items_trip_id_stamp" ON "gear_items" USING btree ("trip_id","stamp");--> statement-breakpoint
 CREATE INDEX "gear_items_trip_id_created_stamp" ON "gear_items" USING btree ("trip_id","created_stamp","id") WHERE not "gear_items"."deleted";--> statement-breakpoint
