@@ -22,7 +22,7 @@ import { seedEmptyDatabase } from "./seed/seed";
 
 const { values: options } = parseArgs({ options: { "live-permits": { type: "boolean" } } });
 const usesLivePermits = options["live-permits"] === true;
-const lanAddress = findLanAddress();
+const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress();
 const advertisedHost = lanAddress ?? "localhost";
 
 function parseDevSettings(): Settings {
