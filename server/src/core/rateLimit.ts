@@ -1,11 +1,11 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@trailmuster/contract/durations";
 import { ApiError } from "@trailmuster/contract/errors";
-import { getTableName, inArray, lt, sql } from "drizzle-orm";
+import { getTableName, inArray, lt } from "drizzle-orm";
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import type { Executor } from "../database/connection";
 import type { AppContext } from "./context";
 import { hashText } from "./hash";
-import { rateLimits } from "./models";
+import { extractSubjectHash, rateLimits } from "./models";
 
 /** A fixed-window limit that is counted in PostgreSQL, so that it holds across processes. */
 export interface RateLimit {
@@ -98,7 +98,7 @@ export async function limitFailures<Result>(
 export async function deleteRateLimits(executor: Executor, subjects: string[]): Promise<void> {
   await executor
     .delete(rateLimits)
-    .where(inArray(sql`split_part(${rateLimits.key}, ':', 2)`, subjects.map(hashText)));
+    .where(inArray(extractSubjectHash(rateLimits.key), subjects.map(hashText)));
 }
 
 export async function deleteExpiredRateLimits({ db, clock }: AppContext): Promise<void> {
