@@ -8,3 +8,13 @@ export const brandColors = {
   accent: "#2563EB",
   onAccent: "#FFFFFF",
 } as const;
+
+export const darkBrandColors: Record<keyof typeof brandColors, string> = {
+  page: "#0B1220",
+  card: "#162033",
+  line: "#2A374D",
+  text: "#F1F5F9",
+  quiet: "#A3B1C6",
+  accent: "#7DB0FF",
+  onAccent: "#0B1220",
+};

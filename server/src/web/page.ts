@@ -1,7 +1,7 @@
 import escapeHtml from "escape-html";
 import type { FastifyReply } from "fastify";
 import { match, P } from "ts-pattern";
-import { brandColors as colors } from "../core/brandColors";
+import { brandColors, darkBrandColors } from "../core/brandColors";
 
 /** A string is a paragraph. Every field is plain text, which the layout escapes. */
 type PageBlock =
@@ -20,19 +20,26 @@ export interface Page {
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'";
 
+function renderColorVariables(colors: Record<string, string>): string {
+  const declarations = Object.entries(colors).map(([name, color]) => `--${name}: ${color}`);
+  return `:root { ${declarations.join("; ")} }`;
+}
+
 const STYLE_SHEET = `
-body { max-width: 680px; margin: 0 auto; padding: 16px; background: ${colors.page}; color: ${colors.text};
+${renderColorVariables(brandColors)}
+@media (prefers-color-scheme: dark) { ${renderColorVariables(darkBrandColors)} }
+body { max-width: 680px; margin: 0 auto; padding: 16px; background: var(--page); color: var(--text);
   font: 1rem/1.55 system-ui, sans-serif; overflow-wrap: anywhere }
-a { display: inline-block; padding: 10px 0; color: ${colors.accent}; font-weight: 600 }
+a { display: inline-block; padding: 10px 0; color: var(--accent); font-weight: 600 }
 header a { margin: 0 4px 8px; font-size: 1.25rem; font-weight: 700; text-decoration: none }
-main { padding: 24px; border: 1px solid ${colors.line}; border-radius: 12px; background: ${colors.card} }
+main { padding: 24px; border: 1px solid var(--line); border-radius: 12px; background: var(--card) }
 h1 { margin: 0 0 12px; font-size: 1.75rem; line-height: 1.25 }
 h2 { margin: 28px 0 8px; font-size: 1.25rem }
 p, ul { margin: 8px 0 }
 ul { padding-left: 20px }
 li { margin: 6px 0 }
 button { min-height: 48px; margin-top: 12px; padding: 0 20px; border: 0; border-radius: 8px;
-  background: ${colors.accent}; color: ${colors.onAccent}; font: inherit; font-weight: 600; cursor: pointer }`;
+  background: var(--accent); color: var(--onAccent); font: inherit; font-weight: 600; cursor: pointer }`;
 
 function renderBlock(block: PageBlock): string {
   return match(block)
@@ -60,6 +67,7 @@ function renderPage({ title, blocks }: Page): string {
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="light dark">
 <title>${escapeHtml(title)} · Trailmuster</title>
 <style>${STYLE_SHEET}</style>
 </head>
