@@ -5,8 +5,15 @@ import { createStyles, useTheme } from "@/hooks/useTheme";
 import { Text } from "./Text";
 
 const MAX_DISPLAYED_COUNT = 99;
+// A larger count would cover the icon that it is attached to.
+const MAX_COUNT_SCALE = 1.3;
 
-export function Badge({ label, tint = "neutral" }: { label: string; tint?: TintName }): ReactNode {
+export interface BadgeProps {
+  label: string;
+  tint?: TintName;
+}
+
+export function Badge({ label, tint = "neutral" }: BadgeProps): ReactNode {
   const styles = useStyles();
   const { background, foreground } = useTheme().tints[tint];
   return (
@@ -23,7 +30,12 @@ export function UnreadBadge({ count }: { count: number }): ReactNode {
   if (count === 0) return null;
   return (
     <View accessible role="img" aria-label={`${count} unread`} style={styles.count}>
-      <Text variant="caption" weight="semibold" color="onAccent">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="onAccent"
+        maxFontSizeMultiplier={MAX_COUNT_SCALE}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

@@ -1,10 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { radii, sizes, spacing, type TintName } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useTheme } from "@/hooks/useTheme";
 import { Icon, type IconData } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+// A full-width banner does not scroll away, so it must leave room for the screen's content.
+const FULL_WIDTH_TEXT_PROPS = { variant: "caption", maxFontSizeMultiplier: 1.5 } as const;
+const INLINE_TEXT_PROPS = { variant: "small" } as const;
 
 interface BannerProps {
   icon: IconData;
@@ -23,27 +28,28 @@ export function Banner({
   fullWidth,
 }: BannerProps): ReactNode {
   const { background, foreground: color } = useTheme().tints[tint];
+  const textProps = fullWidth ? FULL_WIDTH_TEXT_PROPS : INLINE_TEXT_PROPS;
+  const isStacked = useIsTextLarge();
   return (
     <View
       role="status"
       aria-live="polite"
-      style={[styles.banner, !fullWidth && styles.rounded, { backgroundColor: background }]}
+      style={[
+        isStacked ? styles.stack : styles.row,
+        !fullWidth && styles.rounded,
+        { backgroundColor: background },
+      ]}
     >
-      <Icon icon={icon} size={18} color={color} />
-      <Text
-        variant={fullWidth ? "caption" : "small"}
-        weight="medium"
-        style={[styles.message, { color }]}
-      >
+      {!isStacked && <Icon icon={icon} size={18} color={color} />}
+      <Text {...textProps} weight="medium" style={[!isStacked && styles.rowMessage, { color }]}>
         {message}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text
-            variant={fullWidth ? "caption" : "small"}
-            weight="semibold"
-            style={[styles.actionLabel, { color }]}
-          >
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, !isStacked && styles.rowAction]}
+        >
+          <Text {...textProps} weight="semibold" style={[styles.actionLabel, { color }]}>
             {action.label}
           </Text>
         </Touchable>
@@ -53,7 +59,8 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: {
+  stack: { alignItems: "flex-start", paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  row: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
@@ -61,12 +68,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   rounded: { borderRadius: radii.control },
-  message: { flex: 1, paddingVertical: spacing.sm },
-  action: {
-    minWidth: sizes.touchTarget,
-    maxWidth: "45%",
-    minHeight: sizes.touchTarget,
-    justifyContent: "center",
-  },
+  rowMessage: { flex: 1, paddingVertical: spacing.sm },
+  action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: "center" },
+  rowAction: { maxWidth: "45%" },
   actionLabel: { textAlign: "right", textDecorationLine: "underline" },
 });

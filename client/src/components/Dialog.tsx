@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog as PaperDialog } from "react-native-paper";
 import { radii, sizes, spacing } from "@/core/theme";
@@ -14,13 +15,20 @@ interface DialogProps extends DialogLayerProps {
  * and text inputs must hold their state inside it (as `FormTextField` does) or the caret jumps.
  */
 export function Dialog({ title, onDismiss, actions, children }: DialogProps): ReactNode {
+  const navigation = useNavigation();
+  // A link, a notification or the browser's Back can change the screen under the dialog.
+  useEffect(() => navigation.addListener("blur", () => onDismiss()), [navigation, onDismiss]);
   return (
     <DialogLayer title={title} onDismiss={onDismiss}>
       <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
-        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
-          {title}
-        </Text>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          style={styles.scrollArea}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" aria-level={2} variant="title">
+            {title}
+          </Text>
           {children}
         </ScrollView>
         <View style={styles.actions}>{actions}</View>
@@ -39,8 +47,14 @@ const styles = StyleSheet.create({
     marginVertical: 0,
     borderRadius: radii.card,
   },
-  title: { paddingHorizontal: spacing.xl },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
+  // Overrides the margin that Paper adds to a dialog's first child.
+  scrollArea: { marginTop: spacing.sm },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode, useRef } from "react";
 import { Modal } from "react-native";
 import { Portal } from "react-native-paper";
 import type { DialogLayerProps } from "./DialogLayer";
@@ -10,10 +10,21 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
 
 // Modal adds the focus trap, the Escape key and the dialog role, which Paper lacks on the web.
 export function DialogLayer({ title, onDismiss, children }: DialogLayerProps): ReactNode {
+  const contentRef = useRef<HTMLDivElement>(null);
+
+  // The focus would otherwise start on the backdrop, where Enter dismisses the dialog.
+  function focusHeading(): void {
+    const heading = contentRef.current?.querySelector("h2");
+    if (!heading) return;
+    heading.tabIndex = -1;
+    heading.style.outline = "none";
+    heading.focus();
+  }
+
   return (
     <Portal>
-      <Modal transparent aria-label={title} onRequestClose={onDismiss}>
-        {children}
+      <Modal transparent aria-label={title} onShow={focusHeading} onRequestClose={onDismiss}>
+        <div ref={contentRef}>{children}</div>
       </Modal>
     </Portal>
   );

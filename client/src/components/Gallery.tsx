@@ -15,6 +15,9 @@ import { Photo } from "./Photo";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// Larger captions would cover the photo and each other.
+const MAX_CAPTION_SCALE = 1.3;
+
 const STEPS_BY_KEY: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
 interface PageControlProps {
@@ -43,6 +46,7 @@ function PageControl({ label, onMove }: PageControlProps): ReactNode {
         variant="caption"
         weight="semibold"
         color="onDark"
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
         style={styles.counter}
       >
         {label}
@@ -86,7 +90,13 @@ function Carousel({ photos }: { photos: GalleryPhoto[] }): ReactNode {
         </View>
       </GestureDetector>
       {credit ? (
-        <Text variant="caption" color="onDark" numberOfLines={2} style={styles.credit}>
+        <Text
+          variant="caption"
+          color="onDark"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+          style={styles.credit}
+        >
           Photo: {credit}
         </Text>
       ) : null}

@@ -30,7 +30,7 @@ export function Landscape({ name = "alpine" }: { name?: LandscapeName }): ReactN
         </LinearGradient>
       </Defs>
       <Rect width="400" height="300" fill={`url(#${gradientId})`} />
-      <Circle cx="250" cy="112" r="20" fill="white" />
+      <Circle cx="232" cy="112" r="20" fill="white" />
       {RIDGE_LINES.map((line, index) => (
         <Path key={line} d={`${line}V300H0Z`} fill={ridges[index]} />
       ))}

@@ -2,9 +2,13 @@ import chevronRightIcon from "@iconify-icons/mdi/chevron-right";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { type ColorName, spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
+import { Badge, type BadgeProps } from "./Badge";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+const MAX_TRAILING_BADGE_LENGTH = 14;
 
 interface ListRowProps extends PropsWithChildren {
   title: string;
@@ -13,6 +17,8 @@ interface ListRowProps extends PropsWithChildren {
   leading?: ReactNode;
   /** Static content at the end of the row. A pressable row defaults to a chevron. */
   trailing?: ReactNode;
+  /** Replaces `trailing`, or goes under the subtitle where it would squeeze the title. */
+  badge?: BadgeProps;
   /** An interactive element, placed outside the row's own press target. */
   control?: ReactNode;
   onPress?(): void;
@@ -25,10 +31,20 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  badge,
   control,
   onPress,
   children,
 }: ListRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
+  const isBadgeStacked = badge && (isTextLarge || badge.label.length > MAX_TRAILING_BADGE_LENGTH);
+
+  function renderTrailing(): ReactNode {
+    if (badge && !isBadgeStacked) return <Badge {...badge} />;
+    if (trailing === undefined && onPress && !control) return <Icon icon={chevronRightIcon} />;
+    return trailing;
+  }
+
   const contentStyle = [styles.content, Boolean(control) && styles.beforeControl];
   const content = (
     <>
@@ -42,9 +58,14 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isBadgeStacked && (
+          <View style={styles.row}>
+            <Badge {...badge} />
+          </View>
+        )}
         {children}
       </View>
-      {trailing === undefined && onPress && !control ? <Icon icon={chevronRightIcon} /> : trailing}
+      {renderTrailing()}
     </>
   );
   return (

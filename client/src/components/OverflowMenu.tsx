@@ -7,6 +7,7 @@ import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useTheme } from "@/hooks/useTheme";
 import { Icon, type IconData } from "./Icon";
 import { IconButton } from "./IconButton";
+import { KEYBOARD_PROPS } from "./keyboardProps";
 
 export interface MenuAction {
   label: string;
@@ -67,7 +68,7 @@ export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
             anchorPosition="bottom"
             anchor={<View style={styles.anchor} />}
           >
-            <View role="menu" aria-label={label}>
+            <View {...KEYBOARD_PROPS} role="menu" aria-label={label}>
               {actions.filter(action => action !== false).map(renderAction)}
             </View>
           </Menu>

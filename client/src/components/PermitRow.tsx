@@ -2,6 +2,7 @@ import type { Permit } from "@trailmuster/contract/permits";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { radii } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { ListRow } from "./ListRow";
 import { LotteryBadge } from "./LotteryBadge";
 import { Photo } from "./Photo";
@@ -17,14 +18,17 @@ interface PermitRowProps extends PropsWithChildren {
 
 /** `children` appear under the lottery badge. */
 export function PermitRow({ permit, control, onPress, children }: PermitRowProps): ReactNode {
+  const hasThumbnail = !useIsTextLarge();
   return (
     <ListRow
       title={permit.name}
       subtitle={[permit.facilityName, permit.state].filter(Boolean).join(NON_BREAKING_SEPARATOR)}
       leading={
-        <View style={styles.thumbnail}>
-          <Photo url={permit.photoUrls[0]} />
-        </View>
+        hasThumbnail && (
+          <View style={styles.thumbnail}>
+            <Photo url={permit.photoUrls[0]} />
+          </View>
+        )
       }
       trailing={null}
       control={control}

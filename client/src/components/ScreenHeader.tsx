@@ -1,11 +1,15 @@
 import arrowLeftIcon from "@iconify-icons/mdi/arrow-left";
-import { useNavigation } from "@react-navigation/native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { spacing } from "@/core/theme";
+import { useGoBack } from "@/hooks/useGoBack";
 import { createStyles } from "@/hooks/useTheme";
 import { IconButton } from "./IconButton";
+import { ScreenTitle } from "./ScreenTitle";
 import { Text } from "./Text";
+
+// The header does not scroll away, so it must leave room for content above the keyboard.
+const MAX_TEXT_SCALE = 1.5;
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title: string;
@@ -21,16 +25,21 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <View style={[styles.header, !hideDivider && styles.divider]}>
-      <IconButton icon={arrowLeftIcon} label="Back" onPress={navigation.goBack} />
-      <View style={styles.titles}>
-        <Text role="heading" weight="semibold" numberOfLines={2}>
+      <IconButton icon={arrowLeftIcon} label="Back" onPress={goBack} />
+      <View style={[styles.titles, !children && styles.withoutActions]}>
+        <ScreenTitle weight="semibold" numberOfLines={2} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {title}
-        </Text>
+        </ScreenTitle>
         {subtitle ? (
-          <Text variant="caption" color="quiet" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="quiet"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -50,5 +59,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   divider: { borderBottomWidth: 1, borderColor: colors.line },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
+  withoutActions: { paddingRight: spacing.md },
 }));

@@ -1,15 +1,13 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "@/core/theme";
-import { Text } from "./Text";
+import { ScreenTitle } from "./ScreenTitle";
 
 /** The large title of a bottom tab. `children` are its trailing actions. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="display">
-        {title}
-      </Text>
+      <ScreenTitle variant="display">{title}</ScreenTitle>
       {children}
     </View>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, type Ref, useId, useState } from "react";
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
 import { radii, sizes, spacing, typography } from "@/core/theme";
 import { createStyles, useTheme } from "@/hooks/useTheme";
@@ -27,6 +27,8 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const descriptionId = useId();
+  const hasDescription = Boolean(error || hint);
   return (
     <View style={[styles.field, containerStyle]}>
       {!hideLabel && (
@@ -36,6 +38,8 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
+        aria-invalid={Boolean(error)}
+        aria-describedby={hasDescription ? descriptionId : undefined}
         placeholderTextColor={colors.quiet}
         {...props}
         onFocus={event => {
@@ -54,12 +58,16 @@ export function TextField({
           style,
         ]}
       />
-      <FieldError message={error} />
-      {hint && !error ? (
-        <Text variant="caption" color="quiet">
-          {hint}
-        </Text>
-      ) : null}
+      {hasDescription && (
+        <View id={descriptionId}>
+          <FieldError message={error} />
+          {!error && (
+            <Text variant="caption" color="quiet">
+              {hint}
+            </Text>
+          )}
+        </View>
+      )}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from "react-native";
+import { KEYBOARD_PROPS } from "./keyboardProps";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -18,6 +19,7 @@ export function Touchable({ role = "button", style, ...props }: TouchableProps):
   return (
     <Pressable
       role={role}
+      {...KEYBOARD_PROPS}
       {...props}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />

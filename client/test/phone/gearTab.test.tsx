@@ -17,7 +17,9 @@ const mockSync = {
 };
 
 jest.useFakeTimers();
-jest.mock("@react-navigation/native", () => ({ useNavigation: () => ({}) }));
+jest.mock("@react-navigation/native", () => ({
+  useNavigation: () => ({ addListener: jest.fn() }),
+}));
 jest.mock("@/hooks/useRefreshControl", () => ({ useRefreshControl: () => undefined }));
 jest.mock("@/hooks/useSession", () => ({ useProfile: () => ({ id: "maya", unitSystem: "us" }) }));
 jest.mock("@/hooks/useSync", () => ({ useSync: () => mockSync }));

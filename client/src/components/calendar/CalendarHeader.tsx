@@ -9,7 +9,7 @@ import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 import { MAX_CALENDAR_TEXT_SCALE } from "./CalendarDay";
 
-const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
+const WEEKDAYS = ["Su", "Mo", "Tu", "We", "Th", "Fr", "Sa"];
 
 /** What react-native-calendars passes to its `customHeader`. */
 interface CalendarHeaderProps {

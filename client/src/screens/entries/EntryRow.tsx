@@ -1,7 +1,6 @@
 import type { LotteryWindow } from "@trailmuster/contract/lottery";
 import type { ReactNode } from "react";
 import { Avatar } from "@/components/Avatar";
-import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { type CrewEntry, isFromEarlierWindow, isWin } from "@/core/crewEntries";
@@ -25,7 +24,7 @@ export function EntryRow({ member, entry, windows }: EntryRowProps): ReactNode {
       leading={avatar}
       title={member.displayName}
       subtitle={isEarlier ? "In an earlier lottery" : undefined}
-      trailing={<Badge label={label} tint={isEarlier && !isWin(entry) ? "neutral" : tint} />}
+      badge={{ label, tint: isEarlier && !isWin(entry) ? "neutral" : tint }}
     >
       {entry.status === "won" && entry.acceptBy && (
         <Text variant="small" weight="medium" color="warning">

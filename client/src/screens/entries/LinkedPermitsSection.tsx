@@ -2,8 +2,6 @@ import ticketIcon from "@iconify-icons/mdi/ticket-confirmation-outline";
 import { useNavigation } from "@react-navigation/native";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Badge } from "@/components/Badge";
 import { CardList } from "@/components/Card";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
@@ -16,9 +14,6 @@ import { useSavedPermits } from "@/hooks/useSavedPermits";
 import { useTripField } from "@/hooks/useTrips";
 import { summarizeEntries, summarizeWinners } from "./entrySummary";
 import { WatchOffer } from "./WatchOffer";
-
-/** A longer badge goes under the title, because beside it the names would wrap mid-word. */
-const MAX_TRAILING_BADGE_LENGTH = 14;
 
 interface LinkedPermitRowProps {
   link: TripPermit;
@@ -33,19 +28,14 @@ function LinkedPermitRow({ link, crewEntries, isPending }: LinkedPermitRowProps)
   const permit = useSavedPermits().get(permitId);
   const summary = summarizeEntries(crewEntries, permit?.windows ?? [], nowMs);
   const winners = summarizeWinners(crewEntries);
-  const winnersBadge = winners && <Badge label={winners} tint="green" />;
-  const isBadgeTrailing = winners !== null && winners.length <= MAX_TRAILING_BADGE_LENGTH;
   return (
     <>
       <ListRow
         title={permitName}
         subtitle={summary ?? permit?.facilityName}
-        trailing={
-          isBadgeTrailing ? <View style={styles.trailingBadge}>{winnersBadge}</View> : undefined
-        }
+        badge={winners ? { label: winners, tint: "green" } : undefined}
         onPress={() => navigation.navigate("TripPermit", { tripId, permitId })}
       >
-        {winnersBadge && !isBadgeTrailing && <View style={styles.badgeRow}>{winnersBadge}</View>}
         {permit && !summary && <LotteryBadge windows={permit.windows} />}
         {isPending && <PendingMark />}
       </ListRow>
@@ -88,8 +78,3 @@ export function LinkedPermitsSection({ tripId }: { tripId: string }): ReactNode 
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  trailingBadge: { maxWidth: "40%" },
-  badgeRow: { flexDirection: "row" },
-});

@@ -1,10 +1,10 @@
 import unlinkIcon from "@iconify-icons/mdi/link-off";
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
-import { useNavigation } from "@react-navigation/native";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import { type ReactNode, useState } from "react";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { OverflowMenu } from "@/components/OverflowMenu";
+import { useGoBack } from "@/hooks/useGoBack";
 import { useSync } from "@/hooks/useSync";
 
 interface TripPermitMenuProps {
@@ -16,7 +16,7 @@ interface TripPermitMenuProps {
 export function TripPermitMenu({ link, hasEntry, canUnlink }: TripPermitMenuProps): ReactNode {
   const { tripId, permitId, permitName } = link;
   const sync = useSync();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const [dialog, setDialog] = useState<"removeEntry" | "unlink" | null>(null);
   if (!hasEntry && !canUnlink) return null;
 
@@ -27,7 +27,7 @@ export function TripPermitMenu({ link, hasEntry, canUnlink }: TripPermitMenuProp
 
   async function unlinkPermit(): Promise<void> {
     setDialog(null);
-    if (await sync.submit({ type: "permit.unlink", tripId, permitId })) navigation.goBack();
+    if (await sync.submit({ type: "permit.unlink", tripId, permitId })) goBack();
   }
 
   return (

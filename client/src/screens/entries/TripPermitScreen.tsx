@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
 import { Button } from "@/components/Button";
@@ -13,6 +12,7 @@ import { TripGate } from "@/components/TripGate";
 import { listCrewEntries } from "@/core/crewEntries";
 import { findActor } from "@/core/members";
 import type { ScreenProps } from "@/core/routes";
+import { useGoBack } from "@/hooks/useGoBack";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useSavedPermits } from "@/hooks/useSavedPermits";
 import { useProfile } from "@/hooks/useSession";
@@ -25,13 +25,13 @@ import { TripPermitMenu } from "./TripPermitMenu";
 const TITLE = "Lottery entries";
 
 function UnlinkedPermit(): ReactNode {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <Screen>
       <ScreenHeader title={TITLE} />
       <ScrollContent>
         <EmptyState title="Permit not linked" message="This permit is no longer part of the trip.">
-          <Button label="Go back" onPress={navigation.goBack} />
+          <Button label="Go back" onPress={goBack} />
         </EmptyState>
       </ScrollContent>
     </Screen>

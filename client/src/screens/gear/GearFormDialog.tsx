@@ -9,6 +9,7 @@ import { FormTextField } from "@/components/FormTextField";
 import { Switch } from "@/components/Switch";
 import { Text } from "@/components/Text";
 import { spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useTripField } from "@/hooks/useTrips";
 import { CategoryChips } from "./CategoryChips";
 import { suggestCategories } from "./categories";
@@ -40,6 +41,7 @@ export function GearFormDialog({
     initialValues,
     scope.unitSystem,
   );
+  const isStacked = useIsTextLarge();
   const { isDirty, isSubmitting } = formState;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const categories = suggestCategories(useTripField(scope.tripId, "gear") ?? []);
@@ -75,14 +77,14 @@ export function GearFormDialog({
           />
           <CategoryChips control={control} categories={categories} />
         </View>
-        <View style={styles.amounts}>
+        <View style={[styles.amounts, !isStacked && styles.row]}>
           <FormTextField
             {...singleLineProps}
             name="quantity"
             label="Quantity"
             inputMode="numeric"
             selectTextOnFocus
-            containerStyle={styles.quantity}
+            containerStyle={!isStacked && styles.quantity}
           />
           <FormTextField
             {...singleLineProps}
@@ -92,7 +94,7 @@ export function GearFormDialog({
             keyboardType="numbers-and-punctuation"
             autoCapitalize="none"
             autoCorrect={false}
-            containerStyle={styles.weight}
+            containerStyle={!isStacked && styles.weight}
           />
         </View>
         <FormTextField control={control} name="note" label="Note" multiline />
@@ -128,7 +130,8 @@ export function GearFormDialog({
 }
 
 const styles = StyleSheet.create({
-  amounts: { flexDirection: "row", gap: spacing.md },
+  amounts: { gap: spacing.md },
+  row: { flexDirection: "row" },
   quantity: { flex: 1 },
   weight: { flex: 2 },
   switchRow: { flexDirection: "row", alignItems: "center", marginRight: -spacing.sm },

@@ -10,6 +10,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { isPacked } from "@/core/gearProgress";
 import { spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { isUnclaimed } from "./checklistRows";
 import { formatItemTitle, formatItemWeight, joinDetails } from "./itemLabels";
 import type { GearScope } from "./useGearScope";
@@ -34,6 +35,7 @@ export const GearRow = memo(function GearRow({
   onOpen,
 }: GearRowProps): ReactNode {
   const { actor, crew, unitSystem, actions } = scope;
+  const isStacked = useIsTextLarge();
   const assignee = crew.find(member => member.userId === item.assigneeId);
   const packers = crew.filter(member => item.packedBy.includes(member.userId));
   const details = joinDetails([
@@ -43,6 +45,16 @@ export const GearRow = memo(function GearRow({
       ? `Everyone brings · ${packers.length} of ${crew.length} packed`
       : formatItemWeight(item, unitSystem),
   ]);
+  const claimButton = isUnclaimed(item) && (
+    <Button
+      label="Claim"
+      aria-label={`Claim ${item.name}`}
+      variant="outlined"
+      compact
+      onPress={() => actions.claimItem(item)}
+      style={isStacked && styles.stackedButton}
+    />
+  );
   return (
     <CardSegment role="group" aria-label={item.name} isFirst={isFirst} isLast={isLast}>
       <View style={styles.row}>
@@ -67,16 +79,9 @@ export const GearRow = memo(function GearRow({
           {assignee && <Avatar person={assignee} size={28} />}
           {packers.length > 0 && <AvatarStack people={packers} maxCount={MAX_PACKER_AVATARS} />}
         </Touchable>
-        {isUnclaimed(item) && (
-          <Button
-            label="Claim"
-            aria-label={`Claim ${item.name}`}
-            variant="outlined"
-            compact
-            onPress={() => actions.claimItem(item)}
-          />
-        )}
+        {!isStacked && claimButton}
       </View>
+      {isStacked && claimButton}
     </CardSegment>
   );
 });
@@ -99,4 +104,5 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   texts: { flex: 1, gap: 2 },
+  stackedButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });

@@ -7,12 +7,14 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { Text } from "@/components/Text";
 import { TripGate } from "@/components/TripGate";
 import type { ScreenProps } from "@/core/routes";
+import { useGoBack } from "@/hooks/useGoBack";
 import type { TripView } from "@/sync/views";
 import { PermitSearch } from "./search/PermitSearch";
 import { useLinkPermit } from "./useLinkPermit";
 
 function LinkablePermitRow({ permit, view }: { permit: Permit; view: TripView }): ReactNode {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const linkPermit = useLinkPermit(permit);
   const isLinked = view.permits.some(link => link.permitId === permit.id);
 
@@ -20,7 +22,7 @@ function LinkablePermitRow({ permit, view }: { permit: Permit; view: TripView })
     // A second tap can land while the screen is closing.
     if (!navigation.isFocused()) return;
     if (!isLinked) linkPermit(view.trip);
-    navigation.goBack();
+    goBack();
   }
 
   return (

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
-import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { CardList } from "@/components/Card";
 import { Dialog } from "@/components/Dialog";
@@ -62,7 +61,7 @@ export function LinkToTripDialog({ permit, onDismiss }: LinkToTripDialogProps): 
                 key={trip.id}
                 title={trip.name}
                 subtitle={formatDateRange(trip.startDate, trip.endDate, nowMs)}
-                trailing={isLinked ? <Badge label="Linked" tint="green" /> : undefined}
+                badge={isLinked ? { label: "Linked", tint: "green" } : undefined}
                 onPress={isLinked ? undefined : () => selectTrip(trip)}
               />
             );

@@ -3,7 +3,6 @@ import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Avatar } from "@/components/Avatar";
-import { Badge } from "@/components/Badge";
 import { CardList } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { Section } from "@/components/Section";
@@ -54,7 +53,7 @@ function CrewRow({
           {member ? <Avatar person={member} /> : <InviteeAvatar name={name} />}
         </View>
       }
-      trailing={<Badge label={status} tint={STATUS_TINTS[status]} />}
+      badge={{ label: status, tint: STATUS_TINTS[status] }}
       control={hasMenuColumn && <View style={styles.menuColumn}>{menu}</View>}
     />
   );

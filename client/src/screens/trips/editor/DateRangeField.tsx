@@ -8,6 +8,7 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { radii, sizes, spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useNow } from "@/hooks/useNow";
 import { createStyles } from "@/hooks/useTheme";
 import { formatWeekday } from "../tripDates";
@@ -25,9 +26,10 @@ interface DateButtonProps {
 
 function DateButton({ label, date, isInvalid, onPress }: DateButtonProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsTextLarge();
   const dateText = formatWeekday(date, useNow());
   return (
-    <View style={[styles.field, styles.column]}>
+    <View style={[styles.field, isStacked ? styles.fullWidth : styles.column]}>
       <Text variant="small" weight="medium" color="quiet" aria-hidden>
         {label}
       </Text>
@@ -102,8 +104,9 @@ export function DateRangeField({ control, onChange }: DateRangeFieldProps): Reac
 
 const useStyles = createStyles(({ colors }) => ({
   field: { gap: spacing.xs },
-  row: { flexDirection: "row", gap: spacing.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   column: { flex: 1 },
+  fullWidth: { width: "100%" },
   button: {
     flexGrow: 1,
     minHeight: sizes.control,

@@ -1,0 +1,6 @@
+/** True if the element that had the keyboard focus was removed, or hidden with its screen. */
+export function isFocusLost(): boolean {
+  const { activeElement, body } = document;
+  if (!activeElement || activeElement === body) return true;
+  return getComputedStyle(activeElement).visibility === "hidden";
+}
