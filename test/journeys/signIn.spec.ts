@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { CODE_RESEND_INTERVAL_MS } from "@trailmuster/contract/auth";
 import { createPhoto } from "@trailmuster/server/test/support/photos";
 import { createWrongCode, getLatestCode } from "@trailmuster/server/test/support/signIn";
+import { createTrip } from "../../server/test/support/crew";
 import { getButton } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
 
@@ -74,6 +75,18 @@ test("a wrong password is explained and can be corrected", async ({ server, open
   await expect(page.getByRole("alert")).toHaveText("That e-mail or password is wrong.");
   await submitField(page, "Password", PASSWORD);
   await expect(page.getByText("No trips yet")).toBeVisible();
+});
+
+test("Sign In says that the server ended the session", async ({ server, openApp }) => {
+  const user = await server.createUser();
+  await user.put("/me/password", { password: PASSWORD });
+  // The trip's socket reports the end of the session.
+  await createTrip(user);
+  const page = await openApp(user);
+
+  await user.put("/me/password", { currentPassword: PASSWORD, password: "juniper canyon eddy" });
+
+  await expect(page.getByText("You were signed out.")).toBeVisible();
 });
 
 test("Sign In says that an invite is waiting", async ({ openSignedOut }) => {

@@ -10,6 +10,7 @@ import { AuthHeading } from "./AuthHeading";
 import { AuthLayout } from "./AuthLayout";
 import { CodeForm } from "./CodeForm";
 import { EmailForm } from "./EmailForm";
+import { ExpiredSessionBanner } from "./ExpiredSessionBanner";
 import { InviteBanner } from "./InviteBanner";
 import { PasswordForm } from "./PasswordForm";
 
@@ -50,6 +51,7 @@ export function SignInScreen(): ReactNode {
             title="Trailmuster"
             message="Win the permit, gather the crew, and know who has the stove. Works with no signal."
           />
+          <ExpiredSessionBanner />
           <InviteBanner />
         </>
       )}
