@@ -3,36 +3,18 @@ import copyIcon from "@iconify-icons/mdi/content-copy";
 import reportIcon from "@iconify-icons/mdi/flag-outline";
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import { type ReactNode, useState } from "react";
+import { ActionList } from "@/components/ActionList";
 import { Button } from "@/components/Button";
-import { CardList } from "@/components/Card";
 import { Dialog } from "@/components/Dialog";
-import { Icon } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
-import type { MenuAction } from "@/components/OverflowMenu";
 import { Text } from "@/components/Text";
 import { useCopyText } from "@/hooks/useCopyText";
 import { useProfile } from "@/hooks/useSession";
-import { useTheme } from "@/hooks/useTheme";
 import {
   BlockSenderDialog,
   DeleteMessageDialog,
   type MessageDialogProps,
   ReportMessageDialog,
 } from "./MessageDialogs";
-
-function ActionRow({ label, icon, destructive, onPress }: MenuAction): ReactNode {
-  const { colors } = useTheme();
-  const color = destructive ? "error" : "text";
-  return (
-    <ListRow
-      title={label}
-      titleColor={color}
-      leading={<Icon icon={icon} color={colors[color]} />}
-      trailing={null}
-      onPress={onPress}
-    />
-  );
-}
 
 /** Lists what the user can do with `message`, then shows the chosen action's dialog. */
 export function MessageActions(props: MessageDialogProps): ReactNode {
@@ -58,28 +40,24 @@ export function MessageActions(props: MessageDialogProps): ReactNode {
       <Text color="quiet" numberOfLines={3}>
         {message.text}
       </Text>
-      <CardList>
-        <ActionRow label="Copy" icon={copyIcon} onPress={copyMessage} />
-        {isOwn && (
-          <ActionRow
-            label="Delete"
-            icon={deleteIcon}
-            destructive
-            onPress={() => setAction("delete")}
-          />
-        )}
-        {!isOwn && (
-          <ActionRow label="Report" icon={reportIcon} onPress={() => setAction("report")} />
-        )}
-        {!isOwn && (
-          <ActionRow
-            label={`Block ${senderName}`}
-            icon={blockIcon}
-            destructive
-            onPress={() => setAction("block")}
-          />
-        )}
-      </CardList>
+      <ActionList
+        actions={[
+          { label: "Copy", icon: copyIcon, onPress: copyMessage },
+          isOwn && {
+            label: "Delete",
+            icon: deleteIcon,
+            destructive: true,
+            onPress: () => setAction("delete"),
+          },
+          !isOwn && { label: "Report", icon: reportIcon, onPress: () => setAction("report") },
+          !isOwn && {
+            label: `Block ${senderName}`,
+            icon: blockIcon,
+            destructive: true,
+            onPress: () => setAction("block"),
+          },
+        ]}
+      />
     </Dialog>
   );
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useMutation } from "@tanstack/react-query";
 import type { Message } from "@trailmuster/contract/messages";
-import { messageReportSchema } from "@trailmuster/contract/moderation";
+import { type MessageReport, messageReportSchema } from "@trailmuster/contract/moderation";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/Button";
@@ -10,9 +11,11 @@ import { FieldError } from "@/components/FieldError";
 import { FormTextField } from "@/components/FormTextField";
 import { Text } from "@/components/Text";
 import { getErrorMessage } from "@/core/errorMessage";
-import { useBlockUser, useReportMessage } from "@/hooks/useModeration";
+import { useApi } from "@/hooks/useApi";
+import { useProfileMutation } from "@/hooks/useProfileMutation";
 import { useSync } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
+import { blockUser, reportMessage } from "@/services/moderation";
 
 export interface MessageDialogProps {
   message: Message;
@@ -46,7 +49,10 @@ export function ReportMessageDialog({
   onDismiss,
 }: MessageDialogProps): ReactNode {
   const showToast = useToast();
-  const request = useReportMessage();
+  const api = useApi();
+  const request = useMutation({
+    mutationFn: (report: MessageReport) => reportMessage(api, report),
+  });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(messageReportSchema),
     defaultValues: { reason: "" },
@@ -95,7 +101,7 @@ export function BlockSenderDialog({
   onDismiss,
 }: MessageDialogProps): ReactNode {
   const showToast = useToast();
-  const request = useBlockUser();
+  const request = useProfileMutation(blockUser);
 
   function confirmBlock(): void {
     showToast({ message: `${senderName} is blocked.` });

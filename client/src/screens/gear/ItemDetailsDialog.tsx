@@ -7,14 +7,11 @@ import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import type { GearItem } from "@trailmuster/contract/gear";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
+import { ActionList } from "@/components/ActionList";
 import { Button } from "@/components/Button";
-import { CardList } from "@/components/Card";
 import { Dialog } from "@/components/Dialog";
-import { Icon } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
 import type { MenuAction } from "@/components/OverflowMenu";
 import { Text } from "@/components/Text";
-import { useTheme } from "@/hooks/useTheme";
 import { isUnclaimed } from "./checklistRows";
 import { formatItemTitle, formatItemWeight, joinDetails } from "./itemLabels";
 import { PackerList } from "./PackerList";
@@ -34,7 +31,7 @@ function listItemActions({
   item,
   onSelectTask,
   onDismiss,
-}: ItemDetailsDialogProps): MenuAction[] {
+}: ItemDetailsDialogProps): (MenuAction | false)[] {
   const { actor, crew, actions } = scope;
   const canClaim = isUnclaimed(item);
   const canSplit = canClaim && item.quantity > 1;
@@ -69,13 +66,11 @@ function listItemActions({
       destructive: true,
       onPress: dismissAfter(actions.deleteItem),
     },
-  ].filter(action => action !== false);
+  ];
 }
 
 export function ItemDetailsDialog(props: ItemDetailsDialogProps): ReactNode {
   const { scope, item, onDismiss } = props;
-  const { colors } = useTheme();
-  const itemActions = listItemActions(props);
   return (
     <Dialog
       title={formatItemTitle(item)}
@@ -92,20 +87,7 @@ export function ItemDetailsDialog(props: ItemDetailsDialogProps): ReactNode {
       </Text>
       {item.note !== "" && <Text selectable>{item.note}</Text>}
       <PackerList item={item} crew={scope.crew} />
-      {itemActions.length > 0 && (
-        <CardList>
-          {itemActions.map(({ label, icon, destructive, onPress }) => (
-            <ListRow
-              key={label}
-              title={label}
-              titleColor={destructive ? "error" : "text"}
-              leading={<Icon icon={icon} color={destructive ? colors.error : colors.quiet} />}
-              trailing={null}
-              onPress={onPress}
-            />
-          ))}
-        </CardList>
-      )}
+      <ActionList actions={listItemActions(props)} />
     </Dialog>
   );
 }
