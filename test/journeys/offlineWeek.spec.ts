@@ -33,6 +33,7 @@ async function changeChat(page: Page) {
   await page.getByText("Meet at five").tap();
   await pressDialogButton(page, "Delete");
   await pressDialogButton(page, "Delete message");
+  await expect(getMessage(page, "Message deleted")).toContainText("Waiting for signal");
   await sendMessage(page, "Meet at six");
   await expect(getMessage(page, "Meet at six")).toContainText("sending");
 }

@@ -12,7 +12,7 @@ import { useIsAppActive } from "@/hooks/useIsAppActive";
 import { useNow } from "@/hooks/useNow";
 import { useProfile } from "@/hooks/useSession";
 import { useSync } from "@/hooks/useSync";
-import { useUnreadCount } from "@/hooks/useTrips";
+import { useTripField, useUnreadCount } from "@/hooks/useTrips";
 import { MessageRow } from "./MessageRow";
 import { getMessageLayout } from "./messageLayout";
 import { OlderMessagesHeader } from "./OlderMessagesHeader";
@@ -45,6 +45,7 @@ export function MessageList({
   const nowMs = useNow();
   const isAppActive = useIsAppActive();
   const unreadCount = useUnreadCount(tripId);
+  const pendingIds = useTripField(tripId, "pendingIds");
   const pageRequest = useMutation({ mutationFn: () => sync.loadOlderMessages(tripId) });
 
   const isNewestVisible = isVisible && isAppActive && isFollowing;
@@ -68,6 +69,7 @@ export function MessageList({
         message={item}
         sender={findSender(members, item)}
         isOwn={item.senderId === profile.id}
+        isPending={pendingIds?.has(item.id) ?? false}
         nowMs={nowMs}
         onSelect={onSelect}
       />

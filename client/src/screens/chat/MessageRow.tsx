@@ -16,12 +16,14 @@ interface MessageRowProps extends MessageLayout {
   message: Message;
   sender: AvatarPerson;
   isOwn: boolean;
+  isPending: boolean;
   nowMs: number;
   onSelect(message: Message): void;
 }
 
-function MessageFooter({ message, isOwn, endsGroup }: MessageRowProps): ReactNode {
+function MessageFooter({ message, isOwn, isPending, endsGroup }: MessageRowProps): ReactNode {
   if (message.state === "queued") return <PendingMark label="sending" />;
+  if (message.state === "deleted" && isPending) return <PendingMark />;
   if (!isOwn || !endsGroup) return null;
   return (
     <Text variant="caption" color="quiet">
