@@ -1,6 +1,8 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useServices } from "@/contexts/ServicesContext";
 import type { PushGateway } from "@/core/services";
+import { fetchProfile } from "@/services/account";
+import { storedPushToken } from "@/services/alertStorage";
 import { savePushToken } from "@/services/alerts";
 import type { ApiClient } from "@/services/api";
 import { useApi } from "./useApi";
@@ -10,9 +12,25 @@ import { useSyncStatus } from "./useSync";
 
 type PushRegistration = "pending" | "registered" | "unregistered";
 
-async function registerDevice(api: ApiClient, gateway: PushGateway): Promise<PushRegistration> {
+/** Keeps a registration that another of the user's devices made. */
+async function unregisterDevice(api: ApiClient, userId: string): Promise<void> {
+  const ownToken = await storedPushToken.load(userId);
+  if (ownToken === null) return;
+  const { pushInstallationId } = await fetchProfile(api);
+  if (pushInstallationId === ownToken) await savePushToken(api, null);
+}
+
+async function registerDevice(
+  api: ApiClient,
+  gateway: PushGateway,
+  userId: string,
+): Promise<PushRegistration> {
   const token = await gateway.register();
-  if (token === null) return "unregistered";
+  if (token === null) {
+    await unregisterDevice(api, userId);
+    return "unregistered";
+  }
+  await storedPushToken.save(userId, token);
   await savePushToken(api, token);
   return "registered";
 }
@@ -27,7 +45,7 @@ export function usePushRegistration(): PushRegistration {
   const registration = useQuery({
     // A gateway has no token until notifications are allowed.
     queryKey: ["pushRegistration", profile.id, permission],
-    queryFn: pushGateway ? () => registerDevice(api, pushGateway) : skipToken,
+    queryFn: pushGateway ? () => registerDevice(api, pushGateway, profile.id) : skipToken,
     enabled: isOnline && permission !== "loading",
     // Sign-out clears the server's registration, so a result must not outlive its session.
     gcTime: 0,

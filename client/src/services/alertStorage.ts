@@ -33,6 +33,8 @@ export const storedLedger = defineStoredValue("ledger", ledgerSchema);
 export const storedAlerts = defineStoredValue("list", z.array(alertSchema));
 /** `createdAt` of the newest alert that the user has seen in the list. */
 export const storedSeenAt = defineStoredValue("seenAt", z.string());
+/** The token that this device last registered with the server. */
+export const storedPushToken = defineStoredValue("pushToken", z.string());
 
 export async function clearAlertStorage(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();

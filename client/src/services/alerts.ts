@@ -9,6 +9,7 @@ export async function fetchAlerts(api: ApiClient, signal: AbortSignal): Promise<
   return items;
 }
 
-export async function savePushToken(api: ApiClient, token: string): Promise<void> {
+/** A null `token` returns the user's alerts to e-mail. */
+export async function savePushToken(api: ApiClient, token: string | null): Promise<void> {
   await api.request({ method: "PUT", url: "/me/push", data: { token } });
 }

@@ -22,7 +22,7 @@ const mockWatchlist = {
 };
 const mockSession = { status: "signedIn" };
 const mockNavigation = { navigate: jest.fn() };
-const mockApi = { request: jest.fn(async () => ({ items: [] })) };
+const mockApi = { request: jest.fn() };
 
 jest.mock("expo-notifications", () => require("./support/fakeNotifications").notificationsModule);
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -73,6 +73,7 @@ function waitForPendingCount(expectedCount: number) {
 beforeEach(async () => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  mockApi.request.mockResolvedValue({ items: [] });
   resetDevice();
   await AsyncStorage.clear();
   AppState.currentState = "active";
@@ -110,6 +111,28 @@ test("a phone whose gateway has no token schedules the alert itself", async () =
 
   await waitForPendingCount(1);
 });
+
+test.each([
+  ["withdraws its own", "installation-1", ["installation-1", null]],
+  ["keeps another device's", "installation-2", ["installation-1"]],
+])(
+  "a phone that loses its token %s registration",
+  async (_name, pushInstallationId, expectedTokens) => {
+    const listSentTokens = () =>
+      mockApi.request.mock.calls
+        .filter(([{ url }]) => url === "/me/push")
+        .map(([{ data }]) => data.token);
+    mockApi.request.mockResolvedValue({ items: [], pushInstallationId });
+    const { unmount } = renderAlertHooks({ register: async () => "installation-1" });
+    await waitFor(() => expect(listSentTokens()).toHaveLength(1));
+    unmount();
+
+    renderAlertHooks({ register: async () => null });
+    await waitForPendingCount(1);
+
+    expect(listSentTokens()).toEqual(expectedTokens);
+  },
+);
 
 test("a tap opens the permit", async () => {
   renderAlertHooks();
