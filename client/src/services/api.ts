@@ -4,7 +4,7 @@ import type { Clock } from "@/core/device";
 import { sleep } from "./clock";
 import { type HttpRequest, isClientError, type Transport } from "./transport";
 
-export interface ApiRequest<Body = unknown> extends HttpRequest<Body> {
+interface ApiRequest<Body = unknown> extends HttpRequest<Body> {
   /** Pass false for a single attempt. */
   retry?: boolean;
   onRetry?(error: unknown): void;
