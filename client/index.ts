@@ -1,3 +1,4 @@
+import "@/core/configureZod";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { getApiUrl } from "@/core/environment";

@@ -1,11 +1,11 @@
 import * as z from "zod";
 import { COUNT_LIMITS, TEXT_LIMITS } from "./limits";
 import { idSchema, instantSchema } from "./primitives";
-import { createRequiredTextSchema, createTextSchema } from "./text";
+import { createRequiredTextSchema, createTextSchema, formatInteger } from "./text";
 
 export const DEFAULT_GEAR_CATEGORY = "Other";
 export const MAX_WEIGHT_GRAMS = 1_000_000;
-export const GEAR_LIMIT_MESSAGE = `A trip can have at most ${COUNT_LIMITS.gearItemsPerTrip.toLocaleString("en-US")} gear items. Delete some to make room.`;
+export const GEAR_LIMIT_MESSAGE = `A trip can have at most ${formatInteger(COUNT_LIMITS.gearItemsPerTrip)} gear items. Delete some to make room.`;
 
 export const gearItemSchema = z.object({
   id: z.string(),

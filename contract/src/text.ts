@@ -8,6 +8,11 @@ export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
 }
 
+/** Formats 2000 as "2,000". `toLocaleString` would initialize Intl while the app is starting. */
+export function formatInteger(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ",");
+}
+
 /** A trimmed string that may be empty. `label` is the field's name in error messages. */
 export function createTextSchema(label: string, maxLength: number): z.ZodString {
   return z
@@ -19,7 +24,7 @@ export function createTextSchema(label: string, maxLength: number): z.ZodString 
     )
     .refine(
       text => countCharacters(text) <= maxLength,
-      `${label} can be at most ${maxLength.toLocaleString("en-US")} characters.`,
+      `${label} can be at most ${formatInteger(maxLength)} characters.`,
     );
 }
 

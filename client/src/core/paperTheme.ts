@@ -1,17 +1,18 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 import { fontFamilies, radii, type Theme } from "./theme";
 
+// Paper's Babel plugin cannot narrow an import of MD3DarkTheme, which would bundle all of Paper.
 export function buildPaperTheme({ isDark, colors, tints }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   const { card } = colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     roundness: radii.control,
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.regular, fontWeight: "400", letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       primaryContainer: tints.blue.background,

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -19,24 +18,26 @@ import { radii, spacing } from "@/core/theme";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useSavedPermits } from "@/hooks/useSavedPermits";
-import { useTrip } from "@/hooks/useTrips";
-import type { TripListItem, TripView } from "@/sync/views";
+import { useTripField } from "@/hooks/useTrips";
+import type { TripListItem } from "@/sync/views";
 import { formatCountdown } from "../tripDates";
 import type { TripRowProps } from "./TripRow";
 import { UnreadMessages } from "./UnreadMessages";
 
 /** Transparent until the photo loads, so that the trip type's landscape shows without signal. */
-function PermitPhoto({ links }: { links: readonly TripPermit[] }): ReactNode {
+function PermitPhoto({ tripId }: { tripId: string }): ReactNode {
+  const links = useTripField(tripId, "permits") ?? [];
   const permits = useSavedPermits();
   const [url] = links.flatMap(link => permits.get(link.permitId)?.photoUrls ?? []);
   if (!url) return null;
   return <Image source={url} alt="" accessibilityLabel="" style={StyleSheet.absoluteFill} />;
 }
 
-function CrewProgress({ item, view }: { item: TripListItem; view: TripView | null }): ReactNode {
-  const crew = getJoinedMembers(view?.members ?? []);
+function CrewProgress({ item }: { item: TripListItem }): ReactNode {
+  const crew = getJoinedMembers(useTripField(item.trip.id, "members") ?? []);
+  const gear = useTripField(item.trip.id, "gear") ?? [];
   const crewUserIds = crew.map(member => member.userId);
-  const { packedCount, totalCount } = countPacked(view?.gear ?? [], crewUserIds);
+  const { packedCount, totalCount } = countPacked(gear, crewUserIds);
   return (
     <View style={styles.progress}>
       {totalCount > 0 && (
@@ -60,8 +61,6 @@ export function NextTripCard({ item, nowMs }: TripRowProps): ReactNode {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const { trip } = item;
-  const tripState = useTrip(trip.id);
-  const view = tripState.status === "ready" ? tripState.view : null;
   const { label, icon, landscape } = TRIP_TYPE_DETAILS[trip.type];
   const dates = formatDateRange(trip.startDate, trip.endDate, nowMs);
   return (
@@ -72,7 +71,7 @@ export function NextTripCard({ item, nowMs }: TripRowProps): ReactNode {
       <Card>
         <View style={isWide ? styles.wideCover : styles.cover}>
           <Landscape name={landscape} />
-          {view && <PermitPhoto links={view.permits} />}
+          <PermitPhoto tripId={trip.id} />
         </View>
         <View style={styles.details}>
           <View style={[styles.row, styles.titleRow]}>
@@ -90,7 +89,7 @@ export function NextTripCard({ item, nowMs }: TripRowProps): ReactNode {
             </Text>
           </View>
           {item.isPending && <PendingMark />}
-          <CrewProgress item={item} view={view} />
+          <CrewProgress item={item} />
         </View>
       </Card>
     </Touchable>
