@@ -16,7 +16,9 @@ function throwUncaughtError(page: Page, name: string) {
 }
 
 test("a screen that crashes offers a way back to Trips", async ({ server, page }) => {
-  await page.route(DEFERRED_BUNDLE, route => route.abort());
+  await page.route(DEFERRED_BUNDLE, route =>
+    route.fulfill({ contentType: "text/javascript", body: "// Defines no screens." }),
+  );
   await page.goto(`${server.url}/app/settings`);
   await signInWithCode(page, server.mailbox, (await server.createUser()).email);
   await expect(page.getByText("Something went wrong")).toBeVisible();

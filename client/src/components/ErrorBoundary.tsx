@@ -15,7 +15,7 @@ function restartOnTrips(): void {
   reloadAppAsync();
 }
 
-// Both actions reload, because a re-render would keep bad state or a bundle that failed to load.
+// Both actions reload, because a re-render would keep the state that caused the error.
 function CrashScreen(): ReactNode {
   return (
     <Screen>

@@ -1,6 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
-import { type ReactNode, useEffect, useMemo } from "react";
+import { type ReactNode, useMemo } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import type { RootStackParams } from "@/core/routes";
 import { useClearAlertsOnSignOut } from "@/hooks/useClearAlertsOnSignOut";
@@ -8,7 +8,7 @@ import { useSession } from "@/hooks/useSession";
 import { useTheme } from "@/hooks/useTheme";
 import { SignInScreen } from "@/screens/auth/SignInScreen";
 import { AppFrame } from "./AppFrame";
-import { deferScreen, loadDeferredScreens } from "./deferScreen";
+import { deferScreen, usePrefetchDeferredScreens } from "./deferScreen";
 import { HomeNavigator } from "./HomeNavigator";
 import { buildLinking } from "./linking";
 import { buildNavigationTheme } from "./navigationTheme";
@@ -75,11 +75,8 @@ export function RootNavigator(): ReactNode {
   const linking = useMemo(() => buildLinking(publicUrl), [publicUrl]);
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   useClearAlertsOnSignOut();
-  const isLoading = session.status === "loading";
-  useEffect(() => {
-    if (!isLoading) loadDeferredScreens();
-  }, [isLoading]);
-  if (isLoading) return null;
+  usePrefetchDeferredScreens();
+  if (session.status === "loading") return null;
 
   const isReady = session.status === "signedIn" && session.profile.displayName !== "";
   // Linking starts only with the signed-in stack, so a link survives sign-in and Profile Setup.
