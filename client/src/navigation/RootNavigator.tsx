@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
 import { type ReactNode, useMemo } from "react";
+import { Platform } from "react-native";
 import { useServices } from "@/contexts/ServicesContext";
 import type { RootStackParams } from "@/core/routes";
 import { useClearAlertsOnSignOut } from "@/hooks/useClearAlertsOnSignOut";
@@ -45,6 +46,8 @@ function SignedInStack(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}
+      // The web detaches with `display: none`, where rows have no height and lists render them all.
+      detachInactiveScreens={Platform.OS !== "web"}
       screenLayout={renderScreenLayout}
       layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
     >
@@ -82,7 +85,7 @@ export function RootNavigator(): ReactNode {
   // Linking starts only with the signed-in stack, so a link survives sign-in and Profile Setup.
   return (
     <NavigationContainer
-      key={String(isReady)}
+      key={isReady ? session.profile.id : "auth"}
       theme={navigationTheme}
       linking={isReady ? linking : undefined}
       documentTitle={{ enabled: false }}
