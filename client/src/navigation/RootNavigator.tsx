@@ -17,8 +17,13 @@ import { renderScreenLayout } from "./screenLayout";
 
 const Stack = createStackNavigator<RootStackParams>();
 
-// Without `flex`, a card on the web grows to its content and lists render every row.
-const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  // Without `flex`, a card on the web grows to its content and lists render every row.
+  cardStyle: { flex: 1 },
+  // The web detaches with `display: none`, where rows have no height and lists render them all too.
+  detachPreviousScreen: Platform.OS !== "web",
+};
 
 const ProfileSetupScreen = deferScreen("ProfileSetupScreen");
 
@@ -46,8 +51,6 @@ function SignedInStack(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}
-      // The web detaches with `display: none`, where rows have no height and lists render them all.
-      detachInactiveScreens={Platform.OS !== "web"}
       screenLayout={renderScreenLayout}
       layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
     >
