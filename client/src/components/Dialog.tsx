@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Dialog as PaperDialog } from "react-native-paper";
 import { radii, sizes, spacing } from "@/core/theme";
 import { DialogLayer, type DialogLayerProps } from "./DialogLayer";
 import { Text } from "./Text";
+
+const WINDOW_WIDTH_RATIO = 0.92;
 
 interface DialogProps extends DialogLayerProps {
   actions: ReactNode;
@@ -16,11 +18,12 @@ interface DialogProps extends DialogLayerProps {
  */
 export function Dialog({ title, onDismiss, actions, children }: DialogProps): ReactNode {
   const navigation = useNavigation();
+  const width = Math.min(useWindowDimensions().width * WINDOW_WIDTH_RATIO, sizes.formWidth);
   // A link, a notification or the browser's Back can change the screen under the dialog.
   useEffect(() => navigation.addListener("blur", () => onDismiss()), [navigation, onDismiss]);
   return (
     <DialogLayer title={title} onDismiss={onDismiss}>
-      <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+      <PaperDialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
         <ScrollView
           style={styles.scrollArea}
           keyboardShouldPersistTaps="handled"
@@ -38,13 +41,13 @@ export function Dialog({ title, onDismiss, actions, children }: DialogProps): Re
 }
 
 const styles = StyleSheet.create({
+  // On iOS, Paper applies `maxWidth` and `maxHeight` to an inner view, so they cannot size the card.
   dialog: {
-    width: "92%",
-    maxWidth: sizes.formWidth,
-    maxHeight: "92%",
+    flexShrink: 1,
+    maxHeight: "100%",
     alignSelf: "center",
     marginHorizontal: 0,
-    marginVertical: 0,
+    marginVertical: spacing.lg,
     borderRadius: radii.card,
   },
   // Overrides the margin that Paper adds to a dialog's first child.

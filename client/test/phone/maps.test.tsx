@@ -9,6 +9,7 @@ import { PinDialog } from "@/screens/trips/editor/PinDialog";
 
 const mockAnimateCamera = jest.fn();
 
+jest.mock("@react-navigation/native", () => ({ useNavigation: () => ({ addListener() {} }) }));
 jest.mock("@/hooks/useSync", () => ({ useSyncStatus: jest.fn() }));
 jest.mock("expo-location", () => ({
   Accuracy: { Balanced: 3 },
