@@ -36,7 +36,7 @@ async function exportBundles(platform: string, settings: NodeJS.ProcessEnv): Pro
 }
 
 function expectOnlyProductionSources({ sourcePaths }: Bundles) {
-  expect(sourcePaths).toContainEqual(expect.stringMatching(/\/contract\/src\/errors\.ts$/));
+  expect(sourcePaths).toContainEqual(expect.stringMatching(/^[./]*\/contract\/src\/errors\.ts$/));
   expect(sourcePaths.filter(path => NON_PRODUCTION_DIRECTORY.test(path))).toEqual([]);
 }
 

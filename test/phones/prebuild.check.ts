@@ -21,13 +21,17 @@ const COLLECTED_DATA = [
   { type: "CrashData", isLinked: false, disclosure: "Crash reports" },
 ];
 
-const PERMISSION_ROW = /^\| (iOS|Android) \| `(\w+)` \| \S.+ \|$/gm;
+const PERMISSION_ROW = /^\| (iOS|Android) +\| `(\w+)` +\| \S.+ \|$/gm;
 
 /** Returns the permissions for which docs/phones.md gives a reason. */
 async function readDocumentedPermissions(platformName: string) {
   const manual = await readFile(join(ROOT_DIRECTORY, "docs/phones.md"), "utf8");
   const rows = [...manual.matchAll(PERMISSION_ROW)].filter(row => row[1] === platformName);
   return new Set(rows.map(row => row[2]));
+}
+
+function listIosPermissions({ ios }: NativeProjects) {
+  return Object.keys(ios.info).filter(key => key.endsWith("UsageDescription"));
 }
 
 function listApiReasons(privacyManifest): string[] {
@@ -72,12 +76,11 @@ describe("the iOS project", () => {
   });
 
   test("has exactly the documented permissions", async () => {
-    const keys = Object.keys(release.ios.info).filter(key => key.endsWith("UsageDescription"));
-    expect(new Set(keys)).toEqual(await readDocumentedPermissions("iOS"));
+    expect(new Set(listIosPermissions(release))).toEqual(await readDocumentedPermissions("iOS"));
   });
 
-  test("gives its own reason in each permission prompt", async () => {
-    for (const key of await readDocumentedPermissions("iOS")) {
+  test("gives its own reason in each permission prompt", () => {
+    for (const key of listIosPermissions(release)) {
       expect(release.ios.info[key]).toMatch(/^Trailmuster uses /);
     }
   });
