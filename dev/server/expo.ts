@@ -25,6 +25,8 @@ export async function startExpo(apiPort: number, advertisedHost: string): Promis
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_NO_TYPESCRIPT_SETUP: "1",
+      // One bundle, so that no screen waits for the bundler after the first has appeared.
+      EXPO_NO_METRO_LAZY: "1",
       EXPO_UNSTABLE_HEADLESS: hasDisplay ? "0" : "1",
       EXPO_PUBLIC_DEV_API_PORT: String(apiPort),
       REACT_NATIVE_PACKAGER_HOSTNAME: advertisedHost,
