@@ -1,0 +1,67 @@
+// Every release must open this dump. Never regenerate it: add a new version beside it.
+import { readFile } from "node:fs/promises";
+import pg from "pg";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import recorded from "../fixtures/database.v1.json";
+import { createApiClient } from "../support/apiClient";
+import { createTestDatabase } from "../support/testDatabase";
+import { startTestServer, type TestServer } from "../support/testServer";
+
+const profile = recorded.responses["/me"];
+
+let database: Awaited<ReturnType<typeof createTestDatabase>>;
+let server: TestServer;
+let api: ReturnType<typeof createApiClient>;
+
+beforeAll(async () => {
+  database = await createTestDatabase();
+  const client = new pg.Client(database.url);
+  await client.connect();
+  await client.query(
+    await readFile(new URL("../fixtures/database.v1.sql", import.meta.url), "utf8"),
+  );
+  await client.end();
+  server = await startTestServer({
+    environment: { DATABASE_URL: database.url },
+    services: { clock: { now: () => Date.parse(recorded.dumpedAt) } },
+  });
+  api = createApiClient(server.url, recorded.token);
+});
+
+afterAll(async () => {
+  await server.close();
+  await database.drop();
+});
+
+test.each(Object.entries(recorded.responses))(
+  "GET %s returns the records that were dumped",
+  async (path, expectedBody) => {
+    expect((await api.get(path)).body).toMatchObject(expectedBody);
+  },
+);
+
+test("the stored password still signs in", async () => {
+  const credentials = { email: profile.email, password: recorded.password };
+
+  const response = await server.signedOut.post("/auth/verify", credentials);
+
+  expect(response.body.profile.id).toBe(profile.id);
+});
+
+test("the stored avatar is still served", async () => {
+  const response = await server.signedOut.get(profile.avatarUrl);
+
+  expect(response.headers.get("content-type")).toBe("image/jpeg");
+});
+
+test("a stored idempotency key still deduplicates its request", async () => {
+  const gearPath = `/trips/${recorded.tripId}/gear`;
+
+  const response = await api.post(
+    gearPath,
+    { name: "Stove" },
+    { "idempotency-key": "fixture-key" },
+  );
+
+  expect(response.body).toMatchObject({ name: "Stove", category: "Kitchen", weightGrams: 73.5 });
+});
