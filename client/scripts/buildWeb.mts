@@ -1,8 +1,12 @@
 import { execFileSync } from "node:child_process";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { brotliCompressSync } from "node:zlib";
 import { WEB_APP_PATH_PREFIXES } from "@trailmuster/contract/http";
 import { generateSW } from "workbox-build";
 
 const OUTPUT_DIRECTORY = "dist";
+const BUNDLE_DIRECTORY = join(OUTPUT_DIRECTORY, "_expo/static/js/web");
 
 execFileSync("expo", ["export", "--platform", "web", "--output-dir", OUTPUT_DIRECTORY], {
   stdio: "inherit",
@@ -30,3 +34,9 @@ const { warnings } = await generateSW({
   sourcemap: false,
 });
 if (warnings.length > 0) throw new Error(`The precache is incomplete: ${warnings.join(" ")}`);
+
+// Brotli's best quality is too slow to run per request. This comes last, to stay out of the precache.
+for (const fileName of readdirSync(BUNDLE_DIRECTORY)) {
+  const path = join(BUNDLE_DIRECTORY, fileName);
+  writeFileSync(`${path}.br`, brotliCompressSync(readFileSync(path)));
+}

@@ -21,6 +21,7 @@ export const webAppRouter: Router = async (app, { context }) => {
   await app.register(fastifyStatic, {
     root,
     cacheControl: false,
+    preCompressed: true,
     setHeaders: (reply, filePath) => reply.header("cache-control", getCacheControl(filePath)),
   });
   for (const path of WEB_APP_PATH_PREFIXES.flatMap(prefix => [prefix, `${prefix}/*`])) {

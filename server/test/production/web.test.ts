@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { brotliCompressSync } from "node:zlib";
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 import { startTestServer, type TestServer } from "../support/testServer";
 
@@ -67,6 +68,20 @@ test.each(["br", "gzip"])("a bundle is compressed with %s", async encoding => {
     headers: { "accept-encoding": encoding },
   });
   expect(response.headers.get("content-encoding")).toBe(encoding);
+  expect(await response.text()).toBe(BUNDLE_TEXT);
+});
+
+test("a bundle that the build compressed is sent without compressing it again", async () => {
+  const compressedBundle = brotliCompressSync(BUNDLE_TEXT);
+  await writeFile(join(webAppDirectory, "precompressed.js"), BUNDLE_TEXT);
+  await writeFile(join(webAppDirectory, "precompressed.js.br"), compressedBundle);
+
+  const response = await fetch(`${server.url}/precompressed.js`, {
+    headers: { "accept-encoding": "gzip, deflate, br, zstd" },
+  });
+
+  expect(response.headers.get("content-type")).toContain("javascript");
+  expect(response.headers.get("content-length")).toBe(String(compressedBundle.length));
   expect(await response.text()).toBe(BUNDLE_TEXT);
 });
 
