@@ -59,6 +59,18 @@ test("after a reload, the Back button of a trip's screen opens the trip", async 
   await expect(page).toHaveTitle(`${trip.name} · Trailmuster`);
 });
 
+test("the Back button of a list preview returns to the lists", async ({ server, openApp }) => {
+  const maya = await server.createUser("Maya");
+  const trip = await createTrip(maya);
+  const page = await openApp(maya, { path: `/app/trips/${trip.id}/gear/import` });
+  await page.getByRole("button", { name: "Car camping" }).click();
+  await expect(getButton(page, "Select none")).toBeVisible();
+
+  await getButton(page, "Back").click();
+
+  await expect(page.getByText("More lists")).toBeVisible();
+});
+
 test("an unknown address opens Trips and is corrected", async ({ server, openApp }) => {
   const page = await openApp(await server.createUser("Maya"), { path: "/app/no/such/page" });
 
@@ -70,4 +82,5 @@ test("a truncated trip address says that the trip is unavailable", async ({ serv
   const page = await openApp(await server.createUser("Maya"), { path: "/app/trips/1f0c" });
 
   await expect(page.getByRole("heading", { name: "Trip unavailable" })).toBeVisible();
+  await expect(page.getByText("The link may be incomplete")).toBeVisible();
 });

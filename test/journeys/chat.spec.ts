@@ -187,3 +187,18 @@ test.describe("the composer", () => {
     await expect(getComposer(page)).toHaveValue("Half a thought");
   });
 });
+
+test("a screen reader is told of an incoming message, not of earlier ones", async ({
+  server,
+  openApp,
+}) => {
+  const { maya, path, postAsJonas } = await createChat(server);
+  await postAsJonas("Packing now.");
+  const page = await openApp(maya, { path });
+  await expect(getMessage(page, "Packing now.")).toBeVisible();
+  await expect(page.getByRole("log")).toBeEmpty();
+
+  await postAsJonas("Leaving at six.");
+
+  await expect(page.getByRole("log")).toHaveText("Jonas: Leaving at six.");
+});

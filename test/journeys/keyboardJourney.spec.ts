@@ -67,6 +67,7 @@ test("two people plan a trip by keyboard alone", async ({ server, openSignedOut,
 
     await openTab(jonasPage, "Gear");
     await tabAndPress(getButton(jonasPage, "Claim Stove"));
+    await expect(jonasPage.getByRole("button", { name: /^Stove/ })).toBeFocused();
     await tabAndPress(jonasPage.getByRole("checkbox"), "Space");
     const stoveRow = mayaPage.getByRole("group", { name: "Stove" });
     await expect(stoveRow).toContainText("Jonas");

@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { createTrip, joinTrip } from "@trailmuster/server/test/support/crew";
 import type { TestServer } from "@trailmuster/server/test/support/testServer";
 import { getButton, getListItem, selectMenuItem } from "./support/crewActions";
@@ -17,11 +18,17 @@ async function createTripWithPermit(server: TestServer) {
   return { maya, jonas, entryPath: `${linkPath}/entry`, path: `/app${linkPath}` };
 }
 
+/** Waits for the permit first, because its row can grow and move the button during a click. */
+async function openEntryForm(page: Page) {
+  await expect(page.getByText("Open now")).toBeVisible();
+  await getButton(page, "Add my entry").click();
+}
+
 test("an entry saved offline reaches the crew after reconnecting", async ({ server, openApp }) => {
   const { maya, jonas, path } = await createTripWithPermit(server);
   const mayaPage = await openApp(maya, { path });
   const jonasPage = await openApp(jonas, { path });
-  await getButton(jonasPage, "Add my entry").click();
+  await openEntryForm(jonasPage);
 
   await jonasPage.context().setOffline(true);
   await jonasPage.getByRole("textbox", { name: "Note" }).fill("Asked for August 1");
@@ -35,7 +42,7 @@ test("an entry saved offline reaches the crew after reconnecting", async ({ serv
 test("leaving with an unsaved entry asks for confirmation", async ({ server, openApp }) => {
   const { maya, path } = await createTripWithPermit(server);
   const page = await openApp(maya, { path });
-  await getButton(page, "Add my entry").click();
+  await openEntryForm(page);
   await page.getByRole("textbox", { name: "Note" }).fill("Confirmation 0412");
 
   await getButton(page, "Back").click();

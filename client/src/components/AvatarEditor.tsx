@@ -46,6 +46,7 @@ export function AvatarEditor({ displayName }: { displayName: string }): ReactNod
             label={avatarUrl ? "Change photo" : "Add a photo"}
             loading={upload.isPending}
             onPress={choosePhoto}
+            style={styles.photoButton}
           />
           {avatarUrl && (
             <Button
@@ -67,4 +68,5 @@ export function AvatarEditor({ displayName }: { displayName: string }): ReactNod
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
   actions: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  photoButton: { flexShrink: 1 },
 });

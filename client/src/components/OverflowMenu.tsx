@@ -2,12 +2,13 @@ import dotsVerticalIcon from "@iconify-icons/mdi/dots-vertical";
 import { type ReactNode, useRef, useState } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { Menu } from "react-native-paper";
-import { sizes } from "@/core/theme";
+import { sizes, spacing } from "@/core/theme";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useTheme } from "@/hooks/useTheme";
 import { Icon, type IconData } from "./Icon";
 import { IconButton } from "./IconButton";
-import { KEYBOARD_PROPS } from "./keyboardProps";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 export interface MenuAction {
   label: string;
@@ -40,19 +41,24 @@ export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
     if (Platform.OS === "web") buttonRef.current?.focus();
   }
 
+  // Not Paper's Menu.Item, which has a fixed height and truncates large text.
   function renderAction(action: MenuAction): ReactNode {
-    const color = action.destructive ? colors.error : colors.text;
+    const color = action.destructive ? "error" : "text";
     return (
-      <Menu.Item
+      <Touchable
         key={action.label}
-        title={action.label}
-        titleStyle={{ color }}
-        leadingIcon={() => <Icon icon={action.icon} color={color} />}
+        role="menuitem"
         onPress={() => {
           closeMenu();
           action.onPress();
         }}
-      />
+        style={styles.item}
+      >
+        <Icon icon={action.icon} color={colors[color]} />
+        <Text color={color} style={styles.itemLabel}>
+          {action.label}
+        </Text>
+      </Touchable>
     );
   }
 
@@ -65,10 +71,12 @@ export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
           <Menu
             visible
             onDismiss={closeMenu}
+            // The Android window is edge-to-edge, so the anchor's position includes the status bar.
+            statusBarHeight={0}
             anchorPosition="bottom"
             anchor={<View style={styles.anchor} />}
           >
-            <View {...KEYBOARD_PROPS} role="menu" aria-label={label}>
+            <View role="menu" aria-label={label}>
               {actions.filter(action => action !== false).map(renderAction)}
             </View>
           </Menu>
@@ -80,4 +88,15 @@ export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
 
 const styles = StyleSheet.create({
   anchor: { width: sizes.touchTarget, height: sizes.touchTarget },
+  item: {
+    maxWidth: 280,
+    minHeight: sizes.control,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    outlineOffset: -2,
+  },
+  itemLabel: { flexShrink: 1 },
 });

@@ -15,6 +15,8 @@ interface ScreenHeaderProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   hideDivider?: boolean;
+  /** Replaces closing the screen. */
+  onBack?(): void;
 }
 
 /** The header of a pushed screen. `children` are its trailing actions. */
@@ -22,13 +24,14 @@ export function ScreenHeader({
   title,
   subtitle,
   hideDivider,
+  onBack,
   children,
 }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
   const goBack = useGoBack();
   return (
     <View style={[styles.header, !hideDivider && styles.divider]}>
-      <IconButton icon={arrowLeftIcon} label="Back" onPress={goBack} />
+      <IconButton icon={arrowLeftIcon} label="Back" onPress={onBack ?? goBack} />
       <View style={[styles.titles, !children && styles.withoutActions]}>
         <ScreenTitle weight="semibold" numberOfLines={2} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {title}

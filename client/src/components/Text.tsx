@@ -3,6 +3,9 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import { type ColorName, fontFamilies, typography } from "@/core/theme";
 import { useTheme } from "@/hooks/useTheme";
 
+// The app's name fits one line of a 320-point screen up to this scale.
+const MAX_DISPLAY_SCALE = 1.6;
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   weight?: keyof typeof fontFamilies;
@@ -19,7 +22,11 @@ export function Text({
   const { colors } = useTheme();
   const fontFamily = weight ? fontFamilies[weight] : typography[variant].fontFamily;
   return (
-    <NativeText {...props} style={[styles[variant], { color: colors[color], fontFamily }, style]} />
+    <NativeText
+      maxFontSizeMultiplier={variant === "display" ? MAX_DISPLAY_SCALE : undefined}
+      {...props}
+      style={[styles[variant], { color: colors[color], fontFamily }, style]}
+    />
   );
 }
 

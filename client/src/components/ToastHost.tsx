@@ -7,6 +7,8 @@ import { toastAtom } from "@/hooks/useToast";
 import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 
 const DEFAULT_DURATION_MS = 5000;
+// A toast does not scroll, and the longest fits a 320-point screen up to this scale.
+const MAX_TEXT_SCALE = 1.5;
 
 export function ToastHost(): ReactNode {
   const [toast, setToast] = useAtom(toastAtom);
@@ -21,6 +23,7 @@ export function ToastHost(): ReactNode {
           duration={toast.durationMs ?? DEFAULT_DURATION_MS}
           action={toast.action}
           onDismiss={() => setToast(null)}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           wrapperStyle={styles.wrapper}
         >
           {toast.message}

@@ -8,6 +8,7 @@ import { useTripField } from "@/hooks/useTrips";
 import { Composer } from "./Composer";
 import { MessageActions } from "./MessageActions";
 import { MessageList } from "./MessageList";
+import { NewMessageAnnouncement } from "./NewMessageAnnouncement";
 import { excludeBlockedSenders, findSender } from "./senders";
 import { useFollowBottom } from "./useFollowBottom";
 
@@ -52,6 +53,7 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
         </ScrollContent>
       )}
       <Composer tripId={tripId} onSend={follower.scrollToBottom} />
+      {isVisible && <NewMessageAnnouncement newestMessage={messages.at(-1)} members={members} />}
       {selectedMessage && (
         <MessageActions
           message={selectedMessage}

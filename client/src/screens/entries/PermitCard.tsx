@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { CardList } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
@@ -24,7 +25,9 @@ export function PermitCard({ link, permit }: PermitCardProps): ReactNode {
       {permit ? (
         <PermitRow permit={permit} onPress={openPermit} />
       ) : (
-        <ListRow title={link.permitName} onPress={openPermit} />
+        <View style={styles.placeholder}>
+          <ListRow title={link.permitName} onPress={openPermit} />
+        </View>
       )}
       <ListRow
         title="Lottery rules"
@@ -35,3 +38,8 @@ export function PermitCard({ link, permit }: PermitCardProps): ReactNode {
     </CardList>
   );
 }
+
+const styles = StyleSheet.create({
+  // The usual height of PermitRow, so that the buttons below do not move when the permit loads.
+  placeholder: { minHeight: 92, justifyContent: "center" },
+});

@@ -12,6 +12,7 @@ import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useTripField } from "@/hooks/useTrips";
 import { sumWeightByAssignee } from "./gearWeight";
 import type { GearScope } from "./useGearScope";
@@ -28,6 +29,7 @@ export function ClaimDialog({ scope, item, isAssigning, onDismiss }: ClaimDialog
   const [chosenQuantity, setChosenQuantity] = useState(isAssigning ? item.quantity : 1);
   // Another member may take some of the pieces while the dialog is open.
   const quantity = Math.min(chosenQuantity, item.quantity);
+  const hasAvatars = !useIsTextLarge();
   const gramsByAssignee = sumWeightByAssignee(useTripField(scope.tripId, "gear") ?? []);
 
   function claimFor(assigneeId?: string): void {
@@ -75,7 +77,7 @@ export function ClaimDialog({ scope, item, isAssigning, onDismiss }: ClaimDialog
                 subtitle={
                   grams ? `Carries ${formatTotalWeight(grams, scope.unitSystem)}` : undefined
                 }
-                leading={<Avatar person={member} />}
+                leading={hasAvatars && <Avatar person={member} />}
                 onPress={() => claimFor(member.userId)}
               />
             );

@@ -10,6 +10,7 @@ import { TripGate } from "@/components/TripGate";
 import { UnsavedChangesGuard } from "@/components/UnsavedChangesGuard";
 import { formatCount } from "@/core/pluralize";
 import type { RootStackParams, ScreenProps } from "@/core/routes";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useToast } from "@/hooks/useToast";
 import type { TripView } from "@/sync/views";
 import { ChosenListPreview } from "./importing/ChosenListPreview";
@@ -37,6 +38,8 @@ function GearImport({
   const [pastedText, setPastedText] = useState("");
   const [list, setList] = useState<ChosenList>();
   const [status, setStatus] = useState<"choosing" | "adding" | "added">("choosing");
+  const closePreview = (): void => setList(undefined);
+  useHardwareBack(list !== undefined, closePreview);
 
   useEffect(() => {
     if (status !== "added") return;
@@ -53,16 +56,18 @@ function GearImport({
   return (
     <Screen>
       <UnsavedChangesGuard isDirty={pastedText.trim() !== "" && status !== "added"} />
-      <ScreenHeader title={list?.title ?? TITLE} subtitle={`For ${trip.name}`}>
-        {list && (
-          <Button variant="text" compact label="Change" onPress={() => setList(undefined)} />
-        )}
+      <ScreenHeader
+        onBack={list && closePreview}
+        title={list?.title ?? TITLE}
+        subtitle={`For ${trip.name}`}
+      >
+        {list && <Button variant="text" compact label="Change" onPress={closePreview} />}
       </ScreenHeader>
       {list ? (
         <ChosenListPreview
           list={list}
           target={{ gear, isAdding: status !== "choosing", addItems }}
-          onChangeList={() => setList(undefined)}
+          onChangeList={closePreview}
         />
       ) : (
         <ScrollContent>

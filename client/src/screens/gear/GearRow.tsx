@@ -1,6 +1,6 @@
 import type { GearItem } from "@trailmuster/contract/gear";
-import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, type ReactNode, useRef } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { Avatar, AvatarStack } from "@/components/Avatar";
 import { Button } from "@/components/Button";
 import { CardSegment } from "@/components/Card";
@@ -35,6 +35,7 @@ export const GearRow = memo(function GearRow({
   onOpen,
 }: GearRowProps): ReactNode {
   const { actor, crew, unitSystem, actions } = scope;
+  const contentRef = useRef<View>(null);
   const isStacked = useIsTextLarge();
   const assignee = crew.find(member => member.userId === item.assigneeId);
   const packers = crew.filter(member => item.packedBy.includes(member.userId));
@@ -45,13 +46,20 @@ export const GearRow = memo(function GearRow({
       ? `Everyone brings · ${packers.length} of ${crew.length} packed`
       : formatItemWeight(item, unitSystem),
   ]);
+
+  function claimItem(): void {
+    // The Claim button is about to be removed, and the keyboard focus would go with it.
+    if (Platform.OS === "web") contentRef.current?.focus();
+    actions.claimItem(item);
+  }
+
   const claimButton = isUnclaimed(item) && (
     <Button
       label="Claim"
       aria-label={`Claim ${item.name}`}
       variant="outlined"
       compact
-      onPress={() => actions.claimItem(item)}
+      onPress={claimItem}
       style={isStacked && styles.stackedButton}
     />
   );
@@ -63,7 +71,7 @@ export const GearRow = memo(function GearRow({
           checked={isPacked(item, [actor.userId])}
           onChange={packed => actions.setPacked(item, packed)}
         />
-        <Touchable onPress={() => onOpen(item.id)} style={styles.content}>
+        <Touchable ref={contentRef} onPress={() => onOpen(item.id)} style={styles.content}>
           <View style={styles.texts}>
             <Text weight="medium">{formatItemTitle(item)}</Text>
             <Text variant="caption" color="quiet">

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { match } from "ts-pattern";
-import { Badge } from "@/components/Badge";
 import { CardList } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { PendingMark } from "@/components/PendingMark";
@@ -15,16 +14,16 @@ function NotificationRow(): ReactNode {
     .with("loading", () => ({}))
     .with("granted", () => ({
       subtitle: "Allowed on this device",
-      trailing: <Badge label="On" tint="green" />,
+      badge: { label: "On", tint: "green" } as const,
     }))
     .with("undetermined", () => ({
       subtitle: "Allow them on this device",
-      trailing: <Badge label="Off" />,
+      badge: { label: "Off" },
       onPress: request,
     }))
     .with("denied", () => ({
       subtitle: "Allow them in your device's settings",
-      trailing: <Badge label="Blocked" tint="amber" />,
+      badge: { label: "Blocked", tint: "amber" } as const,
       onPress: openSettings,
     }))
     .with("unsupported", () => ({ subtitle: "Not available in this browser" }))

@@ -1,4 +1,4 @@
-import { isTripAccessCode } from "@trailmuster/contract/errors";
+import { type ApiError, isTripAccessCode } from "@trailmuster/contract/errors";
 import type { TripEvent } from "@trailmuster/contract/events";
 import { isRefusal } from "@/services/transport";
 import { fetchTripChanges } from "@/services/trips";
@@ -15,6 +15,11 @@ import type { TripStore } from "./tripStore";
 const EVENT_TIMEOUT_MS = 500;
 /** Events that arrive within one frame are applied, and rendered, together. */
 const EVENT_BATCH_MS = 16;
+
+/** A 400 response means a malformed trip id, which only a link can supply. */
+function describeRefusal({ status, message }: ApiError): string {
+  return status === 400 ? "The link may be incomplete or out of date." : message;
+}
 
 /** Advances confirmed trips: by live events, and by fetching what those have missed. */
 export interface CatchUp {
@@ -71,7 +76,7 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
         // With nothing saved, any refusal is final: a link can hold a malformed id.
         const isFinal = isRefusal(error) && (isTripAccessCode(error.code) || !trips.get(tripId));
         if (!isFinal) throw error;
-        dropTrip(tripId, error.message);
+        dropTrip(tripId, describeRefusal(error));
       }
       await trips.flush();
     }),

@@ -8,6 +8,7 @@ import { ListRow } from "@/components/ListRow";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { radii, sizes, type TintName } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useNow } from "@/hooks/useNow";
 import { useProfile } from "@/hooks/useSession";
 import { createStyles } from "@/hooks/useTheme";
@@ -43,15 +44,18 @@ function CrewRow({
 }): ReactNode {
   const styles = useStyles();
   const profile = useProfile();
+  const hasAvatar = !useIsTextLarge();
   const { name, status, member } = entry;
   const menu = member && status === "joined" && <MemberMenu member={member} />;
   return (
     <ListRow
       title={member?.userId === profile.id ? `${name} (you)` : name}
       leading={
-        <View aria-hidden>
-          {member ? <Avatar person={member} /> : <InviteeAvatar name={name} />}
-        </View>
+        hasAvatar && (
+          <View aria-hidden>
+            {member ? <Avatar person={member} /> : <InviteeAvatar name={name} />}
+          </View>
+        )
       }
       badge={{ label: status, tint: STATUS_TINTS[status] }}
       control={hasMenuColumn && <View style={styles.menuColumn}>{menu}</View>}
