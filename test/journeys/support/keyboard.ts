@@ -3,7 +3,7 @@ import { expect, type Locator } from "@playwright/test";
 const MAX_TAB_STOP_COUNT = 40;
 
 /** Presses Tab or Shift+Tab, whichever leads toward `target`, until it has the focus. */
-export async function tabTo(target: Locator): Promise<void> {
+async function tabTo(target: Locator): Promise<void> {
   await expect(target).toBeVisible();
   for (let pressCount = 0; pressCount < MAX_TAB_STOP_COUNT; pressCount++) {
     const key = await target.evaluate(element => {

@@ -12,13 +12,13 @@ export const REQUEST_FAULTS = [
   "repeatLater",
   "captivePortal",
 ] as const;
-export type RequestFault = (typeof REQUEST_FAULTS)[number];
+type RequestFault = (typeof REQUEST_FAULTS)[number];
 
 /** Disables one safeguard of the protocol, to prove that the simulation notices. */
 export type Defect = "noIdempotency" | "noGapDetection";
 
 /** A write that the server accepted, whether or not the device heard so. */
-export interface Acceptance {
+interface Acceptance {
   key: string;
   url: string;
   stamp: number;

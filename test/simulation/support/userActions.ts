@@ -11,7 +11,7 @@ export const PERMIT_IDS = ["FAC-445860-445860", "FAC-250014-250014"];
 /** No action deletes a cooler or edits its quantity, so splits must conserve the total. */
 export const COOLERS = { name: "Cooler", quantity: 4 };
 
-export interface ActionInput {
+interface ActionInput {
   view: TripView;
   /** A random integer that selects among the action's options. */
   choice: number;
