@@ -30,6 +30,9 @@ const FILTER_OPTIONS = [
   { value: "unclaimed", label: "Unclaimed" },
 ] as const;
 
+// FlashList's default on phones. Its web default is double, which slows the first paint.
+const DRAW_DISTANCE = 250;
+
 export type AddedItem = Pick<GearItem, "id" | "category">;
 
 interface GearChecklistProps {
@@ -102,6 +105,7 @@ export function GearChecklist({
         CellRendererComponent={ListCell}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
+        drawDistance={DRAW_DISTANCE}
         // Anchoring to a row would scroll the filter away when its rows change.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
