@@ -8,7 +8,7 @@ import { findChangedRecords, type TripRecords } from "../live/changesRepository"
 import { type Connection, serializeFrame } from "./connection";
 
 // Bounds the size of one result when every room is behind, as after a database outage.
-const MAX_ROOMS_PER_READ = 50;
+export const MAX_ROOMS_PER_READ = 50;
 
 /** This process's connections to one trip. */
 export interface Room {
