@@ -1,6 +1,7 @@
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { and, desc, eq, lt, not, sql } from "drizzle-orm";
-import type { Executor } from "../database/connection";
+import type { Database, Executor } from "../database/connection";
+import { defineListQuery } from "../database/listQuery";
 import { definePreparedQuery } from "../database/preparedQuery";
 import type { LockedTrip } from "../live/tripTransaction";
 import { type MessageRow, messages } from "./models";
@@ -21,7 +22,7 @@ const insertMessageQuery = definePreparedQuery(executor =>
     .prepare("insert_message"),
 );
 
-const findMessagePageQuery = definePreparedQuery(executor =>
+const findMessagePageQuery = defineListQuery("find_message_page", executor =>
   executor
     .select()
     .from(messages)
@@ -32,8 +33,7 @@ const findMessagePageQuery = definePreparedQuery(executor =>
       ),
     )
     .orderBy(desc(messages.createdStamp))
-    .limit(COUNT_LIMITS.messagesPerPage)
-    .prepare("find_message_page"),
+    .limit(COUNT_LIMITS.messagesPerPage),
 );
 
 /** Returns false if `row.id` already exists. */
@@ -56,11 +56,11 @@ export async function findMessage(
 
 /** Returns the newest messages sent before `beforeStamp`, oldest first. */
 export async function findMessagePage(
-  executor: Executor,
+  db: Database,
   tripId: string,
   beforeStamp: number,
 ): Promise<MessageRow[]> {
-  const rows = await findMessagePageQuery(executor).execute({ tripId, beforeStamp });
+  const rows = await findMessagePageQuery(db, { tripId, beforeStamp });
   return rows.reverse();
 }
 

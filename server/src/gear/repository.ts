@@ -9,7 +9,8 @@ import {
   type SQL,
   sql,
 } from "drizzle-orm";
-import type { Executor } from "../database/connection";
+import type { Database, Executor } from "../database/connection";
+import { defineListQuery } from "../database/listQuery";
 import { definePreparedQuery } from "../database/preparedQuery";
 import { memberships } from "../members/models";
 import { profiles } from "../profiles/models";
@@ -56,7 +57,7 @@ const findItemQuery = definePreparedQuery(executor =>
     .prepare("find_gear_item"),
 );
 
-const findListQuery = definePreparedQuery(executor =>
+const findListQuery = defineListQuery("find_gear_list", executor =>
   executor
     .select(listedColumns)
     .from(gearItems)
@@ -68,8 +69,7 @@ const findListQuery = definePreparedQuery(executor =>
         eq(memberships.status, "joined"),
       ),
     )
-    .orderBy(gearItems.createdStamp, gearItems.id)
-    .prepare("find_gear_list"),
+    .orderBy(gearItems.createdStamp, gearItems.id),
 );
 
 /** Skips each row whose id exists. `previousCount` is the trip's item count, or 0 if all do. */
@@ -115,11 +115,11 @@ export function findGearItems(
 
 /** Returns no rows unless `userId` has joined the trip. */
 export function findGearList(
-  executor: Executor,
+  db: Database,
   tripId: string,
   userId: string,
 ): Promise<Omit<GearItemRow, "claimedAt">[]> {
-  return findListQuery(executor).execute({ tripId, userId });
+  return findListQuery(db, { tripId, userId });
 }
 
 /** Returns the items that `userId` has claimed or, if everyone brings them, ticked. */

@@ -1,7 +1,8 @@
 import type { TripFields } from "@trailmuster/contract/trips";
 import { and, eq, getTableColumns, ne, not, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import type { Executor } from "../database/connection";
+import type { Database, Executor } from "../database/connection";
+import { defineListQuery } from "../database/listQuery";
 import { definePreparedQuery } from "../database/preparedQuery";
 import type { InviteRow } from "../invites/models";
 import type { LockedTrip } from "../live/tripTransaction";
@@ -14,19 +15,18 @@ interface TripDetailRow extends TripRow {
   tripPermits: Pick<TripPermitRow, "permitId" | "addedBy">[];
 }
 
-const findJoinedTripsQuery = definePreparedQuery(executor => {
+const findJoinedTripsQuery = defineListQuery("find_joined_trips", executor => {
   const own = alias(memberships, "own");
   const memberCount = executor.$count(
     memberships,
     and(eq(memberships.tripId, trips.id), eq(memberships.status, "joined")),
   );
   return executor
-    .select({ ...getTableColumns(trips), memberCount })
+    .select({ ...getTableColumns(trips), memberCount: sql<number>`${memberCount}::int` })
     .from(own)
     .innerJoin(trips, eq(trips.id, own.tripId))
     .where(and(eq(own.userId, sql.placeholder("userId")), eq(own.status, "joined")))
-    .orderBy(trips.startDate, trips.createdStamp)
-    .prepare("find_joined_trips");
+    .orderBy(trips.startDate, trips.createdStamp);
 });
 
 const findTripDetailQuery = definePreparedQuery(executor =>
@@ -52,10 +52,10 @@ const findTripDetailQuery = definePreparedQuery(executor =>
 );
 
 export function findJoinedTrips(
-  executor: Executor,
+  db: Database,
   userId: string,
 ): Promise<(TripRow & { memberCount: number })[]> {
-  return findJoinedTripsQuery(executor).execute({ userId });
+  return findJoinedTripsQuery(db, { userId });
 }
 
 export function findTripDetail(
