@@ -5,7 +5,7 @@ import { notificationCenter } from "./notificationCenter";
 let queue: Promise<void> = Promise.resolve();
 
 /** Overlapping operations would read the same ledger and show an alert twice. */
-function enqueue(operation: () => Promise<void>): Promise<void> {
+function enqueueOperation(operation: () => Promise<void>): Promise<void> {
   // The next run repairs a failed one, and the e-mail does not depend on either.
   queue = queue.then(operation).catch(error => console.warn("alert scheduling failed", error));
   return queue;
@@ -13,7 +13,7 @@ function enqueue(operation: () => Promise<void>): Promise<void> {
 
 /** Shows, schedules and cancels local notifications so that they match `sources`. */
 export function updateLocalAlerts(userId: string, sources: AlertSources): Promise<void> {
-  return enqueue(async () => {
+  return enqueueOperation(async () => {
     const ledger = (await storedLedger.load(userId)) ?? EMPTY_LEDGER;
     const pendingIds = await notificationCenter.listPendingIds();
     const plan = planNotifications(sources, ledger, pendingIds, Date.now());
@@ -34,7 +34,7 @@ export function updateLocalAlerts(userId: string, sources: AlertSources): Promis
 
 /** For a device whose push gateway delivers its alerts. */
 export function disableLocalAlerts(userId: string): Promise<void> {
-  return enqueue(async () => {
+  return enqueueOperation(async () => {
     const pendingIds = await notificationCenter.listPendingIds();
     await Promise.all(pendingIds.map(id => notificationCenter.cancel(id)));
     await storedLedger.save(userId, EMPTY_LEDGER);
@@ -43,7 +43,7 @@ export function disableLocalAlerts(userId: string): Promise<void> {
 
 /** Removes every notification and stored alert from the device. */
 export function clearLocalAlerts(): Promise<void> {
-  return enqueue(async () => {
+  return enqueueOperation(async () => {
     await notificationCenter.clear();
     await clearAlertStorage();
   });

@@ -30,16 +30,16 @@ export function bindClock(clock: Clock, signal: AbortSignal): Clock {
     now: () => clock.now(),
     setTimer(callback, delayMs) {
       const cancelTimer = clock.setTimer(() => {
-        cancelFunctions.delete(cancel);
+        cancelFunctions.delete(cancelAndUntrackTimer);
         callback();
       }, delayMs);
-      function cancel(): void {
-        cancelFunctions.delete(cancel);
+      function cancelAndUntrackTimer(): void {
+        cancelFunctions.delete(cancelAndUntrackTimer);
         cancelTimer();
       }
-      cancelFunctions.add(cancel);
-      if (signal.aborted) cancel();
-      return cancel;
+      cancelFunctions.add(cancelAndUntrackTimer);
+      if (signal.aborted) cancelAndUntrackTimer();
+      return cancelAndUntrackTimer;
     },
   };
 }

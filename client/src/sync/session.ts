@@ -68,7 +68,7 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
     if (!signal.aborted) store.set(statusAtom, "expired");
   }
 
-  async function activate({ token, profile }: Session, signal: AbortSignal): Promise<void> {
+  async function activateSession({ token, profile }: Session, signal: AbortSignal): Promise<void> {
     const context: SyncContext = {
       userId: profile.id,
       store,
@@ -107,7 +107,7 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
     // A failure removes nothing, so the next launch tries again.
     const session = await loadSession().catch(reportError);
     if (signal.aborted) return;
-    if (session) await activate(session, signal);
+    if (session) await activateSession(session, signal);
     else store.set(statusAtom, "signedOut");
   }
 
@@ -144,7 +144,7 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
     async signIn(session) {
       const signal = stopEngine();
       await writeSession(dependencies, session);
-      await activate(session, signal);
+      await activateSession(session, signal);
     },
 
     async signOut() {

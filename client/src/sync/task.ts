@@ -24,7 +24,7 @@ export function createTask(context: SyncContext, work: () => Promise<void>): Tas
   let cancelTimer: (() => void) | undefined;
   let failureCount = 0;
 
-  async function attempt(): Promise<boolean> {
+  async function attemptWork(): Promise<boolean> {
     cancelTimer?.();
     cancelTimer = undefined;
     if (context.signal.aborted) return false;
@@ -36,23 +36,23 @@ export function createTask(context: SyncContext, work: () => Promise<void>): Tas
       if (!(error instanceof ApiError || error instanceof NetworkError)) context.reportError(error);
       failureCount += 1;
       const retryAfterSeconds = (error instanceof ApiError && error.retryAfterSeconds) || 0;
-      schedule(retryAfterSeconds * SECOND_MS + getBackoffMs(failureCount, context.getRandom()));
+      scheduleTask(retryAfterSeconds * SECOND_MS + getBackoffMs(failureCount, context.getRandom()));
       return false;
     }
   }
 
-  function run(): Promise<boolean> {
+  function runTask(): Promise<boolean> {
     nextRun ??= Promise.resolve(currentRun).then(() => {
       currentRun = nextRun;
       nextRun = undefined;
-      return attempt();
+      return attemptWork();
     });
     return nextRun;
   }
 
-  function schedule(delayMs: number): void {
-    cancelTimer ??= context.clock.setTimer(run, delayMs);
+  function scheduleTask(delayMs: number): void {
+    cancelTimer ??= context.clock.setTimer(runTask, delayMs);
   }
 
-  return { run, schedule };
+  return { run: runTask, schedule: scheduleTask };
 }

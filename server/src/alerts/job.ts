@@ -8,7 +8,7 @@ import {
 import { composeAlertText } from "@trailmuster/contract/alertText";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { AppContext } from "../core/context";
-import { withAdvisoryLock } from "../database/advisoryLock";
+import { runWithAdvisoryLock } from "../database/advisoryLock";
 import { toInstant } from "../database/columns";
 import { refetchLotteryFeedWithRetries } from "../permits/lotteryFeed";
 import { findPermits } from "../permits/repository";
@@ -76,7 +76,7 @@ export function checkLotteries(context: AppContext, signal?: AbortSignal): Promi
     await queueDueAlerts(context);
   }
   const { DATABASE_URL } = context.settings;
-  return withAdvisoryLock(DATABASE_URL, "trailmuster_alerts", refetchAndQueue, signal);
+  return runWithAdvisoryLock(DATABASE_URL, "trailmuster_alerts", refetchAndQueue, signal);
 }
 
 /** Runs the hourly job to completion in this process, delivery included. */

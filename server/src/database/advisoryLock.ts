@@ -15,7 +15,7 @@ async function tryLock(client: pg.Client, lockName: string): Promise<boolean> {
  * Runs `work` once no other process holds `lockName`, or rejects if `signal` aborts during the
  * wait. A process that dies releases the lock.
  */
-export async function withAdvisoryLock(
+export async function runWithAdvisoryLock(
   databaseUrl: string,
   lockName: string,
   work: (client: pg.Client) => Promise<void>,

@@ -32,13 +32,13 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
   const sockets = new Set<{ socket: WebSocket; isHalfOpen: boolean }>();
   const delayed: (() => unknown)[] = [];
 
-  function track<Result>(operation: Promise<Result>) {
+  function trackOperation<Result>(operation: Promise<Result>) {
     const settled = Promise.allSettled([operation]).then(() => inFlight.delete(settled));
     inFlight.add(settled);
     return operation;
   }
 
-  async function deliver(config: InternalAxiosRequestConfig) {
+  async function deliverRequest(config: InternalAxiosRequestConfig) {
     const { [IDEMPOTENCY_KEY_HEADER]: key, ...headers } = config.headers.toJSON();
     if (key && defect !== "noIdempotency") headers[IDEMPOTENCY_KEY_HEADER] = key;
     const url = axios.getUri({ baseURL: getServerUrl(), url: config.url, params: config.params });
@@ -51,16 +51,16 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
     return { status: response.statusCode, headers: response.headers, data: await text(response) };
   }
 
-  async function adapter(config: InternalAxiosRequestConfig) {
+  async function sendWithFaults(config: InternalAxiosRequestConfig) {
     network.requests.push(`${config.method.toUpperCase()} ${config.url}`);
     if (!network.isConnected) throw new Error("No signal");
     const fault = (config.method === "get" ? network.readFaults : network.writeFaults).shift();
     if (fault === "dropRequest") throw new Error("The request was dropped");
     if (fault === "captivePortal") return { status: 200, headers: {}, data: "<h1>Log in</h1>" };
     const replyDelay = fault === "delayReply" && new Promise(resolve => delayed.push(resolve));
-    const response = await track(deliver(config));
+    const response = await trackOperation(deliverRequest(config));
     if (fault === "repeatLater" && response.status < 300)
-      delayed.push(() => track(deliver(config)));
+      delayed.push(() => trackOperation(deliverRequest(config)));
     await replyDelay;
     if (fault === "loseReply" || !network.isConnected) throw new Error("The reply was lost");
     return response;
@@ -84,7 +84,8 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
     const link = { socket, isHalfOpen: !network.isConnected };
     sockets.add(link);
     const replyWaiters: (() => void)[] = [];
-    const expectReply = () => track(new Promise<void>(resolve => replyWaiters.push(resolve)));
+    const expectReply = () =>
+      trackOperation(new Promise<void>(resolve => replyWaiters.push(resolve)));
     expectReply();
     // A close event follows every error.
     socket.on("error", () => {});
@@ -111,7 +112,7 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
   }
 
   const network = {
-    adapter,
+    adapter: sendWithFaults,
     openSocket,
     isConnected: true,
     /** Each request takes the next fault from the list for its kind. */

@@ -20,12 +20,12 @@ interface ActionInput {
   now: string;
 }
 
-function pick<Item>(items: readonly Item[], choice: number) {
+function pickItem<Item>(items: readonly Item[], choice: number) {
   return items[choice % items.length];
 }
 
 function pickMemberId({ view, choice }: ActionInput) {
-  return pick(
+  return pickItem(
     view.members.filter(member => member.status === "joined"),
     choice,
   )?.userId;
@@ -38,7 +38,7 @@ function buildItem(fields: object) {
 /** Returns an action on one of the displayed items that `isEligible` accepts. */
 function defineItemAction(build, isEligible = _item => true) {
   return (input: ActionInput) => {
-    const item = pick(input.view.gear.filter(isEligible), input.choice);
+    const item = pickItem(input.view.gear.filter(isEligible), input.choice);
     return item && { itemId: item.id, ...build(item, input) };
   };
 }
@@ -54,7 +54,7 @@ export const CHANGE_ACTIONS = {
   }),
   editTrip: ({ text, choice }) => ({
     type: "trip.edit",
-    patch: { [pick(["locationText", "notes"], choice)]: text },
+    patch: { [pickItem(["locationText", "notes"], choice)]: text },
   }),
   addItem: ({ text, choice }) => ({
     type: "gear.add",
@@ -104,18 +104,18 @@ export const CHANGE_ACTIONS = {
     view.messages.at(-1) && { type: "message.delete", messageId: view.messages.at(-1).id },
   linkPermit: ({ choice }) => ({
     type: "permit.link",
-    permitId: pick(PERMIT_IDS, choice),
+    permitId: pickItem(PERMIT_IDS, choice),
     permitName: "Permit",
   }),
-  unlinkPermit: ({ choice }) => ({ type: "permit.unlink", permitId: pick(PERMIT_IDS, choice) }),
+  unlinkPermit: ({ choice }) => ({ type: "permit.unlink", permitId: pickItem(PERMIT_IDS, choice) }),
   saveEntry: ({ choice, text }) => ({
     type: "entry.save",
     permitId: PERMIT_IDS[0],
-    fields: { status: pick(ENTRY_STATUSES, choice), note: text, acceptBy: null },
+    fields: { status: pickItem(ENTRY_STATUSES, choice), note: text, acceptBy: null },
   }),
   deleteEntry: () => ({ type: "entry.delete", permitId: PERMIT_IDS[0] }),
   changeWatch: ({ choice }) => ({
-    type: pick(["watch.add", "watch.add", "watch.edit", "watch.remove"], choice),
+    type: pickItem(["watch.add", "watch.add", "watch.edit", "watch.remove"], choice),
     permitId: PERMIT_IDS[0],
     notify: false,
   }),

@@ -21,13 +21,13 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   /** Storage operations run in call order, so a slow write cannot restore a removed entry. */
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = lastOperation.then(operation);
     lastOperation = result;
     return result;
   }
 
-  function find(id: string): OutboxEntry | undefined {
+  function findEntry(id: string): OutboxEntry | undefined {
     return store.get(state.outbox).find(entry => entry.id === id);
   }
 
@@ -41,7 +41,7 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
   }
 
   return {
-    find,
+    find: findEntry,
 
     async load(ids) {
       const entries = await Promise.all(ids.map(readEntry));
@@ -49,11 +49,11 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
       if (entries.includes(undefined)) store.set(state.notice, { kind: "changeUnreadable" });
     },
 
-    reload: id => enqueue(async () => replaceEntry(id, await readEntry(id))),
+    reload: id => enqueueOperation(async () => replaceEntry(id, await readEntry(id))),
 
     add(entry) {
       replaceEntry(entry.id, entry);
-      return enqueue(async () => {
+      return enqueueOperation(async () => {
         if (await writeUserInput(context, KEYS.outbox + entry.id, entry)) return true;
         replaceEntry(entry.id, undefined);
         store.set(state.notice, { kind: "changeNotSaved" });
@@ -62,19 +62,23 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
     },
 
     async setState(id, entryState) {
-      const entry = find(id);
+      const entry = findEntry(id);
       if (!entry) return;
       const updated = { ...entry, state: entryState };
       replaceEntry(id, updated);
       // If this write fails, the next launch repeats the request, which is idempotent.
-      await enqueue(async () => find(id) && writeUserInput(context, KEYS.outbox + id, updated));
+      await enqueueOperation(
+        async () => findEntry(id) && writeUserInput(context, KEYS.outbox + id, updated),
+      );
     },
 
     async remove(predicate) {
       const removed = store.get(state.outbox).filter(predicate);
       if (removed.length === 0) return;
       store.set(state.outbox, entries => entries.filter(entry => !predicate(entry)));
-      await enqueue(() => Promise.all(removed.map(({ id }) => storage.remove(KEYS.outbox + id))));
+      await enqueueOperation(() =>
+        Promise.all(removed.map(({ id }) => storage.remove(KEYS.outbox + id))),
+      );
     },
   };
 }

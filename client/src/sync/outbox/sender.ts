@@ -48,7 +48,7 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
   const { connection, outbox, sockets, catchUp, watchlist, profile } = parts;
 
   /** Resolves to the trip's stamp after the change. */
-  async function transmit({ id, change }: OutboxEntry): Promise<number> {
+  async function transmitChange({ id, change }: OutboxEntry): Promise<number> {
     if (change.type === "message.send") {
       const { tripId, messageId, text, writtenAt } = change;
       const socket = sockets.findReady(tripId);
@@ -91,7 +91,7 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
       await outbox.setState(entry.id, { status: "attempted" });
     if (!outbox.find(entry.id) || context.signal.aborted) return;
     try {
-      await acceptEntry(entry, await transmit(entry));
+      await acceptEntry(entry, await transmitChange(entry));
     } catch (error) {
       if (!isRefusal(error)) throw error;
       await refuseEntry(entry, error);

@@ -58,7 +58,7 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
     }, entry.state.holdMs);
   }
 
-  async function cancel(changeId: string): Promise<void> {
+  async function cancelChange(changeId: string): Promise<void> {
     const entry = outbox.find(changeId);
     if (!entry || entry.state.status === "accepted") return;
     const queueId = getQueueId(entry.change);
@@ -69,10 +69,10 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
     );
   }
 
-  const submit: Submitter["submit"] = async (change, { holdMs } = {}) => {
+  const submitChange: Submitter["submit"] = async (change, { holdMs } = {}) => {
     const unsent = change.type === "message.delete" && findUnattemptedMessage(change.messageId);
     if (unsent) {
-      await cancel(unsent.id);
+      await cancelChange(unsent.id);
       return { changeId: unsent.id };
     }
     const entry: OutboxEntry = {
@@ -91,5 +91,5 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
     return { changeId: entry.id };
   };
 
-  return { submit, cancel, resumeHold };
+  return { submit: submitChange, cancel: cancelChange, resumeHold };
 }

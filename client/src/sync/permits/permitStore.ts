@@ -48,18 +48,18 @@ export function createPermitStore(context: SyncContext): PermitStore {
     return writeCache(context, KEYS.permits, permits);
   });
 
-  function save(permits: readonly SavedPermit[]): void {
+  function savePermits(permits: readonly SavedPermit[]): void {
     if (mergeAll(permits)) writeTask.run();
   }
 
   return {
-    save,
+    save: savePermits,
     async load() {
       mergeAll((await storage.read(KEYS.permits, savedPermitsSchema)) ?? []);
     },
     saveSchedule(permitId, { windows, fetchedAt }) {
       const permit = store.get(state.permits).get(permitId);
-      if (permit) save([{ ...permit, windows, windowsFetchedAt: fetchedAt }]);
+      if (permit) savePermits([{ ...permit, windows, windowsFetchedAt: fetchedAt }]);
     },
   };
 }

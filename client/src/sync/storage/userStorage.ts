@@ -28,7 +28,7 @@ export function createUserStorage(
 ): UserStorage {
   const prefix = getUserPrefix(userId);
 
-  async function mutate(operation: () => Promise<void>): Promise<boolean> {
+  async function runMutation(operation: () => Promise<void>): Promise<boolean> {
     if (signal.aborted) return false;
     try {
       await operation();
@@ -38,8 +38,8 @@ export function createUserStorage(
     }
   }
 
-  function remove(key: string): Promise<boolean> {
-    return mutate(() => device.removeItem(prefix + key));
+  function removeValue(key: string): Promise<boolean> {
+    return runMutation(() => device.removeItem(prefix + key));
   }
 
   return {
@@ -48,11 +48,11 @@ export function createUserStorage(
       const text = await device.getItem(prefix + key).catch(() => null);
       if (text === null) return undefined;
       const data = decodeValue(text, schema);
-      if (data === undefined && !hasNewerVersion(text)) await remove(key);
+      if (data === undefined && !hasNewerVersion(text)) await removeValue(key);
       return data;
     },
-    write: (key, data) => mutate(() => device.setItem(prefix + key, encodeValue(data))),
-    remove,
+    write: (key, data) => runMutation(() => device.setItem(prefix + key, encodeValue(data))),
+    remove: removeValue,
     subscribe(listener) {
       const unsubscribe = device.subscribe?.(key => {
         if (key.startsWith(prefix)) listener(key.slice(prefix.length));

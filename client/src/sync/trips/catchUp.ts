@@ -82,7 +82,7 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
     }),
   );
 
-  function run(tripId: string): Promise<boolean> {
+  function runCatchUp(tripId: string): Promise<boolean> {
     return getFetchTask(tripId).run();
   }
 
@@ -94,18 +94,18 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
       const initial = trips.get(tripId);
       const result = initial && reduceEvents(initial, batch);
       if (result) trips.put(result.snapshot);
-      if (!result || result.hasGap) run(tripId);
+      if (!result || result.hasGap) runCatchUp(tripId);
     });
     return { events, task };
   });
 
   return {
-    run,
+    run: runCatchUp,
     dropTrip,
 
     async runIfBehind(tripId, serverStamp) {
       const local = trips.get(tripId) ?? store.get(state.tripIndex)[tripId]?.stored;
-      return local?.stamp === serverStamp || run(tripId);
+      return local?.stamp === serverStamp || runCatchUp(tripId);
     },
 
     expectStamp(tripId, stamp) {
@@ -114,7 +114,7 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
         const snapshot = trips.get(tripId);
         // The save that `put` schedules removes the accepted change from the outbox.
         if (snapshot && snapshot.stamp >= stamp) trips.put(snapshot);
-        else run(tripId);
+        else runCatchUp(tripId);
       }, delayMs);
     },
 

@@ -36,9 +36,9 @@ function subscribeToTrip(
 ): Subscription {
   let failureCount = 0;
   let cancelReconnect: (() => void) | undefined;
-  let socket = connect();
+  let socket = connectSocket();
 
-  function connect(): TripSocket {
+  function connectSocket(): TripSocket {
     return connectTripSocket(context, tripId, {
       onReady(stamp) {
         failureCount = 0;
@@ -49,7 +49,7 @@ function subscribeToTrip(
         failureCount += 1;
         const delayMs = getBackoffMs(failureCount, context.getRandom());
         cancelReconnect = context.clock.setTimer(() => {
-          socket = connect();
+          socket = connectSocket();
         }, delayMs);
         if (closeCode === SOCKET_CLOSE_CODES.signedOut) context.onSignedOut();
         else if (closeCode === SOCKET_CLOSE_CODES.noAccess) catchUp.run(tripId);
@@ -92,7 +92,7 @@ export function createSocketPool(context: SyncContext, parts: SocketPoolParts): 
     }
   }
 
-  function reconcile(): void {
+  function reconcileSockets(): void {
     const tripIds = signal.aborted ? [] : store.get(liveTripIdsAtom);
     closeAllExcept(tripIds);
     for (const tripId of tripIds.filter(id => !subscriptions.has(id))) {
@@ -100,8 +100,8 @@ export function createSocketPool(context: SyncContext, parts: SocketPoolParts): 
     }
   }
 
-  signal.addEventListener("abort", store.sub(liveTripIdsAtom, reconcile));
-  signal.addEventListener("abort", reconcile);
+  signal.addEventListener("abort", store.sub(liveTripIdsAtom, reconcileSockets));
+  signal.addEventListener("abort", reconcileSockets);
 
   return {
     findReady(tripId) {
@@ -110,7 +110,7 @@ export function createSocketPool(context: SyncContext, parts: SocketPoolParts): 
     },
     replaceAll() {
       closeAllExcept([]);
-      reconcile();
+      reconcileSockets();
     },
   };
 }

@@ -59,7 +59,7 @@ export function connectTripSocket(
     socket.send(JSON.stringify(frame));
   }
 
-  function close(): void {
+  function closeSocket(): void {
     status = "closed";
     cancelHeartbeat();
     pendingMessage?.reject(new NetworkError("The socket closed before the ack"));
@@ -68,7 +68,7 @@ export function connectTripSocket(
 
   function handleLoss(closeCode?: number): void {
     if (status === "closed") return;
-    close();
+    closeSocket();
     listener.onLost(closeCode);
   }
 
@@ -110,7 +110,7 @@ export function connectTripSocket(
 
   return {
     isReady: () => status === "ready",
-    close,
+    close: closeSocket,
     sendMessage(message) {
       const cancelTimeout = clock.setTimer(handleLoss, REQUEST_TIMEOUT_MS);
       return new Promise<number>((resolve, reject) => {

@@ -31,7 +31,7 @@ export function createTripStore(context: SyncContext, outbox: OutboxStore): Trip
   const changedTripIds = new Set<string>();
   const storedSnapshots = new WeakSet<TripSnapshot>();
 
-  function get(tripId: string): TripSnapshot | undefined {
+  function getSnapshot(tripId: string): TripSnapshot | undefined {
     return store.get(state.snapshots)[tripId];
   }
 
@@ -45,9 +45,9 @@ export function createTripStore(context: SyncContext, outbox: OutboxStore): Trip
     }));
   }
 
-  async function reload(tripId: string): Promise<boolean> {
+  async function reloadSnapshot(tripId: string): Promise<boolean> {
     const snapshot = await storage.read(KEYS.trip + tripId, tripSnapshotSchema);
-    if (snapshot && snapshot.stamp > (get(tripId)?.stamp ?? 0)) {
+    if (snapshot && snapshot.stamp > (getSnapshot(tripId)?.stamp ?? 0)) {
       storedSnapshots.add(snapshot);
       setSnapshot(snapshot);
     }
@@ -57,7 +57,7 @@ export function createTripStore(context: SyncContext, outbox: OutboxStore): Trip
   }
 
   const load = memoizeByKey(async tripId => {
-    await reload(tripId);
+    await reloadSnapshot(tripId);
     store.set(state.loadedTripIds, ids => ({ ...ids, [tripId]: true }));
   });
 
@@ -71,7 +71,7 @@ export function createTripStore(context: SyncContext, outbox: OutboxStore): Trip
     const savedStamps = new Map<string, number>();
     for (const tripId of [...changedTripIds]) {
       changedTripIds.delete(tripId);
-      const snapshot = get(tripId);
+      const snapshot = getSnapshot(tripId);
       if (snapshot) await saveSnapshot(snapshot);
       else await storage.remove(KEYS.trip + tripId);
       savedStamps.set(tripId, snapshot?.stamp ?? Number.POSITIVE_INFINITY);
@@ -92,8 +92,8 @@ export function createTripStore(context: SyncContext, outbox: OutboxStore): Trip
 
   return {
     load,
-    reload,
-    get,
+    reload: reloadSnapshot,
+    get: getSnapshot,
     put(snapshot) {
       setSnapshot(snapshot);
       scheduleSave(snapshot.trip.id);

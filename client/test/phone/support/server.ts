@@ -29,12 +29,12 @@ export async function callServer(name: string, ...parameters: unknown[]) {
 /** Creates an account. Its `request` acts from another device, and fails on an error status. */
 export async function createUser(displayName = "Maya") {
   const { id, email, token } = await callServer("createUser", displayName);
-  async function request(method: string, path: string, body?: object) {
+  async function sendOrFail(method: string, path: string, body?: object) {
     const response = await callServer("sendRequest", token, method, path, body);
     assert(response.status < 300, `${method} ${path}: ${response.status} ${response.body.message}`);
     return response.body;
   }
-  return { id, email, token, request };
+  return { id, email, token, request: sendOrFail };
 }
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;

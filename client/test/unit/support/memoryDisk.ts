@@ -22,7 +22,7 @@ export function createMemoryDisk(initialValues: Record<string, string> = {}) {
   }
 
   /** Returns the storage as one process, or one browser tab, sees it. */
-  function connect(): KeyValueStorage {
+  function connectStorage(): KeyValueStorage {
     const callbacks = new Set<(key: string) => void>();
     const storage: KeyValueStorage = {
       getAllKeys: async () => [...values.keys()],
@@ -52,7 +52,7 @@ export function createMemoryDisk(initialValues: Record<string, string> = {}) {
     /** A test replaces it with a function that throws, to fail a write. */
     beforeWrite() {},
     countUsedBytes,
-    connect,
+    connect: connectStorage,
   };
   return disk;
 }
