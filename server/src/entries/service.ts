@@ -4,11 +4,14 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { requireTripAccess } from "../live/access";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../live/writeTrip";
+import { getFeedResource } from "../permits/lotteryFeed";
+import { ensureFresh } from "../permits/refetch";
 import { findPermits } from "../permits/repository";
 import { findPermitLink } from "../tripPermits/repository";
 import { toEntry } from "./models";
 import { findEntries, findEntry, markEntriesDeleted, upsertEntry } from "./repository";
 
+const FEED_TIMEOUT_MS = 3000;
 const NOT_LINKED_MESSAGE = "That permit isn't linked to this trip.";
 
 export async function listEntries(
@@ -21,13 +24,15 @@ export async function listEntries(
   return rows.map(toEntry);
 }
 
-export function saveEntry(
+export async function saveEntry(
   context: AppContext,
   caller: Caller,
   tripId: string,
   permitId: string,
   fields: EntryFields,
 ): Promise<Stamped<Entry>> {
+  // A lottery can be published as it opens. If the provider fails, the saved windows decide.
+  await ensureFresh(context, getFeedResource(context), AbortSignal.timeout(FEED_TIMEOUT_MS));
   const key = { tripId, permitId, userId: caller.userId };
   return writeTrip(context, caller, tripId, {
     async apply(write) {

@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { startTestServer, type TestServer } from "../support/testServer";
 import {
@@ -88,6 +89,19 @@ describe("lottery entries", () => {
     const { body } = await member.put(entryPath, { status: "applied" });
 
     expect(body.windowOpensAt).toBe(openWindow.opensAt);
+  });
+
+  test("an entry belongs to a window that was published after the last feed fetch", async () => {
+    const { member, tripPath } = await createCrew(server);
+    const linkPath = `${tripPath}/permits/233261`;
+    await member.put(linkPath);
+    server.clock.advance(HOUR_MS);
+    const opensAt = new Date(server.clock.now()).toISOString();
+    server.provider.setWindows("233261", [{ opensAt, closesAt: server.clock.now() + DAY_MS }]);
+
+    const { body } = await member.put(`${linkPath}/entry`, { status: "applied" });
+
+    expect(body.windowOpensAt).toBe(opensAt);
   });
 
   test("not even the organizer writes or deletes another member's entry", async () => {
