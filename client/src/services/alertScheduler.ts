@@ -1,19 +1,19 @@
 import { type AlertSources, EMPTY_LEDGER, planNotifications } from "@/core/notificationPlan";
+import { createSerialQueue } from "@/core/serialQueue";
 import { clearAlertStorage, storedLedger } from "./alertStorage";
 import { notificationCenter } from "./notificationCenter";
 
-let queue: Promise<void> = Promise.resolve();
+// Overlapping operations would read the same ledger and show an alert twice.
+const enqueueOperation = createSerialQueue();
 
-/** Overlapping operations would read the same ledger and show an alert twice. */
-function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+function runAlertOperation(operation: () => Promise<void>): Promise<void> {
   // The next run repairs a failed one, and the e-mail does not depend on either.
-  queue = queue.then(operation).catch(error => console.warn("alert scheduling failed", error));
-  return queue;
+  return enqueueOperation(operation).catch(error => console.warn("alert scheduling failed", error));
 }
 
 /** Shows, schedules and cancels local notifications so that they match `sources`. */
 export function updateLocalAlerts(userId: string, sources: AlertSources): Promise<void> {
-  return enqueueOperation(async () => {
+  return runAlertOperation(async () => {
     const ledger = (await storedLedger.load(userId)) ?? EMPTY_LEDGER;
     const pendingIds = await notificationCenter.listPendingIds();
     const plan = planNotifications(sources, ledger, pendingIds, Date.now());
@@ -34,7 +34,7 @@ export function updateLocalAlerts(userId: string, sources: AlertSources): Promis
 
 /** For a device whose push gateway delivers its alerts. */
 export function disableLocalAlerts(userId: string): Promise<void> {
-  return enqueueOperation(async () => {
+  return runAlertOperation(async () => {
     const pendingIds = await notificationCenter.listPendingIds();
     await Promise.all(pendingIds.map(id => notificationCenter.cancel(id)));
     await storedLedger.save(userId, EMPTY_LEDGER);
@@ -43,7 +43,7 @@ export function disableLocalAlerts(userId: string): Promise<void> {
 
 /** Removes every notification and stored alert from the device. */
 export function clearLocalAlerts(): Promise<void> {
-  return enqueueOperation(async () => {
+  return runAlertOperation(async () => {
     await notificationCenter.clear();
     await clearAlertStorage();
   });

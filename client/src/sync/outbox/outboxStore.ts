@@ -1,3 +1,4 @@
+import { createSerialQueue } from "@/core/serialQueue";
 import type { SyncContext } from "../context";
 import { writeUserInput } from "../storage/budget";
 import { KEYS } from "../storage/format";
@@ -18,14 +19,8 @@ export interface OutboxStore {
 
 export function createOutboxStore(context: SyncContext): OutboxStore {
   const { store, state, storage } = context;
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** Storage operations run in call order, so a slow write cannot restore a removed entry. */
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result;
-    return result;
-  }
+  // Storage operations run in call order, so a slow write cannot restore a removed entry.
+  const enqueueOperation = createSerialQueue();
 
   function findEntry(id: string): OutboxEntry | undefined {
     return store.get(state.outbox).find(entry => entry.id === id);
