@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { DialogHost } from "@/components/DialogLayer";
-import { ErrorBoundary } from "@/components/ErrorBoundary";
-import { SplashScreen } from "@/components/SplashScreen";
-import { ToastHost } from "@/components/ToastHost";
+import { DialogHost } from "@/components/dialogs/DialogLayer";
+import { ErrorBoundary } from "@/components/feedback/ErrorBoundary";
+import { ToastHost } from "@/components/feedback/ToastHost";
+import { SplashScreen } from "@/components/layout/SplashScreen";
 import { QueryProvider } from "@/contexts/QueryProvider";
 import { ServicesContext } from "@/contexts/ServicesContext";
 import { SessionProvider } from "@/contexts/SessionProvider";

@@ -1,4 +1,3 @@
-const SCRIPT_PATTERN = "\\.[jt]sx?$";
 const UNTRANSPILED_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
@@ -12,17 +11,12 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [transformer, babelOptions] = preset.transform[SCRIPT_PATTERN];
-  // The preset leaves `import()` to Metro.
-  const plugins = ["@babel/plugin-transform-dynamic-import"];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/phone/**/*.test.{ts,tsx}"],
     resolver: "react-native-worklets/jest/resolver.js",
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
-    transform: { [SCRIPT_PATTERN]: [transformer, { ...babelOptions, plugins }] },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
   };
 }

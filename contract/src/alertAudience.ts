@@ -4,7 +4,7 @@ import { type AlertEvent, OPENING_PERIOD_MS } from "./alertEvents";
 import { getAlertKey, type PastAlert } from "./alerts";
 import { isShortWindow } from "./dailyLottery";
 import { DAY_MS } from "./durations";
-import type { Entry } from "./entries";
+import type { LotteryEntry } from "./lotteryEntries";
 import type { WatchItem } from "./watch";
 
 const DAILY_ALERT_INTERVAL_MS = 30 * DAY_MS;
@@ -13,7 +13,7 @@ const DAILY_ALERT_INTERVAL_MS = 30 * DAY_MS;
 export interface Subscription {
   watch?: Pick<WatchItem, "notify" | "createdAt">;
   /** At most one per trip. */
-  entries: Pick<Entry, "status" | "acceptBy" | "windowOpensAt">[];
+  entries: Pick<LotteryEntry, "status" | "acceptBy" | "windowOpensAt">[];
   pastAlerts: PastAlert[];
 }
 

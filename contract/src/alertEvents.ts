@@ -2,8 +2,8 @@
 import type { AlertKind, PastAlert } from "./alerts";
 import { findDailyOpeningTimes } from "./dailyLottery";
 import { DAY_MS, HOUR_MS } from "./durations";
-import type { Entry } from "./entries";
 import type { LotteryWindow } from "./lottery";
+import type { LotteryEntry } from "./lotteryEntries";
 import type { Permit } from "./permits";
 
 /** For this long after a window opens, every watcher is alerted, however new the watch. */
@@ -24,7 +24,7 @@ export interface AlertEvent extends PastAlert {
   isDaily: boolean;
 }
 
-export type AcceptDeadline = Pick<Entry, "windowOpensAt" | "acceptBy">;
+export type AcceptDeadline = Pick<LotteryEntry, "windowOpensAt" | "acceptBy">;
 
 type EventPeriod = Pick<AlertEvent, "kind" | "dueAt" | "expiresAt">;
 

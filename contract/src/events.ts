@@ -1,7 +1,7 @@
 import * as z from "zod";
-import { entrySchema } from "./entries";
 import { gearItemSchema } from "./gear";
 import { inviteSummarySchema } from "./invites";
+import { lotteryEntrySchema } from "./lotteryEntries";
 import { memberSchema } from "./members";
 import { messageSchema } from "./messages";
 import { stampSchema } from "./primitives";
@@ -19,7 +19,7 @@ export const tripEventSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("message.new"), message: messageSchema, ...stamps }),
   z.object({ type: z.literal("message.deleted"), message: messageSchema, ...stamps }),
   z.object({ type: z.literal("permit.changed"), permit: tripPermitSchema, ...stamps }),
-  z.object({ type: z.literal("entry.changed"), entry: entrySchema, ...stamps }),
+  z.object({ type: z.literal("entry.changed"), entry: lotteryEntrySchema, ...stamps }),
 ]);
 export type TripEvent = z.infer<typeof tripEventSchema>;
 

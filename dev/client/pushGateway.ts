@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import type { LocalNotification } from "@/core/notifications";
 import type { PushGateway } from "@/core/services";
-import { notificationCenter } from "@/services/notificationCenter";
+import { notificationCenter } from "@/services/device/notificationCenter";
 
 const POLL_INTERVAL_MS = 2000;
 

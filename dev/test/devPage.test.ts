@@ -1,13 +1,13 @@
 import { createWhitneyWatcher, WHITNEY_ID } from "@trailmuster/server/test/support/alerts";
 import { startTestServer, type TestServer } from "@trailmuster/server/test/support/testServer";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { notificationCenter } from "@/services/notificationCenter";
+import { notificationCenter } from "@/services/device/notificationCenter";
 import { createLocalPushGateway as createAppGateway } from "../client/pushGateway";
 import { startDevPage } from "../server/devPage/server";
 import { createLocalPushGateway } from "../server/pushGateway";
 
 vi.mock("expo-crypto", () => import("node:crypto"));
-vi.mock("@/services/notificationCenter", () => ({
+vi.mock("@/services/device/notificationCenter", () => ({
   notificationCenter: { getPermission: async () => "granted", show: vi.fn() },
 }));
 

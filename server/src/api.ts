@@ -6,11 +6,11 @@ import { calendarRouter } from "./calendar/router";
 import { chatRouter } from "./chat/router";
 import type { Router } from "./core/router";
 import { diagnosticsRouter } from "./diagnostics/router";
-import { entriesRouter } from "./entries/router";
 import { gearRouter } from "./gear/router";
 import { gearListsRouter } from "./gearLists/router";
 import { invitesRouter } from "./invites/router";
 import { changesRouter } from "./live/router";
+import { lotteryEntriesRouter } from "./lotteryEntries/router";
 import { membersRouter } from "./members/router";
 import { moderationRouter } from "./moderation/router";
 import { permitsRouter } from "./permits/router";
@@ -48,7 +48,7 @@ const SIGNED_IN_ROUTERS = [
   gearListsRouter,
   chatRouter,
   tripPermitsRouter,
-  entriesRouter,
+  lotteryEntriesRouter,
   calendarRouter,
   permitsRouter,
   watchRouter,

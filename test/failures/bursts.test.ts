@@ -1,16 +1,12 @@
 // Heavy but legitimate use, under the default limits.
 import { randomUUID } from "node:crypto";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { createTrip, postOrFail } from "../../server/test/support/crew";
+import { useSharedServer } from "../../server/test/support/serverFixture";
 import { createEmailAddress, signInByCode } from "../../server/test/support/signIn";
 import { connectSocket } from "../../server/test/support/socketClient";
-import { startTestServer, type TestServer } from "../../server/test/support/testServer";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 test("a crew of 25 behind one address signs in, joins and chats at the same time", async () => {
   const [organizer, ...members] = await Promise.all(

@@ -10,7 +10,7 @@ import { advanceTime, waitForIdle } from "./support/simulatedDevice";
 import { COOLERS, PERMIT_IDS } from "./support/userActions";
 
 function listRefusals(device) {
-  return device.read(device.engine.selectors.refusedEntries).map(({ state }) => state.reason);
+  return device.read(device.engine.selectors.refusedSubmissions).map(({ state }) => state.reason);
 }
 
 /** Creates a trip while offline and opens it, as the trip editor does. */
@@ -211,7 +211,7 @@ test("the text of a message to a deleted trip is kept across a restart", async (
   await device.restart();
 
   expect(device.tripList).toEqual([]);
-  expect(device.read(device.engine.selectors.refusedEntries)).toMatchObject([
+  expect(device.read(device.engine.selectors.refusedSubmissions)).toMatchObject([
     { change: { text: "A long trip report" }, state: { reason: "This trip was deleted." } },
   ]);
 });

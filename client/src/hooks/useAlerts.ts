@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import type { Alert } from "@trailmuster/contract/alerts";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
-import { storedAlerts } from "@/services/alertStorage";
-import { fetchAlerts } from "@/services/alerts";
+import { fetchAlerts } from "@/services/api/alerts";
+import { storedAlerts } from "@/services/device/alertStorage";
 import { useApi } from "./useApi";
 import { useIsAppActive } from "./useIsAppActive";
 import { useProfile } from "./useSession";

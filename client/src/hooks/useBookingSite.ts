@@ -1,4 +1,4 @@
-import { openInBrowser } from "@/services/browser";
+import { openInBrowser } from "@/services/device/browser";
 import { useCopyText } from "./useCopyText";
 import { useToast } from "./useToast";
 

@@ -1,4 +1,4 @@
-import { getMapsApiKey } from "@/services/maps";
+import { getMapsApiKey } from "@/services/device/maps";
 import { useSyncStatus } from "./useSync";
 
 /** A map without a key crashes an Android build, and one without a connection has no tiles. */

@@ -1,7 +1,7 @@
 import { atom, useAtom } from "jotai";
 import { AppState } from "react-native";
 import type { NotificationPermissionStatus } from "@/core/notifications";
-import { notificationCenter } from "@/services/notificationCenter";
+import { notificationCenter } from "@/services/device/notificationCenter";
 import { useToast } from "./useToast";
 
 const INSTRUCTIONS_DURATION_MS = 10_000;

@@ -1,5 +1,5 @@
 import { useServices } from "@/contexts/ServicesContext";
-import { openInBrowser } from "@/services/browser";
+import { openInBrowser } from "@/services/device/browser";
 import { useToast } from "./useToast";
 
 export function useOpenPrivacyPage(): () => void {

@@ -1,6 +1,6 @@
 import { type UseMutationResult, useMutation } from "@tanstack/react-query";
 import type { Profile } from "@trailmuster/contract/profiles";
-import type { ApiClient } from "@/services/api";
+import type { ApiClient } from "@/services/api/client";
 import { useApi } from "./useApi";
 import { useSync } from "./useSync";
 

@@ -1,10 +1,10 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useServices } from "@/contexts/ServicesContext";
 import type { PushGateway } from "@/core/services";
-import { fetchProfile } from "@/services/account";
-import { storedPushToken } from "@/services/alertStorage";
-import { savePushToken } from "@/services/alerts";
-import type { ApiClient } from "@/services/api";
+import { fetchProfile } from "@/services/api/account";
+import { savePushToken } from "@/services/api/alerts";
+import type { ApiClient } from "@/services/api/client";
+import { storedPushToken } from "@/services/device/alertStorage";
 import { useApi } from "./useApi";
 import { useNotificationPermission } from "./useNotificationPermission";
 import { useProfile } from "./useSession";

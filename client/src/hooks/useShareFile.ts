@@ -1,4 +1,4 @@
-import { shareFile, type TextFile } from "@/services/files";
+import { shareFile, type TextFile } from "@/services/device/files";
 import { useToast } from "./useToast";
 
 /** Returns a function that shares or downloads `file`, and reports a failure in a toast. */

@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useEngine } from "@/contexts/SessionContext";
 import type { SyncActions } from "@/sync/engine";
-import type { OutboxEntry } from "@/sync/outbox/entry";
+import type { Submission } from "@/sync/outbox/submission";
 import type { SyncStatus } from "@/sync/views";
 
 /** The object and its functions keep their identity for the whole sign-in. */
@@ -13,7 +13,7 @@ export function useSyncStatus(): SyncStatus {
   return useAtomValue(useEngine().selectors.status);
 }
 
-export function useOutbox(): { waiting: OutboxEntry[]; refused: OutboxEntry[] } {
-  const { waitingEntries, refusedEntries } = useEngine().selectors;
-  return { waiting: useAtomValue(waitingEntries), refused: useAtomValue(refusedEntries) };
+export function useOutbox(): { waiting: Submission[]; refused: Submission[] } {
+  const { waitingSubmissions, refusedSubmissions } = useEngine().selectors;
+  return { waiting: useAtomValue(waitingSubmissions), refused: useAtomValue(refusedSubmissions) };
 }

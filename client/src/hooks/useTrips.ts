@@ -1,4 +1,4 @@
-import type { Entry } from "@trailmuster/contract/entries";
+import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
 import { atom, useAtomValue } from "jotai";
 import { useEffect, useMemo } from "react";
 import { useEngine } from "@/contexts/SessionContext";
@@ -35,6 +35,6 @@ export function useUnreadCount(tripId: string): number {
 }
 
 /** Returns the user's lottery entries in all saved trips. */
-export function useOwnEntries(): Entry[] {
+export function useOwnEntries(): LotteryEntry[] {
   return useAtomValue(useEngine().selectors.ownEntries);
 }

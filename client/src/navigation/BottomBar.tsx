@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon } from "@/components/Icon";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Touchable } from "@/components/controls/Touchable";
+import { Icon } from "@/components/images/Icon";
+import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
 import { createStyles, useTheme } from "@/hooks/useTheme";
 import { HOME_TABS } from "./homeTabs";

@@ -1,9 +1,9 @@
 // The screens that the first paint does not need. On the web they form one separate bundle.
 export { ProfileSetupScreen } from "@/screens/auth/ProfileSetupScreen";
-export { TripPermitScreen } from "@/screens/entries/TripPermitScreen";
 export { GearImportScreen } from "@/screens/gear/GearImportScreen";
 export { InviteAcceptScreen } from "@/screens/invites/InviteAcceptScreen";
 export { InviteScreen } from "@/screens/invites/InviteScreen";
+export { TripPermitScreen } from "@/screens/lotteryEntries/TripPermitScreen";
 export { OutboxScreen } from "@/screens/outbox/OutboxScreen";
 export { LinkPermitScreen } from "@/screens/permits/LinkPermitScreen";
 export { PermitScreen } from "@/screens/permits/PermitScreen";

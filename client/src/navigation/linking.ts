@@ -1,7 +1,7 @@
 import type { LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import type { RootStackParams } from "@/core/routes";
-import { getInitialURL } from "@/services/initialUrl";
+import { getInitialURL } from "@/services/device/initialUrl";
 
 /** Paths start with one of the contract's WEB_APP_PATH_PREFIXES, because the API shares the origin. */
 export function buildLinking(publicUrl: string): LinkingOptions<RootStackParams> {

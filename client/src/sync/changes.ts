@@ -1,10 +1,10 @@
-import { entryFieldsSchema } from "@trailmuster/contract/entries";
 import {
   gearClaimSchema,
   gearFieldsSchema,
   gearPatchSchema,
   gearUnclaimSchema,
 } from "@trailmuster/contract/gear";
+import { lotteryEntryFieldsSchema } from "@trailmuster/contract/lotteryEntries";
 import { profilePatchSchema } from "@trailmuster/contract/profiles";
 import { tripFieldsSchema, tripPatchSchema } from "@trailmuster/contract/trips";
 import * as z from "zod";
@@ -34,7 +34,7 @@ export const changeSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("message.delete"), ...message }),
   z.object({ type: z.literal("permit.link"), ...trip, ...permit, permitName: z.string() }),
   z.object({ type: z.literal("permit.unlink"), ...trip, ...permit }),
-  z.object({ type: z.literal("entry.save"), ...trip, ...permit, fields: entryFieldsSchema }),
+  z.object({ type: z.literal("entry.save"), ...trip, ...permit, fields: lotteryEntryFieldsSchema }),
   z.object({ type: z.literal("entry.delete"), ...trip, ...permit }),
   z.object({ type: z.literal("watch.add"), ...permit }),
   z.object({ type: z.literal("watch.edit"), ...permit, notify: z.boolean() }),

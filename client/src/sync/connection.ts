@@ -1,8 +1,8 @@
 import { SECOND_MS } from "@trailmuster/contract/durations";
 import { ApiError } from "@trailmuster/contract/errors";
-import type { ApiClient } from "@/services/api";
-import { checkHealth } from "@/services/health";
-import { NetworkError, type Transport } from "@/services/transport";
+import type { ApiClient } from "@/services/api/client";
+import { checkHealth } from "@/services/api/health";
+import { NetworkError, type Transport } from "@/services/api/transport";
 import type { SyncContext } from "./context";
 import { createTask } from "./task";
 

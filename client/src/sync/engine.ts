@@ -1,8 +1,8 @@
 import type { LotterySchedule } from "@trailmuster/contract/lottery";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { Profile } from "@trailmuster/contract/profiles";
-import type { ApiClient } from "@/services/api";
-import type { Transport } from "@/services/transport";
+import type { ApiClient } from "@/services/api/client";
+import type { Transport } from "@/services/api/transport";
 import type { SyncContext } from "./context";
 import type { Selectors } from "./optimistic/selectors";
 import type { Submitter } from "./outbox/submitter";

@@ -1,5 +1,5 @@
-import { type ApiClient, createApiClient } from "@/services/api";
-import type { Transport } from "@/services/transport";
+import { type ApiClient, createApiClient } from "@/services/api/client";
+import type { Transport } from "@/services/api/transport";
 import { type Connection, createConnection } from "./connection";
 import type { SyncContext } from "./context";
 import { createSelectors, type Selectors } from "./optimistic/selectors";

@@ -1,11 +1,11 @@
 import { type Profile, profileSchema } from "@trailmuster/contract/profiles";
-import { fetchProfile } from "@/services/account";
+import { fetchProfile } from "@/services/api/account";
 import { PROFILE_QUEUE_ID } from "./changes";
 import type { Connection } from "./connection";
 import type { SyncContext } from "./context";
 import { shareValue } from "./optimistic/sharing";
-import { listAcceptedEntryIds } from "./outbox/entry";
 import type { OutboxStore } from "./outbox/outboxStore";
+import { listAcceptedSubmissionIds } from "./outbox/submission";
 import { writeCache } from "./storage/budget";
 import { KEYS } from "./storage/format";
 import { createTask } from "./task";
@@ -37,13 +37,13 @@ export function createProfileSync(context: SyncContext, parts: ProfileParts): Pr
   }
 
   async function refreshProfile(): Promise<void> {
-    const includedIds = listAcceptedEntryIds(store.get(state.outbox), PROFILE_QUEUE_ID);
+    const includedIds = listAcceptedSubmissionIds(store.get(state.outbox), PROFILE_QUEUE_ID);
     const initial = store.get(state.profile);
     const profile = await fetchProfile(connection.api);
     // An edit that was saved during the request may be newer than the response.
     if (store.get(state.profile) !== initial) return refreshProfile();
     await saveProfile(profile);
-    await outbox.remove(entry => includedIds.includes(entry.id));
+    await outbox.remove(submission => includedIds.includes(submission.id));
   }
 
   return {

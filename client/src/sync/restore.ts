@@ -37,7 +37,8 @@ export async function restoreState(context: SyncContext, parts: EngineParts): Pr
   await loadIndex(context, parts, selectIds(keys, KEYS.trip));
   // Last, because the values above decide which permits are pinned.
   await parts.permits.load();
-  for (const entry of context.store.get(context.state.outbox)) parts.submitter.resumeHold(entry);
+  for (const submission of context.store.get(context.state.outbox))
+    parts.submitter.resumeHold(submission);
 }
 
 /** Keeps this browser tab in step with what the user's other tabs store. */
@@ -52,8 +53,8 @@ export function followOtherTabs(context: SyncContext, parts: EngineParts): void 
     // The tab that made a change sends it. If that tab closes, this one's next poll does.
     async [KEYS.outbox](id) {
       await outbox.reload(id);
-      const entry = outbox.find(id);
-      if (entry) submitter.resumeHold(entry);
+      const submission = outbox.find(id);
+      if (submission) submitter.resumeHold(submission);
     },
     async [KEYS.trip](tripId) {
       const isStored = await trips.reload(tripId);

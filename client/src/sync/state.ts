@@ -1,7 +1,7 @@
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { WatchItem } from "@trailmuster/contract/watch";
 import { atom, type createStore, type PrimitiveAtom } from "jotai/vanilla";
-import type { OutboxEntry } from "./outbox/entry";
+import type { Submission } from "./outbox/submission";
 import type { SavedPermits } from "./permits/savedPermits";
 import type { TripSnapshot } from "./trips/snapshot";
 import type { TripIndex } from "./trips/tripIndex";
@@ -25,9 +25,9 @@ export interface SyncState {
   notice: PrimitiveAtom<SyncNotice | null>;
   hasReportedCacheFailure: PrimitiveAtom<boolean>;
   /** In sending order. */
-  outbox: PrimitiveAtom<readonly OutboxEntry[]>;
-  /** Entries too new to be marked as waiting while the device is online. */
-  recentEntryIds: PrimitiveAtom<readonly string[]>;
+  outbox: PrimitiveAtom<readonly Submission[]>;
+  /** Submissions too new to be marked as waiting while the device is online. */
+  recentSubmissionIds: PrimitiveAtom<readonly string[]>;
   tripIndex: PrimitiveAtom<TripIndex>;
   /** Only the trips that were needed since launch. */
   snapshots: ByTripId<TripSnapshot>;
@@ -52,8 +52,8 @@ export function createSyncState(profile: Profile): SyncState {
     refreshedAt: atom<number | null>(null),
     notice: atom<SyncNotice | null>(null),
     hasReportedCacheFailure: atom(false),
-    outbox: atom<readonly OutboxEntry[]>([]),
-    recentEntryIds: atom<readonly string[]>([]),
+    outbox: atom<readonly Submission[]>([]),
+    recentSubmissionIds: atom<readonly string[]>([]),
     tripIndex: atom({}),
     snapshots: atom({}),
     accessErrors: atom({}),

@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@trailmuster/contract/durations";
 import { ApiError } from "@trailmuster/contract/errors";
-import { NetworkError } from "@/services/transport";
+import { NetworkError } from "@/services/api/transport";
 import type { SyncContext } from "./context";
 
 const MAX_BACKOFF_MS = 30 * SECOND_MS;

@@ -1,7 +1,8 @@
 // What screens read: confirmed state with the outbox applied on top.
-import type { Entry } from "@trailmuster/contract/entries";
+
 import type { GearItem } from "@trailmuster/contract/gear";
 import type { InviteSummary } from "@trailmuster/contract/invites";
+import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
 import type { Member } from "@trailmuster/contract/members";
 import type { Message } from "@trailmuster/contract/messages";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
@@ -20,7 +21,7 @@ export interface TripView {
   messages: Message[];
   hasOlderMessages: boolean;
   permits: TripPermit[];
-  entries: Entry[];
+  entries: LotteryEntry[];
   /** Trip, gear item and permit ids with a change that is waiting for a connection. */
   pendingIds: ReadonlySet<string>;
 }

@@ -1,6 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
-import { clearLocalAlerts, disableLocalAlerts, updateLocalAlerts } from "@/services/alertScheduler";
+import {
+  clearLocalAlerts,
+  disableLocalAlerts,
+  updateLocalAlerts,
+} from "@/services/device/alertScheduler";
 import {
   device,
   fireDueAlarms,

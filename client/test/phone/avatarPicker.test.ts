@@ -1,6 +1,6 @@
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { pickAvatarJpeg } from "@/services/avatarPicker";
+import { pickAvatarJpeg } from "@/services/device/avatarPicker";
 
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({

@@ -4,8 +4,8 @@ import { act, fireEvent, render, renderHook, screen } from "@testing-library/rea
 import { openBrowserAsync } from "expo-web-browser";
 import { Provider, useAtomValue } from "jotai";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { Gallery } from "@/components/Gallery";
-import { LotteryBadge } from "@/components/LotteryBadge";
+import { Gallery } from "@/components/images/Gallery";
+import { LotteryBadge } from "@/components/permits/LotteryBadge";
 import { useBookingSite } from "@/hooks/useBookingSite";
 import { toastAtom } from "@/hooks/useToast";
 import { buildPermit, buildWindow } from "../unit/permits/permitRecords";

@@ -1,8 +1,8 @@
 import NetInfo from "@react-native-community/netinfo";
 import { setItemAsync } from "expo-secure-store";
-import { subscribeToNetwork } from "@/services/network";
-import { openSocket } from "@/services/socket";
-import { tokenStore } from "@/services/token";
+import { subscribeToNetwork } from "@/services/device/network";
+import { openSocket } from "@/services/device/socket";
+import { tokenStore } from "@/services/device/token";
 
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),

@@ -1,4 +1,4 @@
-import { subscribeToUncaughtErrors } from "@/services/uncaughtErrors";
+import { subscribeToUncaughtErrors } from "@/services/device/uncaughtErrors";
 
 test("a fatal error reaches React Native's handler only after it is reported", async () => {
   const defaultHandler = jest.fn();

@@ -1,7 +1,7 @@
-import type { Entry } from "@trailmuster/contract/entries";
+import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
 import { describe, expect, test } from "vitest";
-import { listCrewEntries } from "@/core/crewEntries";
-import { summarizeEntries, summarizeWinners } from "@/screens/entries/entrySummary";
+import { listApplicants } from "@/core/applicants";
+import { summarizeEntries, summarizeWinners } from "@/screens/lotteryEntries/entrySummary";
 import { buildEntry, buildMember, PERMIT_ID } from "./support/crewRecords";
 
 // Times without an offset are local, so these tests hold in every time zone.
@@ -24,12 +24,16 @@ const MEMBERS = [
   buildMember("Lena", { status: "left" }),
 ];
 
-function buildFebruaryEntry(userId: string, fields: Partial<Entry> = {}) {
+function buildFebruaryEntry(userId: string, fields: Partial<LotteryEntry> = {}) {
   return buildEntry(userId, { windowOpensAt: FEBRUARY_WINDOW.opensAt, ...fields });
 }
 
-function getSummary(entries: Entry[], now: string, windows = [FEBRUARY_WINDOW, MARCH_WINDOW]) {
-  return summarizeEntries(listCrewEntries(MEMBERS, entries, PERMIT_ID), windows, Date.parse(now));
+function getSummary(
+  entries: LotteryEntry[],
+  now: string,
+  windows = [FEBRUARY_WINDOW, MARCH_WINDOW],
+) {
+  return summarizeEntries(listApplicants(MEMBERS, entries, PERMIT_ID), windows, Date.parse(now));
 }
 
 describe("summarizeEntries", () => {
@@ -88,5 +92,5 @@ test.each([
   [["Maya", "Jonas", "Priya"], "Maya and 2 others won"],
 ])("summarizeWinners of %j is %j", (names, expected) => {
   const entries = [buildEntry("Theo"), ...names.map(name => buildEntry(name, { status: "won" }))];
-  expect(summarizeWinners(listCrewEntries(MEMBERS, entries, PERMIT_ID))).toBe(expected);
+  expect(summarizeWinners(listApplicants(MEMBERS, entries, PERMIT_ID))).toBe(expected);
 });

@@ -2,7 +2,7 @@ import type { AcceptDeadline } from "@trailmuster/contract/alertEvents";
 import type { LotteryWindow } from "@trailmuster/contract/lottery";
 import { and, eq, gte, or } from "drizzle-orm";
 import type { Executor } from "../database/connection";
-import { entries } from "../entries/models";
+import { entries } from "../lotteryEntries/models";
 import { lotteryWindows } from "../permits/models";
 
 /**

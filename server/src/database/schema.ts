@@ -1,9 +1,9 @@
 // The tables and relations available to Drizzle's relational queries.
 import { relations } from "drizzle-orm";
 import { messages } from "../chat/models";
-import { entries } from "../entries/models";
 import { gearItems } from "../gear/models";
 import { invites } from "../invites/models";
+import { entries } from "../lotteryEntries/models";
 import { memberships } from "../members/models";
 import { permits } from "../permits/models";
 import { profiles } from "../profiles/models";

@@ -2,9 +2,9 @@ import type { TripChanges, TripEvent } from "@trailmuster/contract/events";
 import { toMessage } from "../chat/models";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
-import { toEntry } from "../entries/models";
 import { toGearItem } from "../gear/models";
 import { toInviteSummary } from "../invites/models";
+import { toLotteryEntry } from "../lotteryEntries/models";
 import { toMember } from "../members/models";
 import { toTripPermit } from "../tripPermits/models";
 import { toTrip } from "../trips/models";
@@ -37,7 +37,7 @@ function toEvents(records: TripRecords, since: number): TripEvent[] {
   addRows(records.invites, row => ({ type: "invite.changed", invite: toInviteSummary(row) }));
   addRows(records.gearItems, row => ({ type: "gear.changed", item: toGearItem(row) }));
   addRows(records.tripPermits, row => ({ type: "permit.changed", permit: toTripPermit(row) }));
-  addRows(records.entries, row => ({ type: "entry.changed", entry: toEntry(row) }));
+  addRows(records.entries, row => ({ type: "entry.changed", entry: toLotteryEntry(row) }));
   addRows(records.messages, row => ({
     type: row.deleted ? "message.deleted" : "message.new",
     message: toMessage(row),

@@ -4,9 +4,9 @@ import { type AnyColumn, desc, eq, gt, not, type SQL, sql } from "drizzle-orm";
 import type { MessageRow } from "../chat/models";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
-import type { EntryRow } from "../entries/models";
 import type { GearItemRow } from "../gear/models";
 import type { InviteRow } from "../invites/models";
+import type { LotteryEntryRow } from "../lotteryEntries/models";
 import type { MemberRow } from "../members/models";
 import type { NamedTripPermitRow } from "../tripPermits/models";
 import { type TripRow, trips } from "../trips/models";
@@ -21,7 +21,7 @@ export interface TripRecords extends TripRow {
   gearItems: GearItemRow[];
   messages: MessageRow[];
   tripPermits: NamedTripPermitRow[];
-  entries: EntryRow[];
+  entries: LotteryEntryRow[];
 }
 
 // These fragments have plain identifiers, because Drizzle would qualify an interpolated column with

@@ -1,12 +1,12 @@
 import { createForbiddenError, createNotFoundError } from "@trailmuster/contract/errors";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
-import { markEntriesDeleted } from "../entries/repository";
 import { releaseMemberGear } from "../gear/service";
 import { revokeInvitesCreatedBy } from "../invites/service";
 import { assertOrganizer } from "../live/access";
 import type { LockedTrip, TripWrite } from "../live/tripTransaction";
 import { type Stamped, writeTripWithoutResult } from "../live/writeTrip";
+import { markEntriesDeleted } from "../lotteryEntries/repository";
 import { updateTrip } from "../trips/repository";
 import { findMembership, updateMembership } from "./repository";
 

@@ -2,9 +2,9 @@ import { and, eq, inArray, or, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { messages, toMessage } from "../chat/models";
 import type { Executor } from "../database/connection";
-import { entries, toEntry } from "../entries/models";
 import { gearItems, toGearItem } from "../gear/models";
 import { invites, toInviteSummary } from "../invites/models";
+import { entries, toLotteryEntry } from "../lotteryEntries/models";
 import { memberships } from "../members/models";
 import { tripPermits } from "../tripPermits/models";
 import { toTrip, trips } from "../trips/models";
@@ -62,7 +62,7 @@ export async function findTripRecordsOfUser(
     messages: messageRows.map(toMessage),
     gear: gearRows.map(toGearItem),
     invites: inviteRows.map(toInviteSummary),
-    lotteryEntries: entryRows.map(toEntry),
+    lotteryEntries: entryRows.map(toLotteryEntry),
     linkedPermits,
   };
 }

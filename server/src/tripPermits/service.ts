@@ -3,9 +3,9 @@ import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
-import { markEntriesDeleted } from "../entries/repository";
 import { requireTripAccess } from "../live/access";
 import { type Stamped, writeTripWithoutResult } from "../live/writeTrip";
+import { markEntriesDeleted } from "../lotteryEntries/repository";
 import { requirePermit } from "../permits/service";
 import { countPermitLinks, findPermitLink, savePermitLink } from "./repository";
 

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@trailmuster/contract/durations";
-import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { beforeEach, describe, expect, test, vi } from "vitest";
 import { deliverDueAlerts } from "../../src/alerts/delivery";
 import { checkLotteries, runAlertJob } from "../../src/alerts/job";
 import {
@@ -8,20 +8,19 @@ import {
   setWhitneyWindows,
   WHITNEY_ID,
 } from "../support/alerts";
+import { useIsolatedServer } from "../support/serverFixture";
 import { getMailsTo } from "../support/signIn";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import type { TestUser } from "../support/testServer";
 
-let server: TestServer;
-let watcher: TestUser;
 const sendPush = vi.fn();
+const server = useIsolatedServer({ services: { pushGateway: { send: sendPush } } });
+let watcher: TestUser;
 
 beforeEach(async () => {
   sendPush.mockReset();
-  server = await startTestServer({ services: { pushGateway: { send: sendPush } } });
   watcher = await createWhitneyWatcher(server);
   setWhitneyWindows(server, [{ opensInMs: 0 }]);
 });
-afterEach(() => server.close());
 
 async function deliverAfter(delayMs: number) {
   server.clock.advance(delayMs);

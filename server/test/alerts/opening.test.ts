@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
 import { sql } from "drizzle-orm";
-import { afterEach, beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { checkLotteries, runAlertJob } from "../../src/alerts/job";
 import { alerts } from "../../src/alerts/models";
 import {
@@ -9,17 +9,16 @@ import {
   setWhitneyWindows,
   WHITNEY_ID,
 } from "../support/alerts";
+import { useIsolatedServer } from "../support/serverFixture";
 import { getMailsTo } from "../support/signIn";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import type { TestUser } from "../support/testServer";
 
-let server: TestServer;
+const server = useIsolatedServer();
 let watcher: TestUser;
 
 beforeEach(async () => {
-  server = await startTestServer();
   watcher = await createWhitneyWatcher(server);
 });
-afterEach(() => server.close());
 
 async function expectOpeningAlerts(user: TestUser, expectedCount: number) {
   expect(await listAlertKinds(user)).toEqual(Array(expectedCount).fill("opens"));

@@ -1,20 +1,20 @@
 import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
-import { afterEach, beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { runAlertJob } from "../../src/alerts/job";
 import { refetchLotteryFeedWithRetries } from "../../src/permits/lotteryFeed";
 import { listAlertKinds, setWhitneyWindows, WHITNEY_ID } from "../support/alerts";
 import { createTrip, joinTrip } from "../support/crew";
+import { useIsolatedServer } from "../support/serverFixture";
 import { getMailsTo } from "../support/signIn";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import type { TestUser } from "../support/testServer";
 
 const OPEN_WINDOW = { opensInMs: -5 * DAY_MS, closesInMs: 5 * DAY_MS, resultsInMs: 15 * DAY_MS };
 
-let server: TestServer;
+const server = useIsolatedServer();
 let member: TestUser;
 let tripId: string;
 
 beforeEach(async () => {
-  server = await startTestServer();
   const organizer = await server.createUser("Maya");
   member = await server.createUser("Jonas");
   tripId = (await createTrip(organizer)).id;
@@ -22,7 +22,6 @@ beforeEach(async () => {
   await saveWindows([OPEN_WINDOW]);
   await organizer.put(`/trips/${tripId}/permits/${WHITNEY_ID}`);
 });
-afterEach(() => server.close());
 
 async function saveWindows(offsets) {
   setWhitneyWindows(server, offsets);

@@ -1,16 +1,16 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { beforeAll, beforeEach, expect, test } from "vitest";
 import { runAlertJob } from "../../src/alerts/job";
 import { createWhitneyWatcher, setWhitneyWindows } from "../support/alerts";
+import { useSharedServer } from "../support/serverFixture";
 import { getMailsTo } from "../support/signIn";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import type { TestUser } from "../support/testServer";
 
-let server: TestServer;
+const server = useSharedServer();
 let watcher: TestUser;
 let unsubscribeUrl: URL;
 
 beforeAll(async () => {
-  server = await startTestServer();
   setWhitneyWindows(server, [{ opensInMs: 0 }]);
 });
 beforeEach(async () => {
@@ -19,7 +19,6 @@ beforeEach(async () => {
   const [mail] = getMailsTo(server, watcher.email);
   unsubscribeUrl = new URL(new URL(mail.unsubscribeUrl).pathname, server.url);
 });
-afterAll(() => server.close());
 
 async function hasEmailAlerts(user: TestUser) {
   return (await user.get("/me")).body.emailAlerts;

@@ -1,18 +1,10 @@
 import { sessionSchema } from "@trailmuster/contract/auth";
 import { MINUTE_MS, SECOND_MS } from "@trailmuster/contract/durations";
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  beforeEach,
-  expect,
-  onTestFinished,
-  test,
-  vi,
-} from "vitest";
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { deleteExpiredCodes } from "../../src/auth/codes";
 import { signInCodes } from "../../src/auth/models";
 import { hashText } from "../../src/core/hash";
+import { useSharedServer } from "../support/serverFixture";
 import {
   createEmailAddress,
   createWrongCode,
@@ -21,19 +13,15 @@ import {
   requestCode,
   signInByCode,
 } from "../support/signIn";
-import { startTestServer, type TestServer } from "../support/testServer";
+import { startTestServer } from "../support/testServer";
 
-let server: TestServer;
+const server = useSharedServer();
 let email: string;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(() => {
   email = createEmailAddress();
 });
 afterEach(() => vi.restoreAllMocks());
-afterAll(() => server.close());
 
 const startSignIn = (address: unknown) => server.signedOut.post("/auth/start", { email: address });
 const verifyCode = (code: string) => server.signedOut.post("/auth/verify", { email, code });

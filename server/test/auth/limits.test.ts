@@ -1,21 +1,18 @@
 import { DAY_MS, MINUTE_MS } from "@trailmuster/contract/durations";
-import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from "vitest";
+import { afterEach, expect, onTestFinished, test, vi } from "vitest";
 import * as limits from "../../src/auth/limits";
 import { rateLimits } from "../../src/core/models";
 import { consumeLimit, deleteExpiredRateLimits, type RateLimit } from "../../src/core/rateLimit";
+import { useSharedServer } from "../support/serverFixture";
 import { createEmailAddress, createWrongCode, requestCode, signInByCode } from "../support/signIn";
 import { startTestServer, type TestServer } from "../support/testServer";
 
-let server: TestServer;
+const server = useSharedServer();
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 afterEach(async () => {
   vi.useRealTimers();
   await server.context.db.delete(rateLimits);
 });
-afterAll(() => server.close());
 
 function runConcurrently<Result>(count: number, work: (index: number) => Promise<Result>) {
   return Promise.all(Array.from({ length: count }, (_, index) => work(index)));

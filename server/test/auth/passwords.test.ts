@@ -1,23 +1,20 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { hashPassword } from "../../src/auth/passwords";
 import { deleteProfile, findProfile, updateProfile } from "../../src/profiles/repository";
 import { sendDuringWrite } from "../support/lockContention";
+import { useSharedServer } from "../support/serverFixture";
 import { createEmailAddress, requestCode, signInByCode } from "../support/signIn";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import type { TestUser } from "../support/testServer";
 
 const PASSWORD = "granite marmot ridge";
 const NEW_PASSWORD = "juniper canyon eddy";
 
-let server: TestServer;
+const server = useSharedServer();
 let user: TestUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await server.createUser();
 });
-afterAll(() => server.close());
 
 const signIn = (password: string, email = user.email) =>
   server.signedOut.post("/auth/verify", { email, password });

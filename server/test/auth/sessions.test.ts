@@ -1,22 +1,19 @@
 import { DAY_MS } from "@trailmuster/contract/durations";
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import { sessions } from "../../src/auth/models";
 import { deleteExpiredSessions } from "../../src/auth/sessions";
 import { createTrip } from "../support/crew";
+import { useSharedServer } from "../support/serverFixture";
 import { signInByCode } from "../support/signIn";
 import { connectSocket } from "../support/socketClient";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import type { TestUser } from "../support/testServer";
 
-let server: TestServer;
+const server = useSharedServer();
 let user: TestUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await server.createUser();
 });
-afterAll(() => server.close());
 
 test.each([
   ["GET", "/me"],

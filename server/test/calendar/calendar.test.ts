@@ -1,6 +1,6 @@
 import ICAL from "ical.js";
-import { afterAll, beforeAll, expect, test } from "vitest";
-import { startTestServer, type TestServer } from "../support/testServer";
+import { beforeAll, expect, test } from "vitest";
+import { useSharedServer } from "../support/serverFixture";
 import { createCrew } from "../support/tripScenario";
 
 const YEAR = new Date().getUTCFullYear() + 1;
@@ -10,12 +10,10 @@ const WINDOW = {
   resultsAt: `${YEAR}-03-15T15:00:00Z`,
 };
 
-let server: TestServer;
+const server = useSharedServer();
 beforeAll(async () => {
-  server = await startTestServer();
   server.provider.setWindows("445860", [WINDOW]);
 });
-afterAll(() => server.close());
 
 async function fetchCalendar(tripFields: object, permitIds: string[] = []) {
   const { member, tripPath } = await createCrew(server, tripFields);

@@ -1,14 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 import { postOrFail } from "../support/crew";
-import { startTestServer, type TestServer } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
 import { createCrew, fetchSnapshot } from "../support/tripScenario";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 async function createChat() {
   const crew = await createCrew(server);

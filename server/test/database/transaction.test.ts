@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { messages } from "../../src/chat/models";
 import { findMessage } from "../../src/chat/repository";
 import { connectDatabase } from "../../src/database/connection";
@@ -8,14 +8,10 @@ import { updateLatestStamp } from "../../src/live/repository";
 import { trips } from "../../src/trips/models";
 import { findTrip } from "../../src/trips/repository";
 import { postOrFail } from "../support/crew";
-import { startTestServer, type TestServer } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
 import { createCrew } from "../support/tripScenario";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 test("a record and its trip's stamp are written by one transaction", async () => {
   const { member, tripPath } = await createCrew(server);

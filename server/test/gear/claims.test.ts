@@ -1,15 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
-import { startTestServer, type TestServer } from "../support/testServer";
+import { beforeEach, describe, expect, test } from "vitest";
+import { useSharedServer } from "../support/serverFixture";
 import { createGearTrip, type GearTrip } from "./gearTrip";
 
-let server: TestServer;
+const server = useSharedServer();
 let trip: GearTrip;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   trip = await createGearTrip(server);
 });

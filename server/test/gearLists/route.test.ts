@@ -1,18 +1,15 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import { beforeEach, expect, test } from "vitest";
+import { useSharedServer } from "../support/serverFixture";
+import type { TestUser } from "../support/testServer";
 
 const MAX_FILE_BYTES = 1024 * 1024;
 
-let server: TestServer;
+const server = useSharedServer();
 let user: TestUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await server.createUser();
 });
-afterAll(() => server.close());
 
 function postList(content: string | Uint8Array, query = "") {
   return user.post(`/gear-lists/preview${query}`, Buffer.from(content), {

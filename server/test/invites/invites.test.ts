@@ -1,17 +1,13 @@
 import { DAY_MS, MINUTE_MS } from "@trailmuster/contract/durations";
 import { inviteSchema } from "@trailmuster/contract/invites";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createInvite, joinTrip } from "../support/crew";
-import { startTestServer, type TestServer } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
 import { createCrew, fetchMemberStatuses, fetchSnapshot } from "../support/tripScenario";
 
 const CREW_STATUSES = { Maya: "joined", Sam: "joined" };
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 async function createInvitedCrew() {
   const crew = await createCrew(server);

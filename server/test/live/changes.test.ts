@@ -1,17 +1,14 @@
 import { type TripEvent, tripChangesSchema } from "@trailmuster/contract/events";
 import fc from "fast-check";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { EVENTS_PER_PAGE } from "../../src/live/changesRepository";
 import { postOrFail } from "../support/crew";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
+import type { TestUser } from "../support/testServer";
 import { createCrew, createTripScenario, fetchSnapshot } from "../support/tripScenario";
 import { sendTripRequest, TRIP_WRITE_ROUTES } from "../trips/tripRoutes";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({ environment: { RATE_LIMIT_PER_MINUTE: "100000" } });
-});
-afterAll(() => server.close());
+const server = useSharedServer({ environment: { RATE_LIMIT_PER_MINUTE: "100000" } });
 
 /** A minimal device: the latest version of each record, and the stamp that it has reached. */
 async function createReplica(user: TestUser, tripId: string) {

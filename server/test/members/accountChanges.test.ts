@@ -1,17 +1,13 @@
 import { DELETED_ACCOUNT_NAME } from "@trailmuster/contract/members";
 import { and, eq } from "drizzle-orm";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { memberships } from "../../src/members/models";
 import { createInvite, createTrip, joinTrip, postOrFail, TRIP_FIELDS } from "../support/crew";
+import { useSharedServer } from "../support/serverFixture";
 import { connectSocket } from "../support/socketClient";
-import { startTestServer, type TestServer } from "../support/testServer";
 import { createCrew, createTripScenario, fetchSnapshot } from "../support/tripScenario";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 test("a new display name reaches the crew as an event", async () => {
   const { organizer, member, trip } = await createCrew(server);

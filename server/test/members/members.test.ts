@@ -1,7 +1,7 @@
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 import { createInvite, joinTrip } from "../support/crew";
+import { useSharedServer } from "../support/serverFixture";
 import { connectSocket } from "../support/socketClient";
-import { startTestServer, type TestServer } from "../support/testServer";
 import {
   createCrew,
   createTripScenario,
@@ -9,11 +9,7 @@ import {
   type TripScenario,
 } from "../support/tripScenario";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 describe.each([
   { action: "leaving", actor: "owner" },

@@ -1,16 +1,14 @@
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createTrip, joinTrip, postOrFail } from "../support/crew";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
+import type { TestUser } from "../support/testServer";
 
-let server: TestServer;
+const server = useSharedServer();
 let user: TestUser;
 let sender: TestUser;
 let tripId: string;
 let reportPath: string;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await server.createUser("Maya");
   sender = await server.createUser("Jonas");
@@ -21,7 +19,6 @@ beforeEach(async () => {
   server.mailbox.mails.length = 0;
 });
 afterEach(() => vi.restoreAllMocks());
-afterAll(() => server.close());
 
 test("a report mails the message and the reason to support", async () => {
   expect((await user.post(reportPath, { reason: "Harassment" })).status).toBe(204);

@@ -1,16 +1,15 @@
 import { getLotteryStatus } from "@trailmuster/contract/lottery";
 import { permitDetailSchema, permitSearchResultSchema } from "@trailmuster/contract/permits";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import { beforeAll, describe, expect, test } from "vitest";
+import { useSharedServer } from "../support/serverFixture";
+import type { TestUser } from "../support/testServer";
 
-let server: TestServer;
+const server = useSharedServer();
 let user: TestUser;
 
 beforeAll(async () => {
-  server = await startTestServer();
   user = await server.createUser();
 });
-afterAll(() => server.close());
 
 async function searchPermits(q: string, state = "") {
   const { body } = await user.get(`/permits?${new URLSearchParams({ q, state })}`);

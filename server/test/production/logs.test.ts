@@ -1,10 +1,10 @@
 import { sql } from "drizzle-orm";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { createInvite, createTrip } from "../support/crew";
 import { createLogRecorder } from "../support/logRecorder";
+import { useSharedServer } from "../support/serverFixture";
 import { createEmailAddress, getLatestCode, signInByCode } from "../support/signIn";
 import { connectSocket } from "../support/socketClient";
-import { startTestServer, type TestServer } from "../support/testServer";
 
 const CRASH_REPORT = {
   errorName: "TypeError",
@@ -14,12 +14,7 @@ const CRASH_REPORT = {
 };
 
 const log = createLogRecorder();
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer({ services: { logger: log.logger } });
-});
-afterAll(() => server.close());
+const server = useSharedServer({ services: { logger: log.logger } });
 
 test("a session's log holds no address, token, code, password or text", async () => {
   const email = createEmailAddress();

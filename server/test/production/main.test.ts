@@ -2,20 +2,15 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { Agent, request } from "node:http";
 import { fileURLToPath } from "node:url";
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { getDatabaseUrl } from "../../../dev/server/localDatabase";
-import { startTestServer, type TestServer } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
 
 const MAIN_PATH = fileURLToPath(new URL("../../src/main.ts", import.meta.url));
 const OUTPUT_TIMEOUT_MS = 50_000;
 
 // Supplies the database, the permit provider and a port that is in use.
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 function spawnMain(environment: NodeJS.ProcessEnv = {}) {
   const child = spawn(process.execPath, ["--import", "tsx", MAIN_PATH], {

@@ -1,16 +1,15 @@
 import { BYTE_LIMITS } from "@trailmuster/contract/limits";
-import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { beforeAll, expect, onTestFinished, test } from "vitest";
 import { createLogRecorder } from "../support/logRecorder";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
+import { startTestServer, type TestUser } from "../support/testServer";
 
-let server: TestServer;
+const server = useSharedServer();
 let user: TestUser;
 
 beforeAll(async () => {
-  server = await startTestServer();
   user = await server.createUser();
 });
-afterAll(() => server.close());
 
 test.each(["application/json", "application/x-www-form-urlencoded", "text/plain"])(
   "an empty body that is declared as %s is accepted",

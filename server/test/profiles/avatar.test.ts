@@ -1,21 +1,18 @@
 import { BYTE_LIMITS } from "@trailmuster/contract/limits";
 import sharp from "sharp";
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import { createPhoto, uploadAvatar } from "../support/photos";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
+import type { TestUser } from "../support/testServer";
 
 const jpeg = await createPhoto().jpeg().toBuffer();
 
-let server: TestServer;
+const server = useSharedServer();
 let user: TestUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await server.createUser();
 });
-afterAll(() => server.close());
 
 async function uploadAndDownload(bytes: Buffer) {
   const { body } = await uploadAvatar(user, bytes);

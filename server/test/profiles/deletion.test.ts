@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { runAlertJob } from "../../src/alerts/job";
 import { hashText } from "../../src/core/hash";
 import { deleteProfile } from "../../src/profiles/repository";
@@ -7,17 +7,12 @@ import { WHITNEY_ID } from "../support/alerts";
 import { createInvite, createTrip, joinTrip, postOrFail, TRIP_FIELDS } from "../support/crew";
 import { sendDuringWrite } from "../support/lockContention";
 import { createPhoto, uploadAvatar } from "../support/photos";
+import { useSharedServer } from "../support/serverFixture";
 import { requestCode, signInByCode } from "../support/signIn";
 import { connectSocket } from "../support/socketClient";
-import { startTestServer, type TestServer } from "../support/testServer";
 import { createCrew } from "../support/tripScenario";
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 /** Returns the text of every row, in every table of every schema. */
 async function readWholeDatabase(): Promise<string> {

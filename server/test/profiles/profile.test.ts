@@ -1,25 +1,22 @@
 import { profileSchema } from "@trailmuster/contract/profiles";
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import { createTrip, joinTrip } from "../support/crew";
 import { createPhoto, uploadAvatar } from "../support/photos";
+import { useSharedServer } from "../support/serverFixture";
 import { connectSocket } from "../support/socketClient";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import type { TestUser } from "../support/testServer";
 
-let server: TestServer;
+const server = useSharedServer();
 let user: TestUser;
 let crewMember: TestUser;
 let tripId: string;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await server.createUser("Maya");
   crewMember = await server.createUser("Jonas");
   tripId = (await createTrip(crewMember)).id;
   await joinTrip(crewMember, tripId, user);
 });
-afterAll(() => server.close());
 
 test("GET /me holds the contract's fields and no others", async () => {
   const profile = profileSchema.strict().parse((await user.get("/me")).body);

@@ -1,20 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createSession } from "../../src/auth/sessions";
 import { sendMessage } from "../../src/chat/service";
 import { EVENTS_PER_PAGE } from "../../src/live/changesRepository";
 import { MAX_ROOMS_PER_READ } from "../../src/sockets/room";
 import { createTrip, joinTrip, postOrFail } from "../support/crew";
+import { useSharedServer } from "../support/serverFixture";
 import { connectSocket, openSocket } from "../support/socketClient";
-import { startTestServer, type TestServer } from "../support/testServer";
 import { createCrew, fetchSnapshot, LINKED_PERMIT_ID } from "../support/tripScenario";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 describe("handshake", () => {
   test("`ready` carries the trip's stamp", async () => {

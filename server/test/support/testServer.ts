@@ -23,7 +23,7 @@ function createTestClock() {
   };
 }
 
-interface TestServerOptions {
+export interface TestServerOptions {
   environment?: NodeJS.ProcessEnv;
   services?: Partial<ServerServices>;
 }

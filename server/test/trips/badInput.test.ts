@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 import { errorBodySchema } from "@trailmuster/contract/errors";
 import { tripChangesSchema } from "@trailmuster/contract/events";
 import fc from "fast-check";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 import { TRIP_FIELDS } from "../support/crew";
+import { useSharedServer } from "../support/serverFixture";
 import { connectSocket } from "../support/socketClient";
-import { startTestServer, type TestServer } from "../support/testServer";
 import { createTripScenario, fetchSnapshot, type TripScenario } from "../support/tripScenario";
 import { getAllowedUser, sendTripRequest, TRIP_ROUTES, type TripRoute } from "./tripRoutes";
 
@@ -28,15 +28,13 @@ const CREATE_TRIP_ROUTE: TripRoute = {
 };
 const ROUTES_WITH_BODY = [CREATE_TRIP_ROUTE, ...TRIP_ROUTES.filter(({ getBody }) => getBody)];
 
-let server: TestServer;
+const server = useSharedServer({ environment: { RATE_LIMIT_PER_MINUTE: "100000" } });
 let scenario: TripScenario;
 let snapshot: unknown;
 beforeAll(async () => {
-  server = await startTestServer({ environment: { RATE_LIMIT_PER_MINUTE: "100000" } });
   scenario = await createTripScenario(server);
   snapshot = await fetchSnapshot(scenario.member, scenario.trip.id);
 });
-afterAll(() => server.close());
 
 async function expectTripUnchanged() {
   expect(await fetchSnapshot(scenario.member, scenario.trip.id)).toEqual(snapshot);

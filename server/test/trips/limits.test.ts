@@ -2,22 +2,19 @@ import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { ne } from "drizzle-orm";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { memberships } from "../../src/members/models";
 import { permits } from "../../src/permits/models";
 import { trips } from "../../src/trips/models";
 import { findTrip } from "../../src/trips/repository";
 import { createInvite, createTrip, postOrFail, TRIP_FIELDS } from "../support/crew";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
+import type { TestUser } from "../support/testServer";
 import { createCrew, LINKED_PERMIT_ID } from "../support/tripScenario";
 
 const LIMIT_RESPONSE = { status: 413, body: { code: "limit_exceeded" } };
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 async function insertTrips(user: TestUser, tripCount: number) {
   const { db } = server.context;

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import { eq } from "drizzle-orm";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { idempotencyKeys } from "../../src/idempotency/models";
 import { deleteExpiredIdempotencyKeys } from "../../src/idempotency/service";
 import { createInvite, createTrip, joinTrip, TRIP_FIELDS } from "../support/crew";
-import { startTestServer, type TestServer } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
 import {
   createCrew,
   createTripScenario,
@@ -14,11 +14,7 @@ import {
 } from "../support/tripScenario";
 import { getAllowedUser, sendTripRequest, TRIP_WRITE_ROUTES } from "./tripRoutes";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 const createKeyHeader = () => ({ "idempotency-key": randomUUID() });
 

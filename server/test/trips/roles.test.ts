@@ -1,16 +1,12 @@
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 import { buildApp } from "../../src/app";
 import { createInvite, createTrip, joinTrip, postOrFail } from "../support/crew";
+import { useSharedServer } from "../support/serverFixture";
 import { openSocket } from "../support/socketClient";
-import { startTestServer, type TestServer } from "../support/testServer";
 import { createTripScenario, fetchSnapshot, type TripScenario } from "../support/tripScenario";
 import { sendTripRequest, TRIP_ROUTES } from "./tripRoutes";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 async function createOutsiders({ organizer, trip, tripPath }: TripScenario) {
   const [stranger, invited, declined, left, removed] = await Promise.all(

@@ -1,16 +1,12 @@
 import { tripSchema, tripSummarySchema } from "@trailmuster/contract/trips";
 import { eq } from "drizzle-orm";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { schema } from "../../src/database/schema";
 import { createInvite, createTrip, TRIP_FIELDS } from "../support/crew";
-import { startTestServer, type TestServer } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
 import { createCrew, createTripScenario, fetchSnapshot } from "../support/tripScenario";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useSharedServer();
 
 describe("creating a trip", () => {
   test("answers with the record, its defaults and the trip's stamp", async () => {

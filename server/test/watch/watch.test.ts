@@ -1,23 +1,20 @@
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import { permits } from "../../src/permits/models";
 import { findPermitRow } from "../../src/permits/repository";
 import { watchItems } from "../../src/watch/models";
 import { createWhitneyWatcher, WHITNEY_ID } from "../support/alerts";
-import { startTestServer, type TestServer, type TestUser } from "../support/testServer";
+import { useSharedServer } from "../support/serverFixture";
+import type { TestUser } from "../support/testServer";
 
 const WHITNEY_PATH = `/watch/${WHITNEY_ID}`;
 
-let server: TestServer;
+const server = useSharedServer();
 let user: TestUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await server.createUser();
 });
-afterAll(() => server.close());
 
 async function listWatchedIds(watcher: TestUser) {
   const { body } = await watcher.get("/watch");

@@ -10,7 +10,7 @@ import { COOLERS } from "./userActions";
 const ROUND_MS = 7500;
 const MAX_ROUND_COUNT = 60;
 
-function listUnsettledEntries({ disk }: SimulatedDevice) {
+function listUnsettledSubmissions({ disk }: SimulatedDevice) {
   return [...disk.values]
     .filter(
       ([key, value]) =>
@@ -26,7 +26,7 @@ export async function waitForConvergence(devices: SimulatedDevice[]) {
   for (let round = 0; quietMs < MINUTE_MS; round++) {
     const initialCount = countAcceptances();
     await advanceTime(ROUND_MS, ...devices);
-    const unsettled = devices.flatMap(listUnsettledEntries);
+    const unsettled = devices.flatMap(listUnsettledSubmissions);
     assert(round < MAX_ROUND_COUNT, `An outbox did not drain: ${unsettled}`);
     const isQuiet = countAcceptances() === initialCount && unsettled.length === 0;
     quietMs = isQuiet ? quietMs + ROUND_MS : 0;
@@ -116,8 +116,8 @@ function assertAppliedOnce(world, knownStamps: Set<number>, serverTrips) {
 
 function assertAppliedOrRefused({ id, device, change }, firstStamps, cancelledIds) {
   const isRefused = device
-    .read(device.engine.selectors.refusedEntries)
-    .some(entry => entry.id === id);
+    .read(device.engine.selectors.refusedSubmissions)
+    .some(submission => submission.id === id);
   if (cancelledIds.has(id)) assert(!firstStamps.has(id), `A cancelled ${change.type} was applied`);
   else assert(firstStamps.has(id) || isRefused, `A ${change.type} was neither applied nor refused`);
 }

@@ -1,10 +1,10 @@
 // What a user can do on a screen. Each action reads only what the device displays.
 import { randomUUID } from "node:crypto";
-import { ENTRY_STATUSES } from "@trailmuster/contract/entries";
 import { newGearItemSchema } from "@trailmuster/contract/gear";
+import { LOTTERY_ENTRY_STATUSES } from "@trailmuster/contract/lotteryEntries";
 import { newTripSchema } from "@trailmuster/contract/trips";
 import { TRIP_FIELDS } from "@trailmuster/server/test/support/crew";
-import type { ApiClient } from "@/services/api";
+import type { ApiClient } from "@/services/api/client";
 import type { TripView } from "@/sync/views";
 
 export const PERMIT_IDS = ["FAC-445860-445860", "FAC-250014-250014"];
@@ -111,7 +111,7 @@ export const CHANGE_ACTIONS = {
   saveEntry: ({ choice, text }) => ({
     type: "entry.save",
     permitId: PERMIT_IDS[0],
-    fields: { status: pickItem(ENTRY_STATUSES, choice), note: text, acceptBy: null },
+    fields: { status: pickItem(LOTTERY_ENTRY_STATUSES, choice), note: text, acceptBy: null },
   }),
   deleteEntry: () => ({ type: "entry.delete", permitId: PERMIT_IDS[0] }),
   changeWatch: ({ choice }) => ({

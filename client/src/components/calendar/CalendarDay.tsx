@@ -5,8 +5,8 @@ import { View } from "react-native";
 import type { DateData } from "react-native-calendars";
 import { radii, sizes } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
-import { Text } from "../Text";
-import { Touchable } from "../Touchable";
+import { Touchable } from "../controls/Touchable";
+import { Text } from "../text/Text";
 
 /** Seven columns of two digits fit a 320-point screen up to this scale. */
 export const MAX_CALENDAR_TEXT_SCALE = 1.6;

@@ -5,8 +5,8 @@ import nextMonthIcon from "@iconify-icons/mdi/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/core/theme";
-import { IconButton } from "../IconButton";
-import { Text } from "../Text";
+import { IconButton } from "../controls/IconButton";
+import { Text } from "../text/Text";
 import { MAX_CALENDAR_TEXT_SCALE } from "./CalendarDay";
 
 const WEEKDAYS = ["Su", "Mo", "Tu", "We", "Th", "Fr", "Sa"];

@@ -4,8 +4,8 @@ import { Calendar } from "react-native-calendars";
 import { getLocalDate } from "@/core/dates";
 import { spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";
-import { Button } from "../Button";
-import { Dialog } from "../Dialog";
+import { Button } from "../controls/Button";
+import { Dialog } from "../dialogs/Dialog";
 import { CalendarContext, CalendarDay, type DateRange } from "./CalendarDay";
 import { CalendarHeader } from "./CalendarHeader";
 

@@ -3,8 +3,8 @@ import { type ReactNode, useImperativeHandle, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { Coordinates } from "@/core/coordinates";
 import { useTheme } from "@/hooks/useTheme";
-import { getMapsApiKey } from "@/services/maps";
-import { Text } from "../Text";
+import { getMapsApiKey } from "@/services/device/maps";
+import { Text } from "../text/Text";
 import type { GoogleMapProps } from "./GoogleMap";
 
 function toLatLng({ lat, lon }: Coordinates): { lat: number; lng: number } {

@@ -8,11 +8,11 @@ import { spacing } from "@/core/theme";
 import { useCopyText } from "@/hooks/useCopyText";
 import { useIsMapAvailable } from "@/hooks/useIsMapAvailable";
 import { useToast } from "@/hooks/useToast";
-import { openInMapsApp } from "@/services/maps";
-import { Button } from "../Button";
-import { Card } from "../Card";
-import { IconTile } from "../IconTile";
-import { ListRow } from "../ListRow";
+import { openInMapsApp } from "@/services/device/maps";
+import { Button } from "../controls/Button";
+import { IconTile } from "../images/IconTile";
+import { Card } from "../layout/Card";
+import { ListRow } from "../lists/ListRow";
 import { PinMap } from "./PinMap";
 
 interface LocationProps extends Coordinates {

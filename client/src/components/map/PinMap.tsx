@@ -4,9 +4,9 @@ import { type ReactNode, useRef } from "react";
 import { View } from "react-native";
 import { radii, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
-import { requestDeviceLocation } from "@/services/maps";
-import { IconButton } from "../IconButton";
-import { Text } from "../Text";
+import { requestDeviceLocation } from "@/services/device/maps";
+import { IconButton } from "../controls/IconButton";
+import { Text } from "../text/Text";
 import { GoogleMap, type GoogleMapHandle, type GoogleMapProps, type MapCamera } from "./GoogleMap";
 
 const PIN_ZOOM = 12;

@@ -3,12 +3,12 @@ import { useMutation } from "@tanstack/react-query";
 import { codeRequestSchema } from "@trailmuster/contract/auth";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { Button } from "@/components/Button";
-import { FormTextField } from "@/components/FormTextField";
+import { Button } from "@/components/controls/Button";
+import { FormTextField } from "@/components/forms/FormTextField";
 import { getErrorMessage } from "@/core/errorMessage";
 import { EMAIL_INPUT_PROPS } from "@/core/inputProps";
 import { useApi } from "@/hooks/useApi";
-import { requestCode } from "@/services/auth";
+import { requestCode } from "@/services/api/auth";
 
 interface EmailFormProps {
   defaultEmail: string;

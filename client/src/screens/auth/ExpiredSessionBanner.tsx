@@ -1,6 +1,6 @@
 import lockIcon from "@iconify-icons/mdi/lock-outline";
 import type { ReactNode } from "react";
-import { Banner } from "@/components/Banner";
+import { Banner } from "@/components/feedback/Banner";
 import { useSession } from "@/hooks/useSession";
 
 export function ExpiredSessionBanner(): ReactNode {

@@ -1,7 +1,7 @@
 import ticketIcon from "@iconify-icons/mdi/ticket-confirmation-outline";
 import { useLinkingURL } from "expo-linking";
 import type { ReactNode } from "react";
-import { Banner } from "@/components/Banner";
+import { Banner } from "@/components/feedback/Banner";
 
 const INVITE_LINK = /\/join\/\w/;
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Button } from "@/components/Button";
-import { ProfileForm } from "@/components/ProfileForm";
+import { ProfileForm } from "@/components/account/ProfileForm";
+import { Button } from "@/components/controls/Button";
 import { useSessionActions } from "@/hooks/useSession";
 import { AuthHeading } from "./AuthHeading";
 import { AuthLayout } from "./AuthLayout";

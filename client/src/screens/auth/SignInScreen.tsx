@@ -1,8 +1,8 @@
 import { SIGN_IN_CODE_VALIDITY_MINUTES } from "@trailmuster/contract/auth";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Touchable } from "@/components/controls/Touchable";
+import { Text } from "@/components/text/Text";
 import { sizes, spacing } from "@/core/theme";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useOpenPrivacyPage } from "@/hooks/useOpenPrivacyPage";

@@ -1,8 +1,8 @@
 import type { Message } from "@trailmuster/contract/messages";
 import { memo, type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { EmptyState } from "@/components/EmptyState";
-import { ScrollContent } from "@/components/ScrollContent";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useProfile } from "@/hooks/useSession";
 import { useTripField } from "@/hooks/useTrips";
 import { Composer } from "./Composer";

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { TextField, type TextFieldProps } from "@/components/TextField";
+import { TextField, type TextFieldProps } from "@/components/forms/TextField";
 
 export interface ComposerInputProps extends TextFieldProps {
   /** Called for the Enter key on the web. A phone's return key inserts a line break. */

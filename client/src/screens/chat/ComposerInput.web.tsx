@@ -1,6 +1,6 @@
 import { type ReactNode, useLayoutEffect, useRef } from "react";
 import type { TextInput, TextInputKeyPressEvent } from "react-native";
-import { TextField } from "@/components/TextField";
+import { TextField } from "@/components/forms/TextField";
 import type { ComposerInputProps } from "./ComposerInput";
 
 // Safari ends an IME composition before the keydown that confirms it, and sets only this key code.

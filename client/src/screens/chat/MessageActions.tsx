@@ -3,10 +3,10 @@ import copyIcon from "@iconify-icons/mdi/content-copy";
 import reportIcon from "@iconify-icons/mdi/flag-outline";
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import { type ReactNode, useState } from "react";
-import { ActionList } from "@/components/ActionList";
-import { Button } from "@/components/Button";
-import { Dialog } from "@/components/Dialog";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/controls/Button";
+import { Dialog } from "@/components/dialogs/Dialog";
+import { ActionList } from "@/components/lists/ActionList";
+import { Text } from "@/components/text/Text";
 import { useCopyText } from "@/hooks/useCopyText";
 import { useProfile } from "@/hooks/useSession";
 import {

@@ -1,9 +1,9 @@
 import type { Message } from "@trailmuster/contract/messages";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { LinkedText } from "@/components/LinkedText";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Touchable } from "@/components/controls/Touchable";
+import { LinkedText } from "@/components/text/LinkedText";
+import { Text } from "@/components/text/Text";
 import { radii, sizes, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import { formatWrittenTime } from "./messageLayout";

@@ -4,18 +4,18 @@ import type { Message } from "@trailmuster/contract/messages";
 import { type MessageReport, messageReportSchema } from "@trailmuster/contract/moderation";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { Button } from "@/components/Button";
-import { ConfirmDialog } from "@/components/ConfirmDialog";
-import { Dialog } from "@/components/Dialog";
-import { FieldError } from "@/components/FieldError";
-import { FormTextField } from "@/components/FormTextField";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/controls/Button";
+import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
+import { Dialog } from "@/components/dialogs/Dialog";
+import { FieldError } from "@/components/forms/FieldError";
+import { FormTextField } from "@/components/forms/FormTextField";
+import { Text } from "@/components/text/Text";
 import { getErrorMessage } from "@/core/errorMessage";
 import { useApi } from "@/hooks/useApi";
 import { useProfileMutation } from "@/hooks/useProfileMutation";
 import { useSync } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
-import { blockUser, reportMessage } from "@/services/moderation";
+import { blockUser, reportMessage } from "@/services/api/moderation";
 
 export interface MessageDialogProps {
   message: Message;

@@ -1,8 +1,8 @@
 import dotsIcon from "@iconify-icons/mdi/dots-horizontal";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
-import { Icon } from "@/components/Icon";
-import { Touchable } from "@/components/Touchable";
+import { Touchable } from "@/components/controls/Touchable";
+import { Icon } from "@/components/images/Icon";
 import { radii, sizes } from "@/core/theme";
 
 interface MessageOptionsButtonProps {

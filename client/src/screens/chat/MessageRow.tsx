@@ -1,9 +1,9 @@
 import type { Message } from "@trailmuster/contract/messages";
 import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Avatar, type AvatarPerson } from "@/components/Avatar";
-import { PendingMark } from "@/components/PendingMark";
-import { Text } from "@/components/Text";
+import { PendingMark } from "@/components/feedback/PendingMark";
+import { Avatar, type AvatarPerson } from "@/components/images/Avatar";
+import { Text } from "@/components/text/Text";
 import { formatTime } from "@/core/dates";
 import { spacing } from "@/core/theme";
 import { MessageBubble } from "./MessageBubble";

@@ -1,7 +1,7 @@
 import type { Member } from "@trailmuster/contract/members";
 import type { Message } from "@trailmuster/contract/messages";
 import { type ReactNode, useState } from "react";
-import { Announcement } from "@/components/Announcement";
+import { Announcement } from "@/components/feedback/Announcement";
 import { useProfile } from "@/hooks/useSession";
 import { findSender } from "./senders";
 

@@ -1,7 +1,7 @@
 import type { UseMutationResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/Button";
+import { Button } from "@/components/controls/Button";
 import { sizes } from "@/core/theme";
 
 interface OlderMessagesHeaderProps {

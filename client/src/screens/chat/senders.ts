@@ -1,7 +1,7 @@
 import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members";
 import type { Message } from "@trailmuster/contract/messages";
 import type { Profile } from "@trailmuster/contract/profiles";
-import type { AvatarPerson } from "@/components/Avatar";
+import type { AvatarPerson } from "@/components/images/Avatar";
 
 export function findSender(members: readonly Member[], { senderId }: Message): AvatarPerson {
   const member = members.find(({ userId }) => userId === senderId);

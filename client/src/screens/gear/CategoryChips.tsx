@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { ScrollView, View } from "react-native";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Touchable } from "@/components/controls/Touchable";
+import { Text } from "@/components/text/Text";
 import { radii, sizes, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import { getCategoryKey } from "./categories";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { ScrollContent } from "@/components/ScrollContent";
+import { Button } from "@/components/controls/Button";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import { sizes } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { IMPORT_SOURCES } from "./importing/importSources";

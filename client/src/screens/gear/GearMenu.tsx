@@ -2,7 +2,7 @@ import exportIcon from "@iconify-icons/mdi/tray-arrow-up";
 import { useNavigation } from "@react-navigation/native";
 import type { GearItem } from "@trailmuster/contract/gear";
 import type { ReactNode } from "react";
-import { OverflowMenu } from "@/components/OverflowMenu";
+import { OverflowMenu } from "@/components/controls/OverflowMenu";
 import { useShareFile } from "@/hooks/useShareFile";
 import { useTripField } from "@/hooks/useTrips";
 import { buildGearCsv } from "./gearCsv";

@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ScrollContent } from "@/components/ScrollContent";
-import { SkeletonList } from "@/components/Skeleton";
+import { SkeletonList } from "@/components/feedback/Skeleton";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useTripField } from "@/hooks/useTrips";
 import { type AddedItem, GearChecklist } from "./GearChecklist";
 import { GearEmptyState } from "./GearEmptyState";

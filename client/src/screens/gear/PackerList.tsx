@@ -2,9 +2,9 @@ import type { GearItem } from "@trailmuster/contract/gear";
 import type { Member } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Avatar } from "@/components/Avatar";
-import { Badge } from "@/components/Badge";
-import { Text } from "@/components/Text";
+import { Badge } from "@/components/feedback/Badge";
+import { Avatar } from "@/components/images/Avatar";
+import { Text } from "@/components/text/Text";
 import { isPacked } from "@/core/gearProgress";
 import { spacing } from "@/core/theme";
 

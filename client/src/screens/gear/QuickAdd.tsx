@@ -1,7 +1,7 @@
 import plusIcon from "@iconify-icons/mdi/plus";
 import type { GearFields } from "@trailmuster/contract/gear";
 import { memo, type ReactNode, useState } from "react";
-import { FloatingButton } from "@/components/FloatingButton";
+import { FloatingButton } from "@/components/controls/FloatingButton";
 import type { AddedItem } from "./GearChecklist";
 import { GearFormDialog } from "./GearFormDialog";
 import { EMPTY_GEAR_FORM } from "./gearForm";

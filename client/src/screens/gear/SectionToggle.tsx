@@ -2,9 +2,9 @@ import chevronDownIcon from "@iconify-icons/mdi/chevron-down";
 import chevronRightIcon from "@iconify-icons/mdi/chevron-right";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Icon } from "@/components/Icon";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Touchable } from "@/components/controls/Touchable";
+import { Icon } from "@/components/images/Icon";
+import { Text } from "@/components/text/Text";
 import { sizes, spacing } from "@/core/theme";
 
 interface SectionToggleProps {

@@ -1,11 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useCallback, useEffect } from "react";
-import { Screen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
-import { ScrollContent } from "@/components/ScrollContent";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import type { ScreenProps } from "@/core/routes";
 import { useApi } from "@/hooks/useApi";
-import { fetchInvitePreview } from "@/services/invites";
+import { fetchInvitePreview } from "@/services/api/invites";
 import { InviteAnswer } from "./InviteAnswer";
 import { InviteCodeForm } from "./InviteCodeForm";
 import { inviteCodeFormSchema } from "./inviteForms";

@@ -1,14 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
 import type { InvitePreview } from "@trailmuster/contract/invites";
 import type { ReactNode } from "react";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { FieldError } from "@/components/FieldError";
+import { Button } from "@/components/controls/Button";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { FieldError } from "@/components/forms/FieldError";
 import { getErrorMessage } from "@/core/errorMessage";
 import { useApi } from "@/hooks/useApi";
 import { useSync } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
-import { answerInvite } from "@/services/invites";
+import { answerInvite } from "@/services/api/invites";
 
 interface InviteAnswerProps {
   code: string;

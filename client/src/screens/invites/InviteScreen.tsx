@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
-import { ScrollContent } from "@/components/ScrollContent";
-import { TripGate } from "@/components/TripGate";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { TripGate } from "@/components/layout/TripGate";
 import type { ScreenProps } from "@/core/routes";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { NewInviteForm } from "./NewInviteForm";

@@ -1,6 +1,6 @@
 import cloudOffIcon from "@iconify-icons/mdi/cloud-off-outline";
 import type { ReactNode } from "react";
-import { Banner } from "@/components/Banner";
+import { Banner } from "@/components/feedback/Banner";
 import { useSyncStatus } from "@/hooks/useSync";
 
 export function OfflineNotice(): ReactNode {

@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import type { InviteSummary } from "@trailmuster/contract/invites";
 import type { ReactNode } from "react";
-import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { useApi } from "@/hooks/useApi";
 import { useSync } from "@/hooks/useSync";
-import { revokeInvite } from "@/services/invites";
+import { revokeInvite } from "@/services/api/invites";
 
 interface RevokeInviteDialogProps {
   invite: InviteSummary;

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
-import { ConfirmDialog } from "@/components/ConfirmDialog";
-import type { OutboxEntry } from "@/sync/outbox/entry";
+import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
+import type { Submission } from "@/sync/outbox/submission";
 
 interface DiscardDialogProps {
   /** One waiting change, or any number of refused ones. */
-  entries: OutboxEntry[];
+  submissions: Submission[];
   onConfirm(): void;
   onDismiss(): void;
 }
 
-function describeConsequence(entries: OutboxEntry[]): string {
-  const waiting = entries.find(({ state }) => state.status !== "refused");
+function describeConsequence(submissions: Submission[]): string {
+  const waiting = submissions.find(({ state }) => state.status !== "refused");
   if (!waiting) return "What you typed will be gone. Copy it first to keep it.";
   const loss =
     waiting.change.type === "trip.create"
@@ -21,11 +21,13 @@ function describeConsequence(entries: OutboxEntry[]): string {
     : loss;
 }
 
-export function DiscardDialog({ entries, ...handlers }: DiscardDialogProps): ReactNode {
+export function DiscardDialog({ submissions, ...handlers }: DiscardDialogProps): ReactNode {
   return (
     <ConfirmDialog
-      title={entries.length === 1 ? "Discard this change?" : `Discard ${entries.length} changes?`}
-      message={describeConsequence(entries)}
+      title={
+        submissions.length === 1 ? "Discard this change?" : `Discard ${submissions.length} changes?`
+      }
+      message={describeConsequence(submissions)}
       confirmLabel="Discard"
       cancelLabel="Keep"
       destructive

@@ -6,21 +6,21 @@ import tripIcon from "@iconify-icons/mdi/tent";
 import permitIcon from "@iconify-icons/mdi/ticket-outline";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/Button";
-import type { IconData } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/controls/Button";
+import type { IconData } from "@/components/images/Icon";
+import { IconTile } from "@/components/images/IconTile";
+import { Text } from "@/components/text/Text";
 import { formatTimestamp } from "@/core/dates";
 import { spacing } from "@/core/theme";
 import { useCopyText } from "@/hooks/useCopyText";
 import type { Change } from "@/sync/changes";
-import type { OutboxEntry } from "@/sync/outbox/entry";
+import type { Submission } from "@/sync/outbox/submission";
 import { describeChange, getTypedText } from "./changeText";
 
 const PREVIEW_LINE_COUNT = 4;
 
 interface OutboxRowProps {
-  entry: OutboxEntry;
+  submission: Submission;
   nowMs: number;
   onDiscard(): void;
 }
@@ -33,10 +33,10 @@ function getChangeIcon(change: Change): IconData {
   return change.type.startsWith("gear.") ? gearIcon : tripIcon;
 }
 
-export function OutboxRow({ entry, nowMs, onDiscard }: OutboxRowProps): ReactNode {
+export function OutboxRow({ submission, nowMs, onDiscard }: OutboxRowProps): ReactNode {
   const copyText = useCopyText();
-  const { change, labels, state, createdAt } = entry;
-  const title = describeChange(entry);
+  const { change, labels, state, createdAt } = submission;
+  const title = describeChange(submission);
   const subtitle = [formatTimestamp(createdAt, nowMs), labels.tripName].filter(Boolean).join(" · ");
   const typedText = getTypedText(change);
   const isTextRepeated = title === `Add ${typedText}` || typedText === labels.tripName;

@@ -1,15 +1,15 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
-import { CardList } from "@/components/Card";
-import { EmptyState } from "@/components/EmptyState";
-import { Screen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
-import { ScrollContent } from "@/components/ScrollContent";
-import { Section } from "@/components/Section";
-import { Text } from "@/components/Text";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { CardList } from "@/components/layout/Card";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Section } from "@/components/layout/Section";
+import { Text } from "@/components/text/Text";
 import { useNow } from "@/hooks/useNow";
 import { useOutbox, useSync, useSyncStatus } from "@/hooks/useSync";
-import type { OutboxEntry } from "@/sync/outbox/entry";
+import type { Submission } from "@/sync/outbox/submission";
 import { getTypedText } from "./changeText";
 import { DiscardDialog } from "./DiscardDialog";
 import { OutboxRow } from "./OutboxRow";
@@ -22,29 +22,29 @@ export function OutboxScreen(): ReactNode {
   const nowMs = useNow();
   const [discardIds, setDiscardIds] = useState<string[]>([]);
   // The dialog closes by itself if its change goes through meanwhile.
-  const discardEntries = [...refused, ...waiting].filter(({ id }) => discardIds.includes(id));
+  const discardSubmissions = [...refused, ...waiting].filter(({ id }) => discardIds.includes(id));
 
-  function discardAll(entries: OutboxEntry[]): void {
-    for (const { id } of entries) cancel(id);
+  function discardAll(submissions: Submission[]): void {
+    for (const { id } of submissions) cancel(id);
   }
 
-  function requestDiscard(entries: OutboxEntry[]): void {
-    const losesNothing = entries.every(
+  function requestDiscard(submissions: Submission[]): void {
+    const losesNothing = submissions.every(
       ({ state, change }) => state.status === "refused" && getTypedText(change) === "",
     );
-    if (losesNothing) discardAll(entries);
-    else setDiscardIds(entries.map(({ id }) => id));
+    if (losesNothing) discardAll(submissions);
+    else setDiscardIds(submissions.map(({ id }) => id));
   }
 
-  function renderEntries(entries: OutboxEntry[]): ReactNode {
+  function renderSubmissions(submissions: Submission[]): ReactNode {
     return (
       <CardList>
-        {entries.map(entry => (
+        {submissions.map(submission => (
           <OutboxRow
-            key={entry.id}
-            entry={entry}
+            key={submission.id}
+            submission={submission}
             nowMs={nowMs}
-            onDiscard={() => requestDiscard([entry])}
+            onDiscard={() => requestDiscard([submission])}
           />
         ))}
       </CardList>
@@ -64,7 +64,7 @@ export function OutboxScreen(): ReactNode {
                 : undefined
             }
           >
-            {renderEntries(refused)}
+            {renderSubmissions(refused)}
           </Section>
         )}
         {waiting.length > 0 && (
@@ -76,7 +76,7 @@ export function OutboxScreen(): ReactNode {
               {retry.isSuccess && !isOnline && "Still no connection. "}
               These are saved on this device. They go out in order once the app is open with signal.
             </Text>
-            {renderEntries(waiting)}
+            {renderSubmissions(waiting)}
           </Section>
         )}
         {refused.length + waiting.length === 0 && (
@@ -86,10 +86,10 @@ export function OutboxScreen(): ReactNode {
           />
         )}
       </ScrollContent>
-      {discardEntries.length > 0 && (
+      {discardSubmissions.length > 0 && (
         <DiscardDialog
-          entries={discardEntries}
-          onConfirm={() => discardAll(discardEntries)}
+          submissions={discardSubmissions}
+          onConfirm={() => discardAll(discardSubmissions)}
           onDismiss={() => setDiscardIds([])}
         />
       )}

@@ -1,7 +1,7 @@
 import type { GearPatch } from "@trailmuster/contract/gear";
 import { formatCount } from "@/core/pluralize";
 import type { Change, GearChange, Preferences } from "@/sync/changes";
-import type { OutboxEntry } from "@/sync/outbox/entry";
+import type { Submission } from "@/sync/outbox/submission";
 
 function describeGearEdit({ packed }: GearPatch, name: string): string {
   if (packed === undefined) return `Edit ${name}`;
@@ -33,7 +33,7 @@ function describePreferences({ unitSystem, emailAlerts }: Preferences): string {
 }
 
 /** Returns what the user did, such as "Claim Stove". */
-export function describeChange({ change, labels }: Pick<OutboxEntry, "change" | "labels">): string {
+export function describeChange({ change, labels }: Pick<Submission, "change" | "labels">): string {
   const name = labels.subjectName;
   switch (change.type) {
     case "trip.create":

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { ReactNode } from "react";
-import { PermitRow } from "@/components/PermitRow";
-import { Screen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
-import { Text } from "@/components/Text";
-import { TripGate } from "@/components/TripGate";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { TripGate } from "@/components/layout/TripGate";
+import { PermitRow } from "@/components/permits/PermitRow";
+import { Text } from "@/components/text/Text";
 import type { ScreenProps } from "@/core/routes";
 import { useGoBack } from "@/hooks/useGoBack";
 import type { TripView } from "@/sync/views";

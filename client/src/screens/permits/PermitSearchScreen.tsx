@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { PermitRow } from "@/components/PermitRow";
-import { Screen } from "@/components/Screen";
-import { TabHeader } from "@/components/TabHeader";
+import { Screen } from "@/components/layout/Screen";
+import { TabHeader } from "@/components/layout/TabHeader";
+import { PermitRow } from "@/components/permits/PermitRow";
 import { PermitSearch } from "./search/PermitSearch";
 
 export function PermitSearchScreen(): ReactNode {

@@ -1,10 +1,10 @@
 import alertIcon from "@iconify-icons/mdi/alert-circle-outline";
 import syncIcon from "@iconify-icons/mdi/sync";
 import type { ReactNode } from "react";
-import { Banner } from "@/components/Banner";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { SkeletonList } from "@/components/Skeleton";
+import { Button } from "@/components/controls/Button";
+import { Banner } from "@/components/feedback/Banner";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { SkeletonList } from "@/components/feedback/Skeleton";
 import type { PermitRequest } from "./usePermitRequest";
 
 const FAILURE_MESSAGE = "Couldn't reach permit data.";

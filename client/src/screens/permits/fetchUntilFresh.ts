@@ -1,8 +1,8 @@
 import { runWithRetries } from "@trailmuster/contract/retry";
 import type { Clock } from "@/core/device";
-import { sleep } from "@/services/clock";
-import type { PermitRequestOptions } from "@/services/permits";
-import { isClientError } from "@/services/transport";
+import type { PermitRequestOptions } from "@/services/api/permits";
+import { isClientError } from "@/services/api/transport";
+import { sleep } from "@/services/device/clock";
 
 interface FetchOptions<Data> {
   clock: Clock;

@@ -4,9 +4,9 @@ import type { ApiError } from "@trailmuster/contract/errors";
 import { useState } from "react";
 import { useIsAppActive } from "@/hooks/useIsAppActive";
 import { useSyncStatus } from "@/hooks/useSync";
-import { systemClock } from "@/services/clock";
-import type { PermitRequestOptions } from "@/services/permits";
-import { isClientError } from "@/services/transport";
+import type { PermitRequestOptions } from "@/services/api/permits";
+import { isClientError } from "@/services/api/transport";
+import { systemClock } from "@/services/device/clock";
 import { fetchUntilFresh } from "./fetchUntilFresh";
 
 export interface PermitRequest {

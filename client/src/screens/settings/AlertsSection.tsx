@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { match } from "ts-pattern";
-import { CardList } from "@/components/Card";
-import { ListRow } from "@/components/ListRow";
-import { PendingMark } from "@/components/PendingMark";
-import { Section } from "@/components/Section";
-import { Switch } from "@/components/Switch";
+import { Switch } from "@/components/controls/Switch";
+import { PendingMark } from "@/components/feedback/PendingMark";
+import { CardList } from "@/components/layout/Card";
+import { Section } from "@/components/layout/Section";
+import { ListRow } from "@/components/lists/ListRow";
 import { useNotificationPermission } from "@/hooks/useNotificationPermission";
 import { usePreference } from "./usePreference";
 

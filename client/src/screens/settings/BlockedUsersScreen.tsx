@@ -1,19 +1,19 @@
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { ReactNode } from "react";
-import { Avatar } from "@/components/Avatar";
-import { Button } from "@/components/Button";
-import { CardList } from "@/components/Card";
-import { EmptyState } from "@/components/EmptyState";
-import { FieldError } from "@/components/FieldError";
-import { ListRow } from "@/components/ListRow";
-import { Screen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
-import { ScrollContent } from "@/components/ScrollContent";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/controls/Button";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { FieldError } from "@/components/forms/FieldError";
+import { Avatar } from "@/components/images/Avatar";
+import { CardList } from "@/components/layout/Card";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { ListRow } from "@/components/lists/ListRow";
+import { Text } from "@/components/text/Text";
 import { getErrorMessage } from "@/core/errorMessage";
 import { useProfileMutation } from "@/hooks/useProfileMutation";
 import { useProfile } from "@/hooks/useSession";
-import { unblockUser } from "@/services/moderation";
+import { unblockUser } from "@/services/api/moderation";
 
 function BlockedUserRow({ id, displayName }: Profile["blockedUsers"][number]): ReactNode {
   const unblock = useProfileMutation(unblockUser);

@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { useApi } from "@/hooks/useApi";
 import { useToast } from "@/hooks/useToast";
-import { deleteAccount } from "@/services/account";
+import { deleteAccount } from "@/services/api/account";
 import { useSignOut } from "./useSignOut";
 
 const MESSAGE = [

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { ProfileForm } from "@/components/ProfileForm";
-import { Screen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
-import { ScrollContent } from "@/components/ScrollContent";
+import { ProfileForm } from "@/components/account/ProfileForm";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import type { ScreenProps } from "@/core/routes";
 
 export function EditProfileScreen({ navigation }: ScreenProps<"EditProfile">): ReactNode {

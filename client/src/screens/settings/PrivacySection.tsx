@@ -4,11 +4,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import { CardList } from "@/components/Card";
-import { Icon } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
-import { Section } from "@/components/Section";
-import { Switch } from "@/components/Switch";
+import { Switch } from "@/components/controls/Switch";
+import { Icon } from "@/components/images/Icon";
+import { CardList } from "@/components/layout/Card";
+import { Section } from "@/components/layout/Section";
+import { ListRow } from "@/components/lists/ListRow";
 import { getErrorMessage } from "@/core/errorMessage";
 import { formatCount } from "@/core/pluralize";
 import { useApi } from "@/hooks/useApi";
@@ -17,8 +17,8 @@ import { useProfile } from "@/hooks/useSession";
 import { useShareFile } from "@/hooks/useShareFile";
 import { useTheme } from "@/hooks/useTheme";
 import { useToast } from "@/hooks/useToast";
-import { fetchDataExport } from "@/services/account";
-import { isCrashReportingEnabled, setCrashReportingEnabled } from "@/services/crashReports";
+import { fetchDataExport } from "@/services/api/account";
+import { isCrashReportingEnabled, setCrashReportingEnabled } from "@/services/api/crashReports";
 
 function CrashReportsRow(): ReactNode {
   const showToast = useToast();

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { formatCount } from "@/core/pluralize";
 import { useSyncStatus } from "@/hooks/useSync";
 import { useSignOut } from "./useSignOut";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { PendingMark } from "@/components/PendingMark";
-import { Section } from "@/components/Section";
-import { SegmentedControl } from "@/components/SegmentedControl";
+import { SegmentedControl } from "@/components/controls/SegmentedControl";
+import { PendingMark } from "@/components/feedback/PendingMark";
+import { Section } from "@/components/layout/Section";
 import { usePreference } from "./usePreference";
 
 const UNIT_OPTIONS = [

@@ -1,5 +1,5 @@
 import { useSessionActions } from "@/hooks/useSession";
-import { clearInitialURL } from "@/services/initialUrl";
+import { clearInitialURL } from "@/services/device/initialUrl";
 
 /** Returns a function that signs out, after which the next sign-in opens Trips. */
 export function useSignOut(): () => Promise<void> {

@@ -3,8 +3,8 @@ import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import type { Trip } from "@trailmuster/contract/trips";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+import { listApplicants, listWins } from "@/core/applicants";
 import { formatCoordinates, getCoordinates } from "@/core/coordinates";
-import { listCrewEntries, listWins } from "@/core/crewEntries";
 import { getJoinedMembers } from "@/core/members";
 import type { TripView } from "@/sync/views";
 
@@ -34,7 +34,7 @@ function describePermit(
   { permitId, permitName }: TripPermit,
   { members, entries }: TripPlan,
 ): string {
-  const holders = listWins(listCrewEntries(members, entries, permitId)).map(({ member, entry }) =>
+  const holders = listWins(listApplicants(members, entries, permitId)).map(({ member, entry }) =>
     entry?.status === "accepted"
       ? `held by ${member.displayName}`
       : `won by ${member.displayName}, not yet accepted`,

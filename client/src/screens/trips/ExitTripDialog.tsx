@@ -3,8 +3,8 @@ import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
 import { useApi } from "@/hooks/useApi";
 import { useProfile } from "@/hooks/useSession";
-import { removeMember } from "@/services/members";
-import { deleteTrip } from "@/services/trips";
+import { removeMember } from "@/services/api/members";
+import { deleteTrip } from "@/services/api/trips";
 import { TripActionDialog } from "./TripActionDialog";
 
 interface ExitTripDialogProps {

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ComponentProps, ReactNode } from "react";
-import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { useSync, useSyncStatus } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
 

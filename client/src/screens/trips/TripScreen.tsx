@@ -1,8 +1,8 @@
 import type { Trip } from "@trailmuster/contract/trips";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Screen } from "@/components/Screen";
-import { TripGate } from "@/components/TripGate";
+import { Screen } from "@/components/layout/Screen";
+import { TripGate } from "@/components/layout/TripGate";
 import type { ScreenProps } from "@/core/routes";
 import { useIsWide } from "@/hooks/useIsWide";
 import { TripChatPane } from "./detail/TripChat";

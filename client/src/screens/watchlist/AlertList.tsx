@@ -1,6 +1,6 @@
 import type { Alert } from "@trailmuster/contract/alerts";
 import { type ReactNode, useEffect, useState } from "react";
-import { CardList } from "@/components/Card";
+import { CardList } from "@/components/layout/Card";
 import { useNow } from "@/hooks/useNow";
 import { AlertRow } from "./AlertRow";
 import { isUnseen, useSeenAlerts } from "./useSeenAlerts";

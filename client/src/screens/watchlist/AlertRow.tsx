@@ -6,11 +6,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { Alert, AlertKind } from "@trailmuster/contract/alerts";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "@/components/Badge";
-import type { IconData } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { Text } from "@/components/Text";
+import { Badge } from "@/components/feedback/Badge";
+import type { IconData } from "@/components/images/Icon";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { Text } from "@/components/text/Text";
 import { formatAge } from "@/core/dates";
 import { spacing, type TintName } from "@/core/theme";
 

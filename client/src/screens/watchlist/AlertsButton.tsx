@@ -2,8 +2,8 @@ import inboxIcon from "@iconify-icons/mdi/inbox-outline";
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
-import { UnreadBadge } from "@/components/Badge";
-import { IconButton } from "@/components/IconButton";
+import { IconButton } from "@/components/controls/IconButton";
+import { UnreadBadge } from "@/components/feedback/Badge";
 import { useAlerts } from "@/hooks/useAlerts";
 import { isUnseen, useSeenAlerts } from "./useSeenAlerts";
 

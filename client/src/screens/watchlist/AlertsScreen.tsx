@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { Screen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
-import { ScrollContent } from "@/components/ScrollContent";
-import { SkeletonList } from "@/components/Skeleton";
-import { SyncBanner } from "@/components/SyncBanner";
+import { Button } from "@/components/controls/Button";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { SkeletonList } from "@/components/feedback/Skeleton";
+import { SyncBanner } from "@/components/feedback/SyncBanner";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useAlerts } from "@/hooks/useAlerts";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { AlertList } from "./AlertList";

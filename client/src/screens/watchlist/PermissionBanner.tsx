@@ -1,7 +1,7 @@
 import bellOffIcon from "@iconify-icons/mdi/bell-off-outline";
 import bellRingIcon from "@iconify-icons/mdi/bell-ring-outline";
 import type { ReactNode } from "react";
-import { Banner } from "@/components/Banner";
+import { Banner } from "@/components/feedback/Banner";
 import { useNotificationPermission } from "@/hooks/useNotificationPermission";
 import { useWatchlist } from "@/hooks/useSavedPermits";
 

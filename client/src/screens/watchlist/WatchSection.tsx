@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { WatchItem } from "@trailmuster/contract/watch";
 import type { ReactNode } from "react";
-import { CardList } from "@/components/Card";
-import { PendingMark } from "@/components/PendingMark";
-import { PermitRow } from "@/components/PermitRow";
-import { Section } from "@/components/Section";
-import { Switch } from "@/components/Switch";
+import { Switch } from "@/components/controls/Switch";
+import { PendingMark } from "@/components/feedback/PendingMark";
+import { CardList } from "@/components/layout/Card";
+import { Section } from "@/components/layout/Section";
+import { PermitRow } from "@/components/permits/PermitRow";
 import { useSync } from "@/hooks/useSync";
 
 interface WatchSectionProps {

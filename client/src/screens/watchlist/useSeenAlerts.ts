@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import type { Alert } from "@trailmuster/contract/alerts";
 import { useProfile } from "@/hooks/useSession";
-import { storedSeenAt } from "@/services/alertStorage";
+import { storedSeenAt } from "@/services/device/alertStorage";
 
 /** `createdAt` of the newest alert seen: null if there is none, undefined while it loads. */
 type SeenAt = string | null | undefined;

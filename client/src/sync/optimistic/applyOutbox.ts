@@ -1,9 +1,9 @@
 // A change's event can arrive before its reply, so applying a change to a snapshot that already
 // includes it must alter nothing.
-import { resolveEntryWindow } from "@trailmuster/contract/entries";
+import { resolveEntryWindow } from "@trailmuster/contract/lotteryEntries";
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { TripChange } from "../changes";
-import { isOptimistic, type OutboxEntry } from "../outbox/entry";
+import { isOptimistic, type Submission } from "../outbox/submission";
 import type { SavedPermits } from "../permits/savedPermits";
 import { putRecord } from "../trips/collections";
 import { buildEmptySnapshot, type TripSnapshot } from "../trips/snapshot";
@@ -153,7 +153,7 @@ function applyChange(
 export function applyOutbox(
   tripId: string,
   confirmed: TripSnapshot | undefined,
-  outbox: readonly OutboxEntry[],
+  outbox: readonly Submission[],
   inputs: OptimisticInputs,
 ): TripSnapshot | undefined {
   return outbox

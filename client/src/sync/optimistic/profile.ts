@@ -1,10 +1,10 @@
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { Atom } from "jotai/vanilla";
-import type { OutboxEntry } from "../outbox/entry";
+import type { Submission } from "../outbox/submission";
 import type { SyncState } from "../state";
 import { createSharedAtom } from "./sharing";
 
-function applyPreferences(profile: Profile, { change, state }: OutboxEntry): Profile {
+function applyPreferences(profile: Profile, { change, state }: Submission): Profile {
   const isDisplayed = change.type === "preferences.edit" && state.status !== "refused";
   return isDisplayed ? { ...profile, ...change.patch } : profile;
 }

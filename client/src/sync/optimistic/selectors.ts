@@ -1,8 +1,8 @@
-import type { Entry } from "@trailmuster/contract/entries";
+import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
 import type { Profile } from "@trailmuster/contract/profiles";
 import { type Atom, atom, type Getter } from "jotai/vanilla";
 import { memoizeByKey } from "../keyed";
-import { isUnanswered, type OutboxEntry } from "../outbox/entry";
+import { isUnanswered, type Submission } from "../outbox/submission";
 import type { SavedPermits } from "../permits/savedPermits";
 import type { SyncState } from "../state";
 import type { SyncStatus, TripListItem, TripStatus, TripView, WatchlistItem } from "../views";
@@ -19,10 +19,10 @@ const UNSAVED_TRIP_MESSAGE =
 export interface Selectors {
   profile: Atom<Profile>;
   status: Atom<SyncStatus>;
-  waitingEntries: Atom<OutboxEntry[]>;
-  refusedEntries: Atom<OutboxEntry[]>;
+  waitingSubmissions: Atom<Submission[]>;
+  refusedSubmissions: Atom<Submission[]>;
   tripList: Atom<{ items: TripListItem[]; isLoading: boolean }>;
-  ownEntries: Atom<Entry[]>;
+  ownEntries: Atom<LotteryEntry[]>;
   watchlist: Atom<{ items: WatchlistItem[]; isLoading: boolean }>;
   permits: Atom<SavedPermits>;
   getTripView(tripId: string): Atom<TripView | undefined>;
@@ -35,20 +35,20 @@ export function createSelectors(state: SyncState): Selectors {
   const isOnline = atom(
     get => get(state.connection) !== "offline" && get(state.slowRequestCount) === 0,
   );
-  const waitingEntries = createSharedAtom(get => {
+  const waitingSubmissions = createSharedAtom(get => {
     const unanswered = get(state.outbox).filter(isUnanswered);
     if (!get(isOnline)) return unanswered;
-    const recentIds = get(state.recentEntryIds);
+    const recentIds = get(state.recentSubmissionIds);
     return unanswered.filter(
-      entry => entry.state.status !== "held" && !recentIds.includes(entry.id),
+      submission => submission.state.status !== "held" && !recentIds.includes(submission.id),
     );
   });
-  const refusedEntries = createSharedAtom(get =>
-    get(state.outbox).filter(entry => entry.state.status === "refused"),
+  const refusedSubmissions = createSharedAtom(get =>
+    get(state.outbox).filter(submission => submission.state.status === "refused"),
   );
   const outlines = createOutlinesAtom(state);
-  const tripItems = createTripListAtom(state, outlines, waitingEntries);
-  const getTripView = memoizeByKey(tripId => createTripViewAtom(state, waitingEntries, tripId));
+  const tripItems = createTripListAtom(state, outlines, waitingSubmissions);
+  const getTripView = memoizeByKey(tripId => createTripViewAtom(state, waitingSubmissions, tripId));
 
   /** A list is loading while it is empty, was never fetched, and may yet arrive. */
   function createListAtom<Item>(
@@ -75,14 +75,14 @@ export function createSelectors(state: SyncState): Selectors {
     status: createSharedAtom(get => ({
       isOnline: get(isOnline),
       savedAt: get(state.refreshedAt),
-      pendingCount: get(waitingEntries).length,
-      refusedCount: get(refusedEntries).length,
+      pendingCount: get(waitingSubmissions).length,
+      refusedCount: get(refusedSubmissions).length,
     })),
-    waitingEntries,
-    refusedEntries,
+    waitingSubmissions,
+    refusedSubmissions,
     tripList: createListAtom(tripItems, state.refreshedAt),
     ownEntries: createOwnEntriesAtom(outlines),
-    watchlist: createListAtom(createWatchlistAtom(state, waitingEntries), state.watchlist),
+    watchlist: createListAtom(createWatchlistAtom(state, waitingSubmissions), state.watchlist),
     permits: state.permits,
     getTripView,
     getTripStatus: memoizeByKey(tripId => atom(get => readTripStatus(get, tripId))),

@@ -1,7 +1,7 @@
-import type { Entry } from "@trailmuster/contract/entries";
+import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
 import { type Atom, atom } from "jotai/vanilla";
 import { type Change, getQueueId } from "../changes";
-import type { OutboxEntry } from "../outbox/entry";
+import type { Submission } from "../outbox/submission";
 import type { SyncState } from "../state";
 import { buildEmptySnapshot, type TripSnapshot } from "../trips/snapshot";
 import type { TripListItem } from "../views";
@@ -16,12 +16,12 @@ function altersOutline({ type }: Change): boolean {
 }
 
 export function createOutlinesAtom(state: SyncState): Atom<TripOutline[]> {
-  const relevantEntries = createSharedAtom(get =>
+  const relevantSubmissions = createSharedAtom(get =>
     get(state.outbox).filter(({ change }) => altersOutline(change)),
   );
   return atom(get => {
     const index = get(state.tripIndex);
-    const outbox = get(relevantEntries);
+    const outbox = get(relevantSubmissions);
     const inputs = { profile: get(state.profile), permits: get(state.permits) };
     const tripIds = new Set([
       ...Object.keys(index),
@@ -43,13 +43,13 @@ export function createOutlinesAtom(state: SyncState): Atom<TripOutline[]> {
 export function createTripListAtom(
   state: SyncState,
   outlines: Atom<TripOutline[]>,
-  waitingEntries: Atom<OutboxEntry[]>,
+  waitingSubmissions: Atom<Submission[]>,
 ): Atom<TripListItem[]> {
   return createSharedAtom(
     get => {
       const index = get(state.tripIndex);
       const blockedIds = get(state.profile).blockedUsers.map(({ id }) => id);
-      const pendingIds = get(waitingEntries)
+      const pendingIds = get(waitingSubmissions)
         .filter(({ change }) => change.type.startsWith("trip."))
         .map(({ change }) => getQueueId(change));
       return get(outlines).map(({ trip, permits }) => ({
@@ -66,6 +66,6 @@ export function createTripListAtom(
   );
 }
 
-export function createOwnEntriesAtom(outlines: Atom<TripOutline[]>): Atom<Entry[]> {
+export function createOwnEntriesAtom(outlines: Atom<TripOutline[]>): Atom<LotteryEntry[]> {
   return createSharedAtom(get => get(outlines).flatMap(outline => outline.entries));
 }

@@ -1,5 +1,5 @@
 import type { Atom } from "jotai/vanilla";
-import { listSubjectIds, type OutboxEntry } from "../outbox/entry";
+import { listSubjectIds, type Submission } from "../outbox/submission";
 import type { SyncState } from "../state";
 import { COLLECTIONS } from "../trips/collections";
 import type { TripView } from "../views";
@@ -24,7 +24,7 @@ function shareView(next: TripView, previous: TripView): TripView {
 
 export function createTripViewAtom(
   state: SyncState,
-  waitingEntries: Atom<OutboxEntry[]>,
+  waitingSubmissions: Atom<Submission[]>,
   tripId: string,
 ): Atom<TripView | undefined> {
   return createSharedAtom<TripView | undefined>(
@@ -32,7 +32,7 @@ export function createTripViewAtom(
       const inputs = { profile: get(state.profile), permits: get(state.permits) };
       const snapshot = applyOutbox(tripId, get(state.snapshots)[tripId], get(state.outbox), inputs);
       if (!snapshot) return undefined;
-      const pendingIds = listSubjectIds(get(waitingEntries), tripId);
+      const pendingIds = listSubjectIds(get(waitingSubmissions), tripId);
       const { stamp, olderMessagesStamp, ...records } = snapshot;
       return { ...records, pendingIds: new Set(pendingIds) };
     },

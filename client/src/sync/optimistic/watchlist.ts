@@ -1,7 +1,7 @@
 import type { WatchItem } from "@trailmuster/contract/watch";
 import type { Atom } from "jotai/vanilla";
 import { WATCHLIST_QUEUE_ID } from "../changes";
-import { listSubjectIds, type OutboxEntry } from "../outbox/entry";
+import { listSubjectIds, type Submission } from "../outbox/submission";
 import type { SyncState } from "../state";
 import type { WatchlistItem } from "../views";
 import type { OptimisticInputs } from "./applyOutbox";
@@ -9,7 +9,7 @@ import { createSharedAtom, shareRecords } from "./sharing";
 
 function applyWatchChange(
   items: readonly WatchItem[],
-  { id, change, createdAt }: OutboxEntry,
+  { id, change, createdAt }: Submission,
   { profile, permits }: OptimisticInputs,
 ): readonly WatchItem[] {
   switch (change.type) {
@@ -41,16 +41,16 @@ function applyWatchChange(
 /** The order depends on the time, so the screen sorts the items. */
 export function createWatchlistAtom(
   state: SyncState,
-  waitingEntries: Atom<OutboxEntry[]>,
+  waitingSubmissions: Atom<Submission[]>,
 ): Atom<WatchlistItem[]> {
   return createSharedAtom<WatchlistItem[]>(
     get => {
       const inputs = { profile: get(state.profile), permits: get(state.permits) };
-      const pendingIds = listSubjectIds(get(waitingEntries), WATCHLIST_QUEUE_ID);
+      const pendingIds = listSubjectIds(get(waitingSubmissions), WATCHLIST_QUEUE_ID);
       return get(state.outbox)
-        .filter(entry => entry.state.status !== "refused")
+        .filter(submission => submission.state.status !== "refused")
         .reduce(
-          (items, entry) => applyWatchChange(items, entry, inputs),
+          (items, submission) => applyWatchChange(items, submission, inputs),
           get(state.watchlist) ?? [],
         )
         .map(item => ({

@@ -1,4 +1,4 @@
-import type { HttpRequest } from "@/services/transport";
+import type { HttpRequest } from "@/services/api/transport";
 import type { Change } from "../changes";
 
 /** Returns the HTTP request that makes `change`. */

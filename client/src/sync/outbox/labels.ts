@@ -1,14 +1,14 @@
 import type { Change } from "../changes";
 import type { Selectors } from "../optimistic/selectors";
 import type { Store } from "../state";
-import type { OutboxEntry } from "./entry";
+import type { Submission } from "./submission";
 
 /** Reads the displayed names of the trip, and of the gear item or permit, that `change` alters. */
 export function buildLabels(
   store: Store,
   selectors: Selectors,
   change: Change,
-): OutboxEntry["labels"] {
+): Submission["labels"] {
   if (change.type === "trip.create") return { tripName: change.fields.name, subjectName: "" };
   if (change.type === "preferences.edit") return { tripName: "", subjectName: "" };
   if (!("tripId" in change)) {

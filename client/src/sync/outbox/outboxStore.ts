@@ -2,75 +2,85 @@ import { createSerialQueue } from "@/core/serialQueue";
 import type { SyncContext } from "../context";
 import { writeUserInput } from "../storage/budget";
 import { KEYS } from "../storage/format";
-import { compareEntries, type EntryState, type OutboxEntry, outboxEntrySchema } from "./entry";
+import {
+  compareSubmissions,
+  type Submission,
+  type SubmissionState,
+  submissionSchema,
+} from "./submission";
 
 /** The outbox in memory and in storage. Each method changes memory synchronously. */
 export interface OutboxStore {
-  /** Reads the entries at launch. */
+  /** Reads the submissions at launch. */
   load(ids: readonly string[]): Promise<void>;
-  /** Reads an entry that another browser tab has changed. */
+  /** Reads a submission that another browser tab has changed. */
   reload(id: string): Promise<void>;
-  find(id: string): OutboxEntry | undefined;
-  /** Resolves to false, having removed `entry` again, if it could not be stored. */
-  add(entry: OutboxEntry): Promise<boolean>;
-  setState(id: string, state: EntryState): Promise<void>;
-  remove(predicate: (entry: OutboxEntry) => boolean): Promise<void>;
+  find(id: string): Submission | undefined;
+  /** Resolves to false, having removed `submission` again, if it could not be stored. */
+  add(submission: Submission): Promise<boolean>;
+  setState(id: string, state: SubmissionState): Promise<void>;
+  remove(predicate: (submission: Submission) => boolean): Promise<void>;
 }
 
 export function createOutboxStore(context: SyncContext): OutboxStore {
   const { store, state, storage } = context;
-  // Storage operations run in call order, so a slow write cannot restore a removed entry.
+  // Storage operations run in call order, so a slow write cannot restore a removed submission.
   const enqueueOperation = createSerialQueue();
 
-  function findEntry(id: string): OutboxEntry | undefined {
-    return store.get(state.outbox).find(entry => entry.id === id);
+  function findSubmission(id: string): Submission | undefined {
+    return store.get(state.outbox).find(submission => submission.id === id);
   }
 
-  function replaceEntry(id: string, entry: OutboxEntry | undefined): void {
+  function replaceSubmission(id: string, submission: Submission | undefined): void {
     const others = store.get(state.outbox).filter(other => other.id !== id);
-    store.set(state.outbox, entry ? [...others, entry].sort(compareEntries) : others);
+    store.set(state.outbox, submission ? [...others, submission].sort(compareSubmissions) : others);
   }
 
-  function readEntry(id: string): Promise<OutboxEntry | undefined> {
-    return storage.read(KEYS.outbox + id, outboxEntrySchema);
+  function readSubmission(id: string): Promise<Submission | undefined> {
+    return storage.read(KEYS.outbox + id, submissionSchema);
   }
 
   return {
-    find: findEntry,
+    find: findSubmission,
 
     async load(ids) {
-      const entries = await Promise.all(ids.map(readEntry));
-      store.set(state.outbox, entries.filter(entry => entry !== undefined).sort(compareEntries));
-      if (entries.includes(undefined)) store.set(state.notice, { kind: "changeUnreadable" });
+      const submissions = await Promise.all(ids.map(readSubmission));
+      store.set(
+        state.outbox,
+        submissions.filter(submission => submission !== undefined).sort(compareSubmissions),
+      );
+      if (submissions.includes(undefined)) store.set(state.notice, { kind: "changeUnreadable" });
     },
 
-    reload: id => enqueueOperation(async () => replaceEntry(id, await readEntry(id))),
+    reload: id => enqueueOperation(async () => replaceSubmission(id, await readSubmission(id))),
 
-    add(entry) {
-      replaceEntry(entry.id, entry);
+    add(submission) {
+      replaceSubmission(submission.id, submission);
       return enqueueOperation(async () => {
-        if (await writeUserInput(context, KEYS.outbox + entry.id, entry)) return true;
-        replaceEntry(entry.id, undefined);
+        if (await writeUserInput(context, KEYS.outbox + submission.id, submission)) return true;
+        replaceSubmission(submission.id, undefined);
         store.set(state.notice, { kind: "changeNotSaved" });
         return false;
       });
     },
 
-    async setState(id, entryState) {
-      const entry = findEntry(id);
-      if (!entry) return;
-      const updated = { ...entry, state: entryState };
-      replaceEntry(id, updated);
+    async setState(id, submissionState) {
+      const submission = findSubmission(id);
+      if (!submission) return;
+      const updated = { ...submission, state: submissionState };
+      replaceSubmission(id, updated);
       // If this write fails, the next launch repeats the request, which is idempotent.
       await enqueueOperation(
-        async () => findEntry(id) && writeUserInput(context, KEYS.outbox + id, updated),
+        async () => findSubmission(id) && writeUserInput(context, KEYS.outbox + id, updated),
       );
     },
 
     async remove(predicate) {
       const removed = store.get(state.outbox).filter(predicate);
       if (removed.length === 0) return;
-      store.set(state.outbox, entries => entries.filter(entry => !predicate(entry)));
+      store.set(state.outbox, submissions =>
+        submissions.filter(submission => !predicate(submission)),
+      );
       await enqueueOperation(() =>
         Promise.all(removed.map(({ id }) => storage.remove(KEYS.outbox + id))),
       );

@@ -1,6 +1,6 @@
 import type { ApiError } from "@trailmuster/contract/errors";
 import { IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
-import { isRefusal } from "@/services/transport";
+import { isRefusal } from "@/services/api/transport";
 import { getQueueId, getSubjectIds, PROFILE_QUEUE_ID, WATCHLIST_QUEUE_ID } from "../changes";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
@@ -11,8 +11,8 @@ import { createTask } from "../task";
 import type { CatchUp } from "../trips/catchUp";
 import type { SocketPool } from "../trips/socketPool";
 import { buildChangeRequest } from "./changeRequest";
-import { isUnanswered, type OutboxEntry } from "./entry";
 import type { OutboxStore } from "./outboxStore";
+import { isUnanswered, type Submission } from "./submission";
 
 /** Sends each queue's changes one at a time, in order, while the device is online. */
 export interface Sender {
@@ -29,18 +29,24 @@ interface SenderParts {
   profile: ProfileSync;
 }
 
-function haveSameSubject(a: OutboxEntry, b: OutboxEntry): boolean {
+function haveSameSubject(a: Submission, b: Submission): boolean {
   const subjectIds = getSubjectIds(a.change);
   return getSubjectIds(b.change).some(id => subjectIds.includes(id));
 }
 
 /** Later changes overtake a held one, except that one to the same record ends the hold. */
-function findNextEntry(entries: readonly OutboxEntry[], queueId: string): OutboxEntry | undefined {
-  const queue = entries.filter(
-    entry => isUnanswered(entry) && getQueueId(entry.change) === queueId,
+function findNextSubmission(
+  submissions: readonly Submission[],
+  queueId: string,
+): Submission | undefined {
+  const queue = submissions.filter(
+    submission => isUnanswered(submission) && getQueueId(submission.change) === queueId,
   );
-  const firstDue = queue.find(entry => entry.state.status !== "held");
-  return firstDue && queue.find(entry => entry === firstDue || haveSameSubject(entry, firstDue));
+  const firstDue = queue.find(submission => submission.state.status !== "held");
+  return (
+    firstDue &&
+    queue.find(submission => submission === firstDue || haveSameSubject(submission, firstDue))
+  );
 }
 
 export function createSender(context: SyncContext, parts: SenderParts): Sender {
@@ -48,7 +54,7 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
   const { connection, outbox, sockets, catchUp, watchlist, profile } = parts;
 
   /** Resolves to the trip's stamp after the change. */
-  async function transmitChange({ id, change }: OutboxEntry): Promise<number> {
+  async function transmitChange({ id, change }: Submission): Promise<number> {
     if (change.type === "message.send") {
       const { tripId, messageId, text, writtenAt } = change;
       const socket = sockets.findReady(tripId);
@@ -65,19 +71,21 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
     else catchUp.run(queueId);
   }
 
-  async function acceptEntry({ id, change }: OutboxEntry, stamp: number): Promise<void> {
+  async function acceptSubmission({ id, change }: Submission, stamp: number): Promise<void> {
     await outbox.setState(id, { status: "accepted", stamp });
     if ("tripId" in change) catchUp.expectStamp(change.tripId, stamp);
     else refreshConfirmedState(getQueueId(change));
   }
 
-  async function refuseEntry(entry: OutboxEntry, { message }: ApiError): Promise<void> {
-    const queueId = getQueueId(entry.change);
-    const isWholeTrip = entry.change.type === "trip.create";
+  async function refuseSubmission(submission: Submission, { message }: ApiError): Promise<void> {
+    const queueId = getQueueId(submission.change);
+    const isWholeTrip = submission.change.type === "trip.create";
     // The server would refuse the changes to an uncreated trip for a misleading reason.
     const refused = store
       .get(state.outbox)
-      .filter(({ id, change }) => (isWholeTrip ? getQueueId(change) === queueId : id === entry.id));
+      .filter(({ id, change }) =>
+        isWholeTrip ? getQueueId(change) === queueId : id === submission.id,
+      );
     for (const { id } of refused) await outbox.setState(id, { status: "refused", reason: message });
     if (refused.length > 0) store.set(state.notice, { kind: "refused", reason: message });
     if (isWholeTrip) catchUp.dropTrip(queueId, message);
@@ -85,25 +93,25 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
     else refreshConfirmedState(queueId);
   }
 
-  async function sendEntry(entry: OutboxEntry): Promise<void> {
-    // This also waits for the entry's first write, which removes the entry if it fails.
-    if (entry.state.status !== "attempted")
-      await outbox.setState(entry.id, { status: "attempted" });
-    if (!outbox.find(entry.id) || context.signal.aborted) return;
+  async function sendSubmission(submission: Submission): Promise<void> {
+    // This also waits for the submission's first write, which removes the submission if it fails.
+    if (submission.state.status !== "attempted")
+      await outbox.setState(submission.id, { status: "attempted" });
+    if (!outbox.find(submission.id) || context.signal.aborted) return;
     try {
-      await acceptEntry(entry, await transmitChange(entry));
+      await acceptSubmission(submission, await transmitChange(submission));
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      await refuseEntry(entry, error);
+      await refuseSubmission(submission, error);
     }
   }
 
   const getQueueTask = memoizeByKey(queueId =>
     createTask(context, async () => {
       while (connection.isOnline()) {
-        const entry = findNextEntry(store.get(state.outbox), queueId);
-        if (!entry) return;
-        await sendEntry(entry);
+        const submission = findNextSubmission(store.get(state.outbox), queueId);
+        if (!submission) return;
+        await sendSubmission(submission);
       }
     }),
   );

@@ -2,10 +2,10 @@ import { type Change, changeSchema, getQueueId } from "../changes";
 import type { SyncContext } from "../context";
 import type { Selectors } from "../optimistic/selectors";
 import type { CatchUp } from "../trips/catchUp";
-import { isUnanswered, type OutboxEntry } from "./entry";
 import { buildLabels } from "./labels";
 import type { OutboxStore } from "./outboxStore";
 import type { Sender } from "./sender";
+import { isUnanswered, type Submission } from "./submission";
 
 /** A change that is answered within this time is never marked as waiting. */
 const PENDING_MARK_DELAY_MS = 1500;
@@ -16,8 +16,8 @@ export interface Submitter {
   submit(change: Change, options?: { holdMs?: number }): Promise<{ changeId: string } | null>;
   /** Undoes a held change, or discards a waiting or refused one. */
   cancel(changeId: string): Promise<void>;
-  /** Starts the hold of an entry that was read from storage. */
-  resumeHold(entry: OutboxEntry): void;
+  /** Starts the hold of a submission that was read from storage. */
+  resumeHold(submission: Submission): void;
 }
 
 interface SubmitterParts {
@@ -31,7 +31,7 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
   const { store, state, clock } = context;
   const { outbox, sender, selectors, catchUp } = parts;
 
-  function findUnattemptedMessage(messageId: string): OutboxEntry | undefined {
+  function findUnattemptedMessage(messageId: string): Submission | undefined {
     return store
       .get(state.outbox)
       .find(
@@ -41,28 +41,28 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
   }
 
   function markRecent(id: string): void {
-    store.set(state.recentEntryIds, ids => [...ids, id]);
+    store.set(state.recentSubmissionIds, ids => [...ids, id]);
     clock.setTimer(
-      () => store.set(state.recentEntryIds, ids => ids.filter(other => other !== id)),
+      () => store.set(state.recentSubmissionIds, ids => ids.filter(other => other !== id)),
       PENDING_MARK_DELAY_MS,
     );
   }
 
-  function resumeHold(entry: OutboxEntry): void {
-    if (entry.state.status !== "held") return;
+  function resumeHold(submission: Submission): void {
+    if (submission.state.status !== "held") return;
     clock.setTimer(() => {
-      if (outbox.find(entry.id)?.state.status !== "held") return;
-      markRecent(entry.id);
-      outbox.setState(entry.id, { status: "queued" });
-      sender.drainQueue(getQueueId(entry.change));
-    }, entry.state.holdMs);
+      if (outbox.find(submission.id)?.state.status !== "held") return;
+      markRecent(submission.id);
+      outbox.setState(submission.id, { status: "queued" });
+      sender.drainQueue(getQueueId(submission.change));
+    }, submission.state.holdMs);
   }
 
   async function cancelChange(changeId: string): Promise<void> {
-    const entry = outbox.find(changeId);
-    if (!entry || entry.state.status === "accepted") return;
-    const queueId = getQueueId(entry.change);
-    const isWholeTrip = entry.change.type === "trip.create" && isUnanswered(entry);
+    const submission = outbox.find(changeId);
+    if (!submission || submission.state.status === "accepted") return;
+    const queueId = getQueueId(submission.change);
+    const isWholeTrip = submission.change.type === "trip.create" && isUnanswered(submission);
     if (isWholeTrip) catchUp.dropTrip(queueId, "You discarded this trip.");
     await outbox.remove(({ id, change }) =>
       isWholeTrip ? getQueueId(change) === queueId : id === changeId,
@@ -75,7 +75,7 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
       await cancelChange(unsent.id);
       return { changeId: unsent.id };
     }
-    const entry: OutboxEntry = {
+    const submission: Submission = {
       id: context.createId(),
       sequence: (store.get(state.outbox).at(-1)?.sequence ?? 0) + 1,
       createdAt: clock.now(),
@@ -84,11 +84,11 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
       labels: buildLabels(store, selectors, change),
       state: holdMs ? { status: "held", holdMs } : { status: "queued" },
     };
-    markRecent(entry.id);
-    if (!(await outbox.add(entry))) return null;
-    resumeHold(entry);
+    markRecent(submission.id);
+    if (!(await outbox.add(submission))) return null;
+    resumeHold(submission);
     sender.drainQueue(getQueueId(change));
-    return { changeId: entry.id };
+    return { changeId: submission.id };
   };
 
   return { submit: submitChange, cancel: cancelChange, resumeHold };

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
 import { getLocalDate, isUpcoming } from "@/core/dates";
-import type { ApiClient } from "@/services/api";
-import { fetchPermit } from "@/services/permits";
-import { NetworkError } from "@/services/transport";
+import type { ApiClient } from "@/services/api/client";
+import { fetchPermit } from "@/services/api/permits";
+import { NetworkError } from "@/services/api/transport";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { createTask, type Task } from "../task";
@@ -40,7 +40,7 @@ export function createLinkedPermitsTask(context: SyncContext, parts: LinkedPermi
     const openTripIds = store.get(state.openTripIds);
     return sortByRelevance(store.get(state.tripIndex), today)
       .filter(({ trip }) => isUpcoming(trip, today) || openTripIds.includes(trip.id))
-      .flatMap(entry => entry.permits.map(link => link.permitId))
+      .flatMap(indexed => indexed.permits.map(link => link.permitId))
       .find(id => !answeredIds.has(id) && !isFresh(store.get(state.permits).get(id), clock.now()));
   }
 

@@ -21,8 +21,8 @@ export function createPermitStore(context: SyncContext): PermitStore {
 
   function getPinnedIds(): Set<string> {
     return new Set([
-      ...Object.values(store.get(state.tripIndex)).flatMap(entry =>
-        entry.permits.map(link => link.permitId),
+      ...Object.values(store.get(state.tripIndex)).flatMap(indexed =>
+        indexed.permits.map(link => link.permitId),
       ),
       ...(store.get(state.watchlist) ?? []).map(item => item.permitId),
       ...store

@@ -1,11 +1,11 @@
 import { watchItemSchema } from "@trailmuster/contract/watch";
 import * as z from "zod";
-import { fetchWatchlist } from "@/services/watch";
+import { fetchWatchlist } from "@/services/api/watch";
 import { WATCHLIST_QUEUE_ID } from "../changes";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
-import { listAcceptedEntryIds } from "../outbox/entry";
 import type { OutboxStore } from "../outbox/outboxStore";
+import { listAcceptedSubmissionIds } from "../outbox/submission";
 import { writeCache } from "../storage/budget";
 import { KEYS } from "../storage/format";
 import { createTask } from "../task";
@@ -30,7 +30,7 @@ export function createWatchlistSync(context: SyncContext, parts: WatchlistParts)
   const { connection, outbox, permits } = parts;
 
   const refreshTask = createTask(context, async () => {
-    const includedIds = listAcceptedEntryIds(store.get(state.outbox), WATCHLIST_QUEUE_ID);
+    const includedIds = listAcceptedSubmissionIds(store.get(state.outbox), WATCHLIST_QUEUE_ID);
     const fetched = await fetchWatchlist(connection.api);
     // The permit store has the full records. These copies are displayed if it was evicted.
     const items = fetched.map(({ permit, ...item }) => ({
@@ -40,7 +40,7 @@ export function createWatchlistSync(context: SyncContext, parts: WatchlistParts)
     store.set(state.watchlist, items);
     permits.save(fetched.map(item => item.permit));
     await writeCache(context, KEYS.watchlist, items);
-    await outbox.remove(entry => includedIds.includes(entry.id));
+    await outbox.remove(submission => includedIds.includes(submission.id));
   });
 
   return {

@@ -3,7 +3,7 @@
 import { getLocalDate } from "@/core/dates";
 import type { SyncContext } from "../context";
 import type { TripSnapshot } from "../trips/snapshot";
-import { type IndexEntry, sortByRelevance } from "../trips/tripIndex";
+import { type IndexedTrip, sortByRelevance } from "../trips/tripIndex";
 import { countBytes, KEYS, MAX_VALUE_BYTES, takeWithinBytes } from "./format";
 
 const TRIPS_BUDGET_BYTES = 3_000_000;
@@ -11,22 +11,22 @@ const CHAT_BUDGET_BYTES = 200_000;
 /** Allows for the database's own overhead when judging whether enough space was freed. */
 const EVICTION_MARGIN_BYTES = 16_000;
 
-function listByRelevance({ store, state, clock }: SyncContext): IndexEntry[] {
+function listByRelevance({ store, state, clock }: SyncContext): IndexedTrip[] {
   return sortByRelevance(store.get(state.tripIndex), getLocalDate(clock.now()));
 }
 
-function sumStoredBytes(entries: readonly IndexEntry[]): number {
-  return entries.reduce((sum, { stored }) => sum + (stored?.byteCount ?? 0), 0);
+function sumStoredBytes(indexedTrips: readonly IndexedTrip[]): number {
+  return indexedTrips.reduce((sum, { stored }) => sum + (stored?.byteCount ?? 0), 0);
 }
 
 export function setStoredInfo(
   { store, state }: SyncContext,
   tripId: string,
-  stored: IndexEntry["stored"],
+  stored: IndexedTrip["stored"],
 ): void {
   store.set(state.tripIndex, index => {
-    const entry = index[tripId];
-    return entry ? { ...index, [tripId]: { ...entry, stored } } : index;
+    const indexed = index[tripId];
+    return indexed ? { ...index, [tripId]: { ...indexed, stored } } : index;
   });
 }
 
@@ -40,15 +40,16 @@ async function writeWithEviction(
   context: SyncContext,
   key: string,
   data: unknown,
-  candidates: readonly IndexEntry[],
+  candidates: readonly IndexedTrip[],
 ): Promise<boolean> {
   const remaining = candidates.filter(({ stored }) => stored);
-  const evicted: IndexEntry[] = [];
+  const evicted: IndexedTrip[] = [];
   while (!(await context.storage.write(key, data))) {
-    const entry = remaining.pop();
-    if (!entry || sumStoredBytes(evicted) > countBytes(data) + EVICTION_MARGIN_BYTES) return false;
-    await evictTrip(context, entry.trip.id);
-    evicted.push(entry);
+    const indexed = remaining.pop();
+    if (!indexed || sumStoredBytes(evicted) > countBytes(data) + EVICTION_MARGIN_BYTES)
+      return false;
+    await evictTrip(context, indexed.trip.id);
+    evicted.push(indexed);
   }
   return true;
 }
@@ -93,15 +94,16 @@ export async function writeSnapshot(
   const tripId = snapshot.trip.id;
   const trimmed = trimMessages(snapshot);
   const byteCount = countBytes(trimmed);
-  const entries = listByRelevance(context);
-  const position = entries.findIndex(({ trip }) => trip.id === tripId);
-  const freeBytes = TRIPS_BUDGET_BYTES - sumStoredBytes(entries.slice(0, position)) - byteCount;
+  const indexedTrips = listByRelevance(context);
+  const position = indexedTrips.findIndex(({ trip }) => trip.id === tripId);
+  const freeBytes =
+    TRIPS_BUDGET_BYTES - sumStoredBytes(indexedTrips.slice(0, position)) - byteCount;
   if (byteCount > MAX_VALUE_BYTES || freeBytes < 0) return false;
 
-  const lessRelevant = entries.slice(position + 1).filter(({ stored }) => stored);
+  const lessRelevant = indexedTrips.slice(position + 1).filter(({ stored }) => stored);
   while (sumStoredBytes(lessRelevant) > freeBytes) {
-    const entry = lessRelevant.pop();
-    if (entry) await evictTrip(context, entry.trip.id);
+    const indexed = lessRelevant.pop();
+    if (indexed) await evictTrip(context, indexed.trip.id);
   }
   const isWritten = await writeWithEviction(context, KEYS.trip + tripId, trimmed, lessRelevant);
   if (isWritten) setStoredInfo(context, tripId, { stamp: snapshot.stamp, byteCount });

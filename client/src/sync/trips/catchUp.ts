@@ -1,11 +1,11 @@
 import { type ApiError, isTripAccessCode } from "@trailmuster/contract/errors";
 import type { TripEvent } from "@trailmuster/contract/events";
-import { isRefusal } from "@/services/transport";
-import { fetchTripChanges } from "@/services/trips";
+import { isRefusal } from "@/services/api/transport";
+import { fetchTripChanges } from "@/services/api/trips";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { memoizeByKey, omitKey } from "../keyed";
-import { isAwaitingCreation } from "../outbox/entry";
+import { isAwaitingCreation } from "../outbox/submission";
 import { createTask } from "../task";
 import type { ReadMarks } from "./readMarks";
 import { buildSnapshot, reduceChanges, reduceEvents } from "./reducer";

@@ -1,5 +1,5 @@
-import type { ApiClient } from "@/services/api";
-import { fetchMessagesBefore } from "@/services/trips";
+import type { ApiClient } from "@/services/api/client";
+import { fetchMessagesBefore } from "@/services/api/trips";
 import { prependMessages } from "./reducer";
 import type { TripStore } from "./tripStore";
 

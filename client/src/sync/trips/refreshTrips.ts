@@ -1,6 +1,6 @@
 import type { TripSummary } from "@trailmuster/contract/trips";
 import { getLocalDate, isUpcoming } from "@/core/dates";
-import { fetchTripSummaries } from "@/services/trips";
+import { fetchTripSummaries } from "@/services/api/trips";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { writeCache } from "../storage/budget";
@@ -39,7 +39,7 @@ function findUnsettledTripIds(
   const relisted = droppedIds.filter(id => serverStamps.has(id));
   const withAcceptedChanges = store
     .get(state.outbox)
-    .filter(entry => entry.state.status === "accepted")
+    .filter(submission => submission.state.status === "accepted")
     .flatMap(({ change }) => ("tripId" in change ? [change.tripId] : []));
   return new Set([...unlisted, ...relisted, ...withAcceptedChanges]);
 }

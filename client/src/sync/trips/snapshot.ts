@@ -1,6 +1,6 @@
-import { entrySchema } from "@trailmuster/contract/entries";
 import { gearItemSchema } from "@trailmuster/contract/gear";
 import { inviteSummarySchema } from "@trailmuster/contract/invites";
+import { lotteryEntrySchema } from "@trailmuster/contract/lotteryEntries";
 import { memberSchema } from "@trailmuster/contract/members";
 import { messageSchema } from "@trailmuster/contract/messages";
 import { stampSchema } from "@trailmuster/contract/primitives";
@@ -21,7 +21,7 @@ export const tripSnapshotSchema = z.object({
   /** The stamp of the last event for a message older than `messages`. */
   olderMessagesStamp: stampSchema,
   permits: z.array(tripPermitSchema),
-  entries: z.array(entrySchema),
+  entries: z.array(lotteryEntrySchema),
 });
 export type TripSnapshot = z.infer<typeof tripSnapshotSchema>;
 

@@ -8,7 +8,7 @@ import {
   type ServerFrame,
   serverFrameSchema,
 } from "@trailmuster/contract/socket";
-import { NetworkError } from "@/services/transport";
+import { NetworkError } from "@/services/api/transport";
 import type { SyncContext } from "../context";
 
 const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;

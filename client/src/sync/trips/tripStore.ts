@@ -79,9 +79,9 @@ export function createTripStore(context: SyncContext, outbox: OutboxStore): Trip
     await writeCache(context, KEYS.tripIndex, store.get(state.tripIndex));
     // Last, so that after a kill at any step a change is in the outbox or in the snapshot.
     await outbox.remove(
-      entry =>
-        entry.state.status === "accepted" &&
-        entry.state.stamp <= (savedStamps.get(getQueueId(entry.change)) ?? -1),
+      submission =>
+        submission.state.status === "accepted" &&
+        submission.state.stamp <= (savedStamps.get(getQueueId(submission.change)) ?? -1),
     );
   });
 

@@ -2,7 +2,7 @@ import "../support/nativeModules";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { tokenStore } from "@/services/token";
+import { tokenStore } from "@/services/device/token";
 import {
   expectOnServer,
   expectText,

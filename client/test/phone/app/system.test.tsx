@@ -9,7 +9,7 @@ import {
   Platform,
   View,
 } from "react-native";
-import { tokenStore } from "@/services/token";
+import { tokenStore } from "@/services/device/token";
 import {
   expectText,
   fillField,

@@ -13,8 +13,8 @@ import {
 import { Provider } from "jotai";
 // Loaded here, so that compiling it does not count toward the first test's timeouts.
 import "@/navigation/deferredScreens";
-import { clearInitialURL } from "@/services/initialUrl";
-import { tokenStore } from "@/services/token";
+import { clearInitialURL } from "@/services/device/initialUrl";
+import { tokenStore } from "@/services/device/token";
 import { writeSession } from "@/sync/storage/sessionStorage";
 import { App } from "../../../App";
 import { deliverLink } from "./fakeLinking";

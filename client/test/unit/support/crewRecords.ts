@@ -1,4 +1,4 @@
-import type { Entry } from "@trailmuster/contract/entries";
+import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
 import type { Member } from "@trailmuster/contract/members";
 
 export const PERMIT_ID = "FAC-100-100";
@@ -19,7 +19,7 @@ export function buildMember(displayName: string, fields: Partial<Member> = {}): 
   };
 }
 
-export function buildEntry(userId: string, fields: Partial<Entry> = {}): Entry {
+export function buildEntry(userId: string, fields: Partial<LotteryEntry> = {}): LotteryEntry {
   return {
     tripId: "trip",
     permitId: PERMIT_ID,

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import type { AxiosAdapter } from "axios";
 import { type Atom, createStore } from "jotai/vanilla";
-import { createHttpClient } from "@/services/transport";
+import { createHttpClient } from "@/services/api/transport";
 import { createSessionManager, type SyncDependencies } from "@/sync/session";
 import { createManualClock } from "./manualClock";
 import { createMemoryDisk } from "./memoryDisk";

@@ -3,8 +3,8 @@ import { ApiError } from "@trailmuster/contract/errors";
 import { API_MARKER_HEADER, IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
 import { expect, test } from "vitest";
 import * as z from "zod";
-import { createApiClient } from "@/services/api";
-import { createHttpClient, createTransport, NetworkError } from "@/services/transport";
+import { createApiClient } from "@/services/api/client";
+import { createHttpClient, createTransport, NetworkError } from "@/services/api/transport";
 import { getBackoffMs } from "@/sync/task";
 import { createManualClock } from "../support/manualClock";
 

@@ -25,8 +25,11 @@ async function writeSnapshots(snapshots) {
   };
   const results = [];
   for (const snapshot of snapshots) {
-    const entry = indexSnapshot(undefined, snapshot, { userId: "maya", lastReadAt: "" });
-    context.store.set(context.state.tripIndex, index => ({ ...index, [snapshot.trip.id]: entry }));
+    const indexed = indexSnapshot(undefined, snapshot, { userId: "maya", lastReadAt: "" });
+    context.store.set(context.state.tripIndex, index => ({
+      ...index,
+      [snapshot.trip.id]: indexed,
+    }));
     results.push(await writeSnapshot(context, snapshot));
   }
   return { disk, storage, results };

@@ -102,7 +102,7 @@ test("a change too large to read back is refused without evicting a trip", async
   expect(listStoredTripIds(device)).toEqual(["trip"]);
 });
 
-test("a damaged outbox entry is reported and costs only itself", async () => {
+test("a damaged submission is reported and costs only itself", async () => {
   const device = await launchWithTrips(buildTripSnapshot());
   const { changeId } = await device.engine.submit(buildMessageChange("Damaged"));
   await device.engine.submit(buildMessageChange("Intact"));
@@ -114,7 +114,7 @@ test("a damaged outbox entry is reported and costs only itself", async () => {
   expect(device.read(device.engine.notice)).toEqual({ kind: "changeUnreadable" });
 });
 
-test("an outbox entry that fails to be read once is kept", async () => {
+test("a submission that fails to be read once is kept", async () => {
   const device = await launchWithTrips(buildTripSnapshot());
   await device.engine.submit(buildMessageChange("Kept"));
   const storedValues = new Map(device.disk.values);

@@ -24,8 +24,8 @@ beforeAll(async () => {
   await device.openTrip(tripId);
 });
 
-function listWaitingEntries() {
-  return device.read(device.engine.selectors.waitingEntries);
+function listWaitingSubmissions() {
+  return device.read(device.engine.selectors.waitingSubmissions);
 }
 
 test("no stored value is discarded as damaged", () => {
@@ -33,13 +33,13 @@ test("no stored value is discarded as damaged", () => {
 });
 
 test("the fixture has a waiting change of every type", () => {
-  expect(new Set(listWaitingEntries().map(({ change }) => change.type))).toEqual(
+  expect(new Set(listWaitingSubmissions().map(({ change }) => change.type))).toEqual(
     new Set(changeSchema.options.map(({ shape }) => shape.type.value)),
   );
 });
 
 test("the waiting changes are described in order", () => {
-  expect(listWaitingEntries().map(describeChange)).toEqual([
+  expect(listWaitingSubmissions().map(describeChange)).toEqual([
     "Edit the trip",
     "Create the trip",
     "Add Kettle",
@@ -61,7 +61,7 @@ test("the waiting changes are described in order", () => {
 });
 
 test("the typed text of the waiting changes can be copied", () => {
-  expect(listWaitingEntries().flatMap(({ change }) => getTypedText(change) || [])).toEqual([
+  expect(listWaitingSubmissions().flatMap(({ change }) => getTypedText(change) || [])).toEqual([
     "Park at the upper lot",
     "Desert weekend",
     "Kettle",
@@ -71,7 +71,7 @@ test("the typed text of the waiting changes can be copied", () => {
 });
 
 test("the refused change keeps its reason", () => {
-  expect(device.read(device.engine.selectors.refusedEntries)).toMatchObject([
+  expect(device.read(device.engine.selectors.refusedSubmissions)).toMatchObject([
     { state: { reason: "Already claimed by Jonas" } },
   ]);
 });

@@ -2,12 +2,12 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { ApiError } from "@trailmuster/contract/errors";
 import { WEIGHT_UNITS, type WeightUnit } from "@trailmuster/contract/weight";
 import { type ReactNode, useId, useState } from "react";
-import { Card } from "@/components/Card";
-import { SegmentedControl } from "@/components/SegmentedControl";
-import { Text } from "@/components/Text";
+import { SegmentedControl } from "@/components/controls/SegmentedControl";
+import { Card } from "@/components/layout/Card";
+import { Text } from "@/components/text/Text";
 import { getErrorMessage } from "@/core/errorMessage";
 import { useApi } from "@/hooks/useApi";
-import { previewGearList } from "@/services/gearLists";
+import { previewGearList } from "@/services/api/gearLists";
 import { ImportPreview, type ImportTarget } from "./ImportPreview";
 import { PreviewFailure, PreviewSkeleton } from "./PreviewStates";
 

@@ -2,8 +2,8 @@ import type { GearFields } from "@trailmuster/contract/gear";
 import type { UnitSystem } from "@trailmuster/contract/profiles";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Checkbox } from "@/components/Checkbox";
-import { Text } from "@/components/Text";
+import { Checkbox } from "@/components/controls/Checkbox";
+import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
 import { formatItemTitle, formatItemWeight, joinDetails } from "../itemLabels";
 

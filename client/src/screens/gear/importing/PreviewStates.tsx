@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { ScrollContent } from "@/components/ScrollContent";
-import { SkeletonList } from "@/components/Skeleton";
+import { Button } from "@/components/controls/Button";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { SkeletonList } from "@/components/feedback/Skeleton";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 
 export function PreviewSkeleton(): ReactNode {
   return (

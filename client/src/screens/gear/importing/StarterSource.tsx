@@ -1,9 +1,9 @@
 import { TRIP_TYPES, type TripType } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
-import { CardList } from "@/components/Card";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { Section } from "@/components/Section";
+import { IconTile } from "@/components/images/IconTile";
+import { CardList } from "@/components/layout/Card";
+import { Section } from "@/components/layout/Section";
+import { ListRow } from "@/components/lists/ListRow";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
 import { STARTER_LISTS } from "../starterLists/starterLists";
 import type { ChosenList } from "./importSources";

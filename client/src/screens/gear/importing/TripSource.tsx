@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { CardList } from "@/components/Card";
-import { EmptyState } from "@/components/EmptyState";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { SkeletonList } from "@/components/Skeleton";
-import { Text } from "@/components/Text";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { SkeletonList } from "@/components/feedback/Skeleton";
+import { IconTile } from "@/components/images/IconTile";
+import { CardList } from "@/components/layout/Card";
+import { ListRow } from "@/components/lists/ListRow";
+import { Text } from "@/components/text/Text";
 import { formatDateRange } from "@/core/dates";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
 import { useNow } from "@/hooks/useNow";

@@ -1,8 +1,8 @@
 import type { PermitDetail } from "@trailmuster/contract/permits";
 import { type ReactNode, useState } from "react";
-import { CardList } from "@/components/Card";
-import { ListRow } from "@/components/ListRow";
-import { Section } from "@/components/Section";
+import { CardList } from "@/components/layout/Card";
+import { Section } from "@/components/layout/Section";
+import { ListRow } from "@/components/lists/ListRow";
 
 const COLLAPSED_ROW_COUNT = 4;
 

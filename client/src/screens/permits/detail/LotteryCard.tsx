@@ -3,9 +3,9 @@ import { findLastOpenedWindow, type LotteryWindow } from "@trailmuster/contract/
 import type { Permit } from "@trailmuster/contract/permits";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card } from "@/components/Card";
-import { LotteryBadge } from "@/components/LotteryBadge";
-import { Text } from "@/components/Text";
+import { Card } from "@/components/layout/Card";
+import { LotteryBadge } from "@/components/permits/LotteryBadge";
+import { Text } from "@/components/text/Text";
 import { formatZonedTime } from "@/core/lotteryText";
 import { spacing } from "@/core/theme";
 import { useLotteryStatus } from "@/hooks/useLotteryStatus";

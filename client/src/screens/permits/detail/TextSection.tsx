@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Section } from "@/components/Section";
-import { Text } from "@/components/Text";
+import { Section } from "@/components/layout/Section";
+import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
 
 // Paragraphs that start after this many characters are hidden until "Read more".

@@ -1,10 +1,10 @@
 import type { Permit } from "@trailmuster/contract/permits";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { ScrollContent } from "@/components/ScrollContent";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/controls/Button";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Text } from "@/components/text/Text";
 import { formatCount } from "@/core/pluralize";
 import { sizes, spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";

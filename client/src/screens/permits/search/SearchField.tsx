@@ -3,9 +3,9 @@ import magnifyIcon from "@iconify-icons/mdi/magnify";
 import { TEXT_LIMITS } from "@trailmuster/contract/limits";
 import { type ReactNode, useRef } from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
-import { Icon } from "@/components/Icon";
-import { IconButton } from "@/components/IconButton";
-import { TextField } from "@/components/TextField";
+import { IconButton } from "@/components/controls/IconButton";
+import { TextField } from "@/components/forms/TextField";
+import { Icon } from "@/components/images/Icon";
 import { sizes, spacing } from "@/core/theme";
 
 interface SearchFieldProps {

@@ -3,11 +3,11 @@ import filterIcon from "@iconify-icons/mdi/filter-variant";
 import { STATE_NAMES } from "@trailmuster/contract/states";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/Button";
-import { Dialog } from "@/components/Dialog";
-import { Icon } from "@/components/Icon";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Button } from "@/components/controls/Button";
+import { Touchable } from "@/components/controls/Touchable";
+import { Dialog } from "@/components/dialogs/Dialog";
+import { Icon } from "@/components/images/Icon";
+import { Text } from "@/components/text/Text";
 import { sizes, spacing } from "@/core/theme";
 import { useTheme } from "@/hooks/useTheme";
 

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from "react";
 import { useApi } from "@/hooks/useApi";
 import { useSavedPermits } from "@/hooks/useSavedPermits";
 import { useSync } from "@/hooks/useSync";
-import { searchPermits } from "@/services/permits";
+import { searchPermits } from "@/services/api/permits";
 import { type PermitRequest, usePermitRequest } from "../usePermitRequest";
 import { searchSavedPermits } from "./searchSavedPermits";
 

@@ -2,18 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Avatar } from "@/components/Avatar";
-import { CardList } from "@/components/Card";
-import { ListRow } from "@/components/ListRow";
-import { Section } from "@/components/Section";
-import { Text } from "@/components/Text";
+import { Avatar } from "@/components/images/Avatar";
+import { CardList } from "@/components/layout/Card";
+import { Section } from "@/components/layout/Section";
+import { ListRow } from "@/components/lists/ListRow";
+import { Text } from "@/components/text/Text";
 import { radii, sizes, type TintName } from "@/core/theme";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useNow } from "@/hooks/useNow";
 import { useProfile } from "@/hooks/useSession";
 import { createStyles } from "@/hooks/useTheme";
 import { useTripField } from "@/hooks/useTrips";
-import { buildCrewList, type CrewEntry, type CrewStatus } from "./crewList";
+import { buildCrewList, type CrewRow, type CrewStatus } from "./crewList";
 import { MemberMenu } from "./MemberMenu";
 
 const STATUS_TINTS: Record<CrewStatus, TintName> = {
@@ -35,17 +35,11 @@ function InviteeAvatar({ name }: { name: string }): ReactNode {
   );
 }
 
-function CrewRow({
-  entry,
-  hasMenuColumn,
-}: {
-  entry: CrewEntry;
-  hasMenuColumn: boolean;
-}): ReactNode {
+function CrewListRow({ row, hasMenuColumn }: { row: CrewRow; hasMenuColumn: boolean }): ReactNode {
   const styles = useStyles();
   const profile = useProfile();
   const hasAvatar = !useIsTextLarge();
-  const { name, status, member } = entry;
+  const { name, status, member } = row;
   const menu = member && status === "joined" && <MemberMenu member={member} />;
   return (
     <ListRow
@@ -67,15 +61,15 @@ export function CrewSection({ trip }: { trip: Trip }): ReactNode {
   const navigation = useNavigation();
   const members = useTripField(trip.id, "members") ?? [];
   const invites = useTripField(trip.id, "invites") ?? [];
-  const entries = buildCrewList(members, invites, useNow());
+  const rows = buildCrewList(members, invites, useNow());
   const isOrganizer = useProfile().id === trip.organizerId;
-  const hasMenuColumn = isOrganizer && entries.some(entry => entry.status === "joined");
+  const hasMenuColumn = isOrganizer && rows.some(row => row.status === "joined");
   const openInvite = (): void => navigation.navigate("Invite", { tripId: trip.id });
   return (
     <Section title="Crew" action={{ label: "Invite", onPress: openInvite }}>
       <CardList>
-        {entries.map(entry => (
-          <CrewRow key={entry.key} entry={entry} hasMenuColumn={hasMenuColumn} />
+        {rows.map(row => (
+          <CrewListRow key={row.key} row={row} hasMenuColumn={hasMenuColumn} />
         ))}
       </CardList>
     </Section>

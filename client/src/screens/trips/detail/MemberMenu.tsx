@@ -2,9 +2,9 @@ import removeIcon from "@iconify-icons/mdi/account-remove-outline";
 import organizerIcon from "@iconify-icons/mdi/account-star-outline";
 import type { Member } from "@trailmuster/contract/members";
 import { type ReactNode, useState } from "react";
-import { OverflowMenu } from "@/components/OverflowMenu";
+import { OverflowMenu } from "@/components/controls/OverflowMenu";
 import { useApi } from "@/hooks/useApi";
-import { removeMember, transferOrganizer } from "@/services/members";
+import { removeMember, transferOrganizer } from "@/services/api/members";
 import { TripActionDialog } from "../TripActionDialog";
 
 /** The organizer's actions on another joined member. */

@@ -1,18 +1,18 @@
 import leaveIcon from "@iconify-icons/mdi/logout";
 import type { Trip } from "@trailmuster/contract/trips";
 import { type ReactNode, useMemo } from "react";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Gallery } from "@/components/Gallery";
-import { LinkedText } from "@/components/LinkedText";
-import { ScrollContent } from "@/components/ScrollContent";
-import { Section } from "@/components/Section";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/controls/Button";
+import { Gallery } from "@/components/images/Gallery";
+import { Card } from "@/components/layout/Card";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Section } from "@/components/layout/Section";
+import { LinkedText } from "@/components/text/LinkedText";
+import { Text } from "@/components/text/Text";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useSavedPermits } from "@/hooks/useSavedPermits";
 import { useProfile } from "@/hooks/useSession";
 import { useTripField } from "@/hooks/useTrips";
-import { LinkedPermitsSection } from "@/screens/entries/LinkedPermitsSection";
+import { LinkedPermitsSection } from "@/screens/lotteryEntries/LinkedPermitsSection";
 import { CrewSection } from "./CrewSection";
 import { PlanCard } from "./PlanCard";
 

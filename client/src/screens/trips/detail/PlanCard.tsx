@@ -1,11 +1,11 @@
 import markerIcon from "@iconify-icons/mdi/map-marker";
 import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
-import { CardList } from "@/components/Card";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
+import { PendingMark } from "@/components/feedback/PendingMark";
+import { IconTile } from "@/components/images/IconTile";
+import { CardList } from "@/components/layout/Card";
+import { ListRow } from "@/components/lists/ListRow";
 import { LocationDetails } from "@/components/map/LocationMap";
-import { PendingMark } from "@/components/PendingMark";
 import { getCoordinates } from "@/core/coordinates";
 import { formatCount } from "@/core/pluralize";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-import { Text } from "@/components/Text";
+import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import { ChatTab } from "@/screens/chat/ChatTab";

@@ -1,9 +1,9 @@
 import type { MaterialTopTabBarProps } from "@react-navigation/material-top-tabs";
 import type { ReactNode } from "react";
 import { Animated, View } from "react-native";
-import { UnreadBadge } from "@/components/Badge";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Touchable } from "@/components/controls/Touchable";
+import { UnreadBadge } from "@/components/feedback/Badge";
+import { Text } from "@/components/text/Text";
 import { sizes, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import { useUnreadCount } from "@/hooks/useTrips";

@@ -2,8 +2,8 @@ import { createMaterialTopTabNavigator } from "@react-navigation/material-top-ta
 import type { Trip } from "@trailmuster/contract/trips";
 import { memo, type ReactNode } from "react";
 import { Platform } from "react-native";
-import { FocusBoundary } from "@/components/FocusBoundary";
-import { SyncBanner } from "@/components/SyncBanner";
+import { FocusBoundary } from "@/components/dialogs/FocusBoundary";
+import { SyncBanner } from "@/components/feedback/SyncBanner";
 import type { TripTabParams } from "@/core/routes";
 import { GearTab } from "@/screens/gear/GearTab";
 import { OverviewTab } from "./OverviewTab";

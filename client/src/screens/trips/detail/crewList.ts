@@ -9,7 +9,7 @@ import { getJoinedMembers } from "@/core/members";
 
 export type CrewStatus = "organizer" | "joined" | "invited" | "declined";
 
-export interface CrewEntry {
+export interface CrewRow {
   key: string;
   name: string;
   status: CrewStatus;
@@ -17,7 +17,7 @@ export interface CrewEntry {
   member: Member | null;
 }
 
-function buildMemberEntry(member: Member, status: CrewStatus): CrewEntry {
+function buildMemberRow(member: Member, status: CrewStatus): CrewRow {
   return { key: member.userId, name: member.displayName, status, member };
 }
 
@@ -38,7 +38,7 @@ export function buildCrewList(
   members: readonly Member[],
   invites: readonly InviteSummary[],
   nowMs: number,
-): CrewEntry[] {
+): CrewRow[] {
   const invitesById = new Map(invites.map(invite => [invite.id, invite]));
   const activeInvites = invites.filter(invite => getInviteStatus(invite, nowMs) === "active");
 
@@ -63,12 +63,12 @@ export function buildCrewList(
 
   return [
     ...joinedMembers.map(member =>
-      buildMemberEntry(member, member.role === "organizer" ? "organizer" : "joined"),
+      buildMemberRow(member, member.role === "organizer" ? "organizer" : "joined"),
     ),
-    ...invitedMembers.map(member => buildMemberEntry(member, "invited")),
+    ...invitedMembers.map(member => buildMemberRow(member, "invited")),
     ...unopenedInvites.map(
-      ({ id, label }): CrewEntry => ({ key: id, name: label, status: "invited", member: null }),
+      ({ id, label }): CrewRow => ({ key: id, name: label, status: "invited", member: null }),
     ),
-    ...declinedMembers.map(member => buildMemberEntry(member, "declined")),
+    ...declinedMembers.map(member => buildMemberRow(member, "declined")),
   ];
 }

@@ -5,7 +5,7 @@ import { useApi } from "@/hooks/useApi";
 import { useShareFile } from "@/hooks/useShareFile";
 import { useSyncStatus } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
-import { fetchTripCalendar } from "@/services/calendar";
+import { fetchTripCalendar } from "@/services/api/calendar";
 
 /** Returns a function that fetches the trip's `.ics` file and opens the share sheet with it. */
 export function useShareCalendar(trip: Trip): () => void {

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Dialog } from "@/components/Dialog";
+import { Button } from "@/components/controls/Button";
+import { Dialog } from "@/components/dialogs/Dialog";
+import { Card } from "@/components/layout/Card";
 import { PinMap } from "@/components/map/PinMap";
-import { Text } from "@/components/Text";
+import { Text } from "@/components/text/Text";
 import { type Coordinates, formatCoordinates } from "@/core/coordinates";
 
 interface PinDialogProps {

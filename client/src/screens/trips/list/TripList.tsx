@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { SectionList, type SectionListRenderItemInfo, StyleSheet, View } from "react-native";
-import { CardSegment } from "@/components/Card";
-import { FLOATING_BUTTON_INSET } from "@/components/FloatingButton";
-import { Section } from "@/components/Section";
+import { FLOATING_BUTTON_INSET } from "@/components/controls/FloatingButton";
+import { CardSegment } from "@/components/layout/Card";
+import { Section } from "@/components/layout/Section";
 import { getLocalDate } from "@/core/dates";
 import { sizes, spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { PendingMark } from "@/components/PendingMark";
+import { PendingMark } from "@/components/feedback/PendingMark";
+import { IconTile } from "@/components/images/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
 import type { TripListItem } from "@/sync/views";
 import { formatTripSubtitle } from "../tripDates";

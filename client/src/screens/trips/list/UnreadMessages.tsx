@@ -1,8 +1,8 @@
 import messageIcon from "@iconify-icons/mdi/message-outline";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { UnreadBadge } from "@/components/Badge";
-import { Icon } from "@/components/Icon";
+import { UnreadBadge } from "@/components/feedback/Badge";
+import { Icon } from "@/components/images/Icon";
 import { spacing } from "@/core/theme";
 
 export function UnreadMessages({ count }: { count: number }): ReactNode {

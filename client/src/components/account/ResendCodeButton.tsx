@@ -1,0 +1,45 @@
+import { useMutation } from "@tanstack/react-query";
+import { CODE_RESEND_INTERVAL_MS } from "@trailmuster/contract/auth";
+import { SECOND_MS } from "@trailmuster/contract/durations";
+import { type ReactNode, useEffect, useState } from "react";
+import { getErrorMessage } from "@/core/errorMessage";
+import { useApi } from "@/hooks/useApi";
+import { useToast } from "@/hooks/useToast";
+import { requestCode } from "@/services/api/auth";
+import { Button } from "../controls/Button";
+
+// Derived from the clock, because timers pause while the user is in their mail app.
+function getRemainingSeconds(sentAtMs: number): number {
+  return Math.max(0, Math.ceil((sentAtMs + CODE_RESEND_INTERVAL_MS - Date.now()) / SECOND_MS));
+}
+
+/** Mount it when a code has been sent. It is disabled while the server would mail nothing. */
+export function ResendCodeButton({ email }: { email: string }): ReactNode {
+  const api = useApi();
+  const showToast = useToast();
+  const [sentAtMs, setSentAtMs] = useState(Date.now);
+  const [remainingSeconds, setRemainingSeconds] = useState(() => getRemainingSeconds(sentAtMs));
+  useEffect(() => {
+    const updateCountdown = (): void => setRemainingSeconds(getRemainingSeconds(sentAtMs));
+    updateCountdown();
+    const timer = setInterval(updateCountdown, SECOND_MS);
+    return () => clearInterval(timer);
+  }, [sentAtMs]);
+  const request = useMutation({
+    mutationFn: () => requestCode(api, email),
+    onSuccess() {
+      setSentAtMs(Date.now());
+      showToast({ message: "We sent a new code." });
+    },
+    onError: error => showToast({ message: getErrorMessage(error) }),
+  });
+  return (
+    <Button
+      variant="text"
+      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : "Send a new code"}
+      disabled={remainingSeconds > 0}
+      loading={request.isPending}
+      onPress={request.mutate}
+    />
+  );
+}

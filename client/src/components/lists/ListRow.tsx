@@ -1,0 +1,100 @@
+import chevronRightIcon from "@iconify-icons/mdi/chevron-right";
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { type ColorName, spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
+import { Touchable } from "../controls/Touchable";
+import { Badge, type BadgeProps } from "../feedback/Badge";
+import { Icon } from "../images/Icon";
+import { Text } from "../text/Text";
+
+const MAX_TRAILING_BADGE_LENGTH = 14;
+
+interface ListRowProps extends PropsWithChildren {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Static content at the end of the row. A pressable row defaults to a chevron. */
+  trailing?: ReactNode;
+  /** Replaces `trailing`, or goes under the subtitle where it would squeeze the title. */
+  badge?: BadgeProps;
+  /** An interactive element, placed outside the row's own press target. */
+  control?: ReactNode;
+  onPress?(): void;
+}
+
+/** `children` appear under the subtitle. */
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  badge,
+  control,
+  onPress,
+  children,
+}: ListRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
+  const isBadgeStacked = badge && (isTextLarge || badge.label.length > MAX_TRAILING_BADGE_LENGTH);
+
+  function renderTrailing(): ReactNode {
+    if (badge && !isBadgeStacked) return <Badge {...badge} />;
+    if (trailing === undefined && onPress && !control) return <Icon icon={chevronRightIcon} />;
+    return trailing;
+  }
+
+  const contentStyle = [styles.content, Boolean(control) && styles.beforeControl];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text weight="medium" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="quiet">
+            {subtitle}
+          </Text>
+        ) : null}
+        {isBadgeStacked && (
+          <View style={styles.row}>
+            <Badge {...badge} />
+          </View>
+        )}
+        {children}
+      </View>
+      {renderTrailing()}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={contentStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
+      {control ? <View style={styles.control}>{control}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    outlineOffset: -2,
+  },
+  beforeControl: { paddingRight: spacing.xs },
+  texts: { flex: 1, gap: 2 },
+  control: { paddingRight: spacing.sm },
+});

@@ -1,0 +1,48 @@
+import type { Permit } from "@trailmuster/contract/permits";
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { radii } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
+import { Photo } from "../images/Photo";
+import { ListRow } from "../lists/ListRow";
+import { LotteryBadge } from "./LotteryBadge";
+
+const NON_BREAKING_SEPARATOR = "\u00a0·\u00a0";
+
+interface PermitRowProps extends PropsWithChildren {
+  permit: Permit;
+  /** An interactive element beside the row, such as a switch. */
+  control?: ReactNode;
+  onPress(): void;
+}
+
+/** `children` appear under the lottery badge. */
+export function PermitRow({ permit, control, onPress, children }: PermitRowProps): ReactNode {
+  const hasThumbnail = !useIsTextLarge();
+  return (
+    <ListRow
+      title={permit.name}
+      subtitle={[permit.facilityName, permit.state].filter(Boolean).join(NON_BREAKING_SEPARATOR)}
+      leading={
+        hasThumbnail && (
+          <View style={styles.thumbnail}>
+            <Photo url={permit.photoUrls[0]} />
+          </View>
+        )
+      }
+      trailing={null}
+      control={control}
+      onPress={onPress}
+    >
+      <View style={styles.badge}>
+        <LotteryBadge windows={permit.windows} />
+      </View>
+      {children}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 60, height: 60, overflow: "hidden", borderRadius: radii.control },
+  badge: { marginTop: 2 },
+});

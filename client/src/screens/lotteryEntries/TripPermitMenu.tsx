@@ -1,0 +1,73 @@
+import unlinkIcon from "@iconify-icons/mdi/link-off";
+import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
+import type { TripPermit } from "@trailmuster/contract/tripPermits";
+import { type ReactNode, useState } from "react";
+import { OverflowMenu } from "@/components/controls/OverflowMenu";
+import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useSync } from "@/hooks/useSync";
+
+interface TripPermitMenuProps {
+  link: TripPermit;
+  hasEntry: boolean;
+  canUnlink: boolean;
+}
+
+export function TripPermitMenu({ link, hasEntry, canUnlink }: TripPermitMenuProps): ReactNode {
+  const { tripId, permitId, permitName } = link;
+  const sync = useSync();
+  const goBack = useGoBack();
+  const [dialog, setDialog] = useState<"removeEntry" | "unlink" | null>(null);
+  if (!hasEntry && !canUnlink) return null;
+
+  function removeEntry(): void {
+    setDialog(null);
+    sync.submit({ type: "entry.delete", tripId, permitId });
+  }
+
+  async function unlinkPermit(): Promise<void> {
+    setDialog(null);
+    if (await sync.submit({ type: "permit.unlink", tripId, permitId })) goBack();
+  }
+
+  return (
+    <>
+      <OverflowMenu
+        label="Permit options"
+        actions={[
+          hasEntry && {
+            label: "Remove my entry",
+            icon: deleteIcon,
+            onPress: () => setDialog("removeEntry"),
+          },
+          canUnlink && {
+            label: "Unlink permit",
+            icon: unlinkIcon,
+            destructive: true,
+            onPress: () => setDialog("unlink"),
+          },
+        ]}
+      />
+      {dialog === "removeEntry" && (
+        <ConfirmDialog
+          title="Remove your entry?"
+          message="Its note and reminders go too. Your application on the booking site isn't affected."
+          confirmLabel="Remove"
+          destructive
+          onConfirm={removeEntry}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+      {dialog === "unlink" && (
+        <ConfirmDialog
+          title="Unlink this permit?"
+          message={`${permitName} and the crew's entries for it are removed from this trip.`}
+          confirmLabel="Unlink"
+          destructive
+          onConfirm={unlinkPermit}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+    </>
+  );
+}

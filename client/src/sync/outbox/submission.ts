@@ -1,0 +1,71 @@
+import * as z from "zod";
+import { changeSchema, getQueueId, getSubjectIds } from "../changes";
+
+const submissionStateSchema = z.discriminatedUnion("status", [
+  /** Not sent for `holdMs`, so that the user can undo it. */
+  z.object({ status: z.literal("held"), holdMs: z.number() }),
+  z.object({ status: z.literal("queued") }),
+  /** The server may have applied it. */
+  z.object({ status: z.literal("attempted") }),
+  /** Displayed until the saved trip reaches `stamp`. */
+  z.object({ status: z.literal("accepted"), stamp: z.number() }),
+  /** Listed until the user discards it. */
+  z.object({ status: z.literal("refused"), reason: z.string() }),
+]);
+export type SubmissionState = z.infer<typeof submissionStateSchema>;
+
+export const submissionSchema = z.object({
+  /** Also the request's Idempotency-Key. */
+  id: z.string(),
+  /** Orders the outbox. The device's clock cannot: it may stand still or go back. */
+  sequence: z.int(),
+  createdAt: z.number(),
+  change: changeSchema,
+  /** Names at the time of the change, which still describe it after the records are gone. */
+  labels: z.object({ tripName: z.string(), subjectName: z.string() }),
+  state: submissionStateSchema,
+});
+export type Submission = z.infer<typeof submissionSchema>;
+
+export function isUnanswered({ state }: Submission): boolean {
+  return state.status !== "accepted" && state.status !== "refused";
+}
+
+/** True if `submission` is to be displayed on top of confirmed state that has `confirmedStamp`. */
+export function isOptimistic(submission: Submission, confirmedStamp: number): boolean {
+  return submission.state.status === "accepted"
+    ? submission.state.stamp > confirmedStamp
+    : isUnanswered(submission);
+}
+
+/** True while the server may not know the trip, so that its 404 would mean nothing. */
+export function isAwaitingCreation(submissions: readonly Submission[], tripId: string): boolean {
+  return submissions.some(
+    submission =>
+      submission.change.type === "trip.create" &&
+      submission.change.tripId === tripId &&
+      isUnanswered(submission),
+  );
+}
+
+/** Returns the ids of the records that the `submissions` of one queue alter. */
+export function listSubjectIds(submissions: readonly Submission[], queueId: string): string[] {
+  return submissions
+    .filter(({ change }) => getQueueId(change) === queueId)
+    .flatMap(({ change }) => getSubjectIds(change));
+}
+
+/** The watchlist and the profile have no stamp. A later response includes these submissions' changes. */
+export function listAcceptedSubmissionIds(
+  submissions: readonly Submission[],
+  queueId: string,
+): string[] {
+  return submissions
+    .filter(({ change, state }) => getQueueId(change) === queueId && state.status === "accepted")
+    .map(submission => submission.id);
+}
+
+/** Two browser tabs can take the same `sequence`, and the id gives both the same order. */
+export function compareSubmissions(a: Submission, b: Submission): number {
+  return a.sequence - b.sequence || (a.id < b.id ? -1 : 1);
+}
