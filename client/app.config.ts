@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 import { match } from "ts-pattern";
 import * as z from "zod";
+import release from "./release.json";
 
 const environment = z
   .object({
@@ -57,7 +58,7 @@ const config: ExpoConfig = {
   name,
   slug: "trailmuster",
   scheme: "trailmuster",
-  version: "1.0.0",
+  version: release.version,
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   ios: {
