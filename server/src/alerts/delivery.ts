@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@trailmuster/contract/durations";
+import { HOUR_MS, SECOND_MS } from "@trailmuster/contract/durations";
 import { runWithRetries } from "@trailmuster/contract/retry";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
+import { BULK_MAIL_LEASE_MS, PermanentMailError } from "../mail/mailer";
 import { composeAlertMail } from "./alertMail";
 import {
   claimDeliveries,
@@ -15,8 +16,6 @@ import {
 const BATCH_SIZE = 10;
 // While one worker waits for a stalled send, the other continues with the queue.
 const WORKER_COUNT = 2;
-// Longer than any send. After a crash, the claimed alerts become due again when it ends.
-const LEASE_MS = 2 * MINUTE_MS;
 const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 6 * HOUR_MS;
 
@@ -30,7 +29,7 @@ async function sendAlert(context: AppContext, delivery: Delivery): Promise<void>
   }
 }
 
-/** Returns false if the send failed, after scheduling its retry. */
+/** Returns true if the delivery is complete, and false after scheduling its retry. */
 async function attemptDelivery(context: AppContext, delivery: Delivery): Promise<boolean> {
   try {
     await sendAlert(context, delivery);
@@ -38,6 +37,7 @@ async function attemptDelivery(context: AppContext, delivery: Delivery): Promise
   } catch (error) {
     const { id, permitId, attemptCount } = delivery;
     context.logger.warn({ err: error, permitId, attemptCount }, "alert delivery failed");
+    if (error instanceof PermanentMailError) return true;
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS);
     await rescheduleDelivery(context.db, id, toInstant(context.clock.now() + delayMs));
     return false;
@@ -46,7 +46,8 @@ async function attemptDelivery(context: AppContext, delivery: Delivery): Promise
 
 /** Returns the number of alerts attempted. */
 async function deliverBatch(context: AppContext, dueBy: string): Promise<number> {
-  const leaseEndsAt = toInstant(context.clock.now() + LEASE_MS);
+  // After a crash, the claimed alerts become due again when the lease ends.
+  const leaseEndsAt = toInstant(context.clock.now() + BULK_MAIL_LEASE_MS);
   const deliveries = await claimDeliveries(context.db, { dueBy, leaseEndsAt, limit: BATCH_SIZE });
   if (deliveries.length === 0) return 0;
   const results = await Promise.all(deliveries.map(item => attemptDelivery(context, item)));
