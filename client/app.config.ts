@@ -1,6 +1,14 @@
 import type { ExpoConfig } from "expo/config";
 import { match } from "ts-pattern";
+import { require as requireTypeScript } from "tsx/cjs/api";
 import * as z from "zod";
+
+// Expo compiles this file, but not the TypeScript that it imports.
+const { WEB_APP_PATH_PREFIXES }: typeof import("@trailmuster/contract/http") = requireTypeScript(
+  "@trailmuster/contract/http",
+  __filename,
+);
+
 import release from "./release.json";
 
 const environment = z
@@ -24,6 +32,9 @@ const { name, appId } = match(environment.APP_PROFILE)
 const linkHosts = environment.EXPO_PUBLIC_API_URL
   ? [new URL(environment.EXPO_PUBLIC_API_URL).hostname]
   : [];
+
+// A development build takes its JavaScript, and so the API's address, from `npm run dev`.
+const requiresApiUrl = environment.APP_PROFILE !== "development";
 
 type PrivacyManifest = NonNullable<NonNullable<ExpoConfig["ios"]>["privacyManifests"]>;
 type CollectedData = NonNullable<PrivacyManifest["NSPrivacyCollectedDataTypes"]>[number];
@@ -65,7 +76,8 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     buildNumber: String(environment.APP_BUILD_NUMBER),
     supportsTablet: true,
-    associatedDomains: linkHosts.map(host => `applinks:${host}`),
+    // Even an empty list adds the entitlement, which a free Apple account cannot sign.
+    associatedDomains: linkHosts.length > 0 ? linkHosts.map(host => `applinks:${host}`) : undefined,
     config: { usesNonExemptEncryption: false },
     // Centering a map needs only the approximate location.
     infoPlist: { NSLocationDefaultAccuracyReduced: true },
@@ -97,23 +109,40 @@ const config: ExpoConfig = {
       action: "VIEW",
       autoVerify: true,
       category: ["BROWSABLE", "DEFAULT"],
-      data: [{ scheme: "https", host, pathPrefix: "/join/" }],
+      data: WEB_APP_PATH_PREFIXES.map(prefix => ({
+        scheme: "https",
+        host,
+        pathPrefix: `${prefix}/`,
+      })),
     })),
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
   plugins: [
     // Plugins edit the native files in reverse order, so this one has to be first.
     "./plugins/withoutUnusedPermissions",
-    "./plugins/withRequiredApiUrl",
+    ...(requiresApiUrl ? ["./plugins/withRequiredApiUrl"] : []),
+    ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
+    // Without the scene life cycle, an Xcode 27 build crashes at launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-font",
     "expo-web-browser",
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#2563EB" }],
+    // App Store Connect requires a purpose string for each linked API, even one that is never called.
+    [
+      "expo-calendar",
+      {
+        calendarPermission: "Trailmuster uses your calendar only to add the trip that you choose.",
+        remindersPermission:
+          "Trailmuster doesn't use your reminders. It only adds trips to your calendar.",
+      },
+    ],
     [
       "expo-image-picker",
       {
         photosPermission: "Trailmuster uses the photo that you choose as your profile picture.",
-        cameraPermission: false,
+        cameraPermission:
+          "Trailmuster doesn't use the camera. It only opens photos that you choose.",
         microphonePermission: false,
       },
     ],
@@ -124,7 +153,8 @@ const config: ExpoConfig = {
           "Trailmuster uses your location to center the map. It stays on this device.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission:
+          "Trailmuster doesn't use motion data. It only uses your location to center the map.",
       },
     ],
     [

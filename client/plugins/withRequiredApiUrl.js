@@ -6,7 +6,7 @@ function assertApiUrlIsSet() {
   throw new Error("iOS and Android builds require EXPO_PUBLIC_API_URL, the server's https:// URL.");
 }
 
-/** Fails `expo prebuild`, which would otherwise generate projects without invite links. */
+/** Fails `expo prebuild`, which would otherwise generate projects without app links. */
 function withRequiredApiUrl(config) {
   function checkSettings(modConfig) {
     assertApiUrlIsSet();

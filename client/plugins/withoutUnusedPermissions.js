@@ -7,6 +7,11 @@ const UNUSED_ANDROID_PERMISSIONS = [
   // The system pickers grant access to the chosen file.
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.WRITE_EXTERNAL_STORAGE",
+  // expo-image-picker. The app opens only the photo library.
+  "android.permission.CAMERA",
+  // expo-calendar. The add-event dialog belongs to the calendar app.
+  "android.permission.READ_CALENDAR",
+  "android.permission.WRITE_CALENDAR",
   // expo-location accepts the coarse permission alone.
   "android.permission.ACCESS_FINE_LOCATION",
   // NetInfo omits the Wi-Fi network's details without it.

@@ -6,5 +6,8 @@ export const TRIP_STAMP_HEADER = "trip-stamp";
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const RETRY_DELAYS_MS = [1000, 2000, 4000] as const;
 
-/** Path prefixes of the web app's pages. No API route starts with one of them. */
-export const WEB_APP_PATH_PREFIXES = ["/app", "/join"] as const;
+/**
+ * Path prefixes of the web app's pages, which an installed phone app opens in place of the browser.
+ * No API route, and no page for people without the app, starts with one of them.
+ */
+export const WEB_APP_PATH_PREFIXES = ["/app", "/join", "/g"] as const;

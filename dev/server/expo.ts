@@ -12,25 +12,35 @@ function isExpoListening(): Promise<boolean> {
   );
 }
 
+export function buildExpoEnvironment(
+  environment: NodeJS.ProcessEnv,
+  apiPort: number,
+  advertisedHost: string,
+): NodeJS.ProcessEnv {
+  const { DISPLAY, WAYLAND_DISPLAY } = environment;
+  const hasDisplay = process.platform !== "linux" || Boolean(DISPLAY ?? WAYLAND_DISPLAY);
+  return {
+    // A default only: Expo Go on an iPhone needs a signed-in CLI, which offline mode prevents.
+    EXPO_OFFLINE: "1",
+    ...environment,
+    EXPO_NO_TELEMETRY: "1",
+    EXPO_NO_TYPESCRIPT_SETUP: "1",
+    // One bundle, so that no screen waits for the bundler after the first has appeared.
+    EXPO_NO_METRO_LAZY: "1",
+    EXPO_UNSTABLE_HEADLESS: hasDisplay ? "0" : "1",
+    EXPO_PUBLIC_DEV_API_PORT: String(apiPort),
+    EXPO_PUBLIC_DEV_HOST: advertisedHost,
+    REACT_NATIVE_PACKAGER_HOSTNAME: advertisedHost,
+  };
+}
+
 /** Resolves once the bundler listens. */
 export async function startExpo(apiPort: number, advertisedHost: string): Promise<ChildProcess> {
-  const { DISPLAY, WAYLAND_DISPLAY } = process.env;
-  const hasDisplay = process.platform !== "linux" || Boolean(DISPLAY ?? WAYLAND_DISPLAY);
   const cliPath = fileURLToPath(import.meta.resolve("expo/bin/cli"));
   const expo = spawn(process.execPath, [cliPath, "start", "--port", String(DEV_PORTS.expo)], {
     cwd: new URL("..", import.meta.url),
     stdio: "inherit",
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      EXPO_NO_TYPESCRIPT_SETUP: "1",
-      // One bundle, so that no screen waits for the bundler after the first has appeared.
-      EXPO_NO_METRO_LAZY: "1",
-      EXPO_UNSTABLE_HEADLESS: hasDisplay ? "0" : "1",
-      EXPO_PUBLIC_DEV_API_PORT: String(apiPort),
-      REACT_NATIVE_PACKAGER_HOSTNAME: advertisedHost,
-    },
+    env: buildExpoEnvironment(process.env, apiPort, advertisedHost),
   });
   process.on("exit", () => expo.kill());
   while (!(await isExpoListening())) {

@@ -49,7 +49,7 @@ function printInstructions(settings: Settings): void {
 Trailmuster is running. Ctrl-C stops it.
 
   In a browser   http://localhost:${DEV_PORTS.expo}
-  On a phone     ${lanAddress ? `exp://${lanAddress}:${DEV_PORTS.expo} (Expo Go, same Wi-Fi)` : "unavailable: this computer is on no network"}
+  On a phone     ${lanAddress ? "npm run ios -w client, or npm run android -w client (docs/phones.md)" : "unavailable: this computer is on no network"}
   Mail, controls http://localhost:${DEV_PORTS.devPage}
   API reference  http://localhost:${settings.PORT}${API_DOCS_PATH}
 

@@ -2,7 +2,13 @@ import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { beforeAll, describe, expect, test } from "vitest";
-import { CLIENT_DIRECTORY, RELEASE_SETTINGS, ROOT_DIRECTORY, runExpoCommand } from "./support/expo";
+import {
+  CLIENT_DIRECTORY,
+  RELEASE_SETTINGS,
+  ROOT_DIRECTORY,
+  runExpoCommand,
+  WEB_SETTINGS,
+} from "./support/expo";
 
 // The hermes-compiler package has no binary for Arm Linux.
 const CAN_COMPILE_BYTECODE = process.platform !== "linux" || process.arch === "x64";
@@ -67,7 +73,7 @@ describe.each(["ios", "android"])("the %s bundle", platform => {
 
 // client/dist has no source maps, so the same export is repeated with them.
 test("the web bundle holds no development or test code", async () => {
-  expectOnlyProductionSources(await exportBundles("web", {}));
+  expectOnlyProductionSources(await exportBundles("web", WEB_SETTINGS));
 });
 
 test("the server's bundles hold no development or test code", async () => {

@@ -73,15 +73,32 @@ describe("the iOS project", () => {
   test("links Google Maps with the key from the settings", () => {
     expect(release.ios.info.GMSApiKey).toBe("ios-maps-key");
     expect(release.ios.podfile).toContain("react-native-maps/Google");
+    expect(release.ios.appDelegate).toContain('GMSServices.provideAPIKey("ios-maps-key")');
   });
 
   test("has exactly the documented permissions", async () => {
     expect(new Set(listIosPermissions(release))).toEqual(await readDocumentedPermissions("iOS"));
   });
 
+  test.each(["Camera", "Motion", "Calendars", "Reminders"])(
+    "has a purpose string for the linked %s API",
+    apiName => {
+      expect(listIosPermissions(release)).toContain(`NS${apiName}UsageDescription`);
+    },
+  );
+
+  test("starts React Native from a scene delegate", () => {
+    const { UISceneConfigurations } = release.ios.info.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+    ]);
+    expect(release.ios.appDelegate).toContain("ExpoReactNativeFactoryProvider");
+    expect(release.ios.appDelegate).not.toContain("startReactNative");
+  });
+
   test("gives its own reason in each permission prompt", () => {
     for (const key of listIosPermissions(release)) {
-      expect(release.ios.info[key]).toMatch(/^Trailmuster uses /);
+      expect(release.ios.info[key]).toMatch(/^Trailmuster (uses|doesn't use) /);
     }
   });
 
@@ -124,16 +141,18 @@ describe("the Android project", () => {
     expect(release.android.buildScript).toContain("versionCode 42");
   });
 
-  test("opens trailmuster:// links, and only the invite links of the server", () => {
+  test("opens trailmuster:// links, and only the server's links for members", () => {
     const linkFilters = release.android.activity["intent-filter"]?.filter(filter => filter.data);
-    const inviteLink = {
-      "android:scheme": "https",
-      "android:host": "trips.example.com",
-      "android:pathPrefix": "/join/",
-    };
+    const memberLinks = ["/app/", "/join/", "/g/"].map(pathPrefix => ({
+      $: {
+        "android:scheme": "https",
+        "android:host": "trips.example.com",
+        "android:pathPrefix": pathPrefix,
+      },
+    }));
     expect(linkFilters).toMatchObject([
       { data: [{ $: { "android:scheme": "trailmuster" } }] },
-      { $: { "android:autoVerify": "true" }, data: [{ $: inviteLink }] },
+      { $: { "android:autoVerify": "true" }, data: memberLinks },
     ]);
   });
 
@@ -157,6 +176,18 @@ describe("the Android project", () => {
     expect(release.android.application.$).not.toHaveProperty("android:usesCleartextTraffic");
   });
 
+  test("lets AsyncStorage hold 200 MB, through the property that the library reads", async () => {
+    const libraryScript = await readFile(
+      join(
+        ROOT_DIRECTORY,
+        "node_modules/@react-native-async-storage/async-storage/android/config.gradle",
+      ),
+      "utf8",
+    );
+    expect(libraryScript).toContain("'AsyncStorage_db_size_in_MB'");
+    expect(release.android.gradleProperties).toMatch(/^AsyncStorage_db_size_in_MB=200$/m);
+  });
+
   test("is excluded from backups", () => {
     expect(release.android.application.$["android:allowBackup"]).toBe("false");
   });
@@ -178,6 +209,27 @@ describe("a preview build without Google Maps keys", () => {
   test("does not set up Google Maps", () => {
     expect(preview.ios.podfile).not.toContain("react-native-maps/Google");
     expect(findAndroidMapsKey(preview)).toBeUndefined();
+  });
+});
+
+describe("a development build without settings", () => {
+  let development: NativeProjects;
+
+  beforeAll(async () => {
+    development = await generateNativeProjects({ APP_PROFILE: "development" });
+  });
+
+  test("has no entitlement, so that a free Apple account can sign it", () => {
+    expect(development.ios.entitlements).toEqual({});
+  });
+
+  test("loads the entry point of whichever project the bundler serves", () => {
+    expect(development.ios.appDelegate).toContain(".expo/.virtual-metro-entry");
+  });
+
+  test("may call the dev server over cleartext HTTP", () => {
+    expect(development.ios.info.NSAppTransportSecurity.NSAllowsLocalNetworking).toBe(true);
+    expect(development.android.debugManifest).toContain('android:usesCleartextTraffic="true"');
   });
 });
 

@@ -1,3 +1,4 @@
+import { buildCalendarEvent } from "@trailmuster/contract/calendarEvent";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { Trip } from "@trailmuster/contract/trips";
@@ -14,22 +15,23 @@ function toCalendarText(text: string): string {
   return text.replace(/\r\n?/g, "\n").replace(/(?![\t\n])\p{Cc}/gu, " ");
 }
 
-function buildLocation({ locationText, lat, lon }: Trip): ICalEventData["location"] {
-  const title = toCalendarText(locationText);
+function buildLocation(location: string, { lat, lon }: Trip): ICalEventData["location"] {
+  const title = toCalendarText(location);
   if (lat === null || lon === null) return title || null;
-  return { title: title || `${lat}, ${lon}`, geo: { lat, lon } };
+  return { title, geo: { lat, lon } };
 }
 
 function buildTripEvent(trip: Trip): ICalEventData {
+  const event = buildCalendarEvent(trip);
   return {
     id: `${trip.id}@trailmuster`,
     allDay: true,
-    start: new Date(trip.startDate),
+    start: new Date(event.startDate),
     // DTEND is exclusive.
-    end: new Date(Date.parse(trip.endDate) + DAY_MS),
-    summary: toCalendarText(trip.name),
-    description: toCalendarText(trip.notes) || null,
-    location: buildLocation(trip),
+    end: new Date(Date.parse(event.endDate) + DAY_MS),
+    summary: toCalendarText(event.title),
+    description: toCalendarText(event.notes) || null,
+    location: buildLocation(event.location, trip),
     lastModified: trip.updatedAt,
   };
 }

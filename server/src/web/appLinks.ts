@@ -1,13 +1,16 @@
+import { WEB_APP_PATH_PREFIXES } from "@trailmuster/contract/http";
 import type { Router } from "../core/router";
 
-/** Serves the files through which iOS and Android let the installed app open invite links. */
+/** Serves the files through which iOS and Android let the installed app open the web app's links. */
 export const appLinksRouter: Router = async (app, { context }) => {
   const { APP_ID, APPLE_TEAM_ID, ANDROID_CERT_FINGERPRINTS } = context.settings;
 
   if (APPLE_TEAM_ID) {
     const appIDs = [`${APPLE_TEAM_ID}.${APP_ID}`];
+    // Android takes the same paths from the intent filter in client/app.config.ts.
+    const components = WEB_APP_PATH_PREFIXES.map(prefix => ({ "/": `${prefix}/*` }));
     app.get("/.well-known/apple-app-site-association", async () => ({
-      applinks: { details: [{ appIDs, components: [{ "/": "/join/*" }] }] },
+      applinks: { details: [{ appIDs, components }] },
     }));
   }
 

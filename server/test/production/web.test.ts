@@ -101,10 +101,13 @@ test.each(["/privacy", "/delete-account"])("%s names the support address", async
   expect((await server.signedOut.get(path)).body).toContain("mailto:support@trailmuster.example");
 });
 
-test("Apple's link file covers invite links", async () => {
+test("Apple's link file covers only the links for members", async () => {
   const { body } = await server.signedOut.get("/.well-known/apple-app-site-association");
   expect(body.applinks.details).toEqual([
-    { appIDs: ["A1B2C3D4E5.com.trailmuster.app"], components: [{ "/": "/join/*" }] },
+    {
+      appIDs: ["A1B2C3D4E5.com.trailmuster.app"],
+      components: [{ "/": "/app/*" }, { "/": "/join/*" }, { "/": "/g/*" }],
+    },
   ]);
 });
 

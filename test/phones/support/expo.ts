@@ -15,6 +15,8 @@ export const RELEASE_SETTINGS = {
   EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY: "android-maps-key",
 };
 
+export const WEB_SETTINGS = { EXPO_PUBLIC_GOOGLE_MAPS_WEB_KEY: "web-maps-key" };
+
 // Metro caches inlined settings under TMPDIR, and the example ones must not reach a real build.
 const CACHE_DIRECTORY = join(tmpdir(), "trailmuster-phone-checks");
 

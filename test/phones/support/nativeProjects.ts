@@ -23,12 +23,15 @@ async function readNativeProjects(projectDirectory: string) {
       entitlements: await readPlist(join(iosDirectory, `${basename(iosDirectory)}.entitlements`)),
       privacyManifest: await readPlist(join(iosDirectory, "PrivacyInfo.xcprivacy")),
       xcodeProject: await readFile(`${iosDirectory}.xcodeproj/project.pbxproj`, "utf8"),
+      appDelegate: await readFile(join(iosDirectory, "AppDelegate.swift"), "utf8"),
       podfile: await readText("ios/Podfile"),
     },
     android: {
       manifest: androidManifest.manifest,
       application: AndroidConfig.Manifest.getMainApplicationOrThrow(androidManifest),
       activity: AndroidConfig.Manifest.getMainActivityOrThrow(androidManifest),
+      gradleProperties: await readText("android/gradle.properties"),
+      debugManifest: await readText("android/app/src/debug/AndroidManifest.xml"),
       buildScript: await readText("android/app/build.gradle"),
     },
   };

@@ -5,9 +5,20 @@ type NativeSocketConstructor = new (
   url: string,
   protocols: undefined,
   options: { headers: Record<string, string> },
-) => Socket;
+) => WebSocket;
 
 export function openSocket(url: string, token: string): Socket {
   const NativeSocket: NativeSocketConstructor = WebSocket;
-  return new NativeSocket(url, undefined, { headers: { authorization: `Bearer ${token}` } });
+  const socket = new NativeSocket(url, undefined, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  return {
+    addEventListener: socket.addEventListener.bind(socket),
+    send: text => socket.send(text),
+    close() {
+      // Android ignores `close` while the socket connects, and then opens it.
+      socket.addEventListener("open", () => socket.close());
+      socket.close();
+    },
+  };
 }

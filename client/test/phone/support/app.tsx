@@ -11,12 +11,15 @@ import {
   waitFor,
 } from "@testing-library/react-native";
 import { Provider } from "jotai";
+import { AppState } from "react-native";
 // Loaded here, so that compiling it does not count toward the first test's timeouts.
 import "@/navigation/deferredScreens";
 import { clearInitialURL } from "@/services/device/initialUrl";
 import { tokenStore } from "@/services/device/token";
 import { writeSession } from "@/sync/storage/sessionStorage";
 import { App } from "../../../App";
+import { resetCalendar } from "./fakeCalendar";
+import { keychain } from "./fakeKeychain";
 import { deliverLink } from "./fakeLinking";
 import { setSignal } from "./fakeNetworking";
 import { resetDevice } from "./fakeNotifications";
@@ -44,6 +47,8 @@ beforeEach(async () => {
   jest.clearAllMocks();
   clearInitialURL();
   resetDevice();
+  resetCalendar();
+  keychain.lockState = "unlocked";
   setSignal(true);
 });
 
@@ -58,9 +63,13 @@ export async function launchApp(path?: string) {
   await renderAsync(<App services={services} />, { wrapper: Provider });
 }
 
-export async function launchAppAs(user: TestUser, path?: string) {
+export async function storeSession(user: TestUser) {
   const session = { token: user.token, profile: await user.request("GET", "/me") };
   await writeSession({ storage: AsyncStorage, tokenStore }, session);
+}
+
+export async function launchAppAs(user: TestUser, path?: string) {
+  await storeSession(user);
   await launchApp(path);
 }
 
@@ -68,6 +77,19 @@ export async function restartApp() {
   await screen.unmountAsync();
   clearInitialURL();
   await launchApp();
+}
+
+/** Keeps only what the app writes at once: a suspended process runs no timer and no cleanup. */
+export async function killAppInBackground() {
+  for (const [type, listener] of AppState.addEventListener.mock.calls) {
+    if (type === "change") listener("background");
+  }
+  await new Promise(setImmediate);
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await screen.unmountAsync();
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(entries);
+  clearInitialURL();
 }
 
 export function openLink(url: string) {

@@ -56,7 +56,12 @@ Object.assign(NativeModules.WebSocketModule, {
     if (!hasSignal) socket.terminate();
   },
   send: (text, id) => sockets.get(id).send(text),
-  close: (code, reason, id) => sockets.get(id).close(code, reason),
+  close(code, reason, id) {
+    const socket = sockets.get(id);
+    // WebSocketModule.kt registers a socket when it opens, and ignores an unknown id.
+    if (Platform.OS === "android" && socket.readyState === NodeSocket.CONNECTING) return;
+    socket.close(code, reason);
+  },
 });
 
 globalThis.XMLHttpRequest = require("react-native/Libraries/Network/XMLHttpRequest").default;

@@ -43,6 +43,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 // The tests have no Maps key, so mounting a map fails here as it does on Android.
 jest.mock("react-native-maps", () => ({}));
 
+jest.mock("expo-calendar/legacy", () => require("./fakeCalendar").calendarModule);
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -53,13 +54,6 @@ jest.mock("expo-image-manipulator", () => ({
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock("expo-linking", () => require("./fakeLinking").linkingModule);
 jest.mock("expo-notifications", () => require("./fakeNotifications").notificationsModule);
-jest.mock("expo-secure-store", () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async key => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => keychain.set(key, value),
-    deleteItemAsync: async key => keychain.delete(key),
-  };
-});
+jest.mock("expo-secure-store", () => require("./fakeKeychain").secureStoreModule);
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));

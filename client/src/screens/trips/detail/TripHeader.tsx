@@ -14,7 +14,7 @@ import { useNow } from "@/hooks/useNow";
 import { useProfile } from "@/hooks/useSession";
 import type { TripView } from "@/sync/views";
 import { formatTripSubtitle } from "../tripDates";
-import { useShareCalendar } from "./useShareCalendar";
+import { useAddToCalendar } from "./useAddToCalendar";
 
 interface TripHeaderProps extends Pick<TripView, "trip" | "members"> {
   onExit(trip: Trip): void;
@@ -28,7 +28,7 @@ export const TripHeader = memo(function TripHeader({
   const navigation = useNavigation();
   const nowMs = useNow();
   const isOrganizer = useProfile().id === trip.organizerId;
-  const shareCalendar = useShareCalendar(trip);
+  const addToCalendar = useAddToCalendar(trip);
   const params = { tripId: trip.id };
   return (
     <ScreenHeader
@@ -54,7 +54,7 @@ export const TripHeader = memo(function TripHeader({
             icon: sheetIcon,
             onPress: () => navigation.navigate("TripSheet", params),
           },
-          { label: "Add to calendar", icon: calendarIcon, onPress: shareCalendar },
+          { label: "Add to calendar", icon: calendarIcon, onPress: addToCalendar },
           !isOrganizer && {
             label: "Leave Trip",
             icon: leaveIcon,

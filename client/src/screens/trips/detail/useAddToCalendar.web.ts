@@ -7,8 +7,8 @@ import { useSyncStatus } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
 import { fetchTripCalendar } from "@/services/api/calendar";
 
-/** Returns a function that fetches the trip's `.ics` file and opens the share sheet with it. */
-export function useShareCalendar(trip: Trip): () => void {
+/** Returns a function that downloads the trip's `.ics` file. */
+export function useAddToCalendar(trip: Trip): () => void {
   const api = useApi();
   const { isOnline } = useSyncStatus();
   const showToast = useToast();

@@ -1,0 +1,22 @@
+import { buildCalendarEvent } from "@trailmuster/contract/calendarEvent";
+import type { Trip } from "@trailmuster/contract/trips";
+import { useToast } from "@/hooks/useToast";
+import { openEventDialog } from "@/services/device/calendar";
+
+const RESULT_MESSAGES = {
+  saved: "Added to your calendar",
+  denied: "To add the trip, allow calendar access for Trailmuster in your phone's Settings.",
+};
+
+/** Returns a function that opens the system's add-event dialog with the trip filled in. */
+export function useAddToCalendar(trip: Trip): () => void {
+  const showToast = useToast();
+  return async () => {
+    try {
+      const result = await openEventDialog(buildCalendarEvent(trip));
+      if (result !== "closed") showToast({ message: RESULT_MESSAGES[result] });
+    } catch {
+      showToast({ message: "Couldn't open a calendar app. Check that one is installed." });
+    }
+  };
+}
