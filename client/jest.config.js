@@ -1,3 +1,6 @@
+// In UTC, no test could tell a local date from a UTC date.
+process.env.TZ ??= "America/Los_Angeles";
+
 const UNTRANSPILED_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import metroConfig from "../../dev/metro.config.cjs";
 import { buildExpoEnvironment } from "../../dev/server/expo";
 
 const LAN_ADDRESS = "192.0.2.7";
@@ -16,4 +17,9 @@ test("the bundle gets the API's address, because a development build has no mani
     EXPO_PUBLIC_DEV_HOST: LAN_ADDRESS,
     EXPO_PUBLIC_DEV_API_PORT: "3000",
   });
+});
+
+test.each(["ios", "android"])("an %s development build is served the dev entry point", platform => {
+  const requestUrl = `/.expo/.virtual-metro-entry.bundle?platform=${platform}`;
+  expect(metroConfig.server.rewriteRequestUrl(requestUrl)).toMatch(/^\/dev\/client\/index\b/);
 });

@@ -5,7 +5,7 @@ import plist from "@expo/plist";
 import { AndroidConfig, IOSConfig } from "expo/config-plugins";
 import { CLIENT_DIRECTORY, ROOT_DIRECTORY, runExpoCommand } from "./expo";
 
-const PREBUILD_INPUTS = ["app.config.ts", "package.json", "assets", "plugins"];
+const PREBUILD_INPUTS = ["app.config.ts", "package.json", "release.json", "assets", "plugins"];
 
 async function readPlist(path: string) {
   return plist.parse(await readFile(path, "utf8"));

@@ -66,7 +66,8 @@ describe("the share sheet", () => {
 describe("the file picker", () => {
   beforeEach(async () => {
     const { maya, tripPath } = await createCrew();
-    await launchAppAs(maya, `/app${tripPath}/gear/import`);
+    await launchAppAs(maya, `/app${tripPath}/gear`);
+    await pressButton("Import a file or text");
   });
 
   test("opens again after it is cancelled", async () => {
