@@ -2,7 +2,12 @@ import { build } from "esbuild";
 import packageJson from "./package.json" with { type: "json" };
 
 await build({
-  entryPoints: ["src/main.ts", "src/runAlerts.ts", "src/checkPermitSource.ts"],
+  entryPoints: [
+    "src/main.ts",
+    "src/runAlerts.ts",
+    "src/checkPermitSource.ts",
+    { in: "src/gearLists/worker.ts", out: "gearListWorker" },
+  ],
   outdir: "dist",
   bundle: true,
   platform: "node",

@@ -39,6 +39,23 @@ export function parseNumber(text: string, decimalMark?: DecimalMark): number | u
   return separator ? Number(text.replaceAll(separator, "").replace(",", ".")) : undefined;
 }
 
+/** Converts full-width digits to ASCII, and "1½" to "1 1/2". */
+export function normalizeDigits(text: string): string {
+  return text
+    .replace(/(?<=\d)(?=[¼-¾⅐-⅞])/g, " ")
+    .normalize("NFKC")
+    .replaceAll("⁄", "/");
+}
+
+// Other denominators are more likely two alternatives, as in "110/230 g".
+const FRACTION = /^(?:(\d+)[\s-])?(\d+)\/([2348]|16)$/;
+
+function parseFraction(text: string): number | undefined {
+  const [, whole = "0", numerator, denominator] = FRACTION.exec(text) ?? [];
+  const fraction = Number(numerator) / Number(denominator);
+  return fraction < 1 ? Number(whole) + fraction : undefined;
+}
+
 function convertToGrams(
   numberText: string,
   unit: WeightUnit | undefined,
@@ -48,16 +65,17 @@ function convertToGrams(
   if (unit === "g" && !decimalMark && AMBIGUOUS_NUMBER.test(numberText)) {
     return Number(numberText.replace(/[.,]/, ""));
   }
-  const amount = parseNumber(numberText, decimalMark);
+  const amount = parseNumber(numberText, decimalMark) ?? parseFraction(numberText);
   return amount === undefined || !unit ? undefined : amount * GRAMS_PER_UNIT[unit];
 }
 
 const MAX_WEIGHT_TEXT_LENGTH = 60;
-// A number, then the name of its unit if there is one.
-const WEIGHT_PART = /([\d.,](?:[\d.,'’]|\s\d)*(?:e[+-]?\d+)?)\s*([a-z]+\.?)?\s*/gi;
+// A number, then the name of its unit if there is one. A comma after a unit separates two parts.
+const WEIGHT_PART =
+  /([\d.,](?:[\d.,'’]|[\s/-]\d)*(?:e[+-]?\d+)?)\s*(?:([a-z]+\.?)\s*(?:,(?=\s*\d))?)?\s*/gi;
 
 /**
- * Converts text such as "1.5 kg", "1,5 kg" or "2 lb 3 oz" to grams. `defaultUnit` applies to a
+ * Converts text such as "1,5 kg", "1 1/2 lb" or "2 lb 3 oz" to grams. `defaultUnit` applies to a
  * number that stands alone. Returns undefined if `text` is not a weight or has no known unit.
  */
 export function parseWeight(
@@ -65,11 +83,11 @@ export function parseWeight(
   defaultUnit?: WeightUnit,
   decimalMark?: DecimalMark,
 ): number | undefined {
-  if (text.length > MAX_WEIGHT_TEXT_LENGTH || text.replace(WEIGHT_PART, "").trim() !== "") {
-    return undefined;
-  }
+  if (text.length > MAX_WEIGHT_TEXT_LENGTH) return undefined;
+  const normalizedText = normalizeDigits(text);
+  if (normalizedText.replace(WEIGHT_PART, "").trim() !== "") return undefined;
   let totalGrams: number | undefined;
-  for (const [, numberText = "", unitName] of text.matchAll(WEIGHT_PART)) {
+  for (const [, numberText = "", unitName] of normalizedText.matchAll(WEIGHT_PART)) {
     if (!unitName && totalGrams !== undefined) return undefined;
     const unit = unitName ? parseWeightUnit(unitName) : defaultUnit;
     const grams = convertToGrams(numberText, unit, decimalMark);

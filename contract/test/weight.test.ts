@@ -20,6 +20,13 @@ describe("parseWeight", () => {
     ["2 lb 3 oz", 992.233],
     ["2lbs. 3oz.", 992.233],
     ["1 kg 250 g", 1250],
+    ["2lb,3oz", 992.233],
+    ["2 lbs., 3 oz", 992.233],
+    ["1/2 lb", 226.796],
+    ["1 1/2 lb", 680.389],
+    ["1-1/2 lb", 680.389],
+    ["1½ lb", 680.389],
+    ["2 lb 3 1/2 oz", 1006.408],
   ])("reads %j as %d g", (text, expectedGrams) => {
     expect(parseWeight(text)).toBeCloseTo(expectedGrams);
   });
@@ -47,7 +54,9 @@ describe("parseWeight", () => {
     "5 stone",
     "1.2.3 kg",
     "2 lb 3",
-    "1/2 lb",
+    "110/230 g",
+    "11/2 lb",
+    "2-3 lb",
     "2 3 kg",
     "5-6 kg",
   ])("rejects %j", text => {

@@ -1,84 +1,115 @@
-// Reads Markdown and plain lines.
-import { parseItemText, stripMarkdown } from "./itemText";
-import { createRowLimitError, type ListRow, MAX_ROW_COUNT, quoteExcerpt } from "./rows";
+// Reads the bullets and plain lines of a document.
+import { parseItemText } from "./itemText";
+import type { TextLine } from "./markdown";
+import { type ItemRow, type ListRow, quoteExcerpt } from "./rows";
 
-const BULLET =
-  /^(?:(?:[-*+–]|\d{1,4}[.)])(?: |$)|-(?=\p{L})|[•◦▪●○·☐☑☒□✓✔✅]\uFE0F? ?|\[[ xX]?\](?: |$))+/u;
-const MARKDOWN_HEADING = /^#{1,6}(?: |(?=\p{L}))(.*)/u;
-/** "Kitchen:" and "**Kitchen**", of at most four words. */
-const INFORMAL_HEADING = /^(?:(?:\S+ ){0,3}\S+:|\*\*[^*]+\*\*)$/;
-/** A horizontal rule, a code fence, or the underline of a heading. */
-const RULE = /^(?:[-*_=] ?){3,}$|^```/;
-const HEADING_UNDERLINE = /^(={3,}|-{3,})$/;
+/** At least three words and a full stop, or the full stop of a script that has no spaces. */
+const SENTENCE = /^\S+ \S+ .*(?<!\b(?:etc|oz|lbs?|pcs|\.))[.!]$|[。！]$/;
+const INSTRUCTIONS_HEADING = /^how to\b|\b(steps|instructions|directions|itinerary)$/i;
+const MAX_ITEM_WORD_COUNT = 8;
 
-type Line = { line: number; text: string; kind: "heading" | "bullet" | "plain" };
-
-function collapseSpaces(text: string): string {
-  return text.replace(/\s+/g, " ").trim();
-}
-
-export function hasBullet(text: string): boolean {
-  return BULLET.test(collapseSpaces(text));
-}
-
-/** Returns undefined if `text` is not a heading. */
-export function parseHeading(text: string): string | undefined {
-  const title = INFORMAL_HEADING.test(text) ? text : undefined;
-  const heading = MARKDOWN_HEADING.exec(text)?.[1] ?? title;
-  return (
-    heading &&
-    stripMarkdown(heading)
-      .replace(/(:| #{1,6})$/, "")
-      .trim()
-  );
-}
-
-function countFrontMatterLines(texts: string[]): number {
-  const startIndex = texts.findIndex(Boolean);
-  const isFrontMatter = texts[startIndex] === "---" && /^[\w-]+:/.test(texts[startIndex + 1] ?? "");
-  return isFrontMatter ? texts.indexOf("---", startIndex + 1) + 1 : 0;
-}
-
-function classifyLines(rawLines: string[]): Line[] {
-  const texts = rawLines.map(collapseSpaces);
-  const frontMatterLength = countFrontMatterLines(texts);
-  return texts.flatMap((text, index): Line[] => {
-    const line = index + 1;
-    if (text === "" || index < frontMatterLength || RULE.test(text)) return [];
-    if (BULLET.test(text)) return [{ line, kind: "bullet", text: text.replace(BULLET, "") }];
-    const isUnderlined = HEADING_UNDERLINE.test(texts[index + 1] ?? "");
-    const heading = parseHeading(text) ?? (isUnderlined ? stripMarkdown(text) : undefined);
-    return [
-      heading === undefined
-        ? { line, kind: "plain", text }
-        : { line, kind: "heading", text: heading },
-    ];
-  });
+interface DocumentTraits {
+  plainRole: "item" | "prose" | "title";
+  hasTableItems: boolean;
+  /** True if some items are in a table or under unnumbered bullets. */
+  hasUnnumberedItems: boolean;
 }
 
 /** What the plain lines of a list are depends on the other lines. */
-function decidePlainRole(lines: Line[]): "item" | "prose" | "title" {
-  const countLines = (kind: Line["kind"]): number =>
+function decidePlainRole(lines: TextLine[]): DocumentTraits["plainRole"] {
+  const countLines = (kind: TextLine["kind"]): number =>
     lines.filter(line => line.kind === kind).length;
   const bulletCount = countLines("bullet");
   if (bulletCount > 0 && countLines("heading") > 0) return "prose";
   return bulletCount >= countLines("plain") ? "title" : "item";
 }
 
-export function readChecklist(rawLines: string[]): ListRow[] {
-  const lines = classifyLines(rawLines);
-  if (lines.length > MAX_ROW_COUNT) throw createRowLimitError();
-  const plainRole = decidePlainRole(lines);
+/** Returns the bullets that name a category for those nested in them, such as "- Shelter:". */
+function findGroupBullets(bullets: TextLine[]): Set<TextLine> {
+  const parents = bullets.filter(
+    ({ depth }, index) => depth > 0 && (bullets[index + 1]?.depth ?? 0) > depth,
+  );
+  const isOutermost = ({ depth }: TextLine): boolean => depth === 1;
+  const outermostCount = bullets.filter(isOutermost).length;
+  const isOutline = outermostCount > 1 && parents.filter(isOutermost).length === outermostCount;
+  return new Set(
+    parents.filter(parent => {
+      const isSetApart = parent.text === parent.boldPrefix || (isOutline && isOutermost(parent));
+      return parent.text.endsWith(":") || (isSetApart && !parent.hasCheckbox);
+    }),
+  );
+}
 
-  const rows: ListRow[] = [];
-  let category = "";
-  for (const [index, { line, kind, text }] of lines.entries()) {
+function findSkipReason(
+  line: TextLine,
+  heading: string,
+  traits: DocumentTraits,
+): string | undefined {
+  const { kind, text, struckPrefix, hasCheckbox } = line;
+  // Checklist apps strike out what is done, so a struck-out task may still be needed.
+  if (struckPrefix && (text || !hasCheckbox)) return `${quoteExcerpt(struckPrefix)} is struck out.`;
+  if (hasCheckbox || (kind === "plain" && traits.plainRole === "item")) return undefined;
+  if (kind !== "bullet") return `${quoteExcerpt(line.source)} isn't a list item.`;
+
+  const isSentence = SENTENCE.test(text);
+  const isStep =
+    INSTRUCTIONS_HEADING.test(heading) ||
+    (isSentence && !line.boldPrefix && traits.hasUnnumberedItems);
+  if (line.isNumbered && isStep) return `${quoteExcerpt(text)} is a step, not an item.`;
+  const isRemark =
+    traits.hasTableItems && (isSentence || text.split(" ").length > MAX_ITEM_WORD_COUNT);
+  return isRemark ? `${quoteExcerpt(text)} is a remark beside the table.` : undefined;
+}
+
+function readItemLine(line: TextLine, category: string): ItemRow {
+  const fields = parseItemText(line.struckPrefix ? { text: line.struckPrefix } : line);
+  if (line.struckPrefix) fields.warnings.push("This is struck out. Untick it if it stays at home.");
+  return { line: line.line, category, ...fields };
+}
+
+/** Removes the lines that name a category, and pairs each other line with its category. */
+function categorizeLines(
+  lines: TextLine[],
+  { plainRole }: DocumentTraits,
+): [line: TextLine, category: string][] {
+  const groupBullets = findGroupBullets(lines.filter(line => line.kind === "bullet"));
+  const entries: [TextLine, string][] = [];
+  let heading = "";
+  let openGroups: TextLine[] = [];
+  for (const [index, line] of lines.entries()) {
+    openGroups = openGroups.filter(
+      group => line.kind === "continuation" || group.depth < line.depth,
+    );
     const isTitle =
-      kind === "plain" && plainRole === "title" && lines[index + 1]?.kind === "bullet";
-    if (kind === "heading" || isTitle) category = text;
-    else if (kind === "bullet" || plainRole === "item")
-      rows.push({ line, category, ...parseItemText(text) });
-    else rows.push({ line, reason: `${quoteExcerpt(text)} isn't a list item.` });
+      line.kind === "plain" && plainRole === "title" && lines[index + 1]?.kind === "bullet";
+    if (line.kind === "heading" || isTitle) heading = line.text;
+    else if (groupBullets.has(line) && !line.struckPrefix) openGroups.push(line);
+    else entries.push([line, openGroups.at(-1)?.text.replace(/:$/, "") ?? heading]);
+  }
+  return entries;
+}
+
+export function readChecklist(lines: TextLine[], hasTableItems: boolean): ListRow[] {
+  const traits: DocumentTraits = {
+    plainRole: hasTableItems ? "prose" : decidePlainRole(lines),
+    hasTableItems,
+    hasUnnumberedItems:
+      hasTableItems || lines.some(line => line.kind === "bullet" && !line.isNumbered),
+  };
+  const rows: ListRow[] = [];
+  for (const [line, category] of categorizeLines(lines, traits)) {
+    const lastRow = rows.at(-1);
+    if (
+      line.kind === "continuation" &&
+      lastRow &&
+      "name" in lastRow &&
+      lastRow.category === category
+    ) {
+      lastRow.note = `${lastRow.note} ${line.text}`.trim();
+    } else {
+      const reason = findSkipReason(line, category, traits);
+      rows.push(reason ? { line: line.line, reason } : readItemLine(line, category));
+    }
   }
   return rows;
 }

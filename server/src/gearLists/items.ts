@@ -1,9 +1,9 @@
 import {
   DEFAULT_GEAR_CATEGORY,
-  type GearFields,
   MAX_WEIGHT_GRAMS,
   normalizeWeight,
 } from "@trailmuster/contract/gear";
+import type { GearListItem } from "@trailmuster/contract/gearLists";
 import { COUNT_LIMITS, TEXT_LIMITS } from "@trailmuster/contract/limits";
 import {
   AMBIGUOUS_NUMBER,
@@ -12,11 +12,11 @@ import {
   parseWeight,
   type WeightUnit,
 } from "@trailmuster/contract/weight";
-import { type ItemRow, quoteExcerpt, truncateText } from "./rows";
+import { parseQuantity } from "./quantities";
+import { EMPTY_VALUE, type ItemRow, quoteExcerpt, truncateText } from "./rows";
 import { findNumbers } from "./weightCells";
 
-/** What spreadsheets hold in place of a missing value. */
-const EMPTY_VALUE = /^([-–—?]|n\/?a)?$/i;
+const MAX_BRINGER_LENGTH = 100;
 
 interface FieldResult<Value> {
   value: Value;
@@ -33,19 +33,14 @@ function readText(label: string, text: string, maxLength: number): FieldResult<s
     : { value, alteration: `The ${label} was shortened.`, original: text };
 }
 
-/** Returns undefined if the quantity is not a number. */
-export function parsePieceCount({ quantity, decimalMark }: ItemRow): number | undefined {
-  if (EMPTY_VALUE.test(quantity)) return 1;
-  return parseNumber(quantity.replace(/^[x×] ?| ?[x×]$/i, ""), decimalMark);
-}
-
 function readQuantity(row: ItemRow): FieldResult<number> {
-  const count = parsePieceCount(row);
-  if (count && Number.isInteger(count) && count <= COUNT_LIMITS.gearQuantity)
-    return { value: count };
+  const { count, isExact } = parseQuantity(row);
+  const isValid = count && Number.isInteger(count) && count <= COUNT_LIMITS.gearQuantity;
+  if (isValid && isExact) return { value: count };
+  const value = isValid ? count : 1;
   return {
-    value: 1,
-    alteration: `Quantity ${quoteExcerpt(row.quantity)} became 1, and is kept in the note.`,
+    value,
+    alteration: `Quantity ${quoteExcerpt(row.quantity)} became ${value}, and is kept in the note.`,
     original: `Quantity: ${row.quantity}`,
   };
 }
@@ -65,8 +60,10 @@ function readWeight(
   if (!unit && parseNumber(weight.text) !== undefined) return { value: null };
 
   const excerpt = quoteExcerpt(weight.text);
+  const listedCount = parseQuantity(row).count ?? 1;
+  const weighedCount = weight.isTotal ? (row.totalPieceCount ?? listedCount) : 1;
   // Keeps the row's total weight when `quantity` differs from the listed one.
-  const scale = (weight.isTotal ? 1 : (parsePieceCount(row) ?? 1)) / quantity;
+  const scale = listedCount / weighedCount / quantity;
   const grams = (parseWeight(weight.text, unit, decimalMark) ?? Number.NaN) * scale;
   if (Number.isNaN(grams) || grams > MAX_WEIGHT_GRAMS) {
     const cause = Number.isNaN(grams) ? "couldn't be read" : "comes to over 1,000 kg";
@@ -86,7 +83,7 @@ function readWeight(
 export function buildItem(
   row: ItemRow,
   defaultUnit: WeightUnit | undefined,
-): { item: GearFields; alterations: string[] } {
+): { item: GearListItem; alterations: string[] } {
   const name = readText("name", row.name, TEXT_LIMITS.gearName);
   const category = readText("category", row.category, TEXT_LIMITS.gearCategory);
   const quantity = readQuantity(row);
@@ -102,7 +99,9 @@ export function buildItem(
       weightGrams: weight.value,
       note: note.value,
       everyoneBrings: row.everyoneBrings ?? false,
+      broughtBy: row.broughtBy ? truncateText(row.broughtBy, MAX_BRINGER_LENGTH) : null,
+      line: row.line,
     },
-    alterations: [row.warning, ...fieldAlterations].filter(text => text !== undefined),
+    alterations: [...row.warnings, ...fieldAlterations].filter(text => text !== undefined),
   };
 }

@@ -1,5 +1,8 @@
 import { FORMULA_CELL } from "@trailmuster/contract/gearLists";
+import { parseNumber, parseWeight } from "@trailmuster/contract/weight";
 import Papa from "papaparse";
+import type { StyledText } from "./inlineMarkdown";
+import { quoteExcerpt, type SkippedRow } from "./rows";
 
 export const DELIMITERS = ["\t", ";", ",", "|"] as const;
 export type Delimiter = (typeof DELIMITERS)[number];
@@ -8,6 +11,35 @@ export interface TableRecord {
   /** The 1-based line on which the record starts. */
   line: number;
   cells: string[];
+  /** The same cells with their emphasis, if the source is Markdown. */
+  styledCells?: StyledText[];
+}
+
+export interface Table {
+  /** The category of the rows that have none. */
+  title: string;
+  header?: string[];
+  records: TableRecord[];
+  /** True if nothing shows whether the first record is a header. */
+  mayStartWithHeader?: boolean;
+}
+
+export function hasSeveralValues({ cells }: TableRecord): boolean {
+  return cells.findIndex(Boolean) !== cells.findLastIndex(Boolean);
+}
+
+export function isNumber(cell: string): boolean {
+  return parseNumber(cell) !== undefined;
+}
+
+/** True for a number with or without a unit of weight. */
+export function isAmount(cell: string): boolean {
+  return parseWeight(cell, "g") !== undefined;
+}
+
+/** `predicate` completes a sentence whose subject is the record's text. */
+export function skipRecord({ line, cells }: TableRecord, predicate: string): SkippedRow {
+  return { line, reason: `${quoteExcerpt(cells.filter(Boolean).join(", "))} ${predicate}` };
 }
 
 /**

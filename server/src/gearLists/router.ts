@@ -5,9 +5,9 @@ import { BYTE_LIMITS } from "@trailmuster/contract/limits";
 import { errorCodes } from "fastify";
 import { consumeLimit, type RateLimit } from "../core/rateLimit";
 import type { Router } from "../core/router";
-import { previewGearList } from "./service";
+import { PreviewBudget } from "./previewBudget";
+import { PreviewPool } from "./previewPool";
 
-// Parsing is synchronous, and the worst 1 MiB file blocks the event loop for about half a second.
 const PREVIEWS_PER_USER: RateLimit = {
   name: "gear_list_previews_per_user",
   maxCount: 60,
@@ -16,6 +16,10 @@ const PREVIEWS_PER_USER: RateLimit = {
 };
 
 export const gearListsRouter: Router = async (app, { context }) => {
+  const budget = new PreviewBudget();
+  const pool = new PreviewPool();
+  app.addHook("onClose", () => pool.close());
+
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
   app.setErrorHandler(error => {
@@ -27,8 +31,14 @@ export const gearListsRouter: Router = async (app, { context }) => {
     "/gear-lists/preview",
     { bodyLimit: BYTE_LIMITS.gearListFile, schema: { querystring: gearListQuerySchema } },
     async ({ caller, body, query }) => {
-      await consumeLimit(context, PREVIEWS_PER_USER, caller.userId);
-      return previewGearList(Buffer.isBuffer(body) ? body : Buffer.of(), query.unit);
+      const bytes = Buffer.isBuffer(body) ? body : Buffer.of();
+      const releaseBudget = budget.reserveFor(caller.userId, bytes);
+      try {
+        await consumeLimit(context, PREVIEWS_PER_USER, caller.userId);
+        return await pool.previewFile(bytes, query);
+      } finally {
+        releaseBudget();
+      }
     },
   );
 };

@@ -20,31 +20,39 @@ export interface ItemRow {
   weight?: WeightCell;
   note: string;
   everyoneBrings?: boolean;
-  /** Why the values may have been misread. */
-  warning?: string;
+  broughtBy?: string;
+  /** The pieces that a total weight covers, if the row is one person's part of them. */
+  totalPieceCount?: number;
+  /** Each guess that was made, and each number that was not read. */
+  warnings: string[];
   /** The decimal mark that the list's numbers use, if they show one. */
   decimalMark?: DecimalMark;
 }
 
-interface SkippedRow {
+export interface SkippedRow {
   line: number;
   reason: string;
 }
 
 export type ListRow = ItemRow | SkippedRow;
 
-export interface ParsedList {
-  rows: ListRow[];
-  ignoredColumns?: string[];
-}
+/** What spreadsheets hold in place of a missing value. */
+export const EMPTY_VALUE = /^([-–—?]|n\/?a)?$/i;
 
 /** Bounds the work of a reader. Titles, headings and skipped rows come on top of the items. */
 export const MAX_ROW_COUNT = 2 * COUNT_LIMITS.gearListRows;
+
+/** Applies to the sum over all tables of a list. */
+export const MAX_COLUMN_COUNT = 500;
+
+/** Bounds the work of the patterns and parsers that are not linear in the length of a line. */
+export const MAX_LINE_LENGTH = 10_000;
 
 const EXCERPT_LENGTH = 40;
 
 /** Shortens `text` to `maxLength` code points, the last of which is then an ellipsis. */
 export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
   const codePoints = Array.from(text);
   if (codePoints.length <= maxLength) return text;
   const start = codePoints.slice(0, maxLength - 1).join("");
@@ -55,6 +63,23 @@ export function quoteExcerpt(text: string): string {
   return `“${truncateText(text, EXCERPT_LENGTH)}”`;
 }
 
+export function isTrueForMost<Value>(
+  values: readonly Value[],
+  predicate: (value: Value) => boolean,
+): boolean {
+  return values.filter(predicate).length > values.length / 2;
+}
+
+export function createColumnLimitError(): ApiError {
+  return createLimitError("This list has too many columns. Remove those you don't need.");
+}
+
 export function createRowLimitError(): ApiError {
   return createLimitError("This list has more than 1,000 rows. Split it and import each part.");
+}
+
+/** Throws 413 past `MAX_ROW_COUNT`. One record of a table can give a row for each column. */
+export function appendRows(rows: ListRow[], newRows: ListRow[]): void {
+  rows.push(...newRows);
+  if (rows.length > MAX_ROW_COUNT) throw createRowLimitError();
 }

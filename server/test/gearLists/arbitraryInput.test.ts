@@ -1,12 +1,16 @@
 import { ApiError } from "@trailmuster/contract/errors";
-import { gearListPreviewSchema } from "@trailmuster/contract/gearLists";
+import {
+  COLUMN_FIELDS,
+  type GearListOptions,
+  gearListPreviewSchema,
+} from "@trailmuster/contract/gearLists";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { previewGearList } from "../../src/gearLists/service";
 
-function expectPreviewOrRefusal(content: string | Uint8Array) {
+function expectPreviewOrRefusal(content: string | Uint8Array, options?: GearListOptions) {
   try {
-    const preview = previewGearList(Buffer.from(content));
+    const preview = previewGearList(Buffer.from(content), options);
     expect(gearListPreviewSchema.parse(preview)).toEqual(preview);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
@@ -21,6 +25,9 @@ test("any bytes give a valid preview or a refusal", () => {
       "Item,Qty,Weight,Unit,Note\n",
       "\n- ",
       "**",
+      "~~",
+      "&#0;",
+      "\n|Item|Ada|Bo|\n|-|-|-|\n",
       "1,250",
       "1e999",
       "kg",
@@ -33,15 +40,30 @@ test("any bytes give a valid preview or a refusal", () => {
     .array(token, { maxLength: 60, size: "max" })
     .map(tokens => tokens.join(""));
   const content = fc.oneof(fc.uint8Array(), { arbitrary: listLikeText, weight: 5 });
-  fc.assert(fc.property(content, expectPreviewOrRefusal), { seed: 1, numRuns: 500 });
+  const columns = fc.array(fc.constantFrom(null, ...COLUMN_FIELDS));
+  const options = fc.record({ columns, hasHeader: fc.boolean() }, { requiredKeys: [] });
+  fc.assert(fc.property(content, options, expectPreviewOrRefusal), { seed: 1, numRuns: 1000 });
 });
 
 // Quadratic work on any of these would exceed the test's timeout.
-test.each(['"', '"a" ', '"",', '""\n', ",", " ", "[", "[a](", "*a ", "- ", "1,", "(1", "#"])(
-  "1 MB of %j gives a preview or a refusal",
-  fragment => {
-    const line = `${fragment.repeat(Math.floor(9990 / fragment.length))}x\n`;
-    expectPreviewOrRefusal(line.repeat(100));
-    expectPreviewOrRefusal(`Item,Weight\n${line.repeat(100)}`);
-  },
-);
+test.each([
+  '"',
+  '"a" ',
+  '"",',
+  '""\n',
+  ",",
+  " ",
+  "[",
+  "[a](",
+  "*a ",
+  "- ",
+  "1,",
+  "(1",
+  "#",
+  "<!--",
+  "1 g ",
+])("1 MB of %j gives a preview or a refusal", fragment => {
+  const line = `${fragment.repeat(Math.floor(9990 / fragment.length))}x\n`;
+  expectPreviewOrRefusal(line.repeat(100));
+  expectPreviewOrRefusal(`Item,Weight\n${line.repeat(100)}`);
+});

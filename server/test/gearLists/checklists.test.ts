@@ -15,14 +15,57 @@ describe("an item's text", () => {
     ["- Tarp 8 x 10", "Tarp 8 x 10", 1, ""],
     ["- Tent (2 person)", "Tent (2 person)", 1, ""],
     ["- [Stove](https://example.com/a_(b)) x2", "Stove", 2, ""],
-    ["- ~~Pillow~~", "Pillow", 1, ""],
+    ["- [ ] ~~Pillow~~", "Pillow", 1, ""],
     ["* **Mugs (2)**---any *light* kind", "Mugs", 2, "any light kind"],
     ["* **Mugs** x2", "Mugs", 2, ""],
-    ["* **Liners (2-4 pairs)**", "Liners", 1, "Quantity: 2-4 pairs"],
+    ["* **Liners (2-4 pairs)**", "Liners", 2, "Quantity: 2-4 pairs"],
+    ["- Mug x3 (titanium)", "Mug (titanium)", 3, ""],
+    ["- 2 person tent", "2 person tent", 1, ""],
+    ["- 2 x 1L bottles", "1L bottles", 2, "Quantity: 2 x"],
+    ["- Pegs ~~x4~~ x6", "Pegs", 6, ""],
+    ["- <b>Pot &amp; lid</b><br>`steel`", "Pot & lid", 1, "steel"],
+    ["- Tent\n  the green one", "Tent", 1, "the green one"],
     ["Pot, 1,5 L", "Pot, 1,5 L", 1, ""],
   ])("%j", (line, name, quantity, note) => {
     expect(previewLines(line, line).items[0]).toMatchObject({ name, quantity, note });
   });
+});
+
+describe("a weight in an item's text", () => {
+  test.each([
+    ["- Stakes x8 (10 g)", 8, 10],
+    ["- Stakes x8 (80 g total)", 8, 10],
+    ["- Stakes (8, 10 g each)", 8, 10],
+    ["- **Stakes**: 1,2 kg", 1, 1200],
+    ["- Stakes – 1 200 g", 1, 1200],
+  ])("%j", (line, quantity, weightGrams) => {
+    expect(previewLines(line)).toMatchObject({
+      items: [{ name: "Stakes", quantity, weightGrams }],
+      altered: [],
+    });
+  });
+
+  test.each(["- 32 oz bottle", "- Rice 100 g/day", "- Tent 2-3 kg"])(
+    "%j is listed as unread",
+    line => {
+      expect(previewLines(line)).toMatchObject({
+        items: [{ quantity: 1, weightGrams: null }],
+        altered: [{ reason: expect.stringContaining("wasn't read as the weight") }],
+      });
+    },
+  );
+});
+
+test.each([
+  ["- Rope (60)", "The quantity 60 was guessed from “Rope (60)”."],
+  ["- Pegs 8", "“8” wasn't read as the quantity, and stays in the name."],
+])("the number in %j is listed", (line, reason) => {
+  expect(previewLines(line).altered).toMatchObject([{ reason }]);
+});
+
+test("bullets beside a table are items too", () => {
+  const { items } = previewLines("| Item |", "|---|", "| Tarp |", "", "- Mug");
+  expect(items.map(item => item.name)).toEqual(["Tarp", "Mug"]);
 });
 
 describe("categories", () => {

@@ -30,6 +30,21 @@ test("applies the query's unit only to weights without one", async () => {
   });
 });
 
+test("reads the columns that the query chooses", async () => {
+  const { body } = await postList("Zelt;rot;2\nTopf;blau;1", "?columns=name,,quantity");
+  expect(body).toMatchObject({
+    columns: [{ field: "name" }, { field: null }, { field: "quantity" }],
+    items: [{ name: "Zelt", quantity: 2, broughtBy: null }, { name: "Topf" }],
+  });
+});
+
+test("refuses a column field that does not exist", async () => {
+  expect(await postList("Tent,2", "?columns=name,price")).toMatchObject({
+    status: 400,
+    body: { message: expect.stringContaining("one of name, category") },
+  });
+});
+
 test("accepts 1,000 items under a title and a header", async () => {
   const { body } = await postList(`Our list\nItem,Qty\n${"Tent,1\n".repeat(1000)}`);
   expect(body.items).toHaveLength(1000);
@@ -37,7 +52,7 @@ test("accepts 1,000 items under a title and a header", async () => {
 
 test.each([
   ["an empty file", "", 400, "no items"],
-  ["a workbook", "PK\u0003\u0004\0\0", 400, "Save it as “CSV UTF-8”"],
+  ["a damaged workbook", "PK\u0003\u0004\0\0", 400, "Save it as “CSV UTF-8”"],
   ["Latin-1 text", Buffer.from("Löffel", "latin1"), 400, "isn't UTF-8"],
   ["1,001 items", "Tent\n".repeat(1001), 413, "more than 1,000 rows"],
   ["a very long line", `Tent\n${"a".repeat(10_001)}`, 413, "Line 2 is longer"],

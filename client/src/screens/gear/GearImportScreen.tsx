@@ -66,7 +66,7 @@ function GearImport({
       {list ? (
         <ChosenListPreview
           list={list}
-          target={{ gear, isAdding: status !== "choosing", addItems }}
+          target={{ tripId: trip.id, gear, isAdding: status !== "choosing", addItems }}
           onChangeList={closePreview}
         />
       ) : (

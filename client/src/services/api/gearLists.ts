@@ -1,11 +1,11 @@
 import { createLimitError } from "@trailmuster/contract/errors";
 import {
   GEAR_LIST_SIZE_MESSAGE,
+  type GearListOptions,
   type GearListPreview,
   gearListPreviewSchema,
 } from "@trailmuster/contract/gearLists";
 import { BYTE_LIMITS } from "@trailmuster/contract/limits";
-import type { WeightUnit } from "@trailmuster/contract/weight";
 import { getDocumentAsync } from "expo-document-picker";
 import { readPickedFile } from "../device/files";
 import type { ApiClient } from "./client";
@@ -27,13 +27,13 @@ export async function pickGearListFile(): Promise<{ name: string; bytes: ArrayBu
 export async function previewGearList(
   api: ApiClient,
   bytes: ArrayBuffer,
-  unit: WeightUnit | undefined,
+  options: GearListOptions,
 ): Promise<GearListPreview> {
   assertWithinSizeLimit(bytes.byteLength);
   return api.request({
     method: "POST",
     url: "/gear-lists/preview",
-    params: { unit },
+    params: { ...options, columns: options.columns?.map(field => field ?? "").join(",") },
     headers: { "content-type": "application/octet-stream" },
     data: bytes,
     schema: gearListPreviewSchema,

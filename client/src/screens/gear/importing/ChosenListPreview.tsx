@@ -39,7 +39,7 @@ function TripPreview({
       />
     );
   }
-  // The selection is by index, so it restarts if that trip's crew adds or deletes an item.
+  // Ticks and fixes are by position, so they restart if that trip's crew adds or deletes an item.
   return <ImportPreview key={items.length} list={{ items }} target={target} />;
 }
 

@@ -54,7 +54,7 @@ export function FileSource({ text, onChangeText, onChoose }: FileSourceProps): R
       <CardList>
         <ListRow
           title="Choose a file"
-          subtitle="A LighterPack export, a spreadsheet saved as CSV or TSV, Markdown or plain text"
+          subtitle="An Excel workbook, CSV, a LighterPack export, Markdown or plain text"
           leading={<IconTile icon={fileIcon} tint="blue" />}
           onPress={picker.mutate}
         />

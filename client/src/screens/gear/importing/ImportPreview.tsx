@@ -18,16 +18,15 @@ import { sumWeight } from "../gearWeight";
 import { joinDetails } from "../itemLabels";
 import { SectionToggle } from "../SectionToggle";
 import { useKeySet } from "../useKeySet";
+import { FixItemDialog } from "./FixItemDialog";
 import { PreviewItem } from "./PreviewItem";
-import {
-  buildPreviewRows,
-  findDuplicateIndexes,
-  type PreviewList,
-  type PreviewRow,
-} from "./previewRows";
+import { type PreviewEntry, type PreviewList, toGearFields } from "./previewEntries";
+import { buildPreviewRows, listInitiallyCollapsedKeys, type PreviewRow } from "./previewRows";
+import { usePreviewEntries } from "./usePreviewEntries";
 
 /** The trip that receives the items. */
 export interface ImportTarget {
+  tripId: string;
   gear: readonly GearFields[];
   isAdding: boolean;
   addItems(items: GearFields[]): void;
@@ -36,28 +35,28 @@ export interface ImportTarget {
 interface ImportPreviewProps extends PropsWithChildren {
   list: PreviewList;
   target: ImportTarget;
-  /** Blocks adding, because the weights are not final. */
-  isAwaitingUnit?: boolean;
+  /** Why `list` is not final. It disables the Add button, and replaces its label. */
+  blockedLabel?: string;
 }
 
 /** The one preview of starter lists, copies and files. `children` appear above the rows. */
 export function ImportPreview({
   list,
   target,
-  isAwaitingUnit,
+  blockedLabel,
   children,
 }: ImportPreviewProps): ReactNode {
   const styles = useStyles();
   const { unitSystem } = useProfile();
   // A snapshot, because `target.gear` includes the new items while the screen closes.
   const [existingGear] = useState(target.gear);
-  const [duplicateIndexes] = useState(() => findDuplicateIndexes(list.items, existingGear));
-  const [excludedIndexes, setExcluded] = useKeySet(duplicateIndexes);
-  const [collapsedKeys, setCollapsed] = useKeySet<string>();
+  const { entries, selectEntries, fixEntry } = usePreviewEntries(list, existingGear);
+  const [collapsedKeys, setCollapsed] = useKeySet(listInitiallyCollapsedKeys(list));
+  const [openEntry, setOpenEntry] = useState<PreviewEntry>();
 
-  const selectedItems = list.items.filter((_item, index) => !excludedIndexes.has(index));
+  const selectedItems = entries.filter(entry => entry.isSelected).map(toGearFields);
   const totalGrams = sumWeight(selectedItems);
-  const isAllSelected = excludedIndexes.size === 0;
+  const isAllSelected = selectedItems.length === entries.length;
   const isOverLimit = existingGear.length + selectedItems.length > COUNT_LIMITS.gearItemsPerTrip;
 
   function renderRow({ item: row }: { item: PreviewRow }): ReactElement {
@@ -79,11 +78,10 @@ export function ImportPreview({
           <ListRow title={row.title} subtitle={row.reason} titleColor="warning" />
         ) : (
           <PreviewItem
-            item={row.item}
+            entry={row.entry}
             unitSystem={unitSystem}
-            isDuplicate={duplicateIndexes.includes(row.itemIndex)}
-            isSelected={!excludedIndexes.has(row.itemIndex)}
-            onSelect={isSelected => setExcluded([row.itemIndex], !isSelected)}
+            onSelect={isSelected => selectEntries([row.entry], isSelected)}
+            onOpen={() => setOpenEntry(row.entry)}
           />
         )}
       </CardSegment>
@@ -94,12 +92,14 @@ export function ImportPreview({
     <>
       <View style={[styles.column, styles.fill]}>
         <FlashList
-          data={buildPreviewRows(list, collapsedKeys)}
+          data={buildPreviewRows(entries, list.skipped, collapsedKeys)}
           renderItem={renderRow}
           CellRendererComponent={ListCell}
           keyExtractor={row => row.key}
           getItemType={row => row.type}
           contentContainerStyle={styles.content}
+          // A change of columns moves the rows, and the header must stay where it was tapped.
+          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <View style={styles.header}>
               {children}
@@ -114,7 +114,7 @@ export function ImportPreview({
                   variant="text"
                   compact
                   label={isAllSelected ? "Select none" : "Select all"}
-                  onPress={() => setExcluded([...list.items.keys()], isAllSelected)}
+                  onPress={() => selectEntries(entries, !isAllSelected)}
                 />
               </View>
             </View>
@@ -125,17 +125,21 @@ export function ImportPreview({
         <View style={[styles.column, styles.footerContent]}>
           <FieldError message={isOverLimit ? GEAR_LIMIT_MESSAGE : null} />
           <Button
-            label={
-              isAwaitingUnit
-                ? "Choose a unit first"
-                : `Add ${formatCount(selectedItems.length, "item")}`
-            }
-            disabled={isAwaitingUnit || isOverLimit || selectedItems.length === 0}
+            label={blockedLabel ?? `Add ${formatCount(selectedItems.length, "item")}`}
+            disabled={blockedLabel !== undefined || isOverLimit || selectedItems.length === 0}
             loading={target.isAdding}
             onPress={() => target.addItems(selectedItems)}
           />
         </View>
       </View>
+      {openEntry && (
+        <FixItemDialog
+          tripId={target.tripId}
+          item={openEntry.item}
+          onFix={fields => fixEntry(openEntry, fields)}
+          onDismiss={() => setOpenEntry(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -1,14 +1,12 @@
-import type { GearFields } from "@trailmuster/contract/gear";
-import type { GearListPreview } from "@trailmuster/contract/gearLists";
-import { getCategoryKey, groupByCategory } from "../categories";
+import { groupByCategory } from "../categories";
+import type { PreviewEntry, PreviewList } from "./previewEntries";
 
-/** Only a list that was read from a file has skipped and altered rows. */
-export type PreviewList = Pick<GearListPreview, "items"> &
-  Partial<Pick<GearListPreview, "skipped" | "altered">>;
+const SKIPPED_KEY = "skipped";
+const MAX_EXPANDED_SKIPPED_COUNT = 3;
 
 type RowContent = { key: string } & (
   | { type: "report"; title: string; reason: string }
-  | { type: "item"; item: GearFields; itemIndex: number }
+  | { type: "item"; entry: PreviewEntry }
 );
 
 export type PreviewRow =
@@ -21,41 +19,33 @@ interface PreviewSection {
   rows: RowContent[];
 }
 
-/** Returns the indexes of the `items` whose name and category are already in `gear`. */
-export function findDuplicateIndexes(
-  items: readonly GearFields[],
-  gear: readonly GearFields[],
-): number[] {
-  const getItemKey = (item: GearFields): string =>
-    `${getCategoryKey(item.category)}\n${item.name.toLowerCase()}`;
-  const existingKeys = new Set(gear.map(getItemKey));
-  return items.flatMap((item, index) => (existingKeys.has(getItemKey(item)) ? [index] : []));
+/** Many skipped rows would push the items off the screen. */
+export function listInitiallyCollapsedKeys({ skipped = [] }: PreviewList): string[] {
+  return skipped.length > MAX_EXPANDED_SKIPPED_COUNT ? [SKIPPED_KEY] : [];
 }
 
-function buildSections({ items, skipped = [], altered = [] }: PreviewList): PreviewSection[] {
+function buildSections(
+  entries: PreviewEntry[],
+  skipped: PreviewList["skipped"] = [],
+): PreviewSection[] {
   const skippedRows = skipped.map(
-    ({ line, reason }): RowContent => ({
+    ({ line, reason }, index): RowContent => ({
       type: "report",
-      key: `line:${line}`,
+      key: `skipped:${index}`,
       title: `Line ${line}`,
       reason,
     }),
   );
-  const alteredRows = altered.map(({ line, itemIndex, reason }): RowContent => {
-    const title = `Line ${line}: ${items[itemIndex]?.name}`;
-    return { type: "report", key: `line:${line}`, title, reason };
-  });
-  const itemRows = items.map((item, itemIndex) => ({
+  const itemRows = entries.map(entry => ({
     type: "item" as const,
-    key: `item:${itemIndex}`,
-    category: item.category,
-    item,
-    itemIndex,
+    key: `item:${entry.key}`,
+    category: entry.item.category,
+    entry,
   }));
   return [
-    { key: "skipped", title: "Skipped rows", rows: skippedRows },
-    { key: "altered", title: "Changed rows", rows: alteredRows },
-    ...groupByCategory(itemRows).map(group => ({
+    { key: SKIPPED_KEY, title: "Skipped rows", rows: skippedRows },
+    { key: "altered", title: "Rows to check", rows: itemRows.filter(row => row.entry.warning) },
+    ...groupByCategory(itemRows.filter(row => !row.entry.warning)).map(group => ({
       key: `category:${group.key}`,
       title: group.title,
       rows: group.items,
@@ -64,10 +54,11 @@ function buildSections({ items, skipped = [], altered = [] }: PreviewList): Prev
 }
 
 export function buildPreviewRows(
-  list: PreviewList,
+  entries: PreviewEntry[],
+  skipped: PreviewList["skipped"],
   collapsedKeys: ReadonlySet<string>,
 ): PreviewRow[] {
-  return buildSections(list).flatMap(({ key, title, rows }): PreviewRow[] => {
+  return buildSections(entries, skipped).flatMap(({ key, title, rows }): PreviewRow[] => {
     const isCollapsed = collapsedKeys.has(key);
     const cardRows = (isCollapsed ? [] : rows).map((row, index) => ({
       ...row,

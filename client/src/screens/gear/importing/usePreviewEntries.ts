@@ -1,0 +1,39 @@
+import type { GearFields } from "@trailmuster/contract/gear";
+import { useMemo, useState } from "react";
+import {
+  buildEntries,
+  type EntryChoice,
+  type PreviewEntry,
+  type PreviewList,
+} from "./previewEntries";
+
+interface PreviewEntries {
+  entries: PreviewEntry[];
+  selectEntries(entries: PreviewEntry[], isSelected: boolean): void;
+  fixEntry(entry: PreviewEntry, fields: Partial<GearFields>): void;
+}
+
+/** Holds the user's ticks and fixes, and applies them to each new reading of `list`. */
+export function usePreviewEntries(list: PreviewList, gear: readonly GearFields[]): PreviewEntries {
+  const [choices, setChoices] = useState<ReadonlyMap<string, EntryChoice>>(new Map());
+  const entries = useMemo(() => buildEntries(list, gear, choices), [list, gear, choices]);
+
+  function updateChoices(changedEntries: PreviewEntry[], change: EntryChoice): void {
+    setChoices(previous => {
+      const next = new Map(previous);
+      for (const { key } of changedEntries) next.set(key, { ...previous.get(key), ...change });
+      return next;
+    });
+  }
+
+  return {
+    entries,
+    selectEntries: (changedEntries, isSelected) => updateChoices(changedEntries, { isSelected }),
+    fixEntry(entry, fields) {
+      if (Object.keys(fields).length === 0) return;
+      updateChoices([entry], {
+        fixedFields: { ...choices.get(entry.key)?.fixedFields, ...fields },
+      });
+    },
+  };
+}

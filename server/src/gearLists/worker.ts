@@ -1,0 +1,4 @@
+import workerpool from "workerpool";
+import { previewFile } from "./service";
+
+workerpool.worker({ previewFile });
