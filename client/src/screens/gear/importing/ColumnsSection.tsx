@@ -11,7 +11,7 @@ import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
 import { SectionToggle } from "../SectionToggle";
 import { ColumnButton } from "./ColumnButton";
-import { applyChoice } from "./columnChoices";
+import { applyChoice, type ColumnChoice } from "./columnChoices";
 
 const HEADER_LABEL = "First row is a header";
 
@@ -23,11 +23,21 @@ interface ColumnsSectionProps {
 
 /** Shows how each table's columns were read, in a card for each table. */
 export function ColumnsSection({ preview, disabled, onChange }: ColumnsSectionProps): ReactNode {
-  const { columns, hasHeader } = preview;
+  const { hasHeader } = preview;
+  // A choice sends every column's field, after which the server reports none as a guess.
+  const [unconfirmedFlags, setUnconfirmedFlags] = useState<boolean[]>([]);
+  const columns = preview.columns.map((column, index) =>
+    unconfirmedFlags[index] ? { ...column, isGuess: true } : column,
+  );
   const [isCollapsed, setIsCollapsed] = useState(false);
   const filledColumns = columns.filter(({ samples }) => samples.length > 0);
   const tableIndexes = [...new Set(filledColumns.map(({ tableIndex }) => tableIndex))];
   if (filledColumns.length === 0) return null;
+
+  function chooseField(columnIndex: number, choice: ColumnChoice): void {
+    setUnconfirmedFlags(columns.map(({ isGuess }, index) => isGuess && index !== columnIndex));
+    onChange({ columns: applyChoice(columns, columnIndex, choice) });
+  }
 
   function renderColumns(tableIndex: number): ReactNode {
     const firstIndex = columns.findIndex(column => column.tableIndex === tableIndex);
@@ -39,7 +49,7 @@ export function ColumnsSection({ preview, disabled, onChange }: ColumnsSectionPr
           name={formatColumnName(column.header, columnIndex - firstIndex)}
           column={column}
           disabled={disabled}
-          onChoose={choice => onChange({ columns: applyChoice(columns, columnIndex, choice) })}
+          onChoose={choice => chooseField(columnIndex, choice)}
         />
       ));
   }

@@ -93,11 +93,6 @@ function AdjustablePreview({
             />
           </Section>
         )}
-        <ColumnsSection
-          preview={{ ...preview, hasHeader: options.hasHeader ?? preview.hasHeader }}
-          disabled={request.isPending}
-          onChange={change => requestPreview({ ...options, ...change })}
-        />
         {(preview.needsUnit || options.unit) && (
           <Card padded>
             <Text weight="semibold">What unit are the weights in?</Text>
@@ -112,6 +107,11 @@ function AdjustablePreview({
             />
           </Card>
         )}
+        <ColumnsSection
+          preview={{ ...preview, hasHeader: options.hasHeader ?? preview.hasHeader }}
+          disabled={request.isPending}
+          onChange={change => requestPreview({ ...options, ...change })}
+        />
       </ImportPreview>
     </>
   );
