@@ -2,7 +2,7 @@ import { defineConfig } from "drizzle-kit";
 
 export default defineConfig({
   dialect: "postgresql",
-  schema: "./src/*/models.ts",
+  schema: "./src/**/models.ts",
   out: "./migrations",
   casing: "snake_case",
 });

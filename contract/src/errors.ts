@@ -56,3 +56,9 @@ export function createIdConflictError(): ApiError {
 export function createLimitError(message: string): ApiError {
   return new ApiError(413, "limit_exceeded", message);
 }
+
+export const UPDATE_REQUIRED_CODE = "update_required";
+
+export function createUpdateRequiredError(): ApiError {
+  return new ApiError(426, UPDATE_REQUIRED_CODE, "Update Trailmuster to continue.");
+}

@@ -1,27 +1,65 @@
 import * as z from "zod";
-import { gearItemSchema } from "./gear";
-import { inviteSummarySchema } from "./invites";
-import { lotteryEntrySchema } from "./lotteryEntries";
-import { memberSchema } from "./members";
-import { messageSchema } from "./messages";
+import { KIND_NAMES, KINDS, type KindDefinition, type KindName, type RecordOf } from "./kinds";
 import { stampSchema } from "./primitives";
-import { tripPermitSchema } from "./tripPermits";
-import { tripSchema } from "./trips";
+import { type Trip, tripSchema } from "./trips";
 
-/** `previous` is the stamp that the reader held before this event. A higher one reveals a gap. */
-const stamps = { stamp: stampSchema, previous: stampSchema };
+/** `previous` is the stamp that the reader must hold before this event. Another reveals a gap. */
+const stampsSchema = z.object({ stamp: stampSchema, previous: stampSchema });
 
-export const tripEventSchema = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("trip.changed"), trip: tripSchema, ...stamps }),
-  z.object({ type: z.literal("member.changed"), member: memberSchema, ...stamps }),
-  z.object({ type: z.literal("invite.changed"), invite: inviteSummarySchema, ...stamps }),
-  z.object({ type: z.literal("gear.changed"), item: gearItemSchema, ...stamps }),
-  z.object({ type: z.literal("message.new"), message: messageSchema, ...stamps }),
-  z.object({ type: z.literal("message.deleted"), message: messageSchema, ...stamps }),
-  z.object({ type: z.literal("permit.changed"), permit: tripPermitSchema, ...stamps }),
-  z.object({ type: z.literal("entry.changed"), entry: lotteryEntrySchema, ...stamps }),
+type RecordEvent<Name extends KindName, Kind extends KindDefinition = (typeof KINDS)[Name]> = {
+  type: Kind extends { deletionEvent: infer Type } ? Kind["event"] | Type : Kind["event"];
+} & Record<Kind["field"], RecordOf<Name>>;
+
+export type EventPayload =
+  | { type: "trip.changed"; trip: Trip }
+  | { [Name in KindName]: RecordEvent<Name> }[KindName]
+  /** What a device makes of a later release's event. It only advances the cursor. */
+  | { type: "unknown" };
+
+export type TripEvent = EventPayload & z.infer<typeof stampsSchema>;
+
+const KIND_NAMES_BY_EVENT_TYPE = new Map(
+  KIND_NAMES.flatMap(name => {
+    const { event, deletionEvent = event }: KindDefinition = KINDS[name];
+    return [event, deletionEvent].map(type => [type, name] as const);
+  }),
+);
+
+export function buildEventPayload(
+  name: KindName,
+  record: object,
+  isDeleted: boolean,
+): EventPayload {
+  const { event, deletionEvent = event, field }: KindDefinition = KINDS[name];
+  return { type: isDeleted ? deletionEvent : event, [field]: record } as EventPayload;
+}
+
+/** Returns undefined for the trip's own event and for an unknown one. */
+export function readEventRecord(
+  event: EventPayload,
+): { name: KindName; record: RecordOf<KindName> } | undefined {
+  const name = KIND_NAMES_BY_EVENT_TYPE.get(event.type);
+  return name && { name, record: Reflect.get(event, KINDS[name].field) };
+}
+
+const knownEventSchema = z.discriminatedUnion("type", [
+  stampsSchema.extend({ type: z.literal("trip.changed"), trip: tripSchema }),
+  ...[...KIND_NAMES_BY_EVENT_TYPE].map(([type, name]) =>
+    stampsSchema.extend({ type: z.literal(type), [KINDS[name].field]: KINDS[name].schema }),
+  ),
 ]);
-export type TripEvent = z.infer<typeof tripEventSchema>;
+
+const unknownEventSchema = stampsSchema.extend({
+  type: z
+    .string()
+    .refine(type => type !== "trip.changed" && !KIND_NAMES_BY_EVENT_TYPE.has(type))
+    .transform(() => "unknown"),
+});
+
+export const tripEventSchema = z.union([
+  knownEventSchema,
+  unknownEventSchema,
+]) as z.ZodType<TripEvent>;
 
 export const tripChangesQuerySchema = z.object({
   since: z
@@ -36,5 +74,7 @@ export const tripChangesSchema = z.object({
   /** The `since` of the next request. */
   stamp: stampSchema,
   more: z.boolean(),
+  /** True if the trip never had the stamp `since`, as after its database was restored. */
+  diverged: z.boolean().optional(),
 });
 export type TripChanges = z.infer<typeof tripChangesSchema>;

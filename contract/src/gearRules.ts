@@ -20,7 +20,7 @@ function assertExpectedAssignee(
   expectedAssigneeId: string | null | undefined,
 ): void {
   const { assigneeId } = context.item;
-  const isHeldByAnotherMember = assigneeId !== null && assigneeId !== context.actor.userId;
+  const isHeldByAnotherMember = assigneeId !== null && assigneeId !== context.actor.memberId;
   if (
     expectedAssigneeId !== undefined &&
     isHeldByAnotherMember &&
@@ -61,10 +61,10 @@ function applyFields(item: GearItem, fields: Partial<GearFields>): GearItem {
   return { ...edited, assigneeId: null, packed: false, packedBy: [] };
 }
 
-function applyPacked(item: GearItem, userId: string, packed: boolean): GearItem {
+function applyPacked(item: GearItem, memberId: string, packed: boolean): GearItem {
   if (!item.everyoneBrings) return { ...item, packed };
-  const otherUserIds = item.packedBy.filter(id => id !== userId);
-  return { ...item, packedBy: packed ? [...otherUserIds, userId] : otherUserIds };
+  const otherMemberIds = item.packedBy.filter(id => id !== memberId);
+  return { ...item, packedBy: packed ? [...otherMemberIds, memberId] : otherMemberIds };
 }
 
 export function applyGearPatch(context: GearRuleContext, patch: GearPatch): GearItem {
@@ -74,7 +74,7 @@ export function applyGearPatch(context: GearRuleContext, patch: GearPatch): Gear
   const edited = applyFields(context.item, fields);
   if (packed === undefined) return edited;
   assertExpectedAssignee(context, expectedAssigneeId);
-  return applyPacked(edited, context.actor.userId, packed);
+  return applyPacked(edited, context.actor.memberId, packed);
 }
 
 interface GearClaimResult {
@@ -86,7 +86,7 @@ interface GearClaimResult {
 export function applyGearClaim(context: GearRuleContext, claim: GearClaim): GearClaimResult {
   assertNotDeleted(context);
   const { item, actor } = context;
-  const { assigneeId = actor.userId, split } = claim;
+  const { assigneeId = actor.memberId, split } = claim;
   if (!isOwnerOrOrganizer(actor, assigneeId)) {
     throw createForbiddenError("Only the organizer can assign an item to someone else.");
   }
@@ -131,9 +131,9 @@ export function applyGearUnclaim(context: GearRuleContext, unclaim: GearUnclaim)
 }
 
 /** Removes the claim and the tick of a member who is no longer in the trip. */
-export function applyMemberDeparture(item: GearItem, userId: string): GearItem {
-  if (item.everyoneBrings) return applyPacked(item, userId, false);
-  return item.assigneeId === userId ? clearClaim(item) : item;
+export function applyMemberDeparture(item: GearItem, memberId: string): GearItem {
+  if (item.everyoneBrings) return applyPacked(item, memberId, false);
+  return item.assigneeId === memberId ? clearClaim(item) : item;
 }
 
 function buildTombstone(item: GearItem): GearItem {

@@ -2,6 +2,7 @@
 export const API_MARKER_HEADER = "trailmuster-api";
 export const IDEMPOTENCY_KEY_HEADER = "idempotency-key";
 export const TRIP_STAMP_HEADER = "trip-stamp";
+export const APP_VERSION_HEADER = "trailmuster-version";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const RETRY_DELAYS_MS = [1000, 2000, 4000] as const;

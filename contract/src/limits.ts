@@ -24,6 +24,7 @@ export const COUNT_LIMITS = {
   gearQuantity: 99,
   gearListRows: 1000,
   messagesPerPage: 200,
+  activityPerPage: 100,
   galleryPhotos: 20,
 } as const;
 

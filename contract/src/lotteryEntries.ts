@@ -11,6 +11,7 @@ export type LotteryEntryStatus = (typeof LOTTERY_ENTRY_STATUSES)[number];
 export const lotteryEntrySchema = z.object({
   tripId: z.string(),
   permitId: z.string(),
+  /** The applicant's member id. */
   userId: z.string(),
   status: z.enum(LOTTERY_ENTRY_STATUSES),
   note: z.string(),

@@ -25,5 +25,3 @@ export const newMessageSchema = z.object({
   writtenAt: instantSchema.optional(),
 });
 export type NewMessage = z.infer<typeof newMessageSchema>;
-
-export const messagePageQuerySchema = z.object({ before: idSchema.optional() });

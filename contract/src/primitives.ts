@@ -21,6 +21,9 @@ export const instantSchema = z.iso
 /** A trip's logical clock: epoch milliseconds, strictly increasing within the trip. */
 export const stampSchema = z.int().nonnegative();
 
+/** Query of a paged kind's list. */
+export const pageQuerySchema = z.object({ before: idSchema.optional() });
+
 export function createListSchema<Item extends z.ZodType>(
   itemSchema: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item> }> {

@@ -25,8 +25,7 @@ export const clientFrameSchema = z.discriminatedUnion(
 );
 export type ClientFrame = z.infer<typeof clientFrameSchema>;
 
-export const serverFrameSchema = z.discriminatedUnion("type", [
-  ...tripEventSchema.options,
+const controlFrameSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("ready"), stamp: stampSchema }),
   z.object({ type: z.literal("ack"), id: z.string(), stamp: stampSchema }),
   z.object({
@@ -38,4 +37,6 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
   }),
   z.object({ type: z.literal("pong") }),
 ]);
+
+export const serverFrameSchema = z.union([tripEventSchema, controlFrameSchema]);
 export type ServerFrame = z.infer<typeof serverFrameSchema>;

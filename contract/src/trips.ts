@@ -9,7 +9,8 @@ export type TripType = (typeof TRIP_TYPES)[number];
 export const tripSchema = z.object({
   id: z.string(),
   name: z.string(),
-  type: z.enum(TRIP_TYPES),
+  /** A device displays a later release's type as "other". */
+  type: z.enum(TRIP_TYPES).catch("other"),
   startDate: z.string(),
   endDate: z.string(),
   locationText: z.string(),

@@ -1,4 +1,4 @@
-import type { Mail, Mailer } from "@trailmuster/server/mail/mailer";
+import type { Mail, Mailer } from "@trailmuster/server/gateways/mailer";
 
 export interface Mailbox extends Mailer {
   /** Oldest first. */

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { PushGateway } from "@trailmuster/server/alerts/pushGateway";
+import type { PushGateway } from "@trailmuster/server/gateways/pushGateway";
 
 export interface Push {
   id: string;

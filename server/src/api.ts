@@ -1,21 +1,23 @@
 import { API_MARKER_HEADER } from "@trailmuster/contract/http";
+import { accountRouter, publicAccountRouter } from "./account/router";
+import { activityRouter } from "./activity/router";
 import { alertsRouter, publicAlertsRouter } from "./alerts/router";
 import { authenticateRequest } from "./auth/authenticate";
 import { authRouter, publicAuthRouter } from "./auth/router";
 import { calendarRouter } from "./calendar/router";
 import { chatRouter } from "./chat/router";
+import { assertSupportedVersion } from "./core/appVersion";
 import type { Router } from "./core/router";
+import { departuresRouter } from "./departures/router";
 import { diagnosticsRouter } from "./diagnostics/router";
+import { changesRouter } from "./feed/router";
 import { gearRouter } from "./gear/router";
 import { gearListsRouter } from "./gearLists/router";
 import { invitesRouter } from "./invites/router";
-import { changesRouter } from "./live/router";
-import { lotteryEntriesRouter } from "./lotteryEntries/router";
-import { membersRouter } from "./members/router";
 import { moderationRouter } from "./moderation/router";
 import { permitsRouter } from "./permits/router";
-import { profilesRouter, publicProfilesRouter } from "./profiles/router";
 import { socketRouter } from "./sockets/router";
+import { lotteryEntriesRouter } from "./tripPermits/entries/router";
 import { tripPermitsRouter } from "./tripPermits/router";
 import { tripsRouter } from "./trips/router";
 import { watchRouter } from "./watch/router";
@@ -30,7 +32,7 @@ const API_HEADERS = {
 // socketRouter authenticates after the upgrade, so that a refusal can carry a close code.
 const PUBLIC_ROUTERS = [
   publicAuthRouter,
-  publicProfilesRouter,
+  publicAccountRouter,
   publicAlertsRouter,
   diagnosticsRouter,
   socketRouter,
@@ -38,15 +40,16 @@ const PUBLIC_ROUTERS = [
 
 const SIGNED_IN_ROUTERS = [
   authRouter,
-  profilesRouter,
+  accountRouter,
   moderationRouter,
   tripsRouter,
   changesRouter,
-  membersRouter,
+  departuresRouter,
   invitesRouter,
   gearRouter,
   gearListsRouter,
   chatRouter,
+  activityRouter,
   tripPermitsRouter,
   lotteryEntriesRouter,
   calendarRouter,
@@ -62,8 +65,9 @@ const signedInRouter: Router = async (app, { context }) => {
 };
 
 export const apiRouter: Router = async (app, { context }) => {
-  app.addHook("onRequest", (_request, reply, done) => {
+  app.addHook("onRequest", (request, reply, done) => {
     reply.headers(API_HEADERS);
+    assertSupportedVersion(context.settings, request);
     done();
   });
   for (const router of PUBLIC_ROUTERS) app.register(router, { context });

@@ -1,5 +1,5 @@
 import cors from "@fastify/cors";
-import { createNotFoundError } from "@trailmuster/contract/errors";
+import { ApiError } from "@trailmuster/contract/errors";
 import { API_MARKER_HEADER, TRIP_STAMP_HEADER } from "@trailmuster/contract/http";
 import { BYTE_LIMITS } from "@trailmuster/contract/limits";
 import {
@@ -19,6 +19,8 @@ import { webRouter } from "./web/router";
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 // The time allowed for receiving a request, which bounds connections that trickle a body.
 const RECEIVE_TIMEOUT_MS = 60_000;
+// During a deploy another server may have the route, so the app must not take the 404 as a refusal.
+const UNKNOWN_ROUTE_RETRY_SECONDS = 5;
 
 /** Fastify's own `true` trusts every hop, including the entries that a client forges. */
 function isNearestProxy(_address: string, hopIndex: number): boolean {
@@ -41,7 +43,12 @@ export function buildApp(context: AppContext, plugins: FastifyPluginAsync[]): Fa
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
-    throw createNotFoundError("There is nothing at that address.");
+    throw new ApiError(
+      404,
+      "not_found",
+      "There is nothing at that address.",
+      UNKNOWN_ROUTE_RETRY_SECONDS,
+    );
   });
   // Any origin is safe: requests are authorized by bearer token, never by cookie.
   app.register(cors, {

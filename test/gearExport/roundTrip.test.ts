@@ -12,7 +12,7 @@ function exportItems(items: GearFields[], assigneeName = "Maya") {
     ...buildGearItem({ ...fields, ...origin }),
     assigneeId: "maya",
   }));
-  return buildGearCsv(gear, [{ userId: "maya", displayName: assigneeName }]);
+  return buildGearCsv(gear, [{ id: "maya", displayName: assigneeName }]);
 }
 
 function parseRows(csv: string) {

@@ -1,8 +1,8 @@
 import { createTrip, joinTrip, postOrFail } from "@trailmuster/server/test/support/crew";
 import { expect } from "vitest";
+import { PERMIT_IDS } from "./actions/permits";
 import { expectLive, listTexts, submitMessage, test } from "./support/fixtures";
 import { advanceTime, waitForIdle } from "./support/simulatedDevice";
-import { PERMIT_IDS } from "./support/userActions";
 
 function postMessage({ jonas, tripUrl }, text: string) {
   return postOrFail(jonas, `${tripUrl}/messages`, { text });
@@ -168,9 +168,9 @@ test("older messages are paged in until there are none", async ({ crew, openDevi
   const messages = await postMessages(crew, 205);
   const device = await openDevice(crew.maya);
 
-  await device.engine.loadOlderMessages(crew.tripId);
+  await device.engine.loadOlderPage(crew.tripId, "messages");
 
-  expect(device.getView(crew.tripId)).toMatchObject({ messages, hasOlderMessages: false });
+  expect(device.getView(crew.tripId)).toMatchObject({ messages, hasOlder: { messages: false } });
 });
 
 test("a message deleted while its page is in flight does not keep its text", async ({
@@ -181,7 +181,7 @@ test("a message deleted while its page is in flight does not keep its text", asy
   const [oldest] = await postMessages(crew, 201);
   const device = await openDevice(maya);
   device.network.readFaults.push("delayReply");
-  const loading = device.engine.loadOlderMessages(tripId);
+  const loading = device.engine.loadOlderPage(tripId, "messages");
   await waitForIdle(device);
 
   await jonas.delete(`${tripUrl}/messages/${oldest.id}`);

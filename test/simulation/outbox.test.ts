@@ -5,9 +5,10 @@ import { postOrFail, TRIP_FIELDS } from "@trailmuster/server/test/support/crew";
 import { expect } from "vitest";
 import { createTestDevice } from "../../client/test/unit/support/testDevice";
 import { createTrip } from "../../server/test/support/crew";
+import { COOLERS } from "./actions/gear";
+import { PERMIT_IDS } from "./actions/permits";
 import { CLAIM, expectLive, fetchItems, listTexts, submitMessage, test } from "./support/fixtures";
 import { advanceTime, waitForIdle } from "./support/simulatedDevice";
-import { COOLERS, PERMIT_IDS } from "./support/userActions";
 
 function listRefusals(device) {
   return device.read(device.engine.selectors.refusedSubmissions).map(({ state }) => state.reason);

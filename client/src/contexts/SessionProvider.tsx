@@ -3,11 +3,13 @@ import { randomUUID } from "expo-crypto";
 import { useAtomValue, useStore } from "jotai";
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from "react";
 import { AppState } from "react-native";
+import { APP_VERSION } from "@/core/environment";
+import { reportCrash } from "@/services/api/crashReports";
 import { createHttpClient } from "@/services/api/transport";
 import { systemClock } from "@/services/device/clock";
 import { subscribeToNetwork } from "@/services/device/network";
 import { openSocket } from "@/services/device/socket";
-import { deviceStorage } from "@/services/device/storage";
+import { deviceStorage, requestPersistentStorage } from "@/services/device/storage";
 import { tokenStore } from "@/services/device/token";
 import { createSessionManager } from "@/sync/session";
 import { useServices } from "./ServicesContext";
@@ -20,6 +22,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const queryClient = useQueryClient();
   const [manager] = useState(() =>
     createSessionManager({
+      appVersion: APP_VERSION,
       store,
       storage: deviceStorage,
       tokenStore,
@@ -28,7 +31,10 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
       openSocket,
       createId: randomUUID,
       getRandom: Math.random,
-      reportError: console.error,
+      reportError(error) {
+        console.error(error);
+        reportCrash(apiUrl, error);
+      },
     }),
   );
   const current = useAtomValue(manager.current);
@@ -41,6 +47,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     if (!runningEngine) return;
+    requestPersistentStorage();
     const unsubscribeFromNetwork = subscribeToNetwork(apiUrl, runningEngine.handleNetworkChange);
     const appStateSubscription = AppState.addEventListener("change", appState => {
       if (appState === "active") runningEngine.handleForeground();

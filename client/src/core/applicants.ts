@@ -16,7 +16,7 @@ export function listApplicants(
 ): Applicant[] {
   return getJoinedMembers(members).map(member => ({
     member,
-    entry: entries.find(entry => entry.permitId === permitId && entry.userId === member.userId),
+    entry: entries.find(entry => entry.permitId === permitId && entry.userId === member.id),
   }));
 }
 

@@ -9,6 +9,13 @@ export interface Clock {
 }
 
 export interface KeyValueStorage {
+  /** How much the saved trips may take together. */
+  tripBudgetBytes: number;
+  /** For a platform on which a large trip would not fit otherwise. A character holds one byte. */
+  compression?: {
+    compress(text: string): Promise<string>;
+    decompress(compressed: string): Promise<string>;
+  };
   getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

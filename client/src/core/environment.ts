@@ -1,5 +1,8 @@
 import { Platform } from "react-native";
 import * as z from "zod";
+import release from "../../release.json";
+
+export const APP_VERSION = release.version;
 
 const apiUrlSchema = z
   .url({ protocol: /^https$/, error: "EXPO_PUBLIC_API_URL must be an https:// URL" })

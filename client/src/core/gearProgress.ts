@@ -5,13 +5,13 @@ export interface GearProgress {
   totalCount: number;
 }
 
-/** An "everyone brings" item is packed once each of `userIds` has ticked it. */
-export function isPacked(item: GearItem, userIds: readonly string[]): boolean {
+/** An "everyone brings" item is packed once each of `memberIds` has ticked it. */
+export function isPacked(item: GearItem, memberIds: readonly string[]): boolean {
   if (!item.everyoneBrings) return item.packed;
-  return userIds.every(userId => item.packedBy.includes(userId));
+  return memberIds.every(memberId => item.packedBy.includes(memberId));
 }
 
-export function countPacked(gear: readonly GearItem[], userIds: readonly string[]): GearProgress {
-  const packedCount = gear.filter(item => isPacked(item, userIds)).length;
+export function countPacked(gear: readonly GearItem[], memberIds: readonly string[]): GearProgress {
+  const packedCount = gear.filter(item => isPacked(item, memberIds)).length;
   return { packedCount, totalCount: gear.length };
 }

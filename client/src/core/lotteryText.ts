@@ -1,9 +1,9 @@
+import { formatDay } from "@trailmuster/contract/dates";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
 import type { LotteryStatus } from "@trailmuster/contract/lottery";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { isSameYear } from "date-fns/isSameYear";
 import { match } from "ts-pattern";
-import { formatDay } from "./dates";
 
 export function getLotteryLabel(status: LotteryStatus, nowMs: number): string {
   return match(status)

@@ -14,5 +14,6 @@ export function getJoinedMembers(members: readonly Member[]): Member[] {
 
 /** A `userId` that is absent from `members` gets the role with the fewest rights. */
 export function findActor(members: readonly Member[], userId: string): Actor {
-  return { userId, role: members.find(member => member.userId === userId)?.role ?? "member" };
+  const member = members.find(member => member.userId === userId);
+  return { memberId: member?.id ?? userId, role: member?.role ?? "member" };
 }

@@ -2,15 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import type { Alert } from "@trailmuster/contract/alerts";
 import { useEffect } from "react";
 import type { PermitSubscription } from "@/core/notificationPlan";
-import { disableLocalAlerts, updateLocalAlerts } from "@/services/device/alertScheduler";
 import { notificationCenter } from "@/services/device/notificationCenter";
+import { disableLocalAlerts, updateLocalAlerts } from "@/sync/alerts/alertScheduler";
 import { useAlertSubscriptions } from "./useAlertSubscriptions";
 import { useAlerts } from "./useAlerts";
 import { useIsAppActive } from "./useIsAppActive";
 import { useNotificationPermission } from "./useNotificationPermission";
 import { usePushRegistration } from "./usePushRegistration";
-import { useProfile } from "./useSession";
-import { useSync } from "./useSync";
+import { useSync, useUserStorage } from "./useSync";
 
 function isForUnknownWindow(
   alert: Alert | undefined,
@@ -24,7 +23,7 @@ function isForUnknownWindow(
 /** Delivers alerts by the push gateway or else by local notifications, and opens a tapped one. */
 export function useAlertNotifications(): void {
   const navigation = useNavigation();
-  const { id: userId } = useProfile();
+  const storage = useUserStorage();
   const registration = usePushRegistration();
   const subscriptions = useAlertSubscriptions();
   const { alerts: serverAlerts } = useAlerts();
@@ -33,15 +32,15 @@ export function useAlertNotifications(): void {
   const { refresh } = useSync();
 
   useEffect(() => {
-    if (registration === "registered") disableLocalAlerts(userId);
-  }, [registration, userId]);
+    if (registration === "registered") disableLocalAlerts(storage);
+  }, [registration, storage]);
 
   useEffect(() => {
     const isReady = isAppActive && permission !== "loading" && subscriptions !== undefined;
     if (isReady && registration === "unregistered") {
-      updateLocalAlerts(userId, { subscriptions, serverAlerts });
+      updateLocalAlerts(storage, { subscriptions, serverAlerts });
     }
-  }, [isAppActive, permission, registration, userId, subscriptions, serverAlerts]);
+  }, [isAppActive, permission, registration, storage, subscriptions, serverAlerts]);
 
   // A window can be published as it opens, and the badge must not contradict its alert.
   const isWatchlistOutdated = isForUnknownWindow(serverAlerts?.[0], subscriptions ?? []);

@@ -2,11 +2,11 @@ import { useQuery } from "@tanstack/react-query";
 import type { Alert } from "@trailmuster/contract/alerts";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { fetchAlerts } from "@/services/api/alerts";
-import { storedAlerts } from "@/services/device/alertStorage";
+import { storedAlerts } from "@/sync/alerts/alertStorage";
 import { useApi } from "./useApi";
 import { useIsAppActive } from "./useIsAppActive";
 import { useProfile } from "./useSession";
-import { useSyncStatus } from "./useSync";
+import { useSyncStatus, useUserStorage } from "./useSync";
 
 const REFETCH_INTERVAL_MS = 2 * MINUTE_MS;
 
@@ -20,19 +20,19 @@ interface AlertList {
 export function useAlerts(): AlertList {
   const api = useApi();
   const { id: userId } = useProfile();
+  const storage = useUserStorage();
   const { isOnline } = useSyncStatus();
   const isAppActive = useIsAppActive();
   const saved = useQuery({
     queryKey: ["alerts", userId, "saved"],
-    queryFn: () => storedAlerts.load(userId),
+    queryFn: () => storedAlerts.load(storage),
     staleTime: Number.POSITIVE_INFINITY,
   });
   const fetched = useQuery({
     queryKey: ["alerts", userId, "fetched"],
     async queryFn({ signal }) {
       const alerts = await fetchAlerts(api, signal);
-      // The copy is only a cache, so a full disk must not hide the list.
-      await storedAlerts.save(userId, alerts).catch(() => {});
+      await storedAlerts.save(storage, alerts);
       return alerts;
     },
     // Enabling a query refetches it, which covers reconnecting and returning to the foreground.

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { clearLocalAlerts } from "@/services/device/alertScheduler";
+import { clearLocalAlerts } from "@/sync/alerts/alertScheduler";
 import { useSession } from "./useSession";
 
 /** Follows the session's status, so it also covers an expired session and an interrupted sign-out. */

@@ -4,17 +4,18 @@ import type { PushGateway } from "@/core/services";
 import { fetchProfile } from "@/services/api/account";
 import { savePushToken } from "@/services/api/alerts";
 import type { ApiClient } from "@/services/api/client";
-import { storedPushToken } from "@/services/device/alertStorage";
+import { storedPushToken } from "@/sync/alerts/alertStorage";
+import type { UserStorage } from "@/sync/storage/userStorage";
 import { useApi } from "./useApi";
 import { useNotificationPermission } from "./useNotificationPermission";
 import { useProfile } from "./useSession";
-import { useSyncStatus } from "./useSync";
+import { useSyncStatus, useUserStorage } from "./useSync";
 
 type PushRegistration = "pending" | "registered" | "unregistered";
 
 /** Keeps a registration that another of the user's devices made. */
-async function unregisterDevice(api: ApiClient, userId: string): Promise<void> {
-  const ownToken = await storedPushToken.load(userId);
+async function unregisterDevice(api: ApiClient, storage: UserStorage): Promise<void> {
+  const ownToken = await storedPushToken.load(storage);
   if (ownToken === null) return;
   const { pushInstallationId } = await fetchProfile(api);
   if (pushInstallationId === ownToken) await savePushToken(api, null);
@@ -23,14 +24,14 @@ async function unregisterDevice(api: ApiClient, userId: string): Promise<void> {
 async function registerDevice(
   api: ApiClient,
   gateway: PushGateway,
-  userId: string,
+  storage: UserStorage,
 ): Promise<PushRegistration> {
   const token = await gateway.register();
   if (token === null) {
-    await unregisterDevice(api, userId);
+    await unregisterDevice(api, storage);
     return "unregistered";
   }
-  await storedPushToken.save(userId, token);
+  await storedPushToken.save(storage, token);
   await savePushToken(api, token);
   return "registered";
 }
@@ -40,12 +41,13 @@ export function usePushRegistration(): PushRegistration {
   const api = useApi();
   const profile = useProfile();
   const { pushGateway } = useServices();
+  const storage = useUserStorage();
   const { isOnline } = useSyncStatus();
   const { status: permission } = useNotificationPermission();
   const registration = useQuery({
     // A gateway has no token until notifications are allowed.
     queryKey: ["pushRegistration", profile.id, permission],
-    queryFn: pushGateway ? () => registerDevice(api, pushGateway, profile.id) : skipToken,
+    queryFn: pushGateway ? () => registerDevice(api, pushGateway, storage) : skipToken,
     enabled: isOnline && permission !== "loading",
     // Sign-out clears the server's registration, so a result must not outlive its session.
     gcTime: 0,

@@ -2,15 +2,25 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtom } from "jotai";
 import { useEffect } from "react";
 import { useEngine } from "@/contexts/SessionContext";
+import type { SyncNotice } from "@/sync/state";
 import { useToast } from "./useToast";
 
 const NOTICE_DURATION_MS = 8000;
 
 const STORAGE_MESSAGES = {
   changeNotSaved: "Couldn't save that change on this device. Free up some space and try again.",
+  changeNotDiscarded: "Couldn't discard that change, so it will still be sent.",
   changeUnreadable: "A waiting change was damaged on this device and couldn't be sent.",
   cacheNotSaved: "Storage is full, so some trips or permits may not open without signal.",
 } as const;
+
+function describeNotice(notice: SyncNotice): string {
+  if (notice.kind === "refused") return notice.reason;
+  if (notice.kind === "tripRestored") {
+    return `“${notice.tripName}” was restored from a backup, so its latest changes are missing.`;
+  }
+  return STORAGE_MESSAGES[notice.kind];
+}
 
 /** Tells the user about refused changes and failed saves. */
 export function useSyncToasts(): void {
@@ -20,13 +30,11 @@ export function useSyncToasts(): void {
   useEffect(() => {
     if (!notice) return;
     setNotice(null);
-    const content =
-      notice.kind === "refused"
-        ? {
-            message: notice.reason,
-            action: { label: "View", onPress: () => navigation.navigate("Outbox") },
-          }
-        : { message: STORAGE_MESSAGES[notice.kind] };
-    showToast({ ...content, durationMs: NOTICE_DURATION_MS });
+    const action = { label: "View", onPress: () => navigation.navigate("Outbox") };
+    showToast({
+      message: describeNotice(notice),
+      action: notice.kind === "refused" ? action : undefined,
+      durationMs: NOTICE_DURATION_MS,
+    });
   }, [notice, setNotice, showToast, navigation]);
 }

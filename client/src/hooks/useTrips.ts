@@ -1,4 +1,5 @@
 import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
+import type { Actor } from "@trailmuster/contract/members";
 import { atom, useAtomValue } from "jotai";
 import { useEffect, useMemo } from "react";
 import { useEngine } from "@/contexts/SessionContext";
@@ -37,4 +38,9 @@ export function useUnreadCount(tripId: string): number {
 /** Returns the user's lottery entries in all saved trips. */
 export function useOwnEntries(): LotteryEntry[] {
   return useAtomValue(useEngine().selectors.ownEntries);
+}
+
+/** Returns the signed-in user as a member of the trip, or undefined until the trip is ready. */
+export function useActor(tripId: string): Actor | undefined {
+  return useTripField(tripId, "actor");
 }

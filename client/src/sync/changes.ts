@@ -1,68 +1,47 @@
-import {
-  gearClaimSchema,
-  gearFieldsSchema,
-  gearPatchSchema,
-  gearUnclaimSchema,
-} from "@trailmuster/contract/gear";
-import { lotteryEntryFieldsSchema } from "@trailmuster/contract/lotteryEntries";
-import { profilePatchSchema } from "@trailmuster/contract/profiles";
-import { tripFieldsSchema, tripPatchSchema } from "@trailmuster/contract/trips";
 import * as z from "zod";
+import type { ChangeDefinition, TripChangeDefinition } from "./changeDefinition";
+import * as preferences from "./kinds/preferences";
+import { CLIENT_KINDS } from "./kinds/registry";
+import * as trip from "./kinds/trip";
+import * as watchlist from "./kinds/watchlist";
 
-const trip = { tripId: z.string() };
-const item = { ...trip, itemId: z.string() };
-const message = { ...trip, messageId: z.string() };
-const permit = { permitId: z.string() };
-const newItemsSchema = z.array(gearFieldsSchema.extend({ id: z.string() }));
-const preferencesSchema = profilePatchSchema.pick({ emailAlerts: true, unitSystem: true });
+const CHANGE_MODULES = [trip, ...Object.values(CLIENT_KINDS), watchlist, preferences];
+type Definition = (typeof CHANGE_MODULES)[number]["changes"][number];
 
-/** A user action that the outbox stores and replays. Its shape is part of the storage format. */
-export const changeSchema = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("trip.create"), ...trip, fields: tripFieldsSchema }),
-  z.object({ type: z.literal("trip.edit"), ...trip, patch: tripPatchSchema }),
-  z.object({ type: z.literal("gear.add"), ...trip, items: newItemsSchema }),
-  z.object({ type: z.literal("gear.edit"), ...item, patch: gearPatchSchema }),
-  z.object({ type: z.literal("gear.claim"), ...item, claim: gearClaimSchema }),
-  z.object({ type: z.literal("gear.unclaim"), ...item, unclaim: gearUnclaimSchema }),
-  z.object({ type: z.literal("gear.delete"), ...item }),
-  z.object({
-    type: z.literal("message.send"),
-    ...message,
-    text: z.string(),
-    writtenAt: z.string(),
-  }),
-  z.object({ type: z.literal("message.delete"), ...message }),
-  z.object({ type: z.literal("permit.link"), ...trip, ...permit, permitName: z.string() }),
-  z.object({ type: z.literal("permit.unlink"), ...trip, ...permit }),
-  z.object({ type: z.literal("entry.save"), ...trip, ...permit, fields: lotteryEntryFieldsSchema }),
-  z.object({ type: z.literal("entry.delete"), ...trip, ...permit }),
-  z.object({ type: z.literal("watch.add"), ...permit }),
-  z.object({ type: z.literal("watch.edit"), ...permit, notify: z.boolean() }),
-  z.object({ type: z.literal("watch.remove"), ...permit }),
-  z.object({ type: z.literal("preferences.edit"), patch: preferencesSchema }),
-]);
+const DEFINITIONS = CHANGE_MODULES.flatMap<Definition>(({ changes }) => changes);
+const DEFINITIONS_BY_TYPE = new Map<string, object>(
+  DEFINITIONS.map(definition => [definition.type, definition]),
+);
+
+/** A user action that the outbox stores and replays. */
+export const changeSchema = z.discriminatedUnion(
+  "type",
+  DEFINITIONS.map(({ schema }) => schema) as [Definition["schema"], ...Definition["schema"][]],
+);
 
 export type Change = z.infer<typeof changeSchema>;
 export type TripChange = Extract<Change, { tripId: string }>;
-export type GearChange = Extract<Change, { type: `gear.${string}` }>;
-export type Preferences = z.infer<typeof preferencesSchema>;
+type AccountChange = Exclude<Change, TripChange>;
 
-export const WATCHLIST_QUEUE_ID = "watchlist";
-export const PROFILE_QUEUE_ID = "profile";
+export function getDefinition(change: TripChange): TripChangeDefinition<TripChange>;
+export function getDefinition(
+  change: AccountChange,
+): ChangeDefinition<Change> & { queueId: string };
+export function getDefinition(change: Change): ChangeDefinition<Change>;
+export function getDefinition({ type }: Change): object | undefined {
+  return DEFINITIONS_BY_TYPE.get(type);
+}
 
 /** Changes in one queue are sent one at a time, in order. */
 export function getQueueId(change: Change): string {
-  if ("tripId" in change) return change.tripId;
-  return change.type === "preferences.edit" ? PROFILE_QUEUE_ID : WATCHLIST_QUEUE_ID;
+  return "tripId" in change ? change.tripId : getDefinition(change).queueId;
 }
 
-/** Returns the ids of the trip, gear items, message, permit or preferences that `change` alters. */
 export function getSubjectIds(change: Change): string[] {
-  if (change.type === "preferences.edit") return Object.keys(change.patch);
-  if (change.type === "gear.add") return change.items.map(({ id }) => id);
-  if (change.type === "gear.claim") return [change.claim.split?.id ?? change.itemId];
-  if ("itemId" in change) return [change.itemId];
-  if ("messageId" in change) return [change.messageId];
-  if ("permitId" in change) return [change.permitId];
-  return [change.tripId];
+  return getDefinition(change).getSubjectIds(change);
+}
+
+/** Returns the text that the user typed for `change`, one field a line, or "" if there is none. */
+export function getTypedText(change: Change): string {
+  return getDefinition(change).listTypedText(change).filter(Boolean).join("\n");
 }

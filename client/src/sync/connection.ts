@@ -1,5 +1,5 @@
 import { SECOND_MS } from "@trailmuster/contract/durations";
-import { ApiError } from "@trailmuster/contract/errors";
+import { ApiError, UPDATE_REQUIRED_CODE } from "@trailmuster/contract/errors";
 import type { ApiClient } from "@/services/api/client";
 import { checkHealth } from "@/services/api/health";
 import { NetworkError, type Transport } from "@/services/api/transport";
@@ -37,6 +37,11 @@ export function createConnection(context: SyncContext, transport: Transport): Co
 
   function handleFailure(error: unknown): void {
     if (error instanceof ApiError && error.code === "signed_out") context.onSignedOut();
+    if (error instanceof ApiError && error.code === UPDATE_REQUIRED_CODE) {
+      store.set(state.isUpdateRequired, true);
+      // The check fails too, and is retried in case the operator lowers the minimum again.
+      if (isOnline()) healthCheck.run();
+    }
     const isServerFault = error instanceof ApiError && error.status >= 500;
     if (isOnline() && (error instanceof NetworkError || isServerFault)) healthCheck.run();
   }
@@ -73,6 +78,7 @@ export function createConnection(context: SyncContext, transport: Transport): Co
   const healthCheck = createTask(context, async () => {
     try {
       await checkHealth(api);
+      store.set(state.isUpdateRequired, false);
     } catch (error) {
       markOffline();
       throw error;

@@ -5,6 +5,7 @@ import type { UserStorage } from "./storage/userStorage";
 /** What every part of the engine shares. It lives from sign-in, or launch, to sign-out. */
 export interface SyncContext {
   userId: string;
+  appVersion: string;
   store: Store;
   state: SyncState;
   storage: UserStorage;

@@ -1,3 +1,4 @@
+import type { PagedKindName } from "@trailmuster/contract/kinds";
 import type { LotterySchedule } from "@trailmuster/contract/lottery";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { Profile } from "@trailmuster/contract/profiles";
@@ -5,14 +6,15 @@ import type { ApiClient } from "@/services/api/client";
 import type { Transport } from "@/services/api/transport";
 import type { SyncContext } from "./context";
 import type { Selectors } from "./optimistic/selectors";
+import { followOtherTabs } from "./otherTabs";
 import type { Submitter } from "./outbox/submitter";
 import { createEngineParts } from "./parts";
 import type { SavedPermit } from "./permits/savedPermits";
 import { createRefresher } from "./refresher";
-import { followOtherTabs, restoreState } from "./restore";
+import { restoreState } from "./restore";
 import type { SyncState } from "./state";
 import { saveDraft } from "./trips/drafts";
-import { loadOlderMessages } from "./trips/olderMessages";
+import { loadOlderPage } from "./trips/olderPages";
 
 /** What screens call. */
 export interface SyncActions extends Pick<Submitter, "submit" | "cancel"> {
@@ -20,16 +22,19 @@ export interface SyncActions extends Pick<Submitter, "submit" | "cancel"> {
   refresh(): Promise<void>;
   /** Follows an online-only write. It drops the trip if access is gone, and never rejects. */
   refreshTrip(tripId: string): Promise<void>;
-  loadOlderMessages(tripId: string): Promise<void>;
+  loadOlderPage(tripId: string, name: PagedKindName): Promise<void>;
   markRead(tripId: string): void;
-  saveProfile(profile: Profile): Promise<void>;
+  saveProfile(profile: Profile): Promise<unknown>;
   savePermit(permit: SavedPermit): void;
   saveLotterySchedule(permitId: string, schedule: LotterySchedule): void;
   saveSearchResults(permits: readonly Permit[]): void;
 }
 
 /** The sync layer of one signed-in user. */
-export interface SyncEngine extends SyncActions, Pick<SyncState, "notice"> {
+export interface SyncEngine
+  extends SyncActions,
+    Pick<SyncState, "notice">,
+    Pick<SyncContext, "storage"> {
   api: ApiClient;
   selectors: Selectors;
   /** Loads the trip and keeps it live until the returned function is called. */
@@ -69,6 +74,7 @@ export async function startEngine(context: SyncContext, transport: Transport): P
     api,
     selectors: parts.selectors,
     notice: state.notice,
+    storage: context.storage,
     submit: submitter.submit,
     cancel: submitter.cancel,
     refresh: refresher.refreshAll,
@@ -76,7 +82,7 @@ export async function startEngine(context: SyncContext, transport: Transport): P
       await catchUp.run(tripId);
     },
     openTrip,
-    loadOlderMessages: tripId => loadOlderMessages(api, trips, tripId),
+    loadOlderPage: (tripId, name) => loadOlderPage(api, trips, tripId, name),
     markRead: parts.readMarks.markRead,
     saveDraft: (tripId, text) => saveDraft(context, tripId, text),
     saveProfile: parts.profile.save,

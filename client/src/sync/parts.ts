@@ -39,7 +39,7 @@ export function createEngineParts(context: SyncContext, transport: Transport): E
   const outbox = createOutboxStore(context);
   const trips = createTripStore(context, outbox);
   const readMarks = createReadMarks(context, trips);
-  const catchUp = createCatchUp(context, { connection, trips, readMarks });
+  const catchUp = createCatchUp(context, { connection, outbox, trips, readMarks });
   const sockets = createSocketPool(context, { connection, catchUp });
   const permits = createPermitStore(context);
   const watchlist = createWatchlistSync(context, { connection, outbox, permits });

@@ -1,8 +1,8 @@
 import { type Profile, profileSchema } from "@trailmuster/contract/profiles";
 import { fetchProfile } from "@/services/api/account";
-import { PROFILE_QUEUE_ID } from "./changes";
 import type { Connection } from "./connection";
 import type { SyncContext } from "./context";
+import { PROFILE_QUEUE_ID } from "./kinds/preferences";
 import { shareValue } from "./optimistic/sharing";
 import type { OutboxStore } from "./outbox/outboxStore";
 import { listAcceptedSubmissionIds } from "./outbox/submission";
@@ -14,7 +14,8 @@ import { createTask } from "./task";
 export interface ProfileSync {
   /** Reads the profile after another browser tab has changed it. */
   load(): Promise<void>;
-  save(profile: Profile): Promise<void>;
+  /** Resolves to whether it was stored. */
+  save(profile: Profile): Promise<boolean>;
   refresh(): Promise<boolean>;
 }
 
@@ -31,7 +32,7 @@ export function createProfileSync(context: SyncContext, parts: ProfileParts): Pr
     store.set(state.profile, previous => shareValue(profile, previous));
   }
 
-  function saveProfile(profile: Profile): Promise<void> {
+  function saveProfile(profile: Profile): Promise<boolean> {
     setProfile(profile);
     return writeCache(context, KEYS.profile, profile);
   }
@@ -42,8 +43,8 @@ export function createProfileSync(context: SyncContext, parts: ProfileParts): Pr
     const profile = await fetchProfile(connection.api);
     // An edit that was saved during the request may be newer than the response.
     if (store.get(state.profile) !== initial) return refreshProfile();
-    await saveProfile(profile);
-    await outbox.remove(submission => includedIds.includes(submission.id));
+    const isSaved = await saveProfile(profile);
+    if (isSaved) await outbox.remove(submission => includedIds.includes(submission.id));
   }
 
   return {

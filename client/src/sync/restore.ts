@@ -24,6 +24,23 @@ async function loadIndex(
   await Promise.all(storedTripIds.filter(id => !index[id]?.stored).map(trips.load));
 }
 
+/** A kill can leave a trip's chunks without their manifest. */
+async function removeOrphanedChunks(
+  { storage }: SyncContext,
+  keys: readonly string[],
+): Promise<void> {
+  const storedTripIds = new Set(selectIds(keys, KEYS.trip));
+  const orphans = selectIds(keys, KEYS.tripChunk).filter(
+    path => !storedTripIds.has(path.split("/")[0] ?? ""),
+  );
+  await Promise.all(orphans.map(path => storage.remove(KEYS.tripChunk + path)));
+}
+
+function resumeOutbox({ store, state }: SyncContext, { submitter, sender }: EngineParts): void {
+  for (const submission of store.get(state.outbox)) submitter.resumeHold(submission);
+  sender.drainAll();
+}
+
 /** Reads what the first screen needs. A trip's snapshot is read when it is opened or changes. */
 export async function restoreState(context: SyncContext, parts: EngineParts): Promise<void> {
   const keys = await context.storage.listKeys();
@@ -35,34 +52,13 @@ export async function restoreState(context: SyncContext, parts: EngineParts): Pr
     ...selectIds(keys, KEYS.draft).map(tripId => loadDraft(context, tripId)),
   ]);
   await loadIndex(context, parts, selectIds(keys, KEYS.trip));
+  await removeOrphanedChunks(context, keys);
   // Last, because the values above decide which permits are pinned.
   await parts.permits.load();
-  for (const submission of context.store.get(context.state.outbox))
-    parts.submitter.resumeHold(submission);
-}
-
-/** Keeps this browser tab in step with what the user's other tabs store. */
-export function followOtherTabs(context: SyncContext, parts: EngineParts): void {
-  const { outbox, submitter, trips, catchUp } = parts;
-  const loaders: Record<string, (id: string) => Promise<void>> = {
-    [KEYS.profile]: parts.profile.load,
-    [KEYS.lastReadAt]: parts.readMarks.load,
-    [KEYS.permits]: parts.permits.load,
-    [KEYS.watchlist]: parts.watchlist.load,
-    [KEYS.draft]: tripId => loadDraft(context, tripId),
-    // The tab that made a change sends it. If that tab closes, this one's next poll does.
-    async [KEYS.outbox](id) {
-      await outbox.reload(id);
-      const submission = outbox.find(id);
-      if (submission) submitter.resumeHold(submission);
-    },
-    async [KEYS.trip](tripId) {
-      const isStored = await trips.reload(tripId);
-      if (!isStored && trips.get(tripId)) catchUp.run(tripId);
-    },
-  };
-  context.storage.subscribe(key => {
-    const id = key.split("/")[1] ?? "";
-    loaders[key.slice(0, key.length - id.length)]?.(id);
-  });
+  resumeOutbox(context, parts);
+  const { store, state, signal } = context;
+  signal.addEventListener(
+    "abort",
+    store.sub(state.unreadableSubmissions, () => resumeOutbox(context, parts)),
+  );
 }

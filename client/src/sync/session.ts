@@ -12,11 +12,12 @@ import { bindClock, type SyncContext } from "./context";
 import { type SyncEngine, startEngine } from "./engine";
 import { createSyncState } from "./state";
 import { ACCOUNT_KEY, readSession, removeSession, writeSession } from "./storage/sessionStorage";
+import { moveVersion1AlertValues } from "./storage/upgrades";
 import { clearUserCaches, clearUserData, createUserStorage } from "./storage/userStorage";
 
 /** Everything outside the sync layer that it uses. */
 export interface SyncDependencies
-  extends Pick<SyncContext, "store" | "createId" | "getRandom" | "reportError"> {
+  extends Pick<SyncContext, "appVersion" | "store" | "createId" | "getRandom" | "reportError"> {
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   clock: Clock;
@@ -46,10 +47,11 @@ export interface SessionManager extends SessionActions {
 }
 
 export function createSessionManager(dependencies: SyncDependencies): SessionManager {
-  const { store, storage, clock, http, createId, getRandom, reportError } = dependencies;
+  const { appVersion, store, storage, clock, http, createId, getRandom, reportError } =
+    dependencies;
   const statusAtom = atom<SessionState["status"] | "expired">("loading");
   const engineAtom = atom<SyncEngine | null>(null);
-  const signedOutApi = createApiClient(createTransport(http), dependencies);
+  const signedOutApi = createApiClient(createTransport(http, dependencies), dependencies);
   let engineController = new AbortController();
   let unsubscribe: (() => void) | undefined;
 
@@ -71,9 +73,10 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
   async function activateSession({ token, profile }: Session, signal: AbortSignal): Promise<void> {
     const context: SyncContext = {
       userId: profile.id,
+      appVersion,
       store,
       state: createSyncState(profile),
-      storage: createUserStorage(storage, profile.id, signal),
+      storage: createUserStorage(storage, profile.id, signal, reportError),
       clock: bindClock(clock, signal),
       signal,
       openTripSocket(tripId) {
@@ -87,28 +90,30 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
         if (!signal.aborted) expireSession(profile.id);
       },
     };
-    const engine = await startEngine(context, createTransport(http, token));
+    const engine = await startEngine(context, createTransport(http, { ...dependencies, token }));
     if (signal.aborted) return;
     store.set(engineAtom, engine);
     store.set(statusAtom, "signedIn");
   }
 
-  function loadSession(): Promise<Session | null> {
-    // The keychain can fail briefly, as just after the phone starts.
-    return runWithRetries(() => readSession(dependencies), {
-      isRetryable: () => true,
-      sleep: durationMs => sleep(clock, durationMs),
-    });
+  async function openStoredSession(signal: AbortSignal): Promise<boolean> {
+    const session = await readSession(dependencies);
+    if (signal.aborted) return false;
+    await moveVersion1AlertValues(storage, session?.profile.id).catch(reportError);
+    if (session) await activateSession(session, signal);
+    return session !== null;
   }
 
   async function restoreSession(): Promise<void> {
     const signal = stopEngine();
     store.set(statusAtom, "loading");
-    // A failure removes nothing, so the next launch tries again.
-    const session = await loadSession().catch(reportError);
-    if (signal.aborted) return;
-    if (session) await activateSession(session, signal);
-    else store.set(statusAtom, "signedOut");
+    // The keychain and storage can fail briefly, as just after the phone starts. A lasting failure
+    // removes nothing, so the next launch tries again.
+    const isOpen = await runWithRetries(() => openStoredSession(signal), {
+      isRetryable: () => true,
+      sleep: durationMs => sleep(clock, durationMs),
+    }).catch(reportError);
+    if (isOpen !== true && !signal.aborted) store.set(statusAtom, "signedOut");
   }
 
   return {

@@ -2,15 +2,17 @@ import type { Profile } from "@trailmuster/contract/profiles";
 import type { WatchItem } from "@trailmuster/contract/watch";
 import { atom, type createStore, type PrimitiveAtom } from "jotai/vanilla";
 import type { Submission } from "./outbox/submission";
+import type { UnreadableSubmission } from "./outbox/unreadable";
 import type { SavedPermits } from "./permits/savedPermits";
 import type { TripSnapshot } from "./trips/snapshot";
 import type { TripIndex } from "./trips/tripIndex";
 
 export type Store = ReturnType<typeof createStore>;
 
-type SyncNotice =
+export type SyncNotice =
   | { kind: "refused"; reason: string }
-  | { kind: "changeNotSaved" | "changeUnreadable" | "cacheNotSaved" };
+  | { kind: "tripRestored"; tripName: string }
+  | { kind: "changeNotSaved" | "changeNotDiscarded" | "changeUnreadable" | "cacheNotSaved" };
 
 type ByTripId<Value> = PrimitiveAtom<Readonly<Record<string, Value>>>;
 
@@ -18,6 +20,8 @@ type ByTripId<Value> = PrimitiveAtom<Readonly<Record<string, Value>>>;
 export interface SyncState {
   profile: PrimitiveAtom<Profile>;
   connection: PrimitiveAtom<"connecting" | "online" | "offline">;
+  /** True while the server turns this version of the app away. */
+  isUpdateRequired: PrimitiveAtom<boolean>;
   slowRequestCount: PrimitiveAtom<number>;
   /** Device time of the last refresh that brought every saved trip up to date. */
   refreshedAt: PrimitiveAtom<number | null>;
@@ -26,6 +30,7 @@ export interface SyncState {
   hasReportedCacheFailure: PrimitiveAtom<boolean>;
   /** In sending order. */
   outbox: PrimitiveAtom<readonly Submission[]>;
+  unreadableSubmissions: PrimitiveAtom<readonly UnreadableSubmission[]>;
   /** Submissions too new to be marked as waiting while the device is online. */
   recentSubmissionIds: PrimitiveAtom<readonly string[]>;
   tripIndex: PrimitiveAtom<TripIndex>;
@@ -48,11 +53,13 @@ export function createSyncState(profile: Profile): SyncState {
   return {
     profile: atom(profile),
     connection: atom<"connecting" | "online" | "offline">("connecting"),
+    isUpdateRequired: atom(false),
     slowRequestCount: atom(0),
     refreshedAt: atom<number | null>(null),
     notice: atom<SyncNotice | null>(null),
     hasReportedCacheFailure: atom(false),
     outbox: atom<readonly Submission[]>([]),
+    unreadableSubmissions: atom<readonly UnreadableSubmission[]>([]),
     recentSubmissionIds: atom<readonly string[]>([]),
     tripIndex: atom({}),
     snapshots: atom({}),

@@ -1,28 +1,19 @@
 // What screens read: confirmed state with the outbox applied on top.
 
-import type { GearItem } from "@trailmuster/contract/gear";
-import type { InviteSummary } from "@trailmuster/contract/invites";
-import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
-import type { Member } from "@trailmuster/contract/members";
-import type { Message } from "@trailmuster/contract/messages";
-import type { TripPermit } from "@trailmuster/contract/tripPermits";
+import type { Collections } from "@trailmuster/contract/kinds";
+import type { Actor } from "@trailmuster/contract/members";
 import type { Trip } from "@trailmuster/contract/trips";
 import type { WatchItem } from "@trailmuster/contract/watch";
+import type { TripSnapshot } from "./trips/snapshot";
 
-/** Each array, and each record in it, keeps its identity until it changes. */
-export interface TripView {
-  trip: Trip;
-  /** Every status, including `left`, so that old messages keep their sender's name. */
-  members: Member[];
-  invites: InviteSummary[];
-  /** In creation order. */
-  gear: GearItem[];
-  /** Oldest first, with `queued` messages last. Deleted ones remain, without their text. */
-  messages: Message[];
-  hasOlderMessages: boolean;
-  permits: TripPermit[];
-  entries: LotteryEntry[];
-  /** Trip, gear item and permit ids with a change that is waiting for a connection. */
+/**
+ * Each collection, and each record in it, keeps its identity until it changes. `members` includes
+ * those who left. `messages` includes deleted ones, without their text, and ends with the queued.
+ */
+export interface TripView extends Collections, Pick<TripSnapshot, "trip" | "hasOlder"> {
+  /** The signed-in user, as a member of this trip. */
+  actor: Actor;
+  /** The ids of the records with a change that is waiting for a connection. */
   pendingIds: ReadonlySet<string>;
 }
 
@@ -45,6 +36,7 @@ export type WatchlistItem = WatchItem & { isPending: boolean };
 export interface SyncStatus {
   /** False while the server is unreachable or slow. */
   isOnline: boolean;
+  isUpdateRequired: boolean;
   /** When the saved data was last known to be current, in epoch milliseconds. */
   savedAt: number | null;
   /** Changes that are waiting for a connection, or have not been answered promptly. */

@@ -7,6 +7,7 @@ import { ServicesContext } from "@/contexts/ServicesContext";
 import { useAlertNotifications } from "@/hooks/useAlertNotifications";
 import { useClearAlertsOnSignOut } from "@/hooks/useClearAlertsOnSignOut";
 import { useWatchPermit } from "@/hooks/useWatchPermit";
+import { createUserStorage } from "@/sync/storage/userStorage";
 import { device, resetDevice, tapNotification } from "./support/fakeNotifications";
 
 const PERMIT = {
@@ -22,6 +23,7 @@ const mockWatchlist = {
 };
 const mockSession = { status: "signedIn" };
 const mockNavigation = { navigate: jest.fn() };
+const mockStorage = createUserStorage(AsyncStorage, "maya", new AbortController().signal, () => {});
 const mockApi = { request: jest.fn() };
 
 jest.mock("expo-notifications", () => require("./support/fakeNotifications").notificationsModule);
@@ -36,6 +38,7 @@ jest.mock("@/hooks/useSession", () => ({
 }));
 jest.mock("@/hooks/useSync", () => ({
   useSync: () => ({ submit() {}, savePermit() {} }),
+  useUserStorage: () => mockStorage,
   useSyncStatus: () => ({ isOnline: true }),
 }));
 jest.mock("@/hooks/useSavedPermits", () => ({

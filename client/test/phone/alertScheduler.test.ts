@@ -4,7 +4,8 @@ import {
   clearLocalAlerts,
   disableLocalAlerts,
   updateLocalAlerts,
-} from "@/services/device/alertScheduler";
+} from "@/sync/alerts/alertScheduler";
+import { clearUserData, createUserStorage } from "@/sync/storage/userStorage";
 import {
   device,
   fireDueAlarms,
@@ -18,7 +19,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 
-const USER_ID = "maya";
+const storage = createUserStorage(AsyncStorage, "maya", new AbortController().signal, () => {});
 const START_MS = Date.parse("2027-01-20T12:00:00Z");
 const OPENS_AT_MS = START_MS + 10 * DAY_MS;
 const WINDOW_DURATION_MS = 20 * DAY_MS;
@@ -49,7 +50,7 @@ const SERVER_ALERT = {
 };
 
 function runScheduler({ subscriptions = [createSubscription()], serverAlerts = [] } = {}) {
-  return updateLocalAlerts(USER_ID, { subscriptions, serverAlerts });
+  return updateLocalAlerts(storage, { subscriptions, serverAlerts });
 }
 
 function advanceClockAndFireAlarms(epochMs: number) {
@@ -172,7 +173,7 @@ describe("exactly one notification", () => {
 describe("no notification", () => {
   test("for the alerts that predate a fresh install", async () => {
     jest.setSystemTime(OPENS_AT_MS + HOUR_MS);
-    await updateLocalAlerts(USER_ID, { subscriptions: [], serverAlerts: undefined });
+    await updateLocalAlerts(storage, { subscriptions: [], serverAlerts: undefined });
     await runScheduler({ serverAlerts: [SERVER_ALERT] });
     await runScheduler({ serverAlerts: [SERVER_ALERT] });
     expect(listDeliveredTitles()).toEqual([]);
@@ -199,7 +200,7 @@ describe("cancelling", () => {
   test.each([
     ["unwatching", () => runScheduler({ subscriptions: [] })],
     ["muting", () => runScheduler({ subscriptions: [createSubscription({ notify: false })] })],
-    ["registering with a push gateway", () => disableLocalAlerts(USER_ID)],
+    ["registering with a push gateway", () => disableLocalAlerts(storage)],
     ["signing out", clearLocalAlerts],
   ])("%s cancels the pending alerts", async (_action, performAction) => {
     await runScheduler();
@@ -210,7 +211,7 @@ describe("cancelling", () => {
   test("signing out also empties the tray and the ledger", async () => {
     await runScheduler();
     advanceClockAndFireAlarms(OPENS_AT_MS);
-    await clearLocalAlerts();
+    await Promise.all([clearLocalAlerts(), clearUserData(AsyncStorage, "maya")]);
     expect(device.tray.size).toBe(0);
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });

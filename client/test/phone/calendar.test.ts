@@ -1,5 +1,5 @@
+import { getLocalDate } from "@trailmuster/contract/dates";
 import { Platform } from "react-native";
-import { getLocalDate } from "@/core/dates";
 import { openEventDialog } from "@/services/device/calendar";
 import { calendar, resetCalendar } from "./support/fakeCalendar";
 

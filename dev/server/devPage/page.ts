@@ -1,4 +1,4 @@
-import type { Mail } from "@trailmuster/server/mail/mailer";
+import type { Mail } from "@trailmuster/server/gateways/mailer";
 import escapeHtml from "escape-html";
 import { SAMPLE_PERMITS } from "../permitProvider/samplePermits";
 import type { Push } from "../pushGateway";

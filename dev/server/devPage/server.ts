@@ -3,7 +3,7 @@ import { DAY_MS } from "@trailmuster/contract/durations";
 import { runAlertJob } from "@trailmuster/server/alerts/job";
 import type { AppContext } from "@trailmuster/server/core/context";
 import type { Settings } from "@trailmuster/server/core/settings";
-import type { Mail } from "@trailmuster/server/mail/mailer";
+import type { Mail } from "@trailmuster/server/gateways/mailer";
 import { refetchLotteryFeedWithRetries } from "@trailmuster/server/permits/lotteryFeed";
 import { profiles } from "@trailmuster/server/profiles/models";
 import { eq } from "drizzle-orm";

@@ -1,7 +1,7 @@
 import type { AlertKind } from "@trailmuster/contract/alerts";
 import { hashText } from "../core/hash";
+import type { Mail } from "../gateways/mailer";
 import { renderMail } from "../mail/layout";
-import type { Mail } from "../mail/mailer";
 import type { Delivery } from "./deliveryRepository";
 
 const WATCH_REASON = "You are getting this because you watch this permit in Trailmuster.";

@@ -3,7 +3,7 @@ import { HOUR_MS, SECOND_MS } from "@trailmuster/contract/durations";
 import { runWithRetries } from "@trailmuster/contract/retry";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
-import { BULK_MAIL_LEASE_MS, PermanentMailError } from "../mail/mailer";
+import { BULK_MAIL_LEASE_MS, PermanentMailError } from "../gateways/mailer";
 import { composeAlertMail } from "./alertMail";
 import {
   claimDeliveries,

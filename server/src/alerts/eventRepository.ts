@@ -2,8 +2,8 @@ import type { AcceptDeadline } from "@trailmuster/contract/alertEvents";
 import type { LotteryWindow } from "@trailmuster/contract/lottery";
 import { and, eq, gte, or } from "drizzle-orm";
 import type { Executor } from "../database/connection";
-import { entries } from "../lotteryEntries/models";
 import { lotteryWindows } from "../permits/models";
+import { entries } from "../tripPermits/entries/models";
 
 /**
  * Returns every window that closes or has its results after `since`. `Permit.windows` is not

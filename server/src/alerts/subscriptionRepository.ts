@@ -2,7 +2,7 @@ import type { Subscription } from "@trailmuster/contract/alertAudience";
 import { and, type Column, eq, gt, lte, type SQL, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import type { Executor } from "../database/connection";
-import { entries } from "../lotteryEntries/models";
+import { entries } from "../tripPermits/entries/models";
 import { watchItems } from "../watch/models";
 import { alerts } from "./models";
 

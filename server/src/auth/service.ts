@@ -5,7 +5,6 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import { runTransaction } from "../database/transaction";
-import { announceSessionsEnded } from "../live/sessionChannel";
 import {
   findOrInsertProfileId,
   findProfileByEmail,
@@ -16,6 +15,7 @@ import { getProfile } from "../profiles/service";
 import { writeAccount } from "../profiles/writeAccount";
 import { verifyCredentials } from "./credentials";
 import { hashPassword } from "./passwords";
+import { announceSessionsEnded } from "./sessionChannel";
 import { deleteOtherSessions, deleteSession } from "./sessionRepository";
 import { createSession } from "./sessions";
 

@@ -1,7 +1,7 @@
 import type { Message } from "@trailmuster/contract/messages";
 import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant, stamp, toInstant } from "../database/columns";
-import { tripRecordColumns } from "../trips/models";
+import { tripRecordColumns } from "../tripCore/models";
 
 export const messages = pgTable(
   "messages",

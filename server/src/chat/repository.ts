@@ -1,9 +1,8 @@
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { and, desc, eq, lt, not, sql } from "drizzle-orm";
-import type { Database, Executor } from "../database/connection";
-import { defineListQuery } from "../database/listQuery";
+import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
-import type { LockedTrip } from "../live/tripTransaction";
+import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type MessageRow, messages } from "./models";
 
 const insertMessageQuery = definePreparedQuery(executor =>
@@ -22,7 +21,7 @@ const insertMessageQuery = definePreparedQuery(executor =>
     .prepare("insert_message"),
 );
 
-const findMessagePageQuery = defineListQuery("find_message_page", executor =>
+const findMessagePageQuery = definePreparedQuery(executor =>
   executor
     .select()
     .from(messages)
@@ -33,7 +32,8 @@ const findMessagePageQuery = defineListQuery("find_message_page", executor =>
       ),
     )
     .orderBy(desc(messages.createdStamp))
-    .limit(COUNT_LIMITS.messagesPerPage),
+    .limit(COUNT_LIMITS.messagesPerPage)
+    .prepare("find_message_page"),
 );
 
 /** Returns false if `row.id` already exists. */
@@ -56,11 +56,11 @@ export async function findMessage(
 
 /** Returns the newest messages sent before `beforeStamp`, oldest first. */
 export async function findMessagePage(
-  db: Database,
+  executor: Executor,
   tripId: string,
   beforeStamp: number,
 ): Promise<MessageRow[]> {
-  const rows = await findMessagePageQuery(db, { tripId, beforeStamp });
+  const rows = await findMessagePageQuery(executor).execute({ tripId, beforeStamp });
   return rows.reverse();
 }
 

@@ -1,7 +1,7 @@
-import { messagePageQuerySchema, newMessageSchema } from "@trailmuster/contract/messages";
-import { idSchema } from "@trailmuster/contract/primitives";
+import { newMessageSchema } from "@trailmuster/contract/messages";
+import { idSchema, pageQuerySchema } from "@trailmuster/contract/primitives";
 import { type Router, tripParamsSchema } from "../core/router";
-import { sendStamped } from "../live/reply";
+import { sendStamped } from "../tripCore/reply";
 import { deleteMessage, listMessages, sendMessage } from "./service";
 
 const messageParamsSchema = tripParamsSchema.extend({ messageId: idSchema });
@@ -9,7 +9,7 @@ const messageParamsSchema = tripParamsSchema.extend({ messageId: idSchema });
 export const chatRouter: Router = async (app, { context }) => {
   app.get(
     "/trips/:tripId/messages",
-    { schema: { params: tripParamsSchema, querystring: messagePageQuerySchema } },
+    { schema: { params: tripParamsSchema, querystring: pageQuerySchema } },
     async ({ caller, params, query }) => ({
       items: await listMessages(context, caller, params.tripId, query.before),
     }),

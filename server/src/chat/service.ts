@@ -8,8 +8,8 @@ import type { Message, NewMessage } from "@trailmuster/contract/messages";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import type { Executor } from "../database/connection";
-import { requireTripAccess } from "../live/access";
-import { type Stamped, writeTrip, writeTripWithoutResult } from "../live/writeTrip";
+import { requireTripAccess } from "../tripCore/access";
+import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { type MessageRow, toMessage } from "./models";
 import { findMessage, findMessagePage, insertMessage, markMessagesDeleted } from "./repository";
 
@@ -43,12 +43,12 @@ export function sendMessage(
 ): Promise<Stamped<Message>> {
   return writeTrip(context, caller, tripId, {
     recordIds: [id],
-    async apply({ tx, takeStamp, discardStamps }) {
+    async apply({ tx, actor, takeStamp, discardStamps }) {
       const stamp = takeStamp();
       const row = {
         id,
         tripId,
-        senderId: caller.userId,
+        senderId: actor.memberId,
         text,
         writtenAt: writtenAt ?? null,
         createdStamp: stamp,
@@ -58,7 +58,7 @@ export function sendMessage(
       if (await insertMessage(tx, row)) return toMessage(row);
       discardStamps();
       const existingRow = await findMessage(tx, tripId, id);
-      if (existingRow?.senderId !== caller.userId) throw createIdConflictError();
+      if (existingRow?.senderId !== actor.memberId) throw createIdConflictError();
       return toMessage(existingRow);
     },
     replay: async ({ tx }, [firstId = id]) => toMessage(await requireMessage(tx, tripId, firstId)),
@@ -73,7 +73,7 @@ export function deleteMessage(
 ): Promise<Stamped<undefined>> {
   return writeTripWithoutResult(context, caller, tripId, async write => {
     const row = await requireMessage(write.tx, tripId, messageId);
-    if (row.senderId !== caller.userId) {
+    if (row.senderId !== write.actor.memberId) {
       throw createForbiddenError("You can only delete your own messages.");
     }
     if (!row.deleted) await markMessagesDeleted(write, [messageId]);

@@ -1,11 +1,11 @@
 import type { Logger } from "pino";
-import type { PushGateway } from "../alerts/pushGateway";
 import { connectDatabase, type Database } from "../database/connection";
 import { migrateDatabase } from "../database/migrate";
-import { createTripAnnouncer, type TripAnnouncer } from "../live/announcer";
-import type { Mailer } from "../mail/mailer";
-import type { SmsSender } from "../mail/smsSender";
-import type { PermitSource } from "../permits/source";
+import type { Mailer } from "../gateways/mailer";
+import type { PermitSource } from "../gateways/permitSource";
+import type { PushGateway } from "../gateways/pushGateway";
+import type { SmsSender } from "../gateways/smsSender";
+import { createTripAnnouncer, type TripAnnouncer } from "./announcer";
 import type { Settings } from "./settings";
 
 /** What an entry point hands to the server. */

@@ -46,6 +46,10 @@ const settingsSchema = permitSourceSettingsSchema.extend({
     .default("info"),
   SUPPORT_EMAIL: z.email("must be an e-mail address").optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number("must be a positive integer").int().min(1).default(1200),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, "must be a version such as 2.0.0")
+    .optional(),
   WEB_APP_DIRECTORY: z.string().default(WEB_APP_DIRECTORY),
   APP_ID: z.string().default("com.trailmuster.app"),
   APPLE_TEAM_ID: z

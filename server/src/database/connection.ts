@@ -1,7 +1,6 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
-import { schema } from "./schema";
 
 const POOL_SIZE = 10;
 // Both are below the app's 10 s request timeout, so that it receives a 5xx.
@@ -11,13 +10,13 @@ const QUERY_TIMEOUT_MS = 8000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 5000;
 
 /** Runs queries: either the pool or one transaction. Repositories take it as first parameter. */
-export type Executor = NodePgDatabase<typeof schema>;
+export type Executor = NodePgDatabase;
 export type Database = Executor & { $client: pg.Pool };
 
 export function createExecutor<Client extends pg.Pool | pg.PoolClient>(
   client: Client,
 ): Executor & { $client: Client } {
-  return drizzle({ client, schema, casing: "snake_case" }) as Executor & { $client: Client };
+  return drizzle({ client, casing: "snake_case" }) as Executor & { $client: Client };
 }
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {

@@ -4,24 +4,18 @@ import { createExecutor, type Database, type Executor } from "./connection";
 // Drizzle's own transaction() creates an executor per call, which would defeat prepared queries.
 const executorsByClient = new WeakMap<pg.PoolClient, Executor>();
 
-/**
- * `work` must use only `tx`: taking a second connection can deadlock a full pool.
- *
- * BEGIN shares a round trip with the first statement, and COMMIT with those of
- * `sendFinalStatements`, which must send them before it returns. If one of them fails, PostgreSQL
- * treats the COMMIT as a ROLLBACK.
- */
+/** `work` must use only `tx`: taking a second connection can deadlock a full pool. */
 export async function runTransaction<Result>(
   db: Database,
   work: (tx: Executor) => Promise<Result>,
-  sendFinalStatements: (tx: Executor) => Promise<void>[] = () => [],
 ): Promise<Result> {
   const client = await db.$client.connect();
   const tx = executorsByClient.get(client) ?? createExecutor(client);
   executorsByClient.set(client, tx);
   try {
+    // BEGIN shares a round trip with the first statement.
     const [, result] = await Promise.all([client.query("begin"), work(tx)]);
-    await Promise.all([...sendFinalStatements(tx), client.query("commit")]);
+    await client.query("commit");
     client.release();
     return result;
   } catch (error) {

@@ -3,9 +3,9 @@ import type { GearClaim, GearItem, GearUnclaim } from "@trailmuster/contract/gea
 import { applyGearClaim, applyGearUnclaim } from "@trailmuster/contract/gearRules";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
-import { findTripAccess } from "../live/repository";
-import type { TripWrite } from "../live/tripTransaction";
-import { type Stamped, writeTrip } from "../live/writeTrip";
+import { findMembership } from "../members/repository";
+import type { TripWrite } from "../tripCore/tripTransaction";
+import { type Stamped, writeTrip } from "../tripCore/writeTrip";
 import { toGearItem, toGearItemRow } from "./models";
 import { findGearItem } from "./repository";
 import { insertWithinLimit, loadItem, saveItem } from "./service";
@@ -29,7 +29,7 @@ async function assertAssigneeJoined(
   { tx, tripId }: TripWrite,
   { assigneeId }: GearClaim,
 ): Promise<void> {
-  if (assigneeId && !(await findTripAccess(tx, tripId, assigneeId))) {
+  if (assigneeId && (await findMembership(tx, tripId, assigneeId))?.status !== "joined") {
     throw new ApiError(409, "assignee_not_joined", "That person isn't on this trip.");
   }
 }

@@ -10,7 +10,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { instant, stamp, toInstant } from "../database/columns";
-import { tripRecordColumns } from "../trips/models";
+import { tripRecordColumns } from "../tripCore/models";
 
 export const gearItems = pgTable(
   "gear_items",

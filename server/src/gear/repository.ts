@@ -9,15 +9,11 @@ import {
   type SQL,
   sql,
 } from "drizzle-orm";
-import type { Database, Executor } from "../database/connection";
-import { defineListQuery } from "../database/listQuery";
+import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
-import { memberships } from "../members/models";
-import { profiles } from "../profiles/models";
 import { type GearItemRow, gearItems } from "./models";
 
 const columns = getTableColumns(gearItems);
-const { claimedAt: _claimedAt, ...listedColumns } = columns;
 
 /** A placeholder for each column, so that a prepared statement takes a whole row. */
 const rowPlaceholders = Object.fromEntries(
@@ -50,26 +46,19 @@ const updateItemQuery = definePreparedQuery(executor =>
 
 const findItemQuery = definePreparedQuery(executor =>
   executor
-    .select({ ...columns, assigneeName: profiles.displayName })
+    .select()
     .from(gearItems)
-    .leftJoin(profiles, eq(profiles.id, gearItems.assigneeId))
     .where(and(isInTrip, eq(gearItems.id, sql.placeholder("itemId"))))
     .prepare("find_gear_item"),
 );
 
-const findListQuery = defineListQuery("find_gear_list", executor =>
+const findListQuery = definePreparedQuery(executor =>
   executor
-    .select(listedColumns)
+    .select()
     .from(gearItems)
-    .innerJoin(memberships, eq(memberships.tripId, gearItems.tripId))
-    .where(
-      and(
-        isListed,
-        eq(memberships.userId, sql.placeholder("userId")),
-        eq(memberships.status, "joined"),
-      ),
-    )
-    .orderBy(gearItems.createdStamp, gearItems.id),
+    .where(isListed)
+    .orderBy(gearItems.createdStamp, gearItems.id)
+    .prepare("find_gear_list"),
 );
 
 /** Skips each row whose id exists. `previousCount` is the trip's item count, or 0 if all do. */
@@ -89,14 +78,12 @@ export async function updateGearItem(tx: Executor, row: GearItemRow): Promise<vo
   await updateItemQuery(tx).execute(row);
 }
 
-type GearItemRowWithAssignee = GearItemRow & { assigneeName: string | null };
-
 /** Also finds a tombstone. */
 export async function findGearItem(
   executor: Executor,
   tripId: string,
   itemId: string,
-): Promise<GearItemRowWithAssignee | undefined> {
+): Promise<GearItemRow | undefined> {
   const [row] = await findItemQuery(executor).execute({ tripId, itemId });
   return row;
 }
@@ -113,20 +100,15 @@ export function findGearItems(
     .orderBy(gearItems.createdStamp);
 }
 
-/** Returns no rows unless `userId` has joined the trip. */
-export function findGearList(
-  db: Database,
-  tripId: string,
-  userId: string,
-): Promise<Omit<GearItemRow, "claimedAt">[]> {
-  return findListQuery(db, { tripId, userId });
+export function findGearList(executor: Executor, tripId: string): Promise<GearItemRow[]> {
+  return findListQuery(executor).execute({ tripId });
 }
 
-/** Returns the items that `userId` has claimed or, if everyone brings them, ticked. */
+/** Returns the items that `memberId` has claimed or, if everyone brings them, ticked. */
 export function findMemberGear(
   executor: Executor,
   tripId: string,
-  userId: string,
+  memberId: string,
 ): Promise<GearItemRow[]> {
   return executor
     .select()
@@ -134,7 +116,7 @@ export function findMemberGear(
     .where(
       and(
         eq(gearItems.tripId, tripId),
-        or(eq(gearItems.assigneeId, userId), arrayContains(gearItems.packedBy, [userId])),
+        or(eq(gearItems.assigneeId, memberId), arrayContains(gearItems.packedBy, [memberId])),
       ),
     );
 }

@@ -8,7 +8,7 @@ import {
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { idSchema } from "@trailmuster/contract/primitives";
 import { type Router, tripParamsSchema } from "../core/router";
-import { sendStamped } from "../live/reply";
+import { sendStamped } from "../tripCore/reply";
 import { claimGearItem, unclaimGearItem } from "./claimService";
 import { addGearItems, deleteGearItem, editGearItem, listGear } from "./service";
 

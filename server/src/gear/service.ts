@@ -21,9 +21,10 @@ import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
-import { requireTripAccess } from "../live/access";
-import type { LockedTrip, TripWrite } from "../live/tripTransaction";
-import { type Stamped, writeTrip, writeTripWithoutResult } from "../live/writeTrip";
+import { findMember } from "../members/repository";
+import { requireTripAccess } from "../tripCore/access";
+import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
+import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { type GearItemRow, toGearItem, toGearItemRow } from "./models";
 import {
   findGearItem,
@@ -43,7 +44,9 @@ export async function loadItem(
 ): Promise<StoredItem> {
   const row = await findGearItem(tx, tripId, itemId);
   if (!row) throw createNotFoundError("That item isn't on the list.");
-  return { item: toGearItem(row), actor, assigneeName: row.assigneeName, claimedAt: row.claimedAt };
+  const assignee = row.assigneeId ? await findMember(tx, tripId, row.assigneeId) : undefined;
+  const assigneeName = assignee?.displayName ?? null;
+  return { item: toGearItem(row), actor, assigneeName, claimedAt: row.claimedAt };
 }
 
 export async function saveItem(
@@ -70,9 +73,8 @@ export async function listGear(
   caller: Caller,
   tripId: string,
 ): Promise<GearItem[]> {
-  const rows = await findGearList(db, tripId, caller.userId);
-  // Any row proves membership, so only an empty result needs a second query.
-  if (rows.length === 0) await requireTripAccess(db, tripId, caller.userId);
+  await requireTripAccess(db, tripId, caller.userId);
+  const rows = await findGearList(db, tripId);
   return rows.map(toGearItem);
 }
 
@@ -89,14 +91,14 @@ export function addGearItems(
     async apply(write) {
       const rows = items.map(fields => {
         const stamp = write.takeStamp();
-        const origin = { tripId, createdBy: caller.userId, createdAt: toInstant(stamp) };
+        const origin = { tripId, createdBy: write.actor.memberId, createdAt: toInstant(stamp) };
         return toGearItemRow(buildGearItem({ ...fields, ...origin }), stamp, null);
       });
       const insertedCount = await insertWithinLimit(write, rows);
       if (insertedCount === rows.length) return rows.map(toGearItem);
 
       const storedRows = await findGearItems(write.tx, tripId, itemIds);
-      const ownRows = storedRows.filter(row => row.createdBy === caller.userId);
+      const ownRows = storedRows.filter(row => row.createdBy === write.actor.memberId);
       const isRepeat = insertedCount === 0 && ownRows.length === rows.length;
       if (!isRepeat) throw createIdConflictError();
       write.discardStamps();
@@ -134,8 +136,8 @@ export function deleteGearItem(
   });
 }
 
-export async function releaseMemberGear(trip: LockedTrip, userId: string): Promise<void> {
-  for (const row of await findMemberGear(trip.tx, trip.tripId, userId)) {
-    await saveItem(trip, applyMemberDeparture(toGearItem(row), userId));
+export async function releaseMemberGear(trip: LockedTrip, memberId: string): Promise<void> {
+  for (const row of await findMemberGear(trip.tx, trip.tripId, memberId)) {
+    await saveItem(trip, applyMemberDeparture(toGearItem(row), memberId));
   }
 }

@@ -1,5 +1,6 @@
 import { and, eq, lt, sql } from "drizzle-orm";
-import type { Executor } from "../database/connection";
+import type { Database, Executor } from "../database/connection";
+import { deleteInBatches } from "../database/deleteInBatches";
 import { definePreparedQuery } from "../database/preparedQuery";
 import { type IdempotencyKeyRow, idempotencyKeys } from "./models";
 
@@ -31,22 +32,8 @@ export async function insertOrFindKey(
   return existingRow;
 }
 
-/** Deletes at most `limit` keys, and returns their count. */
-export async function deleteKeysCreatedBefore(
-  executor: Executor,
-  cutoff: string,
-  limit: number,
-): Promise<number> {
-  const { userId, key, createdAt } = idempotencyKeys;
-  const batch = executor
-    .select({ userId, key })
-    .from(idempotencyKeys)
-    .where(lt(createdAt, cutoff))
-    .limit(limit);
-  const { rowCount } = await executor
-    .delete(idempotencyKeys)
-    .where(sql`(${userId}, ${key}) in ${batch}`);
-  return rowCount ?? 0;
+export function deleteKeysCreatedBefore(db: Database, cutoff: string): Promise<void> {
+  return deleteInBatches(db, idempotencyKeys, lt(idempotencyKeys.createdAt, cutoff));
 }
 
 export async function deleteUserKeys(tx: Executor, userId: string): Promise<void> {

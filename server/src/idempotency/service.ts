@@ -8,8 +8,6 @@ import { deleteKeysCreatedBefore, insertOrFindKey } from "./repository";
 
 // Twice the session timeout: a device may replay its outbox after months without a connection.
 const KEY_RETENTION_MS = 360 * DAY_MS;
-// Keeps each statement well inside the query timeout.
-const CLEANUP_BATCH_SIZE = 10_000;
 
 /**
  * Stores the caller's idempotency key, if it sent one, in the transaction that makes the change.
@@ -35,10 +33,6 @@ export async function registerRequest(
   return { isRepeat: true, recordIds: firstRequest.recordIds };
 }
 
-export async function deleteExpiredIdempotencyKeys({ db, clock }: AppContext): Promise<void> {
-  const cutoff = toInstant(clock.now() - KEY_RETENTION_MS);
-  let deletedCount: number;
-  do {
-    deletedCount = await deleteKeysCreatedBefore(db, cutoff, CLEANUP_BATCH_SIZE);
-  } while (deletedCount === CLEANUP_BATCH_SIZE);
+export function deleteExpiredIdempotencyKeys({ db, clock }: AppContext): Promise<void> {
+  return deleteKeysCreatedBefore(db, toInstant(clock.now() - KEY_RETENTION_MS));
 }

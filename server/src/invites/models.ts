@@ -6,7 +6,7 @@ import {
 } from "@trailmuster/contract/invites";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant, stamp } from "../database/columns";
-import { tripRecordColumns } from "../trips/models";
+import { tripRecordColumns } from "../tripCore/models";
 
 export const invites = pgTable(
   "invites",

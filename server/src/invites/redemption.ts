@@ -1,19 +1,25 @@
 // What the recipient of an invite does with its code: open, accept or decline.
+
 import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { createNotFoundError } from "@trailmuster/contract/errors";
 import { getInviteStatus, type InvitePreview } from "@trailmuster/contract/invites";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
+import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { limitFailures, type RateLimit } from "../core/rateLimit";
 import { toInstant } from "../database/columns";
 import { registerRequest } from "../idempotency/service";
-import { type LockedTrip, runTripTransaction, type TripTransaction } from "../live/tripTransaction";
-import type { Stamped } from "../live/writeTrip";
 import { assertBelowMemberLimit, assertBelowTripLimit } from "../members/admission";
-import type { MembershipRow } from "../members/models";
-import { countMembers, findMembership, saveMembership } from "../members/repository";
+import { countMembers, findPersonMembership, saveMembership } from "../members/repository";
 import { lockAccount } from "../profiles/writeAccount";
+import type { MembershipRow } from "../tripCore/models";
+import {
+  type LockedTrip,
+  runTripTransaction,
+  type TripTransaction,
+} from "../tripCore/tripTransaction";
+import type { Stamped } from "../tripCore/writeTrip";
 import { isWellFormedInviteCode } from "./codes";
 import { createEndedInviteError } from "./errors";
 import type { InviteRow } from "./models";
@@ -61,7 +67,7 @@ async function lockInvite(
   // Read again, because another user may have spent the code before the lock was granted.
   const invite = await findInviteByCode(tx, code);
   if (!trip || !invite) return undefined;
-  return { trip, invite, userId, membership: await findMembership(tx, tripId, userId) };
+  return { trip, invite, userId, membership: await findPersonMembership(tx, tripId, userId) };
 }
 
 function assertInviteUsable({ invite, membership }: LockedInvite, nowMs: number): void {
@@ -103,7 +109,8 @@ async function spendInvite(
   answer: InviteAnswer,
   nowMs: number,
 ): Promise<void> {
-  const { trip, invite, userId } = locked;
+  const { trip, invite, userId, membership } = locked;
+  const memberId = membership?.id ?? userId;
   assertInviteUsable(locked, nowMs);
   if (answer === "joined") {
     await assertBelowMemberLimit(trip);
@@ -115,7 +122,9 @@ async function spendInvite(
     inviteId: invite.id,
     joinedAt: answer === "joined" ? toInstant(nowMs) : null,
   });
-  await endInvite(trip, invite.id, { status: "used", usedBy: userId });
+  await endInvite(trip, invite.id, { status: "used", usedBy: memberId });
+  if (answer === "joined")
+    await appendActivity(trip, memberId, { type: "member.joined", memberId });
 }
 
 /** A caller who has already joined spends nothing and stays joined, whatever the answer. */

@@ -1,10 +1,10 @@
 import type { InvitePreview } from "@trailmuster/contract/invites";
+import type { Member } from "@trailmuster/contract/members";
 import { and, eq, gt, inArray, ne, or, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
-import type { LockedTrip } from "../live/tripTransaction";
-import type { MembershipRow } from "../members/models";
 import { profiles } from "../profiles/models";
-import { trips } from "../trips/models";
+import { memberships, trips } from "../tripCore/models";
+import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type InviteRow, invites } from "./models";
 
 /** Returns the trip's invites that match `condition`, oldest first. */
@@ -31,20 +31,19 @@ export function findInvitesByIds(
 export function findUnusedInvitesCreatedBy(
   executor: Executor,
   tripId: string,
-  userId: string,
+  memberId: string,
 ): Promise<InviteRow[]> {
-  const condition = and(eq(invites.createdBy, userId), eq(invites.status, "active"));
+  const condition = and(eq(invites.createdBy, memberId), eq(invites.status, "active"));
   return findInvites(executor, tripId, condition);
 }
 
-/** Returns the labelled invites that the member used or opened, or that carry `displayName`. */
+/** Returns the labelled invites that the member used or opened, or that carry their name. */
 export function findInvitesNaming(
   executor: Executor,
-  { tripId, userId, inviteId }: MembershipRow,
-  displayName: string,
+  { id, tripId, inviteId, displayName }: Member,
 ): Promise<InviteRow[]> {
   const namesMember = or(
-    eq(invites.usedBy, userId),
+    eq(invites.usedBy, id),
     inviteId ? eq(invites.id, inviteId) : undefined,
     sql`lower(${invites.label}) = lower(${displayName})`,
   );
@@ -66,7 +65,11 @@ export async function findInvitePreview(
   const [preview] = await executor
     .select({ tripName: trips.name, organizerName: profiles.displayName })
     .from(trips)
-    .innerJoin(profiles, eq(profiles.id, trips.organizerId))
+    .innerJoin(
+      memberships,
+      and(eq(memberships.tripId, trips.id), eq(memberships.id, trips.organizerId)),
+    )
+    .innerJoin(profiles, eq(profiles.id, memberships.userId))
     .where(eq(trips.id, tripId));
   return preview;
 }

@@ -6,7 +6,7 @@ import {
 import { idSchema } from "@trailmuster/contract/primitives";
 import * as z from "zod";
 import { type Router, tripParamsSchema } from "../core/router";
-import { sendStamped } from "../live/reply";
+import { sendStamped } from "../tripCore/reply";
 import { answerInvite, openInvite } from "./redemption";
 import { createInvites, listInvites, revokeInvite } from "./service";
 

@@ -11,10 +11,11 @@ import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
-import { requireTripAccess } from "../live/access";
-import type { LockedTrip, TripWrite } from "../live/tripTransaction";
-import { type Stamped, writeTrip, writeTripWithoutResult } from "../live/writeTrip";
-import { findInvitedUserIds, updateMembership } from "../members/repository";
+import { findInvitees, findMember, updateMembership } from "../members/repository";
+import { requireTripAccess } from "../tripCore/access";
+import type { MembershipRow } from "../tripCore/models";
+import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
+import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { generateInviteCode } from "./codes";
 import { createEndedInviteError } from "./errors";
 import { type InviteRow, toInvite } from "./models";
@@ -22,6 +23,7 @@ import {
   countOpenInvites,
   findInvites,
   findInvitesByIds,
+  findInvitesNaming,
   findUnusedInvitesCreatedBy,
   insertInvite,
   updateInvite,
@@ -48,7 +50,7 @@ async function insertInviteWithUniqueCode(
     ...fields,
     tripId: write.tripId,
     code: generateInviteCode(),
-    createdBy: write.actor.userId,
+    createdBy: write.actor.memberId,
     createdStamp: stamp,
     stamp,
     status: "active",
@@ -95,8 +97,8 @@ export async function endInvite(
   fields: { status: "used"; usedBy: string } | typeof REVOKED_FIELDS,
 ): Promise<void> {
   await updateInvite(trip, inviteId, fields);
-  for (const userId of await findInvitedUserIds(trip.tx, trip.tripId, inviteId)) {
-    await updateMembership(trip, userId, { status: "left" });
+  for (const invitee of await findInvitees(trip.tx, trip.tripId, inviteId)) {
+    await updateMembership(trip, invitee.id, { status: "left" });
   }
 }
 
@@ -119,8 +121,15 @@ export function revokeInvite(
   });
 }
 
-export async function revokeInvitesCreatedBy(trip: LockedTrip, userId: string): Promise<void> {
-  for (const invite of await findUnusedInvitesCreatedBy(trip.tx, trip.tripId, userId)) {
+export async function revokeInvitesCreatedBy(trip: LockedTrip, memberId: string): Promise<void> {
+  for (const invite of await findUnusedInvitesCreatedBy(trip.tx, trip.tripId, memberId)) {
     await endInvite(trip, invite.id, REVOKED_FIELDS);
+  }
+}
+
+export async function eraseInviteLabels(trip: LockedTrip, { id }: MembershipRow): Promise<void> {
+  const member = await findMember(trip.tx, trip.tripId, id);
+  for (const invite of member ? await findInvitesNaming(trip.tx, member) : []) {
+    await updateInvite(trip, invite.id, { label: "" });
   }
 }

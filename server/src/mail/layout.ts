@@ -1,6 +1,6 @@
 import escapeHtml from "escape-html";
 import { brandColors as colors } from "../core/brandColors";
-import type { Mail } from "./mailer";
+import type { Mail } from "../gateways/mailer";
 
 interface Link {
   label: string;

@@ -7,7 +7,8 @@ import {
   type SMTPPoolOptions,
 } from "nodemailer";
 import type { Settings } from "../core/settings";
-import { MAIL_TIMEOUTS, type Mail, type Mailer, PermanentMailError } from "./mailer";
+
+import { MAIL_TIMEOUTS, type Mail, type Mailer, PermanentMailError } from "../gateways/mailer";
 
 // Some relays refuse an account's fourth connection.
 const DEFAULT_MAX_CONNECTIONS = 3;

@@ -1,7 +1,7 @@
 import { createLimitError } from "@trailmuster/contract/errors";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import type { Executor } from "../database/connection";
-import type { LockedTrip } from "../live/tripTransaction";
+import type { LockedTrip } from "../tripCore/tripTransaction";
 import { countJoinedTrips, countMembers } from "./repository";
 
 /** Requires `lockAccount`, which keeps the count exact. */

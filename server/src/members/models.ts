@@ -1,37 +1,21 @@
-import {
-  DELETED_ACCOUNT_NAME,
-  MEMBER_ROLES,
-  MEMBER_STATUSES,
-  type Member,
-} from "@trailmuster/contract/members";
-import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { instant, stamp } from "../database/columns";
-import { tripRecordColumns } from "../trips/models";
+import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members";
+import { type SQL, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import { profiles } from "../profiles/models";
+import { type MembershipRow, memberships } from "../tripCore/models";
 
-export const memberships = pgTable(
-  "memberships",
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    ...tripRecordColumns,
-    // No foreign key: the tombstone outlives a deleted account, so that devices learn of it.
-    userId: uuid().notNull(),
-    role: text({ enum: MEMBER_ROLES }).notNull(),
-    status: text({ enum: MEMBER_STATUSES }).notNull(),
-    joinedAt: instant(),
-    inviteId: uuid(),
-    /** When the organizer last removed the user. Invites created earlier do not admit them. */
-    removedStamp: stamp().default(0),
-  },
-  table => [
-    uniqueIndex("memberships_trip_id_user_id").on(table.tripId, table.userId),
-    index("memberships_user_id").on(table.userId),
-  ],
-);
-export type MembershipRow = typeof memberships.$inferSelect;
-
-export interface MemberRow extends MembershipRow {
-  profile: Pick<Member, "displayName" | "avatarUrl"> | null;
+function selectFromProfile(column: PgColumn): SQL<string | null> {
+  const condition = sql`${profiles.id} = ${memberships.userId}`;
+  return sql`(select ${column} from ${profiles} where ${condition})`;
 }
+
+/** The values that a member takes from their account. Select them beside a membership's columns. */
+export const memberLookups = {
+  accountName: selectFromProfile(profiles.displayName),
+  avatarUrl: selectFromProfile(profiles.avatarUrl),
+};
+
+export type MemberRow = MembershipRow & Record<keyof typeof memberLookups, string | null>;
 
 export function toMember(row: MemberRow): Member {
   return {
@@ -42,7 +26,7 @@ export function toMember(row: MemberRow): Member {
     status: row.status,
     joinedAt: row.joinedAt,
     inviteId: row.inviteId,
-    displayName: row.profile?.displayName ?? DELETED_ACCOUNT_NAME,
-    avatarUrl: row.profile?.avatarUrl ?? null,
+    displayName: row.accountName ?? DELETED_ACCOUNT_NAME,
+    avatarUrl: row.avatarUrl,
   };
 }

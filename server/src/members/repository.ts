@@ -1,19 +1,78 @@
-import { and, eq, ne } from "drizzle-orm";
+import type { Member } from "@trailmuster/contract/members";
+import { and, eq, getTableColumns, isNotNull, ne, or, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
-import type { LockedTrip } from "../live/tripTransaction";
-import { type MembershipRow, memberships } from "./models";
+import { definePreparedQuery } from "../database/preparedQuery";
+import { type MembershipRow, memberships } from "../tripCore/models";
+import type { LockedTrip } from "../tripCore/tripTransaction";
+import { memberLookups, toMember } from "./models";
 
-type MembershipFields = Partial<Omit<MembershipRow, "id" | "tripId" | "userId" | "stamp">>;
+type MembershipFields = Partial<Omit<MembershipRow, "id" | "tripId" | "stamp">>;
+
+function defineMembersQuery(name: string, condition: SQL) {
+  return definePreparedQuery(executor =>
+    executor
+      .select({ ...getTableColumns(memberships), ...memberLookups })
+      .from(memberships)
+      .where(and(eq(memberships.tripId, sql.placeholder("tripId")), condition))
+      .orderBy(memberships.joinedAt, memberships.stamp)
+      .prepare(name),
+  );
+}
+
+const findMemberQuery = defineMembersQuery(
+  "find_member",
+  eq(memberships.id, sql.placeholder("memberId")),
+);
+const findCurrentMembersQuery = defineMembersQuery(
+  "find_current_members",
+  ne(memberships.status, "left"),
+);
+
+export async function findMember(
+  executor: Executor,
+  tripId: string,
+  memberId: string,
+): Promise<Member | undefined> {
+  const [row] = await findMemberQuery(executor).execute({ tripId, memberId });
+  return row && toMember(row);
+}
+
+/** Returns everyone who has not left, in the order of joining. */
+export async function findCurrentMembers(executor: Executor, tripId: string): Promise<Member[]> {
+  const rows = await findCurrentMembersQuery(executor).execute({ tripId });
+  return rows.map(toMember);
+}
+
+/** Returns the trip's memberships that match `condition`, in the order of joining. */
+function findMemberships(
+  executor: Executor,
+  tripId: string,
+  condition: SQL | undefined,
+): Promise<MembershipRow[]> {
+  return executor
+    .select()
+    .from(memberships)
+    .where(and(eq(memberships.tripId, tripId), condition))
+    .orderBy(memberships.joinedAt, memberships.stamp);
+}
 
 export async function findMembership(
   executor: Executor,
   tripId: string,
-  userId: string,
+  memberId: string,
 ): Promise<MembershipRow | undefined> {
-  const [row] = await executor
-    .select()
-    .from(memberships)
-    .where(and(eq(memberships.tripId, tripId), eq(memberships.userId, userId)));
+  const [row] = await findMemberships(executor, tripId, eq(memberships.id, memberId));
+  return row;
+}
+
+/** `personId` is a user id or a member id. No member has another account's id, so both are exact. */
+export async function findPersonMembership(
+  executor: Executor,
+  tripId: string,
+  personId: string,
+): Promise<MembershipRow | undefined> {
+  const isPerson = or(eq(memberships.userId, personId), eq(memberships.id, personId));
+  const [row] = await findMemberships(executor, tripId, isPerson);
   return row;
 }
 
@@ -27,43 +86,28 @@ export async function findMembershipTripIds(executor: Executor, userId: string):
   return rows.map(row => row.tripId);
 }
 
-/** Returns the users who opened the invite and have not answered it. */
-export async function findInvitedUserIds(
+/** Returns the people who opened the invite and have not answered it. */
+export function findInvitees(
   executor: Executor,
   tripId: string,
   inviteId: string,
-): Promise<string[]> {
-  const rows = await executor
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.tripId, tripId),
-        eq(memberships.inviteId, inviteId),
-        eq(memberships.status, "invited"),
-      ),
-    );
-  return rows.map(row => row.userId);
+): Promise<MembershipRow[]> {
+  const isInvitee = and(eq(memberships.inviteId, inviteId), eq(memberships.status, "invited"));
+  return findMemberships(executor, tripId, isInvitee);
 }
 
-/** Returns the longest-joined member other than the organizer. */
+/** Returns the longest-joined member with an account, other than the organizer. */
 export async function findSuccessorId(
   executor: Executor,
   tripId: string,
 ): Promise<string | undefined> {
-  const [row] = await executor
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.tripId, tripId),
-        eq(memberships.status, "joined"),
-        ne(memberships.role, "organizer"),
-      ),
-    )
-    .orderBy(memberships.joinedAt, memberships.stamp)
-    .limit(1);
-  return row?.userId;
+  const isEligible = and(
+    eq(memberships.status, "joined"),
+    ne(memberships.role, "organizer"),
+    isNotNull(memberships.userId),
+  );
+  const [row] = await findMemberships(executor, tripId, isEligible);
+  return row?.id;
 }
 
 export async function countMembers(
@@ -93,17 +137,17 @@ export async function saveMembership(
   const stampedFields = { ...fields, stamp: trip.takeStamp() };
   await trip.tx
     .insert(memberships)
-    .values({ tripId: trip.tripId, userId, ...stampedFields })
+    .values({ id: userId, tripId: trip.tripId, userId, ...stampedFields })
     .onConflictDoUpdate({ target: [memberships.tripId, memberships.userId], set: stampedFields });
 }
 
 export async function updateMembership(
   trip: LockedTrip,
-  userId: string,
+  memberId: string,
   fields: MembershipFields,
 ): Promise<void> {
   await trip.tx
     .update(memberships)
     .set({ ...fields, stamp: trip.takeStamp() })
-    .where(and(eq(memberships.tripId, trip.tripId), eq(memberships.userId, userId)));
+    .where(and(eq(memberships.tripId, trip.tripId), eq(memberships.id, memberId)));
 }

@@ -4,7 +4,6 @@ import {
   createInvalidInputError,
   createNotFoundError,
 } from "@trailmuster/contract/errors";
-import { DELETED_ACCOUNT_NAME } from "@trailmuster/contract/members";
 import type { MessageReport } from "@trailmuster/contract/moderation";
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { MessageRow } from "../chat/models";
@@ -14,13 +13,15 @@ import type { AppContext } from "../core/context";
 import { consumeLimit, type RateLimit, refundLimit } from "../core/rateLimit";
 import { getSupportEmail } from "../core/settings";
 import { toInstant } from "../database/columns";
-import { requireTripAccess } from "../live/access";
+import type { Mail } from "../gateways/mailer";
 import { renderMail } from "../mail/layout";
-import type { Mail } from "../mail/mailer";
+import { findMember } from "../members/repository";
+import { deleteBlock, insertBlock } from "../profiles/blockRepository";
 import { findProfile } from "../profiles/repository";
 import { getProfile } from "../profiles/service";
 import { writeAccount } from "../profiles/writeAccount";
-import { deleteBlock, hasReport, hasSharedTrip, insertBlock, insertReport } from "./repository";
+import { requireTripAccess } from "../tripCore/access";
+import { hasReport, hasSharedTrip, insertReport } from "./repository";
 
 const REPORTS_PER_USER: RateLimit = {
   name: "reports_per_user",
@@ -36,7 +37,7 @@ async function buildReportMail(
   reason: string | undefined,
 ): Promise<Mail> {
   const reporter = await getProfile(context, reporterId);
-  const sender = await findProfile(context.db, message.senderId);
+  const sender = await findMember(context.db, message.tripId, message.senderId);
   return {
     to: getSupportEmail(context.settings),
     subject: "A Trailmuster message was reported",
@@ -44,7 +45,7 @@ async function buildReportMail(
       heading: "A message was reported",
       paragraphs: [
         `Message: ${message.deleted ? "(deleted by its sender)" : message.text}`,
-        `Sent by: ${sender?.displayName ?? DELETED_ACCOUNT_NAME} (user ${message.senderId})`,
+        `Sent by: ${sender?.displayName} (user ${sender?.userId})`,
         `Reported by: ${reporter.displayName} (${reporter.email})`,
         `Reason: ${reason || "none given"}`,
       ],

@@ -5,9 +5,9 @@ import { runWithRetries } from "@trailmuster/contract/retry";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import { runTransaction } from "../database/transaction";
+import { PermitSourceError } from "../gateways/permitSource";
 import { type CachedResource, refetchResource } from "./refetch";
 import { findSourceEventTime, recordSourceEvent } from "./repository";
-import { PermitSourceError } from "./source";
 import { saveWindows } from "./windowRepository";
 
 // The provider can publish a lottery at the moment it opens, so a day-old copy is too old.

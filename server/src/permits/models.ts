@@ -11,7 +11,7 @@ import {
   text,
 } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
-import type { PermitContent, PermitPhoto } from "./source";
+import type { PermitContent, PermitPhoto } from "../gateways/permitSource";
 
 const BOOKING_SITE_URL = "https://www.recreation.gov";
 

@@ -2,8 +2,8 @@ import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { ApiError } from "@trailmuster/contract/errors";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
+import { hasSourceStatus, PermitSourceError } from "../gateways/permitSource";
 import { findSourceEventTime, recordSourceEvent } from "./repository";
-import { hasSourceStatus, PermitSourceError } from "./source";
 
 // The provider's block lasts about six minutes, and each request during it restarts the period.
 const BACKOFF_MS = 10 * MINUTE_MS;

@@ -3,6 +3,7 @@ import type { Permit } from "@trailmuster/contract/permits";
 import { and, eq, gte, not, notInArray, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
+import type { CatalogueRecord } from "../gateways/permitSource";
 import {
   type PermitRow,
   permitSourceEvents,
@@ -10,7 +11,6 @@ import {
   type SourceEventName,
   toPermit,
 } from "./models";
-import type { CatalogueRecord } from "./source";
 import { findNearestWindows } from "./windowRepository";
 
 // "yosemtie" scores 0.38 against "yosemite", and "everest" 0.25 against "forest".

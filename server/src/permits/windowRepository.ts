@@ -3,8 +3,8 @@ import { and, asc, desc, eq, gt, lte, not, type SQL, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
+import type { FeedWindow } from "../gateways/permitSource";
 import { lotteryWindows, permits } from "./models";
-import type { FeedWindow } from "./source";
 
 // A daily lottery has hundreds of windows. These bound what is sent and saved on devices.
 const MAX_OPENED_WINDOWS = 6;

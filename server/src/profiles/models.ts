@@ -1,5 +1,5 @@
 import type { Profile } from "@trailmuster/contract/profiles";
-import { boolean, customType, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, customType, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
 
 export const profiles = pgTable("profiles", {
@@ -29,6 +29,23 @@ export const avatars = pgTable("avatars", {
   jpeg: bytea().notNull(),
 });
 export type AvatarRow = typeof avatars.$inferSelect;
+
+export const blocks = pgTable(
+  "blocks",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: "cascade" }),
+    blockedUserId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: "cascade" }),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.blockedUserId] }),
+    index("blocks_blocked_user_id").on(table.blockedUserId),
+  ],
+);
+export type BlockRow = typeof blocks.$inferSelect;
 
 export function toProfile(row: ProfileRow, blockedUsers: Profile["blockedUsers"]): Profile {
   return {

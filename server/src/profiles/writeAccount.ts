@@ -3,7 +3,7 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import type { Executor } from "../database/connection";
 import { registerRequest } from "../idempotency/service";
-import { runTripTransaction, type TripTransaction } from "../live/tripTransaction";
+import { runTripTransaction, type TripTransaction } from "../tripCore/tripTransaction";
 import type { ProfileRow } from "./models";
 import { lockProfile } from "./repository";
 

@@ -1,9 +1,9 @@
 import { ApiError, createSignedOutError } from "@trailmuster/contract/errors";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
+import { SESSION_CHANNEL } from "../auth/sessionChannel";
+import { TRIP_CHANNEL } from "../core/announcer";
 import type { AppContext } from "../core/context";
 import { startListener } from "../database/listener";
-import { TRIP_CHANNEL } from "../live/announcer";
-import { SESSION_CHANNEL } from "../live/sessionChannel";
 import type { Connection } from "./connection";
 import { findExistingTokenHashes, findLatestStamps } from "./repository";
 import { createRefreshQueue, createRoom, type Room } from "./room";

@@ -1,11 +1,11 @@
 import { sql } from "drizzle-orm";
 import { sessions } from "../auth/models";
 import type { Executor } from "../database/connection";
-import { trips } from "../trips/models";
+import { trips } from "../tripCore/models";
 
 // Both queries pass one array parameter: inArray would pass one per element, up to 65,535.
 
-/** A deleted trip has no entry in the result. */
+/** A deleted trip is absent from the result. */
 export async function findLatestStamps(
   executor: Executor,
   tripIds: string[],

@@ -1,10 +1,10 @@
-import { type ApiError, createTripAccessError } from "@trailmuster/contract/errors";
+import { ApiError, createTripAccessError } from "@trailmuster/contract/errors";
+import { type BatchQueue, createBatchQueue } from "../core/batchQueue";
 import type { AppContext } from "../core/context";
 import { toApiError } from "../core/errors";
-import { buildAccessError } from "../live/access";
-import { type BatchQueue, createBatchQueue } from "../live/batchQueue";
-import { toChangesPage } from "../live/changes";
-import { findChangedRecords, type TripRecords } from "../live/changesRepository";
+import { type ChangedRecords, findChangedRecords } from "../feed/repository";
+import { toChangesPage } from "../feed/service";
+import { buildAccessError } from "../tripCore/access";
 import { type Connection, serializeFrame } from "./connection";
 
 // Bounds the size of one result when every room is behind, as after a database outage.
@@ -28,16 +28,18 @@ function closeConnections(connections: Connection[], error: ApiError): void {
 }
 
 /** Returns true if another page follows. */
-function sendPage(room: Room, connections: Connection[], records: TripRecords): boolean {
+function sendPage(room: Room, connections: Connection[], records: ChangedRecords): boolean {
   const page = toChangesPage(records, room.stamp);
   const frames = page.events.map(serializeFrame);
   for (const connection of connections) {
     if (!records.joinedUserIds.includes(connection.caller.userId)) {
       connection.close(createTripAccessError("not_a_member"));
-    } else if (connection.isReady) {
-      connection.sendFrames(frames);
-    } else {
+    } else if (!connection.isReady) {
       connection.markReady(page.stamp);
+    } else if (page.diverged) {
+      connection.close(new ApiError(503, "diverged", "The trip's history has changed."));
+    } else {
+      connection.sendFrames(frames);
     }
   }
   room.stamp = page.stamp;

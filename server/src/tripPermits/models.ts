@@ -1,7 +1,7 @@
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import { boolean, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { permits } from "../permits/models";
-import { tripRecordColumns } from "../trips/models";
+import { tripRecordColumns } from "../tripCore/models";
 
 export const tripPermits = pgTable(
   "trip_permits",
@@ -20,11 +20,7 @@ export const tripPermits = pgTable(
 );
 export type TripPermitRow = typeof tripPermits.$inferSelect;
 
-export interface NamedTripPermitRow extends TripPermitRow {
-  permit: { name: string };
-}
-
-export function toTripPermit(row: NamedTripPermitRow): TripPermit {
-  const { tripId, permitId, addedBy, deleted } = row;
-  return { tripId, permitId, permitName: row.permit.name, addedBy, deleted };
+export function toTripPermit(row: TripPermitRow & { permitName: string }): TripPermit {
+  const { tripId, permitId, permitName, addedBy, deleted } = row;
+  return { tripId, permitId, permitName, addedBy, deleted };
 }

@@ -1,7 +1,20 @@
-import { and, eq, not } from "drizzle-orm";
+import { and, eq, not, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
-import type { LockedTrip } from "../live/tripTransaction";
+import { definePreparedQuery } from "../database/preparedQuery";
+import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type TripPermitRow, tripPermits } from "./models";
+
+const findLinksQuery = definePreparedQuery(executor =>
+  executor
+    .select()
+    .from(tripPermits)
+    .where(and(eq(tripPermits.tripId, sql.placeholder("tripId")), not(tripPermits.deleted)))
+    .prepare("find_permit_links"),
+);
+
+export function findPermitLinks(executor: Executor, tripId: string): Promise<TripPermitRow[]> {
+  return findLinksQuery(executor).execute({ tripId });
+}
 
 /** Ignores the tombstone of an unlinked permit. */
 export async function findPermitLink(

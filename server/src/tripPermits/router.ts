@@ -1,5 +1,5 @@
 import { type Router, tripPermitParamsSchema } from "../core/router";
-import { sendStamped } from "../live/reply";
+import { sendStamped } from "../tripCore/reply";
 import { linkPermit, unlinkPermit } from "./service";
 
 export const tripPermitsRouter: Router = async (app, { context }) => {

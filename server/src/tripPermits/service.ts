@@ -3,10 +3,10 @@ import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
-import { requireTripAccess } from "../live/access";
-import { type Stamped, writeTripWithoutResult } from "../live/writeTrip";
-import { markEntriesDeleted } from "../lotteryEntries/repository";
 import { requirePermit } from "../permits/service";
+import { requireTripAccess } from "../tripCore/access";
+import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
+import { markEntriesDeleted } from "./entries/repository";
 import { countPermitLinks, findPermitLink, savePermitLink } from "./repository";
 
 export async function linkPermit(
@@ -25,7 +25,7 @@ export async function linkPermit(
         `A trip can have at most ${COUNT_LIMITS.permitsPerTrip} permits. Unlink one first.`,
       );
     }
-    await savePermitLink(write, permitId, { addedBy: caller.userId, deleted: false });
+    await savePermitLink(write, permitId, { addedBy: write.actor.memberId, deleted: false });
   });
 }
 

@@ -5,14 +5,15 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import { registerRequest } from "../idempotency/service";
-import { buildAccessError } from "../live/access";
-import { isTripDeleted } from "../live/repository";
-import { runTripTransaction, type TripTransaction } from "../live/tripTransaction";
 import { assertBelowTripLimit } from "../members/admission";
 import { saveMembership } from "../members/repository";
 import { lockAccount } from "../profiles/writeAccount";
-import { type TripRow, toTrip } from "./models";
-import { findTrip, insertTrip } from "./repository";
+import { buildAccessError } from "../tripCore/access";
+import type { TripRow } from "../tripCore/models";
+import { findTrip, isTripDeleted } from "../tripCore/repository";
+import { runTripTransaction, type TripTransaction } from "../tripCore/tripTransaction";
+import { toTrip } from "./models";
+import { insertTrip } from "./repository";
 import { loadTripSummary } from "./service";
 
 /** Returns the answer to a repeated request, or undefined if `row.id` has never been used. */
@@ -39,7 +40,7 @@ async function insertTripWithOrganizer(
   const isInserted = await insertTrip(tx, row);
   const trip = isInserted && (await lockTrip(row.id));
   if (!trip) throw createIdConflictError();
-  await saveMembership(trip, row.organizerId, {
+  await saveMembership(trip, row.createdBy, {
     role: "organizer",
     status: "joined",
     joinedAt: toInstant(row.createdStamp),

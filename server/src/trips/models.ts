@@ -1,37 +1,6 @@
-import { TRIP_TYPES, type Trip, type TripSummary } from "@trailmuster/contract/trips";
-import { date, doublePrecision, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { stamp, toInstant } from "../database/columns";
-
-export const trips = pgTable("trips", {
-  id: uuid().primaryKey(),
-  name: text().notNull(),
-  type: text({ enum: TRIP_TYPES }).notNull(),
-  startDate: date().notNull(),
-  endDate: date().notNull(),
-  locationText: text().notNull(),
-  lat: doublePrecision(),
-  lon: doublePrecision(),
-  notes: text().notNull(),
-  organizerId: uuid().notNull(),
-  createdBy: uuid().notNull(),
-  createdStamp: stamp(),
-  /** The last change to this record's own fields. */
-  stamp: stamp(),
-  /** The last change to any record of the trip. */
-  latestStamp: stamp(),
-});
-export type TripRow = typeof trips.$inferSelect;
-
-/** Tombstones: they explain a 404, and stop a replayed create from restoring the trip. */
-export const deletedTrips = pgTable("deleted_trips", { id: uuid().primaryKey() });
-
-/** The columns of every table that syncs as part of a trip. */
-export const tripRecordColumns = {
-  tripId: uuid()
-    .notNull()
-    .references(() => trips.id, { onDelete: "cascade" }),
-  stamp: stamp(),
-};
+import type { Trip, TripSummary } from "@trailmuster/contract/trips";
+import { toInstant } from "../database/columns";
+import type { TripRow } from "../tripCore/models";
 
 export function toTrip(row: TripRow): Trip {
   return {

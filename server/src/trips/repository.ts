@@ -1,21 +1,12 @@
 import type { TripFields } from "@trailmuster/contract/trips";
-import { and, eq, getTableColumns, ne, not, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import type { Database, Executor } from "../database/connection";
-import { defineListQuery } from "../database/listQuery";
+import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
-import type { InviteRow } from "../invites/models";
-import type { LockedTrip } from "../live/tripTransaction";
-import { type MemberRow, memberships } from "../members/models";
-import type { TripPermitRow } from "../tripPermits/models";
-import { deletedTrips, type TripRow, trips } from "./models";
+import { deletedTrips, memberships, type TripRow, trips } from "../tripCore/models";
+import type { LockedTrip } from "../tripCore/tripTransaction";
 
-interface TripDetailRow extends TripRow {
-  memberships: (MemberRow & { invite: Pick<InviteRow, "status" | "expiresAt"> | null })[];
-  tripPermits: Pick<TripPermitRow, "permitId" | "addedBy">[];
-}
-
-const findJoinedTripsQuery = defineListQuery("find_joined_trips", executor => {
+const findJoinedTripsQuery = definePreparedQuery(executor => {
   const own = alias(memberships, "own");
   const memberCount = executor.$count(
     memberships,
@@ -26,48 +17,15 @@ const findJoinedTripsQuery = defineListQuery("find_joined_trips", executor => {
     .from(own)
     .innerJoin(trips, eq(trips.id, own.tripId))
     .where(and(eq(own.userId, sql.placeholder("userId")), eq(own.status, "joined")))
-    .orderBy(trips.startDate, trips.createdStamp);
+    .orderBy(trips.startDate, trips.createdStamp)
+    .prepare("find_joined_trips");
 });
 
-const findTripDetailQuery = definePreparedQuery(executor =>
-  executor.query.trips
-    .findFirst({
-      where: eq(trips.id, sql.placeholder("tripId")),
-      with: {
-        memberships: {
-          where: membership => ne(membership.status, "left"),
-          orderBy: membership => [membership.joinedAt, membership.stamp],
-          with: {
-            profile: { columns: { displayName: true, avatarUrl: true } },
-            invite: { columns: { status: true, expiresAt: true } },
-          },
-        },
-        tripPermits: {
-          columns: { permitId: true, addedBy: true },
-          where: link => not(link.deleted),
-        },
-      },
-    })
-    .prepare("find_trip_detail"),
-);
-
 export function findJoinedTrips(
-  db: Database,
+  executor: Executor,
   userId: string,
 ): Promise<(TripRow & { memberCount: number })[]> {
-  return findJoinedTripsQuery(db, { userId });
-}
-
-export function findTripDetail(
-  executor: Executor,
-  tripId: string,
-): Promise<TripDetailRow | undefined> {
-  return findTripDetailQuery(executor).execute({ tripId });
-}
-
-export async function findTrip(executor: Executor, tripId: string): Promise<TripRow | undefined> {
-  const [row] = await executor.select().from(trips).where(eq(trips.id, tripId));
-  return row;
+  return findJoinedTripsQuery(executor).execute({ userId });
 }
 
 /** Returns false if `row.id` already exists. */

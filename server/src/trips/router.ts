@@ -1,6 +1,6 @@
 import { newTripSchema, tripPatchSchema } from "@trailmuster/contract/trips";
 import { type Router, tripParamsSchema } from "../core/router";
-import { sendStamped } from "../live/reply";
+import { sendStamped } from "../tripCore/reply";
 import { createTrip } from "./creation";
 import { deleteTrip, editTrip, getTripDetail, listTrips } from "./service";
 

@@ -1,36 +1,27 @@
-import { createInvalidInputError, createTripAccessError } from "@trailmuster/contract/errors";
+import { createInvalidInputError } from "@trailmuster/contract/errors";
 import { getInviteStatus } from "@trailmuster/contract/invites";
 import type { Member } from "@trailmuster/contract/members";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import { type TripPatch, type TripSummary, tripFieldsSchema } from "@trailmuster/contract/trips";
+import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import type { Executor } from "../database/connection";
-import { assertOrganizer, buildAccessError } from "../live/access";
-import type { LockedTrip } from "../live/tripTransaction";
-import { type Stamped, writeTrip, writeTripWithoutResult } from "../live/writeTrip";
-import { toMember } from "../members/models";
-import { countMembers } from "../members/repository";
+import { findInvitesByIds } from "../invites/repository";
+import { countMembers, findCurrentMembers } from "../members/repository";
 import { findPermits } from "../permits/repository";
-import { type TripRow, toTripSummary } from "./models";
-import {
-  findJoinedTrips,
-  findTrip,
-  findTripDetail,
-  replaceTripWithTombstone,
-  updateTrip,
-} from "./repository";
+import { assertOrganizer, requireTrip, requireTripAccess } from "../tripCore/access";
+import type { LockedTrip } from "../tripCore/tripTransaction";
+import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
+import { findPermitLinks } from "../tripPermits/repository";
+import { listEditActions } from "./editActions";
+import { toTripSummary } from "./models";
+import { findJoinedTrips, replaceTripWithTombstone, updateTrip } from "./repository";
 
 interface TripDetail extends TripSummary {
   members: Member[];
   permits: (Permit & Pick<TripPermit, "permitId" | "addedBy">)[];
-}
-
-async function requireTrip(executor: Executor, tripId: string): Promise<TripRow> {
-  const row = await findTrip(executor, tripId);
-  if (!row) throw createTripAccessError("trip_deleted");
-  return row;
 }
 
 export async function loadTripSummary({
@@ -49,28 +40,43 @@ export async function listTrips({ db }: AppContext, caller: Caller): Promise<Tri
   return rows.map(row => toTripSummary(row, row.memberCount));
 }
 
+/** Someone who only opened an invite is listed while it is active. */
+async function findListedMembers(
+  executor: Executor,
+  tripId: string,
+  nowMs: number,
+): Promise<Member[]> {
+  const members = await findCurrentMembers(executor, tripId);
+  const inviteIds = members.flatMap(
+    ({ status, inviteId }) => (status === "invited" && inviteId) || [],
+  );
+  const invites = inviteIds.length > 0 ? await findInvitesByIds(executor, tripId, inviteIds) : [];
+  const activeInvites = invites.filter(invite => getInviteStatus(invite, nowMs) === "active");
+  return members.filter(
+    ({ status, inviteId }) =>
+      status !== "invited" || activeInvites.some(({ id }) => id === inviteId),
+  );
+}
+
 export async function getTripDetail(
   { db, clock }: AppContext,
   caller: Caller,
   tripId: string,
 ): Promise<TripDetail> {
-  const row = await findTripDetail(db, tripId);
-  const joinedMembers = row?.memberships.filter(({ status }) => status === "joined") ?? [];
-  if (!row || !joinedMembers.some(({ userId }) => userId === caller.userId)) {
-    throw await buildAccessError(db, tripId);
-  }
-  const listedMembers = row.memberships.filter(
-    ({ status, invite }) =>
-      status !== "invited" || (invite && getInviteStatus(invite, clock.now()) === "active"),
-  );
-  const permitIds = row.tripPermits.map(link => link.permitId);
+  await requireTripAccess(db, tripId, caller.userId);
+  const [row, members, links] = await Promise.all([
+    requireTrip(db, tripId),
+    findListedMembers(db, tripId, clock.now()),
+    findPermitLinks(db, tripId),
+  ]);
+  const permitIds = links.map(link => link.permitId);
   const permits = permitIds.length > 0 ? await findPermits(db, permitIds) : [];
   return {
-    ...toTripSummary(row, joinedMembers.length),
-    members: listedMembers.map(toMember),
-    permits: row.tripPermits.flatMap(link => {
-      const permit = permits.find(({ id }) => id === link.permitId);
-      return permit ? { ...permit, ...link } : [];
+    ...toTripSummary(row, members.filter(({ status }) => status === "joined").length),
+    members,
+    permits: links.flatMap(({ permitId, addedBy }) => {
+      const permit = permits.find(({ id }) => id === permitId);
+      return permit ? { ...permit, permitId, addedBy } : [];
     }),
   };
 }
@@ -90,6 +96,9 @@ export function editTrip(
         throw createInvalidInputError(merged.error.issues.map(issue => issue.message).join(" "));
       }
       await updateTrip(write, merged.data);
+      for (const action of listEditActions(row, merged.data)) {
+        await appendActivity(write, write.actor.memberId, action);
+      }
       return loadTripSummary(write);
     },
     replay: loadTripSummary,

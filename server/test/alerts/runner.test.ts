@@ -5,9 +5,9 @@ import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { runMaintenanceQuery } from "../../../dev/server/localDatabase";
 import { checkLotteries, runAlertJob } from "../../src/alerts/job";
 import { alerts } from "../../src/alerts/models";
+import { PermitSourceError } from "../../src/gateways/permitSource";
 import { deleteExpiredRows } from "../../src/jobs/cleanup";
 import { startJobs } from "../../src/jobs/runner";
-import { PermitSourceError } from "../../src/permits/source";
 import { createWhitneyWatcher, setWhitneyWindows } from "../support/alerts";
 import { startTestServer, type TestServer } from "../support/testServer";
 

@@ -4,9 +4,8 @@ import { messages } from "../../src/chat/models";
 import { findMessage } from "../../src/chat/repository";
 import { connectDatabase } from "../../src/database/connection";
 import { runTransaction } from "../../src/database/transaction";
-import { updateLatestStamp } from "../../src/live/repository";
-import { trips } from "../../src/trips/models";
-import { findTrip } from "../../src/trips/repository";
+import { trips } from "../../src/tripCore/models";
+import { findTrip } from "../../src/tripCore/repository";
 import { postOrFail } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
 import { createCrew } from "../support/tripScenario";
@@ -31,11 +30,10 @@ test("a failed final statement rolls the transaction back", async () => {
   const { db } = server.context;
   const rowBefore = await findTrip(db, trip.id);
 
-  const transaction = runTransaction(
-    db,
-    tx => updateLatestStamp(tx, trip.id, 1),
-    tx => [updateLatestStamp(tx, trip.id, Number.NaN)],
-  );
+  const transaction = runTransaction(db, async tx => {
+    await tx.update(trips).set({ latestStamp: 1 });
+    await tx.update(trips).set({ latestStamp: Number.NaN });
+  });
 
   await expect(transaction).rejects.toThrow();
   expect(await findTrip(db, trip.id)).toEqual(rowBefore);

@@ -1,8 +1,8 @@
 import { once } from "node:events";
 import { createServer } from "node:net";
 import { describe, expect, onTestFinished, test } from "vitest";
+import { MAIL_TIMEOUTS, PermanentMailError } from "../../src/gateways/mailer";
 import { renderMail } from "../../src/mail/layout";
-import { MAIL_TIMEOUTS, PermanentMailError } from "../../src/mail/mailer";
 import { isTlsRequired } from "../../src/mail/smtpMailer";
 import { createMailer, createSmtpError, startSmtpServer } from "./smtpRelay";
 

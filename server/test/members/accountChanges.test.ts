@@ -1,7 +1,7 @@
 import { DELETED_ACCOUNT_NAME } from "@trailmuster/contract/members";
 import { and, eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
-import { memberships } from "../../src/members/models";
+import { memberships } from "../../src/tripCore/models";
 import { createInvite, createTrip, joinTrip, postOrFail, TRIP_FIELDS } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
 import { connectSocket } from "../support/socketClient";

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { PermitSourceError } from "../../src/permits/source";
+import { PermitSourceError } from "../../src/gateways/permitSource";
 import { buildSearchPage, buildSearchRecord, SEARCH_PATH, startStubProvider } from "./stubProvider";
 
 async function fetchCatalogue(response) {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { PermitSourceError } from "../../src/permits/source";
+import { PermitSourceError } from "../../src/gateways/permitSource";
 import {
   ASSET_MEDIA_PATH,
   buildContent,

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { PermitSourceError } from "../../src/permits/source";
+import { PermitSourceError } from "../../src/gateways/permitSource";
 import { buildRun, FEED_PATH, startStubProvider } from "./stubProvider";
 
 const UNSET_TIME = "0001-01-01T00:00:00Z";

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { describe, expect, test } from "vitest";
 import { createSession } from "../../src/auth/sessions";
 import { sendMessage } from "../../src/chat/service";
-import { EVENTS_PER_PAGE } from "../../src/live/changesRepository";
+import { EVENTS_PER_PAGE } from "../../src/feed/repository";
 import { MAX_ROOMS_PER_READ } from "../../src/sockets/room";
 import { createTrip, joinTrip, postOrFail } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";

@@ -7,7 +7,13 @@ import { TRIP_FIELDS } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
 import { connectSocket } from "../support/socketClient";
 import { createTripScenario, fetchSnapshot, type TripScenario } from "../support/tripScenario";
-import { getAllowedUser, sendTripRequest, TRIP_ROUTES, type TripRoute } from "./tripRoutes";
+import {
+  createRouteScenario,
+  getAllowedUser,
+  sendTripRequest,
+  TRIP_ROUTES,
+  type TripRoute,
+} from "./tripRoutes";
 
 const INVALID_BODIES = ['{"name":', "[]", '"text"', "7", '{"__proto__":{"name":"x"}}'];
 const INVALID_VALUES = ["a\0b", "\ud800", "x".repeat(2001), 1e300, { nested: true }, [[]]];
@@ -32,7 +38,7 @@ const server = useSharedServer({ environment: { RATE_LIMIT_PER_MINUTE: "100000" 
 let scenario: TripScenario;
 let snapshot: unknown;
 beforeAll(async () => {
-  scenario = await createTripScenario(server);
+  scenario = await createRouteScenario(server);
   snapshot = await fetchSnapshot(scenario.member, scenario.trip.id);
 });
 

@@ -3,10 +3,9 @@ import { DAY_MS } from "@trailmuster/contract/durations";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { ne } from "drizzle-orm";
 import { expect, test } from "vitest";
-import { memberships } from "../../src/members/models";
 import { permits } from "../../src/permits/models";
-import { trips } from "../../src/trips/models";
-import { findTrip } from "../../src/trips/repository";
+import { memberships, trips } from "../../src/tripCore/models";
+import { findTrip } from "../../src/tripCore/repository";
 import { createInvite, createTrip, postOrFail, TRIP_FIELDS } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
 import type { TestUser } from "../support/testServer";
@@ -24,6 +23,7 @@ async function insertTrips(user: TestUser, tripCount: number) {
   await db.insert(memberships).values(
     rows.map(({ id }) => ({
       tripId: id,
+      id: user.id,
       userId: user.id,
       role: "organizer",
       status: "joined",
@@ -36,6 +36,7 @@ async function insertMembers(tripId: string, status: "joined" | "invited", membe
   await server.context.db.insert(memberships).values(
     Array.from({ length: memberCount }, (_, index) => ({
       tripId,
+      id: randomUUID(),
       userId: randomUUID(),
       role: "member",
       status,

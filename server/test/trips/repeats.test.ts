@@ -6,13 +6,13 @@ import { idempotencyKeys } from "../../src/idempotency/models";
 import { deleteExpiredIdempotencyKeys } from "../../src/idempotency/service";
 import { createInvite, createTrip, joinTrip, TRIP_FIELDS } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
+import { createCrew, fetchSnapshot, LINKED_PERMIT_ID } from "../support/tripScenario";
 import {
-  createCrew,
-  createTripScenario,
-  fetchSnapshot,
-  LINKED_PERMIT_ID,
-} from "../support/tripScenario";
-import { getAllowedUser, sendTripRequest, TRIP_WRITE_ROUTES } from "./tripRoutes";
+  createRouteScenario,
+  getAllowedUser,
+  sendTripRequest,
+  TRIP_WRITE_ROUTES,
+} from "./tripRoutes";
 
 const server = useSharedServer();
 
@@ -20,7 +20,7 @@ const createKeyHeader = () => ({ "idempotency-key": randomUUID() });
 
 describe("a write repeated with its Idempotency-Key", () => {
   test.each(TRIP_WRITE_ROUTES)("$route answers the same and changes nothing", async tripRoute => {
-    const scenario = await createTripScenario(server);
+    const scenario = await createRouteScenario(server, [tripRoute]);
     const user = getAllowedUser(tripRoute, scenario);
     const headers = createKeyHeader();
     const first = await sendTripRequest(user, tripRoute, scenario, { headers });

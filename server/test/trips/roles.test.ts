@@ -4,7 +4,7 @@ import { createInvite, createTrip, joinTrip, postOrFail } from "../support/crew"
 import { useSharedServer } from "../support/serverFixture";
 import { openSocket } from "../support/socketClient";
 import { createTripScenario, fetchSnapshot, type TripScenario } from "../support/tripScenario";
-import { sendTripRequest, TRIP_ROUTES } from "./tripRoutes";
+import { createRouteScenario, sendTripRequest, TRIP_ROUTES } from "./tripRoutes";
 
 const server = useSharedServer();
 
@@ -37,7 +37,7 @@ describe("users who have not joined", () => {
   let scenario: TripScenario;
   let outsiders: Awaited<ReturnType<typeof createOutsiders>>;
   beforeAll(async () => {
-    scenario = await createTripScenario(server);
+    scenario = await createRouteScenario(server);
     outsiders = await createOutsiders(scenario);
   });
 
@@ -69,7 +69,7 @@ describe("users who have not joined", () => {
 
 describe.each(["member", "organizer"] as const)("%s", role => {
   test.each(TRIP_ROUTES)(`$route answers $${role}`, async tripRoute => {
-    const scenario = await createTripScenario(server);
+    const scenario = await createRouteScenario(server, [tripRoute]);
 
     const response = await sendTripRequest(scenario[role], tripRoute, scenario);
 
@@ -86,14 +86,12 @@ describe.each(["member", "organizer"] as const)("%s", role => {
 });
 
 describe("an id from another trip", () => {
-  const recordRoutes = TRIP_ROUTES.filter(({ route }) =>
-    /:(user|invite|item|message)Id/.test(route),
-  );
+  const recordRoutes = TRIP_ROUTES.filter(({ route }) => /:(?!tripId|permitId)\w+Id/.test(route));
 
   test.each([...recordRoutes, ...TRIP_ROUTES.filter(({ route }) => route.endsWith("/organizer"))])(
     "$route answers 404, even to the organizer of both trips",
     async tripRoute => {
-      const scenario = await createTripScenario(server);
+      const scenario = await createRouteScenario(server, [tripRoute]);
       const { organizer, trip } = scenario;
       const otherTrip = await createTrip(organizer);
       const snapshot = await fetchSnapshot(organizer, trip.id);

@@ -1,7 +1,8 @@
 import { tripSchema, tripSummarySchema } from "@trailmuster/contract/trips";
 import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
-import { schema } from "../../src/database/schema";
+import { SERVER_KINDS } from "../../src/feed/kinds";
+import { trips } from "../../src/tripCore/models";
 import { createInvite, createTrip, TRIP_FIELDS } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
 import { createCrew, createTripScenario, fetchSnapshot } from "../support/tripScenario";
@@ -131,9 +132,8 @@ describe("deleting a trip", () => {
 
     await organizer.delete(tripPath);
 
-    const { trips, memberships, invites, gearItems, messages, tripPermits, entries } = schema;
     expect(await db.$count(trips, eq(trips.id, trip.id))).toBe(0);
-    for (const table of [memberships, invites, gearItems, messages, tripPermits, entries]) {
+    for (const { table } of Object.values(SERVER_KINDS)) {
       expect(await db.$count(table, eq(table.tripId, trip.id))).toBe(0);
     }
   });

@@ -1,6 +1,8 @@
+import { SECOND_MS } from "@trailmuster/contract/durations";
 import { createSession } from "@trailmuster/server/auth/sessions";
 import { startServer } from "@trailmuster/server/server";
 import { startTestServer } from "@trailmuster/server/test/support/testServer";
+import { dumpDatabase } from "./backup";
 
 /** The real server on a database of its own. Devices use an instance that can be restarted. */
 export async function startCluster() {
@@ -11,6 +13,15 @@ export async function startCluster() {
   return {
     createUser: server.createUser,
     createToken: (userId: string) => createSession(server.context, userId),
+    settings,
+    /** Returns a function that restores the dump, while the servers keep running. */
+    async dumpDatabase() {
+      const restoreDump = await dumpDatabase(server.context.db.$client);
+      return async () => {
+        await restoreDump();
+        server.clock.advance(SECOND_MS);
+      };
+    },
     getUrl: () => instance.url,
     async restart() {
       const previous = instance;

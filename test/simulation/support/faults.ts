@@ -27,4 +27,5 @@ export const DEVICE_FAULTS = {
   enterForeground: ({ engine }) => engine.handleForeground(),
   killNow: device => device.restart(),
   killAtWrite,
+  fallBehind: (device, choice) => choice % 3 === 0 && device.setOutdated(true),
 } satisfies Record<string, typeof killAtWrite>;

@@ -11,6 +11,7 @@ export const REQUEST_FAULTS = [
   "delayReply",
   "repeatLater",
   "captivePortal",
+  "unknownRoute",
 ] as const;
 type RequestFault = (typeof REQUEST_FAULTS)[number];
 
@@ -38,6 +39,14 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
     return operation;
   }
 
+  function renameTypes(json: string) {
+    if (!network.isFromLaterRelease) return json;
+    return json.replace(
+      /"type":"(gear\.changed|member\.joined|backpacking)"/g,
+      '"type":"later.$1"',
+    );
+  }
+
   async function deliverRequest(config: InternalAxiosRequestConfig) {
     const { [IDEMPOTENCY_KEY_HEADER]: key, ...headers } = config.headers.toJSON();
     if (key && defect !== "noIdempotency") headers[IDEMPOTENCY_KEY_HEADER] = key;
@@ -48,15 +57,25 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
       const stamp = Number(response.headers[TRIP_STAMP_HEADER] ?? 0);
       network.acceptances.push({ key, url: config.url, stamp });
     }
-    return { status: response.statusCode, headers: response.headers, data: await text(response) };
+    return {
+      status: response.statusCode,
+      headers: response.headers,
+      data: renameTypes(await text(response)),
+    };
   }
 
-  async function sendWithFaults(config: InternalAxiosRequestConfig) {
+  async function sendRequest(config: InternalAxiosRequestConfig) {
     network.requests.push(`${config.method.toUpperCase()} ${config.url}`);
     if (!network.isConnected) throw new Error("No signal");
     const fault = (config.method === "get" ? network.readFaults : network.writeFaults).shift();
+    return sendWithFault(config, fault);
+  }
+
+  async function sendWithFault(config: InternalAxiosRequestConfig, fault?: RequestFault) {
     if (fault === "dropRequest") throw new Error("The request was dropped");
     if (fault === "captivePortal") return { status: 200, headers: {}, data: "<h1>Log in</h1>" };
+    if (fault === "unknownRoute")
+      return trackOperation(deliverRequest({ ...config, url: `/later${config.url}` }));
     const replyDelay = fault === "delayReply" && new Promise(resolve => delayed.push(resolve));
     const response = await trackOperation(deliverRequest(config));
     if (fault === "repeatLater" && response.status < 300)
@@ -72,7 +91,7 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
       return undefined;
     }
     if (defect === "noGapDetection" && "previous" in frame) frame.previous = 0;
-    return JSON.stringify(frame);
+    return renameTypes(JSON.stringify(frame));
   }
 
   function openSocket(url: string, token: string) {
@@ -112,9 +131,11 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
   }
 
   const network = {
-    adapter: sendWithFaults,
+    adapter: sendRequest,
     openSocket,
     isConnected: true,
+    /** If true, one event type, one activity and one trip type arrive under names unknown to the app. */
+    isFromLaterRelease: false,
     /** Each request takes the next fault from the list for its kind. */
     readFaults: [] as RequestFault[],
     writeFaults: [] as RequestFault[],

@@ -2,9 +2,10 @@ import assert from "node:assert/strict";
 import { createMemoryDisk } from "@trailmuster/client/test/unit/support/memoryDisk";
 import { createTestDevice } from "@trailmuster/client/test/unit/support/testDevice";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
+import { isPagedKind, KIND_NAMES, KINDS, mapKinds, PAGE_SIZES } from "@trailmuster/contract/kinds";
 import { getQueueId } from "@/sync/changes";
 import { advanceTime, type SimulatedDevice } from "./simulatedDevice";
-import { COOLERS } from "./userActions";
+import { TRIP_INVARIANTS } from "./userActions";
 
 /** Shorter than the socket's timeouts, so that a healthy socket has time to answer. */
 const ROUND_MS = 7500;
@@ -36,19 +37,45 @@ export async function waitForConvergence(devices: SimulatedDevice[]) {
 /** Reads a trip without the device's reducer, which is under test. */
 async function fetchTrip(user, tripId: string) {
   const { events, stamp } = (await user.get(`/trips/${tripId}/changes`)).body;
-  const listRecords = (field: string) =>
-    events.flatMap(event => event[field] ?? []).filter(record => !record.deleted);
-  const view = {
-    trip: listRecords("trip")[0],
-    members: new Set(listRecords("member")),
-    invites: new Set(listRecords("invite")),
-    gear: new Set(listRecords("item")),
-    messages: listRecords("message").sort((a, b) => a.sentAt.localeCompare(b.sentAt)),
-    permits: new Set(listRecords("permit")),
-    entries: new Set(listRecords("entry")),
-    pendingIds: new Set(),
-  };
+  const listRecords = ({ event: type, deletionEvent, field }) =>
+    events
+      .filter(event => event.type === type || event.type === deletionEvent)
+      .map(event => event[field])
+      .filter(record => !record.deleted);
+  const [trip] = listRecords({ event: "trip.changed", field: "trip" });
+  const view = { trip, ...mapKinds(name => listRecords(KINDS[name])) };
+  view.messages.sort((a, b) => a.sentAt.localeCompare(b.sentAt));
+  view.activity.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
   return { stamp, view };
+}
+
+function assertViewMatches(view, expected, message: string) {
+  assert.deepEqual(view?.trip, expected.trip, `${message}: trip`);
+  assert.deepEqual(view.pendingIds, new Set(), `${message}: pendingIds`);
+  for (const name of KIND_NAMES) {
+    // A device may hold more of a paged kind than its newest page.
+    const normalizeRecords = records =>
+      isPagedKind(name) ? records.slice(-PAGE_SIZES[name]) : new Set(records);
+    assert.deepEqual(
+      normalizeRecords(view[name]),
+      normalizeRecords(expected[name]),
+      `${message}: ${name}`,
+    );
+  }
+}
+
+/** What a device does not know must not keep the rest from it. */
+export async function assertOutdatedDeviceFollows(device: SimulatedDevice) {
+  for (const { id } of (await device.user.get("/trips")).body.items) {
+    const { view: expected } = await fetchTrip(device.user, id);
+    const view = await device.openTrip(id);
+    assert.deepEqual(
+      view?.trip,
+      { ...expected.trip, type: "other" },
+      "An outdated device is stuck",
+    );
+    assert.deepEqual(view.messages, expected.messages, "An outdated device is stuck");
+  }
 }
 
 /** Returns the app as it would start with no network: with only what `device` has stored. */
@@ -61,14 +88,21 @@ async function launchFromStorage(device: SimulatedDevice) {
 
 /** Fetches what `user` should see, and adds their trips to `serverTrips`. */
 async function fetchExpectedState(user, serverTrips: Map<string, object>) {
-  const [trips, watchlist] = await Promise.all([user.get("/trips"), user.get("/watch")]);
+  const [trips, watchlist, profile] = await Promise.all(
+    ["/trips", "/watch", "/me"].map(url => user.get(url)),
+  );
   for (const { id } of trips.body.items) {
     if (!serverTrips.has(id)) serverTrips.set(id, await fetchTrip(user, id));
   }
-  return { summaries: trips.body.items, watchlist: watchlist.body, serverTrips };
+  return {
+    summaries: trips.body.items,
+    watchlist: watchlist.body,
+    profile: profile.body,
+    serverTrips,
+  };
 }
 
-async function assertDeviceMatches(device, { summaries, watchlist, serverTrips }) {
+async function assertDeviceMatches(device, { summaries, watchlist, profile, serverTrips }) {
   const message = `${device.session.profile.displayName}'s device differs from a fresh fetch`;
   assert.deepEqual(
     new Map(device.tripList.map(({ trip, memberCount }) => [trip.id, memberCount])),
@@ -77,11 +111,9 @@ async function assertDeviceMatches(device, { summaries, watchlist, serverTrips }
   );
   for (const { id } of summaries) {
     const view = device.getView(id) ?? (await device.openTrip(id));
-    for (const [field, expected] of Object.entries(serverTrips.get(id).view)) {
-      const actual = expected instanceof Set ? new Set(view?.[field]) : view?.[field];
-      assert.deepEqual(actual, expected, `${message}: ${field}`);
-    }
+    assertViewMatches(view, serverTrips.get(id).view, message);
   }
+  assert.deepEqual(device.session.profile, profile, `${message}: profile`);
   const listWatches = ({ items }) => items.map(({ id, notify }) => ({ id, notify }));
   assert.deepEqual(
     listWatches(device.read(device.engine.selectors.watchlist)),
@@ -138,21 +170,13 @@ function assertAuthorOrder(submissions, firstStamps: Map<string, number>) {
   }
 }
 
-export async function assertInvariants(world) {
-  const serverTrips = new Map();
-  for (const device of world.devices) {
-    assert.deepEqual(device.reportedErrors, []);
-    const expected = await fetchExpectedState(device.user, serverTrips);
-    await assertDeviceMatches(await launchFromStorage(device), expected);
-    await assertDeviceMatches(device, expected);
-  }
-
+function assertHistory(world, serverTrips) {
   const messages = [...serverTrips.values()].flatMap(({ view }) => view.messages);
   const firstStamps = collectFirstStamps(world, messages);
   const messageStamps = messages.map(({ sentAt }) => Date.parse(sentAt));
   assertAppliedOnce(
     world,
-    new Set([world.initialStamp, ...firstStamps.values(), ...messageStamps]),
+    new Set([...world.initialStamps, ...firstStamps.values(), ...messageStamps]),
     serverTrips,
   );
   // A deleted trip keeps no record of its messages.
@@ -162,12 +186,24 @@ export async function assertInvariants(world) {
   for (const submission of submissions)
     assertAppliedOrRefused(submission, firstStamps, world.cancelledIds);
   assertAuthorOrder(submissions, firstStamps);
+}
 
-  const sharedTrip = serverTrips.get(world.tripIds[0]);
-  if (!sharedTrip) return;
-  const coolers = [...sharedTrip.view.gear].filter(({ name }) => name === COOLERS.name);
-  assert.equal(
-    coolers.reduce((sum, { quantity }) => sum + quantity, 0),
-    COOLERS.quantity,
-  );
+export async function assertInvariants(world, { isRestored }) {
+  const serverTrips = new Map();
+  for (const device of world.devices) {
+    assert.deepEqual(device.reportedErrors, []);
+    const expected = await fetchExpectedState(device.user, serverTrips);
+    await assertDeviceMatches(await launchFromStorage(device), expected);
+    await assertDeviceMatches(device, expected);
+  }
+  for (const [tripId, { view }] of serverTrips) {
+    for (const assertTripInvariants of TRIP_INVARIANTS) {
+      assertTripInvariants(view, { isSharedTrip: tripId === world.tripIds[0] });
+    }
+  }
+  if (!isRestored) return assertHistory(world, serverTrips);
+  // A restore loses accepted changes by definition, so the history starts again.
+  world.initialStamps = [...serverTrips.values()].map(({ stamp }) => stamp);
+  world.submissions = [];
+  for (const { network } of world.devices) network.acceptances = [];
 }

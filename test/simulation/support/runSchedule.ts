@@ -1,12 +1,13 @@
 import { createTrip, joinTrip, postOrFail } from "@trailmuster/server/test/support/crew";
-import type { Change } from "@/sync/changes";
+import { type Change, changeSchema } from "@/sync/changes";
+import { COOLERS } from "../actions/gear";
+import { PERMIT_IDS } from "../actions/permits";
 import type { Cluster } from "./cluster";
 import { DEVICE_FAULTS } from "./faults";
 import type { Defect } from "./faultyNetwork";
-import { assertInvariants, waitForConvergence } from "./invariants";
+import { assertInvariants, assertOutdatedDeviceFollows, waitForConvergence } from "./invariants";
 import { DEVICE_COUNT } from "./schedule";
 import { type SimulatedDevice, startDevice, waitForIdle } from "./simulatedDevice";
-import { CHANGE_ACTIONS, COOLERS, PERMIT_IDS, ROSTER_ACTIONS } from "./userActions";
 
 const UNDO_HOLD_MS = 5000;
 
@@ -27,7 +28,8 @@ async function createWorld(cluster: Cluster, defect?: Defect) {
     devices,
     /** The shared trip, then the trips that devices created. */
     tripIds: [tripId],
-    initialStamp: Number(headers.get("trip-stamp")),
+    /** The stamps that precede `submissions`. */
+    initialStamps: [Number(headers.get("trip-stamp"))],
     killedDevices: new Set<SimulatedDevice>(),
     /** The changes that `submit` confirmed as stored, in order. */
     submissions: [] as { id: string; device: SimulatedDevice; change: Change; isHeld: boolean }[],
@@ -56,15 +58,17 @@ async function buildActionInput(world: World, device: SimulatedDevice, { choice 
 
 async function submitChange(world: World, device: SimulatedDevice, step) {
   const input = await buildActionInput(world, device, step);
-  const fields = input && CHANGE_ACTIONS[step.name](input);
+  const fields = input && step.action.build(input);
   if (!fields) return;
-  const change = fields.type.startsWith("watch.")
-    ? fields
-    : { tripId: input.view.trip.id, ...fields };
+  const change = changeSchema.parse({
+    type: step.action.type,
+    tripId: input.view.trip.id,
+    ...fields,
+  });
   if (change.type === "trip.create") world.tripIds.push(change.tripId);
   if (step.fault) device.network.writeFaults.push(step.fault);
 
-  const isHeld = change.type === "gear.delete";
+  const isHeld = step.action.hasUndo === true;
   const result = await device.engine.submit(change, isHeld ? { holdMs: UNDO_HOLD_MS } : {});
   if (!result) return;
   // Deleting a message that was never attempted resolves to the id of the cancelled change.
@@ -76,25 +80,29 @@ async function submitChange(world: World, device: SimulatedDevice, step) {
     world.cancelledIds.add(result.changeId);
 }
 
-async function changeRoster(world: World, device: SimulatedDevice, step) {
+async function runOnlineAction(world: World, device: SimulatedDevice, step) {
   const input = await buildActionInput(world, device, step);
   if (!input) return;
   const { api, refreshTrip } = device.engine;
-  const invitee = world.devices[step.choice % DEVICE_COUNT].engine.api;
+  const otherApi = world.devices[step.choice % DEVICE_COUNT].engine.api;
   // Not awaited: its retries wait for the manual clock. A screen would display a failure.
-  Promise.allSettled([ROSTER_ACTIONS[step.name](api, input, invitee)]).then(() =>
+  Promise.allSettled([step.action.run(api, input, otherApi)]).then(() =>
     refreshTrip(input.view.trip.id),
   );
 }
 
 const STEP_RUNNERS = {
   change: submitChange,
-  roster: changeRoster,
+  online: runOnlineAction,
   fault: (world, device, step) =>
     DEVICE_FAULTS[step.name](device, step.choice, world.killedDevices),
   wait: ({ devices }, _device, step) =>
     Promise.all(devices.map(({ clock }) => clock.advance(step.durationMs))),
   restartServer: ({ cluster }) => cluster.restart(),
+  async restoreDatabase({ devices }, _device, _step, restoreDump) {
+    await waitForIdle(...devices);
+    await restoreDump();
+  },
 };
 
 async function restartKilledDevices({ killedDevices }: World) {
@@ -113,15 +121,27 @@ async function endFaults(world: World) {
   await restartKilledDevices(world);
 }
 
+async function upgradeOutdatedDevices({ devices }: World) {
+  const outdatedDevices = devices.filter(({ network }) => network.isFromLaterRelease);
+  for (const device of outdatedDevices) {
+    await assertOutdatedDeviceFollows(device);
+    await device.setOutdated(false);
+  }
+  if (outdatedDevices.length > 0) await waitForConvergence(devices);
+}
+
 async function runSchedule(world: World, steps: object[]) {
+  const isRestored = steps.some(({ kind }) => kind === "restoreDatabase");
+  const restoreDump = isRestored && (await world.cluster.dumpDatabase());
   for (const step of steps) {
     await restartKilledDevices(world);
-    await STEP_RUNNERS[step.kind](world, world.devices[step.deviceIndex], step);
+    await STEP_RUNNERS[step.kind](world, world.devices[step.deviceIndex], step, restoreDump);
     if (step.waitsForIdle) await waitForIdle(...world.devices);
   }
   await endFaults(world);
   await waitForConvergence(world.devices);
-  await assertInvariants(world);
+  await upgradeOutdatedDevices(world);
+  await assertInvariants(world, { isRestored });
 }
 
 /** Runs `schedules` on a new crew, and throws if an invariant does not hold after one of them. */

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { DEVICE_FAULTS } from "./faults";
 import { REQUEST_FAULTS } from "./faultyNetwork";
-import { CHANGE_ACTIONS } from "./userActions";
+import { CHANGE_ACTIONS, ONLINE_ACTIONS } from "./userActions";
 
 export const DEVICE_COUNT = 4;
 
@@ -19,18 +19,15 @@ function defineStep(kind: string, weight: number, fields: object = {}) {
 
 const stepArbitrary = fc.oneof(
   defineStep("change", 280, {
-    name: fc.constantFrom(
-      ...Object.keys(CHANGE_ACTIONS),
-      "sendMessage",
-      "sendMessage",
-      "claimSome",
-    ),
+    action: fc.constantFrom(...CHANGE_ACTIONS),
     fault: fc.option(fc.constantFrom(...REQUEST_FAULTS), { freq: 2 }),
   }),
   defineStep("fault", 140, { name: fc.constantFrom(...Object.keys(DEVICE_FAULTS)) }),
   defineStep("wait", 50, { durationMs: fc.constantFrom(20, 600, 2000, 6000, 40_000) }),
-  defineStep("roster", 26, { name: fc.constantFrom("removeMember", "handOver", "inviteAndJoin") }),
-  defineStep("roster", 3, { name: fc.constant("deleteTrip") }),
+  ...ONLINE_ACTIONS.map(action =>
+    defineStep("online", action.weight, { action: fc.constant(action) }),
+  ),
+  defineStep("restoreDatabase", 3),
   defineStep("restartServer", 1),
 );
 

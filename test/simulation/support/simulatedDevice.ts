@@ -1,5 +1,5 @@
 import { setImmediate } from "node:timers/promises";
-import { createTestDevice } from "@trailmuster/client/test/unit/support/testDevice";
+import { APP_VERSION, createTestDevice } from "@trailmuster/client/test/unit/support/testDevice";
 import type { TestUser } from "@trailmuster/server/test/support/testServer";
 import type { Cluster } from "./cluster";
 import { createFaultyNetwork, type Defect } from "./faultyNetwork";
@@ -13,6 +13,12 @@ export async function startDevice(cluster: Cluster, user: TestUser, defect?: Def
   return Object.assign(device, {
     user,
     network,
+    /** Restarts the app as a version that lacks some of the server's types, or as the current one. */
+    setOutdated(isOutdated: boolean) {
+      network.isFromLaterRelease = isOutdated;
+      device.appVersion = isOutdated ? "1.9.0" : APP_VERSION;
+      return device.restart();
+    },
     /** With `isHinted` false, the operating system does not tell the app. */
     setConnected(isConnected: boolean, isHinted = true) {
       network.isConnected = isConnected;

@@ -13,7 +13,7 @@ import { Avatar } from "../images/Avatar";
 
 /** Saves a photo as soon as it is chosen. `displayName` supplies the initial while there is none. */
 export function AvatarEditor({ displayName }: { displayName: string }): ReactNode {
-  const { id: userId, avatarUrl } = useProfile();
+  const { id, avatarUrl } = useProfile();
   const [errorMessage, setErrorMessage] = useState<string>();
   const upload = useProfileMutation(uploadAvatar);
   const removal = useProfileMutation<void>(removeAvatar);
@@ -37,7 +37,7 @@ export function AvatarEditor({ displayName }: { displayName: string }): ReactNod
   return (
     <>
       <View style={styles.row}>
-        <Avatar person={{ userId, displayName: displayName.trim(), avatarUrl }} size={72} />
+        <Avatar person={{ id, displayName: displayName.trim(), avatarUrl }} size={72} />
         <View style={styles.actions}>
           <Button
             variant="outlined"

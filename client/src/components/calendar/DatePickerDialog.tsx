@@ -1,7 +1,7 @@
+import { getLocalDate } from "@trailmuster/contract/dates";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Calendar } from "react-native-calendars";
-import { getLocalDate } from "@/core/dates";
 import { spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";
 import { Button } from "../controls/Button";

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
+import type { IconData } from "@/core/iconData";
 import { type ColorName, radii, sizes, spacing } from "@/core/theme";
 import { createStyles, useTheme } from "@/hooks/useTheme";
-import { Icon, type IconData } from "../images/Icon";
+import { Icon } from "../images/Icon";
 import { Text } from "../text/Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 

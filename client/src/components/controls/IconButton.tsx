@@ -1,8 +1,9 @@
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, type View } from "react-native";
+import type { IconData } from "@/core/iconData";
 import { radii, sizes } from "@/core/theme";
 import { useTheme } from "@/hooks/useTheme";
-import { Icon, type IconData } from "../images/Icon";
+import { Icon } from "../images/Icon";
 import { Touchable } from "./Touchable";
 
 interface IconButtonProps {

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { IconData } from "@/core/iconData";
 import { radii, sizes, spacing, type TintName } from "@/core/theme";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useTheme } from "@/hooks/useTheme";
 import { Touchable } from "../controls/Touchable";
-import { Icon, type IconData } from "../images/Icon";
+import { Icon } from "../images/Icon";
 import { Text } from "../text/Text";
 
 // A full-width banner does not scroll away, so it must leave room for the screen's content.

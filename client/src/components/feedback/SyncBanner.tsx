@@ -1,12 +1,14 @@
 import alertIcon from "@iconify-icons/mdi/alert-circle-outline";
 import offlineIcon from "@iconify-icons/mdi/cloud-off-outline";
 import uploadIcon from "@iconify-icons/mdi/cloud-upload-outline";
+import updateIcon from "@iconify-icons/mdi/update";
 import { useNavigation } from "@react-navigation/native";
+import { formatTimestamp } from "@trailmuster/contract/dates";
 import type { ReactNode } from "react";
-import { formatTimestamp } from "@/core/dates";
 import { formatCount } from "@/core/pluralize";
 import { useNow } from "@/hooks/useNow";
-import { useOutbox, useSyncStatus } from "@/hooks/useSync";
+import { useOutbox, useSyncStatus, useUnreadableSubmissions } from "@/hooks/useSync";
+import { startAppUpdate } from "@/services/device/appUpdate";
 import { getQueueId } from "@/sync/changes";
 import type { Submission } from "@/sync/outbox/submission";
 import { Banner } from "./Banner";
@@ -19,16 +21,25 @@ function countSubmissions(submissions: readonly Submission[], tripId: string | u
 export function SyncBanner({ tripId }: { tripId?: string }): ReactNode {
   const navigation = useNavigation();
   const nowMs = useNow();
-  const { isOnline, savedAt } = useSyncStatus();
+  const { isOnline, isUpdateRequired, savedAt } = useSyncStatus();
   const { waiting, refused } = useOutbox();
-  const waitingCount = countSubmissions(waiting, tripId);
+  const waitingCount = countSubmissions(waiting, tripId) + useUnreadableSubmissions().length;
   const refusedCount = countSubmissions(refused, tripId);
   const onPress = (): void => navigation.navigate("Outbox");
   const waitingAction = { label: `${formatCount(waitingCount, "change")} waiting`, onPress };
 
   return (
     <>
-      {!isOnline && (
+      {isUpdateRequired && (
+        <Banner
+          fullWidth
+          icon={updateIcon}
+          tint="blue"
+          message="This version is too old to sync. Your changes are kept."
+          action={{ label: "Update", onPress: startAppUpdate }}
+        />
+      )}
+      {!isOnline && !(isUpdateRequired && savedAt === null) && (
         <Banner
           fullWidth
           icon={offlineIcon}

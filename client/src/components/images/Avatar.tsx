@@ -7,10 +7,10 @@ import { avatarColors, radii } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import { Text } from "../text/Text";
 
-export type AvatarPerson = Pick<Member, "userId" | "displayName" | "avatarUrl">;
+export type AvatarPerson = Pick<Member, "id" | "displayName" | "avatarUrl">;
 
-function getAvatarColor(userId: string): string | undefined {
-  return avatarColors[Number.parseInt(userId.slice(-4), 16) % avatarColors.length];
+function getAvatarColor(personId: string): string | undefined {
+  return avatarColors[Number.parseInt(personId.slice(-4), 16) % avatarColors.length];
 }
 
 /** The initial stays under the photo, so it shows while the photo is loading or unavailable. */
@@ -25,7 +25,7 @@ export function Avatar({ person, size = 32 }: { person: AvatarPerson; size?: num
       aria-label={person.displayName || "No photo"}
       style={[
         styles.avatar,
-        { width: size, height: size, backgroundColor: getAvatarColor(person.userId) },
+        { width: size, height: size, backgroundColor: getAvatarColor(person.id) },
       ]}
     >
       <Text
@@ -60,7 +60,7 @@ export function AvatarStack({
   return (
     <View style={styles.stack}>
       {people.slice(0, maxCount).map((person, index) => (
-        <View key={person.userId} style={[styles.ring, index > 0 && styles.overlap]}>
+        <View key={person.id} style={[styles.ring, index > 0 && styles.overlap]}>
           <Avatar person={person} size={28} />
         </View>
       ))}

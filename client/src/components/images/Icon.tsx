@@ -1,11 +1,7 @@
 import type { ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
+import type { IconData } from "@/core/iconData";
 import { useTheme } from "@/hooks/useTheme";
-
-/** A module of `@iconify-icons/mdi`. Importing icons one by one ships only those in use. */
-export interface IconData {
-  body: string;
-}
 
 interface IconProps {
   icon: IconData;

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { IconData } from "@/core/iconData";
 import { radii, sizes, type TintName } from "@/core/theme";
 import { useTheme } from "@/hooks/useTheme";
-import { Icon, type IconData } from "./Icon";
+import { Icon } from "./Icon";
 
 export function IconTile({
   icon,

@@ -22,12 +22,12 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
   const { blockedUsers } = useProfile();
   const members = useTripField(tripId, "members");
   const allMessages = useTripField(tripId, "messages");
-  const hasOlderMessages = useTripField(tripId, "hasOlderMessages") ?? false;
+  const hasOlderMessages = useTripField(tripId, "hasOlder")?.messages ?? false;
   const follower = useFollowBottom();
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const messages = useMemo(
-    () => allMessages && excludeBlockedSenders(allMessages, blockedUsers),
-    [allMessages, blockedUsers],
+    () => allMessages && members && excludeBlockedSenders(allMessages, members, blockedUsers),
+    [allMessages, members, blockedUsers],
   );
   if (!members || !messages) return null;
 
@@ -53,7 +53,9 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
         </ScrollContent>
       )}
       <Composer tripId={tripId} onSend={follower.scrollToBottom} />
-      {isVisible && <NewMessageAnnouncement newestMessage={messages.at(-1)} members={members} />}
+      {isVisible && (
+        <NewMessageAnnouncement tripId={tripId} newestMessage={messages.at(-1)} members={members} />
+      )}
       {selectedMessage && (
         <MessageActions
           message={selectedMessage}

@@ -8,7 +8,7 @@ import { Dialog } from "@/components/dialogs/Dialog";
 import { ActionList } from "@/components/lists/ActionList";
 import { Text } from "@/components/text/Text";
 import { useCopyText } from "@/hooks/useCopyText";
-import { useProfile } from "@/hooks/useSession";
+import { useActor } from "@/hooks/useTrips";
 import {
   BlockSenderDialog,
   DeleteMessageDialog,
@@ -20,7 +20,7 @@ import {
 export function MessageActions(props: MessageDialogProps): ReactNode {
   const { message, senderName, onDismiss } = props;
   const copyText = useCopyText();
-  const isOwn = useProfile().id === message.senderId;
+  const isOwn = useActor(message.tripId)?.memberId === message.senderId;
   const [action, setAction] = useState<"delete" | "report" | "block" | null>(null);
 
   function copyMessage(): void {

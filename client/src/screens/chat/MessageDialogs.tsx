@@ -15,6 +15,7 @@ import { useApi } from "@/hooks/useApi";
 import { useProfileMutation } from "@/hooks/useProfileMutation";
 import { useSync } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
+import { useTripField } from "@/hooks/useTrips";
 import { blockUser, reportMessage } from "@/services/api/moderation";
 
 export interface MessageDialogProps {
@@ -102,6 +103,8 @@ export function BlockSenderDialog({
 }: MessageDialogProps): ReactNode {
   const showToast = useToast();
   const request = useProfileMutation(blockUser);
+  const members = useTripField(message.tripId, "members");
+  const userId = members?.find(({ id }) => id === message.senderId)?.userId ?? message.senderId;
 
   function confirmBlock(): void {
     showToast({ message: `${senderName} is blocked.` });
@@ -115,7 +118,7 @@ export function BlockSenderDialog({
       confirmLabel="Block"
       destructive
       request={request}
-      onConfirm={() => request.mutate(message.senderId, { onSuccess: confirmBlock })}
+      onConfirm={() => request.mutate(userId, { onSuccess: confirmBlock })}
       onDismiss={onDismiss}
     />
   );

@@ -10,9 +10,8 @@ import { ListCell } from "@/components/lists/ListCell";
 import { formatCount } from "@/core/pluralize";
 import { useIsAppActive } from "@/hooks/useIsAppActive";
 import { useNow } from "@/hooks/useNow";
-import { useProfile } from "@/hooks/useSession";
 import { useSync } from "@/hooks/useSync";
-import { useTripField, useUnreadCount } from "@/hooks/useTrips";
+import { useActor, useTripField, useUnreadCount } from "@/hooks/useTrips";
 import { MessageRow } from "./MessageRow";
 import { getMessageLayout } from "./messageLayout";
 import { OlderMessagesHeader } from "./OlderMessagesHeader";
@@ -41,12 +40,12 @@ export function MessageList({
   onSelect,
 }: MessageListProps): ReactNode {
   const sync = useSync();
-  const profile = useProfile();
+  const actor = useActor(tripId);
   const nowMs = useNow();
   const isAppActive = useIsAppActive();
   const unreadCount = useUnreadCount(tripId);
   const pendingIds = useTripField(tripId, "pendingIds");
-  const pageRequest = useMutation({ mutationFn: () => sync.loadOlderMessages(tripId) });
+  const pageRequest = useMutation({ mutationFn: () => sync.loadOlderPage(tripId, "messages") });
 
   const isNewestVisible = isVisible && isAppActive && isFollowing;
   useEffect(() => {
@@ -68,7 +67,7 @@ export function MessageList({
         {...getMessageLayout(messages[index - 1], item, messages[index + 1])}
         message={item}
         sender={findSender(members, item)}
-        isOwn={item.senderId === profile.id}
+        isOwn={item.senderId === actor?.memberId}
         isPending={pendingIds?.has(item.id) ?? false}
         nowMs={nowMs}
         onSelect={onSelect}

@@ -1,10 +1,10 @@
+import { formatTime } from "@trailmuster/contract/dates";
 import type { Message } from "@trailmuster/contract/messages";
 import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { PendingMark } from "@/components/feedback/PendingMark";
 import { Avatar, type AvatarPerson } from "@/components/images/Avatar";
 import { Text } from "@/components/text/Text";
-import { formatTime } from "@/core/dates";
 import { spacing } from "@/core/theme";
 import { MessageBubble } from "./MessageBubble";
 import { MessageOptionsButton } from "./MessageOptionsButton";

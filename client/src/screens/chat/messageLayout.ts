@@ -1,8 +1,8 @@
+import { formatDay, formatTimestamp } from "@trailmuster/contract/dates";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
 import type { Message } from "@trailmuster/contract/messages";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
-import { formatDay, formatTimestamp } from "@/core/dates";
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 const MIN_NOTABLE_DELAY_MS = 15 * MINUTE_MS;

@@ -4,15 +4,19 @@ import type { Profile } from "@trailmuster/contract/profiles";
 import type { AvatarPerson } from "@/components/images/Avatar";
 
 export function findSender(members: readonly Member[], { senderId }: Message): AvatarPerson {
-  const member = members.find(({ userId }) => userId === senderId);
-  return member ?? { userId: senderId, displayName: DELETED_ACCOUNT_NAME, avatarUrl: null };
+  const member = members.find(({ id }) => id === senderId);
+  return member ?? { id: senderId, displayName: DELETED_ACCOUNT_NAME, avatarUrl: null };
 }
 
 export function excludeBlockedSenders(
   messages: readonly Message[],
+  members: readonly Member[],
   blockedUsers: Profile["blockedUsers"],
 ): readonly Message[] {
-  if (blockedUsers.length === 0) return messages;
-  const blockedIds = new Set(blockedUsers.map(user => user.id));
+  const blockedMembers = members.filter(({ userId }) =>
+    blockedUsers.some(({ id }) => id === userId),
+  );
+  if (blockedMembers.length === 0) return messages;
+  const blockedIds = new Set(blockedMembers.map(({ id }) => id));
   return messages.filter(message => !blockedIds.has(message.senderId));
 }

@@ -69,16 +69,16 @@ export function ClaimDialog({ scope, item, isAssigning, onDismiss }: ClaimDialog
       {isAssigning && (
         <CardList>
           {scope.crew.map(member => {
-            const grams = gramsByAssignee.get(member.userId);
+            const grams = gramsByAssignee.get(member.id);
             return (
               <ListRow
-                key={member.userId}
+                key={member.id}
                 title={member.displayName}
                 subtitle={
                   grams ? `Carries ${formatTotalWeight(grams, scope.unitSystem)}` : undefined
                 }
                 leading={hasAvatars && <Avatar person={member} />}
-                onPress={() => claimFor(member.userId)}
+                onPress={() => claimFor(member.id)}
               />
             );
           })}

@@ -56,8 +56,8 @@ export function GearChecklist({
   const [filter, setFilter] = useState<GearFilter>("all");
   const [collapsedKeys, setCollapsed] = useKeySet<string>();
 
-  const visibleGear = filterGear(gear, filter, scope.actor.userId);
-  const packerIds = (filter === "mine" ? [scope.actor] : scope.crew).map(({ userId }) => userId);
+  const visibleGear = filterGear(gear, filter, scope.actor.memberId);
+  const packerIds = filter === "mine" ? [scope.actor.memberId] : scope.crew.map(({ id }) => id);
   const rows = buildChecklistRows(visibleGear, packerIds, collapsedKeys);
   const addedIndex = rows.findIndex(row => row.key === addedItem?.id);
 

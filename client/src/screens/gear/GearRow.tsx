@@ -37,11 +37,11 @@ export const GearRow = memo(function GearRow({
   const { actor, crew, unitSystem, actions } = scope;
   const contentRef = useRef<View>(null);
   const isStacked = useIsTextLarge();
-  const assignee = crew.find(member => member.userId === item.assigneeId);
-  const packers = crew.filter(member => item.packedBy.includes(member.userId));
+  const assignee = crew.find(member => member.id === item.assigneeId);
+  const packers = crew.filter(member => item.packedBy.includes(member.id));
   const details = joinDetails([
     isUnclaimed(item) && "Unclaimed",
-    assignee !== undefined && (assignee.userId === actor.userId ? "You" : assignee.displayName),
+    assignee !== undefined && (assignee.id === actor.memberId ? "You" : assignee.displayName),
     item.everyoneBrings
       ? `Everyone brings · ${packers.length} of ${crew.length} packed`
       : formatItemWeight(item, unitSystem),
@@ -68,7 +68,7 @@ export const GearRow = memo(function GearRow({
       <View style={styles.row}>
         <Checkbox
           label={`Packed: ${item.name}`}
-          checked={isPacked(item, [actor.userId])}
+          checked={isPacked(item, [actor.memberId])}
           onChange={packed => actions.setPacked(item, packed)}
         />
         <Touchable ref={contentRef} onPress={() => onOpen(item.id)} style={styles.content}>

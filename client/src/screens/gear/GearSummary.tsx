@@ -71,7 +71,7 @@ export function GearSummary({ scope, gear, progress }: GearSummaryProps): ReactN
       {gramsByAssignee.size > 0 && (
         <View style={styles.loads}>
           {scope.crew.map(member => (
-            <MemberLoad key={member.userId} member={member} weight={formatLoad(member.userId)} />
+            <MemberLoad key={member.id} member={member} weight={formatLoad(member.id)} />
           ))}
         </View>
       )}

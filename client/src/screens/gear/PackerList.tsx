@@ -10,15 +10,15 @@ import { spacing } from "@/core/theme";
 
 /** Lists the members who bring `item`, and whether each has packed it. */
 export function PackerList({ item, crew }: { item: GearItem; crew: Member[] }): ReactNode {
-  const packers = crew.filter(member => item.everyoneBrings || member.userId === item.assigneeId);
+  const packers = crew.filter(member => item.everyoneBrings || member.id === item.assigneeId);
   if (packers.length === 0) return null;
   return (
     <View role="list" aria-label="Brought by" style={styles.list}>
       {packers.map(member => (
-        <View key={member.userId} role="listitem" style={styles.row}>
+        <View key={member.id} role="listitem" style={styles.row}>
           <Avatar person={member} size={28} />
           <Text style={styles.name}>{member.displayName}</Text>
-          {isPacked(item, [member.userId]) ? (
+          {isPacked(item, [member.id]) ? (
             <Badge label="Packed" tint="green" />
           ) : (
             <Badge label="Not packed" />

@@ -13,10 +13,10 @@ export function isUnclaimed(item: GearItem): boolean {
   return item.assigneeId === null && !item.everyoneBrings;
 }
 
-export function filterGear(gear: GearItem[], filter: GearFilter, userId: string): GearItem[] {
+export function filterGear(gear: GearItem[], filter: GearFilter, memberId: string): GearItem[] {
   if (filter === "all") return gear;
   if (filter === "unclaimed") return gear.filter(isUnclaimed);
-  return gear.filter(item => item.everyoneBrings || item.assigneeId === userId);
+  return gear.filter(item => item.everyoneBrings || item.assigneeId === memberId);
 }
 
 /** `packerIds` are the members whose ticks make an "everyone brings" item count as packed. */

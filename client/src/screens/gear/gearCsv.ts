@@ -23,9 +23,9 @@ const BYTE_ORDER_MARK = "\uFEFF";
 
 export function buildGearCsv(
   gear: readonly GearItem[],
-  crew: readonly Pick<Member, "userId" | "displayName">[],
+  crew: readonly Pick<Member, "id" | "displayName">[],
 ): string {
-  const crewIds = crew.map(member => member.userId);
+  const crewIds = crew.map(member => member.id);
   const data = gear.map(item => ({
     "Item Name": item.name,
     Category: item.category,
@@ -35,7 +35,7 @@ export function buildGearCsv(
     weight: item.weightGrams ?? 0,
     unit: "gram",
     "Everyone brings": item.everyoneBrings ? "yes" : "",
-    "Brought by": crew.find(member => member.userId === item.assigneeId)?.displayName,
+    "Brought by": crew.find(member => member.id === item.assigneeId)?.displayName,
     Packed: isPacked(item, crewIds) ? "yes" : "",
   }));
   const fields = [...LIGHTERPACK_HEADERS, ...CREW_HEADERS];

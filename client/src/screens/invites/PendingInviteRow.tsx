@@ -1,6 +1,7 @@
 import revokeIcon from "@iconify-icons/mdi/close-circle-outline";
 import copyIcon from "@iconify-icons/mdi/content-copy";
 import shareIcon from "@iconify-icons/mdi/share-variant-outline";
+import { formatDay } from "@trailmuster/contract/dates";
 import type { Invite, InviteSummary } from "@trailmuster/contract/invites";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
@@ -9,9 +10,6 @@ import { IconButton } from "@/components/controls/IconButton";
 import { OverflowMenu } from "@/components/controls/OverflowMenu";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
-import { formatDay } from "@/core/dates";
-import { findActor } from "@/core/members";
-import { useProfile } from "@/hooks/useSession";
 import type { TripView } from "@/sync/views";
 import { useInviteSharing } from "./useInviteSharing";
 
@@ -31,9 +29,9 @@ export function PendingInviteRow({
   nowMs,
   onRevoke,
 }: PendingInviteRowProps): ReactNode {
-  const actor = findActor(view.members, useProfile().id);
+  const { actor } = view;
   const { shareInvite, copyInvite } = useInviteSharing(view.trip.name);
-  const inviter = view.members.find(member => member.userId === summary.createdBy);
+  const inviter = view.members.find(member => member.id === summary.createdBy);
   const invitee = view.members.find(member => member.inviteId === summary.id);
   const name = summary.label || invitee?.displayName;
   const expiry = `Expires ${formatDay(summary.expiresAt, nowMs)}`;
@@ -67,7 +65,7 @@ export function PendingInviteRow({
         </Text>
       )}
       <Text variant="caption" color="quiet">
-        {inviter && inviter.userId !== actor.userId
+        {inviter && inviter.id !== actor.memberId
           ? `${expiry} · from ${inviter.displayName}`
           : expiry}
       </Text>

@@ -1,5 +1,5 @@
+import { formatDay } from "@trailmuster/contract/dates";
 import type { Invite } from "@trailmuster/contract/invites";
-import { formatDay } from "@/core/dates";
 
 export function buildInviteText(
   { code, expiresAt }: Pick<Invite, "code" | "expiresAt">,

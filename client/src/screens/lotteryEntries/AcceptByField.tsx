@@ -1,12 +1,12 @@
 import calendarIcon from "@iconify-icons/mdi/calendar-outline";
 import closeIcon from "@iconify-icons/mdi/close";
+import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { DatePickerDialog } from "@/components/calendar/DatePickerDialog";
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import { Text } from "@/components/text/Text";
-import { formatDay, getLocalDate } from "@/core/dates";
 import { spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";
 

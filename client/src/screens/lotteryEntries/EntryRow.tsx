@@ -1,10 +1,10 @@
+import { formatDay } from "@trailmuster/contract/dates";
 import type { LotteryWindow } from "@trailmuster/contract/lottery";
 import type { ReactNode } from "react";
 import { Avatar } from "@/components/images/Avatar";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
 import { type Applicant, isFromEarlierWindow, isWin } from "@/core/applicants";
-import { formatDay } from "@/core/dates";
 import { useNow } from "@/hooks/useNow";
 import { ENTRY_STATUS_DETAILS } from "./entryStatuses";
 

@@ -10,12 +10,10 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Section } from "@/components/layout/Section";
 import { TripGate } from "@/components/layout/TripGate";
 import { listApplicants } from "@/core/applicants";
-import { findActor } from "@/core/members";
 import type { ScreenProps } from "@/core/routes";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useSavedPermits } from "@/hooks/useSavedPermits";
-import { useProfile } from "@/hooks/useSession";
 import type { TripView } from "@/sync/views";
 import { EntryRow } from "./EntryRow";
 import { OwnEntrySection } from "./OwnEntrySection";
@@ -39,7 +37,6 @@ function UnlinkedPermit(): ReactNode {
 }
 
 function PermitEntries({ view, permitId }: { view: TripView; permitId: string }): ReactNode {
-  const userId = useProfile().id;
   const refreshControl = useRefreshControl();
   const permit = useSavedPermits().get(permitId);
   const link = view.permits.find(candidate => candidate.permitId === permitId);
@@ -47,7 +44,7 @@ function PermitEntries({ view, permitId }: { view: TripView; permitId: string })
 
   const windows = permit?.windows ?? [];
   const applicants = listApplicants(view.members, view.entries, permitId);
-  const ownEntry = applicants.find(({ member }) => member.userId === userId);
+  const ownEntry = applicants.find(({ member }) => member.id === view.actor.memberId);
   const otherEntries = applicants.filter(applicant => applicant !== ownEntry);
   return (
     <Screen>
@@ -55,7 +52,7 @@ function PermitEntries({ view, permitId }: { view: TripView; permitId: string })
         <TripPermitMenu
           link={link}
           hasEntry={ownEntry?.entry !== undefined}
-          canUnlink={isOwnerOrOrganizer(findActor(view.members, userId), link.addedBy)}
+          canUnlink={isOwnerOrOrganizer(view.actor, link.addedBy)}
         />
       </ScreenHeader>
       <SyncBanner tripId={view.trip.id} />
@@ -73,7 +70,7 @@ function PermitEntries({ view, permitId }: { view: TripView; permitId: string })
           <Section title="Rest of the crew">
             <CardList>
               {otherEntries.map(applicant => (
-                <EntryRow key={applicant.member.userId} {...applicant} windows={windows} />
+                <EntryRow key={applicant.member.id} {...applicant} windows={windows} />
               ))}
             </CardList>
           </Section>

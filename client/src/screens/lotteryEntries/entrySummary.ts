@@ -1,6 +1,6 @@
+import { formatDay } from "@trailmuster/contract/dates";
 import { findLastOpenedWindow, type LotteryWindow } from "@trailmuster/contract/lottery";
 import { type Applicant, isFromEarlierWindow, listWins } from "@/core/applicants";
-import { formatDay } from "@/core/dates";
 import { formatTimeLeft } from "@/core/lotteryText";
 
 function describeWindowStage(window: LotteryWindow | undefined, nowMs: number): string | null {

@@ -1,21 +1,13 @@
-import gearIcon from "@iconify-icons/mdi/bag-personal-outline";
-import watchIcon from "@iconify-icons/mdi/bell-outline";
-import settingsIcon from "@iconify-icons/mdi/cog-outline";
-import messageIcon from "@iconify-icons/mdi/message-outline";
-import tripIcon from "@iconify-icons/mdi/tent";
-import permitIcon from "@iconify-icons/mdi/ticket-outline";
+import { formatTimestamp } from "@trailmuster/contract/dates";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
-import type { IconData } from "@/components/images/Icon";
 import { IconTile } from "@/components/images/IconTile";
 import { Text } from "@/components/text/Text";
-import { formatTimestamp } from "@/core/dates";
 import { spacing } from "@/core/theme";
 import { useCopyText } from "@/hooks/useCopyText";
-import type { Change } from "@/sync/changes";
-import type { Submission } from "@/sync/outbox/submission";
-import { describeChange, getTypedText } from "./changeText";
+import { getDefinition, getTypedText } from "@/sync/changes";
+import { describeSubmission, type Submission } from "@/sync/outbox/submission";
 
 const PREVIEW_LINE_COUNT = 4;
 
@@ -25,25 +17,17 @@ interface OutboxRowProps {
   onDiscard(): void;
 }
 
-function getChangeIcon(change: Change): IconData {
-  if (change.type === "preferences.edit") return settingsIcon;
-  if (!("tripId" in change)) return watchIcon;
-  if ("permitId" in change) return permitIcon;
-  if ("messageId" in change) return messageIcon;
-  return change.type.startsWith("gear.") ? gearIcon : tripIcon;
-}
-
 export function OutboxRow({ submission, nowMs, onDiscard }: OutboxRowProps): ReactNode {
   const copyText = useCopyText();
   const { change, labels, state, createdAt } = submission;
-  const title = describeChange(submission);
+  const title = describeSubmission(submission);
   const subtitle = [formatTimestamp(createdAt, nowMs), labels.tripName].filter(Boolean).join(" · ");
   const typedText = getTypedText(change);
   const isTextRepeated = title === `Add ${typedText}` || typedText === labels.tripName;
   return (
     <View role="group" aria-label={title} style={styles.row}>
       <IconTile
-        icon={getChangeIcon(change)}
+        icon={getDefinition(change).icon}
         tint={state.status === "refused" ? "red" : "neutral"}
       />
       <View style={styles.content}>

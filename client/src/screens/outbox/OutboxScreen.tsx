@@ -8,14 +8,16 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Section } from "@/components/layout/Section";
 import { Text } from "@/components/text/Text";
 import { useNow } from "@/hooks/useNow";
-import { useOutbox, useSync, useSyncStatus } from "@/hooks/useSync";
+import { useOutbox, useSync, useSyncStatus, useUnreadableSubmissions } from "@/hooks/useSync";
+import { getTypedText } from "@/sync/changes";
 import type { Submission } from "@/sync/outbox/submission";
-import { getTypedText } from "./changeText";
 import { DiscardDialog } from "./DiscardDialog";
 import { OutboxRow } from "./OutboxRow";
+import { UnreadableSection } from "./UnreadableSection";
 
 export function OutboxScreen(): ReactNode {
   const { waiting, refused } = useOutbox();
+  const unreadables = useUnreadableSubmissions();
   const { cancel, refresh } = useSync();
   const { isOnline } = useSyncStatus();
   const retry = useMutation({ mutationFn: refresh });
@@ -55,6 +57,7 @@ export function OutboxScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="Unsent changes" />
       <ScrollContent>
+        {unreadables.length > 0 && <UnreadableSection unreadables={unreadables} />}
         {refused.length > 0 && (
           <Section
             title="Didn't go through"
@@ -79,7 +82,7 @@ export function OutboxScreen(): ReactNode {
             {renderSubmissions(waiting)}
           </Section>
         )}
-        {refused.length + waiting.length === 0 && (
+        {unreadables.length + refused.length + waiting.length === 0 && (
           <EmptyState
             title="All caught up"
             message="Changes you make without signal wait here until they can be sent."

@@ -1,5 +1,5 @@
+import { formatAge } from "@trailmuster/contract/dates";
 import type { Permit } from "@trailmuster/contract/permits";
-import { formatAge } from "@/core/dates";
 
 /** "Updated 3 hours ago": the age of the oldest lottery dates among `permits`, which is not empty. */
 export function formatUpdatedTime(permits: readonly Permit[], nowMs: number): string {

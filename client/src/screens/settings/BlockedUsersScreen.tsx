@@ -20,7 +20,7 @@ function BlockedUserRow({ id, displayName }: Profile["blockedUsers"][number]): R
   return (
     <ListRow
       title={displayName}
-      leading={<Avatar person={{ userId: id, displayName, avatarUrl: null }} />}
+      leading={<Avatar person={{ id, displayName, avatarUrl: null }} />}
       control={
         <Button
           variant="text"

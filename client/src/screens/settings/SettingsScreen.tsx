@@ -20,7 +20,7 @@ import { UnitsSection } from "./UnitsSection";
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
-  const { id: userId, displayName, avatarUrl, email, hasPassword } = useProfile();
+  const { id, displayName, avatarUrl, email, hasPassword } = useProfile();
   const [openDialog, setOpenDialog] = useState<"signOut" | "deleteAccount" | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   return (
@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactNode {
           <ListRow
             title={displayName}
             subtitle={email}
-            leading={<Avatar person={{ userId, displayName, avatarUrl }} size={52} />}
+            leading={<Avatar person={{ id, displayName, avatarUrl }} size={52} />}
             onPress={() => navigation.navigate("EditProfile")}
           />
           <ListRow

@@ -1,7 +1,7 @@
 import type { Profile } from "@trailmuster/contract/profiles";
 import { useProfile } from "@/hooks/useSession";
 import { useOutbox, useSync } from "@/hooks/useSync";
-import { PROFILE_QUEUE_ID, type Preferences } from "@/sync/changes";
+import { PROFILE_QUEUE_ID, type Preferences } from "@/sync/kinds/preferences";
 import { listSubjectIds } from "@/sync/outbox/submission";
 
 interface Preference<Value> {

@@ -50,10 +50,10 @@ function describeGear(owner: string, items: readonly GearItem[]): string {
 
 function listGear({ members, gear }: TripPlan): string[] {
   return [
-    ...getJoinedMembers(members).map(({ userId, displayName }) =>
+    ...getJoinedMembers(members).map(({ id, displayName }) =>
       describeGear(
         displayName,
-        gear.filter(item => item.assigneeId === userId),
+        gear.filter(item => item.assigneeId === id),
       ),
     ),
     describeGear(

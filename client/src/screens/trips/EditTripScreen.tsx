@@ -11,7 +11,6 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TripGate } from "@/components/layout/TripGate";
 import { ListRow } from "@/components/lists/ListRow";
 import type { ScreenProps } from "@/core/routes";
-import { useProfile } from "@/hooks/useSession";
 import { useSync } from "@/hooks/useSync";
 import { useTheme } from "@/hooks/useTheme";
 import { ExitTripDialog } from "./ExitTripDialog";
@@ -76,14 +75,13 @@ function OrganizerOnlyScreen({ onOpenTrip }: { onOpenTrip(): void }): ReactNode 
 
 export function EditTripScreen({ route, navigation }: ScreenProps<"EditTrip">): ReactNode {
   const { tripId } = route.params;
-  const profile = useProfile();
   const [tripToDelete, setTripToDelete] = useState<Trip | null>(null);
   const openTrip = (): void => navigation.popTo("Trip", { tripId, screen: "Overview" });
   return (
     <>
       <TripGate key={tripId} tripId={tripId} title={TITLE}>
-        {({ trip }) =>
-          trip.organizerId === profile.id ? (
+        {({ trip, actor }) =>
+          actor.role === "organizer" ? (
             <ExistingTripEditor
               trip={trip}
               isDeleting={tripToDelete !== null}

@@ -1,8 +1,9 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { Trip } from "@trailmuster/contract/trips";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useApi } from "@/hooks/useApi";
 import { useProfile } from "@/hooks/useSession";
+import { useActor } from "@/hooks/useTrips";
 import { removeMember } from "@/services/api/members";
 import { deleteTrip } from "@/services/api/trips";
 import { TripActionDialog } from "./TripActionDialog";
@@ -19,10 +20,12 @@ interface ExitTripDialogProps {
 export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactNode {
   const api = useApi();
   const profile = useProfile();
+  // The trip's view is gone before the dialog closes.
+  const [actor] = useState(useActor(trip.id));
   const navigation = useNavigation();
   const openTrips = (): void =>
     navigation.dispatch(StackActions.popTo("Home", { screen: "Trips" }));
-  if (profile.id === trip.organizerId) {
+  if (actor?.role === "organizer") {
     return (
       <TripActionDialog
         tripId={trip.id}

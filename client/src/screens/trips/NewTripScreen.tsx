@@ -1,7 +1,7 @@
+import { getLocalDate } from "@trailmuster/contract/dates";
 import type { TripFields } from "@trailmuster/contract/trips";
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
-import { getLocalDate } from "@/core/dates";
 import type { ScreenProps } from "@/core/routes";
 import { useSync } from "@/hooks/useSync";
 import { TripEditor } from "./editor/TripEditor";

@@ -1,8 +1,8 @@
+import { formatDateRange, formatDay, getLocalDate, isUpcoming } from "@trailmuster/contract/dates";
 import type { Trip } from "@trailmuster/contract/trips";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { formatDateRange, formatDay, getLocalDate, isUpcoming } from "@/core/dates";
 
 type TripDates = Pick<Trip, "startDate" | "endDate">;
 

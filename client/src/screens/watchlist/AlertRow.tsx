@@ -4,14 +4,14 @@ import ticketIcon from "@iconify-icons/mdi/ticket-confirmation-outline";
 import timerIcon from "@iconify-icons/mdi/timer-sand";
 import { useNavigation } from "@react-navigation/native";
 import type { Alert, AlertKind } from "@trailmuster/contract/alerts";
+import { formatAge } from "@trailmuster/contract/dates";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "@/components/feedback/Badge";
-import type { IconData } from "@/components/images/Icon";
 import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
-import { formatAge } from "@/core/dates";
+import type { IconData } from "@/core/iconData";
 import { spacing, type TintName } from "@/core/theme";
 
 const TILES: Record<AlertKind, { icon: IconData; tint: TintName }> = {

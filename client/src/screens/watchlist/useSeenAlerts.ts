@@ -1,7 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import type { Alert } from "@trailmuster/contract/alerts";
 import { useProfile } from "@/hooks/useSession";
-import { storedSeenAt } from "@/services/device/alertStorage";
+import { useUserStorage } from "@/hooks/useSync";
+import { storedSeenAt } from "@/sync/alerts/alertStorage";
 
 /** `createdAt` of the newest alert seen: null if there is none, undefined while it loads. */
 type SeenAt = string | null | undefined;
@@ -12,11 +13,12 @@ export function isUnseen(alert: Alert, seenAt: SeenAt): boolean {
 
 export function useSeenAlerts(): { seenAt: SeenAt; markSeen(createdAt: string): void } {
   const { id: userId } = useProfile();
+  const storage = useUserStorage();
   const queryClient = useQueryClient();
   const queryKey = ["alerts", userId, "seenAt"];
-  const { data: seenAt } = useQuery({ queryKey, queryFn: () => storedSeenAt.load(userId) });
+  const { data: seenAt } = useQuery({ queryKey, queryFn: () => storedSeenAt.load(storage) });
   const { mutate: markSeen } = useMutation({
-    mutationFn: (createdAt: string) => storedSeenAt.save(userId, createdAt),
+    mutationFn: (createdAt: string) => storedSeenAt.save(storage, createdAt),
     onSuccess: () => queryClient.invalidateQueries({ queryKey }),
   });
   return { seenAt, markSeen };

@@ -1,11 +1,13 @@
 import { ApiError, errorBodySchema } from "@trailmuster/contract/errors";
 import {
   API_MARKER_HEADER,
+  APP_VERSION_HEADER,
   REQUEST_TIMEOUT_MS,
   TRIP_STAMP_HEADER,
 } from "@trailmuster/contract/http";
 import axios, { type AxiosInstance, type AxiosResponse } from "axios";
 import type * as z from "zod";
+import { parseResponseBody } from "./responseBody";
 
 /** No reply in our contract arrived. A proxy's or a captive portal's page is one of these too. */
 export class NetworkError extends Error {
@@ -29,7 +31,7 @@ export type Transport = <Body>(
   request: HttpRequest<Body>,
 ) => Promise<{ body: Body; tripStamp: number }>;
 
-const TRANSIENT_STATUSES = [401, 408, 429];
+const TRANSIENT_STATUSES = [401, 408, 426, 429];
 
 /** True for a 4xx response in our contract. */
 export function isClientError(error: unknown): error is ApiError {
@@ -38,7 +40,11 @@ export function isClientError(error: unknown): error is ApiError {
 
 /** True if the server declined the request itself, so that repeating it cannot help. */
 export function isRefusal(error: unknown): error is ApiError {
-  return isClientError(error) && !TRANSIENT_STATUSES.includes(error.status);
+  return (
+    isClientError(error) &&
+    !TRANSIENT_STATUSES.includes(error.status) &&
+    error.retryAfterSeconds === undefined
+  );
 }
 
 export function createHttpClient(apiUrl: string): AxiosInstance {
@@ -53,7 +59,16 @@ function buildApiError({ status, headers, data }: AxiosResponse<unknown>): ApiEr
   return new ApiError(status, code, message, Number(headers["retry-after"]) || undefined);
 }
 
-export function createTransport(http: AxiosInstance, token?: string): Transport {
+interface TransportOptions {
+  appVersion: string;
+  token?: string;
+  reportError(error: unknown): void;
+}
+
+export function createTransport(
+  http: AxiosInstance,
+  { appVersion, token, reportError }: TransportOptions,
+): Transport {
   return async <Body>({ schema, headers, ...config }: HttpRequest<Body>) => {
     try {
       const response = await http.request<Body>({
@@ -62,13 +77,14 @@ export function createTransport(http: AxiosInstance, token?: string): Transport 
           // Otherwise axios labels a bodiless POST as a form, which the server refuses.
           ...(config.data === undefined && { "content-type": false }),
           ...(token && { authorization: `Bearer ${token}` }),
+          [APP_VERSION_HEADER]: appVersion,
           ...headers,
         },
       });
       if (!response.headers[API_MARKER_HEADER]) throw new Error(`No ${API_MARKER_HEADER} header`);
       if (response.status >= 400) throw buildApiError(response);
       return {
-        body: schema ? schema.parse(response.data) : response.data,
+        body: schema ? parseResponseBody(schema, response.data, reportError) : response.data,
         tripStamp: Number(response.headers[TRIP_STAMP_HEADER] ?? 0),
       };
     } catch (cause) {

@@ -1,11 +1,10 @@
 import { type TripChanges, tripChangesSchema } from "@trailmuster/contract/events";
-import { type Message, messageSchema } from "@trailmuster/contract/messages";
+import { KINDS, type PagedKindName, type RecordOf } from "@trailmuster/contract/kinds";
 import { createListSchema } from "@trailmuster/contract/primitives";
 import { type TripSummary, tripSummarySchema } from "@trailmuster/contract/trips";
 import type { ApiClient } from "./client";
 
 const tripListSchema = createListSchema(tripSummarySchema);
-const messageListSchema = createListSchema(messageSchema);
 
 export async function fetchTripSummaries(api: ApiClient): Promise<TripSummary[]> {
   const { items } = await api.request({ url: "/trips", schema: tripListSchema });
@@ -23,15 +22,16 @@ export function fetchTripChanges(
   return api.request({ url, params: { since }, schema: tripChangesSchema });
 }
 
-export async function fetchMessagesBefore(
+export async function fetchPageBefore(
   api: ApiClient,
   tripId: string,
-  messageId: string,
-): Promise<Message[]> {
+  name: PagedKindName,
+  recordId: string,
+): Promise<RecordOf<PagedKindName>[]> {
   const { items } = await api.request({
-    url: `/trips/${tripId}/messages`,
-    params: { before: messageId },
-    schema: messageListSchema,
+    url: `/trips/${tripId}/${name}`,
+    params: { before: recordId },
+    schema: createListSchema(KINDS[name].schema),
   });
   return items;
 }

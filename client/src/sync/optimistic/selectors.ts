@@ -3,6 +3,7 @@ import type { Profile } from "@trailmuster/contract/profiles";
 import { type Atom, atom, type Getter } from "jotai/vanilla";
 import { memoizeByKey } from "../keyed";
 import { isUnanswered, type Submission } from "../outbox/submission";
+import type { UnreadableSubmission } from "../outbox/unreadable";
 import type { SavedPermits } from "../permits/savedPermits";
 import type { SyncState } from "../state";
 import type { SyncStatus, TripListItem, TripStatus, TripView, WatchlistItem } from "../views";
@@ -21,6 +22,7 @@ export interface Selectors {
   status: Atom<SyncStatus>;
   waitingSubmissions: Atom<Submission[]>;
   refusedSubmissions: Atom<Submission[]>;
+  unreadableSubmissions: Atom<readonly UnreadableSubmission[]>;
   tripList: Atom<{ items: TripListItem[]; isLoading: boolean }>;
   ownEntries: Atom<LotteryEntry[]>;
   watchlist: Atom<{ items: WatchlistItem[]; isLoading: boolean }>;
@@ -74,12 +76,14 @@ export function createSelectors(state: SyncState): Selectors {
     profile: createProfileAtom(state),
     status: createSharedAtom(get => ({
       isOnline: get(isOnline),
+      isUpdateRequired: get(state.isUpdateRequired),
       savedAt: get(state.refreshedAt),
-      pendingCount: get(waitingSubmissions).length,
+      pendingCount: get(waitingSubmissions).length + get(state.unreadableSubmissions).length,
       refusedCount: get(refusedSubmissions).length,
     })),
     waitingSubmissions,
     refusedSubmissions,
+    unreadableSubmissions: state.unreadableSubmissions,
     tripList: createListAtom(tripItems, state.refreshedAt),
     ownEntries: createOwnEntriesAtom(outlines),
     watchlist: createListAtom(createWatchlistAtom(state, waitingSubmissions), state.watchlist),

@@ -32,6 +32,7 @@ export function createOutlinesAtom(state: SyncState): Atom<TripOutline[]> {
       const confirmed = indexed && {
         ...buildEmptySnapshot(indexed.trip),
         stamp: indexed.stamp,
+        members: indexed.ownMember ? [indexed.ownMember] : [],
         permits: indexed.permits,
         entries: indexed.ownEntries,
       };
@@ -57,7 +58,7 @@ export function createTripListAtom(
         permitIds: permits.map(link => link.permitId),
         memberCount: index[trip.id]?.memberCount ?? 1,
         unreadCount: Object.entries(index[trip.id]?.unreadCounts ?? {})
-          .filter(([senderId]) => !blockedIds.includes(senderId))
+          .filter(([userId]) => !blockedIds.includes(userId))
           .reduce((sum, [, count]) => sum + count, 0),
         isPending: pendingIds.includes(trip.id),
       }));

@@ -1,21 +1,27 @@
+import {
+  type Collections,
+  type KindName,
+  mapKinds,
+  type RecordOf,
+} from "@trailmuster/contract/kinds";
 import type { Atom } from "jotai/vanilla";
+import { findActor } from "@/core/members";
+import { getCollection } from "../kinds/registry";
 import { listSubjectIds, type Submission } from "../outbox/submission";
 import type { SyncState } from "../state";
-import { COLLECTIONS } from "../trips/collections";
 import type { TripView } from "../views";
 import { applyOutbox } from "./applyOutbox";
 import { createSharedAtom, shareRecords, shareSet, shareValue } from "./sharing";
 
 function shareView(next: TripView, previous: TripView): TripView {
+  const collections = mapKinds(name =>
+    shareRecords<RecordOf<KindName>>(next[name], previous[name], getCollection(name).getKey),
+  );
   const view: TripView = {
+    ...(collections as Collections),
     trip: shareValue(next.trip, previous.trip),
-    members: shareRecords(next.members, previous.members, COLLECTIONS.members.getKey),
-    invites: shareRecords(next.invites, previous.invites, COLLECTIONS.invites.getKey),
-    gear: shareRecords(next.gear, previous.gear, COLLECTIONS.gear.getKey),
-    messages: shareRecords(next.messages, previous.messages, COLLECTIONS.messages.getKey),
-    hasOlderMessages: next.hasOlderMessages,
-    permits: shareRecords(next.permits, previous.permits, COLLECTIONS.permits.getKey),
-    entries: shareRecords(next.entries, previous.entries, COLLECTIONS.entries.getKey),
+    hasOlder: shareValue(next.hasOlder, previous.hasOlder),
+    actor: shareValue(next.actor, previous.actor),
     pendingIds: shareSet(next.pendingIds, previous.pendingIds),
   };
   const fields = Object.keys(view) as (keyof TripView)[];
@@ -33,8 +39,9 @@ export function createTripViewAtom(
       const snapshot = applyOutbox(tripId, get(state.snapshots)[tripId], get(state.outbox), inputs);
       if (!snapshot) return undefined;
       const pendingIds = listSubjectIds(get(waitingSubmissions), tripId);
-      const { stamp, olderMessagesStamp, ...records } = snapshot;
-      return { ...records, pendingIds: new Set(pendingIds) };
+      const { stamp, appVersion, olderRecordStamp, ...records } = snapshot;
+      const actor = findActor(snapshot.members, inputs.profile.id);
+      return { ...records, actor, pendingIds: new Set(pendingIds) };
     },
     (next, previous) => (next && previous ? shareView(next, previous) : next),
   );

@@ -1,10 +1,10 @@
 import type { WatchItem } from "@trailmuster/contract/watch";
 import type { Atom } from "jotai/vanilla";
-import { WATCHLIST_QUEUE_ID } from "../changes";
+import type { OptimisticInputs } from "../changeDefinition";
+import { WATCHLIST_QUEUE_ID } from "../kinds/watchlist";
 import { listSubjectIds, type Submission } from "../outbox/submission";
 import type { SyncState } from "../state";
 import type { WatchlistItem } from "../views";
-import type { OptimisticInputs } from "./applyOutbox";
 import { createSharedAtom, shareRecords } from "./sharing";
 
 function applyWatchChange(

@@ -1,25 +1,29 @@
 import { createSerialQueue } from "@/core/serialQueue";
 import type { SyncContext } from "../context";
 import { writeUserInput } from "../storage/budget";
-import { KEYS } from "../storage/format";
+import { decodeValue, KEYS } from "../storage/format";
+import { createTask } from "../task";
 import {
   compareSubmissions,
+  isUnanswered,
   type Submission,
   type SubmissionState,
   submissionSchema,
 } from "./submission";
+import { classifyUnreadable, type UnreadableSubmission } from "./unreadable";
+
+const READ_RETRY_DELAY_MS = 2000;
 
 /** The outbox in memory and in storage. Each method changes memory synchronously. */
 export interface OutboxStore {
-  /** Reads the submissions at launch. */
+  /** Reads submissions at launch, or after another browser tab has changed them. */
   load(ids: readonly string[]): Promise<void>;
-  /** Reads a submission that another browser tab has changed. */
-  reload(id: string): Promise<void>;
   find(id: string): Submission | undefined;
   /** Resolves to false, having removed `submission` again, if it could not be stored. */
   add(submission: Submission): Promise<boolean>;
   setState(id: string, state: SubmissionState): Promise<void>;
   remove(predicate: (submission: Submission) => boolean): Promise<void>;
+  discardUnreadable(id: string): Promise<void>;
 }
 
 export function createOutboxStore(context: SyncContext): OutboxStore {
@@ -31,34 +35,65 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
     return store.get(state.outbox).find(submission => submission.id === id);
   }
 
-  function replaceSubmission(id: string, submission: Submission | undefined): void {
-    const others = store.get(state.outbox).filter(other => other.id !== id);
-    store.set(state.outbox, submission ? [...others, submission].sort(compareSubmissions) : others);
+  function replaceSubmissions(ids: readonly string[], submissions: Submission[]): void {
+    const others = store.get(state.outbox).filter(({ id }) => !ids.includes(id));
+    store.set(state.outbox, [...others, ...submissions].sort(compareSubmissions));
   }
 
-  function readSubmission(id: string): Promise<Submission | undefined> {
-    return storage.read(KEYS.outbox + id, submissionSchema);
+  function replaceUnreadables(ids: readonly string[], unreadables: UnreadableSubmission[]): void {
+    const current = store.get(state.unreadableSubmissions);
+    if (current.length + unreadables.length === 0) return;
+    const others = current.filter(({ id }) => !ids.includes(id));
+    store.set(state.unreadableSubmissions, [...others, ...unreadables]);
+  }
+
+  async function readSubmission(id: string): Promise<Submission | UnreadableSubmission | []> {
+    try {
+      const text = await storage.readText(KEYS.outbox + id);
+      if (text === null) return [];
+      return decodeValue(text, submissionSchema) ?? classifyUnreadable(id, text);
+    } catch {
+      return { id, cause: "readFailure" };
+    }
+  }
+
+  async function loadSubmissions(ids: readonly string[]): Promise<void> {
+    const results = (await Promise.all(ids.map(readSubmission))).flat();
+    const unreadables = results.filter(result => "cause" in result);
+    replaceSubmissions(
+      ids,
+      results.filter(result => "labels" in result),
+    );
+    replaceUnreadables(ids, unreadables);
+    const causes = unreadables.map(({ cause }) => cause);
+    if (causes.includes("damaged")) store.set(state.notice, { kind: "changeUnreadable" });
+    if (causes.includes("readFailure")) retryTask.schedule(READ_RETRY_DELAY_MS);
+  }
+
+  const retryTask = createTask(context, () => {
+    const failed = store
+      .get(state.unreadableSubmissions)
+      .filter(({ cause }) => cause === "readFailure");
+    return enqueueOperation(() => loadSubmissions(failed.map(({ id }) => id)));
+  });
+
+  /** An unanswered submission that stays in storage will be sent, so it must stay displayed too. */
+  async function removeStored(submission: Submission): Promise<void> {
+    if ((await storage.remove(KEYS.outbox + submission.id)) || !isUnanswered(submission)) return;
+    replaceSubmissions([submission.id], [submission]);
+    store.set(state.notice, { kind: "changeNotDiscarded" });
   }
 
   return {
     find: findSubmission,
 
-    async load(ids) {
-      const submissions = await Promise.all(ids.map(readSubmission));
-      store.set(
-        state.outbox,
-        submissions.filter(submission => submission !== undefined).sort(compareSubmissions),
-      );
-      if (submissions.includes(undefined)) store.set(state.notice, { kind: "changeUnreadable" });
-    },
-
-    reload: id => enqueueOperation(async () => replaceSubmission(id, await readSubmission(id))),
+    load: ids => enqueueOperation(() => loadSubmissions(ids)),
 
     add(submission) {
-      replaceSubmission(submission.id, submission);
+      replaceSubmissions([submission.id], [submission]);
       return enqueueOperation(async () => {
         if (await writeUserInput(context, KEYS.outbox + submission.id, submission)) return true;
-        replaceSubmission(submission.id, undefined);
+        replaceSubmissions([submission.id], []);
         store.set(state.notice, { kind: "changeNotSaved" });
         return false;
       });
@@ -68,7 +103,7 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
       const submission = findSubmission(id);
       if (!submission) return;
       const updated = { ...submission, state: submissionState };
-      replaceSubmission(id, updated);
+      replaceSubmissions([id], [updated]);
       // If this write fails, the next launch repeats the request, which is idempotent.
       await enqueueOperation(
         async () => findSubmission(id) && writeUserInput(context, KEYS.outbox + id, updated),
@@ -81,9 +116,13 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
       store.set(state.outbox, submissions =>
         submissions.filter(submission => !predicate(submission)),
       );
-      await enqueueOperation(() =>
-        Promise.all(removed.map(({ id }) => storage.remove(KEYS.outbox + id))),
-      );
+      await enqueueOperation(() => Promise.all(removed.map(removeStored)));
     },
+
+    discardUnreadable: id =>
+      enqueueOperation(async () => {
+        const isUnreadable = store.get(state.unreadableSubmissions).some(other => other.id === id);
+        if (isUnreadable && (await storage.remove(KEYS.outbox + id))) replaceUnreadables([id], []);
+      }),
   };
 }

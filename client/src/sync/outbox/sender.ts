@@ -1,18 +1,20 @@
 import type { ApiError } from "@trailmuster/contract/errors";
 import { IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
 import { isRefusal } from "@/services/api/transport";
-import { getQueueId, getSubjectIds, PROFILE_QUEUE_ID, WATCHLIST_QUEUE_ID } from "../changes";
+import { getDefinition, getQueueId, getSubjectIds } from "../changes";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { memoizeByKey } from "../keyed";
+import { PROFILE_QUEUE_ID } from "../kinds/preferences";
+import { WATCHLIST_QUEUE_ID } from "../kinds/watchlist";
 import type { WatchlistSync } from "../permits/watchlistSync";
 import type { ProfileSync } from "../profileSync";
 import { createTask } from "../task";
 import type { CatchUp } from "../trips/catchUp";
 import type { SocketPool } from "../trips/socketPool";
-import { buildChangeRequest } from "./changeRequest";
 import type { OutboxStore } from "./outboxStore";
 import { isUnanswered, type Submission } from "./submission";
+import { isBlockedBy } from "./unreadable";
 
 /** Sends each queue's changes one at a time, in order, while the device is online. */
 export interface Sender {
@@ -61,7 +63,8 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
       if (socket) return socket.sendMessage({ id: messageId, text, writtenAt });
     }
     const headers = { [IDEMPOTENCY_KEY_HEADER]: id };
-    const { tripStamp } = await connection.send({ ...buildChangeRequest(change), headers });
+    const request = getDefinition(change).buildRequest(change);
+    const { tripStamp } = await connection.send({ ...request, headers });
     return tripStamp;
   }
 
@@ -110,7 +113,7 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
     createTask(context, async () => {
       while (connection.isOnline()) {
         const submission = findNextSubmission(store.get(state.outbox), queueId);
-        if (!submission) return;
+        if (!submission || isBlockedBy(store.get(state.unreadableSubmissions), submission)) return;
         await sendSubmission(submission);
       }
     }),

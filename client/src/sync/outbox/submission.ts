@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { changeSchema, getQueueId, getSubjectIds } from "../changes";
+import { changeSchema, getDefinition, getQueueId, getSubjectIds } from "../changes";
 
 const submissionStateSchema = z.discriminatedUnion("status", [
   /** Not sent for `holdMs`, so that the user can undo it. */
@@ -17,7 +17,7 @@ export type SubmissionState = z.infer<typeof submissionStateSchema>;
 export const submissionSchema = z.object({
   /** Also the request's Idempotency-Key. */
   id: z.string(),
-  /** Orders the outbox. The device's clock cannot: it may stand still or go back. */
+  /** Orders the outbox. It rises even if the device's clock stands still or goes back. */
   sequence: z.int(),
   createdAt: z.number(),
   change: changeSchema,
@@ -26,6 +26,11 @@ export const submissionSchema = z.object({
   state: submissionStateSchema,
 });
 export type Submission = z.infer<typeof submissionSchema>;
+
+/** Returns what the user did, such as "Claim Stove". */
+export function describeSubmission({ change, labels }: Submission): string {
+  return getDefinition(change).describe(change, labels.subjectName);
+}
 
 export function isUnanswered({ state }: Submission): boolean {
   return state.status !== "accepted" && state.status !== "refused";

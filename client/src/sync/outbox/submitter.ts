@@ -1,8 +1,7 @@
-import { type Change, changeSchema, getQueueId } from "../changes";
+import { type Change, changeSchema, getDefinition, getQueueId } from "../changes";
 import type { SyncContext } from "../context";
 import type { Selectors } from "../optimistic/selectors";
 import type { CatchUp } from "../trips/catchUp";
-import { buildLabels } from "./labels";
 import type { OutboxStore } from "./outboxStore";
 import type { Sender } from "./sender";
 import { isUnanswered, type Submission } from "./submission";
@@ -40,6 +39,15 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
       );
   }
 
+  function buildLabels(change: Change): Submission["labels"] {
+    const view = "tripId" in change ? store.get(selectors.getTripView(change.tripId)) : undefined;
+    const sources = { view, permits: store.get(selectors.permits) };
+    return {
+      tripName: change.type === "trip.create" ? change.fields.name : (view?.trip.name ?? ""),
+      subjectName: getDefinition(change).getSubjectName?.(change, sources) ?? "",
+    };
+  }
+
   function markRecent(id: string): void {
     store.set(state.recentSubmissionIds, ids => [...ids, id]);
     clock.setTimer(
@@ -60,7 +68,8 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
 
   async function cancelChange(changeId: string): Promise<void> {
     const submission = outbox.find(changeId);
-    if (!submission || submission.state.status === "accepted") return;
+    if (!submission) return outbox.discardUnreadable(changeId);
+    if (submission.state.status === "accepted") return;
     const queueId = getQueueId(submission.change);
     const isWholeTrip = submission.change.type === "trip.create" && isUnanswered(submission);
     if (isWholeTrip) catchUp.dropTrip(queueId, "You discarded this trip.");
@@ -77,11 +86,12 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
     }
     const submission: Submission = {
       id: context.createId(),
-      sequence: (store.get(state.outbox).at(-1)?.sequence ?? 0) + 1,
+      // The time also orders it after a stored submission that has not been read yet.
+      sequence: Math.max(clock.now(), (store.get(state.outbox).at(-1)?.sequence ?? 0) + 1),
       createdAt: clock.now(),
       // A change that does not parse now would be unreadable at the next launch.
       change: changeSchema.parse(change),
-      labels: buildLabels(store, selectors, change),
+      labels: buildLabels(change),
       state: holdMs ? { status: "held", holdMs } : { status: "queued" },
     };
     markRecent(submission.id);

@@ -1,5 +1,5 @@
+import { getLocalDate, isUpcoming } from "@trailmuster/contract/dates";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
-import { getLocalDate, isUpcoming } from "@/core/dates";
 import type { ApiClient } from "@/services/api/client";
 import { fetchPermit } from "@/services/api/permits";
 import { NetworkError } from "@/services/api/transport";

@@ -43,9 +43,9 @@ export function createPermitStore(context: SyncContext): PermitStore {
     return true;
   }
 
-  const writeTask = createTask(context, () => {
+  const writeTask = createTask(context, async () => {
     const permits = takeWithinBytes([...store.get(state.permits).values()], PERMITS_BUDGET_BYTES);
-    return writeCache(context, KEYS.permits, permits);
+    await writeCache(context, KEYS.permits, permits);
   });
 
   function savePermits(permits: readonly SavedPermit[]): void {

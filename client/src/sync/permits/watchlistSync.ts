@@ -1,9 +1,9 @@
 import { watchItemSchema } from "@trailmuster/contract/watch";
 import * as z from "zod";
 import { fetchWatchlist } from "@/services/api/watch";
-import { WATCHLIST_QUEUE_ID } from "../changes";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
+import { WATCHLIST_QUEUE_ID } from "../kinds/watchlist";
 import type { OutboxStore } from "../outbox/outboxStore";
 import { listAcceptedSubmissionIds } from "../outbox/submission";
 import { writeCache } from "../storage/budget";
@@ -39,8 +39,8 @@ export function createWatchlistSync(context: SyncContext, parts: WatchlistParts)
     }));
     store.set(state.watchlist, items);
     permits.save(fetched.map(item => item.permit));
-    await writeCache(context, KEYS.watchlist, items);
-    await outbox.remove(submission => includedIds.includes(submission.id));
+    const isSaved = await writeCache(context, KEYS.watchlist, items);
+    if (isSaved) await outbox.remove(submission => includedIds.includes(submission.id));
   });
 
   return {

@@ -1,13 +1,14 @@
-// Android's AsyncStorage holds 6 MB and a browser's localStorage about 5 MB. Trips take at most
-// TRIPS_BUDGET_BYTES and permits 1 MB, which leaves the rest to the outbox.
-import { getLocalDate } from "@/core/dates";
+// Decides what is stored when there is no room for everything.
+
+import { getLocalDate } from "@trailmuster/contract/dates";
+import { PAGED_KIND_NAMES, type PagedKindName } from "@trailmuster/contract/kinds";
 import type { SyncContext } from "../context";
 import type { TripSnapshot } from "../trips/snapshot";
 import { type IndexedTrip, sortByRelevance } from "../trips/tripIndex";
-import { countBytes, KEYS, MAX_VALUE_BYTES, takeWithinBytes } from "./format";
+import { countBytes, encodeValue, KEYS, MAX_VALUE_BYTES, takeWithinBytes } from "./format";
+import { planTripWrite, removeTrip } from "./tripValues";
 
-const TRIPS_BUDGET_BYTES = 3_000_000;
-const CHAT_BUDGET_BYTES = 200_000;
+const PAGED_KIND_BUDGET_BYTES = 200_000;
 /** Allows for the database's own overhead when judging whether enough space was freed. */
 const EVICTION_MARGIN_BYTES = 16_000;
 
@@ -31,7 +32,7 @@ export function setStoredInfo(
 }
 
 async function evictTrip(context: SyncContext, tripId: string): Promise<void> {
-  await context.storage.remove(KEYS.trip + tripId);
+  await removeTrip(context.storage, tripId);
   setStoredInfo(context, tripId, null);
 }
 
@@ -39,14 +40,14 @@ async function evictTrip(context: SyncContext, tripId: string): Promise<void> {
 async function writeWithEviction(
   context: SyncContext,
   key: string,
-  data: unknown,
+  text: string,
   candidates: readonly IndexedTrip[],
 ): Promise<boolean> {
   const remaining = candidates.filter(({ stored }) => stored);
   const evicted: IndexedTrip[] = [];
-  while (!(await context.storage.write(key, data))) {
+  while (!(await context.storage.writeText(key, text))) {
     const indexed = remaining.pop();
-    if (!indexed || sumStoredBytes(evicted) > countBytes(data) + EVICTION_MARGIN_BYTES)
+    if (!indexed || sumStoredBytes(evicted) > countBytes(text) + EVICTION_MARGIN_BYTES)
       return false;
     await evictTrip(context, indexed.trip.id);
     evicted.push(indexed);
@@ -60,17 +61,24 @@ export async function writeUserInput(
   key: string,
   data: unknown,
 ): Promise<boolean> {
-  if (countBytes(data) > MAX_VALUE_BYTES) return false;
-  if (await context.storage.write(key, data)) return true;
+  const text = encodeValue(data);
+  if (countBytes(text) > MAX_VALUE_BYTES) return false;
+  if (await context.storage.writeText(key, text)) return true;
   await context.storage.remove(KEYS.permits);
-  const isWritten = await writeWithEviction(context, key, data, listByRelevance(context));
+  const isWritten = await writeWithEviction(context, key, text, listByRelevance(context));
   reportCacheFailure(context);
   return isWritten;
 }
 
 /** Writes a value that the server can restore, and tells the user if that fails. */
-export async function writeCache(context: SyncContext, key: string, data: unknown): Promise<void> {
-  if (!(await context.storage.write(key, data))) reportCacheFailure(context);
+export async function writeCache(
+  context: SyncContext,
+  key: string,
+  data: unknown,
+): Promise<boolean> {
+  const isWritten = await context.storage.write(key, data);
+  if (!isWritten) reportCacheFailure(context);
+  return isWritten;
 }
 
 /** Reports once per launch: while storage is full, every poll fails to save. */
@@ -80,32 +88,42 @@ export function reportCacheFailure({ store, state }: SyncContext): void {
   store.set(state.notice, { kind: "cacheNotSaved" });
 }
 
-function trimMessages(snapshot: TripSnapshot): TripSnapshot {
-  const messages = takeWithinBytes([...snapshot.messages].reverse(), CHAT_BUDGET_BYTES).reverse();
-  const isTrimmed = messages.length < snapshot.messages.length;
-  return isTrimmed ? { ...snapshot, messages, hasOlderMessages: true } : snapshot;
+function trimPages(snapshot: TripSnapshot, name: PagedKindName): TripSnapshot {
+  const records = takeWithinBytes([...snapshot[name]].reverse(), PAGED_KIND_BUDGET_BYTES).reverse();
+  if (records.length === snapshot[name].length) return snapshot;
+  return { ...snapshot, [name]: records, hasOlder: { ...snapshot.hasOlder, [name]: true } };
 }
 
-/** Writes `snapshot` with its recent chat, at the expense of less relevant trips only. */
+/** Writes what changed in `snapshot` and its recent pages, at the expense of less relevant trips. */
 export async function writeSnapshot(
   context: SyncContext,
   snapshot: TripSnapshot,
 ): Promise<boolean> {
-  const tripId = snapshot.trip.id;
-  const trimmed = trimMessages(snapshot);
-  const byteCount = countBytes(trimmed);
+  const { storage } = context;
+  const { trip, stamp, appVersion } = snapshot;
+  const trimmed = PAGED_KIND_NAMES.reduce(trimPages, snapshot);
+  const { values, obsoleteKeys, byteCount } = await planTripWrite(context, trimmed);
   const indexedTrips = listByRelevance(context);
-  const position = indexedTrips.findIndex(({ trip }) => trip.id === tripId);
+  const position = indexedTrips.findIndex(indexed => indexed.trip.id === trip.id);
   const freeBytes =
-    TRIPS_BUDGET_BYTES - sumStoredBytes(indexedTrips.slice(0, position)) - byteCount;
-  if (byteCount > MAX_VALUE_BYTES || freeBytes < 0) return false;
+    storage.tripBudgetBytes - sumStoredBytes(indexedTrips.slice(0, position)) - byteCount;
+  if (freeBytes < 0) return false;
 
-  const lessRelevant = indexedTrips.slice(position + 1).filter(({ stored }) => stored);
+  const listLessRelevant = (): IndexedTrip[] =>
+    listByRelevance(context)
+      .slice(position + 1)
+      .filter(({ stored }) => stored);
+  const lessRelevant = listLessRelevant();
   while (sumStoredBytes(lessRelevant) > freeBytes) {
     const indexed = lessRelevant.pop();
     if (indexed) await evictTrip(context, indexed.trip.id);
   }
-  const isWritten = await writeWithEviction(context, KEYS.trip + tripId, trimmed, lessRelevant);
-  if (isWritten) setStoredInfo(context, tripId, { stamp: snapshot.stamp, byteCount });
-  return isWritten;
+  for (const [index, { key, text }] of values.entries()) {
+    if (await writeWithEviction(context, key, text, listLessRelevant())) continue;
+    await Promise.all(values.slice(0, index).map(written => storage.remove(written.key)));
+    return false;
+  }
+  setStoredInfo(context, trip.id, { stamp, appVersion, byteCount });
+  await Promise.all(obsoleteKeys.map(storage.remove));
+  return true;
 }

@@ -4,16 +4,24 @@ import { decodeValue, encodeValue, hasNewerVersion, KEYS, selectIds } from "./fo
 
 const USERS_PREFIX = "user/";
 
-/** One user's part of the device's storage. No method rejects. */
-export interface UserStorage {
+/** One user's part of the device's storage. */
+export interface UserStorage extends Pick<KeyValueStorage, "tripBudgetBytes" | "compression"> {
+  /** Rejects if the device fails, so that a failure is never taken for an empty outbox. */
   listKeys(): Promise<string[]>;
+  /** Rejects if the device fails. */
+  readText(key: string): Promise<string | null>;
   /** Returns undefined for a value that is missing or unreadable, and removes a damaged one. */
   read<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | undefined>;
-  /** Resolves to whether the value was stored. */
+  /** These three resolve to whether they succeeded. */
   write(key: string, data: unknown): Promise<boolean>;
+  writeText(key: string, text: string): Promise<boolean>;
   remove(key: string): Promise<boolean>;
   /** Reports each key that another browser tab changes. */
   subscribe(listener: (key: string) => void): void;
+}
+
+class StoredValueError extends Error {
+  override name = "StoredValueError";
 }
 
 export function getUserPrefix(userId: string): string {
@@ -25,6 +33,7 @@ export function createUserStorage(
   device: KeyValueStorage,
   userId: string,
   signal: AbortSignal,
+  reportError: (error: unknown) => void,
 ): UserStorage {
   const prefix = getUserPrefix(userId);
 
@@ -38,20 +47,31 @@ export function createUserStorage(
     }
   }
 
+  function writeText(key: string, text: string): Promise<boolean> {
+    return runMutation(() => device.setItem(prefix + key, text));
+  }
+
   function removeValue(key: string): Promise<boolean> {
     return runMutation(() => device.removeItem(prefix + key));
   }
 
   return {
-    listKeys: async () => selectIds(await device.getAllKeys().catch(() => []), prefix),
+    tripBudgetBytes: device.tripBudgetBytes,
+    compression: device.compression,
+    listKeys: async () => selectIds(await device.getAllKeys(), prefix),
+    readText: key => device.getItem(prefix + key),
     async read(key, schema) {
       const text = await device.getItem(prefix + key).catch(() => null);
       if (text === null) return undefined;
       const data = decodeValue(text, schema);
-      if (data === undefined && !hasNewerVersion(text)) await removeValue(key);
+      if (data === undefined && !hasNewerVersion(text)) {
+        reportError(new StoredValueError(`The value of ${key} does not match its schema`));
+        await removeValue(key);
+      }
       return data;
     },
-    write: (key, data) => runMutation(() => device.setItem(prefix + key, encodeValue(data))),
+    write: (key, data) => writeText(key, encodeValue(data)),
+    writeText,
     remove: removeValue,
     subscribe(listener) {
       const unsubscribe = device.subscribe?.(key => {

@@ -5,7 +5,13 @@ import { fetchTripChanges } from "@/services/api/trips";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { memoizeByKey, omitKey } from "../keyed";
-import { isAwaitingCreation } from "../outbox/submission";
+import type { OutboxStore } from "../outbox/outboxStore";
+import {
+  isAwaitingCreation,
+  isOptimistic,
+  listAcceptedSubmissionIds,
+  type Submission,
+} from "../outbox/submission";
 import { createTask } from "../task";
 import type { ReadMarks } from "./readMarks";
 import { buildSnapshot, reduceChanges, reduceEvents } from "./reducer";
@@ -15,6 +21,8 @@ import type { TripStore } from "./tripStore";
 const EVENT_TIMEOUT_MS = 500;
 /** Events that arrive within one frame are applied, and rendered, together. */
 const EVENT_BATCH_MS = 16;
+
+const LOST_CHANGE_REASON = "The server was restored from a backup that lacks this change.";
 
 /** A 400 response means a malformed trip id, which only a link can supply. */
 function describeRefusal({ status, message }: ApiError): string {
@@ -36,28 +44,46 @@ export interface CatchUp {
 
 interface CatchUpParts {
   connection: Connection;
+  outbox: OutboxStore;
   trips: TripStore;
   readMarks: ReadMarks;
 }
 
 export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchUp {
-  const { store, state, clock } = context;
-  const { connection, trips, readMarks } = parts;
+  const { store, state, clock, appVersion } = context;
+  const { connection, outbox, trips, readMarks } = parts;
 
   async function fetchWholeTrip(tripId: string): Promise<void> {
-    const snapshot = buildSnapshot(await fetchTripChanges(connection.api, tripId));
+    const snapshot = buildSnapshot(await fetchTripChanges(connection.api, tripId), appVersion);
+    const isOvertaken = snapshot.stamp < (trips.get(tripId)?.stamp ?? 0);
     readMarks.initialize(snapshot);
     trips.put(snapshot);
+    if (isOvertaken) await fetchChanges(tripId);
   }
 
   async function fetchChanges(tripId: string): Promise<void> {
     const initial = trips.get(tripId);
-    if (!initial) return fetchWholeTrip(tripId);
+    if (initial?.appVersion !== appVersion) return fetchWholeTrip(tripId);
     const changes = await fetchTripChanges(connection.api, tripId, initial.stamp);
-    // A stamp goes back only when the server's database is restored from a backup.
-    if (changes.stamp < initial.stamp) return fetchWholeTrip(tripId);
+    if (changes.diverged) {
+      await fetchWholeTrip(tripId);
+      store.set(state.notice, { kind: "tripRestored", tripName: initial.trip.name });
+      return;
+    }
     trips.put(reduceChanges(trips.get(tripId) ?? initial, changes));
     if (changes.more) await fetchChanges(tripId);
+  }
+
+  /** `submissions` is the outbox before a fetch, which should have reached every accepted stamp. */
+  async function refuseLostSubmissions(
+    tripId: string,
+    submissions: readonly Submission[],
+  ): Promise<void> {
+    const stamp = trips.get(tripId)?.stamp ?? Number.POSITIVE_INFINITY;
+    const unconfirmed = submissions.filter(submission => isOptimistic(submission, stamp));
+    for (const id of listAcceptedSubmissionIds(unconfirmed, tripId)) {
+      await outbox.setState(id, { status: "refused", reason: LOST_CHANGE_REASON });
+    }
   }
 
   function dropTrip(tripId: string, reason: string): void {
@@ -68,9 +94,11 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
   const getFetchTask = memoizeByKey(tripId =>
     createTask(context, async () => {
       await trips.load(tripId);
-      if (isAwaitingCreation(store.get(state.outbox), tripId)) return;
+      const submissions = store.get(state.outbox);
+      if (isAwaitingCreation(submissions, tripId)) return;
       try {
         await fetchChanges(tripId);
+        await refuseLostSubmissions(tripId, submissions);
         store.set(state.accessErrors, errors => omitKey(errors, tripId));
       } catch (error) {
         // With nothing saved, any refusal is final: a link can hold a malformed id.
@@ -105,7 +133,8 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
 
     async runIfBehind(tripId, serverStamp) {
       const local = trips.get(tripId) ?? store.get(state.tripIndex)[tripId]?.stored;
-      return local?.stamp === serverStamp || runCatchUp(tripId);
+      const isCurrent = local?.stamp === serverStamp && local.appVersion === appVersion;
+      return isCurrent || runCatchUp(tripId);
     },
 
     expectStamp(tripId, stamp) {

@@ -1,36 +1,17 @@
+import type { Collections, KindName, RecordOf } from "@trailmuster/contract/kinds";
 import type { TripSnapshot } from "./snapshot";
 
-type CollectionName = "members" | "invites" | "gear" | "messages" | "permits" | "entries";
-type RecordOf<Name extends CollectionName> = TripSnapshot[Name][number];
-
-interface Collection<Item> {
-  getKey(record: Item): string;
+export interface Collection<Name extends KindName> {
+  name: Name;
+  getKey(record: RecordOf<Name>): string;
   /** Depends only on the record, so that every device has the same order. */
-  getSortKey(record: Item): string;
+  getSortKey(record: RecordOf<Name>): string;
 }
 
-export const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
-  members: {
-    getKey: member => member.userId,
-    getSortKey: member => `${member.joinedAt}/${member.userId}`,
-  },
-  invites: {
-    getKey: invite => invite.id,
-    getSortKey: invite => `${invite.expiresAt}/${invite.id}`,
-  },
-  gear: { getKey: item => item.id, getSortKey: item => `${item.createdAt}/${item.id}` },
-  messages: { getKey: message => message.id, getSortKey: message => message.sentAt },
-  permits: {
-    getKey: link => link.permitId,
-    getSortKey: link => `${link.permitName}/${link.permitId}`,
-  },
-  entries: {
-    getKey: entry => `${entry.permitId}/${entry.userId}`,
-    getSortKey: entry => `${entry.permitId}/${entry.userId}`,
-  },
-};
+function isTombstone(record: object): boolean {
+  return "deleted" in record && record.deleted === true;
+}
 
-/** A binary search, because a whole trip is built by one insertion per record. */
 function findInsertionIndex<Item>(
   sorted: readonly Item[],
   record: Item,
@@ -48,16 +29,27 @@ function findInsertionIndex<Item>(
 }
 
 /** Inserts or replaces `record` in sort order. A tombstone removes the record with its key. */
-export function putRecord<Name extends CollectionName>(
+export function putRecord<Name extends KindName>(
   snapshot: TripSnapshot,
-  name: Name,
+  { name, getKey, getSortKey }: Collection<Name>,
   record: RecordOf<Name>,
 ): TripSnapshot {
-  const { getKey, getSortKey } = COLLECTIONS[name];
   const key = getKey(record);
-  const existing: RecordOf<Name>[] = snapshot[name];
-  const records = existing.filter(other => getKey(other) !== key);
-  const isTombstone = "deleted" in record && record.deleted;
-  if (!isTombstone) records.splice(findInsertionIndex(records, record, getSortKey), 0, record);
+  const collections: Collections = snapshot;
+  const records = collections[name].filter(other => getKey(other) !== key);
+  if (!isTombstone(record))
+    records.splice(findInsertionIndex(records, record, getSortKey), 0, record);
   return { ...snapshot, [name]: records };
+}
+
+/** Returns `records` in sort order, without tombstones. */
+export function sortRecords<Name extends KindName>(
+  { getSortKey }: Collection<Name>,
+  records: readonly RecordOf<Name>[],
+): RecordOf<Name>[] {
+  return records
+    .filter(record => !isTombstone(record))
+    .map(record => ({ record, sortKey: getSortKey(record) }))
+    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
+    .map(({ record }) => record);
 }

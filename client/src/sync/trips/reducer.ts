@@ -1,39 +1,41 @@
-import type { TripChanges, TripEvent } from "@trailmuster/contract/events";
-import { COUNT_LIMITS } from "@trailmuster/contract/limits";
-import type { Message } from "@trailmuster/contract/messages";
-import { putRecord } from "./collections";
+import { readEventRecord, type TripChanges, type TripEvent } from "@trailmuster/contract/events";
+import {
+  type Collections,
+  isPagedKind,
+  type KindName,
+  mapKinds,
+  PAGE_SIZES,
+  PAGED_KIND_NAMES,
+  type PagedKindName,
+  type RecordOf,
+} from "@trailmuster/contract/kinds";
+import { getCollection } from "../kinds/registry";
+import { putRecord, sortRecords } from "./collections";
 import { buildEmptySnapshot, type TripSnapshot } from "./snapshot";
 
-function putMessage(snapshot: TripSnapshot, message: Message, stamp: number): TripSnapshot {
-  const [oldest] = snapshot.messages;
-  // Inserting a message that precedes the loaded ones would hide the messages in between.
-  const isOutsideWindow = snapshot.hasOlderMessages && oldest && message.sentAt < oldest.sentAt;
-  return isOutsideWindow
-    ? { ...snapshot, olderMessagesStamp: stamp }
-    : putRecord(snapshot, "messages", message);
+function precedesLoadedPages(
+  snapshot: TripSnapshot,
+  name: KindName,
+  record: RecordOf<KindName>,
+): boolean {
+  const [oldest] = snapshot[name];
+  if (!oldest || !isPagedKind(name) || !snapshot.hasOlder[name]) return false;
+  const { getSortKey } = getCollection(name);
+  return getSortKey(record) < getSortKey(oldest);
 }
 
-function putEventRecord(snapshot: TripSnapshot, event: TripEvent): TripSnapshot {
-  switch (event.type) {
-    case "trip.changed":
-      return { ...snapshot, trip: event.trip };
-    case "member.changed":
-      return putRecord(snapshot, "members", event.member);
-    case "invite.changed":
-      return putRecord(snapshot, "invites", event.invite);
-    case "gear.changed":
-      return putRecord(snapshot, "gear", event.item);
-    case "message.new":
-    case "message.deleted":
-      return putMessage(snapshot, event.message, event.stamp);
-    case "permit.changed":
-      return putRecord(snapshot, "permits", event.permit);
-    case "entry.changed":
-      return putRecord(snapshot, "entries", event.entry);
-  }
+function applyEvent(initial: TripSnapshot, event: TripEvent): TripSnapshot {
+  const snapshot = { ...initial, stamp: event.stamp };
+  if (event.type === "trip.changed") return { ...snapshot, trip: event.trip };
+  const content = readEventRecord(event);
+  if (!content) return snapshot;
+  // Inserting such a record would hide those between it and the loaded ones.
+  return precedesLoadedPages(snapshot, content.name, content.record)
+    ? { ...snapshot, olderRecordStamp: event.stamp }
+    : putRecord(snapshot, getCollection(content.name), content.record);
 }
 
-/** Applies `events` up to the first gap. An event at or below the snapshot's stamp is ignored. */
+/** Applies live `events` up to the first gap. One at or below the snapshot's stamp is ignored. */
 export function reduceEvents(
   initial: TripSnapshot,
   events: readonly TripEvent[],
@@ -41,34 +43,48 @@ export function reduceEvents(
   let snapshot = initial;
   for (const event of events) {
     if (event.stamp <= snapshot.stamp) continue;
-    if (event.previous > snapshot.stamp) return { snapshot, hasGap: true };
-    snapshot = { ...putEventRecord(snapshot, event), stamp: event.stamp };
+    // A lower `previous` is a gap too: the snapshot may be from before a database restore.
+    if (event.previous !== snapshot.stamp) return { snapshot, hasGap: true };
+    snapshot = applyEvent(snapshot, event);
   }
   return { snapshot, hasGap: false };
 }
 
 /** Applies a page of `changes` that was requested with a `since` at or below the snapshot's stamp. */
 export function reduceChanges(initial: TripSnapshot, { events, stamp }: TripChanges): TripSnapshot {
-  const { snapshot } = reduceEvents(initial, events);
+  const snapshot = events.filter(event => event.stamp > initial.stamp).reduce(applyEvent, initial);
   return stamp > snapshot.stamp ? { ...snapshot, stamp } : snapshot;
 }
 
-function isFullPage(messages: readonly Message[]): boolean {
-  return messages.length >= COUNT_LIMITS.messagesPerPage;
-}
-
 /** Builds a snapshot from the `changes` of a request without `since`. */
-export function buildSnapshot({ events, stamp }: TripChanges): TripSnapshot {
+export function buildSnapshot({ events, stamp }: TripChanges, appVersion: string): TripSnapshot {
   const tripEvent = events.find(event => event.type === "trip.changed");
   if (!tripEvent) throw new Error("A whole-trip response has no trip.changed event");
-  const snapshot = events.reduce(putEventRecord, buildEmptySnapshot(tripEvent.trip));
-  return { ...snapshot, stamp, hasOlderMessages: isFullPage(snapshot.messages) };
+  const recordsByKind = mapKinds((): RecordOf<KindName>[] => []);
+  for (const content of events.map(readEventRecord)) {
+    if (content) recordsByKind[content.name].push(content.record);
+  }
+  const collections = mapKinds(name => sortRecords(getCollection(name), recordsByKind[name]));
+  const hasOlder = Object.fromEntries(
+    PAGED_KIND_NAMES.map(name => [name, recordsByKind[name].length >= PAGE_SIZES[name]]),
+  );
+  return {
+    ...buildEmptySnapshot(tripEvent.trip),
+    ...(collections as Collections),
+    stamp,
+    appVersion,
+    hasOlder,
+  };
 }
 
-export function prependMessages(snapshot: TripSnapshot, page: readonly Message[]): TripSnapshot {
+export function prependPage(
+  snapshot: TripSnapshot,
+  name: PagedKindName,
+  page: readonly RecordOf<PagedKindName>[],
+): TripSnapshot {
   return {
     ...snapshot,
-    messages: [...page, ...snapshot.messages],
-    hasOlderMessages: isFullPage(page),
+    [name]: [...page, ...snapshot[name]],
+    hasOlder: { ...snapshot.hasOlder, [name]: page.length >= PAGE_SIZES[name] },
   };
 }

@@ -1,5 +1,5 @@
+import { getLocalDate, isUpcoming } from "@trailmuster/contract/dates";
 import type { TripSummary } from "@trailmuster/contract/trips";
-import { getLocalDate, isUpcoming } from "@/core/dates";
 import { fetchTripSummaries } from "@/services/api/trips";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
@@ -19,6 +19,9 @@ function indexSummaries({ store, state }: SyncContext, summaries: readonly TripS
   const index = { ...store.get(state.tripIndex) };
   const accessErrors = store.get(state.accessErrors);
   for (const summary of summaries.filter(({ id }) => !accessErrors[id])) {
+    const snapshot = store.get(state.snapshots)[summary.id] ?? index[summary.id]?.stored;
+    // The list can predate a live event. After a restore, the catch-up corrects both.
+    if (snapshot && snapshot.stamp > summary.stamp) continue;
     index[summary.id] = indexSummary(index[summary.id], summary);
   }
   store.set(state.tripIndex, index);
@@ -44,7 +47,7 @@ function findUnsettledTripIds(
   return new Set([...unlisted, ...relisted, ...withAcceptedChanges]);
 }
 
-function saveRefreshedAt(context: SyncContext, epochMs: number): Promise<void> {
+function saveRefreshedAt(context: SyncContext, epochMs: number): Promise<unknown> {
   context.store.set(context.state.refreshedAt, epochMs);
   return writeCache(context, KEYS.refreshedAt, epochMs);
 }

@@ -1,6 +1,6 @@
+import { getLocalDate, isUpcoming } from "@trailmuster/contract/dates";
 import { SOCKET_CLOSE_CODES } from "@trailmuster/contract/socket";
 import { atom } from "jotai/vanilla";
-import { getLocalDate, isUpcoming } from "@/core/dates";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { getBackoffMs } from "../task";

@@ -1,11 +1,12 @@
 // One small value that describes every trip, so that a cold start reads no snapshot.
 
+import { isUpcoming } from "@trailmuster/contract/dates";
 import { lotteryEntrySchema } from "@trailmuster/contract/lotteryEntries";
+import { memberSchema } from "@trailmuster/contract/members";
 import { stampSchema } from "@trailmuster/contract/primitives";
 import { tripPermitSchema } from "@trailmuster/contract/tripPermits";
 import { type TripSummary, tripSchema } from "@trailmuster/contract/trips";
 import * as z from "zod";
-import { isUpcoming } from "@/core/dates";
 import type { TripSnapshot } from "./snapshot";
 
 const indexedTripSchema = z.object({
@@ -14,12 +15,15 @@ const indexedTripSchema = z.object({
   memberCount: z.int(),
   stamp: stampSchema,
   permits: z.array(tripPermitSchema),
+  ownMember: memberSchema.optional(),
   /** The user's lottery entries, from which the phone schedules reminders. */
   ownEntries: z.array(lotteryEntrySchema),
-  /** By sender, so that blocking a user corrects the counts without reading a snapshot. */
+  /** By the sender's user id, so that a block corrects the counts without reading a snapshot. */
   unreadCounts: z.record(z.string(), z.int()),
   /** The snapshot in storage, if there is one. */
-  stored: z.object({ stamp: stampSchema, byteCount: z.int() }).nullable(),
+  stored: z
+    .object({ stamp: stampSchema, appVersion: z.string().default(""), byteCount: z.int() })
+    .nullable(),
 });
 export type IndexedTrip = z.infer<typeof indexedTripSchema>;
 
@@ -30,7 +34,6 @@ export function indexSummary(
   existing: IndexedTrip | undefined,
   { memberCount, stamp, ...trip }: TripSummary,
 ): IndexedTrip {
-  if (existing && existing.stamp >= stamp) return existing;
   const defaults = { permits: [], ownEntries: [], unreadCounts: {}, stored: null };
   return { ...defaults, ...existing, trip: { ...trip, notes: "" }, memberCount, stamp };
 }
@@ -41,18 +44,22 @@ export function indexSnapshot(
   snapshot: TripSnapshot,
   { userId, lastReadAt }: { userId: string; lastReadAt: string },
 ): IndexedTrip {
+  const userIdsByMemberId = new Map(snapshot.members.map(member => [member.id, member.userId]));
   const unreadCounts: Record<string, number> = {};
   for (const { sentAt, state, senderId } of snapshot.messages) {
-    if (sentAt > lastReadAt && state === "sent" && senderId !== userId) {
-      unreadCounts[senderId] = (unreadCounts[senderId] ?? 0) + 1;
+    const senderUserId = userIdsByMemberId.get(senderId) ?? senderId;
+    if (sentAt > lastReadAt && state === "sent" && senderUserId !== userId) {
+      unreadCounts[senderUserId] = (unreadCounts[senderUserId] ?? 0) + 1;
     }
   }
+  const ownMember = snapshot.members.find(member => member.userId === userId);
   return {
     trip: { ...snapshot.trip, notes: "" },
     memberCount: snapshot.members.filter(member => member.status === "joined").length,
     stamp: snapshot.stamp,
     permits: snapshot.permits,
-    ownEntries: snapshot.entries.filter(entry => entry.userId === userId),
+    ownMember,
+    ownEntries: snapshot.entries.filter(entry => entry.userId === ownMember?.id),
     unreadCounts,
     stored: existing?.stored ?? null,
   };

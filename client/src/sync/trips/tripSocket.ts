@@ -10,6 +10,7 @@ import {
 } from "@trailmuster/contract/socket";
 import { NetworkError } from "@/services/api/transport";
 import type { SyncContext } from "../context";
+import { parseJson } from "../storage/format";
 
 const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
 
@@ -35,13 +36,9 @@ interface PendingMessage {
   reject(error: Error): void;
 }
 
-/** Returns undefined for a frame of a later release. If it was an event, the next shows a gap. */
+/** Returns undefined for an unreadable frame. If it was an event, a catch-up will report it. */
 function parseFrame(data: unknown): ServerFrame | undefined {
-  try {
-    return serverFrameSchema.parse(JSON.parse(String(data)));
-  } catch {
-    return undefined;
-  }
+  return serverFrameSchema.safeParse(parseJson(String(data))).data;
 }
 
 export function connectTripSocket(

@@ -1,12 +1,13 @@
-import { getLocalDate, isUpcoming } from "@/core/dates";
+import { getLocalDate, isUpcoming } from "@trailmuster/contract/dates";
 import { getQueueId } from "../changes";
 import type { SyncContext } from "../context";
 import { memoizeByKey, omitKey } from "../keyed";
 import type { OutboxStore } from "../outbox/outboxStore";
 import { reportCacheFailure, setStoredInfo, writeCache, writeSnapshot } from "../storage/budget";
-import { countBytes, KEYS } from "../storage/format";
+import { KEYS } from "../storage/format";
+import { readTrip, removeTrip } from "../storage/tripValues";
 import { createTask } from "../task";
-import { type TripSnapshot, tripSnapshotSchema } from "./snapshot";
+import type { TripSnapshot } from "./snapshot";
 import { indexSnapshot } from "./tripIndex";
 
 /** Groups a burst of events into one write. A kill in between loses only what catch-up restores. */
@@ -18,6 +19,8 @@ export interface TripStore {
   load(tripId: string): Promise<void>;
   /** Reads a snapshot that another browser tab has written. Resolves to false if there is none. */
   reload(tripId: string): Promise<boolean>;
+  /** Writes the snapshot in memory again, after two tabs' writes left a chunk missing. */
+  repair(tripId: string): void;
   get(tripId: string): TripSnapshot | undefined;
   /** Replaces the snapshot in memory, and schedules its write. */
   put(snapshot: TripSnapshot): void;
@@ -46,14 +49,22 @@ export function createTripStore(context: SyncContext, outbox: OutboxStore): Trip
   }
 
   async function reloadSnapshot(tripId: string): Promise<boolean> {
-    const snapshot = await storage.read(KEYS.trip + tripId, tripSnapshotSchema);
-    if (snapshot && snapshot.stamp > (getSnapshot(tripId)?.stamp ?? 0)) {
+    const stored = await readTrip(storage, tripId);
+    if (!stored) {
+      setStoredInfo(context, tripId, null);
+      return false;
+    }
+    const { snapshot, byteCount } = stored;
+    if (snapshot.stamp > (getSnapshot(tripId)?.stamp ?? 0)) {
       storedSnapshots.add(snapshot);
       setSnapshot(snapshot);
     }
-    const stored = snapshot ? { stamp: snapshot.stamp, byteCount: countBytes(snapshot) } : null;
-    setStoredInfo(context, tripId, stored);
-    return snapshot !== undefined;
+    setStoredInfo(context, tripId, {
+      stamp: snapshot.stamp,
+      appVersion: snapshot.appVersion,
+      byteCount,
+    });
+    return true;
   }
 
   const load = memoizeByKey(async tripId => {
@@ -61,22 +72,31 @@ export function createTripStore(context: SyncContext, outbox: OutboxStore): Trip
     store.set(state.loadedTripIds, ids => ({ ...ids, [tripId]: true }));
   });
 
-  async function saveSnapshot(snapshot: TripSnapshot): Promise<void> {
-    if (storedSnapshots.has(snapshot)) return;
-    if (await writeSnapshot(context, snapshot)) storedSnapshots.add(snapshot);
-    else if (isUpcoming(snapshot.trip, getLocalDate(clock.now()))) reportCacheFailure(context);
+  /** Resolves to the stamp up to which accepted changes need not stay in the outbox. */
+  async function saveTrip(tripId: string): Promise<number> {
+    const snapshot = getSnapshot(tripId);
+    if (!snapshot) {
+      await removeTrip(storage, tripId);
+      return Number.POSITIVE_INFINITY;
+    }
+    if (storedSnapshots.has(snapshot) || (await writeSnapshot(context, snapshot))) {
+      storedSnapshots.add(snapshot);
+      return snapshot.stamp;
+    }
+    if (isUpcoming(snapshot.trip, getLocalDate(clock.now()))) reportCacheFailure(context);
+    const olderCopy = store.get(state.tripIndex)[tripId]?.stored;
+    if (olderCopy) changedTripIds.add(tripId);
+    // The next launch would open the older copy, which lacks the changes accepted since.
+    return (olderCopy ?? snapshot).stamp;
   }
 
   const saveTask = createTask(context, async () => {
     const savedStamps = new Map<string, number>();
     for (const tripId of [...changedTripIds]) {
       changedTripIds.delete(tripId);
-      const snapshot = getSnapshot(tripId);
-      if (snapshot) await saveSnapshot(snapshot);
-      else await storage.remove(KEYS.trip + tripId);
-      savedStamps.set(tripId, snapshot?.stamp ?? Number.POSITIVE_INFINITY);
+      savedStamps.set(tripId, await saveTrip(tripId));
     }
-    await writeCache(context, KEYS.tripIndex, store.get(state.tripIndex));
+    if (!(await writeCache(context, KEYS.tripIndex, store.get(state.tripIndex)))) return;
     // Last, so that after a kill at any step a change is in the outbox or in the snapshot.
     await outbox.remove(
       submission =>
@@ -93,6 +113,10 @@ export function createTripStore(context: SyncContext, outbox: OutboxStore): Trip
   return {
     load,
     reload: reloadSnapshot,
+    repair(tripId) {
+      const snapshot = getSnapshot(tripId);
+      if (snapshot && storedSnapshots.delete(snapshot)) scheduleSave(tripId);
+    },
     get: getSnapshot,
     put(snapshot) {
       setSnapshot(snapshot);

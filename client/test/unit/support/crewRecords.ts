@@ -3,10 +3,10 @@ import type { Member } from "@trailmuster/contract/members";
 
 export const PERMIT_ID = "FAC-100-100";
 
-/** The member's `userId` equals `displayName`. */
+/** The member's `id` and `userId` equal `displayName`. */
 export function buildMember(displayName: string, fields: Partial<Member> = {}): Member {
   return {
-    id: `membership-${displayName}`,
+    id: displayName,
     tripId: "trip",
     userId: displayName,
     role: "member",

@@ -25,16 +25,17 @@ export function createMemoryDisk(initialValues: Record<string, string> = {}) {
   function connectStorage(): KeyValueStorage {
     const callbacks = new Set<(key: string) => void>();
     const storage: KeyValueStorage = {
+      tripBudgetBytes: disk.tripBudgetBytes,
       getAllKeys: async () => [...values.keys()],
       getItem: async key => values.get(key) ?? null,
       async setItem(key, value) {
-        disk.beforeWrite();
+        disk.beforeWrite(key);
         assertCapacity(key, value);
         if (values.get(key) !== value) notifyOthers(storage, key);
         values.set(key, value);
       },
       async removeItem(key) {
-        disk.beforeWrite();
+        disk.beforeWrite(key);
         if (values.delete(key)) notifyOthers(storage, key);
       },
       subscribe(callback) {
@@ -48,9 +49,10 @@ export function createMemoryDisk(initialValues: Record<string, string> = {}) {
 
   const disk = {
     values,
+    tripBudgetBytes: 100_000_000,
     capacityBytes: Number.POSITIVE_INFINITY,
     /** A test replaces it with a function that throws, to fail a write. */
-    beforeWrite() {},
+    beforeWrite(_key: string) {},
     countUsedBytes,
     connect: connectStorage,
   };

@@ -1,9 +1,14 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { newGearItemSchema } from "@trailmuster/contract/gear";
 import { buildGearItem } from "@trailmuster/contract/gearRules";
+import { createStore } from "jotai/vanilla";
 import type { Change } from "@/sync/changes";
-import { encodeValue, KEYS } from "@/sync/storage/format";
-import { getUserPrefix } from "@/sync/storage/userStorage";
+import { createSyncState } from "@/sync/state";
+import { writeSnapshot } from "@/sync/storage/budget";
+import { createUserStorage, getUserPrefix } from "@/sync/storage/userStorage";
 import { buildEmptySnapshot, type TripSnapshot } from "@/sync/trips/snapshot";
+import { indexSnapshot } from "@/sync/trips/tripIndex";
 import { createTestDevice } from "./testDevice";
 
 const CREATED_AT = "2027-01-01T00:00:00.000Z";
@@ -88,12 +93,33 @@ export function buildMessageChange(text: string, messageId = text): Change {
   return { type: "message.send", tripId: "trip", messageId, text, writtenAt: CREATED_AT };
 }
 
+/** Writes `snapshots` in order, as Maya's app does. */
+export async function writeSnapshots(disk, snapshots: TripSnapshot[]) {
+  const storage = createUserStorage(
+    disk.connect(),
+    "maya",
+    new AbortController().signal,
+    assert.fail,
+  );
+  const state = createSyncState(buildSession().profile);
+  const context = { store: createStore(), state, clock: Date, storage, createId: randomUUID };
+  const results = [];
+  for (const snapshot of snapshots) {
+    const indexed = indexSnapshot(undefined, snapshot, { userId: "maya", lastReadAt: "" });
+    context.store.set(state.tripIndex, index => ({ ...index, [snapshot.trip.id]: indexed }));
+    results.push(await writeSnapshot(context, snapshot));
+  }
+  return { storage, results };
+}
+
+export function listStoredTripIds({ disk }) {
+  return [...disk.values.keys()].flatMap(key => key.split("/trip/")[1] ?? []);
+}
+
 /** Returns an offline device that has just launched with `snapshots` saved. */
 export async function launchWithTrips(...snapshots: TripSnapshot[]) {
   const device = createTestDevice();
-  for (const snapshot of snapshots) {
-    device.disk.values.set(getStorageKey(KEYS.trip + snapshot.trip.id), encodeValue(snapshot));
-  }
+  await writeSnapshots(device.disk, snapshots);
   await device.manager.signIn(buildSession());
   await device.engine.handleBackground();
   await device.restart();

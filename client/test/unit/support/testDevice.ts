@@ -8,6 +8,7 @@ import { createManualClock } from "./manualClock";
 import { createMemoryDisk } from "./memoryDisk";
 
 export const KEYCHAIN_KEY = "keychain";
+export const APP_VERSION = "2.0.0";
 
 interface Network extends Pick<SyncDependencies, "openSocket"> {
   adapter: AxiosAdapter;
@@ -31,8 +32,9 @@ export function createTestDevice({ network = NO_NETWORK, disk = createMemoryDisk
     clear: async () => void disk.values.delete(KEYCHAIN_KEY),
   };
 
-  function createManager() {
+  function createManager(appVersion: string) {
     return createSessionManager({
+      appVersion,
       store,
       storage: disk.connect(),
       tokenStore,
@@ -50,7 +52,9 @@ export function createTestDevice({ network = NO_NETWORK, disk = createMemoryDisk
     clock,
     tokenStore,
     reportedErrors,
-    manager: createManager(),
+    /** Takes effect at the next `restart`. */
+    appVersion: APP_VERSION,
+    manager: createManager(APP_VERSION),
     read: <Value>(atom: Atom<Value>) => store.get(atom),
     subscribe: store.sub,
     get session() {
@@ -75,7 +79,7 @@ export function createTestDevice({ network = NO_NETWORK, disk = createMemoryDisk
     /** Kills the app, which saves nothing more, and starts it again. */
     async restart() {
       device.manager.stop();
-      device.manager = createManager();
+      device.manager = createManager(device.appVersion);
       await device.manager.start();
     },
   };

@@ -20,7 +20,10 @@ async function postAndFail(response: object, options: object = {}) {
     attempts.push({ atMs: clock.now(), key: config.headers[IDEMPOTENCY_KEY_HEADER] });
     return { headers: API_HEADERS, data: ERROR_BODY, ...response };
   };
-  const api = createApiClient(createTransport(http), { clock, createId: randomUUID });
+  const api = createApiClient(createTransport(http, { appVersion: "2.0.0", reportError() {} }), {
+    clock,
+    createId: randomUUID,
+  });
   const result = api.request({ method: "POST", url: "/trips", ...options }).catch(error => error);
   await clock.advance(60_000);
   return { error: await result, attempts };

@@ -41,7 +41,7 @@ test("a gear tombstone removes the item", () => {
 });
 
 test("an event for a message older than the loaded ones does not insert it", () => {
-  const saved = buildTripSnapshot({ messages: [buildMessage(50)], hasOlderMessages: true });
+  const saved = buildTripSnapshot({ messages: [buildMessage(50)], hasOlder: { messages: true } });
 
   expect(reduceEvents(saved, [buildMessageEvent(1, 11, 10)]).snapshot.messages).toEqual([
     buildMessage(50),

@@ -1,5 +1,6 @@
 import { DAY_MS } from "@trailmuster/contract/durations";
 import { expect, test, vi } from "vitest";
+import { storedSeenAt } from "@/sync/alerts/alertStorage";
 import {
   buildItem,
   buildList,
@@ -7,14 +8,11 @@ import {
   buildTripSnapshot,
   getStorageKey,
   launchWithTrips,
+  listStoredTripIds,
 } from "../support/savedTrips";
 
 async function readMessageTexts(device) {
   return (await device.openTrip("trip")).messages.map(({ text }) => text);
-}
-
-function listStoredTripIds({ disk }) {
-  return [...disk.values.keys()].flatMap(key => key.split("/trip/")[1] ?? []);
 }
 
 function failWrites({ disk }) {
@@ -157,4 +155,46 @@ test("a damaged index is rebuilt from the snapshots", async () => {
   await device.restart();
 
   expect(device.tripList.map(({ trip }) => trip.id)).toEqual(["trip"]);
+});
+
+test("a discard that storage refuses leaves the change displayed, and is reported", async () => {
+  const device = await launchWithTrips(buildTripSnapshot());
+  const { changeId } = await device.engine.submit(buildMessageChange("Still waiting"));
+  failWrites(device);
+
+  await device.engine.cancel(changeId);
+
+  expect(await readMessageTexts(device)).toEqual(["Still waiting"]);
+  expect(device.read(device.engine.notice)).toEqual({ kind: "changeNotDiscarded" });
+});
+
+test("a launch removes the chunks of a trip that has no manifest", async () => {
+  const device = await launchWithTrips(buildTripSnapshot({ gear: [buildItem(1)] }));
+  device.disk.values.delete(getStorageKey("trip/trip"));
+
+  await device.restart();
+
+  expect([...device.disk.values.values()].join()).not.toContain("Item 1");
+});
+
+test("a tab writes a trip again after another tab removed one of its chunks", async () => {
+  const device = await launchWithTrips(buildTripSnapshot({ gear: [buildItem(1)] }));
+  await device.openTrip("trip");
+  const chunkKey = [...device.disk.values.keys()].find(key => key.includes("/tripChunk/"));
+
+  await device.disk.connect().removeItem(chunkKey);
+  await device.clock.advance(5000);
+  await device.restart();
+
+  expect((await device.openTrip("trip")).gear).toEqual([buildItem(1)]);
+});
+
+test("the alert ledger of format version 1 moves into the user's storage", async () => {
+  const device = await launchWithTrips();
+  device.disk.values.set("alerts/v1/maya/seenAt", '"2027-01-02T00:00:00.000Z"');
+
+  await device.restart();
+
+  expect(await storedSeenAt.load(device.engine.storage)).toBe("2027-01-02T00:00:00.000Z");
+  expect(device.disk.values.has("alerts/v1/maya/seenAt")).toBe(false);
 });

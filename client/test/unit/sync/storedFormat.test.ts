@@ -1,8 +1,8 @@
 // The fixture is what a released app left on a device. Never regenerate it: if a test here fails,
-// raise FORMAT_VERSION, upgrade the old shape in decodeValue, and add a fixture for the new one.
+// make the schemas read its shapes again, with defaults or in storage/upgrades.ts.
 import { beforeAll, expect, test } from "vitest";
-import { describeChange, getTypedText } from "@/screens/outbox/changeText";
-import { changeSchema } from "@/sync/changes";
+import { getTypedText } from "@/sync/changes";
+import { describeSubmission } from "@/sync/outbox/submission";
 import storedValues from "../../fixtures/deviceStorage.v1.json";
 import { createMemoryDisk } from "../support/memoryDisk";
 import { createTestDevice } from "../support/testDevice";
@@ -32,14 +32,19 @@ test("no stored value is discarded as damaged", () => {
   expect([...disk.values.keys()]).toEqual(Object.keys(storedValues));
 });
 
-test("the fixture has a waiting change of every type", () => {
-  expect(new Set(listWaitingSubmissions().map(({ change }) => change.type))).toEqual(
-    new Set(changeSchema.options.map(({ shape }) => shape.type.value)),
-  );
+test("every waiting change can be read", () => {
+  expect(device.read(device.engine.selectors.unreadableSubmissions)).toEqual([]);
+});
+
+test("the saved members' ids are the user ids that the other records hold", () => {
+  const { members, gear } = device.getView(tripId);
+  const { assigneeId } = gear.find(({ name }) => name === "Stove");
+
+  expect(members.find(({ id }) => id === assigneeId).displayName).toBe("Jonas");
 });
 
 test("the waiting changes are described in order", () => {
-  expect(listWaitingSubmissions().map(describeChange)).toEqual([
+  expect(listWaitingSubmissions().map(describeSubmission)).toEqual([
     "Edit the trip",
     "Create the trip",
     "Add Kettle",

@@ -10,6 +10,7 @@ const SEED = { seed: 704, numRuns: 300 };
 function buildMember(displayName: string, status: string, fields = {}) {
   const joinedAt = status === "joined" ? "2027-07-02T12:00:00.000Z" : null;
   return {
+    id: displayName,
     userId: displayName,
     displayName,
     role: "member",

@@ -1,7 +1,13 @@
+import {
+  formatAge,
+  formatDateRange,
+  formatDay,
+  formatTimestamp,
+  getLocalDate,
+} from "@trailmuster/contract/dates";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import fc from "fast-check";
 import { afterEach, describe, expect, test, vi } from "vitest";
-import { formatAge, formatDateRange, formatDay, formatTimestamp, getLocalDate } from "@/core/dates";
 import {
   countTripDays,
   formatCountdown,

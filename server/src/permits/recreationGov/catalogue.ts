@@ -1,5 +1,9 @@
 import * as z from "zod";
-import { type CatalogueRecord, PermitSourceError, type SourceList } from "../source";
+import {
+  type CatalogueRecord,
+  PermitSourceError,
+  type SourceList,
+} from "../../gateways/permitSource";
 import {
   coordinateSchema,
   facilityIdSchema,

@@ -8,7 +8,7 @@ import {
   type PermitPhoto,
   PermitSourceError,
   type SourceList,
-} from "../source";
+} from "../../gateways/permitSource";
 import { fetchRidbPhotos } from "./photos";
 import { createRecreationGovSource, getRidbEndpoint, type ProviderSettings } from "./source";
 

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { hasSourceStatus, type PermitContent } from "../source";
+import { hasSourceStatus, type PermitContent } from "../../gateways/permitSource";
 import {
   coordinateSchema,
   facilityIdSchema,

@@ -1,6 +1,6 @@
 import { STATE_NAMES } from "@trailmuster/contract/states";
 import * as z from "zod";
-import type { PermitLocation } from "../source";
+import type { PermitLocation } from "../../gateways/permitSource";
 import { cleanText } from "./text";
 
 const US_BOUNDING_BOXES = [

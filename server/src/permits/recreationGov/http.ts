@@ -1,5 +1,5 @@
 import type * as z from "zod";
-import { PermitSourceError, type SourceList } from "../source";
+import { PermitSourceError, type SourceList } from "../../gateways/permitSource";
 
 // The provider's CDN answers 403 to a missing or library-default User-Agent.
 const USER_AGENT = "Trailmuster/1.0 (trip planner; read-only permit lookup)";

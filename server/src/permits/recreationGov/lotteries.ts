@@ -1,6 +1,6 @@
 import { instantSchema } from "@trailmuster/contract/primitives";
 import * as z from "zod";
-import type { FeedWindow, SourceList } from "../source";
+import type { FeedWindow, SourceList } from "../../gateways/permitSource";
 import { facilityIdSchema, optionalTextSchema, toPermitId } from "./fields";
 import { type Endpoint, fetchJson, parseRecords } from "./http";
 import { isTestRecordName } from "./text";

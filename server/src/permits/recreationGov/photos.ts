@@ -1,6 +1,6 @@
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import * as z from "zod";
-import { hasSourceStatus, type PermitPhoto } from "../source";
+import { hasSourceStatus, type PermitPhoto } from "../../gateways/permitSource";
 import { isAllowedPhotoUrl, optionalTextSchema } from "./fields";
 import { type Endpoint, fetchJson, parseRecords } from "./http";
 

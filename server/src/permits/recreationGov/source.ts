@@ -1,5 +1,5 @@
 import type { Settings } from "../../core/settings";
-import type { PermitSource } from "../source";
+import type { PermitSource } from "../../gateways/permitSource";
 import { fetchCatalogue } from "./catalogue";
 import { fetchContent } from "./content";
 import type { Endpoint } from "./http";

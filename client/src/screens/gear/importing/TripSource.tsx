@@ -1,3 +1,4 @@
+import { formatDateRange } from "@trailmuster/contract/dates";
 import type { ReactNode } from "react";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { SkeletonList } from "@/components/feedback/Skeleton";
@@ -5,7 +6,6 @@ import { IconTile } from "@/components/images/IconTile";
 import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
-import { formatDateRange } from "@/core/dates";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
 import { useNow } from "@/hooks/useNow";
 import { useTripList } from "@/hooks/useTrips";

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { formatDateRange, getLocalDate } from "@trailmuster/contract/dates";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
@@ -8,7 +9,6 @@ import { SkeletonList } from "@/components/feedback/Skeleton";
 import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
-import { formatDateRange, getLocalDate } from "@/core/dates";
 import { useNow } from "@/hooks/useNow";
 import { useTripList } from "@/hooks/useTrips";
 import { buildTripSections } from "../../trips/list/tripSections";

@@ -12,7 +12,7 @@ import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useNow } from "@/hooks/useNow";
 import { useProfile } from "@/hooks/useSession";
 import { createStyles } from "@/hooks/useTheme";
-import { useTripField } from "@/hooks/useTrips";
+import { useActor, useTripField } from "@/hooks/useTrips";
 import { buildCrewList, type CrewRow, type CrewStatus } from "./crewList";
 import { MemberMenu } from "./MemberMenu";
 
@@ -62,7 +62,7 @@ export function CrewSection({ trip }: { trip: Trip }): ReactNode {
   const members = useTripField(trip.id, "members") ?? [];
   const invites = useTripField(trip.id, "invites") ?? [];
   const rows = buildCrewList(members, invites, useNow());
-  const isOrganizer = useProfile().id === trip.organizerId;
+  const isOrganizer = useActor(trip.id)?.role === "organizer";
   const hasMenuColumn = isOrganizer && rows.some(row => row.status === "joined");
   const openInvite = (): void => navigation.navigate("Invite", { tripId: trip.id });
   return (

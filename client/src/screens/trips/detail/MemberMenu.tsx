@@ -12,7 +12,7 @@ export function MemberMenu({ member }: { member: Member }): ReactNode {
   const api = useApi();
   const [openDialog, setOpenDialog] = useState<"transfer" | "remove" | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
-  const { tripId, userId, displayName } = member;
+  const { id: memberId, tripId, displayName } = member;
   return (
     <>
       <OverflowMenu
@@ -38,7 +38,7 @@ export function MemberMenu({ member }: { member: Member }): ReactNode {
           message="You stay on the trip as a member. Only they will be able to edit or delete it, or hand it back."
           confirmLabel="Make organizer"
           successMessage={`${displayName} is now the organizer`}
-          sendRequest={() => transferOrganizer(api, tripId, userId)}
+          sendRequest={() => transferOrganizer(api, tripId, memberId)}
           onDismiss={closeDialog}
         />
       )}
@@ -50,7 +50,7 @@ export function MemberMenu({ member }: { member: Member }): ReactNode {
           confirmLabel="Remove"
           destructive
           successMessage={`Removed ${displayName}`}
-          sendRequest={() => removeMember(api, tripId, userId)}
+          sendRequest={() => removeMember(api, tripId, memberId)}
           onDismiss={closeDialog}
         />
       )}

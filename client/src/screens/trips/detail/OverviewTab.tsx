@@ -10,8 +10,7 @@ import { LinkedText } from "@/components/text/LinkedText";
 import { Text } from "@/components/text/Text";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useSavedPermits } from "@/hooks/useSavedPermits";
-import { useProfile } from "@/hooks/useSession";
-import { useTripField } from "@/hooks/useTrips";
+import { useActor, useTripField } from "@/hooks/useTrips";
 import { LinkedPermitsSection } from "@/screens/lotteryEntries/LinkedPermitsSection";
 import { CrewSection } from "./CrewSection";
 import { PlanCard } from "./PlanCard";
@@ -32,7 +31,7 @@ interface OverviewTabProps {
 }
 
 export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
-  const profile = useProfile();
+  const actor = useActor(tripId);
   const trip = useTripField(tripId, "trip");
   const refreshControl = useRefreshControl();
   if (!trip) return null;
@@ -50,7 +49,7 @@ export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
           </Card>
         </Section>
       )}
-      {trip.organizerId !== profile.id && (
+      {actor?.role === "member" && (
         <Button
           variant="outlined"
           icon={leaveIcon}

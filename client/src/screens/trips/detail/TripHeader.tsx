@@ -11,7 +11,7 @@ import { OverflowMenu } from "@/components/controls/OverflowMenu";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { getJoinedMembers } from "@/core/members";
 import { useNow } from "@/hooks/useNow";
-import { useProfile } from "@/hooks/useSession";
+import { useActor } from "@/hooks/useTrips";
 import type { TripView } from "@/sync/views";
 import { formatTripSubtitle } from "../tripDates";
 import { useAddToCalendar } from "./useAddToCalendar";
@@ -27,7 +27,7 @@ export const TripHeader = memo(function TripHeader({
 }: TripHeaderProps): ReactNode {
   const navigation = useNavigation();
   const nowMs = useNow();
-  const isOrganizer = useProfile().id === trip.organizerId;
+  const isOrganizer = useActor(trip.id)?.role === "organizer";
   const addToCalendar = useAddToCalendar(trip);
   const params = { tripId: trip.id };
   return (

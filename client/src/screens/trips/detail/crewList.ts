@@ -18,7 +18,7 @@ export interface CrewRow {
 }
 
 function buildMemberRow(member: Member, status: CrewStatus): CrewRow {
-  return { key: member.userId, name: member.displayName, status, member };
+  return { key: member.id, name: member.displayName, status, member };
 }
 
 /** Invites with the same name are for one person, who was sent another code. */

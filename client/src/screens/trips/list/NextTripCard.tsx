@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { formatDateRange } from "@trailmuster/contract/dates";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,7 +12,6 @@ import { Icon } from "@/components/images/Icon";
 import { Landscape } from "@/components/images/Landscape";
 import { Card } from "@/components/layout/Card";
 import { Text } from "@/components/text/Text";
-import { formatDateRange } from "@/core/dates";
 import { countPacked } from "@/core/gearProgress";
 import { getJoinedMembers } from "@/core/members";
 import { radii, spacing } from "@/core/theme";
@@ -36,8 +36,8 @@ function PermitPhoto({ tripId }: { tripId: string }): ReactNode {
 function CrewProgress({ item }: { item: TripListItem }): ReactNode {
   const crew = getJoinedMembers(useTripField(item.trip.id, "members") ?? []);
   const gear = useTripField(item.trip.id, "gear") ?? [];
-  const crewUserIds = crew.map(member => member.userId);
-  const { packedCount, totalCount } = countPacked(gear, crewUserIds);
+  const crewIds = crew.map(member => member.id);
+  const { packedCount, totalCount } = countPacked(gear, crewIds);
   return (
     <View style={styles.progress}>
       {totalCount > 0 && (

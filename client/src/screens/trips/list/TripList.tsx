@@ -1,9 +1,9 @@
+import { getLocalDate } from "@trailmuster/contract/dates";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { SectionList, type SectionListRenderItemInfo, StyleSheet, View } from "react-native";
 import { FLOATING_BUTTON_INSET } from "@/components/controls/FloatingButton";
 import { CardSegment } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
-import { getLocalDate } from "@/core/dates";
 import { sizes, spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";
 import { useRefreshControl } from "@/hooks/useRefreshControl";

@@ -1,4 +1,4 @@
-import { isUpcoming } from "@/core/dates";
+import { isUpcoming } from "@trailmuster/contract/dates";
 import type { TripListItem } from "@/sync/views";
 
 export interface TripSection {

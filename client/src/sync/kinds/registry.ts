@@ -1,0 +1,24 @@
+import type { KindName } from "@trailmuster/contract/kinds";
+import type { Collection } from "../trips/collections";
+import * as activity from "./activity";
+import * as gear from "./gear";
+import * as invites from "./invites";
+import * as entries from "./lotteryEntries";
+import * as members from "./members";
+import * as messages from "./messages";
+import * as permits from "./tripPermits";
+
+/** The reducer, the view, storage and the outbox are derived from each module's two exports. */
+export const CLIENT_KINDS = {
+  members,
+  invites,
+  gear,
+  messages,
+  permits,
+  entries,
+  activity,
+} satisfies { [Name in KindName]: { collection: Collection<Name>; changes: readonly object[] } };
+
+export function getCollection(name: KindName): Collection<KindName> {
+  return CLIENT_KINDS[name].collection;
+}

@@ -1,0 +1,35 @@
+import * as z from "zod";
+import { parseJson } from "../storage/format";
+import type { Submission } from "./submission";
+
+/** A stored submission that cannot be sent now. Only the user may discard it. */
+export type UnreadableSubmission = { id: string } & (
+  | { cause: "readFailure" }
+  | { cause: "damaged" }
+  | ({ cause: "newerVersion" } & z.infer<typeof outlineSchema>)
+);
+
+/** The fields of a submission that every release keeps. */
+const outlineSchema = z.object({
+  sequence: z.int(),
+  change: z.object({ tripId: z.string().optional() }),
+  state: z.object({ status: z.string() }),
+});
+
+export function classifyUnreadable(id: string, text: string): UnreadableSubmission {
+  const { data: envelope } = z.object({ data: outlineSchema }).safeParse(parseJson(text));
+  return envelope ? { id, cause: "newerVersion", ...envelope.data } : { id, cause: "damaged" };
+}
+
+/** True if sending `submission` could overtake an earlier change that may yet be sent. */
+export function isBlockedBy(
+  unreadables: readonly UnreadableSubmission[],
+  { change, sequence }: Submission,
+): boolean {
+  const tripId = "tripId" in change ? change.tripId : undefined;
+  return unreadables.some(unreadable => {
+    if (unreadable.cause !== "newerVersion") return unreadable.cause === "readFailure";
+    const isAnswered = ["accepted", "refused"].includes(unreadable.state.status);
+    return !isAnswered && unreadable.change.tripId === tripId && unreadable.sequence < sequence;
+  });
+}

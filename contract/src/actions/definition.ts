@@ -1,0 +1,25 @@
+import * as z from "zod";
+
+export interface ActionTextContext {
+  /** Who did it: a name, or "You" for the reader. */
+  actorName: string;
+  /** Returns "you" for the reader. */
+  getName(memberId: string): string;
+  nowMs: number;
+}
+
+/** One type of row in a trip's activity. The app and the server's mail both read it. */
+export interface ActionDefinition<Action> {
+  /** Returns a sentence without its full stop, such as "Dana removed Ben". */
+  describe(action: Action, context: ActionTextContext): string;
+  /** The members who are told, because it gave them something or changed something of theirs. */
+  listAffectedIds(action: Action): string[];
+}
+
+/** In `fields`, people are member ids, so that a new name or a deleted account rewrites no row. */
+export function defineAction<Type extends string, Shape extends z.ZodRawShape>(
+  definition: { type: Type; fields: Shape } & ActionDefinition<z.infer<z.ZodObject<Shape>>>,
+): typeof definition & { schema: z.ZodObject<Shape & { type: z.ZodLiteral<Type> }> } {
+  const { type, fields } = definition;
+  return { ...definition, schema: z.object({ ...fields, type: z.literal(type) }) };
+}

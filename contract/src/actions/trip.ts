@@ -1,0 +1,33 @@
+import * as z from "zod";
+import { formatDateRange } from "../dates";
+import { defineAction } from "./definition";
+
+const datesSchema = z.object({ startDate: z.string(), endDate: z.string() });
+const placeSchema = z.object({
+  locationText: z.string(),
+  lat: z.number().nullable(),
+  lon: z.number().nullable(),
+});
+
+export const tripActions = [
+  defineAction({
+    type: "trip.rescheduled",
+    fields: { before: datesSchema, after: datesSchema },
+    describe: ({ after }, { actorName, nowMs }) =>
+      `${actorName} set the dates to ${formatDateRange(after.startDate, after.endDate, nowMs)}`,
+    listAffectedIds: () => [],
+  }),
+
+  defineAction({
+    type: "trip.relocated",
+    fields: { before: placeSchema, after: placeSchema },
+    describe({ before, after }, { actorName }) {
+      if (after.locationText === before.locationText) {
+        return `${actorName} ${after.lat === null ? "removed" : "set"} the pin`;
+      }
+      if (after.locationText === "") return `${actorName} removed the place`;
+      return `${actorName} set the place to ${after.locationText}`;
+    },
+    listAffectedIds: () => [],
+  }),
+];

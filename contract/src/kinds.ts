@@ -1,0 +1,59 @@
+import type * as z from "zod";
+import { activitySchema } from "./activity";
+import { gearItemSchema } from "./gear";
+import { inviteSummarySchema } from "./invites";
+import { COUNT_LIMITS } from "./limits";
+import { lotteryEntrySchema } from "./lotteryEntries";
+import { memberSchema } from "./members";
+import { messageSchema } from "./messages";
+import { tripPermitSchema } from "./tripPermits";
+
+export interface KindDefinition {
+  schema: z.ZodType<object>;
+  /** The `type` of the event that carries a record. */
+  event: string;
+  /** Replaces `event` for a deleted record. */
+  deletionEvent?: string;
+  /** The event's field that holds the record. A new kind uses "record". */
+  field: string;
+}
+
+/** Every kind of record that syncs as part of a trip, by the name of its collection. */
+export const KINDS = {
+  members: { schema: memberSchema, event: "member.changed", field: "member" },
+  invites: { schema: inviteSummarySchema, event: "invite.changed", field: "invite" },
+  gear: { schema: gearItemSchema, event: "gear.changed", field: "item" },
+  messages: {
+    schema: messageSchema,
+    event: "message.new",
+    deletionEvent: "message.deleted",
+    field: "message",
+  },
+  permits: { schema: tripPermitSchema, event: "permit.changed", field: "permit" },
+  entries: { schema: lotteryEntrySchema, event: "entry.changed", field: "entry" },
+  activity: { schema: activitySchema, event: "activity.changed", field: "record" },
+} as const satisfies Record<string, KindDefinition>;
+
+export type KindName = keyof typeof KINDS;
+export type RecordOf<Name extends KindName> = z.infer<(typeof KINDS)[Name]["schema"]>;
+export type Collections = { [Name in KindName]: RecordOf<Name>[] };
+
+export const KIND_NAMES = Object.keys(KINDS) as KindName[];
+
+/** The kinds that grow without a limit. A first fetch holds only their newest page. */
+export const PAGE_SIZES = {
+  messages: COUNT_LIMITS.messagesPerPage,
+  activity: COUNT_LIMITS.activityPerPage,
+} as const satisfies Partial<Record<KindName, number>>;
+
+export type PagedKindName = keyof typeof PAGE_SIZES;
+
+export function isPagedKind(name: KindName): name is PagedKindName {
+  return name in PAGE_SIZES;
+}
+
+export const PAGED_KIND_NAMES = KIND_NAMES.filter(isPagedKind);
+
+export function mapKinds<Value>(build: (name: KindName) => Value): Record<KindName, Value> {
+  return Object.fromEntries(KIND_NAMES.map(name => [name, build(name)])) as Record<KindName, Value>;
+}

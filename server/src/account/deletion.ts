@@ -1,0 +1,25 @@
+import { deleteAddressCode } from "../auth/codeRepository";
+import { announceSessionsEnded } from "../auth/sessionChannel";
+import type { AppContext } from "../core/context";
+import { hashText } from "../core/hash";
+import { deleteRateLimits } from "../core/rateLimit";
+import { eraseMember } from "../departures/service";
+import { deleteUserKeys } from "../idempotency/repository";
+import { forEachMembership } from "../members/accountChanges";
+import { deleteProfile } from "../profiles/repository";
+import { lockAccount } from "../profiles/writeAccount";
+import { runTripTransaction } from "../tripCore/tripTransaction";
+
+export function deleteAccount(context: AppContext, userId: string): Promise<void> {
+  return runTripTransaction(context, async transaction => {
+    const { tx } = transaction;
+    const profile = await lockAccount(tx, userId);
+    await forEachMembership(transaction, userId, eraseMember);
+    await deleteUserKeys(tx, userId);
+    await deleteAddressCode(tx, hashText(profile.email));
+    await deleteRateLimits(tx, [userId, profile.email]);
+    // Sessions, the avatar, blocks, reports, watches and alerts cascade from the profile.
+    await deleteProfile(tx, userId);
+    await announceSessionsEnded(tx, userId);
+  });
+}

@@ -1,0 +1,20 @@
+import type { KindName } from "@trailmuster/contract/kinds";
+import { activityKind } from "../activity/kind";
+import { messageKind } from "../chat/kind";
+import { gearKind } from "../gear/kind";
+import { inviteKind } from "../invites/kind";
+import { memberKind } from "../members/kind";
+import type { ServerKind } from "../tripCore/kind";
+import { lotteryEntryKind } from "../tripPermits/entries/kind";
+import { tripPermitKind } from "../tripPermits/kind";
+
+/** The feed, departures, account deletion and the data export are derived from this. */
+export const SERVER_KINDS: { [Name in KindName]: ServerKind<Name> } = {
+  members: memberKind,
+  gear: gearKind,
+  invites: inviteKind,
+  messages: messageKind,
+  permits: tripPermitKind,
+  entries: lotteryEntryKind,
+  activity: activityKind,
+};

@@ -1,0 +1,26 @@
+import { and, eq, not, or } from "drizzle-orm";
+import { defineServerKind } from "../tripCore/kind";
+import { memberships } from "../tripCore/models";
+import { gearItems, toGearItem } from "./models";
+import { releaseMemberGear } from "./service";
+
+export const gearKind = defineServerKind({
+  name: "gear",
+  table: gearItems,
+  toRecord: toGearItem,
+  firstFetchFilter: not(gearItems.deleted),
+  onDeparture: (trip, { member }) => releaseMemberGear(trip, member.id),
+  onAccountDeletion: "keep",
+  dataExport: {
+    key: "gear",
+    filter: and(
+      eq(memberships.status, "joined"),
+      not(gearItems.deleted),
+      or(
+        eq(gearItems.createdBy, memberships.id),
+        eq(gearItems.assigneeId, memberships.id),
+        gearItems.everyoneBrings,
+      ),
+    ),
+  },
+});

@@ -1,0 +1,22 @@
+import { and, eq, not, sql } from "drizzle-orm";
+import { permits } from "../permits/models";
+import { defineServerKind } from "../tripCore/kind";
+import { memberships } from "../tripCore/models";
+import { toTripPermit, tripPermits } from "./models";
+
+const isLinkedPermit = eq(permits.id, tripPermits.permitId);
+
+export const tripPermitKind = defineServerKind({
+  name: "permits",
+  table: tripPermits,
+  lookups: {
+    permitName: sql<string>`(select ${permits.name} from ${permits} where ${isLinkedPermit})`,
+  },
+  toRecord: toTripPermit,
+  onDeparture: "keep",
+  onAccountDeletion: "keep",
+  dataExport: {
+    key: "linkedPermits",
+    filter: and(eq(memberships.status, "joined"), not(tripPermits.deleted)),
+  },
+});
