@@ -23,6 +23,10 @@ export interface ChangeContext extends OptimisticInputs {
 export interface ChangeDefinition<Change> {
   icon: IconData;
   buildRequest(change: Change): HttpRequest<unknown>;
+  /** A trip's chat changes keep their own order, and overtake its other changes. */
+  lane?: "chat";
+  /** If the trip's socket is open, the request's `data` is sent there as a frame of this type. */
+  socketFrameType?: "message.send";
   /** The ids of the records that the change alters. They are marked as waiting. */
   getSubjectIds(change: Change): string[];
   /** Read when the change is made, so that it can be described after its record is gone. */

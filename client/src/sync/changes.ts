@@ -32,9 +32,14 @@ export function getDefinition({ type }: Change): object | undefined {
   return DEFINITIONS_BY_TYPE.get(type);
 }
 
-/** Changes in one queue are sent one at a time, in order. */
+/** Returns the id of the trip, or of the part of the account, that `change` alters. */
 export function getQueueId(change: Change): string {
   return "tripId" in change ? change.tripId : getDefinition(change).queueId;
+}
+
+/** The server applies the changes of one lane in order. */
+export function getLaneId(change: Change): string {
+  return `${getQueueId(change)}/${getDefinition(change).lane ?? "main"}`;
 }
 
 export function getSubjectIds(change: Change): string[] {

@@ -14,6 +14,8 @@ export const changes = [
     type: "message.send",
     fields: { messageId: z.string(), text: z.string(), writtenAt: z.string() },
     icon,
+    lane: "chat",
+    socketFrameType: "message.send",
     buildRequest: ({ tripId, messageId: id, text, writtenAt }) => ({
       method: "POST",
       url: `/trips/${tripId}/messages`,
@@ -34,6 +36,7 @@ export const changes = [
     type: "message.delete",
     fields: { messageId: z.string() },
     icon,
+    lane: "chat",
     buildRequest: ({ tripId, messageId }) => ({
       method: "DELETE",
       url: `/trips/${tripId}/messages/${messageId}`,

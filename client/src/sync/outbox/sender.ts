@@ -1,5 +1,6 @@
 import type { ApiError } from "@trailmuster/contract/errors";
 import { IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
+import type { NewMessage } from "@trailmuster/contract/messages";
 import { isRefusal } from "@/services/api/transport";
 import { getDefinition, getQueueId, getSubjectIds } from "../changes";
 import type { Connection } from "../connection";
@@ -57,13 +58,11 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
 
   /** Resolves to the trip's stamp after the change. */
   async function transmitChange({ id, change }: Submission): Promise<number> {
-    if (change.type === "message.send") {
-      const { tripId, messageId, text, writtenAt } = change;
-      const socket = sockets.findReady(tripId);
-      if (socket) return socket.sendMessage({ id: messageId, text, writtenAt });
-    }
+    const { buildRequest, socketFrameType } = getDefinition(change);
+    const request = buildRequest(change);
+    const socket = socketFrameType && sockets.findReady(getQueueId(change));
+    if (socket) return socket.sendMessage(request.data as Required<NewMessage>);
     const headers = { [IDEMPOTENCY_KEY_HEADER]: id };
-    const request = getDefinition(change).buildRequest(change);
     const { tripStamp } = await connection.send({ ...request, headers });
     return tripStamp;
   }
