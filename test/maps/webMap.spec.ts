@@ -58,8 +58,10 @@ test("a click northwest of the pin moves the pin there", async ({ openTrip, orga
   await page.getByRole("button", { name: "Choose on map" }).click();
   const map = getMap(page.getByRole("dialog"));
   await map.click({ position: { x: 40, y: 60 } });
-  const getMarkerOffset = () => map.getByRole("img").evaluate(marker => marker.offsetLeft);
-  await expect.poll(getMarkerOffset).toBeCloseTo(40, -1);
+  const { x, y } = await map.boundingBox();
+  await expect
+    .poll(() => getCenterPoint(map.getByRole("img")))
+    .toEqual({ x: expect.closeTo(x + 40, -1), y: expect.closeTo(y + 60, -1) });
   await page.getByRole("button", { name: "Use this pin" }).click();
   await page.getByRole("button", { name: "Save" }).click();
 
