@@ -6,6 +6,13 @@ import { idSchema, stampSchema } from "./primitives";
 /** A client that cannot set headers offers the subprotocols `bearer, <token>`. */
 export const BEARER_SUBPROTOCOL = "bearer";
 
+/** The query of `/ws`: one trip's events, or notices that the caller's account has changed. */
+export const socketScopeSchema = z.union([
+  z.object({ tripId: idSchema }),
+  z.object({ scope: z.literal("account") }),
+]);
+export type SocketScope = z.infer<typeof socketScopeSchema>;
+
 /** With `noAccess`, the close reason is a `TripAccessCode`. */
 export const SOCKET_CLOSE_CODES = {
   shuttingDown: 1001,
@@ -36,6 +43,7 @@ const controlFrameSchema = z.discriminatedUnion("type", [
     message: z.string(),
   }),
   z.object({ type: z.literal("pong") }),
+  z.object({ type: z.literal("account.changed") }),
 ]);
 
 export const serverFrameSchema = z.union([tripEventSchema, controlFrameSchema]);

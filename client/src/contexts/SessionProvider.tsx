@@ -53,13 +53,17 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
       if (appState === "active") runningEngine.handleForeground();
       else runningEngine.handleBackground();
     });
+    const unsubscribeFromAccount = store.sub(runningEngine.accountChangeCount, () =>
+      queryClient.invalidateQueries({ predicate: query => query.meta?.isAccountData === true }),
+    );
     return () => {
+      unsubscribeFromAccount();
       unsubscribeFromNetwork();
       appStateSubscription.remove();
       // The next user must not be shown this one's responses.
       queryClient.clear();
     };
-  }, [runningEngine, apiUrl, queryClient]);
+  }, [runningEngine, apiUrl, queryClient, store]);
 
   const value = useMemo(() => ({ ...current, actions: manager }), [current, manager]);
   return <SessionContext value={value}>{children}</SessionContext>;

@@ -38,6 +38,7 @@ export function useAlerts(): AlertList {
     // Enabling a query refetches it, which covers reconnecting and returning to the foreground.
     enabled: isOnline && isAppActive,
     refetchInterval: REFETCH_INTERVAL_MS,
+    meta: { isAccountData: true },
   });
   const alerts = fetched.data ?? saved.data ?? undefined;
   return {

@@ -1,3 +1,4 @@
+import type { SocketScope } from "@trailmuster/contract/socket";
 import type { Clock, Socket } from "@/core/device";
 import type { Store, SyncState } from "./state";
 import type { UserStorage } from "./storage/userStorage";
@@ -13,7 +14,7 @@ export interface SyncContext {
   clock: Clock;
   /** Aborts when the engine stops. */
   signal: AbortSignal;
-  openTripSocket(tripId: string): Socket;
+  openSocket(scope: SocketScope): Socket;
   createId(): string;
   /** Returns a number in [0, 1), for jitter. */
   getRandom(): number;

@@ -33,7 +33,7 @@ export interface SyncActions extends Pick<Submitter, "submit" | "cancel"> {
 /** The sync layer of one signed-in user. */
 export interface SyncEngine
   extends SyncActions,
-    Pick<SyncState, "notice">,
+    Pick<SyncState, "notice" | "accountChangeCount">,
     Pick<SyncContext, "storage"> {
   api: ApiClient;
   selectors: Selectors;
@@ -74,6 +74,7 @@ export async function startEngine(context: SyncContext, transport: Transport): P
     api,
     selectors: parts.selectors,
     notice: state.notice,
+    accountChangeCount: state.accountChangeCount,
     storage: context.storage,
     submit: submitter.submit,
     cancel: submitter.cancel,

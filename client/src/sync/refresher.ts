@@ -10,7 +10,7 @@ const ACCOUNT_POLL_INTERVAL_MS = 15 * MINUTE_MS;
 
 /** Decides when saved data is fetched again. */
 interface Refresher {
-  /** Connects, then refreshes on every reconnection and by polling. */
+  /** Connects, then refreshes on every reconnection, on an account change and by polling. */
   start(): void;
   /** Resolves when every request has succeeded or failed once. */
   refreshAll(): Promise<void>;
@@ -51,6 +51,7 @@ export function createRefresher(context: SyncContext, parts: EngineParts): Refre
     start() {
       signal.addEventListener("abort", store.sub(state.connection, handleConnectionChange));
       signal.addEventListener("abort", store.sub(state.tripIndex, linkedPermitsTask.run));
+      signal.addEventListener("abort", store.sub(state.accountChangeCount, refreshAll));
       startPolling(syncTrips, TRIP_POLL_INTERVAL_MS);
       startPolling(refreshAccount, ACCOUNT_POLL_INTERVAL_MS);
       connection.check();

@@ -79,8 +79,8 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
       storage: createUserStorage(storage, profile.id, signal, reportError),
       clock: bindClock(clock, signal),
       signal,
-      openTripSocket(tripId) {
-        const url = http.getUri({ url: "/ws", params: { tripId } }).replace(/^http/, "ws");
+      openSocket(scope) {
+        const url = http.getUri({ url: "/ws", params: scope }).replace(/^http/, "ws");
         return dependencies.openSocket(url, token);
       },
       createId,

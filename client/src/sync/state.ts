@@ -19,6 +19,8 @@ type ByTripId<Value> = PrimitiveAtom<Readonly<Record<string, Value>>>;
 /** Everything that the device holds in memory for the signed-in user. */
 export interface SyncState {
   profile: PrimitiveAtom<Profile>;
+  /** Rises when the server reports that the account's data changed elsewhere. */
+  accountChangeCount: PrimitiveAtom<number>;
   connection: PrimitiveAtom<"connecting" | "online" | "offline">;
   /** True while the server turns this version of the app away. */
   isUpdateRequired: PrimitiveAtom<boolean>;
@@ -52,6 +54,7 @@ export interface SyncState {
 export function createSyncState(profile: Profile): SyncState {
   return {
     profile: atom(profile),
+    accountChangeCount: atom(0),
     connection: atom<"connecting" | "online" | "offline">("connecting"),
     isUpdateRequired: atom(false),
     slowRequestCount: atom(0),

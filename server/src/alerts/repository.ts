@@ -56,15 +56,19 @@ export async function deleteAlertsExpiredBefore(executor: Executor, cutoff: stri
   await executor.delete(alerts).where(lt(alerts.expiresAt, cutoff));
 }
 
-/** Turns e-mail alerts off for the recipient of `alertId`. Returns false if there is no such alert. */
-export async function disableEmailAlerts(executor: Executor, alertId: string): Promise<boolean> {
+/** Turns e-mail alerts off for the recipient of `alertId`. Returns their id, if the alert exists. */
+export async function disableEmailAlerts(
+  executor: Executor,
+  alertId: string,
+): Promise<string | undefined> {
   const recipientIds = executor
     .select({ userId: alerts.userId })
     .from(alerts)
     .where(eq(alerts.id, alertId));
-  const { rowCount } = await executor
+  const [row] = await executor
     .update(profiles)
     .set({ emailAlerts: false })
-    .where(inArray(profiles.id, recipientIds));
-  return rowCount === 1;
+    .where(inArray(profiles.id, recipientIds))
+    .returning({ id: profiles.id });
+  return row?.id;
 }

@@ -3,6 +3,7 @@ import { idSchema } from "@trailmuster/contract/primitives";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
+import { announceAccountChange } from "../profiles/accountChannel";
 import { updateProfile } from "../profiles/repository";
 import { writeAccount } from "../profiles/writeAccount";
 import { deleteAlertsExpiredBefore, disableEmailAlerts } from "./repository";
@@ -22,7 +23,10 @@ export function registerPushInstallation(
 
 /** Returns false if `alertId` is malformed, as in a truncated link, or unknown. */
 export async function unsubscribeRecipient({ db }: AppContext, alertId: string): Promise<boolean> {
-  return idSchema.safeParse(alertId).success && disableEmailAlerts(db, alertId);
+  const userId = idSchema.safeParse(alertId).success && (await disableEmailAlerts(db, alertId));
+  if (!userId) return false;
+  await announceAccountChange(db, [userId]);
+  return true;
 }
 
 export function deleteOldAlerts({ db, clock }: AppContext): Promise<void> {

@@ -4,6 +4,7 @@ import type { AppContext } from "../core/context";
 import type { Executor } from "../database/connection";
 import { registerRequest } from "../idempotency/service";
 import { runTripTransaction, type TripTransaction } from "../tripCore/tripTransaction";
+import { announceAccountChange } from "./accountChannel";
 import type { ProfileRow } from "./models";
 import { lockProfile } from "./repository";
 
@@ -17,7 +18,7 @@ export async function lockAccount(tx: Executor, userId: string): Promise<Profile
   return profile;
 }
 
-/** Runs a change to the caller's own records: lock, deduplicate, write. */
+/** Runs a change to the caller's own records: lock, deduplicate, write, announce. */
 export function writeAccount(
   context: AppContext,
   caller: Caller,
@@ -26,6 +27,8 @@ export function writeAccount(
   return runTripTransaction(context, async transaction => {
     await lockAccount(transaction.tx, caller.userId);
     const { isRepeat } = await registerRequest(context, transaction.tx, caller);
-    if (!isRepeat) await apply(transaction);
+    if (isRepeat) return;
+    await apply(transaction);
+    await announceAccountChange(transaction.tx, [caller.userId], caller);
   });
 }

@@ -30,7 +30,8 @@ export class Connection {
     private readonly socket: WebSocket,
     private readonly stream: Duplex,
     readonly caller: Caller,
-    readonly tripId: string,
+    /** Null for an account socket. */
+    readonly tripId: string | null,
   ) {
     socket.on("message", data => this.enqueueFrame(data.toString()));
     socket.on("pong", () => {

@@ -22,7 +22,7 @@ function parseJson(text: string): unknown {
 export async function handleFrame(
   context: AppContext,
   caller: Caller,
-  tripId: string,
+  tripId: string | null,
   text: string,
 ): Promise<ServerFrame> {
   const json = parseJson(text);
@@ -31,6 +31,7 @@ export async function handleFrame(
     const { data: frame, error } = clientFrameSchema.safeParse(json);
     if (error) throw createInvalidInputError(error.issues.map(issue => issue.message).join(" "));
     if (frame.type === "ping") return { type: "pong" };
+    if (tripId === null) throw createInvalidInputError("Send messages on the trip's own socket.");
     const { stamp } = await sendMessage(context, caller, tripId, frame);
     return { type: "ack", id: frame.id, stamp };
   } catch (error) {

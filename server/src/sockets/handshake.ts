@@ -1,7 +1,6 @@
 import type { IncomingMessage } from "node:http";
 import { createTripAccessError } from "@trailmuster/contract/errors";
-import { idSchema } from "@trailmuster/contract/primitives";
-import { BEARER_SUBPROTOCOL } from "@trailmuster/contract/socket";
+import { BEARER_SUBPROTOCOL, socketScopeSchema } from "@trailmuster/contract/socket";
 import { getBearerToken } from "../auth/authenticate";
 import { authenticateToken } from "../auth/sessions";
 import type { Caller } from "../core/caller";
@@ -21,12 +20,12 @@ function getSubprotocolToken({ headers }: IncomingMessage): string | undefined {
 export async function authenticateHandshake(
   context: AppContext,
   request: IncomingMessage,
-): Promise<{ caller: Caller; tripId: string }> {
+): Promise<{ caller: Caller; tripId: string | null }> {
   const token = getBearerToken(request) ?? getSubprotocolToken(request);
   const caller = await authenticateToken(context, token);
   await consumeUserRequest(context, caller.userId);
   const { searchParams } = new URL(request.url ?? "", context.settings.PUBLIC_URL);
-  const { data: tripId } = idSchema.safeParse(searchParams.get("tripId"));
-  if (!tripId) throw createTripAccessError("not_a_member");
-  return { caller, tripId };
+  const { data: scope } = socketScopeSchema.safeParse(Object.fromEntries(searchParams));
+  if (!scope) throw createTripAccessError("not_a_member");
+  return { caller, tripId: "tripId" in scope ? scope.tripId : null };
 }

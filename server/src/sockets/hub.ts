@@ -4,20 +4,30 @@ import { SESSION_CHANNEL } from "../auth/sessionChannel";
 import { TRIP_CHANNEL } from "../core/announcer";
 import type { AppContext } from "../core/context";
 import { startListener } from "../database/listener";
-import type { Connection } from "./connection";
+import { ACCOUNT_CHANNEL } from "../profiles/accountChannel";
+import { type Connection, serializeFrame } from "./connection";
 import { findExistingTokenHashes, findLatestStamps } from "./repository";
 import { createRefreshQueue, createRoom, type Room } from "./room";
 
 // Bounds the delay of an event whose process stopped between its COMMIT and its NOTIFY.
 const STAMP_CHECK_INTERVAL_MS = 2500;
 const HEARTBEAT_INTERVAL_MS = 30_000;
+const ACCOUNT_CHANGED_FRAME = serializeFrame({ type: "account.changed" });
 
 interface Hub {
-  /** Subscribes `connection` to its trip. Its room's next read checks the membership. */
+  /** Subscribes `connection` to its account, or to its trip, whose next read checks the membership. */
   add(connection: Connection): Promise<void>;
   remove(connection: Connection): void;
   /** Stops listening and drains every connection. */
   stop(): Promise<void>;
+}
+
+function sendAccountChange(connections: Connection[]): void {
+  for (const connection of connections) {
+    if (connection.tripId === null && connection.isReady) {
+      connection.sendFrames([ACCOUNT_CHANGED_FRAME]);
+    }
+  }
 }
 
 /** Routes PostgreSQL's notifications to this process's connections. */
@@ -56,6 +66,12 @@ export function startHub(context: AppContext): Hub {
     }
   }
 
+  function handleAccountChange(payload: string): void {
+    const [userId = "", skippedTokenHash] = payload.split(" ");
+    const connections = getUserConnections(userId);
+    sendAccountChange(connections.filter(({ caller }) => caller.tokenHash !== skippedTokenHash));
+  }
+
   const checkStamps = (): void => void refreshOutdatedRooms().catch(logCheckFailure);
   const checkSessions = (connections: Connection[]): void =>
     void closeSignedOut(connections).catch(logCheckFailure);
@@ -65,11 +81,13 @@ export function startHub(context: AppContext): Hub {
     logger: context.logger,
     handlers: {
       [TRIP_CHANNEL]: refreshRoom,
+      [ACCOUNT_CHANNEL]: handleAccountChange,
       [SESSION_CHANNEL]: userId => checkSessions(getUserConnections(userId)),
     },
     onListening() {
       checkSessions(getConnections());
       checkStamps();
+      sendAccountChange(getConnections());
     },
   });
   const stampTimer = setInterval(checkStamps, STAMP_CHECK_INTERVAL_MS);
@@ -90,6 +108,7 @@ export function startHub(context: AppContext): Hub {
       // A sign-out that was announced during the handshake found no connection to close.
       await closeSignedOut([connection]);
       if (!connection.isOpen) return;
+      if (tripId === null) return connection.markReady(0);
       const room = roomsByTripId.get(tripId) ?? createRoom(tripId);
       roomsByTripId.set(tripId, room);
       room.connections.add(connection);
@@ -100,6 +119,7 @@ export function startHub(context: AppContext): Hub {
       const remaining = getUserConnections(caller.userId).filter(other => other !== connection);
       if (remaining.length > 0) connectionsByUserId.set(caller.userId, remaining);
       else connectionsByUserId.delete(caller.userId);
+      if (tripId === null) return;
       const room = roomsByTripId.get(tripId);
       room?.connections.delete(connection);
       if (room?.connections.size === 0) roomsByTripId.delete(tripId);

@@ -7,6 +7,7 @@ import { toInstant } from "../database/columns";
 import { registerRequest } from "../idempotency/service";
 import { assertBelowTripLimit } from "../members/admission";
 import { saveMembership } from "../members/repository";
+import { announceAccountChange } from "../profiles/accountChannel";
 import { lockAccount } from "../profiles/writeAccount";
 import { buildAccessError } from "../tripCore/access";
 import type { TripRow } from "../tripCore/models";
@@ -71,6 +72,7 @@ export function createTrip(
     const earlierResult = await findEarlierResult(transaction, row);
     if (earlierResult) return earlierResult;
     await assertBelowTripLimit(tx, caller.userId);
+    await announceAccountChange(tx, [caller.userId], caller);
     return insertTripWithOrganizer(transaction, row);
   });
 }

@@ -11,6 +11,7 @@ import type { Executor } from "../database/connection";
 import { findInvitesByIds } from "../invites/repository";
 import { countMembers, findCurrentMembers } from "../members/repository";
 import { findPermits } from "../permits/repository";
+import { announceAccountChange } from "../profiles/accountChannel";
 import { assertOrganizer, requireTrip, requireTripAccess } from "../tripCore/access";
 import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
@@ -112,6 +113,9 @@ export function deleteTrip(
 ): Promise<Stamped<undefined>> {
   return writeTripWithoutResult(context, caller, tripId, async write => {
     assertOrganizer(write.actor, "Only the organizer can delete this trip.");
+    const members = await findCurrentMembers(write.tx, tripId);
+    const userIds = members.flatMap(member => member.userId ?? []);
+    await announceAccountChange(write.tx, userIds, caller);
     await replaceTripWithTombstone(write);
   });
 }

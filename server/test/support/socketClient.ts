@@ -7,14 +7,15 @@ const FRAME_TIMEOUT_MS = 30_000;
 
 type FrameOfType<Type> = Extract<ServerFrame, { type: Type }>;
 
-/** Opens a socket and records its frames, each checked against the contract. */
+/** Opens a trip's socket, or the account's, and records its frames, checked against the contract. */
 export function openSocket(
   serverUrl: string,
   token: string | undefined,
-  tripId: string,
+  tripId: string | null,
   { protocols = [], ...options }: ClientOptions & { protocols?: string[] } = {},
 ) {
-  const socket = new WebSocket(`${serverUrl}/ws?tripId=${tripId}`, protocols, {
+  const query = tripId === null ? "scope=account" : `tripId=${tripId}`;
+  const socket = new WebSocket(`${serverUrl}/ws?${query}`, protocols, {
     headers: token ? { authorization: `Bearer ${token}` } : {},
     ...options,
   });
@@ -80,7 +81,7 @@ export function openSocket(
 export type SocketClient = ReturnType<typeof openSocket>;
 
 /** Opens a socket and waits for its `ready` frame. */
-export async function connectSocket(serverUrl: string, token: string, tripId: string) {
+export async function connectSocket(serverUrl: string, token: string, tripId: string | null) {
   const client = openSocket(serverUrl, token, tripId);
   await client.waitForFrame("ready");
   return client;

@@ -3,15 +3,15 @@ import { SOCKET_CLOSE_CODES } from "@trailmuster/contract/socket";
 import { atom } from "jotai/vanilla";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
-import { getBackoffMs } from "../task";
+import { type SocketSubscription, subscribeToSocket } from "../socketSubscription";
 import type { CatchUp } from "./catchUp";
 import { sortByRelevance } from "./tripIndex";
-import { connectTripSocket, type TripSocket } from "./tripSocket";
+import type { TripSocket } from "./tripSocket";
 
 /** The soonest trips have a socket without being open, for their unread counts. The rest poll. */
 const MAX_BACKGROUND_SOCKETS = 5;
 
-/** Keeps a socket connected for each open trip and each of the soonest trips, while online. */
+/** Keeps a socket connected for the account, each open trip and the soonest trips, while online. */
 export interface SocketPool {
   findReady(tripId: string): TripSocket | undefined;
   /** After the app was suspended, a socket can be dead without having closed. */
@@ -23,53 +23,49 @@ interface SocketPoolParts {
   catchUp: CatchUp;
 }
 
-interface Subscription {
-  getSocket(): TripSocket;
-  close(): void;
-}
-
-/** Connects, and reconnects with backoff, until closed. */
 function subscribeToTrip(
   context: SyncContext,
   { connection, catchUp }: SocketPoolParts,
   tripId: string,
-): Subscription {
-  let failureCount = 0;
-  let cancelReconnect: (() => void) | undefined;
-  let socket = connectSocket();
-
-  function connectSocket(): TripSocket {
-    return connectTripSocket(context, tripId, {
-      onReady(stamp) {
-        failureCount = 0;
-        catchUp.runIfBehind(tripId, stamp);
-      },
+): SocketSubscription {
+  return subscribeToSocket(
+    context,
+    { tripId },
+    {
+      onReady: stamp => catchUp.runIfBehind(tripId, stamp),
       onEvent: event => catchUp.receiveEvent(tripId, event),
       onLost(closeCode) {
-        failureCount += 1;
-        const delayMs = getBackoffMs(failureCount, context.getRandom());
-        cancelReconnect = context.clock.setTimer(() => {
-          socket = connectSocket();
-        }, delayMs);
-        if (closeCode === SOCKET_CLOSE_CODES.signedOut) context.onSignedOut();
-        else if (closeCode === SOCKET_CLOSE_CODES.noAccess) catchUp.run(tripId);
+        if (closeCode === SOCKET_CLOSE_CODES.noAccess) catchUp.run(tripId);
         else connection.check();
       },
-    });
-  }
-
-  return {
-    getSocket: () => socket,
-    close() {
-      cancelReconnect?.();
-      socket.close();
     },
-  };
+  );
+}
+
+function subscribeToAccount(context: SyncContext, connection: Connection): SocketSubscription {
+  let hasMissedFrames = false;
+  const recordChange = (): void =>
+    context.store.set(context.state.accountChangeCount, count => count + 1);
+  return subscribeToSocket(
+    context,
+    { scope: "account" },
+    {
+      onReady() {
+        if (hasMissedFrames) recordChange();
+      },
+      onAccountChange: recordChange,
+      onLost() {
+        hasMissedFrames = true;
+        connection.check();
+      },
+    },
+  );
 }
 
 export function createSocketPool(context: SyncContext, parts: SocketPoolParts): SocketPool {
   const { store, state, clock, signal } = context;
-  const subscriptions = new Map<string, Subscription>();
+  const subscriptions = new Map<string, SocketSubscription>();
+  let accountSubscription: SocketSubscription | undefined;
 
   const liveTripIdsAtom = atom(get => {
     if (get(state.connection) !== "online") return [];
@@ -92,12 +88,23 @@ export function createSocketPool(context: SyncContext, parts: SocketPoolParts): 
     }
   }
 
+  function closeAll(): void {
+    closeAllExcept([]);
+    accountSubscription?.close();
+    accountSubscription = undefined;
+  }
+
   function reconcileSockets(): void {
-    const tripIds = signal.aborted ? [] : store.get(liveTripIdsAtom);
+    if (signal.aborted || store.get(state.connection) !== "online") {
+      closeAll();
+      return;
+    }
+    const tripIds = store.get(liveTripIdsAtom);
     closeAllExcept(tripIds);
     for (const tripId of tripIds.filter(id => !subscriptions.has(id))) {
       subscriptions.set(tripId, subscribeToTrip(context, parts, tripId));
     }
+    accountSubscription ??= subscribeToAccount(context, parts.connection);
   }
 
   signal.addEventListener("abort", store.sub(liveTripIdsAtom, reconcileSockets));
@@ -109,7 +116,7 @@ export function createSocketPool(context: SyncContext, parts: SocketPoolParts): 
       return socket?.isReady() ? socket : undefined;
     },
     replaceAll() {
-      closeAllExcept([]);
+      closeAll();
       reconcileSockets();
     },
   };

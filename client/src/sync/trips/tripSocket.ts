@@ -6,6 +6,7 @@ import type { NewMessage } from "@trailmuster/contract/messages";
 import {
   type ClientFrame,
   type ServerFrame,
+  type SocketScope,
   serverFrameSchema,
 } from "@trailmuster/contract/socket";
 import { NetworkError } from "@/services/api/transport";
@@ -23,9 +24,10 @@ export interface TripSocket {
   close(): void;
 }
 
-interface TripSocketListener {
+export interface TripSocketListener {
   onReady(stamp: number): void;
-  onEvent(event: TripEvent): void;
+  onEvent?(event: TripEvent): void;
+  onAccountChange?(): void;
   /** `closeCode` is undefined after a timeout. */
   onLost(closeCode?: number): void;
 }
@@ -43,11 +45,11 @@ function parseFrame(data: unknown): ServerFrame | undefined {
 
 export function connectTripSocket(
   context: SyncContext,
-  tripId: string,
+  scope: SocketScope,
   listener: TripSocketListener,
 ): TripSocket {
   const { clock } = context;
-  const socket = context.openTripSocket(tripId);
+  const socket = context.openSocket(scope);
   let status: "connecting" | "ready" | "closed" = "connecting";
   let pendingMessage: PendingMessage | undefined;
   let cancelHeartbeat = clock.setTimer(handleLoss, REQUEST_TIMEOUT_MS);
@@ -90,10 +92,13 @@ export function connectTripSocket(
         if (frame.id !== pendingMessage?.id) break;
         pendingMessage?.reject(new ApiError(frame.status, frame.code, frame.message));
         break;
+      case "account.changed":
+        listener.onAccountChange?.();
+        break;
       case "pong":
         break;
       default:
-        listener.onEvent(frame);
+        listener.onEvent?.(frame);
     }
   }
 
