@@ -13,7 +13,7 @@ export interface CalendarEvent {
 export function buildCalendarEvent(trip: Trip): CalendarEvent {
   const coordinates = trip.lat === null || trip.lon === null ? "" : `${trip.lat}, ${trip.lon}`;
   return {
-    title: trip.name,
+    title: trip.datesTentative ? `${trip.name} (dates not set)` : trip.name,
     startDate: trip.startDate,
     endDate: trip.endDate,
     location: trip.locationText || coordinates,

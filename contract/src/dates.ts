@@ -5,6 +5,7 @@ import { isSameDay } from "date-fns/isSameDay";
 import { isSameMonth } from "date-fns/isSameMonth";
 import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
+import type { TripDates } from "./trips";
 
 /** Returns `YYYY-MM-DD` in the device's time zone. */
 export function getLocalDate(epochMs: number): string {
@@ -30,6 +31,12 @@ export function formatDateRange(startDate: string, endDate: string, nowMs: numbe
     return `${format(start, "MMM d, yyyy")} – ${format(end, "MMM d, yyyy")}`;
   const range = `${format(start, "MMM d")} – ${format(end, isSameMonth(start, end) ? "d" : "MMM d")}`;
   return isSameYear(end, nowMs) ? range : `${range}, ${format(end, "yyyy")}`;
+}
+
+/** "Jul 6 – 11", or "Sometime Jun 15 – Aug 15" while the dates are tentative. */
+export function formatTripDates(trip: TripDates, nowMs: number): string {
+  const range = formatDateRange(trip.startDate, trip.endDate, nowMs);
+  return trip.datesTentative ? `Sometime ${range}` : range;
 }
 
 export function formatTime(epochMs: number): string {

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { TEXT_LIMITS } from "./limits";
+import { permitIdSchema } from "./permitId";
 import { calendarDateSchema, idSchema, stampSchema } from "./primitives";
 import { createRequiredTextSchema, createTextSchema } from "./text";
 
@@ -13,6 +14,10 @@ export const tripSchema = z.object({
   type: z.enum(TRIP_TYPES).catch("other"),
   startDate: z.string(),
   endDate: z.string(),
+  /** True if the trip falls sometime between `startDate` and `endDate`. */
+  datesTentative: z.boolean().default(false),
+  /** The linked permit that the organizer settled on. The others are folded away. */
+  chosenPermitId: z.string().nullable().default(null),
   locationText: z.string(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
@@ -24,6 +29,8 @@ export const tripSchema = z.object({
 });
 export type Trip = z.infer<typeof tripSchema>;
 
+export type TripDates = Pick<Trip, "startDate" | "endDate" | "datesTentative">;
+
 export const tripSummarySchema = tripSchema.extend({ memberCount: z.int(), stamp: stampSchema });
 export type TripSummary = z.infer<typeof tripSummarySchema>;
 
@@ -32,6 +39,7 @@ const editableFields = {
   type: z.enum(TRIP_TYPES, "Choose a trip type."),
   startDate: calendarDateSchema,
   endDate: calendarDateSchema,
+  datesTentative: z.boolean("datesTentative must be true or false."),
   locationText: createTextSchema("Location", TEXT_LIMITS.location),
   lat: z.number("Latitude must be between -90 and 90.").min(-90).max(90).nullable(),
   lon: z.number("Longitude must be between -180 and 180.").min(-180).max(180).nullable(),
@@ -59,13 +67,16 @@ function checkRelatedFields(
 }
 
 /** Every editable field. It validates the editor's form, and the merged record after a patch. */
-export const tripFieldsSchema = z.object(editableFields).superRefine(checkRelatedFields);
+export const tripFieldsSchema = z
+  .object({ ...editableFields, datesTentative: editableFields.datesTentative.default(false) })
+  .superRefine(checkRelatedFields);
 export type TripFields = z.infer<typeof tripFieldsSchema>;
 
 export const newTripSchema = z
   .object({
     ...editableFields,
     id: idSchema.optional(),
+    datesTentative: editableFields.datesTentative.default(false),
     locationText: editableFields.locationText.default(""),
     lat: editableFields.lat.default(null),
     lon: editableFields.lon.default(null),
@@ -74,5 +85,7 @@ export const newTripSchema = z
   .superRefine(checkRelatedFields);
 export type NewTrip = z.infer<typeof newTripSchema>;
 
-export const tripPatchSchema = z.object(editableFields).partial();
+export const tripPatchSchema = z
+  .object({ ...editableFields, chosenPermitId: permitIdSchema.nullable() })
+  .partial();
 export type TripPatch = z.infer<typeof tripPatchSchema>;

@@ -2,7 +2,11 @@ import * as z from "zod";
 import { formatDateRange } from "../dates";
 import { defineAction } from "./definition";
 
-const datesSchema = z.object({ startDate: z.string(), endDate: z.string() });
+const datesSchema = z.object({
+  startDate: z.string(),
+  endDate: z.string(),
+  datesTentative: z.boolean().default(false),
+});
 const placeSchema = z.object({
   locationText: z.string(),
   lat: z.number().nullable(),
@@ -13,8 +17,10 @@ export const tripActions = [
   defineAction({
     type: "trip.rescheduled",
     fields: { before: datesSchema, after: datesSchema },
-    describe: ({ after }, { actorName, nowMs }) =>
-      `${actorName} set the dates to ${formatDateRange(after.startDate, after.endDate, nowMs)}`,
+    describe({ after }, { actorName, nowMs }) {
+      const range = formatDateRange(after.startDate, after.endDate, nowMs);
+      return `${actorName} set the dates to ${after.datesTentative ? `sometime ${range}` : range}`;
+    },
     listAffectedIds: () => [],
   }),
 

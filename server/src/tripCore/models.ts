@@ -2,6 +2,7 @@
 import { MEMBER_ROLES, MEMBER_STATUSES } from "@trailmuster/contract/members";
 import { TRIP_TYPES } from "@trailmuster/contract/trips";
 import {
+  boolean,
   date,
   doublePrecision,
   index,
@@ -19,6 +20,8 @@ export const trips = pgTable("trips", {
   type: text({ enum: TRIP_TYPES }).notNull(),
   startDate: date().notNull(),
   endDate: date().notNull(),
+  datesTentative: boolean().notNull().default(false),
+  chosenPermitId: text(),
   locationText: text().notNull(),
   lat: doublePrecision(),
   lon: doublePrecision(),

@@ -1,6 +1,7 @@
 import { and, eq, not, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
+import { trips } from "../tripCore/models";
 import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type TripPermitRow, tripPermits } from "./models";
 
@@ -52,4 +53,12 @@ export async function savePermitLink(
     .insert(tripPermits)
     .values({ tripId: trip.tripId, permitId, ...stampedFields })
     .onConflictDoUpdate({ target: [tripPermits.tripId, tripPermits.permitId], set: stampedFields });
+}
+
+/** Does nothing unless `permitId` is the trip's chosen permit. */
+export async function clearChosenPermit(trip: LockedTrip, permitId: string): Promise<void> {
+  await trip.tx
+    .update(trips)
+    .set({ chosenPermitId: null, stamp: trip.takeStamp() })
+    .where(and(eq(trips.id, trip.tripId), eq(trips.chosenPermitId, permitId)));
 }

@@ -1,13 +1,27 @@
-import { createForbiddenError, createLimitError } from "@trailmuster/contract/errors";
+import {
+  createForbiddenError,
+  createLimitError,
+  createNotFoundError,
+} from "@trailmuster/contract/errors";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { requirePermit } from "../permits/service";
 import { requireTripAccess } from "../tripCore/access";
+import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { markEntriesDeleted } from "./entries/repository";
-import { countPermitLinks, findPermitLink, savePermitLink } from "./repository";
+import { clearChosenPermit, countPermitLinks, findPermitLink, savePermitLink } from "./repository";
+
+export async function requirePermitLink(
+  { tx, tripId }: LockedTrip,
+  permitId: string,
+): Promise<void> {
+  if (!(await findPermitLink(tx, tripId, permitId))) {
+    throw createNotFoundError("That permit isn't linked to this trip.");
+  }
+}
 
 export async function linkPermit(
   context: AppContext,
@@ -44,6 +58,7 @@ export function unlinkPermit(
         "Only the organizer or the person who linked this permit can unlink it.",
       );
     }
+    await clearChosenPermit(write, permitId);
     await markEntriesDeleted(write, { permitId });
     await savePermitLink(write, permitId, { addedBy: link.addedBy, deleted: true });
   });

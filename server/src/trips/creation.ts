@@ -63,6 +63,7 @@ export function createTrip(
     const row = {
       ...fields,
       id,
+      chosenPermitId: null,
       organizerId: caller.userId,
       createdBy: caller.userId,
       createdStamp: stamp,

@@ -2,7 +2,11 @@ import { isDeepStrictEqual } from "node:util";
 import type { ActivityAction } from "@trailmuster/contract/activity";
 import type { TripFields } from "@trailmuster/contract/trips";
 
-const pickDates = ({ startDate, endDate }: TripFields) => ({ startDate, endDate });
+const pickDates = ({ startDate, endDate, datesTentative }: TripFields) => ({
+  startDate,
+  endDate,
+  datesTentative,
+});
 const pickPlace = ({ locationText, lat, lon }: TripFields) => ({ locationText, lat, lon });
 
 /** Returns what the activity records of an edit. */

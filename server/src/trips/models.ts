@@ -9,6 +9,8 @@ export function toTrip(row: TripRow): Trip {
     type: row.type,
     startDate: row.startDate,
     endDate: row.endDate,
+    datesTentative: row.datesTentative,
+    chosenPermitId: row.chosenPermitId,
     locationText: row.locationText,
     lat: row.lat,
     lon: row.lon,

@@ -36,7 +36,7 @@ export async function insertTrip(tx: Executor, row: TripRow): Promise<boolean> {
 
 export async function updateTrip(
   trip: LockedTrip,
-  fields: TripFields | Pick<TripRow, "organizerId">,
+  fields: Partial<TripFields & Pick<TripRow, "organizerId" | "chosenPermitId">>,
 ): Promise<void> {
   await trip.tx
     .update(trips)

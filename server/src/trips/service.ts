@@ -16,6 +16,7 @@ import { assertOrganizer, requireTrip, requireTripAccess } from "../tripCore/acc
 import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { findPermitLinks } from "../tripPermits/repository";
+import { requirePermitLink } from "../tripPermits/service";
 import { listEditActions } from "./editActions";
 import { toTripSummary } from "./models";
 import { findJoinedTrips, replaceTripWithTombstone, updateTrip } from "./repository";
@@ -96,7 +97,9 @@ export function editTrip(
       if (!merged.success) {
         throw createInvalidInputError(merged.error.issues.map(issue => issue.message).join(" "));
       }
-      await updateTrip(write, merged.data);
+      const { chosenPermitId } = patch;
+      if (chosenPermitId) await requirePermitLink(write, chosenPermitId);
+      await updateTrip(write, { ...merged.data, chosenPermitId });
       for (const action of listEditActions(row, merged.data)) {
         await appendActivity(write, write.actor.memberId, action);
       }

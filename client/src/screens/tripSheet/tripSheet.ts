@@ -20,7 +20,10 @@ function formatFullDate(date: string): string {
   return format(parseISO(date), "EEEE, MMMM d, yyyy");
 }
 
-function listDates({ startDate, endDate }: Trip): string[] {
+function listDates({ startDate, endDate, datesTentative }: Trip): string[] {
+  if (datesTentative) {
+    return [`Sometime between ${formatFullDate(startDate)} and ${formatFullDate(endDate)}`];
+  }
   if (startDate === endDate) return [formatFullDate(startDate)];
   return [`Start: ${formatFullDate(startDate)}`, `End: ${formatFullDate(endDate)}`];
 }

@@ -13,6 +13,7 @@ function buildBlankTrip(): TripFields {
     type: "camping",
     startDate: today,
     endDate: today,
+    datesTentative: false,
     locationText: "",
     lat: null,
     lon: null,

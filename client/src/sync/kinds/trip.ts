@@ -16,7 +16,14 @@ export function buildCreatedTrip(
 ): TripSnapshot {
   const dates = { createdAt: changedAt, updatedAt: changedAt };
   return {
-    ...buildEmptySnapshot({ ...fields, ...dates, id: tripId, organizerId: id, deleted: false }),
+    ...buildEmptySnapshot({
+      ...fields,
+      ...dates,
+      id: tripId,
+      organizerId: id,
+      chosenPermitId: null,
+      deleted: false,
+    }),
     members: [
       {
         id,

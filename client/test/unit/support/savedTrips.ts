@@ -77,6 +77,8 @@ export function buildTripSnapshot({
     type: "camping",
     startDate: date,
     endDate: date,
+    datesTentative: false,
+    chosenPermitId: null,
     locationText: "",
     lat: null,
     lon: null,

@@ -7,6 +7,7 @@ const TRIP = {
   type: "backpacking",
   startDate: "2027-08-12",
   endDate: "2027-08-16",
+  datesTentative: false,
   locationText: "North trailhead",
   lat: 47.52781234,
   lon: -120.8207,

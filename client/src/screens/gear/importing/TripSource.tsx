@@ -1,4 +1,4 @@
-import { formatDateRange } from "@trailmuster/contract/dates";
+import { formatTripDates } from "@trailmuster/contract/dates";
 import type { ReactNode } from "react";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { SkeletonList } from "@/components/feedback/Skeleton";
@@ -45,7 +45,7 @@ export function TripSource({ targetTripId, onChoose }: TripSourceProps): ReactNo
             <ListRow
               key={trip.id}
               title={trip.name}
-              subtitle={formatDateRange(trip.startDate, trip.endDate, nowMs)}
+              subtitle={formatTripDates(trip, nowMs)}
               leading={<IconTile icon={icon} tint={tint} />}
               onPress={() => onChoose({ source: "trip", title: trip.name, tripId: trip.id })}
             />

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatDateRange, getLocalDate } from "@trailmuster/contract/dates";
+import { formatTripDates, getLocalDate } from "@trailmuster/contract/dates";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
@@ -60,7 +60,7 @@ export function LinkToTripDialog({ permit, onDismiss }: LinkToTripDialogProps): 
               <ListRow
                 key={trip.id}
                 title={trip.name}
-                subtitle={formatDateRange(trip.startDate, trip.endDate, nowMs)}
+                subtitle={formatTripDates(trip, nowMs)}
                 badge={isLinked ? { label: "Linked", tint: "green" } : undefined}
                 onPress={isLinked ? undefined : () => selectTrip(trip)}
               />

@@ -27,7 +27,9 @@ export function PlanCard({ trip }: { trip: Trip }): ReactNode {
     <CardList>
       <ListRow
         leading={<IconTile icon={icon} tint={tint} />}
-        title={`${label} · ${formatCount(countTripDays(trip), "day")}`}
+        title={
+          trip.datesTentative ? label : `${label} · ${formatCount(countTripDays(trip), "day")}`
+        }
         subtitle={formatWeekdayRange(trip, nowMs)}
       >
         <TripPendingMark tripId={trip.id} />

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatDateRange } from "@trailmuster/contract/dates";
+import { formatTripDates } from "@trailmuster/contract/dates";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -62,7 +62,7 @@ export function NextTripCard({ item, nowMs }: TripRowProps): ReactNode {
   const isWide = useIsWide();
   const { trip } = item;
   const { label, icon, landscape } = TRIP_TYPE_DETAILS[trip.type];
-  const dates = formatDateRange(trip.startDate, trip.endDate, nowMs);
+  const dates = formatTripDates(trip, nowMs);
   return (
     <Touchable
       onPress={() => navigation.navigate("Trip", { tripId: trip.id, screen: "Overview" })}
@@ -78,7 +78,7 @@ export function NextTripCard({ item, nowMs }: TripRowProps): ReactNode {
             <Text weight="semibold" style={styles.title}>
               {trip.name}
             </Text>
-            <Badge label={formatCountdown(trip, nowMs)} tint="blue" />
+            {!trip.datesTentative && <Badge label={formatCountdown(trip, nowMs)} tint="blue" />}
           </View>
           <View style={styles.row}>
             <View role="img" aria-label={label}>
