@@ -19,7 +19,7 @@ const LIGHTERPACK_FIELDS: ColumnField[] = [
   "unit",
 ];
 const PERSON_NAME = /^[\p{Lu}\p{Lo}][\p{L}\p{M}'’.-]*( [\p{Lu}&][\p{L}\p{M}'’.-]*){0,2}$/u;
-const PERSON_MARK = /^([xX×✓✔✅☑]\uFE0F?|\d{1,2})$/u;
+const PERSON_MARK = /^([xX×✓✔✅☑]\uFE0F?|\d{1,2}([.,]0+)?)$/u;
 const MIN_NUMBERED_ROW_COUNT = 3;
 /** A column of names has nearly as many distinct values as any other column. */
 const MIN_NAME_VARIETY = 0.7;
@@ -174,7 +174,7 @@ function assignOthersByValues(columns: Column[]): void {
       ({ header, values }) =>
         PERSON_NAME.test(header) &&
         !/^total/i.test(header) &&
-        values.every(value => PERSON_MARK.test(value)),
+        values.every(value => PERSON_MARK.test(normalizeDigits(value))),
     );
     const hasMarks = people.some(({ values }) => values.length > 0);
     if (people.length > 1 && hasMarks) assignField(people, "person", true);

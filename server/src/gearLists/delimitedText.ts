@@ -16,7 +16,7 @@ import {
   createColumnLimitError,
   createRowLimitError,
   isTrueForMost,
-  MAX_COLUMN_COUNT,
+  MAX_MARKDOWN_CELL_COUNT,
   MAX_ROW_COUNT,
 } from "./rows";
 
@@ -83,7 +83,8 @@ export function readDelimitedRecords(lines: string[], delimiter: Delimiter): Tab
   if (allRecords.length > MAX_ROW_COUNT) throw createRowLimitError();
   const records = allRecords.filter(({ cells }) => !MARKUP_ROW.test(cells.join("")));
   if (!hasBorders) return records;
-  if (records.some(({ cells }) => cells.length > MAX_COLUMN_COUNT)) throw createColumnLimitError();
+  const cellCount = records.reduce((sum, { cells }) => sum + cells.length, 0);
+  if (cellCount > MAX_MARKDOWN_CELL_COUNT) throw createColumnLimitError();
   // A Markdown table whose rule is missing or malformed.
   return records.map(({ line, cells }) =>
     createStyledRecord(

@@ -46,9 +46,11 @@ function findFirstRow(records: TableRecord[]): TableRecord | undefined {
 
 /** Returns the first header that names the items' column. */
 export function findKnownHeader(records: TableRecord[]): TableRecord | undefined {
+  const candidates = records.slice(0, HEADER_SEARCH_LENGTH);
   return (
-    records.slice(0, HEADER_SEARCH_LENGTH).find(isFullHeader) ??
-    [findFirstRow(records), records[0]].find(record => record && hasNameHeader(record))
+    candidates.find(isFullHeader) ??
+    [findFirstRow(records), records[0]].find(record => record && hasNameHeader(record)) ??
+    candidates.find(record => hasSeveralValues(record) && /^items?$/i.test(record.cells[0] ?? ""))
   );
 }
 

@@ -8,9 +8,9 @@ import { type ItemRow, quoteExcerpt } from "./rows";
 const EXPLICIT_COUNTS = [
   /(?:(?:^| )x|(?<!\d)×)(\d+)(?=$|[,;:]| [^\d'"])/i,
   /(?<![\d'"]|\d ?(?:ft|in|c?m))(?:^| )[x×] (\d+)(?=$|[,;:]| [-–—(])/i,
-  / (\d+)[x×]$/i,
+  / (\d+)[x×](?=$|[,;:]| \D)/i,
   /\((?:[x×]|qty:?) ?(\d+)\)/i,
-  /\((\d+) ?[x×]\)/i,
+  /\((\d+) ?[x×](?: ?=)?\)/i,
   /\((\d)\)(?=$|[,;:]| [-–—(])/,
   /^(\d{1,3}) ?[x×] (?=\p{L})/iu,
 ];
@@ -24,8 +24,9 @@ const PROBABLE_COUNTS = [
   String.raw`^(${COUNT} ?[x×]) (?=[\d.,]+[ -]?(?:m?l|m|gal|lit|p|man)\p{L}*\b)`,
   String.raw`^(${COUNT}(?:${COUNT_NOUN})?) (?:of )?(?![x×] |to |or )(?=\p{L})`,
 ].map(source => new RegExp(source, "iu"));
-/** A whole number that stands alone, and is not part of a size or a rating. */
-const LONE_NUMBER = /(?<=^|[ (])(?<!\d ?[x×] |spf |size )\d{1,3}(?=$|[ )]|, )(?! ?[x×] ?\d)/gi;
+/** A whole number that stands alone, and is not a year or part of a size or a rating. */
+const LONE_NUMBER =
+  /(?<=^|[ (])(?<!\d ?[x×] |spf |size )(?!(?:19|20)\d\d\b)\d{1,4}(?=$|[ )]|, )(?! ?[x×] ?\d)/gi;
 
 const FRACTION = String.raw`(?:\d{1,3}[ -])?\d/\d|\d{0,3}[¼½¾]`;
 /** "1 200" is one number after a separator, but two in "Hubba 2 900 g". */
@@ -73,7 +74,7 @@ function extractWeight(fields: ItemFields): ItemFields {
   const matches = TEXT_FIELDS.flatMap(field =>
     findWeights(fields[field]).map(match => {
       const [before, after] = splitAround(match);
-      const isSetApart = /(^|[-–—:,;([] ?)$/.test(before) && /^ ?($|[-–—,;()\]])/.test(after);
+      const isSetApart = /(^|[-–—:,;=([] ?)$/.test(before) && /^ ?($|[-–—,;()\]])/.test(after);
       const isRangeOrRate = /\d[-–]$/.test(before) || /^(\/| per )/.test(after);
       return { field, match, isSetApart, isRangeOrRate };
     }),
@@ -93,7 +94,7 @@ function extractWeight(fields: ItemFields): ItemFields {
   return {
     ...fields,
     [field]: rest,
-    weight: { text, isTotal: qualifier.toLowerCase() === "total" },
+    weight: { text, isTotal: /total/i.test(qualifier) || /= ?$/.test(splitAround(match)[0]) },
     warnings: isGuess
       ? addWarning(`${quoteExcerpt(text)} was read as the weight.`)
       : fields.warnings,
@@ -136,6 +137,21 @@ function reportLoneNumber(fields: ItemFields): ItemFields {
   return { ...fields, warnings: [...fields.warnings, warning] };
 }
 
+function extractCount(fields: ItemFields): ItemFields {
+  return (
+    extractCountFrom(fields, "name") ?? extractCountFrom(fields, "note") ?? reportLoneNumber(fields)
+  );
+}
+
+/** "Chairs x3 (12 kg)" may also mean 12 kg in all. */
+function reportPieceWeight(fields: ItemFields, text: string): ItemFields {
+  const { weight, quantity } = fields;
+  const hasSeveralPieces = Number.parseFloat(quantity) > 1;
+  if (!weight || weight.isTotal || !hasSeveralPieces || /\b(each|ea)\b/i.test(text)) return fields;
+  const warning = `${quoteExcerpt(weight.text)} was counted for each piece, not for all ${quantity}.`;
+  return { ...fields, warnings: [...fields.warnings, warning] };
+}
+
 /**
  * Reads a bullet, a line or a name cell. A leading bold span is the name, and what follows it the
  * note. A value that is in `cellValues` is not looked for in the text.
@@ -149,8 +165,6 @@ export function parseItemText(
   const textFields: ItemFields = { name, note, warnings: [], ...cellValues };
   if (!/[\d¼½¾]/.test(text)) return textFields;
   const fields = textFields.weight ? textFields : extractWeight(textFields);
-  if (fields.quantity) return fields;
-  return (
-    extractCountFrom(fields, "name") ?? extractCountFrom(fields, "note") ?? reportLoneNumber(fields)
-  );
+  const countedFields = fields.quantity ? fields : extractCount(fields);
+  return cellValues.weight ? countedFields : reportPieceWeight(countedFields, text);
 }

@@ -9,7 +9,12 @@ import {
   toStyledText,
 } from "./inlineMarkdown";
 import type { Table, TableRecord } from "./records";
-import { createColumnLimitError, createRowLimitError, MAX_ROW_COUNT } from "./rows";
+import {
+  createColumnLimitError,
+  createRowLimitError,
+  MAX_MARKDOWN_CELL_COUNT,
+  MAX_ROW_COUNT,
+} from "./rows";
 
 /** Also matches the bullets and checkboxes of notes apps, which are not Markdown. */
 const BULLET =
@@ -19,7 +24,6 @@ const CHECKBOX = /[[☐☑☒□]/;
 const INFORMAL_HEADING = /^#{1,6}(?: |(?=\p{L}))(.+)|^((?:\S+ ){0,3}\S+):$/u;
 const CODE_FENCE = /^\s*```[\w-]*\s*$/;
 const TABLE_RULE = /^(?=.*\|)(?=.*-)[\s|:-]+$/;
-const MAX_CELL_COUNT = 60_000;
 /** A list and its item are a level each. */
 const MAX_NESTING = 32;
 
@@ -85,7 +89,8 @@ function assertWithinLimits(sourceLines: string[]): void {
   const lines = sourceLines.filter(line => line.trim() !== "");
   if (lines.length > MAX_ROW_COUNT) throw createRowLimitError();
   const columnCounts = lines.filter(isTableRule).map(rule => rule.split("|").length);
-  if (Math.max(0, ...columnCounts) * lines.length > MAX_CELL_COUNT) throw createColumnLimitError();
+  if (Math.max(0, ...columnCounts) * lines.length > MAX_MARKDOWN_CELL_COUNT)
+    throw createColumnLimitError();
 }
 
 function splitBullet([firstSpan, ...otherSpans]: Span[]): { bullet: string; spans: Span[] } {
@@ -141,9 +146,14 @@ function readTableBlock(tokens: Token[], title: string, env: Env): Table {
   return { title, header: header?.cells, records };
 }
 
-function readHtmlBlock(token: Token): TextLine {
-  const source = token.content.trim();
-  return { line: getStartLine(token), source, text: source, kind: "html", depth: 0 };
+/** Of raw HTML, only the lines that start a list item are read. */
+function readHtmlBlock(token: Token, env: Env): TextLine[] {
+  if (/^\s*<(!--|style|script)/i.test(token.content)) return [];
+  return token.content.split("\n").map((html, index) => {
+    const content = parseStyledCell(html, env);
+    const kind = /^\s*<li[\s>]/i.test(html) ? "bullet" : "html";
+    return { ...content, line: getStartLine(token) + index, source: content.text, kind, depth: 0 };
+  });
 }
 
 /** Gathers the tokens of each table into one array. */
@@ -165,7 +175,7 @@ function readBlocks(tokens: Token[], context: BlockContext): MarkdownDocument {
       const title = lines.findLast(({ kind }) => kind === "heading")?.text ?? "";
       tables.push(readTableBlock(block, title, context.env));
     } else if (block.type === "inline") lines.push(...readTextBlock(block, context));
-    else if (block.type === "html_block") lines.push(readHtmlBlock(block));
+    else if (block.type === "html_block") lines.push(...readHtmlBlock(block, context.env));
     else if (block.nesting > 0) context.ancestors.push(block);
     else if (block.nesting < 0) context.ancestors.pop();
   }

@@ -32,9 +32,9 @@ export function isNumber(cell: string): boolean {
   return parseNumber(cell) !== undefined;
 }
 
-/** True for a number with or without a unit of weight. */
+/** True for a number, alone or as in "x2" and "20 g". */
 export function isAmount(cell: string): boolean {
-  return parseWeight(cell, "g") !== undefined;
+  return parseWeight(cell.replace(/^[x×]|[x×]$/i, ""), "g") !== undefined;
 }
 
 /** `predicate` completes a sentence whose subject is the record's text. */

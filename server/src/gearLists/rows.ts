@@ -45,6 +45,9 @@ export const MAX_ROW_COUNT = 2 * COUNT_LIMITS.gearListRows;
 /** Applies to the sum over all tables of a list. */
 export const MAX_COLUMN_COUNT = 500;
 
+/** Each cell of a Markdown table is parsed on its own. */
+export const MAX_MARKDOWN_CELL_COUNT = 60_000;
+
 /** Bounds the work of the patterns and parsers that are not linear in the length of a line. */
 export const MAX_LINE_LENGTH = 10_000;
 
@@ -53,14 +56,14 @@ const EXCERPT_LENGTH = 40;
 /** Shortens `text` to `maxLength` code points, the last of which is then an ellipsis. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
-  const codePoints = Array.from(text);
+  const codePoints = Array.from(text.slice(0, 2 * maxLength + 1));
   if (codePoints.length <= maxLength) return text;
   const start = codePoints.slice(0, maxLength - 1).join("");
   return `${start.trimEnd()}…`;
 }
 
 export function quoteExcerpt(text: string): string {
-  return `“${truncateText(text, EXCERPT_LENGTH)}”`;
+  return `“${truncateText(text, EXCERPT_LENGTH).replace(/\s+/g, " ")}”`;
 }
 
 export function isTrueForMost<Value>(

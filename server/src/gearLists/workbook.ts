@@ -7,6 +7,8 @@ import { MAX_LINE_LENGTH, MAX_ROW_COUNT } from "./rows";
 const MAX_UNPACKED_BYTES = 16 * 1024 * 1024;
 /** Leaves room for LibreOffice, which often writes an empty row number 1,048,576. */
 const MAX_GRID_SIZE = 2_500_000;
+/** The cost of a row in the XML, or of one that the parser pads, in cells. */
+const ROW_COST = 25;
 const MAX_TEXT_LENGTH = 4 * 1024 * 1024;
 /** Excel displays 15 significant digits. The rest are floating-point error. */
 const NUMBER_PRECISION = 15;
@@ -55,7 +57,9 @@ function measureGrid(file: Uint8Array): number {
     valueRowCount = rowCount;
     valueColumnCount = Math.max(valueColumnCount, parseColumnNumber(letters));
   }
-  return rowCount + valueRowCount * valueColumnCount;
+  const rowElementCount = xml.match(/[<:]row[\s/>]/g)?.length ?? 0;
+  const rowCost = Math.max(rowElementCount, valueRowCount) * ROW_COST;
+  return rowCount + rowCost + valueRowCount * valueColumnCount;
 }
 
 function formatCell(value: unknown): string {

@@ -12,6 +12,7 @@ test("each column has its header, its field and its first values", () => {
 test.each([
   ["Tent,2,900\nStove,1,80", "“900” under “Column 3” wasn't read."],
   ["Ding;Anzahl;Gewicht\nZelt;2;900", "“900” under “Gewicht” wasn't read."],
+  ["Ding;Anzahl\nZelt;x2", "“x2” under “Anzahl” wasn't read."],
   ["#,Item\n4,Oar\n2,Bailer", "“4” under “#” was read as the quantity."],
   ["Item,Qty,Grams,Total grams\nPeg,8,10,120", "The total weight, “120”, doesn't match"],
   ["Item,lb,oz\nPad,1,15", "1 lb and 15 oz were added up."],
@@ -63,6 +64,12 @@ describe("who brings it", () => {
       { quantity: 2, weightGrams: 900, broughtBy: "Ada" },
       { quantity: 1, weightGrams: 900, broughtBy: "Bo" },
       { quantity: 1, weightGrams: 900, broughtBy: null },
+    ]);
+  });
+
+  test("people's columns are found under a row of group titles, and with decimal counts", () => {
+    expect(previewLines("Details,Crew,", "Item,Ada,Bo", "Oar,2.0,").items).toMatchObject([
+      { name: "Oar", quantity: 2, broughtBy: "Ada" },
     ]);
   });
 

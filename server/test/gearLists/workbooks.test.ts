@@ -52,6 +52,8 @@ test("an escaped NUL does not reach a name", async () => {
 test.each([
   ["more than 16 MB of XML", " ".repeat(17 * 1024 * 1024)],
   ["a value in the last cell of a sheet", '<row><c r="XFD1048576"><v>1</v></c></row>'],
+  ["a value in the last row of a sheet", '<row><c r="A1048576"><v>1</v></c></row>'],
+  ["200,000 rows", "<row/>".repeat(200_000)],
   ["an impossible row number", '<row r="9e9"/>'],
 ])("a workbook with %s is refused", async (_label, rowsXml) => {
   await expect(previewFile(buildWorkbook(rowsXml))).rejects.toMatchObject({ status: 413 });
