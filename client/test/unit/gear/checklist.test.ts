@@ -6,7 +6,7 @@ import { countPacked } from "@/core/gearProgress";
 import { groupByCategory, suggestCategories } from "@/screens/gear/categories";
 import { buildChecklistRows, filterGear } from "@/screens/gear/checklistRows";
 import { sumWeightByAssignee } from "@/screens/gear/gearWeight";
-import { findDuplicateIndexes } from "@/screens/gear/importing/previewRows";
+import { buildEntries } from "@/screens/gear/importing/previewEntries";
 import { buildStarterItems } from "@/screens/gear/starterLists/starterLists";
 
 function buildItem(name: string, fields: Partial<GearItem> = {}) {
@@ -80,7 +80,8 @@ test("an imported item is a duplicate only within its category", () => {
     buildItem("Stove", { category: "Spares" }),
     buildItem("stove", { category: "Kitchen" }),
   ];
-  expect(findDuplicateIndexes(items, gear)).toEqual([1]);
+  const entries = buildEntries({ items }, gear, new Map());
+  expect(entries.map(entry => entry.isDuplicate)).toEqual([false, true]);
 });
 
 test.each(TRIP_TYPES)("the %s starter list is valid and repeats no item", tripType => {
