@@ -21,6 +21,7 @@ const IMPORT_ORDER = [
   "gearLists",
   // The kinds
   "activity",
+  "textEdits",
   "members",
   "invites",
   "gear",

@@ -1,9 +1,10 @@
 import * as z from "zod";
 import type { ActionDefinition } from "./actions/definition";
 import { memberActions } from "./actions/members";
+import { textActions } from "./actions/text";
 import { tripActions } from "./actions/trip";
 
-const DEFINITIONS = [...tripActions, ...memberActions];
+const DEFINITIONS = [...tripActions, ...memberActions, ...textActions];
 type ActionSchema = (typeof DEFINITIONS)[number]["schema"];
 
 const actionSchema = z.discriminatedUnion(

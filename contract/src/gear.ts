@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { COUNT_LIMITS, TEXT_LIMITS } from "./limits";
 import { idSchema, instantSchema } from "./primitives";
+import { seenSchema } from "./seenText";
 import { createRequiredTextSchema, createTextSchema, formatInteger } from "./text";
 
 export const DEFAULT_GEAR_CATEGORY = "Other";
@@ -85,11 +86,14 @@ export const newGearBatchSchema = z.object({
     .refine(hasUniqueIds, "Each item needs its own id."),
 });
 
+export const GEAR_TEXT_LABELS = { name: "name", category: "category", note: "note" } as const;
+
 export const gearPatchSchema = gearFieldsSchema
   .extend({
     packed: z.boolean(),
     /** The assignee that the device displayed when `packed` was set. */
     expectedAssigneeId: idSchema.nullable(),
+    seen: seenSchema,
   })
   .partial();
 export type GearPatch = z.infer<typeof gearPatchSchema>;

@@ -69,7 +69,7 @@ function applyPacked(item: GearItem, memberId: string, packed: boolean): GearIte
 
 export function applyGearPatch(context: GearRuleContext, patch: GearPatch): GearItem {
   assertNotDeleted(context);
-  const { packed, expectedAssigneeId, ...fields } = patch;
+  const { packed, expectedAssigneeId, seen: _seen, ...fields } = patch;
   if (Object.keys(fields).length > 0) assertCanEdit(context);
   const edited = applyFields(context.item, fields);
   if (packed === undefined) return edited;

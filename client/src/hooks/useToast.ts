@@ -4,12 +4,19 @@ interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
   durationMs?: number;
+  /** Stays beside later toasts. By default, the next toast replaces this one. */
+  isStacked?: boolean;
 }
 
-export const toastAtom = atom<(Toast & { sequence: number }) | null>(null);
+/** Oldest first. */
+export const toastsAtom = atom<readonly (Toast & { sequence: number })[]>([]);
+
+const sequenceAtom = atom(0);
 
 const showToastAtom = atom(null, (get, set, toast: Toast) => {
-  set(toastAtom, { ...toast, sequence: (get(toastAtom)?.sequence ?? 0) + 1 });
+  const sequence = get(sequenceAtom) + 1;
+  set(sequenceAtom, sequence);
+  set(toastsAtom, toasts => [...toasts.filter(other => other.isStacked), { ...toast, sequence }]);
 });
 
 export function useToast(): (toast: Toast) => void {

@@ -29,6 +29,10 @@ export interface ChangeDefinition<Change> {
   socketFrameType?: "message.send";
   /** The ids of the records that the change alters. They are marked as waiting. */
   getSubjectIds(change: Change): string[];
+  /** The ids that it creates. Later changes that need one are discarded or refused with it. */
+  getCreatedIds?(change: Change): string[];
+  /** The ids of what it needs besides its trip and its subjects, such as a guest that it names. */
+  getRequiredIds?(change: Change): (string | null | undefined)[];
   /** Read when the change is made, so that it can be described after its record is gone. */
   getSubjectName?(
     change: Change,

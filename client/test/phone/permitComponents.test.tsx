@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Gallery } from "@/components/images/Gallery";
 import { LotteryBadge } from "@/components/permits/LotteryBadge";
 import { useBookingSite } from "@/hooks/useBookingSite";
-import { toastAtom } from "@/hooks/useToast";
+import { toastsAtom } from "@/hooks/useToast";
 import { buildPermit, buildWindow } from "../unit/permits/permitRecords";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
@@ -22,7 +22,7 @@ afterEach(() => {
 /** Returns the toast that is shown afterwards. */
 async function openBookingSite() {
   const { result } = renderHook(
-    () => ({ open: useBookingSite(), toast: useAtomValue(toastAtom) }),
+    () => ({ open: useBookingSite(), toast: useAtomValue(toastsAtom).at(-1) }),
     { wrapper: Provider },
   );
   await act(() => result.current.open("https://booking.example/1"));

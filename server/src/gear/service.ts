@@ -6,6 +6,7 @@ import {
 } from "@trailmuster/contract/errors";
 import {
   GEAR_LIMIT_MESSAGE,
+  GEAR_TEXT_LABELS,
   type GearItem,
   type GearPatch,
   type NewGearItem,
@@ -22,6 +23,7 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import { findMember } from "../members/repository";
+import { recordTextEdit } from "../textEdits/service";
 import { requireTripAccess } from "../tripCore/access";
 import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
@@ -118,7 +120,14 @@ export function editGearItem(
   return writeTrip(context, caller, tripId, {
     async apply(write) {
       const stored = await loadItem(write, itemId);
-      return saveItem(write, applyGearPatch(stored, patch), stored.claimedAt);
+      const edited = applyGearPatch(stored, patch);
+      await recordTextEdit(write, {
+        labels: GEAR_TEXT_LABELS,
+        stored: stored.item,
+        patch,
+        recordName: edited.name,
+      });
+      return saveItem(write, edited, stored.claimedAt);
     },
     replay: async write => (await loadItem(write, itemId)).item,
   });

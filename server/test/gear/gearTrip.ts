@@ -1,3 +1,4 @@
+import type { Activity } from "@trailmuster/contract/activity";
 import type { GearItem } from "@trailmuster/contract/gear";
 import { createTrip, joinTrip, postOrFail } from "../support/crew";
 import type { TestServer, TestUser } from "../support/testServer";
@@ -17,6 +18,10 @@ export async function createGearTrip(server: TestServer, tripFields?: object) {
     addItem: (fields: object = {}): Promise<GearItem> =>
       postOrFail(maya, gearPath, { name: "Stove", ...fields }),
     listItems: async (): Promise<GearItem[]> => (await maya.get(gearPath)).body.items,
+    async listActions(type: string) {
+      const { body } = await maya.get(`/trips/${trip.id}/activity`);
+      return body.items.flatMap(({ action }: Activity) => (action?.type === type ? action : []));
+    },
     claimItem: (user: TestUser, itemId: string, fields: object = {}, headers?: object) =>
       user.post(
         `${gearPath}/${itemId}/claim`,

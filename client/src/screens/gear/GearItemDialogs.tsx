@@ -15,7 +15,9 @@ interface GearItemDialogsProps {
 
 function EditItemDialog({ scope, item, onDismiss }: GearItemDialogsProps): ReactNode {
   const { unitSystem, actions } = scope;
-  const [initialValues] = useState(() => toGearFormValues(item, unitSystem));
+  // Edits that arrive while the form is open are neither reverted nor counted as seen.
+  const [original] = useState(item);
+  const initialValues = toGearFormValues(original, unitSystem);
   return (
     <GearFormDialog
       scope={scope}
@@ -23,7 +25,7 @@ function EditItemDialog({ scope, item, onDismiss }: GearItemDialogsProps): React
       submitLabel="Save"
       initialValues={initialValues}
       onSubmit={(fields, values) =>
-        actions.editItem(item, pickEditedFields(fields, values, initialValues))
+        actions.editItem(original, pickEditedFields(fields, values, initialValues))
       }
       onDismiss={onDismiss}
     />

@@ -1,12 +1,9 @@
-import type { GearFields, GearItem } from "@trailmuster/contract/gear";
+import { GEAR_TEXT_LABELS, type GearFields, type GearItem } from "@trailmuster/contract/gear";
+import { addSeenText } from "@trailmuster/contract/seenText";
 import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
 import { useSync } from "@/hooks/useSync";
-import { useToast } from "@/hooks/useToast";
-
-const DELETE_HOLD_MS = 5000;
-// A toast's timer starts after its fade-in, and Undo must be gone before the hold ends.
-const UNDO_TOAST_DURATION_MS = DELETE_HOLD_MS - 500;
+import { useUndoableSubmit } from "@/hooks/useUndoableSubmit";
 
 export interface GearActions {
   /** Resolves to the new items' ids, or null if the change could not be stored. */
@@ -21,8 +18,8 @@ export interface GearActions {
 }
 
 export function useGearActions(tripId: string): GearActions {
-  const { submit, cancel } = useSync();
-  const showToast = useToast();
+  const { submit } = useSync();
+  const submitUndoable = useUndoableSubmit();
   return useMemo(
     () => ({
       async addItems(newItems) {
@@ -30,8 +27,9 @@ export function useGearActions(tripId: string): GearActions {
         const submission = await submit({ type: "gear.add", tripId, items });
         return submission && items.map(item => item.id);
       },
-      async editItem(item, patch) {
-        if (Object.keys(patch).length === 0) return true;
+      async editItem(item, fields) {
+        if (Object.keys(fields).length === 0) return true;
+        const patch = addSeenText(GEAR_TEXT_LABELS, item, fields);
         return (await submit({ type: "gear.edit", tripId, itemId: item.id, patch })) !== null;
       },
       setPacked(item, packed) {
@@ -49,15 +47,9 @@ export function useGearActions(tripId: string): GearActions {
       },
       async deleteItem(item) {
         const deletion = { type: "gear.delete", tripId, itemId: item.id } as const;
-        const submission = await submit(deletion, { holdMs: DELETE_HOLD_MS });
-        if (!submission) return;
-        showToast({
-          message: `Deleted ${item.name}`,
-          action: { label: "Undo", onPress: () => cancel(submission.changeId) },
-          durationMs: UNDO_TOAST_DURATION_MS,
-        });
+        await submitUndoable(deletion, `Deleted ${item.name}`);
       },
     }),
-    [tripId, submit, cancel, showToast],
+    [tripId, submit, submitUndoable],
   );
 }

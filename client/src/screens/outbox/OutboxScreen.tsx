@@ -10,7 +10,8 @@ import { Text } from "@/components/text/Text";
 import { useNow } from "@/hooks/useNow";
 import { useOutbox, useSync, useSyncStatus, useUnreadableSubmissions } from "@/hooks/useSync";
 import { getTypedText } from "@/sync/changes";
-import type { Submission } from "@/sync/outbox/submission";
+import { listDependents } from "@/sync/outbox/dependents";
+import { isUnanswered, type Submission } from "@/sync/outbox/submission";
 import { DiscardDialog } from "./DiscardDialog";
 import { OutboxRow } from "./OutboxRow";
 import { UnreadableSection } from "./UnreadableSection";
@@ -92,6 +93,9 @@ export function OutboxScreen(): ReactNode {
       {discardSubmissions.length > 0 && (
         <DiscardDialog
           submissions={discardSubmissions}
+          dependents={discardSubmissions
+            .filter(isUnanswered)
+            .flatMap(root => listDependents(waiting, root))}
           onConfirm={() => discardAll(discardSubmissions)}
           onDismiss={() => setDiscardIds([])}
         />

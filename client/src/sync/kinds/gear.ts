@@ -80,6 +80,7 @@ export const changes = [
       return { ...snapshot, gear: [...snapshot.gear, ...added] };
     },
     getSubjectIds: ({ items }) => items.map(({ id }) => id),
+    getCreatedIds: ({ items }) => items.map(({ id }) => id),
     describe: ({ items }) =>
       `Add ${items.length === 1 ? items[0]?.name : formatCount(items.length, "gear item")}`,
     listTypedText: ({ items }) => items.flatMap(item => [item.name, item.note]),
@@ -114,6 +115,8 @@ export const changes = [
       );
     },
     getSubjectIds: ({ itemId, claim }) => [claim.split?.id ?? itemId],
+    getCreatedIds: ({ claim }) => (claim.split ? [claim.split.id] : []),
+    getRequiredIds: ({ itemId, claim }) => [itemId, claim.assigneeId],
     describe: ({ claim: { assigneeId, split } }, name) =>
       `${assigneeId ? "Assign" : "Claim"} ${name}${split ? ` × ${split.quantity}` : ""}`,
     listTypedText: () => [],

@@ -56,6 +56,7 @@ export const changes = [
     }),
     apply: snapshot => snapshot,
     getSubjectIds: ({ tripId }) => [tripId],
+    getCreatedIds: ({ tripId }) => [tripId],
     describe: () => "Create the trip",
     listTypedText: ({ fields }) => listTripText(fields),
   }),

@@ -2,6 +2,7 @@ import { type Change, changeSchema, getDefinition, getQueueId } from "../changes
 import type { SyncContext } from "../context";
 import type { Selectors } from "../optimistic/selectors";
 import type { CatchUp } from "../trips/catchUp";
+import { listDependents } from "./dependents";
 import type { OutboxStore } from "./outboxStore";
 import type { Sender } from "./sender";
 import { isUnanswered, type Submission } from "./submission";
@@ -9,11 +10,17 @@ import { isUnanswered, type Submission } from "./submission";
 /** A change that is answered within this time is never marked as waiting. */
 const PENDING_MARK_DELAY_MS = 1500;
 
+interface Receipt {
+  changeId: string;
+  /** Cancels the change. Returns false, and does nothing, if the server may already have it. */
+  undo(): boolean;
+}
+
 /** Takes the user's changes into the outbox and out of it. */
 export interface Submitter {
   /** Updates the views synchronously. Resolves to null if the change could not be stored. */
-  submit(change: Change, options?: { holdMs?: number }): Promise<{ changeId: string } | null>;
-  /** Undoes a held change, or discards a waiting or refused one. */
+  submit(change: Change, options?: { holdMs?: number }): Promise<Receipt | null>;
+  /** Discards a refused change, or a waiting one together with its dependents. */
   cancel(changeId: string): Promise<void>;
   /** Starts the hold of a submission that was read from storage. */
   resumeHold(submission: Submission): void;
@@ -70,19 +77,33 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
     const submission = outbox.find(changeId);
     if (!submission) return outbox.discardUnreadable(changeId);
     if (submission.state.status === "accepted") return;
-    const queueId = getQueueId(submission.change);
-    const isWholeTrip = submission.change.type === "trip.create" && isUnanswered(submission);
-    if (isWholeTrip) catchUp.dropTrip(queueId, "You discarded this trip.");
-    await outbox.remove(({ id, change }) =>
-      isWholeTrip ? getQueueId(change) === queueId : id === changeId,
-    );
+    const { change } = submission;
+    const isWaiting = isUnanswered(submission);
+    const dependents = isWaiting ? listDependents(store.get(state.outbox), submission) : [];
+    const discardedIds = new Set([changeId, ...dependents.map(({ id }) => id)]);
+    if (isWaiting && change.type === "trip.create") {
+      catchUp.dropTrip(change.tripId, "You discarded this trip.");
+    }
+    await outbox.remove(({ id }) => discardedIds.has(id));
+  }
+
+  function buildReceipt(changeId: string): Receipt {
+    return {
+      changeId,
+      undo() {
+        const status = outbox.find(changeId)?.state.status;
+        const isUnsent = status === "held" || status === "queued";
+        if (isUnsent) cancelChange(changeId);
+        return isUnsent;
+      },
+    };
   }
 
   const submitChange: Submitter["submit"] = async (change, { holdMs } = {}) => {
     const unsent = change.type === "message.delete" && findUnattemptedMessage(change.messageId);
     if (unsent) {
       await cancelChange(unsent.id);
-      return { changeId: unsent.id };
+      return buildReceipt(unsent.id);
     }
     const submission: Submission = {
       id: context.createId(),
@@ -98,7 +119,7 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
     if (!(await outbox.add(submission))) return null;
     resumeHold(submission);
     sender.drainQueue(getQueueId(change));
-    return { changeId: submission.id };
+    return buildReceipt(submission.id);
   };
 
   return { submit: submitChange, cancel: cancelChange, resumeHold };
