@@ -18,7 +18,7 @@ export class ApiError extends Error {
 
 const TRIP_ACCESS_MESSAGES = {
   trip_deleted: "This trip was deleted.",
-  not_a_member: "You are no longer a member of this trip.",
+  not_a_member: "You are not a member of this trip.",
 } as const;
 
 /** The error codes, and socket close reasons, on which a device drops a saved trip. */

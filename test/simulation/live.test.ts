@@ -147,7 +147,7 @@ test("a removed member's device drops the trip from memory and storage", async (
     device.read(device.engine.selectors.getTripStatus(tripId)),
   ).toEqual({
     status: "unavailable",
-    message: "You are no longer a member of this trip.",
+    message: "You are not a member of this trip.",
   });
   expect([...device.disk.values.values()].join()).not.toContain("Granite Basin");
 });
