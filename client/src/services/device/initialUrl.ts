@@ -16,3 +16,14 @@ export function clearInitialURL(): void {
   latestUrl = null;
   Linking.clearInitialURL();
 }
+
+/** Makes the next navigator start on `path`, which begins with a slash. */
+export function setInitialPath(path: string): void {
+  latestUrl = Linking.createURL("/") + path.slice(1);
+}
+
+/** Reports each link that arrives while the app runs. Returns a function that unsubscribes. */
+export function subscribeToURL(listener: (url: string) => void): () => void {
+  const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
+  return () => subscription.remove();
+}
