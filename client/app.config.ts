@@ -16,6 +16,7 @@ const environment = z
     APP_PROFILE: z.enum(["development", "preview", "production"]).default("production"),
     APP_ID: z.string().default("com.trailmuster.app"),
     APP_BUILD_NUMBER: z.coerce.number().int().positive().default(1),
+    APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
     EXPO_PUBLIC_API_URL: z.url({ protocol: /^https$/ }).optional(),
     EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY: z.string().optional(),
     EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY: z.string().optional(),
@@ -75,6 +76,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     buildNumber: String(environment.APP_BUILD_NUMBER),
+    appStoreUrl: environment.APP_STORE_URL,
     supportsTablet: true,
     // Even an empty list adds the entitlement, which a free Apple account cannot sign.
     associatedDomains: linkHosts.length > 0 ? linkHosts.map(host => `applinks:${host}`) : undefined,

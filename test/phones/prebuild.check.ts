@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { buildPrivacyPage } from "@trailmuster/server/web/privacyPages";
 import { beforeAll, describe, expect, test } from "vitest";
-import { RELEASE_SETTINGS, ROOT_DIRECTORY } from "./support/expo";
+import { CLIENT_DIRECTORY, RELEASE_SETTINGS, ROOT_DIRECTORY, runExpoCommand } from "./support/expo";
 import {
   generateNativeProjects,
   type NativeProjects,
@@ -235,4 +235,14 @@ describe("a development build without settings", () => {
 
 test("prebuild fails without EXPO_PUBLIC_API_URL", async () => {
   await expect(generateNativeProjects({})).rejects.toThrow("require EXPO_PUBLIC_API_URL");
+});
+
+test("the configuration that the app reads has APP_STORE_URL", async () => {
+  const APP_STORE_URL = "https://apps.apple.com/app/id123456789";
+  const output = await runExpoCommand(
+    ["expo", "config", "--type", "public", "--json"],
+    CLIENT_DIRECTORY,
+    { APP_STORE_URL },
+  );
+  expect(JSON.parse(output).ios.appStoreUrl).toBe(APP_STORE_URL);
 });
