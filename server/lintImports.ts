@@ -19,6 +19,7 @@ const IMPORT_ORDER = [
   "permits",
   "watch",
   "gearLists",
+  "readMarks",
   // The kinds
   "activity",
   "textEdits",

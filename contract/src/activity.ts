@@ -1,10 +1,11 @@
 import * as z from "zod";
+import { chatActions } from "./actions/chat";
 import type { ActionDefinition } from "./actions/definition";
 import { memberActions } from "./actions/members";
 import { textActions } from "./actions/text";
 import { tripActions } from "./actions/trip";
 
-const DEFINITIONS = [...tripActions, ...memberActions, ...textActions];
+const DEFINITIONS = [...tripActions, ...memberActions, ...chatActions, ...textActions];
 type ActionSchema = (typeof DEFINITIONS)[number]["schema"];
 
 const actionSchema = z.discriminatedUnion(
@@ -30,3 +31,14 @@ export const activitySchema = z.object({
   action: actionSchema.nullable().catch(null),
 });
 export type Activity = z.infer<typeof activitySchema>;
+
+/** `memberIds` are one person's own member id and their guests' ids. */
+export function isAddressedTo(
+  { actorId, action }: Pick<Activity, "actorId" | "action">,
+  memberIds: readonly string[],
+): boolean {
+  if (!action) return false;
+  const { listAffectedIds, isActorTold } = getActionDefinition(action);
+  if (memberIds.includes(actorId) && !isActorTold) return false;
+  return listAffectedIds(action).some(id => memberIds.includes(id));
+}

@@ -5,7 +5,7 @@ import { inviteSummarySchema } from "./invites";
 import { COUNT_LIMITS } from "./limits";
 import { lotteryEntrySchema } from "./lotteryEntries";
 import { memberSchema } from "./members";
-import { messageSchema } from "./messages";
+import { messageSchema, pinnedMessageSchema } from "./messages";
 import { tripPermitSchema } from "./tripPermits";
 
 export interface KindDefinition {
@@ -29,6 +29,7 @@ export const KINDS = {
     deletionEvent: "message.deleted",
     field: "message",
   },
+  pinnedMessages: { schema: pinnedMessageSchema, event: "pinnedMessage.changed", field: "record" },
   permits: { schema: tripPermitSchema, event: "permit.changed", field: "permit" },
   entries: { schema: lotteryEntrySchema, event: "entry.changed", field: "entry" },
   activity: { schema: activitySchema, event: "activity.changed", field: "record" },

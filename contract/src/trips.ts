@@ -2,6 +2,7 @@ import * as z from "zod";
 import { TEXT_LIMITS } from "./limits";
 import { permitIdSchema } from "./permitId";
 import { calendarDateSchema, idSchema, stampSchema } from "./primitives";
+import { readMarkSchema } from "./readMarks";
 import { createRequiredTextSchema, createTextSchema } from "./text";
 
 export const TRIP_TYPES = ["camping", "backpacking", "rafting", "climbing", "other"] as const;
@@ -31,7 +32,12 @@ export type Trip = z.infer<typeof tripSchema>;
 
 export type TripDates = Pick<Trip, "startDate" | "endDate" | "datesTentative">;
 
-export const tripSummarySchema = tripSchema.extend({ memberCount: z.int(), stamp: stampSchema });
+export const tripSummarySchema = tripSchema.extend({
+  memberCount: z.int(),
+  stamp: stampSchema,
+  /** The caller's read mark. Only the trip list has it, once one is stored. */
+  seen: readMarkSchema.optional(),
+});
 export type TripSummary = z.infer<typeof tripSummarySchema>;
 
 const editableFields = {

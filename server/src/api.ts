@@ -16,6 +16,7 @@ import { gearListsRouter } from "./gearLists/router";
 import { invitesRouter } from "./invites/router";
 import { moderationRouter } from "./moderation/router";
 import { permitsRouter } from "./permits/router";
+import { readMarksRouter } from "./readMarks/router";
 import { socketRouter } from "./sockets/router";
 import { lotteryEntriesRouter } from "./tripPermits/entries/router";
 import { tripPermitsRouter } from "./tripPermits/router";
@@ -50,6 +51,7 @@ const SIGNED_IN_ROUTERS = [
   gearListsRouter,
   chatRouter,
   activityRouter,
+  readMarksRouter,
   tripPermitsRouter,
   lotteryEntriesRouter,
   calendarRouter,

@@ -14,6 +14,8 @@ export interface ActionDefinition<Action> {
   describe(action: Action, context: ActionTextContext): string;
   /** The members who are told, because it gave them something or changed something of theirs. */
   listAffectedIds(action: Action): string[];
+  /** True if it changes the trip for the whole crew, so that Chat shows it between the messages. */
+  isQuietLine?: boolean;
   /** True if an affected actor is told too, because they did not intend the effect. */
   isActorTold?: boolean;
   /** Text that the row displays and offers to copy, or "" if there is none. */

@@ -7,6 +7,7 @@ export const memberActions = [
     fields: { memberId: z.string() },
     describe: (_action, { actorName }) => `${actorName} joined`,
     listAffectedIds: () => [],
+    isQuietLine: true,
   }),
 
   defineAction({
@@ -14,6 +15,7 @@ export const memberActions = [
     fields: { memberId: z.string() },
     describe: (_action, { actorName }) => `${actorName} left`,
     listAffectedIds: () => [],
+    isQuietLine: true,
   }),
 
   defineAction({
@@ -21,6 +23,7 @@ export const memberActions = [
     fields: { memberId: z.string() },
     describe: ({ memberId }, { actorName, getName }) => `${actorName} removed ${getName(memberId)}`,
     listAffectedIds: ({ memberId }) => [memberId],
+    isQuietLine: true,
   }),
 
   defineAction({
@@ -29,5 +32,6 @@ export const memberActions = [
     describe: ({ memberId }, { actorName, getName }) =>
       `${actorName} made ${getName(memberId)} the organizer`,
     listAffectedIds: ({ memberId }) => [memberId],
+    isQuietLine: true,
   }),
 ];

@@ -22,6 +22,7 @@ export const tripActions = [
       return `${actorName} set the dates to ${after.datesTentative ? `sometime ${range}` : range}`;
     },
     listAffectedIds: () => [],
+    isQuietLine: true,
   }),
 
   defineAction({
@@ -35,5 +36,6 @@ export const tripActions = [
       return `${actorName} set the place to ${after.locationText}`;
     },
     listAffectedIds: () => [],
+    isQuietLine: true,
   }),
 ];

@@ -4,7 +4,8 @@ import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
 import { matchNewestPage } from "../tripCore/paging";
 import { messages, toMessage } from "./models";
-import { findSentMessageIds, markMessagesDeleted } from "./repository";
+import { findSentMessageIds } from "./repository";
+import { eraseMessages, eraseReactions } from "./service";
 
 export const messageKind = defineServerKind({
   name: "messages",
@@ -13,7 +14,8 @@ export const messageKind = defineServerKind({
   firstFetchFilter: matchNewestPage(messages, PAGE_SIZES.messages),
   onDeparture: "keep",
   async onAccountDeletion(trip, member) {
-    await markMessagesDeleted(trip, await findSentMessageIds(trip.tx, trip.tripId, member.id));
+    await eraseMessages(trip, await findSentMessageIds(trip, member.id));
+    await eraseReactions(trip, member.id);
   },
   dataExport: { key: "messages", filter: eq(messages.senderId, memberships.id) },
 });

@@ -4,14 +4,33 @@ import {
   createIdConflictError,
   createNotFoundError,
 } from "@trailmuster/contract/errors";
-import type { Message, NewMessage } from "@trailmuster/contract/messages";
+import {
+  applyReaction,
+  buildQuote,
+  type Message,
+  type NewMessage,
+  type Reaction,
+} from "@trailmuster/contract/messages";
+import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import type { Executor } from "../database/connection";
-import { requireTripAccess } from "../tripCore/access";
+import { assertOrganizer, requireTripAccess } from "../tripCore/access";
+import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { type MessageRow, toMessage } from "./models";
-import { findMessage, findMessagePage, insertMessage, markMessagesDeleted } from "./repository";
+import { findPinnedMessageId, savePinnedMessage } from "./pins/repository";
+import {
+  clearQuotes,
+  filterJoinedIds,
+  findMessage,
+  findMessagePage,
+  findMessagesWithReactionBy,
+  findReplyIds,
+  insertMessage,
+  markMessagesDeleted,
+  saveReactions,
+} from "./repository";
 
 export async function requireMessage(
   executor: Executor,
@@ -39,11 +58,16 @@ export function sendMessage(
   context: AppContext,
   caller: Caller,
   tripId: string,
-  { id = randomUUID(), text, writtenAt }: NewMessage,
+  input: NewMessage,
 ): Promise<Stamped<Message>> {
+  const { id = randomUUID(), text, writtenAt, replyToId = null, mentionsEveryone = false } = input;
   return writeTrip(context, caller, tripId, {
     recordIds: [id],
-    async apply({ tx, actor, takeStamp, discardStamps }) {
+    async apply(write) {
+      const { tx, actor, takeStamp, discardStamps } = write;
+      const quotedRow = replyToId ? await requireMessage(tx, tripId, replyToId) : undefined;
+      // Someone may have left since an offline device mentioned them.
+      const mentionIds = await filterJoinedIds(write, input.mentionIds ?? []);
       const stamp = takeStamp();
       const row = {
         id,
@@ -54,8 +78,17 @@ export function sendMessage(
         createdStamp: stamp,
         stamp,
         deleted: false,
+        replyToId,
+        quote: quotedRow ? buildQuote(toMessage(quotedRow)) : null,
+        mentionIds,
+        mentionsEveryone,
+        reactions: {},
       };
-      if (await insertMessage(tx, row)) return toMessage(row);
+      if (await insertMessage(tx, row)) {
+        // Checked only for a new row, so that a repeat still succeeds after a hand-over.
+        if (mentionsEveryone) assertOrganizer(actor, "Only the organizer can mention everyone.");
+        return toMessage(row);
+      }
       discardStamps();
       const existingRow = await findMessage(tx, tripId, id);
       if (existingRow?.senderId !== actor.memberId) throw createIdConflictError();
@@ -63,6 +96,24 @@ export function sendMessage(
     },
     replay: async ({ tx }, [firstId = id]) => toMessage(await requireMessage(tx, tripId, firstId)),
   });
+}
+
+/** Deletes the messages, and the copies of their text in quotes and in the pin. */
+export async function eraseMessages(trip: LockedTrip, messageIds: string[]): Promise<void> {
+  await markMessagesDeleted(trip, messageIds);
+  await clearQuotes(trip, await findReplyIds(trip, messageIds));
+  const pinnedId = await findPinnedMessageId(trip);
+  if (pinnedId && messageIds.includes(pinnedId)) await savePinnedMessage(trip, null);
+}
+
+export async function eraseReactions(trip: LockedTrip, memberId: string): Promise<void> {
+  for (const { id, reactions } of await findMessagesWithReactionBy(trip, memberId)) {
+    const remaining = Object.keys(reactions).reduce(
+      (current, reaction) => applyReaction(current, { reaction, memberId, isAdded: false }),
+      reactions,
+    );
+    await saveReactions(trip, id, remaining);
+  }
 }
 
 export function deleteMessage(
@@ -76,6 +127,51 @@ export function deleteMessage(
     if (row.senderId !== write.actor.memberId) {
       throw createForbiddenError("You can only delete your own messages.");
     }
-    if (!row.deleted) await markMessagesDeleted(write, [messageId]);
+    if (!row.deleted) await eraseMessages(write, [messageId]);
+  });
+}
+
+export function setReaction(
+  context: AppContext,
+  caller: Caller,
+  { tripId, messageId, reaction }: { tripId: string; messageId: string; reaction: Reaction },
+  isAdded: boolean,
+): Promise<Stamped<undefined>> {
+  return writeTripWithoutResult(context, caller, tripId, async write => {
+    const row = await requireMessage(write.tx, tripId, messageId);
+    if (row.deleted) return;
+    const { memberId } = write.actor;
+    const reactions = applyReaction(row.reactions, { reaction, memberId, isAdded });
+    if (reactions !== row.reactions) await saveReactions(write, messageId, reactions);
+  });
+}
+
+export function pinMessage(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  messageId: string,
+): Promise<Stamped<undefined>> {
+  return writeTripWithoutResult(context, caller, tripId, async write => {
+    const { id, senderId, text, deleted } = await requireMessage(write.tx, tripId, messageId);
+    if (deleted) throw createNotFoundError("That message was deleted.");
+    if ((await findPinnedMessageId(write)) === id) return;
+    await savePinnedMessage(write, { id, senderId, text });
+    await appendActivity(write, write.actor.memberId, { type: "message.pinned" });
+  });
+}
+
+/** Leaves the pin alone if another message has taken it since. */
+export function unpinMessage(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  messageId: string,
+): Promise<Stamped<undefined>> {
+  return writeTripWithoutResult(context, caller, tripId, async write => {
+    await requireMessage(write.tx, tripId, messageId);
+    if ((await findPinnedMessageId(write)) !== messageId) return;
+    await savePinnedMessage(write, null);
+    await appendActivity(write, write.actor.memberId, { type: "message.unpinned" });
   });
 }

@@ -1,6 +1,7 @@
 import type { KindName } from "@trailmuster/contract/kinds";
 import { activityKind } from "../activity/kind";
 import { messageKind } from "../chat/kind";
+import { pinnedMessageKind } from "../chat/pins/kind";
 import { gearKind } from "../gear/kind";
 import { inviteKind } from "../invites/kind";
 import { memberKind } from "../members/kind";
@@ -14,6 +15,7 @@ export const SERVER_KINDS: { [Name in KindName]: ServerKind<Name> } = {
   gear: gearKind,
   invites: inviteKind,
   messages: messageKind,
+  pinnedMessages: pinnedMessageKind,
   permits: tripPermitKind,
   entries: lotteryEntryKind,
   activity: activityKind,

@@ -1,22 +1,29 @@
+import type { ReadMark } from "@trailmuster/contract/readMarks";
 import type { TripFields } from "@trailmuster/contract/trips";
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, count, eq, getTableColumns, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
+import { isMembershipReadMark, readMarks } from "../readMarks/models";
 import { deletedTrips, memberships, type TripRow, trips } from "../tripCore/models";
 import type { LockedTrip } from "../tripCore/tripTransaction";
 
 const findJoinedTripsQuery = definePreparedQuery(executor => {
-  const own = alias(memberships, "own");
-  const memberCount = executor.$count(
-    memberships,
-    and(eq(memberships.tripId, trips.id), eq(memberships.status, "joined")),
-  );
+  const crew = alias(memberships, "crew");
+  const memberCount = executor
+    .select({ count: count() })
+    .from(crew)
+    .where(and(eq(crew.tripId, trips.id), eq(crew.status, "joined")));
   return executor
-    .select({ ...getTableColumns(trips), memberCount: sql<number>`${memberCount}::int` })
-    .from(own)
-    .innerJoin(trips, eq(trips.id, own.tripId))
-    .where(and(eq(own.userId, sql.placeholder("userId")), eq(own.status, "joined")))
+    .select({
+      ...getTableColumns(trips),
+      memberCount: sql<number>`${memberCount}::int`,
+      seen: { stamp: readMarks.chatStamp, activityStamp: readMarks.activityStamp },
+    })
+    .from(memberships)
+    .innerJoin(trips, eq(trips.id, memberships.tripId))
+    .leftJoin(readMarks, isMembershipReadMark)
+    .where(and(eq(memberships.userId, sql.placeholder("userId")), eq(memberships.status, "joined")))
     .orderBy(trips.startDate, trips.createdStamp)
     .prepare("find_joined_trips");
 });
@@ -24,7 +31,7 @@ const findJoinedTripsQuery = definePreparedQuery(executor => {
 export function findJoinedTrips(
   executor: Executor,
   userId: string,
-): Promise<(TripRow & { memberCount: number })[]> {
+): Promise<(TripRow & { memberCount: number; seen: ReadMark | null })[]> {
   return findJoinedTripsQuery(executor).execute({ userId });
 }
 

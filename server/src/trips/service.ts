@@ -39,7 +39,7 @@ export async function loadTripSummary({
 
 export async function listTrips({ db }: AppContext, caller: Caller): Promise<TripSummary[]> {
   const rows = await findJoinedTrips(db, caller.userId);
-  return rows.map(row => toTripSummary(row, row.memberCount));
+  return rows.map(row => ({ ...toTripSummary(row, row.memberCount), seen: row.seen ?? undefined }));
 }
 
 /** Someone who only opened an invite is listed while it is active. */

@@ -9,4 +9,13 @@ export const ROUTES: TripRoute[] = [
     getBody: () => ({ text: "On my way", writtenAt: "2027-06-01T10:00:00Z" }),
   },
   { route: "DELETE /trips/:tripId/messages/:messageId", member: 403, organizer: 403 },
+  ...["PUT", "DELETE"].flatMap(method => [
+    { route: `${method} /trips/:tripId/messages/:messageId/pin`, member: 204, organizer: 204 },
+    {
+      route: `${method} /trips/:tripId/messages/:messageId/reactions/:reaction`,
+      member: 204,
+      organizer: 204,
+      getParams: () => ({ reaction: "heart" }),
+    },
+  ]),
 ];

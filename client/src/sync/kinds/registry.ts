@@ -6,6 +6,7 @@ import * as invites from "./invites";
 import * as entries from "./lotteryEntries";
 import * as members from "./members";
 import * as messages from "./messages";
+import * as pinnedMessages from "./pinnedMessages";
 import * as permits from "./tripPermits";
 
 /** The reducer, the view, storage and the outbox are derived from each module's two exports. */
@@ -14,6 +15,7 @@ export const CLIENT_KINDS = {
   invites,
   gear,
   messages,
+  pinnedMessages,
   permits,
   entries,
   activity,

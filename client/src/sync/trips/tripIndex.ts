@@ -32,7 +32,7 @@ export type TripIndex = z.infer<typeof tripIndexSchema>;
 
 export function indexSummary(
   existing: IndexedTrip | undefined,
-  { memberCount, stamp, ...trip }: TripSummary,
+  { memberCount, stamp, seen: _seen, ...trip }: TripSummary,
 ): IndexedTrip {
   const defaults = { permits: [], ownEntries: [], unreadCounts: {}, stored: null };
   return { ...defaults, ...existing, trip: { ...trip, notes: "" }, memberCount, stamp };

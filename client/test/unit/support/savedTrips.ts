@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { newGearItemSchema } from "@trailmuster/contract/gear";
 import { buildGearItem } from "@trailmuster/contract/gearRules";
+import { BLANK_CONTENT } from "@trailmuster/contract/messages";
 import { createStore } from "jotai/vanilla";
 import type { Change } from "@/sync/changes";
 import { createSyncState } from "@/sync/state";
@@ -51,6 +52,7 @@ export function buildItem(index: number, fields: object = {}) {
 
 export function buildMessage(index: number, fields: object = {}) {
   return {
+    ...BLANK_CONTENT,
     id: `m${index}`,
     tripId: "trip",
     senderId: "jonas",

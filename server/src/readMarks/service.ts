@@ -1,0 +1,28 @@
+import type { ReadMarkInput } from "@trailmuster/contract/readMarks";
+import type { Caller } from "../core/caller";
+import type { AppContext } from "../core/context";
+import { toInstant } from "../database/columns";
+import { announceAccountChange } from "../profiles/accountChannel";
+import { requireTripAccess } from "../tripCore/access";
+import type { Stamped } from "../tripCore/writeTrip";
+import { advanceReadMark } from "./repository";
+
+export async function saveReadMark(
+  { db, clock }: AppContext,
+  caller: Caller,
+  tripId: string,
+  { stamp, activityStamp = stamp }: ReadMarkInput,
+): Promise<Stamped<undefined>> {
+  const { userId } = caller;
+  const { latestStamp } = await requireTripAccess(db, tripId, userId);
+  await advanceReadMark(db, {
+    tripId,
+    userId,
+    // A mark past `latestStamp` would hide messages that are not written yet.
+    chatStamp: Math.min(stamp, latestStamp),
+    activityStamp: Math.min(activityStamp, latestStamp),
+    openedAt: toInstant(clock.now()),
+  });
+  await announceAccountChange(db, [userId], caller);
+  return { result: undefined, stamp: latestStamp };
+}
