@@ -25,6 +25,7 @@ const IMPORT_ORDER = [
   "textEdits",
   "members",
   "invites",
+  "groupLinks",
   "gear",
   "chat",
   "tripPermits",

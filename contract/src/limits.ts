@@ -5,6 +5,8 @@ export const TEXT_LIMITS = {
   location: 200,
   tripNotes: 2000,
   inviteLabel: 40,
+  phone: 40,
+  memberDetail: 200,
   gearName: 60,
   gearCategory: 60,
   gearNote: 1000,
@@ -15,6 +17,9 @@ export const TEXT_LIMITS = {
 
 export const COUNT_LIMITS = {
   membersPerTrip: 100,
+  /** Counts removed guests too. */
+  guestsPerTrip: 500,
+  crewInvitationsPerDay: 100,
   gearItemsPerTrip: 2000,
   openInvitesPerTrip: 100,
   permitsPerTrip: 20,

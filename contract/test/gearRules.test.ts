@@ -26,7 +26,11 @@ const cooler = buildGearItem({
 
 function buildContext(userId: string, fields: Partial<GearItem> = {}) {
   const role = userId === "organizer" ? "organizer" : "member";
-  return { item: { ...cooler, ...fields }, actor: { userId, role } as const, assigneeName: "Ana" };
+  return {
+    item: { ...cooler, ...fields },
+    actor: { memberId: userId, role, guestIds: [] },
+    assigneeName: "Ana",
+  };
 }
 
 describe("editing", () => {

@@ -14,6 +14,7 @@ import { changesRouter } from "./feed/router";
 import { gearRouter } from "./gear/router";
 import { gearListsRouter } from "./gearLists/router";
 import { invitesRouter } from "./invites/router";
+import { membersRouter } from "./members/router";
 import { moderationRouter } from "./moderation/router";
 import { permitsRouter } from "./permits/router";
 import { readMarksRouter } from "./readMarks/router";
@@ -45,6 +46,7 @@ const SIGNED_IN_ROUTERS = [
   moderationRouter,
   tripsRouter,
   changesRouter,
+  membersRouter,
   departuresRouter,
   invitesRouter,
   gearRouter,

@@ -1,9 +1,16 @@
-import type { Actor, Member } from "@trailmuster/contract/members";
+import { type Actor, isGuest, type Member, normalizeName } from "@trailmuster/contract/members";
+
+function compareJoiningOrder(first: Member, second: Member): number {
+  return (
+    Number(second.status === "joined") - Number(first.status === "joined") ||
+    (first.joinedAt ?? "").localeCompare(second.joinedAt ?? "")
+  );
+}
 
 function compareSeniority(first: Member, second: Member): number {
   return (
     Number(second.role === "organizer") - Number(first.role === "organizer") ||
-    (first.joinedAt ?? "").localeCompare(second.joinedAt ?? "")
+    compareJoiningOrder(first, second)
   );
 }
 
@@ -12,8 +19,56 @@ export function getJoinedMembers(members: readonly Member[]): Member[] {
   return members.filter(member => member.status === "joined").sort(compareSeniority);
 }
 
+/** Returns the joined guests of `hostId`. For the organizer, that is fewer than `Actor.guestIds`. */
+export function getHostedGuests(members: readonly Member[], hostId: string): Member[] {
+  return members.filter(member => member.status === "joined" && member.hostId === hostId);
+}
+
 /** A `userId` that is absent from `members` gets the role with the fewest rights. */
 export function findActor(members: readonly Member[], userId: string): Actor {
-  const member = members.find(member => member.userId === userId);
-  return { memberId: member?.id ?? userId, role: member?.role ?? "member" };
+  const ownMember = members.find(member => member.userId === userId);
+  const memberId = ownMember?.id ?? userId;
+  const role = ownMember?.role ?? "member";
+  const guests =
+    role === "organizer"
+      ? members.filter(member => member.status === "joined" && isGuest(member))
+      : getHostedGuests(members, memberId);
+  return { memberId, role, guestIds: guests.map(guest => guest.id) };
+}
+
+function buildMemberNames(members: readonly Member[]): Map<string, string> {
+  const normalizedNames = members.map(member => normalizeName(member.displayName));
+
+  function qualifyName({ displayName, hostId, status }: Member): string {
+    const name = normalizeName(displayName);
+    if (normalizedNames.indexOf(name) === normalizedNames.lastIndexOf(name)) return displayName;
+    if (status !== "joined") return `${displayName} (${status})`;
+    const host = members.find(({ id }) => id === hostId);
+    return host ? `${displayName} (with ${host.displayName})` : displayName;
+  }
+
+  const names = new Map<string, string>();
+  const takenNames = new Set<string>();
+  for (const member of [...members].sort(compareJoiningOrder)) {
+    const qualifiedName = qualifyName(member);
+    let name = qualifiedName;
+    for (let ordinal = 2; takenNames.has(normalizeName(name)); ordinal++) {
+      name = `${qualifiedName} ${ordinal}`;
+    }
+    takenNames.add(normalizeName(name));
+    names.set(member.id, name);
+  }
+  return names;
+}
+
+const memberNamesCache = new WeakMap<readonly Member[], ReadonlyMap<string, string>>();
+
+/**
+ * Returns, by member id, a name that no other member has: "Sam", "Sam 2", "Sam (with Maya)" or
+ * "Sam (left)". Pass all of the trip's `members`. The result is cached for that array.
+ */
+export function getMemberNames(members: readonly Member[]): ReadonlyMap<string, string> {
+  const names = memberNamesCache.get(members) ?? buildMemberNames(members);
+  memberNamesCache.set(members, names);
+  return names;
 }

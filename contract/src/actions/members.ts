@@ -1,5 +1,7 @@
 import * as z from "zod";
+import { rsvpSchema } from "../members";
 import { defineAction } from "./definition";
+import { guestActions } from "./guests";
 
 export const memberActions = [
   defineAction({
@@ -27,6 +29,17 @@ export const memberActions = [
   }),
 
   defineAction({
+    type: "member.rsvpChanged",
+    fields: { memberId: z.string(), hostId: z.string().nullable(), rsvp: rsvpSchema },
+    isQuietLine: true,
+    describe({ memberId, hostId, rsvp }, { actorName, getName }) {
+      const answer = rsvp === "going" ? "Going" : "Maybe";
+      return `${actorName} answered ${answer}${hostId === null ? "" : ` for ${getName(memberId)}`}`;
+    },
+    listAffectedIds: ({ hostId }) => (hostId === null ? [] : [hostId]),
+  }),
+
+  defineAction({
     type: "organizer.changed",
     fields: { memberId: z.string() },
     describe: ({ memberId }, { actorName, getName }) =>
@@ -34,4 +47,6 @@ export const memberActions = [
     listAffectedIds: ({ memberId }) => [memberId],
     isQuietLine: true,
   }),
+
+  ...guestActions,
 ];

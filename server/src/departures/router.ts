@@ -1,17 +1,25 @@
 import { organizerTransferSchema } from "@trailmuster/contract/members";
 import { idSchema } from "@trailmuster/contract/primitives";
 import { type Router, tripParamsSchema } from "../core/router";
+import { memberParamsSchema } from "../members/router";
 import { sendStamped } from "../tripCore/reply";
-import { removeMember, transferTrip } from "./service";
+import { removeGuest, removeMember, transferTrip } from "./service";
 
-const memberParamsSchema = tripParamsSchema.extend({ userId: idSchema });
+const personParamsSchema = tripParamsSchema.extend({ userId: idSchema });
 
 export const departuresRouter: Router = async (app, { context }) => {
   app.delete(
     "/trips/:tripId/members/:userId",
-    { schema: { params: memberParamsSchema } },
+    { schema: { params: personParamsSchema } },
     async ({ caller, params }, reply) =>
       sendStamped(reply, 204, await removeMember(context, caller, params.tripId, params.userId)),
+  );
+
+  app.delete(
+    "/trips/:tripId/guests/:memberId",
+    { schema: { params: memberParamsSchema } },
+    async ({ caller, params }, reply) =>
+      sendStamped(reply, 204, await removeGuest(context, caller, params.tripId, params.memberId)),
   );
 
   app.put(

@@ -1,29 +1,24 @@
-import { createForbiddenError, createNotFoundError } from "@trailmuster/contract/errors";
+import { createForbiddenError } from "@trailmuster/contract/errors";
+import { assertManagesGuest, createMemberNotFoundError } from "@trailmuster/contract/memberRules";
+import { isGuest } from "@trailmuster/contract/members";
 import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { SERVER_KINDS } from "../feed/kinds";
-import { findPersonMembership, findSuccessorId, updateMembership } from "../members/repository";
+import {
+  findMembership,
+  findPersonMembership,
+  findSuccessorId,
+  refreshGuestIds,
+  updateMembership,
+} from "../members/repository";
+import { requireMember } from "../members/service";
 import { assertOrganizer } from "../tripCore/access";
-import type { Departure } from "../tripCore/kind";
 import type { MembershipRow } from "../tripCore/models";
 import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
 import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { replaceTripWithTombstone, updateTrip } from "../trips/repository";
-
-const NOT_A_MEMBER_MESSAGE = "That person isn't a member of this trip.";
-
-/** The effects that leaving, removal and account deletion share. */
-async function endMembership(trip: LockedTrip, departure: Departure): Promise<void> {
-  const { member, cause, actorId } = departure;
-  for (const { onDeparture } of Object.values(SERVER_KINDS)) {
-    if (onDeparture !== "keep") await onDeparture(trip, departure);
-  }
-  await updateMembership(trip, member.id, { status: "left", joinedAt: null });
-  if (member.status !== "joined") return;
-  const type = cause === "removed" ? "member.removed" : "member.left";
-  await appendActivity(trip, actorId, { type, memberId: member.id });
-}
+import { endGuestMembership, endMembership } from "./endMembership";
 
 async function replaceOrganizer(
   trip: LockedTrip,
@@ -33,6 +28,7 @@ async function replaceOrganizer(
   await updateMembership(trip, successorId, { role: "organizer" });
   await updateTrip(trip, { organizerId: successorId });
   await updateMembership(trip, organizerId, { role: "member" });
+  await refreshGuestIds(trip);
   await appendActivity(trip, organizerId, { type: "organizer.changed", memberId: successorId });
 }
 
@@ -48,11 +44,31 @@ async function removeOtherMember(
   member: MembershipRow | undefined,
 ): Promise<void> {
   assertOrganizer(write.actor, "Only the organizer can remove a member.");
-  if (!member) throw createNotFoundError(NOT_A_MEMBER_MESSAGE);
+  if (!member) throw createMemberNotFoundError();
   if (member.status !== "left") {
     await endMembership(write, { member, cause: "removed", actorId: write.actor.memberId });
   }
   await updateMembership(write, member.id, { removedStamp: write.getLatestStamp() });
+}
+
+async function removeManagedGuest(write: TripWrite, guestId: string): Promise<void> {
+  assertManagesGuest(write.actor, await requireMember(write, guestId));
+  const guest = await findMembership(write.tx, write.tripId, guestId);
+  if (guest?.status === "joined" && isGuest(guest)) {
+    await endGuestMembership(write, guest, write.actor.memberId);
+  }
+}
+
+/** Unlike `removeMember`, it refuses a guest whom an account has taken over since the request. */
+export function removeGuest(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  guestId: string,
+): Promise<Stamped<undefined>> {
+  return writeTripWithoutResult(context, caller, tripId, write =>
+    removeManagedGuest(write, guestId),
+  );
 }
 
 export function removeMember(
@@ -64,6 +80,7 @@ export function removeMember(
   return writeTripWithoutResult(context, caller, tripId, async write => {
     const member = await findPersonMembership(write.tx, tripId, personId);
     if (member?.id === write.actor.memberId) await leaveTrip(write, member);
+    else if (member && isGuest(member)) await removeManagedGuest(write, member.id);
     else await removeOtherMember(write, member);
   });
 }
@@ -77,7 +94,7 @@ export function transferTrip(
   return writeTripWithoutResult(context, caller, tripId, async write => {
     assertOrganizer(write.actor, "Only the organizer can hand this trip over.");
     const successor = await findPersonMembership(write.tx, tripId, personId);
-    if (successor?.status !== "joined") throw createNotFoundError(NOT_A_MEMBER_MESSAGE);
+    if (successor?.status !== "joined") throw createMemberNotFoundError();
     if (successor.userId === null) {
       throw createForbiddenError("Only someone with an account can organize a trip.");
     }

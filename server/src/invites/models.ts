@@ -4,6 +4,7 @@ import {
   type Invite,
   type InviteSummary,
 } from "@trailmuster/contract/invites";
+import { isNotNull } from "drizzle-orm";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant, stamp } from "../database/columns";
 import { tripRecordColumns } from "../tripCore/models";
@@ -20,10 +21,25 @@ export const invites = pgTable(
     expiresAt: instant().notNull(),
     status: text({ enum: INVITE_STATUSES }).notNull(),
     usedBy: uuid(),
+    /** The guest that whoever accepts becomes. */
+    guestId: uuid(),
+    /** The user id of the only account that can answer, for an invitation to an earlier crew. */
+    recipientId: uuid(),
+    /** The member who made it, if `createdBy` has since passed to the organizer. */
+    firstCreatedBy: uuid(),
   },
-  table => [index("invites_trip_id_stamp").on(table.tripId, table.stamp)],
+  table => [
+    index("invites_trip_id_stamp").on(table.tripId, table.stamp),
+    index("invites_recipient_id").on(table.recipientId).where(isNotNull(table.recipientId)),
+  ],
 );
 export type InviteRow = typeof invites.$inferSelect;
+
+/** The codes of deleted trips, so that their holders learn why they no longer work. */
+export const deletedTripCodes = pgTable("deleted_trip_codes", {
+  code: text().primaryKey(),
+  expiresAt: instant().notNull(),
+});
 
 export function toInviteSummary(row: InviteRow): InviteSummary {
   const { id, tripId, label, createdBy, expiresAt, status, usedBy } = row;

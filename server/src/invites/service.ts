@@ -55,6 +55,9 @@ async function insertInviteWithUniqueCode(
     stamp,
     status: "active",
     usedBy: null,
+    guestId: null,
+    recipientId: null,
+    firstCreatedBy: null,
   };
   while (!(await insertInvite(write.tx, row))) row.code = generateInviteCode();
   return row;

@@ -1,6 +1,11 @@
 import type { MembershipRow } from "../tripCore/models";
 import type { LockedTrip, TripTransaction } from "../tripCore/tripTransaction";
-import { findMembershipTripIds, findPersonMembership, updateMembership } from "./repository";
+import {
+  findHostedGuests,
+  findMembershipTripIds,
+  findPersonMembership,
+  updateMembership,
+} from "./repository";
 
 /** Requires `lockAccount`. Includes trips that the user has left, whose chat shows their name. */
 export async function forEachMembership(
@@ -19,4 +24,11 @@ export async function forEachMembership(
 /** Sends the user's new display name or avatar to every crew as a `member.changed` event. */
 export function restampMemberships(transaction: TripTransaction, userId: string): Promise<void> {
   return forEachMembership(transaction, userId, (trip, { id }) => updateMembership(trip, id, {}));
+}
+
+/** A guest who pays their own way keeps their name, because they have a balance of their own. */
+export async function eraseGuestNames(trip: LockedTrip, host: MembershipRow): Promise<void> {
+  for (const guest of await findHostedGuests(trip.tx, trip.tripId, host.id)) {
+    if (!guest.paysOwnWay) await updateMembership(trip, guest.id, { guestName: null });
+  }
 }

@@ -2,7 +2,7 @@ import { createLimitError } from "@trailmuster/contract/errors";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import type { Executor } from "../database/connection";
 import type { LockedTrip } from "../tripCore/tripTransaction";
-import { countJoinedTrips, countMembers } from "./repository";
+import { countGuests, countJoinedTrips, countMembers } from "./repository";
 
 /** Requires `lockAccount`, which keeps the count exact. */
 export async function assertBelowTripLimit(tx: Executor, userId: string): Promise<void> {
@@ -16,5 +16,14 @@ export async function assertBelowTripLimit(tx: Executor, userId: string): Promis
 export async function assertBelowMemberLimit({ tx, tripId }: LockedTrip): Promise<void> {
   if ((await countMembers(tx, tripId, "joined")) >= COUNT_LIMITS.membersPerTrip) {
     throw createLimitError(`This trip is full: it has ${COUNT_LIMITS.membersPerTrip} members.`);
+  }
+}
+
+/** A removed guest's row is kept and sent to every device, so it counts too. */
+export async function assertBelowGuestLimit({ tx, tripId }: LockedTrip): Promise<void> {
+  if ((await countGuests(tx, tripId)) >= COUNT_LIMITS.guestsPerTrip) {
+    throw createLimitError(
+      `A trip can add at most ${COUNT_LIMITS.guestsPerTrip} guests, counting those who were removed.`,
+    );
   }
 }

@@ -1,5 +1,6 @@
 import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
+import { eraseGuestNames } from "./accountChanges";
 import { memberLookups, toMember } from "./models";
 
 export const memberKind = defineServerKind({
@@ -8,6 +9,6 @@ export const memberKind = defineServerKind({
   lookups: memberLookups,
   toRecord: toMember,
   onDeparture: "keep",
-  onAccountDeletion: "keep",
+  onAccountDeletion: eraseGuestNames,
   dataExport: { key: "memberships", filter: undefined },
 });

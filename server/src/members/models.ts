@@ -26,7 +26,16 @@ export function toMember(row: MemberRow): Member {
     status: row.status,
     joinedAt: row.joinedAt,
     inviteId: row.inviteId,
-    displayName: row.accountName ?? DELETED_ACCOUNT_NAME,
+    displayName: row.accountName ?? row.guestName ?? DELETED_ACCOUNT_NAME,
     avatarUrl: row.avatarUrl,
+    hostId: row.hostId,
+    paysOwnWay: row.paysOwnWay,
+    rsvp: row.rsvp,
+    phone: row.phone,
+    foodNeeds: row.foodNeeds,
+    emergencyContact: row.emergencyContact,
+    payTo: row.payTo,
+    hasDeparted: row.hasDeparted,
+    isRemoved: row.removedStamp > 0,
   };
 }

@@ -1,6 +1,7 @@
 // The tables that every read and write of a trip checks. `trips/` and `members/` hold their rules.
-import { MEMBER_ROLES, MEMBER_STATUSES } from "@trailmuster/contract/members";
+import { MEMBER_ROLES, MEMBER_STATUSES, RSVPS } from "@trailmuster/contract/members";
 import { TRIP_TYPES } from "@trailmuster/contract/trips";
+import { isNotNull } from "drizzle-orm";
 import {
   boolean,
   date,
@@ -72,11 +73,26 @@ export const memberships = pgTable(
     inviteId: uuid(),
     /** When the organizer last removed the user. Invites created earlier do not admit them. */
     removedStamp: stamp().default(0),
+    hasDeparted: boolean().notNull().default(false),
+    hostId: uuid(),
+    guestName: text(),
+    paysOwnWay: boolean().notNull().default(false),
+    /**
+     * `Actor.guestIds`, derived by `refreshGuestIds`. It is stored because a query that waited for
+     * the trip's lock re-reads only the rows that it locked, so a subquery would be stale.
+     */
+    guestIds: uuid().array().notNull().default([]),
+    rsvp: text({ enum: RSVPS }).notNull().default("going"),
+    phone: text().notNull().default(""),
+    foodNeeds: text().notNull().default(""),
+    emergencyContact: text().notNull().default(""),
+    payTo: text().notNull().default(""),
   },
   table => [
     primaryKey({ columns: [table.tripId, table.id] }),
     uniqueIndex("memberships_trip_id_user_id").on(table.tripId, table.userId),
     index("memberships_user_id").on(table.userId),
+    uniqueIndex("memberships_guest_id").on(table.id).where(isNotNull(table.hostId)),
   ],
 );
 export type MembershipRow = typeof memberships.$inferSelect;

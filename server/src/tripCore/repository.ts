@@ -12,7 +12,7 @@ export interface TripAccess {
 function selectAccess(executor: Executor) {
   return executor
     .select({
-      actor: { memberId: memberships.id, role: memberships.role },
+      actor: { memberId: memberships.id, role: memberships.role, guestIds: memberships.guestIds },
       latestStamp: trips.latestStamp,
     })
     .from(trips)

@@ -13,7 +13,7 @@ const findJoinedTripsQuery = definePreparedQuery(executor => {
   const memberCount = executor
     .select({ count: count() })
     .from(crew)
-    .where(and(eq(crew.tripId, trips.id), eq(crew.status, "joined")));
+    .where(and(eq(crew.tripId, trips.id), eq(crew.status, "joined"), eq(crew.rsvp, "going")));
   return executor
     .select({
       ...getTableColumns(trips),

@@ -1,6 +1,6 @@
 import { createInvalidInputError } from "@trailmuster/contract/errors";
 import { getInviteStatus } from "@trailmuster/contract/invites";
-import type { Member } from "@trailmuster/contract/members";
+import { getGoingMembers, type Member } from "@trailmuster/contract/members";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import { type TripPatch, type TripSummary, tripFieldsSchema } from "@trailmuster/contract/trips";
@@ -9,7 +9,7 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import type { Executor } from "../database/connection";
 import { findInvitesByIds } from "../invites/repository";
-import { countMembers, findCurrentMembers } from "../members/repository";
+import { countGoingMembers, findCurrentMembers } from "../members/repository";
 import { findPermits } from "../permits/repository";
 import { announceAccountChange } from "../profiles/accountChannel";
 import { assertOrganizer, requireTrip, requireTripAccess } from "../tripCore/access";
@@ -32,7 +32,7 @@ export async function loadTripSummary({
   getLatestStamp,
 }: LockedTrip): Promise<TripSummary> {
   const row = await requireTrip(tx, tripId);
-  const memberCount = await countMembers(tx, tripId, "joined");
+  const memberCount = await countGoingMembers(tx, tripId);
   // The row's own `latestStamp` is written at the commit.
   return toTripSummary({ ...row, latestStamp: getLatestStamp() }, memberCount);
 }
@@ -74,7 +74,7 @@ export async function getTripDetail(
   const permitIds = links.map(link => link.permitId);
   const permits = permitIds.length > 0 ? await findPermits(db, permitIds) : [];
   return {
-    ...toTripSummary(row, members.filter(({ status }) => status === "joined").length),
+    ...toTripSummary(row, getGoingMembers(members).length),
     members,
     permits: links.flatMap(({ permitId, addedBy }) => {
       const permit = permits.find(({ id }) => id === permitId);

@@ -1,4 +1,30 @@
-import { pickMemberId } from "../support/actionInput";
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { isGuest } from "@trailmuster/contract/members";
+import { pickItem, pickMemberId } from "../support/actionInput";
+
+export const changeActions = [
+  {
+    type: "guest.add",
+    build: ({ text, choice }) => ({
+      guest: { id: randomUUID(), displayName: text, paysOwnWay: choice % 2 === 0 },
+    }),
+  },
+  {
+    type: "member.edit",
+    build: ({ view: { actor }, text, choice }) => ({
+      memberId: pickItem([actor.memberId, ...actor.guestIds], choice),
+      patch: pickItem([{ rsvp: "maybe" }, { rsvp: "going" }, { foodNeeds: text }], choice),
+    }),
+  },
+  {
+    type: "guest.remove",
+    build({ view, choice }) {
+      const memberId = pickItem(view.actor.guestIds, choice);
+      return memberId && { memberId };
+    },
+  },
+];
 
 export const onlineActions = [
   {
@@ -30,3 +56,13 @@ export const onlineActions = [
     },
   },
 ];
+
+export function assertTripInvariants({ members }) {
+  const joinedMembers = members.filter(({ status }) => status === "joined");
+  for (const { hostId } of joinedMembers.filter(isGuest)) {
+    assert(
+      joinedMembers.some(({ id, userId }) => id === hostId && userId !== null),
+      "A guest has no joined host",
+    );
+  }
+}

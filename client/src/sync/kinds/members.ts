@@ -1,4 +1,20 @@
-import type { Collection } from "../trips/collections";
+import icon from "@iconify-icons/mdi/account-outline";
+import {
+  applyMemberPatch,
+  assertManagesGuest,
+  buildGuest,
+  DEPARTED_FIELDS,
+} from "@trailmuster/contract/memberRules";
+import {
+  MEMBER_DETAIL_FIELDS,
+  type Member,
+  memberPatchSchema,
+  newGuestSchema,
+} from "@trailmuster/contract/members";
+import * as z from "zod";
+import { type ChangeDefinition, defineTripChange } from "../changeDefinition";
+import { type Collection, putRecord } from "../trips/collections";
+import type { TripSnapshot } from "../trips/snapshot";
 
 export const collection: Collection<"members"> = {
   name: "members",
@@ -6,4 +22,76 @@ export const collection: Collection<"members"> = {
   getSortKey: member => `${member.joinedAt}/${member.id}`,
 };
 
-export const changes = [] as const;
+const memberSubject = {
+  icon,
+  getSubjectIds: ({ memberId }) => [memberId],
+  getSubjectName: ({ memberId }, { view }) =>
+    view?.members.find(({ id }) => id === memberId)?.displayName,
+} satisfies Partial<ChangeDefinition<{ memberId: string }>>;
+
+function applyMemberRule(
+  snapshot: TripSnapshot,
+  memberId: string,
+  applyRule: (member: Member) => Member,
+): TripSnapshot {
+  const member = snapshot.members.find(({ id }) => id === memberId);
+  return member ? putRecord(snapshot, collection, applyRule(member)) : snapshot;
+}
+
+export const changes = [
+  defineTripChange({
+    type: "guest.add",
+    fields: { guest: newGuestSchema },
+    icon,
+    buildRequest: ({ tripId, guest }) => ({
+      method: "POST",
+      url: `/trips/${tripId}/guests`,
+      data: guest,
+    }),
+    apply(snapshot, { tripId, guest }, { actor, changedAt }) {
+      if (snapshot.members.some(({ id }) => id === guest.id)) return snapshot;
+      const member = buildGuest({ ...guest, tripId, hostId: actor.memberId, joinedAt: changedAt });
+      return putRecord(snapshot, collection, member);
+    },
+    getSubjectIds: ({ guest }) => [guest.id],
+    getCreatedIds: ({ guest }) => [guest.id],
+    describe: ({ guest }) => `Add ${guest.displayName} as a guest`,
+    listTypedText: ({ guest }) => [guest.displayName],
+  }),
+
+  defineTripChange({
+    type: "member.edit",
+    fields: { memberId: z.string(), patch: memberPatchSchema },
+    ...memberSubject,
+    buildRequest: ({ tripId, memberId, patch }) => ({
+      method: "PATCH",
+      url: `/trips/${tripId}/members/${memberId}`,
+      data: patch,
+    }),
+    apply: (snapshot, { memberId, patch }, { actor }) =>
+      applyMemberRule(snapshot, memberId, member => applyMemberPatch(actor, member, patch)),
+    describe: ({ patch: { rsvp } }, name) =>
+      rsvp === undefined ? `Edit the details of ${name}` : `Mark ${name} as ${rsvp}`,
+    listTypedText: ({ patch }) => [
+      patch.displayName,
+      ...MEMBER_DETAIL_FIELDS.map(field => patch[field]),
+    ],
+  }),
+
+  defineTripChange({
+    type: "guest.remove",
+    fields: { memberId: z.string() },
+    ...memberSubject,
+    buildRequest: ({ tripId, memberId }) => ({
+      method: "DELETE",
+      url: `/trips/${tripId}/guests/${memberId}`,
+    }),
+    apply: (snapshot, { memberId }, { actor }) =>
+      applyMemberRule(snapshot, memberId, member => {
+        assertManagesGuest(actor, member);
+        return { ...member, ...DEPARTED_FIELDS, hasDeparted: true };
+      }),
+    describe: (_change, name) => `Remove ${name}`,
+    listTypedText: () => [],
+  }),
+];

@@ -1,4 +1,5 @@
 import icon from "@iconify-icons/mdi/tent";
+import { memberSchema } from "@trailmuster/contract/members";
 import {
   type TripFields,
   type TripPatch,
@@ -25,7 +26,7 @@ export function buildCreatedTrip(
       deleted: false,
     }),
     members: [
-      {
+      memberSchema.parse({
         id,
         tripId,
         userId: id,
@@ -35,7 +36,7 @@ export function buildCreatedTrip(
         inviteId: null,
         displayName,
         avatarUrl,
-      },
+      }),
     ],
   };
 }

@@ -2,7 +2,7 @@
 
 import { isUpcoming } from "@trailmuster/contract/dates";
 import { lotteryEntrySchema } from "@trailmuster/contract/lotteryEntries";
-import { memberSchema } from "@trailmuster/contract/members";
+import { getGoingMembers, memberSchema } from "@trailmuster/contract/members";
 import { stampSchema } from "@trailmuster/contract/primitives";
 import { tripPermitSchema } from "@trailmuster/contract/tripPermits";
 import { type TripSummary, tripSchema } from "@trailmuster/contract/trips";
@@ -55,7 +55,7 @@ export function indexSnapshot(
   const ownMember = snapshot.members.find(member => member.userId === userId);
   return {
     trip: { ...snapshot.trip, notes: "" },
-    memberCount: snapshot.members.filter(member => member.status === "joined").length,
+    memberCount: getGoingMembers(snapshot.members).length,
     stamp: snapshot.stamp,
     permits: snapshot.permits,
     ownMember,

@@ -1,11 +1,11 @@
 import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
-import type { Member } from "@trailmuster/contract/members";
+import { type Member, memberSchema } from "@trailmuster/contract/members";
 
 export const PERMIT_ID = "FAC-100-100";
 
 /** The member's `id` and `userId` equal `displayName`. */
 export function buildMember(displayName: string, fields: Partial<Member> = {}): Member {
-  return {
+  return memberSchema.parse({
     id: displayName,
     tripId: "trip",
     userId: displayName,
@@ -16,7 +16,7 @@ export function buildMember(displayName: string, fields: Partial<Member> = {}): 
     displayName,
     avatarUrl: null,
     ...fields,
-  };
+  });
 }
 
 export function buildEntry(userId: string, fields: Partial<LotteryEntry> = {}): LotteryEntry {
