@@ -57,7 +57,8 @@ function measureGrid(file: Uint8Array): number {
     valueRowCount = rowCount;
     valueColumnCount = Math.max(valueColumnCount, parseColumnNumber(letters));
   }
-  const rowElementCount = xml.match(/[<:]row[\s/>]/g)?.length ?? 0;
+  let rowElementCount = 0;
+  for (const _match of xml.matchAll(/[<:]row[\s/>]/g)) rowElementCount++;
   const rowCost = Math.max(rowElementCount, valueRowCount) * ROW_COST;
   return rowCount + rowCost + valueRowCount * valueColumnCount;
 }
