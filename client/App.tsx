@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { DoubleTapGuard } from "@/components/controls/DoubleTapGuard";
 import { DialogHost } from "@/components/dialogs/DialogLayer";
 import { ErrorBoundary } from "@/components/feedback/ErrorBoundary";
 import { ToastHost } from "@/components/feedback/ToastHost";
@@ -15,19 +16,21 @@ export function App({ services }: { services: AppServices }): ReactNode {
   return (
     <ServicesContext value={services}>
       <SafeAreaProvider>
-        <QueryProvider>
-          <SessionProvider>
-            <ThemeProvider>
-              <ErrorBoundary>
-                <DialogHost>
-                  <RootNavigator />
-                </DialogHost>
-              </ErrorBoundary>
-              <ToastHost />
-              <SplashScreen />
-            </ThemeProvider>
-          </SessionProvider>
-        </QueryProvider>
+        <DoubleTapGuard>
+          <QueryProvider>
+            <SessionProvider>
+              <ThemeProvider>
+                <ErrorBoundary>
+                  <DialogHost>
+                    <RootNavigator />
+                  </DialogHost>
+                </ErrorBoundary>
+                <ToastHost />
+                <SplashScreen />
+              </ThemeProvider>
+            </SessionProvider>
+          </QueryProvider>
+        </DoubleTapGuard>
       </SafeAreaProvider>
     </ServicesContext>
   );

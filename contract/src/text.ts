@@ -2,6 +2,8 @@ import * as z from "zod";
 
 // PostgreSQL rejects NUL, and UTF-8 cannot encode an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+// U+2800 is the blank Braille pattern.
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 /** Counts the code points of the trimmed `text`. */
 export function countCharacters(text: string): number {
@@ -29,5 +31,8 @@ export function createTextSchema(label: string, maxLength: number): z.ZodString 
 }
 
 export function createRequiredTextSchema(label: string, maxLength: number): z.ZodString {
-  return createTextSchema(label, maxLength).min(1, `${label} is required.`);
+  return createTextSchema(label, maxLength).refine(
+    text => VISIBLE_CHARACTER.test(text),
+    `${label} is required.`,
+  );
 }

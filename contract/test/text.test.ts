@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { formatInteger } from "../src/text";
+import { createRequiredTextSchema, formatInteger } from "../src/text";
 
 test("formatInteger groups digits as the en-US locale does", () => {
   fc.assert(
@@ -10,3 +10,12 @@ test("formatInteger groups digits as the en-US locale does", () => {
     { seed: 1 },
   );
 });
+
+test.each(["\u200B", "\u3164 \u2060", "\u2800", "\u00AD\uFE0F"])(
+  "a required text of only %j is missing",
+  text => {
+    const { error } = createRequiredTextSchema("Name", 40).safeParse(text);
+
+    expect(error.issues).toMatchObject([{ message: "Name is required." }]);
+  },
+);

@@ -14,6 +14,7 @@ import type { AppContext } from "./core/context";
 import { handleError } from "./core/errors";
 import { acceptEmptyBodies } from "./core/jsonBody";
 import { RequestLogController } from "./core/requestLog";
+import { NOT_FOUND_PAGE, sendPage } from "./web/page";
 import { webRouter } from "./web/router";
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
@@ -42,7 +43,8 @@ export function buildApp(context: AppContext, plugins: FastifyPluginAsync[]): Fa
   acceptEmptyBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler(() => {
+  app.setNotFoundHandler(({ headers }, reply) => {
+    if (headers.accept?.includes("text/html")) return sendPage(reply.code(404), NOT_FOUND_PAGE);
     throw new ApiError(
       404,
       "not_found",

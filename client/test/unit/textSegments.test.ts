@@ -8,6 +8,9 @@ function listUrls(text: string) {
 
 test.each([
   ["Map: https://example.com/a?b=1&c=2#d", ["https://example.com/a?b=1&c=2#d"]],
+  ["Try “https://example.com/a” first", ["https://example.com/a"]],
+  ["https://example.com，好", ["https://example.com"]],
+  ["https://example.com/a😀 or youtu.be/abc…", ["https://example.com/a", "https://youtu.be/abc"]],
   ["See http://example.com/trail.", ["http://example.com/trail"]],
   ["(forecast at www.example.org/peak)", ["https://www.example.org/peak"]],
   ["🏔️ example.com\nexample.org", ["https://example.com", "https://example.org"]],
@@ -20,6 +23,8 @@ test.each([
   "file:///photos/map.png",
   "ftp://example.com",
   "maya@example.com",
+  "ok.so meet at 5.pm",
+  "5.pm/6.pm",
   "It weighs 1.5 kg",
 ])("%j stays plain text", text => {
   expect(listUrls(text)).toEqual([]);

@@ -17,6 +17,11 @@ export interface Page {
   blocks: PageBlock[];
 }
 
+export const NOT_FOUND_PAGE: Page = {
+  title: "Page not found",
+  blocks: ["Check the address, or go to your trips.", { linkLabel: "Open Trailmuster", url: "/" }],
+};
+
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'";
 

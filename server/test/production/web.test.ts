@@ -124,3 +124,10 @@ test("the API runs without a web build", async () => {
   onTestFinished(apiServer.close);
   expect((await apiServer.signedOut.get("/health")).status).toBe(200);
 });
+
+test("a browser gets a page for a mistyped address", async () => {
+  const response = await fetch(`${server.url}/tirps`, { headers: { accept: "text/html,*/*" } });
+
+  expect(response.status).toBe(404);
+  expect(await response.text()).toContain("<h1>Page not found</h1>");
+});

@@ -21,13 +21,28 @@ export function CalendarHeader({ month, addMonth }: CalendarHeaderProps): ReactN
   return (
     <View>
       <View style={styles.row}>
-        <IconButton icon={previousYearIcon} label="Previous year" onPress={() => addMonth(-12)} />
-        <IconButton icon={previousMonthIcon} label="Previous month" onPress={() => addMonth(-1)} />
+        <IconButton
+          repeatable
+          icon={previousYearIcon}
+          label="Previous year"
+          onPress={() => addMonth(-12)}
+        />
+        <IconButton
+          repeatable
+          icon={previousMonthIcon}
+          label="Previous month"
+          onPress={() => addMonth(-1)}
+        />
         <Text weight="semibold" aria-live="polite" style={styles.label}>
           {month.toString("MMM yyyy")}
         </Text>
-        <IconButton icon={nextMonthIcon} label="Next month" onPress={() => addMonth(1)} />
-        <IconButton icon={nextYearIcon} label="Next year" onPress={() => addMonth(12)} />
+        <IconButton
+          repeatable
+          icon={nextMonthIcon}
+          label="Next month"
+          onPress={() => addMonth(1)}
+        />
+        <IconButton repeatable icon={nextYearIcon} label="Next year" onPress={() => addMonth(12)} />
       </View>
       <View aria-hidden style={styles.row}>
         {WEEKDAYS.map(weekday => (

@@ -1,36 +1,26 @@
-import type { ReactNode, Ref } from "react";
-import { StyleSheet, type View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import type { IconData } from "@/core/iconData";
 import { radii, sizes } from "@/core/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { Icon } from "../images/Icon";
-import { Touchable } from "./Touchable";
+import { Touchable, type TouchableProps } from "./Touchable";
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, "disabled" | "ref" | "repeatable"> {
   icon: IconData;
   /** The accessible name. */
   label: string;
   onPress(): void;
   filled?: boolean;
-  disabled?: boolean;
-  ref?: Ref<View>;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  filled,
-  disabled,
-  ref,
-}: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, onPress, filled, ...props }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
-      ref={ref}
+      {...props}
       aria-label={label}
       onPress={() => onPress()}
-      disabled={disabled}
       style={[styles.button, filled && { backgroundColor: colors.accent }]}
     >
       <Icon icon={icon} color={filled ? colors.onAccent : colors.text} />

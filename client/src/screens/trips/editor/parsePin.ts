@@ -1,4 +1,6 @@
+import { toLatLon } from "utm";
 import type { Coordinates } from "@/core/coordinates";
+import { parseMapLink } from "./parseMapLink";
 
 /** `pin` is null for blank text, and for text that has an `error`. */
 interface ParsedPin {
@@ -24,24 +26,25 @@ const ANGLE_PAIR_PATTERNS = [
   ...ANGLE_FORMATS.map(format => `(${format}) (${format})`),
 ].map(pattern => new RegExp(`^${pattern}$`));
 
-const DECIMAL = String.raw`-?\d+(?:\.\d+)?`;
-// Markers come before view centers, because one link can hold both.
-const LINK_PATTERNS = [
-  `.*!3d(?<lat>${DECIMAL})!4d(?<lon>${DECIMAL})`,
-  `mlat=(?<lat>${DECIMAL})&mlon=(?<lon>${DECIMAL})`,
-  `(?:[?&](?:q|query|coordinate)=|/(?:place|search)/)(?<lat>${DECIMAL}),[+ ]?(?<lon>${DECIMAL})`,
-  `(?:[?&#]ll=|/@|geo:(?!0,0))(?<lat>${DECIMAL}),(?<lon>${DECIMAL})`,
-  `#map=${DECIMAL}/(?<lat>${DECIMAL})/(?<lon>${DECIMAL})`,
-].map(pattern => new RegExp(pattern));
+const UTM_PATTERN =
+  /^(?:UTM\W*)?(?:zone\s*)?(\d{1,2})\s*([C-HJ-NP-X])[\s,]+(0?\d{6}(?:\.\d+)?)\s*(?:m?\s*E)?[\s,]+(\d{5,7}(?:\.\d+)?)\s*(?:m?\s*N)?$/i;
 
-function findFirstMatch(patterns: readonly RegExp[], text: string): RegExpExecArray | null {
-  return patterns.map(pattern => pattern.exec(text)).find(Boolean) ?? null;
-}
-
-function parseMapLink(text: string): Coordinates | null {
-  const link = text.replace(/%2C/gi, ",").replace(/%20/g, " ");
-  const groups = findFirstMatch(LINK_PATTERNS, link)?.groups;
-  return groups ? { lat: Number(groups.lat), lon: Number(groups.lon) } : null;
+function parseUtm(text: string): Coordinates | null {
+  const [, zone, band, easting, northing] =
+    UTM_PATTERN.exec(text.trim().replace(/\s+/g, " ")) ?? [];
+  if (!band) return null;
+  const convertInBand = (letter: string): Coordinates => {
+    const position = toLatLon(Number(easting), Number(northing), Number(zone), letter);
+    return { lat: position.latitude, lon: position.longitude };
+  };
+  try {
+    const pin = convertInBand(band);
+    // S is the band from 32 to 40 degrees north. Outside it, the writer meant south.
+    const isSouthern = /s/i.test(band) && (pin.lat < 31.9 || pin.lat > 40.1);
+    return isSouthern ? convertInBand("M") : pin;
+  } catch {
+    return null;
+  }
 }
 
 /** Returns upper-case text with ASCII signs, decimal points and one space between tokens. */
@@ -69,7 +72,9 @@ function parseAngle(text: string): number {
 }
 
 function parseAnglePair(text: string): Coordinates | null {
-  const [, first, second] = findFirstMatch(ANGLE_PAIR_PATTERNS, normalizeSpelling(text)) ?? [];
+  const normalized = normalizeSpelling(text);
+  const [, first, second] =
+    ANGLE_PAIR_PATTERNS.map(pattern => pattern.exec(normalized)).find(Boolean) ?? [];
   if (!first || !second) return null;
   const isLongitudeFirst = /[EW]/.test(first) || /^\W*(?:lon|lng)/i.test(text);
   const [latitude, longitude] = isLongitudeFirst ? [second, first] : [first, second];
@@ -77,11 +82,11 @@ function parseAnglePair(text: string): Coordinates | null {
   return { lat: parseAngle(latitude), lon: parseAngle(longitude) };
 }
 
-/** Parses decimal degrees, degrees with minutes and seconds, or a link to a map. */
+/** Parses decimal degrees, degrees with minutes and seconds, UTM, or a link to a map. */
 export function parsePin(text: string): ParsedPin {
   if (text.trim() === "") return { pin: null };
   const isLink = /https?:|geo:/i.test(text);
-  const pin = isLink ? parseMapLink(text) : parseAnglePair(text);
+  const pin = isLink ? parseMapLink(text) : (parseUtm(text) ?? parseAnglePair(text));
   if (!pin) {
     const error = isLink
       ? "That link doesn't include coordinates. Open it and copy them from the map."
