@@ -11,6 +11,7 @@ const IMPORT_ORDER = [
   "mail",
   "web",
   "idempotency",
+  "batch",
   "diagnostics",
   // What the kinds stand on
   "tripCore",

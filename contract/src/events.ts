@@ -42,24 +42,23 @@ export function readEventRecord(
   return name && { name, record: Reflect.get(event, KINDS[name].field) };
 }
 
-const knownEventSchema = z.discriminatedUnion("type", [
-  stampsSchema.extend({ type: z.literal("trip.changed"), trip: tripSchema }),
-  ...[...KIND_NAMES_BY_EVENT_TYPE].map(([type, name]) =>
-    stampsSchema.extend({ type: z.literal(type), [KINDS[name].field]: KINDS[name].schema }),
-  ),
-]);
+function createEventSchema(baseSchema: z.ZodObject): z.ZodType {
+  const knownSchema = z.discriminatedUnion("type", [
+    baseSchema.extend({ type: z.literal("trip.changed"), trip: tripSchema }),
+    ...[...KIND_NAMES_BY_EVENT_TYPE].map(([type, name]) =>
+      baseSchema.extend({ type: z.literal(type), [KINDS[name].field]: KINDS[name].schema }),
+    ),
+  ]);
+  const unknownSchema = baseSchema.extend({
+    type: z
+      .string()
+      .refine(type => type !== "trip.changed" && !KIND_NAMES_BY_EVENT_TYPE.has(type))
+      .transform(() => "unknown"),
+  });
+  return z.union([knownSchema, unknownSchema]);
+}
 
-const unknownEventSchema = stampsSchema.extend({
-  type: z
-    .string()
-    .refine(type => type !== "trip.changed" && !KIND_NAMES_BY_EVENT_TYPE.has(type))
-    .transform(() => "unknown"),
-});
-
-export const tripEventSchema = z.union([
-  knownEventSchema,
-  unknownEventSchema,
-]) as z.ZodType<TripEvent>;
+export const tripEventSchema = createEventSchema(stampsSchema) as z.ZodType<TripEvent>;
 
 export const tripChangesQuerySchema = z.object({
   since: z
@@ -78,3 +77,43 @@ export const tripChangesSchema = z.object({
   diverged: z.boolean().optional(),
 });
 export type TripChanges = z.infer<typeof tripChangesSchema>;
+
+/** Where a first fetch in pages stands. Only the server reads its parts. */
+export interface SnapshotCursor {
+  /** The trip's stamp when the fetch began. */
+  startStamp: number;
+  /** The stamp of the last record sent. */
+  afterStamp: number;
+  /** The trip's stamp when the previous page was read. */
+  readStamp: number;
+}
+
+export function formatSnapshotCursor(cursor: SnapshotCursor): string {
+  return `${cursor.startStamp}.${cursor.afterStamp}.${cursor.readStamp}`;
+}
+
+function parseSnapshotCursor(text: string): SnapshotCursor {
+  const [startStamp = 0, afterStamp = 0, readStamp = 0] = text.split(".").map(Number);
+  return { startStamp, afterStamp, readStamp };
+}
+
+export const snapshotQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}(\.\d{1,15}){2}$/, "cursor must come from the previous page.")
+    .transform(parseSnapshotCursor)
+    .optional(),
+});
+
+export const snapshotPageSchema = z.object({
+  /** A record replaces its version from an earlier page. */
+  events: z.array(createEventSchema(z.object({})) as z.ZodType<EventPayload>),
+  /** On the last page, the stamp of the whole result. */
+  stamp: stampSchema,
+  /** The `cursor` of the next request, or null on the last page. */
+  cursor: z.string().nullable(),
+  remainingPageCount: z.int(),
+  /** True if the earlier pages predate a database restore. */
+  diverged: z.boolean().optional(),
+});
+export type SnapshotPage = z.infer<typeof snapshotPageSchema>;

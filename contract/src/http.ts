@@ -3,6 +3,8 @@ export const API_MARKER_HEADER = "trailmuster-api";
 export const IDEMPOTENCY_KEY_HEADER = "idempotency-key";
 export const TRIP_STAMP_HEADER = "trip-stamp";
 export const APP_VERSION_HEADER = "trailmuster-version";
+/** In a `Prefer` header (RFC 7240), it asks for a trip write's answer without the record. */
+export const MINIMAL_REPLY_PREFERENCE = "return=minimal";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const RETRY_DELAYS_MS = [1000, 2000, 4000] as const;

@@ -8,7 +8,7 @@ export const BEARER_SUBPROTOCOL = "bearer";
 
 /** The query of `/ws`: one trip's events, or notices that the caller's account has changed. */
 export const socketScopeSchema = z.union([
-  z.object({ tripId: idSchema }),
+  z.object({ tripId: idSchema, skipBursts: z.string().optional() }),
   z.object({ scope: z.literal("account") }),
 ]);
 export type SocketScope = z.infer<typeof socketScopeSchema>;
@@ -42,6 +42,7 @@ const controlFrameSchema = z.discriminatedUnion("type", [
     code: z.string(),
     message: z.string(),
   }),
+  z.object({ type: z.literal("skipped"), stamp: stampSchema }),
   z.object({ type: z.literal("pong") }),
   z.object({ type: z.literal("account.changed") }),
 ]);

@@ -4,9 +4,11 @@ import { activityRouter } from "./activity/router";
 import { alertsRouter, publicAlertsRouter } from "./alerts/router";
 import { authenticateRequest } from "./auth/authenticate";
 import { authRouter, publicAuthRouter } from "./auth/router";
+import { batchRouter } from "./batch/router";
 import { calendarRouter } from "./calendar/router";
 import { chatRouter } from "./chat/router";
 import { assertSupportedVersion } from "./core/appVersion";
+import { compressReplies } from "./core/compression";
 import type { Router } from "./core/router";
 import { departuresRouter } from "./departures/router";
 import { diagnosticsRouter } from "./diagnostics/router";
@@ -46,6 +48,7 @@ const SIGNED_IN_ROUTERS = [
   moderationRouter,
   tripsRouter,
   changesRouter,
+  batchRouter,
   membersRouter,
   departuresRouter,
   invitesRouter,
@@ -74,6 +77,7 @@ export const apiRouter: Router = async (app, { context }) => {
     assertSupportedVersion(context.settings, request);
     done();
   });
+  await compressReplies(app);
   for (const router of PUBLIC_ROUTERS) app.register(router, { context });
   app.register(signedInRouter, { context });
 };

@@ -24,14 +24,18 @@ export interface ChangedRecords extends TripRecords {
 }
 
 // These fragments name `trips` in plain text, because Drizzle drops the table from a selected column.
-const joinedUserIds = sql<string[]>`to_json(array(
+export const joinedUserIds = sql<string[]>`to_json(array(
   select user_id from memberships
   where trip_id = trips.id and status = 'joined' and user_id is not null
 ))`;
 const cursorTripIds = sql`${sql.placeholder("tripIds")}::uuid[]`;
 const cursorStamp = sql`(${sql.placeholder("stamps")}::bigint[])[array_position(${cursorTripIds}, trips.id)]`;
 
-function selectRows(name: KindName, filter: SQL | undefined, paging?: SQL): SQL<RecordRow[]> {
+export function selectRows(
+  name: KindName,
+  filter: SQL | undefined,
+  paging?: SQL,
+): SQL<RecordRow[]> {
   const { table, lookups } = SERVER_KINDS[name];
   const source = sql`${table} where ${and(eq(table.tripId, trips.id), filter)} ${paging}`;
   return selectJsonRows({ ...getTableColumns(table), ...lookups }, source) as SQL<RecordRow[]>;

@@ -42,7 +42,7 @@ export function toChangesPage(records: ChangedRecords, since: number): TripChang
   };
 }
 
-async function requireReader<Records extends TripRecords>(
+export async function requireReader<Records extends TripRecords>(
   executor: Executor,
   tripId: string,
   caller: Caller,

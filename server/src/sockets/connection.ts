@@ -4,6 +4,7 @@ import { type ServerFrame, SOCKET_CLOSE_CODES } from "@trailmuster/contract/sock
 import { WebSocket } from "ws";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
+import type { BurstLimit } from "./burstLimit";
 import { closeSocket, closeWithError } from "./closeCodes";
 import { handleFrame } from "./frames";
 
@@ -32,6 +33,7 @@ export class Connection {
     readonly caller: Caller,
     /** Null for an account socket. */
     readonly tripId: string | null,
+    private readonly burstLimit?: BurstLimit,
   ) {
     socket.on("message", data => this.enqueueFrame(data.toString()));
     socket.on("pong", () => {
@@ -47,6 +49,12 @@ export class Connection {
     this.isReady = true;
     this.sendFrames([serializeFrame({ type: "ready", stamp })]);
     void this.handleQueuedFrames();
+  }
+
+  /** `frames` are the trip's events up to `stamp`. */
+  sendEvents(frames: Buffer[], stamp: number): void {
+    const isWithinLimit = this.burstLimit?.tryConsume(frames, this.context.clock.now()) ?? true;
+    this.sendFrames(isWithinLimit ? frames : [serializeFrame({ type: "skipped", stamp })]);
   }
 
   sendFrames(frames: Buffer[]): void {

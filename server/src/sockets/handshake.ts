@@ -20,12 +20,13 @@ function getSubprotocolToken({ headers }: IncomingMessage): string | undefined {
 export async function authenticateHandshake(
   context: AppContext,
   request: IncomingMessage,
-): Promise<{ caller: Caller; tripId: string | null }> {
+): Promise<{ caller: Caller; tripId: string | null; skipsBursts: boolean }> {
   const token = getBearerToken(request) ?? getSubprotocolToken(request);
   const caller = await authenticateToken(context, token);
   await consumeUserRequest(context, caller.userId);
   const { searchParams } = new URL(request.url ?? "", context.settings.PUBLIC_URL);
   const { data: scope } = socketScopeSchema.safeParse(Object.fromEntries(searchParams));
   if (!scope) throw createTripAccessError("not_a_member");
-  return { caller, tripId: "tripId" in scope ? scope.tripId : null };
+  const tripId = "tripId" in scope ? scope.tripId : null;
+  return { caller, tripId, skipsBursts: "tripId" in scope && scope.skipBursts === "true" };
 }

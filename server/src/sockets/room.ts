@@ -39,7 +39,7 @@ function sendPage(room: Room, connections: Connection[], records: ChangedRecords
     } else if (page.diverged) {
       connection.close(new ApiError(503, "diverged", "The trip's history has changed."));
     } else {
-      connection.sendFrames(frames);
+      connection.sendEvents(frames, page.stamp);
     }
   }
   room.stamp = page.stamp;

@@ -5,6 +5,7 @@ import { SOCKET_CLOSE_CODES } from "@trailmuster/contract/socket";
 import { type WebSocket, WebSocketServer } from "ws";
 import { toApiError } from "../core/errors";
 import type { Router } from "../core/router";
+import { BurstLimit } from "./burstLimit";
 import { closeSocket, closeWithError } from "./closeCodes";
 import { Connection } from "./connection";
 import { authenticateHandshake, selectSubprotocol } from "./handshake";
@@ -36,10 +37,18 @@ export const socketRouter: Router = async (app, { context }) => {
     // Until the connection exists, frames have no listener.
     socket.pause();
     try {
-      const { caller, tripId } = await authenticateHandshake(context, request);
+      const { caller, tripId, skipsBursts } = await authenticateHandshake(context, request);
       if (isClosing) closeSocket(socket, SOCKET_CLOSE_CODES.shuttingDown);
       if (socket.readyState !== socket.OPEN) return;
-      const connection = new Connection(context, socket, request.socket, caller, tripId);
+      const burstLimit = skipsBursts ? new BurstLimit() : undefined;
+      const connection = new Connection(
+        context,
+        socket,
+        request.socket,
+        caller,
+        tripId,
+        burstLimit,
+      );
       socket.on("close", () => hub.remove(connection));
       socket.resume();
       await hub.add(connection);

@@ -1,4 +1,4 @@
-import { TRIP_STAMP_HEADER } from "@trailmuster/contract/http";
+import { MINIMAL_REPLY_PREFERENCE, TRIP_STAMP_HEADER } from "@trailmuster/contract/http";
 import type { FastifyReply } from "fastify";
 import type { Stamped } from "./writeTrip";
 
@@ -7,5 +7,7 @@ export function sendStamped(
   status: 200 | 201 | 204,
   { result, stamp }: Stamped<unknown>,
 ): FastifyReply {
-  return reply.code(status).header(TRIP_STAMP_HEADER, stamp).send(result);
+  reply.header(TRIP_STAMP_HEADER, stamp);
+  const isMinimal = reply.request.headers.prefer?.includes(MINIMAL_REPLY_PREFERENCE);
+  return isMinimal ? reply.code(204).send() : reply.code(status).send(result);
 }

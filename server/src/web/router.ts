@@ -1,5 +1,5 @@
-import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
+import { compressReplies } from "../core/compression";
 import type { Router } from "../core/router";
 import { getSupportEmail } from "../core/settings";
 import { appLinksRouter } from "./appLinks";
@@ -8,10 +8,10 @@ import { buildAccountDeletionPage, buildPrivacyPage } from "./privacyPages";
 import { buildHelmetOptions } from "./securityHeaders";
 import { webAppRouter } from "./webApp";
 
-// helmet and compress are registered in this scope only, so that API requests do not run them.
+// helmet is registered in this scope only, so that API requests do not run it.
 export const webRouter: Router = async (app, { context }) => {
   await app.register(helmet, buildHelmetOptions(context.settings));
-  await app.register(compress, { encodings: ["br", "gzip"], globalDecompression: false });
+  await compressReplies(app);
 
   const supportEmail = getSupportEmail(context.settings);
   app.get("/privacy", (_request, reply) => sendPage(reply, buildPrivacyPage(supportEmail)));
