@@ -1,3 +1,4 @@
+import type { SnapshotPage } from "@trailmuster/contract/events";
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { WatchItem } from "@trailmuster/contract/watch";
 import { atom, type createStore, type PrimitiveAtom } from "jotai/vanilla";
@@ -38,6 +39,8 @@ export interface SyncState {
   tripIndex: PrimitiveAtom<TripIndex>;
   /** Only the trips that were needed since launch. */
   snapshots: ByTripId<TripSnapshot>;
+  /** The pages of each whole fetch that has not finished. */
+  fetchedPages: ByTripId<readonly SnapshotPage[]>;
   /** Why each dropped trip is unavailable. */
   accessErrors: ByTripId<string>;
   /** Trips whose snapshot was looked up in storage, whether or not one was found. */
@@ -66,6 +69,7 @@ export function createSyncState(profile: Profile): SyncState {
     recentSubmissionIds: atom<readonly string[]>([]),
     tripIndex: atom({}),
     snapshots: atom({}),
+    fetchedPages: atom({}),
     accessErrors: atom({}),
     loadedTripIds: atom({}),
     openTripIds: atom<readonly string[]>([]),

@@ -27,7 +27,8 @@ export interface TripListItem {
 }
 
 export type TripStatus =
-  | { status: "loading" }
+  /** `progress` is from 0 to 1, once a trip has proved larger than one page. */
+  | { status: "loading"; progress?: number }
   | { status: "unavailable"; message: string }
   | { status: "ready"; view: TripView };
 

@@ -1,6 +1,7 @@
 import { EventEmitter, once } from "node:events";
 import { Agent, request as sendHttpRequest } from "node:http";
 import { text } from "node:stream/consumers";
+import { BATCH_PATH } from "@trailmuster/contract/batch";
 import { IDEMPOTENCY_KEY_HEADER, TRIP_STAMP_HEADER } from "@trailmuster/contract/http";
 import axios, { type InternalAxiosRequestConfig } from "axios";
 import { WebSocket } from "ws";
@@ -8,6 +9,7 @@ import { WebSocket } from "ws";
 export const REQUEST_FAULTS = [
   "dropRequest",
   "loseReply",
+  "loseReplyHalfway",
   "delayReply",
   "repeatLater",
   "captivePortal",
@@ -25,7 +27,39 @@ interface Acceptance {
   stamp: number;
 }
 
+const REPLY_FRAME_TYPES = ["ready", "ack", "error", "pong"];
+
 const agent = new Agent({ keepAlive: true });
+
+function mapBatchRequests(
+  config: InternalAxiosRequestConfig,
+  mapRequests: (requests: object[]) => object[],
+) {
+  if (config.url !== BATCH_PATH) return config;
+  const requests = mapRequests(JSON.parse(config.data).requests);
+  return { ...config, data: JSON.stringify({ requests }) };
+}
+
+function keepFirstHalf(requests: object[]) {
+  return requests.slice(0, Math.ceil(requests.length / 2));
+}
+
+function removeKeys(requests: { key?: string }[]) {
+  return requests.map(({ key, ...request }) => request);
+}
+
+/** Returns the answer to a single request, or to each request of a batch. */
+function listAnswers({ url, headers, data }: InternalAxiosRequestConfig, response) {
+  if (url === BATCH_PATH && response.status === 200) {
+    const { requests } = JSON.parse(data);
+    return JSON.parse(response.data).answers.map((answer, index) => ({
+      ...requests[index],
+      ...answer,
+    }));
+  }
+  const stamp = Number(response.headers[TRIP_STAMP_HEADER] ?? 0);
+  return [{ key: headers[IDEMPOTENCY_KEY_HEADER], url, status: response.status, stamp }];
+}
 
 /** One device's link to the real server, by real HTTP and real WebSockets, with faults. */
 export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect) {
@@ -52,16 +86,16 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
     if (key && defect !== "noIdempotency") headers[IDEMPOTENCY_KEY_HEADER] = key;
     const url = axios.getUri({ baseURL: getServerUrl(), url: config.url, params: config.params });
     const request = sendHttpRequest(url, { method: config.method, headers, agent });
-    const [response] = await once(request.end(config.data), "response");
-    if (key && response.statusCode < 300) {
-      const stamp = Number(response.headers[TRIP_STAMP_HEADER] ?? 0);
-      network.acceptances.push({ key, url: config.url, stamp });
-    }
-    return {
-      status: response.statusCode,
-      headers: response.headers,
-      data: renameTypes(await text(response)),
+    const { data } = defect === "noIdempotency" ? mapBatchRequests(config, removeKeys) : config;
+    const [message] = await once(request.end(data), "response");
+    const response = {
+      status: message.statusCode,
+      headers: message.headers,
+      data: renameTypes(await text(message)),
     };
+    const answers = listAnswers(config, response);
+    network.acceptances.push(...answers.filter(answer => answer.key && answer.status < 300));
+    return response;
   }
 
   async function sendRequest(config: InternalAxiosRequestConfig) {
@@ -77,20 +111,26 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
     if (fault === "unknownRoute")
       return trackOperation(deliverRequest({ ...config, url: `/later${config.url}` }));
     const replyDelay = fault === "delayReply" && new Promise(resolve => delayed.push(resolve));
+    if (fault === "loseReplyHalfway")
+      return sendWithFault(mapBatchRequests(config, keepFirstHalf), "loseReply");
     const response = await trackOperation(deliverRequest(config));
-    if (fault === "repeatLater" && response.status < 300)
+    if (
+      fault === "repeatLater" &&
+      listAnswers(config, response).every(({ status }) => status < 300)
+    )
       delayed.push(() => trackOperation(deliverRequest(config)));
     await replyDelay;
     if (fault === "loseReply" || !network.isConnected) throw new Error("The reply was lost");
     return response;
   }
 
-  function filterFrame(frame: { previous?: number }) {
+  function filterFrame(frame, link: { deliveredStamp: number }) {
     if (network.droppedFrameCount > 0) {
       network.droppedFrameCount -= 1;
       return undefined;
     }
-    if (defect === "noGapDetection" && "previous" in frame) frame.previous = 0;
+    if (defect === "noGapDetection" && "previous" in frame) frame.previous = link.deliveredStamp;
+    if (frame.type === "ready" || "previous" in frame) link.deliveredStamp = frame.stamp;
     return renameTypes(JSON.stringify(frame));
   }
 
@@ -100,7 +140,7 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
       headers: { authorization: `Bearer ${token}` },
       perMessageDeflate: false,
     });
-    const link = { socket, isHalfOpen: !network.isConnected };
+    const link = { socket, isHalfOpen: !network.isConnected, deliveredStamp: 0 };
     sockets.add(link);
     const replyWaiters: (() => void)[] = [];
     const expectReply = () =>
@@ -115,8 +155,8 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
     });
     socket.on("message", bytes => {
       const frame = JSON.parse(String(bytes));
-      if (!("previous" in frame)) replyWaiters.shift()?.();
-      const data = !link.isHalfOpen && filterFrame(frame);
+      if (REPLY_FRAME_TYPES.includes(frame.type)) replyWaiters.shift()?.();
+      const data = !link.isHalfOpen && filterFrame(frame, link);
       if (data) emitter.emit("message", { data });
     });
     return {

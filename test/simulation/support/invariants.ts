@@ -3,7 +3,7 @@ import { createMemoryDisk } from "@trailmuster/client/test/unit/support/memoryDi
 import { createTestDevice } from "@trailmuster/client/test/unit/support/testDevice";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { isPagedKind, KIND_NAMES, KINDS, mapKinds, PAGE_SIZES } from "@trailmuster/contract/kinds";
-import { getQueueId } from "@/sync/changes";
+import { getLaneId } from "@/sync/changes";
 import { advanceTime, type SimulatedDevice } from "./simulatedDevice";
 import { TRIP_INVARIANTS } from "./userActions";
 
@@ -49,6 +49,13 @@ async function fetchTrip(user, tripId: string) {
   return { stamp, view };
 }
 
+/** A device keeps the invites that it saw end, which a fresh fetch leaves out. */
+function omitEndedInvites(view, expected) {
+  return view.invites.filter(
+    invite => invite.status === "active" || expected.invites.some(({ id }) => id === invite.id),
+  );
+}
+
 function assertViewMatches(view, expected, message: string) {
   assert.deepEqual(view?.trip, expected.trip, `${message}: trip`);
   assert.deepEqual(view.pendingIds, new Set(), `${message}: pendingIds`);
@@ -57,7 +64,7 @@ function assertViewMatches(view, expected, message: string) {
     const normalizeRecords = records =>
       isPagedKind(name) ? records.slice(-PAGE_SIZES[name]) : new Set(records);
     assert.deepEqual(
-      normalizeRecords(view[name]),
+      normalizeRecords(name === "invites" ? omitEndedInvites(view, expected) : view[name]),
       normalizeRecords(expected[name]),
       `${message}: ${name}`,
     );
@@ -159,14 +166,11 @@ function assertAuthorOrder(submissions, firstStamps: Map<string, number>) {
   const lastPositions = new Map<string, number>();
   for (const { id, device, change, isHeld } of submissions) {
     if (isHeld || !firstStamps.has(id)) continue;
-    const queue = `${device.user.id}/${getQueueId(change)}`;
+    const lane = `${device.user.id}/${getLaneId(change)}`;
     // Watchlist changes have no stamp.
     const position = change.tripId ? firstStamps.get(id) : acceptedIds.indexOf(id);
-    assert(
-      position >= (lastPositions.get(queue) ?? 0),
-      `A ${change.type} was applied out of order`,
-    );
-    lastPositions.set(queue, position);
+    assert(position >= (lastPositions.get(lane) ?? 0), `A ${change.type} was applied out of order`);
+    lastPositions.set(lane, position);
   }
 }
 

@@ -80,6 +80,17 @@ async function submitChange(world: World, device: SimulatedDevice, step) {
     world.cancelledIds.add(result.changeId);
 }
 
+/** Makes several changes offline, so that they leave as a batch, which meets `fault`. */
+async function submitBacklog(world: World, device: SimulatedDevice, { actions, choice, fault }) {
+  device.setConnected(false);
+  for (const [index, action] of actions.entries()) {
+    await submitChange(world, device, { action, choice: (choice + index) % 100 });
+    await restartKilledDevices(world);
+  }
+  device.network.writeFaults.push(fault);
+  device.setConnected(true);
+}
+
 async function runOnlineAction(world: World, device: SimulatedDevice, step) {
   const input = await buildActionInput(world, device, step);
   if (!input) return;
@@ -93,6 +104,7 @@ async function runOnlineAction(world: World, device: SimulatedDevice, step) {
 
 const STEP_RUNNERS = {
   change: submitChange,
+  backlog: submitBacklog,
   online: runOnlineAction,
   fault: (world, device, step) =>
     DEVICE_FAULTS[step.name](device, step.choice, world.killedDevices),

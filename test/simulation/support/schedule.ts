@@ -22,6 +22,10 @@ const stepArbitrary = fc.oneof(
     action: fc.constantFrom(...CHANGE_ACTIONS),
     fault: fc.option(fc.constantFrom(...REQUEST_FAULTS), { freq: 2 }),
   }),
+  defineStep("backlog", 25, {
+    actions: fc.array(fc.constantFrom(...CHANGE_ACTIONS), { minLength: 3, maxLength: 6 }),
+    fault: fc.constantFrom("loseReply", "loseReplyHalfway", "repeatLater"),
+  }),
   defineStep("fault", 140, { name: fc.constantFrom(...Object.keys(DEVICE_FAULTS)) }),
   defineStep("wait", 50, { durationMs: fc.constantFrom(20, 600, 2000, 6000, 40_000) }),
   ...ONLINE_ACTIONS.map(action =>

@@ -4,7 +4,10 @@ import { useTrip } from "@/hooks/useTrips";
 import type { TripView } from "@/sync/views";
 import { Button } from "../controls/Button";
 import { EmptyState } from "../feedback/EmptyState";
+import { ProgressBar } from "../feedback/ProgressBar";
 import { SkeletonList } from "../feedback/Skeleton";
+import { Text } from "../text/Text";
+import { Card } from "./Card";
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
 import { ScrollContent } from "./ScrollContent";
@@ -17,6 +20,15 @@ interface TripGateProps {
   children(view: TripView): ReactNode;
 }
 
+function DownloadProgress({ progress }: { progress: number }): ReactNode {
+  return (
+    <Card padded>
+      <Text weight="semibold">Downloading this trip… {Math.round(progress * 100)}%</Text>
+      <ProgressBar label="Downloading this trip" value={progress} total={1} />
+    </Card>
+  );
+}
+
 /** Loads a trip and keeps it live for a pushed screen. */
 export function TripGate({ tripId, title, children }: TripGateProps): ReactNode {
   const navigation = useNavigation();
@@ -27,7 +39,10 @@ export function TripGate({ tripId, title, children }: TripGateProps): ReactNode 
       <ScreenHeader title={title} />
       <ScrollContent>
         {tripState.status === "loading" ? (
-          <SkeletonList />
+          <>
+            {tripState.progress !== undefined && <DownloadProgress progress={tripState.progress} />}
+            <SkeletonList />
+          </>
         ) : (
           <EmptyState title="Trip unavailable" message={tripState.message} landscape="canyon">
             <Button

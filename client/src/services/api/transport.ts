@@ -2,11 +2,13 @@ import { ApiError, errorBodySchema } from "@trailmuster/contract/errors";
 import {
   API_MARKER_HEADER,
   APP_VERSION_HEADER,
-  REQUEST_TIMEOUT_MS,
   TRIP_STAMP_HEADER,
 } from "@trailmuster/contract/http";
 import axios, { type AxiosInstance, type AxiosResponse } from "axios";
 import type * as z from "zod";
+import type { Clock } from "@/core/device";
+import { systemClock } from "../device/clock";
+import { addProgressTimeout } from "./progressTimeout";
 import { parseResponseBody } from "./responseBody";
 
 /** No reply in our contract arrived. A proxy's or a captive portal's page is one of these too. */
@@ -47,8 +49,9 @@ export function isRefusal(error: unknown): error is ApiError {
   );
 }
 
-export function createHttpClient(apiUrl: string): AxiosInstance {
-  return axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+export function createHttpClient(apiUrl: string, clock: Clock = systemClock): AxiosInstance {
+  const adapter = addProgressTimeout(axios.getAdapter(axios.defaults.adapter), clock);
+  return axios.create({ baseURL: apiUrl, adapter, validateStatus: null });
 }
 
 function buildApiError({ status, headers, data }: AxiosResponse<unknown>): ApiError {

@@ -1,4 +1,9 @@
-import { type TripChanges, tripChangesSchema } from "@trailmuster/contract/events";
+import {
+  type SnapshotPage,
+  snapshotPageSchema,
+  type TripChanges,
+  tripChangesSchema,
+} from "@trailmuster/contract/events";
 import { KINDS, type PagedKindName, type RecordOf } from "@trailmuster/contract/kinds";
 import { createListSchema } from "@trailmuster/contract/primitives";
 import { type TripSummary, tripSummarySchema } from "@trailmuster/contract/trips";
@@ -11,14 +16,24 @@ export async function fetchTripSummaries(api: ApiClient): Promise<TripSummary[]>
   return items;
 }
 
-/** Without `since`, returns the whole trip. */
+/** Without `cursor`, returns the first page of the whole trip. */
+export function fetchSnapshotPage(
+  api: ApiClient,
+  tripId: string,
+  cursor: string | null | undefined,
+  signal: AbortSignal,
+): Promise<SnapshotPage> {
+  // `tripId` can come from a link.
+  const url = `/trips/${encodeURIComponent(tripId)}/snapshot`;
+  return api.request({ url, params: { cursor }, schema: snapshotPageSchema, signal });
+}
+
 export function fetchTripChanges(
   api: ApiClient,
   tripId: string,
-  since?: number,
+  since: number,
 ): Promise<TripChanges> {
-  // `tripId` can come from a link.
-  const url = `/trips/${encodeURIComponent(tripId)}/changes`;
+  const url = `/trips/${tripId}/changes`;
   return api.request({ url, params: { since }, schema: tripChangesSchema });
 }
 

@@ -6,6 +6,7 @@ import { isUnanswered, type Submission } from "../outbox/submission";
 import type { UnreadableSubmission } from "../outbox/unreadable";
 import type { SavedPermits } from "../permits/savedPermits";
 import type { SyncState } from "../state";
+import { getFetchProgress } from "../trips/snapshotFetcher";
 import type { SyncStatus, TripListItem, TripStatus, TripView, WatchlistItem } from "../views";
 import { createProfileAtom } from "./profile";
 import { createSharedAtom } from "./sharing";
@@ -69,7 +70,8 @@ export function createSelectors(state: SyncState): Selectors {
     if (view) return { status: "ready", view };
     const isUnsaved = get(state.loadedTripIds)[tripId] && get(state.connection) === "offline";
     const message = get(state.accessErrors)[tripId] ?? (isUnsaved ? UNSAVED_TRIP_MESSAGE : null);
-    return message ? { status: "unavailable", message } : { status: "loading" };
+    if (message) return { status: "unavailable", message };
+    return { status: "loading", progress: getFetchProgress(get(state.fetchedPages)[tripId]) };
   }
 
   return {

@@ -22,6 +22,8 @@ export interface OutboxStore {
   /** Resolves to false, having removed `submission` again, if it could not be stored. */
   add(submission: Submission): Promise<boolean>;
   setState(id: string, state: SubmissionState): Promise<void>;
+  /** `setState` for several submissions, by id. The views are derived once. */
+  setStates(states: ReadonlyMap<string, SubmissionState>): Promise<void>;
   remove(predicate: (submission: Submission) => boolean): Promise<void>;
   discardUnreadable(id: string): Promise<void>;
 }
@@ -84,6 +86,22 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
     store.set(state.notice, { kind: "changeNotDiscarded" });
   }
 
+  async function setStates(states: ReadonlyMap<string, SubmissionState>): Promise<void> {
+    const updates = store.get(state.outbox).flatMap(submission => {
+      const submissionState = states.get(submission.id);
+      return submissionState ? { ...submission, state: submissionState } : [];
+    });
+    if (updates.length === 0) return;
+    replaceSubmissions([...states.keys()], updates);
+    // If a write fails, the next launch repeats the request, which is idempotent.
+    await enqueueOperation(async () => {
+      for (const updated of updates) {
+        if (findSubmission(updated.id))
+          await writeUserInput(context, KEYS.outbox + updated.id, updated);
+      }
+    });
+  }
+
   return {
     find: findSubmission,
 
@@ -99,16 +117,9 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
       });
     },
 
-    async setState(id, submissionState) {
-      const submission = findSubmission(id);
-      if (!submission) return;
-      const updated = { ...submission, state: submissionState };
-      replaceSubmissions([id], [updated]);
-      // If this write fails, the next launch repeats the request, which is idempotent.
-      await enqueueOperation(
-        async () => findSubmission(id) && writeUserInput(context, KEYS.outbox + id, updated),
-      );
-    },
+    setState: (id, submissionState) => setStates(new Map([[id, submissionState]])),
+
+    setStates,
 
     async remove(predicate) {
       const removed = store.get(state.outbox).filter(predicate);

@@ -1,8 +1,13 @@
-import type { ApiError } from "@trailmuster/contract/errors";
-import { IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
-import type { NewMessage } from "@trailmuster/contract/messages";
+import { ApiError, isTripAccessCode } from "@trailmuster/contract/errors";
+import {
+  catchRefusal,
+  type KeyedRequest,
+  sendBatch,
+  sendWrite,
+  type WriteOutcome,
+} from "@/services/api/batch";
 import { isRefusal } from "@/services/api/transport";
-import { getDefinition, getQueueId, getSubjectIds } from "../changes";
+import { type Change, getDefinition, getLaneId, getQueueId } from "../changes";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { memoizeByKey } from "../keyed";
@@ -13,11 +18,13 @@ import type { ProfileSync } from "../profileSync";
 import { createTask } from "../task";
 import type { CatchUp } from "../trips/catchUp";
 import type { SocketPool } from "../trips/socketPool";
+import type { MessageFrame } from "../trips/tripSocket";
+import { listDependents } from "./dependents";
+import { selectNextBatch } from "./nextBatch";
 import type { OutboxStore } from "./outboxStore";
 import { isUnanswered, type Submission } from "./submission";
-import { isBlockedBy } from "./unreadable";
 
-/** Sends each queue's changes one at a time, in order, while the device is online. */
+/** Sends each lane's changes in order, one batch at a time, while the device is online. */
 export interface Sender {
   drainQueue(queueId: string): void;
   drainAll(): void;
@@ -32,39 +39,26 @@ interface SenderParts {
   profile: ProfileSync;
 }
 
-function haveSameSubject(a: Submission, b: Submission): boolean {
-  const subjectIds = getSubjectIds(a.change);
-  return getSubjectIds(b.change).some(id => subjectIds.includes(id));
-}
-
-/** Later changes overtake a held one, except that one to the same record ends the hold. */
-function findNextSubmission(
-  submissions: readonly Submission[],
-  queueId: string,
-): Submission | undefined {
-  const queue = submissions.filter(
-    submission => isUnanswered(submission) && getQueueId(submission.change) === queueId,
-  );
-  const firstDue = queue.find(submission => submission.state.status !== "held");
-  return (
-    firstDue &&
-    queue.find(submission => submission === firstDue || haveSameSubject(submission, firstDue))
-  );
+function buildKeyedRequest({ id, change }: Submission): KeyedRequest {
+  return { ...getDefinition(change).buildRequest(change), key: id };
 }
 
 export function createSender(context: SyncContext, parts: SenderParts): Sender {
   const { store, state } = context;
   const { connection, outbox, sockets, catchUp, watchlist, profile } = parts;
 
-  /** Resolves to the trip's stamp after the change. */
-  async function transmitChange({ id, change }: Submission): Promise<number> {
-    const { buildRequest, socketFrameType } = getDefinition(change);
-    const request = buildRequest(change);
-    const socket = socketFrameType && sockets.findReady(getQueueId(change));
-    if (socket) return socket.sendMessage(request.data as Required<NewMessage>);
-    const headers = { [IDEMPOTENCY_KEY_HEADER]: id };
-    const { tripStamp } = await connection.send({ ...request, headers });
-    return tripStamp;
+  function transmitChange(submission: Submission): Promise<WriteOutcome> {
+    const request = buildKeyedRequest(submission);
+    const type = getDefinition(submission.change).socketFrameType;
+    const socket = type && sockets.findReady(getQueueId(submission.change));
+    if (!socket) return sendWrite(connection.send, request);
+    return socket.sendMessage({ ...(request.data as MessageFrame), type }).catch(catchRefusal);
+  }
+
+  function transmitBatch(batch: Submission[]): Promise<WriteOutcome[]> {
+    return batch.length > 1
+      ? sendBatch(connection.send, batch.map(buildKeyedRequest))
+      : Promise.all(batch.map(transmitChange));
   }
 
   function refreshConfirmedState(queueId: string): void {
@@ -73,61 +67,79 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
     else catchUp.run(queueId);
   }
 
-  async function acceptSubmission({ id, change }: Submission, stamp: number): Promise<void> {
-    await outbox.setState(id, { status: "accepted", stamp });
-    if ("tripId" in change) catchUp.expectStamp(change.tripId, stamp);
+  async function acceptSubmissions(batch: Submission[], stamps: number[]): Promise<void> {
+    const accepted = batch.slice(0, stamps.length);
+    const change = accepted[0]?.change;
+    if (!change) return;
+    await outbox.setStates(
+      new Map(
+        accepted.map(({ id }, index) => [id, { status: "accepted", stamp: stamps[index] ?? 0 }]),
+      ),
+    );
+    if ("tripId" in change) catchUp.expectStamp(change.tripId, Math.max(...stamps));
     else refreshConfirmedState(getQueueId(change));
   }
 
-  async function refuseSubmission(submission: Submission, { message }: ApiError): Promise<void> {
+  /** Refuses `submission`. The rest of the batch, `unsent`, was not run. */
+  async function refuseSubmission(
+    [submission, ...unsent]: Submission[],
+    { code, message: reason }: ApiError,
+  ): Promise<void> {
+    if (!submission) return;
+    // The server would refuse a dependent for a misleading reason.
+    const others = [
+      ...listDependents(store.get(state.outbox), submission),
+      ...(isTripAccessCode(code) ? unsent : []),
+    ];
+    // `submission` is stored last, so that after a kill no dependent is sent without it.
+    await outbox.setStates(new Map(others.map(({ id }) => [id, { status: "refused", reason }])));
+    await outbox.setState(submission.id, { status: "refused", reason });
+    if (outbox.find(submission.id)) store.set(state.notice, { kind: "refused", reason });
     const queueId = getQueueId(submission.change);
-    const isWholeTrip = submission.change.type === "trip.create";
-    // The server would refuse the changes to an uncreated trip for a misleading reason.
-    const refused = store
-      .get(state.outbox)
-      .filter(({ id, change }) =>
-        isWholeTrip ? getQueueId(change) === queueId : id === submission.id,
-      );
-    for (const { id } of refused) await outbox.setState(id, { status: "refused", reason: message });
-    if (refused.length > 0) store.set(state.notice, { kind: "refused", reason: message });
-    if (isWholeTrip) catchUp.dropTrip(queueId, message);
+    if (submission.change.type === "trip.create") catchUp.dropTrip(queueId, reason);
     // A refusal usually means that the user acted on outdated data.
     else refreshConfirmedState(queueId);
   }
 
-  async function sendSubmission(submission: Submission): Promise<void> {
-    // This also waits for the submission's first write, which removes the submission if it fails.
-    if (submission.state.status !== "attempted")
-      await outbox.setState(submission.id, { status: "attempted" });
-    if (!outbox.find(submission.id) || context.signal.aborted) return;
-    try {
-      await acceptSubmission(submission, await transmitChange(submission));
-    } catch (error) {
-      if (!isRefusal(error)) throw error;
-      await refuseSubmission(submission, error);
-    }
+  async function sendSubmissions(submissions: Submission[]): Promise<void> {
+    // This also waits for each submission's first write, which removes the submission if it fails.
+    const unattempted = submissions.filter(({ state: { status } }) => status !== "attempted");
+    await outbox.setStates(new Map(unattempted.map(({ id }) => [id, { status: "attempted" }])));
+    if (context.signal.aborted) return;
+    const batch = submissions.filter(({ id }) => outbox.find(id));
+    const outcomes = await transmitBatch(batch);
+    const stamps = outcomes.filter(outcome => typeof outcome === "number");
+    await acceptSubmissions(batch, stamps);
+    const error = outcomes.find(outcome => outcome instanceof ApiError);
+    if (error && !isRefusal(error)) throw error;
+    if (error) await refuseSubmission(batch.slice(stamps.length), error);
   }
 
-  const getQueueTask = memoizeByKey(queueId =>
+  const getLaneTask = memoizeByKey(laneId =>
     createTask(context, async () => {
       while (connection.isOnline()) {
-        const submission = findNextSubmission(store.get(state.outbox), queueId);
-        if (!submission || isBlockedBy(store.get(state.unreadableSubmissions), submission)) return;
-        await sendSubmission(submission);
+        const unreadables = store.get(state.unreadableSubmissions);
+        const batch = selectNextBatch(store.get(state.outbox), unreadables, laneId);
+        if (!batch[0]) return;
+        await sendSubmissions(batch);
+        // The trip's other lane may have been waiting for a record that the batch created.
+        const queueId = getQueueId(batch[0].change);
+        drainLanes(change => getQueueId(change) === queueId && getLaneId(change) !== laneId);
       }
     }),
   );
 
-  function drainQueue(queueId: string): void {
-    getQueueTask(queueId).run();
+  function drainLanes(predicate: (change: Change) => boolean): void {
+    const changes = store
+      .get(state.outbox)
+      .filter(isUnanswered)
+      .map(({ change }) => change);
+    for (const laneId of new Set(changes.filter(predicate).map(getLaneId)))
+      getLaneTask(laneId).run();
   }
 
   return {
-    drainQueue,
-    drainAll() {
-      for (const { change } of store.get(state.outbox).filter(isUnanswered)) {
-        drainQueue(getQueueId(change));
-      }
-    },
+    drainQueue: queueId => drainLanes(change => getQueueId(change) === queueId),
+    drainAll: () => drainLanes(() => true),
   };
 }

@@ -14,7 +14,8 @@ import {
 } from "../outbox/submission";
 import { createTask } from "../task";
 import type { ReadMarks } from "./readMarks";
-import { buildSnapshot, reduceChanges, reduceEvents } from "./reducer";
+import { reduceChanges, reduceEvents } from "./reducer";
+import { discardFetchedPages, fetchSnapshot } from "./snapshotFetcher";
 import type { TripStore } from "./tripStore";
 
 /** How long an accepted change's event may take to arrive by socket before it is fetched. */
@@ -54,7 +55,7 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
   const { connection, outbox, trips, readMarks } = parts;
 
   async function fetchWholeTrip(tripId: string): Promise<void> {
-    const snapshot = buildSnapshot(await fetchTripChanges(connection.api, tripId), appVersion);
+    const snapshot = await fetchSnapshot(context, connection.api, tripId);
     const isOvertaken = snapshot.stamp < (trips.get(tripId)?.stamp ?? 0);
     readMarks.initialize(snapshot);
     trips.put(snapshot);
@@ -88,6 +89,7 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
 
   function dropTrip(tripId: string, reason: string): void {
     store.set(state.accessErrors, errors => ({ ...errors, [tripId]: reason }));
+    discardFetchedPages(context, tripId);
     trips.drop(tripId);
   }
 

@@ -1,4 +1,9 @@
-import { readEventRecord, type TripChanges, type TripEvent } from "@trailmuster/contract/events";
+import {
+  readEventRecord,
+  type SnapshotPage,
+  type TripChanges,
+  type TripEvent,
+} from "@trailmuster/contract/events";
 import {
   type Collections,
   isPagedKind,
@@ -56,17 +61,24 @@ export function reduceChanges(initial: TripSnapshot, { events, stamp }: TripChan
   return stamp > snapshot.stamp ? { ...snapshot, stamp } : snapshot;
 }
 
-/** Builds a snapshot from the `changes` of a request without `since`. */
-export function buildSnapshot({ events, stamp }: TripChanges, appVersion: string): TripSnapshot {
-  const tripEvent = events.find(event => event.type === "trip.changed");
+/** Builds a snapshot from the `events` of a whole fetch. The last version of each record counts. */
+export function buildSnapshot(
+  { events, stamp }: Pick<SnapshotPage, "events" | "stamp">,
+  appVersion: string,
+): TripSnapshot {
+  const tripEvent = events.filter(event => event.type === "trip.changed").at(-1);
   if (!tripEvent) throw new Error("A whole-trip response has no trip.changed event");
-  const recordsByKind = mapKinds((): RecordOf<KindName>[] => []);
-  for (const content of events.map(readEventRecord)) {
-    if (content) recordsByKind[content.name].push(content.record);
+  const recordsByKind = mapKinds(() => new Map<string, RecordOf<KindName>>());
+  for (const { name, record } of events.flatMap(event => readEventRecord(event) ?? [])) {
+    recordsByKind[name].set(getCollection(name).getKey(record), record);
   }
-  const collections = mapKinds(name => sortRecords(getCollection(name), recordsByKind[name]));
+  const collections = mapKinds(name => {
+    const records = sortRecords(getCollection(name), [...recordsByKind[name].values()]);
+    // If the newest page moved during the fetch, the records before it can have gaps.
+    return isPagedKind(name) ? records.slice(-PAGE_SIZES[name]) : records;
+  });
   const hasOlder = Object.fromEntries(
-    PAGED_KIND_NAMES.map(name => [name, recordsByKind[name].length >= PAGE_SIZES[name]]),
+    PAGED_KIND_NAMES.map(name => [name, collections[name].length === PAGE_SIZES[name]]),
   );
   return {
     ...buildEmptySnapshot(tripEvent.trip),

@@ -30,10 +30,11 @@ function subscribeToTrip(
 ): SocketSubscription {
   return subscribeToSocket(
     context,
-    { tripId },
+    { tripId, skipBursts: "true" },
     {
       onReady: stamp => catchUp.runIfBehind(tripId, stamp),
       onEvent: event => catchUp.receiveEvent(tripId, event),
+      onSkipped: stamp => catchUp.expectStamp(tripId, stamp),
       onLost(closeCode) {
         if (closeCode === SOCKET_CLOSE_CODES.noAccess) catchUp.run(tripId);
         else connection.check();

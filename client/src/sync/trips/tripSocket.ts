@@ -2,7 +2,6 @@ import { SECOND_MS } from "@trailmuster/contract/durations";
 import { ApiError } from "@trailmuster/contract/errors";
 import type { TripEvent } from "@trailmuster/contract/events";
 import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
-import type { NewMessage } from "@trailmuster/contract/messages";
 import {
   type ClientFrame,
   type ServerFrame,
@@ -15,11 +14,13 @@ import { parseJson } from "../storage/format";
 
 const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
 
-/** One WebSocket connection. It closes itself if a `ready`, `pong` or `ack` is overdue. */
+export type MessageFrame = Extract<ClientFrame, { id: string }>;
+
+/** One WebSocket connection. It closes itself if no frame arrives while it awaits an answer. */
 export interface TripSocket {
   isReady(): boolean;
   /** Resolves to the stamp in the ack. At most one message may be in flight. */
-  sendMessage(message: Required<NewMessage>): Promise<number>;
+  sendMessage(frame: MessageFrame): Promise<number>;
   /** Closes without calling `onLost`. */
   close(): void;
 }
@@ -27,6 +28,8 @@ export interface TripSocket {
 export interface TripSocketListener {
   onReady(stamp: number): void;
   onEvent?(event: TripEvent): void;
+  /** The server left out a burst of events that ends at `stamp`. */
+  onSkipped?(stamp: number): void;
   onAccountChange?(): void;
   /** `closeCode` is undefined after a timeout. */
   onLost(closeCode?: number): void;
@@ -52,7 +55,7 @@ export function connectTripSocket(
   const socket = context.openSocket(scope);
   let status: "connecting" | "ready" | "closed" = "connecting";
   let pendingMessage: PendingMessage | undefined;
-  let cancelHeartbeat = clock.setTimer(handleLoss, REQUEST_TIMEOUT_MS);
+  let cancelTimer = clock.setTimer(handleLoss, REQUEST_TIMEOUT_MS);
 
   function sendFrame(frame: ClientFrame): void {
     socket.send(JSON.stringify(frame));
@@ -60,7 +63,7 @@ export function connectTripSocket(
 
   function closeSocket(): void {
     status = "closed";
-    cancelHeartbeat();
+    cancelTimer();
     pendingMessage?.reject(new NetworkError("The socket closed before the ack"));
     socket.close();
   }
@@ -71,12 +74,23 @@ export function connectTripSocket(
     listener.onLost(closeCode);
   }
 
+  function startTimeout(): void {
+    cancelTimer();
+    cancelTimer = clock.setTimer(handleLoss, REQUEST_TIMEOUT_MS);
+  }
+
   function restartHeartbeat(): void {
-    cancelHeartbeat();
-    cancelHeartbeat = clock.setTimer(() => {
-      cancelHeartbeat = clock.setTimer(handleLoss, REQUEST_TIMEOUT_MS);
+    cancelTimer();
+    cancelTimer = clock.setTimer(() => {
+      startTimeout();
       sendFrame({ type: "ping" });
     }, HEARTBEAT_INTERVAL_MS);
+  }
+
+  function takePendingMessage(id: string | undefined): PendingMessage | undefined {
+    const message = pendingMessage?.id === id ? pendingMessage : undefined;
+    if (message) pendingMessage = undefined;
+    return message;
   }
 
   function handleFrame(frame: ServerFrame): void {
@@ -86,11 +100,13 @@ export function connectTripSocket(
         listener.onReady(frame.stamp);
         break;
       case "ack":
-        if (frame.id === pendingMessage?.id) pendingMessage.resolve(frame.stamp);
+        takePendingMessage(frame.id)?.resolve(frame.stamp);
         break;
       case "error":
-        if (frame.id !== pendingMessage?.id) break;
-        pendingMessage?.reject(new ApiError(frame.status, frame.code, frame.message));
+        takePendingMessage(frame.id)?.reject(new ApiError(frame.status, frame.code, frame.message));
+        break;
+      case "skipped":
+        listener.onSkipped?.(frame.stamp);
         break;
       case "account.changed":
         listener.onAccountChange?.();
@@ -104,21 +120,23 @@ export function connectTripSocket(
 
   socket.addEventListener("close", ({ code }) => handleLoss(code));
   socket.addEventListener("message", ({ data }) => {
+    if (status === "closed") return;
     const frame = parseFrame(data);
-    if (status === "closed" || !frame) return;
-    restartHeartbeat();
-    handleFrame(frame);
+    if (frame) handleFrame(frame);
+    // On a slow link an `ack` waits behind events, so any frame counts as progress.
+    if (pendingMessage) startTimeout();
+    else restartHeartbeat();
   });
 
   return {
     isReady: () => status === "ready",
     close: closeSocket,
-    sendMessage(message) {
-      const cancelTimeout = clock.setTimer(handleLoss, REQUEST_TIMEOUT_MS);
-      return new Promise<number>((resolve, reject) => {
-        pendingMessage = { id: message.id, resolve, reject };
-        sendFrame({ type: "message.send", ...message });
-      }).finally(cancelTimeout);
+    sendMessage(frame) {
+      startTimeout();
+      return new Promise((resolve, reject) => {
+        pendingMessage = { id: frame.id, resolve, reject };
+        sendFrame(frame);
+      });
     },
   };
 }
