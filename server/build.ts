@@ -5,6 +5,7 @@ await build({
   entryPoints: [
     "src/main.ts",
     "src/runAlerts.ts",
+    "src/moderate.ts",
     "src/checkPermitSource.ts",
     { in: "src/gearLists/worker.ts", out: "gearListWorker" },
   ],

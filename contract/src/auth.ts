@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { SECOND_MS } from "./durations";
 import { profileSchema } from "./profiles";
+import { findAppPath } from "./signInLinks";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_VALIDITY_MINUTES = 10;
@@ -11,12 +12,23 @@ const MAX_PASSWORD_LENGTH = 128;
 const INVALID_EMAIL_MESSAGE = "Enter a valid e-mail address.";
 const INVALID_CODE_MESSAGE = "Enter the six-digit code.";
 
+// RFC 5322's dot-atom, with the letters that RFC 6531 adds. `z.email` refuses both `&` and `ü`.
+const LOCAL_ATOM = "[\\p{L}\\p{M}\\d!#$%&'*+/=?^_`{|}~-]+";
+const DOMAIN_LABEL = "[\\p{L}\\d][\\p{L}\\p{M}\\d-]*";
+const EMAIL_ADDRESS = new RegExp(
+  `^${LOCAL_ATOM}(\\.${LOCAL_ATOM})*@(${DOMAIN_LABEL}\\.)+(?=\\p{L}.)${DOMAIN_LABEL}$`,
+  "u",
+);
+
 const emailSchema = z
   .string(INVALID_EMAIL_MESSAGE)
   .trim()
   .toLowerCase()
+  .normalize()
+  // A phone's keyboard can turn the apostrophe of o'neil@ into a typographic one.
+  .overwrite(email => email.replaceAll("’", "'"))
   .max(254, INVALID_EMAIL_MESSAGE)
-  .pipe(z.email(INVALID_EMAIL_MESSAGE));
+  .pipe(z.string().regex(EMAIL_ADDRESS, INVALID_EMAIL_MESSAGE));
 
 export const signInCodeSchema = z
   .string(INVALID_CODE_MESSAGE)
@@ -37,8 +49,15 @@ export const newPasswordSchema = z
     `Use at most ${MAX_PASSWORD_LENGTH} characters.`,
   );
 
-/** Body of `POST /auth/start`. */
-export const codeRequestSchema = z.object({ email: emailSchema });
+/** Body of `POST /auth/start`. The mailed link opens `path` after it has signed the user in. */
+export const codeRequestSchema = z.object({
+  email: emailSchema,
+  path: z
+    .string()
+    .refine(path => findAppPath(path) === path, "That path isn't one of the app's pages.")
+    .optional(),
+});
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 /** Body of `POST /auth/verify`. */
 export const credentialsSchema = z
@@ -46,9 +65,11 @@ export const credentialsSchema = z
     email: emailSchema,
     code: signInCodeSchema.optional(),
     password: passwordSchema.optional(),
+    linkToken: z.string().min(1).optional(),
+    hasAcceptedTerms: z.literal(true).optional(),
   })
   .refine(
-    ({ code, password }) => (code === undefined) !== (password === undefined),
+    ({ code, password, linkToken }) => [code, password, linkToken].filter(Boolean).length === 1,
     "Enter either a code or a password.",
   );
 export type Credentials = z.infer<typeof credentialsSchema>;
@@ -63,3 +84,9 @@ export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), profile: profileSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+/** Answer of `GET /auth/session`. `ended` covers sign-out, a password change and disuse. */
+export const sessionStatusSchema = z.object({
+  status: z.enum(["active", "ended", "accountDeleted", "accountSuspended"]),
+});
+export type SessionStatus = z.infer<typeof sessionStatusSchema>["status"];

@@ -18,6 +18,8 @@ export const profileSchema = z.object({
   avatarUrl: z.string().nullable(),
   pushInstallationId: z.string().nullable(),
   hasPassword: z.boolean(),
+  /** The default lets a profile that 1.0.0 stored open offline. Its next fetch corrects it. */
+  hasAcceptedTerms: z.boolean().default(true),
   emailAlerts: z.boolean(),
   unitSystem: unitSystemSchema,
   blockedUsers: z.array(z.object({ id: z.string(), displayName: z.string() })),
@@ -32,6 +34,7 @@ export const profilePatchSchema = z
     displayName: displayNameSchema,
     emailAlerts: z.boolean(),
     unitSystem: unitSystemSchema,
+    hasAcceptedTerms: z.literal(true),
   })
   .partial();
 export type ProfilePatch = z.infer<typeof profilePatchSchema>;

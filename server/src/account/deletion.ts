@@ -1,5 +1,7 @@
 import { deleteAddressCode } from "../auth/codeRepository";
+import { deleteAddressLinks } from "../auth/linkRepository";
 import { announceSessionsEnded } from "../auth/sessionChannel";
+import { recordDeletedSessions } from "../auth/sessions";
 import type { AppContext } from "../core/context";
 import { hashText } from "../core/hash";
 import { deleteRateLimits } from "../core/rateLimit";
@@ -17,6 +19,8 @@ export function deleteAccount(context: AppContext, userId: string): Promise<void
     await forEachMembership(transaction, userId, eraseMember);
     await deleteUserKeys(tx, userId);
     await deleteAddressCode(tx, hashText(profile.email));
+    await deleteAddressLinks(tx, hashText(profile.email));
+    await recordDeletedSessions({ db: tx, clock: context.clock }, userId);
     await deleteRateLimits(tx, [userId, profile.email]);
     // Sessions, the avatar, blocks, reports, watches and alerts cascade from the profile.
     await deleteProfile(tx, userId);

@@ -1,21 +1,72 @@
 import type { KindName } from "@trailmuster/contract/kinds";
-import { and, eq, getTableColumns } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { activities } from "../activity/models";
 import type { Executor } from "../database/connection";
-import type { ServerKind } from "../tripCore/kind";
+import { permits } from "../permits/models";
+import type { RecordTable, ServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
+import type { AccountTable } from "./accountTables";
 
-/** Returns the records of `kind` that its `dataExport` selects for the user, in all their trips. */
+export type ExportedRecord = Record<string, unknown>;
+
+const departures = alias(activities, "departures");
+
+function matchChangeAfterDeparture(table: RecordTable): SQL<boolean> {
+  return sql`${memberships.status} <> 'joined' and not exists (
+    select from ${activities} ${departures}
+    where ${departures.tripId} = ${memberships.tripId}
+      and ${departures.stamp} >= ${table.stamp}
+      and ${departures.action} ->> 'type' in ('member.left', 'member.removed')
+      and ${departures.action} ->> 'memberId' = ${memberships.id}::text)`;
+}
+
+/**
+ * Returns the records of `kind` that its `dataExport` selects for the user, in all their trips.
+ * One that changed after they left loses its `note`, which the crew may have rewritten since.
+ */
 export async function findExportedRecords(
   executor: Executor,
   { table, lookups, toRecord, dataExport }: ServerKind<KindName>,
   userId: string,
-): Promise<object[]> {
+): Promise<ExportedRecord[]> {
+  const isOwnRow = table === memberships;
+  const isNoteHidden = isOwnRow ? sql<boolean>`false` : matchChangeAfterDeparture(table);
   const query = executor
-    .select({ ...getTableColumns(table), ...lookups })
+    .select({ ...getTableColumns(table), ...lookups, isNoteHidden })
     .from(table)
     .where(and(eq(memberships.userId, userId), dataExport.filter))
     .orderBy(table.tripId, table.stamp)
     .$dynamic();
-  if (table !== memberships) query.innerJoin(memberships, eq(memberships.tripId, table.tripId));
-  return (await query).map(toRecord);
+  if (!isOwnRow) query.innerJoin(memberships, eq(memberships.tripId, table.tripId));
+  const rows = await query;
+  return rows.map(row => ({ ...toRecord(row), ...(row.isNoteHidden && { note: undefined }) }));
+}
+
+export function findAccountRows(
+  executor: Executor,
+  { table, userColumn, membershipJoin, omittedColumns = [] }: AccountTable,
+  userId: string,
+): Promise<ExportedRecord[]> {
+  const columns = Object.entries(getTableColumns(table)).filter(
+    ([, column]) => !omittedColumns.includes(column),
+  );
+  const query = executor
+    .select(Object.fromEntries(columns))
+    .from(table)
+    .where(eq(userColumn, userId))
+    .$dynamic();
+  if (membershipJoin) query.innerJoin(memberships, membershipJoin);
+  return query;
+}
+
+export async function findPermitNames(
+  executor: Executor,
+  permitIds: string[],
+): Promise<Map<unknown, string>> {
+  const rows = await executor
+    .select({ id: permits.id, name: permits.name })
+    .from(permits)
+    .where(inArray(permits.id, permitIds));
+  return new Map(rows.map(row => [row.id, row.name]));
 }

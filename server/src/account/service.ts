@@ -3,8 +3,15 @@ import { createNotFoundError } from "@trailmuster/contract/errors";
 import type { Profile, ProfilePatch } from "@trailmuster/contract/profiles";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
+import { toInstant } from "../database/columns";
 import { restampMemberships } from "../members/accountChanges";
-import { deleteAvatar, findAvatar, updateProfile, upsertAvatar } from "../profiles/repository";
+import {
+  deleteAvatar,
+  findAvatar,
+  markTermsAccepted,
+  updateProfile,
+  upsertAvatar,
+} from "../profiles/repository";
 import { getProfile } from "../profiles/service";
 import { writeAccount } from "../profiles/writeAccount";
 import { encodeAvatar } from "./avatarImage";
@@ -12,9 +19,12 @@ import { encodeAvatar } from "./avatarImage";
 export async function editProfile(
   context: AppContext,
   caller: Caller,
-  patch: ProfilePatch,
+  { hasAcceptedTerms, ...patch }: ProfilePatch,
 ): Promise<Profile> {
   await writeAccount(context, caller, async transaction => {
+    if (hasAcceptedTerms) {
+      await markTermsAccepted(transaction.tx, caller.userId, toInstant(context.clock.now()));
+    }
     if (Object.keys(patch).length > 0) await updateProfile(transaction.tx, caller.userId, patch);
     if (patch.displayName) await restampMemberships(transaction, caller.userId);
   });

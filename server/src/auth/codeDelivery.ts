@@ -6,6 +6,7 @@ export async function deliverCode(
   { mailer, smsSender }: AppContext,
   email: string,
   code: string,
+  linkUrl: string,
 ): Promise<void> {
   const summary = `${code} is your Trailmuster code`;
   const phoneNumber = await smsSender?.findPhoneNumber(email);
@@ -17,9 +18,11 @@ export async function deliverCode(
       heading: "Your sign-in code",
       code,
       paragraphs: [
-        `Enter it in Trailmuster within ${SIGN_IN_CODE_VALIDITY_MINUTES} minutes. It works once.`,
+        `Enter it in Trailmuster within ${SIGN_IN_CODE_VALIDITY_MINUTES} minutes, or sign in with the link below within an hour. Either works once.`,
       ],
-      footer: "If you didn't ask for this code, ignore this e-mail. Never share it.",
+      action: { label: "Sign in to Trailmuster", url: linkUrl },
+      footer:
+        "If you didn't ask for this code, ignore this e-mail. Never share the code or the link.",
     }),
   });
 }

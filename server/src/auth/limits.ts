@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
-import type { RateLimit } from "../core/rateLimit";
+import type { AppContext } from "../core/context";
+import { type RateLimit, refundLimit } from "../core/rateLimit";
 
 // Successful sign-ins are refunded, so any number of people can share one network.
 
@@ -7,7 +8,7 @@ export const UNUSED_CODES_PER_ADDRESS: RateLimit = {
   name: "unused_codes_per_address",
   maxCount: 10,
   windowMs: HOUR_MS,
-  message: "Too many codes were sent to this address.",
+  message: "Too many codes were sent to this address. The link in the latest e-mail still works.",
 };
 
 export const UNUSED_CODES_PER_NETWORK: RateLimit = {
@@ -39,3 +40,12 @@ export const FAILURES_PER_NETWORK: RateLimit = {
   windowMs: HOUR_MS,
   message: "Too many failed sign-ins from this network.",
 };
+
+export async function refundCodeLimits(
+  context: AppContext,
+  email: string,
+  network: string,
+): Promise<void> {
+  await refundLimit(context, UNUSED_CODES_PER_NETWORK, network);
+  await refundLimit(context, UNUSED_CODES_PER_ADDRESS, email);
+}

@@ -3,18 +3,23 @@ import { ApiError } from "@trailmuster/contract/errors";
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
+import { getSupportEmail } from "../core/settings";
 import { toInstant } from "../database/columns";
 import { runTransaction } from "../database/transaction";
+import { toStoredEmail } from "../profiles/email";
+import type { ProfileRow } from "../profiles/models";
 import {
   findOrInsertProfileId,
   findProfileByEmail,
   lockProfile,
+  markTermsAccepted,
   updateProfile,
 } from "../profiles/repository";
 import { getProfile } from "../profiles/service";
 import { writeAccount } from "../profiles/writeAccount";
 import { verifyCredentials } from "./credentials";
 import { hashPassword } from "./passwords";
+import type { Requester } from "./requester";
 import { announceSessionsEnded } from "./sessionChannel";
 import { deleteOtherSessions, deleteSession } from "./sessionRepository";
 import { createSession } from "./sessions";
@@ -25,45 +30,60 @@ function createInvalidPasswordError(): ApiError {
   return new ApiError(401, "invalid_password", "That e-mail or password is wrong.");
 }
 
-async function signInWithCode(
+/** Call it after the credentials are verified, so that only the owner learns of a suspension. */
+function assertNotSuspended({ settings }: AppContext, row: ProfileRow | undefined): void {
+  if (!row?.suspendedAt) return;
+  const message = `This account is suspended. If you think that's a mistake, write to ${getSupportEmail(settings)}.`;
+  throw new ApiError(403, "account_suspended", message);
+}
+
+async function signInByMail(
   context: AppContext,
   credentials: Credentials,
-  network: string,
-): Promise<Session> {
-  if (!(await verifyCredentials(context, credentials, network))) {
-    throw new ApiError(401, "invalid_code", INVALID_CODE_MESSAGE);
+  requester: Requester,
+): Promise<{ userId: string; token: string }> {
+  if (!(await verifyCredentials(context, credentials, requester))) {
+    throw credentials.linkToken
+      ? new ApiError(401, "invalid_link", "That link was already used or has expired.")
+      : new ApiError(401, "invalid_code", INVALID_CODE_MESSAGE);
   }
+  assertNotSuspended(context, await findProfileByEmail(context.db, credentials.email));
   const createdAt = toInstant(context.clock.now());
   const userId = await findOrInsertProfileId(context.db, credentials.email, createdAt);
-  const token = await createSession(context, userId);
-  return { token, profile: await getProfile(context, userId) };
+  return { userId, token: await createSession(context, userId) };
 }
 
 async function signInWithPassword(
   context: AppContext,
   credentials: Credentials,
-  network: string,
-): Promise<Session> {
+  requester: Requester,
+): Promise<{ userId: string; token: string }> {
   const row = await findProfileByEmail(context.db, credentials.email);
-  const isVerified = await verifyCredentials(context, credentials, network);
+  const isVerified = await verifyCredentials(context, credentials, requester);
   if (!row || !isVerified) throw createInvalidPasswordError();
+  assertNotSuspended(context, row);
   const token = await runTransaction(context.db, async tx => {
     // A password change during the verification has ended the other sessions, but not this one.
     const lockedRow = await lockProfile(tx, row.id);
     if (lockedRow?.passwordHash !== row.passwordHash) throw createInvalidPasswordError();
     return createSession({ db: tx, clock: context.clock }, row.id);
   });
-  return { token, profile: await getProfile(context, row.id) };
+  return { userId: row.id, token };
 }
 
-export function signIn(
+export async function signIn(
   context: AppContext,
-  credentials: Credentials,
-  network: string,
+  typedCredentials: Credentials,
+  requester: Requester,
 ): Promise<Session> {
-  return credentials.code
-    ? signInWithCode(context, credentials, network)
-    : signInWithPassword(context, credentials, network);
+  const credentials = { ...typedCredentials, email: toStoredEmail(typedCredentials.email) };
+  const { userId, token } = credentials.password
+    ? await signInWithPassword(context, credentials, requester)
+    : await signInByMail(context, credentials, requester);
+  if (credentials.hasAcceptedTerms) {
+    await markTermsAccepted(context.db, userId, toInstant(context.clock.now()));
+  }
+  return { token, profile: await getProfile(context, userId) };
 }
 
 export function signOut(context: AppContext, caller: Caller): Promise<void> {
@@ -78,12 +98,11 @@ export async function setPassword(
   context: AppContext,
   caller: Caller,
   { password, currentPassword, code }: PasswordChange,
-  network: string,
+  requester: Requester,
 ): Promise<Profile> {
   const { email, hasPassword } = await getProfile(context, caller.userId);
-  const isAuthorized =
-    !hasPassword ||
-    (await verifyCredentials(context, { email, code, password: currentPassword }, network));
+  const credentials = { email: toStoredEmail(email), code, password: currentPassword };
+  const isAuthorized = !hasPassword || (await verifyCredentials(context, credentials, requester));
   const passwordHash = await hashPassword(password);
   await writeAccount(context, caller, async ({ tx }) => {
     // Checked after the idempotency key, because a repeat carries credentials that are now spent.

@@ -1,14 +1,16 @@
-import { and, eq, lt, ne, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, lt, ne, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
-import { sessions } from "./models";
+import { type ProfileRow, profiles } from "../profiles/models";
+import { deletedSessions, sessions } from "./models";
 
 type SessionRow = typeof sessions.$inferSelect;
 
 const findSessionQuery = definePreparedQuery(executor =>
   executor
-    .select()
+    .select({ ...getTableColumns(sessions), suspendedAt: profiles.suspendedAt })
     .from(sessions)
+    .innerJoin(profiles, eq(profiles.id, sessions.userId))
     .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
     .prepare("find_session"),
 );
@@ -16,7 +18,7 @@ const findSessionQuery = definePreparedQuery(executor =>
 export async function findSession(
   executor: Executor,
   tokenHash: string,
-): Promise<SessionRow | undefined> {
+): Promise<(SessionRow & Pick<ProfileRow, "suspendedAt">) | undefined> {
   const [session] = await findSessionQuery(executor).execute({ tokenHash });
   return session;
 }
@@ -48,4 +50,24 @@ export async function deleteOtherSessions(
 
 export async function deleteSessionsUsedBefore(executor: Executor, cutoff: string): Promise<void> {
   await executor.delete(sessions).where(lt(sessions.lastUsedAt, cutoff));
+  await executor.delete(deletedSessions).where(lt(deletedSessions.deletedAt, cutoff));
+}
+
+export async function findTokenHashes(executor: Executor, userId: string): Promise<string[]> {
+  const rows = await executor.select().from(sessions).where(eq(sessions.userId, userId));
+  return rows.map(row => row.tokenHash);
+}
+
+export async function insertDeletedSessions(
+  executor: Executor,
+  ids: string[],
+  deletedAt: string,
+): Promise<void> {
+  await executor
+    .insert(deletedSessions)
+    .select(sql`select unnest(${sql.param(ids)}::text[]), ${deletedAt}::timestamptz`);
+}
+
+export async function hasDeletedSession(executor: Executor, id: string): Promise<boolean> {
+  return (await executor.$count(deletedSessions, eq(deletedSessions.id, id))) > 0;
 }

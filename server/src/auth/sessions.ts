@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import type { SessionStatus } from "@trailmuster/contract/auth";
 import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
 import { createSignedOutError } from "@trailmuster/contract/errors";
 import type { Caller } from "../core/caller";
@@ -9,6 +10,9 @@ import type { Executor } from "../database/connection";
 import {
   deleteSessionsUsedBefore,
   findSession,
+  findTokenHashes,
+  hasDeletedSession,
+  insertDeletedSessions,
   insertSession,
   updateLastUsedAt,
 } from "./sessionRepository";
@@ -37,13 +41,35 @@ export async function authenticateToken(
 ): Promise<Caller> {
   if (!token) throw createSignedOutError();
   const session = await findSession(context.db, hashText(token));
-  if (!session) throw createSignedOutError();
+  if (!session || session.suspendedAt) throw createSignedOutError();
   const nowMs = context.clock.now();
   const idleMs = nowMs - Date.parse(session.lastUsedAt);
   if (idleMs > SESSION_IDLE_TIMEOUT_MS) throw createSignedOutError();
   if (idleMs > LAST_USE_RESOLUTION_MS)
     await updateLastUsedAt(context.db, session.tokenHash, toInstant(nowMs));
   return { userId: session.userId, tokenHash: session.tokenHash };
+}
+
+export async function getSessionStatus(
+  { db, clock }: AppContext,
+  token: string,
+): Promise<SessionStatus> {
+  const tokenHash = hashText(token);
+  const session = await findSession(db, tokenHash);
+  if (!session)
+    return (await hasDeletedSession(db, hashText(tokenHash))) ? "accountDeleted" : "ended";
+  if (session.suspendedAt) return "accountSuspended";
+  const idleMs = clock.now() - Date.parse(session.lastUsedAt);
+  return idleMs > SESSION_IDLE_TIMEOUT_MS ? "ended" : "active";
+}
+
+/** Call it before the account's deletion removes its sessions. */
+export async function recordDeletedSessions(
+  { db, clock }: { db: Executor; clock: AppContext["clock"] },
+  userId: string,
+): Promise<void> {
+  const tokenHashes = await findTokenHashes(db, userId);
+  await insertDeletedSessions(db, tokenHashes.map(hashText), toInstant(clock.now()));
 }
 
 export function deleteExpiredSessions({ db, clock }: AppContext): Promise<void> {

@@ -14,12 +14,11 @@ export const gearKind = defineServerKind({
   dataExport: {
     key: "gear",
     filter: and(
-      eq(memberships.status, "joined"),
       not(gearItems.deleted),
       or(
         eq(gearItems.createdBy, memberships.id),
         eq(gearItems.assigneeId, memberships.id),
-        gearItems.everyoneBrings,
+        and(gearItems.everyoneBrings, eq(memberships.status, "joined")),
       ),
     ),
   },

@@ -4,12 +4,14 @@ import {
   createInvalidInputError,
   createNotFoundError,
 } from "@trailmuster/contract/errors";
+import type { Member } from "@trailmuster/contract/members";
 import type { MessageReport } from "@trailmuster/contract/moderation";
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { MessageRow } from "../chat/models";
 import { requireMessage } from "../chat/service";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
+import { hashText } from "../core/hash";
 import { consumeLimit, type RateLimit, refundLimit } from "../core/rateLimit";
 import { getSupportEmail } from "../core/settings";
 import { toInstant } from "../database/columns";
@@ -21,7 +23,7 @@ import { findProfile } from "../profiles/repository";
 import { getProfile } from "../profiles/service";
 import { writeAccount } from "../profiles/writeAccount";
 import { requireTripAccess } from "../tripCore/access";
-import { hasReport, hasSharedTrip, insertReport } from "./repository";
+import { hasReport, hasSharedTrip, upsertReport } from "./repository";
 
 const REPORTS_PER_USER: RateLimit = {
   name: "reports_per_user",
@@ -30,21 +32,30 @@ const REPORTS_PER_USER: RateLimit = {
   message: "You have sent a lot of reports.",
 };
 
+function describeReportedText(message: MessageRow, seenText: string | undefined): string {
+  if (!message.deleted) return `Message: ${message.text}`;
+  if (seenText) return `Message, since deleted, as the reporter's device quotes it: ${seenText}`;
+  throw new ApiError(
+    410,
+    "message_deleted",
+    "That message was deleted, so there was nothing to report. You can still block its sender.",
+  );
+}
+
 async function buildReportMail(
   context: AppContext,
   reporterId: string,
-  message: MessageRow,
-  reason: string | undefined,
+  { message, sender }: { message: MessageRow; sender: Member | undefined },
+  { reason, seenText }: MessageReport,
 ): Promise<Mail> {
   const reporter = await getProfile(context, reporterId);
-  const sender = await findMember(context.db, message.tripId, message.senderId);
   return {
     to: getSupportEmail(context.settings),
     subject: "A Trailmuster message was reported",
     ...renderMail({
       heading: "A message was reported",
       paragraphs: [
-        `Message: ${message.deleted ? "(deleted by its sender)" : message.text}`,
+        describeReportedText(message, seenText),
         `Sent by: ${sender?.displayName} (user ${sender?.userId})`,
         `Reported by: ${reporter.displayName} (${reporter.email})`,
         `Reason: ${reason || "none given"}`,
@@ -57,16 +68,19 @@ async function buildReportMail(
 export async function reportMessage(
   context: AppContext,
   caller: Caller,
-  { tripId, messageId, reason }: MessageReport,
+  report: MessageReport,
 ): Promise<void> {
+  const { tripId, messageId, reason = "" } = report;
   await requireTripAccess(context.db, tripId, caller.userId);
   const message = await requireMessage(context.db, tripId, messageId);
-  const row = { reporterId: caller.userId, messageId };
+  const requestHash = hashText(`${caller.idempotency?.key ?? ""} ${reason}`);
+  const row = { reporterId: caller.userId, messageId, requestHash };
   if (await hasReport(context.db, row)) return;
+  const sender = await findMember(context.db, tripId, message.senderId);
+  const mail = await buildReportMail(context, caller.userId, { message, sender }, report);
   await consumeLimit(context, REPORTS_PER_USER, caller.userId);
 
   // The report is recorded after the mail is sent, so that a failed send can be retried.
-  const mail = await buildReportMail(context, caller.userId, message, reason);
   try {
     await context.mailer.send(mail);
   } catch (error) {
@@ -74,7 +88,11 @@ export async function reportMessage(
     await refundLimit(context, REPORTS_PER_USER, caller.userId);
     throw new ApiError(503, "mail_unavailable", "We couldn't send your report. Please try again.");
   }
-  await writeAccount(context, caller, ({ tx }) => insertReport(tx, row));
+  await writeAccount(context, caller, async ({ tx }) => {
+    const senderProfile = sender?.userId ? await findProfile(tx, sender.userId) : undefined;
+    const createdAt = toInstant(context.clock.now());
+    await upsertReport(tx, { ...row, senderUserId: senderProfile?.id ?? null, reason, createdAt });
+  });
 }
 
 export async function blockUser(

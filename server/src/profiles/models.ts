@@ -1,6 +1,7 @@
 import type { Profile } from "@trailmuster/contract/profiles";
 import { boolean, customType, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
+import { toDisplayedEmail } from "./email";
 
 export const profiles = pgTable("profiles", {
   id: uuid().primaryKey().defaultRandom(),
@@ -13,6 +14,9 @@ export const profiles = pgTable("profiles", {
   unitSystem: text({ enum: ["us", "metric"] })
     .notNull()
     .default("us"),
+  termsAcceptedAt: instant(),
+  /** While it is set, the account has no valid session and cannot sign in. */
+  suspendedAt: instant(),
   createdAt: instant().notNull(),
 });
 export type ProfileRow = typeof profiles.$inferSelect;
@@ -52,11 +56,12 @@ export function toProfile(row: ProfileRow, blockedUsers: Profile["blockedUsers"]
     id: row.id,
     // The server is its own identity provider, so the subject is the profile's id.
     authSubject: row.id,
-    email: row.email,
+    email: toDisplayedEmail(row.email),
     displayName: row.displayName,
     avatarUrl: row.avatarUrl,
     pushInstallationId: row.pushInstallationId,
     hasPassword: row.passwordHash !== null,
+    hasAcceptedTerms: row.termsAcceptedAt !== null,
     emailAlerts: row.emailAlerts,
     unitSystem: row.unitSystem,
     blockedUsers,

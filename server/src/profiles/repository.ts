@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
 import { type AvatarRow, avatars, type ProfileRow, profiles } from "./models";
@@ -58,6 +58,18 @@ export async function updateProfile(
   fields: Partial<Omit<ProfileRow, "id" | "email" | "createdAt">>,
 ): Promise<void> {
   await executor.update(profiles).set(fields).where(eq(profiles.id, userId));
+}
+
+/** Keeps the time of the first acceptance. */
+export async function markTermsAccepted(
+  executor: Executor,
+  userId: string,
+  termsAcceptedAt: string,
+): Promise<void> {
+  await executor
+    .update(profiles)
+    .set({ termsAcceptedAt })
+    .where(and(eq(profiles.id, userId), isNull(profiles.termsAcceptedAt)));
 }
 
 export async function deleteProfile(tx: Executor, userId: string): Promise<void> {

@@ -6,7 +6,7 @@ import type { AppContext } from "../core/context";
 import { startListener } from "../database/listener";
 import { ACCOUNT_CHANNEL } from "../profiles/accountChannel";
 import { type Connection, serializeFrame } from "./connection";
-import { findExistingTokenHashes, findLatestStamps } from "./repository";
+import { findLatestStamps, findValidTokenHashes } from "./repository";
 import { createRefreshQueue, createRoom, type Room } from "./room";
 
 // Bounds the delay of an event whose process stopped between its COMMIT and its NOTIFY.
@@ -59,9 +59,9 @@ export function startHub(context: AppContext): Hub {
   async function closeSignedOut(connections: Connection[]): Promise<void> {
     if (connections.length === 0) return;
     const tokenHashes = connections.map(connection => connection.caller.tokenHash);
-    const existingHashes = await findExistingTokenHashes(context.db, tokenHashes);
+    const validHashes = await findValidTokenHashes(context.db, tokenHashes);
     for (const connection of connections) {
-      if (existingHashes.has(connection.caller.tokenHash)) continue;
+      if (validHashes.has(connection.caller.tokenHash)) continue;
       connection.close(createSignedOutError());
     }
   }

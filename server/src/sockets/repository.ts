@@ -1,6 +1,7 @@
-import { sql } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import { sessions } from "../auth/models";
 import type { Executor } from "../database/connection";
+import { profiles } from "../profiles/models";
 import { trips } from "../tripCore/models";
 
 // Both queries pass one array parameter: inArray would pass one per element, up to 65,535.
@@ -17,13 +18,14 @@ export async function findLatestStamps(
   return new Map(rows.map(row => [row.id, row.latestStamp]));
 }
 
-export async function findExistingTokenHashes(
+export async function findValidTokenHashes(
   executor: Executor,
   tokenHashes: string[],
 ): Promise<Set<string>> {
   const rows = await executor
     .select({ tokenHash: sessions.tokenHash })
     .from(sessions)
+    .innerJoin(profiles, and(eq(profiles.id, sessions.userId), isNull(profiles.suspendedAt)))
     .where(sql`${sessions.tokenHash} = any(${sql.param(tokenHashes)})`);
   return new Set(rows.map(row => row.tokenHash));
 }

@@ -6,6 +6,7 @@ import { appLinksRouter } from "./appLinks";
 import { sendPage } from "./page";
 import { buildAccountDeletionPage, buildPrivacyPage } from "./privacyPages";
 import { buildHelmetOptions } from "./securityHeaders";
+import { buildTermsPage } from "./termsPage";
 import { webAppRouter } from "./webApp";
 
 // helmet is registered in this scope only, so that API requests do not run it.
@@ -15,6 +16,7 @@ export const webRouter: Router = async (app, { context }) => {
 
   const supportEmail = getSupportEmail(context.settings);
   app.get("/privacy", (_request, reply) => sendPage(reply, buildPrivacyPage(supportEmail)));
+  app.get("/terms", (_request, reply) => sendPage(reply, buildTermsPage(supportEmail)));
   app.get("/delete-account", (_request, reply) =>
     sendPage(reply, buildAccountDeletionPage(supportEmail)),
   );

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { sessionSchema } from "@trailmuster/contract/auth";
 import { MINUTE_MS, SECOND_MS } from "@trailmuster/contract/durations";
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from "vitest";
@@ -107,6 +108,55 @@ test("a failed delivery gets 503, and an immediate retry mails a code", async ()
   expect((await verifyCode(await requestCode(server, email))).status).toBe(200);
 });
 
+test("a request that repeats one whose delivery then fails gets 503 too", async () => {
+  vi.spyOn(server.context.logger, "error").mockReturnValue();
+  let refuseMail: (error: Error) => void;
+  const refusal = new Promise<void>((_resolve, reject) => {
+    refuseMail = reject;
+  });
+  const send = vi.spyOn(server.mailbox, "send").mockReturnValue(refusal);
+  const first = startSignIn(email);
+  await vi.waitUntil(() => send.mock.calls.length > 0, { timeout: 20_000 });
+
+  const repeat = startSignIn(email);
+  await Promise.race([repeat, sleep(300)]);
+  refuseMail(new Error("451 try again later"));
+
+  expect([(await first).status, (await repeat).status]).toEqual([503, 503]);
+});
+
+test.each([
+  { repeatKey: "first", status: 200 },
+  { repeatKey: "second", status: 401 },
+])(
+  "a used code gets $status with the $repeatKey Idempotency-Key",
+  async ({ repeatKey, status }) => {
+    const code = await requestCode(server, email);
+    const verifyWithKey = (key: string) =>
+      server.signedOut.post("/auth/verify", { email, code }, { "idempotency-key": key });
+    await verifyRepeatedly(createWrongCode(code), 4);
+    await verifyWithKey("first");
+    expect((await verifyWithKey(repeatKey)).status).toBe(status);
+  },
+);
+
+test.each(["ann@münchen.example", "ann&bo@example.com", "josé@example.com", "ann@example.рф"])(
+  "%s signs in",
+  async address => {
+    expect((await signInByCode(server, address)).profile.email).toBe(address);
+  },
+);
+
+test("an international domain and its Punycode are one account", async () => {
+  const { profile } = await signInByCode(server, "bo@münchen.example");
+  await startSignIn("bo@xn--mnchen-3ya.example");
+  const code = getLatestCode(server, profile.email);
+  const credentials = { email: "bo@xn--mnchen-3ya.example", code };
+  expect((await server.signedOut.post("/auth/verify", credentials)).body.profile.id).toBe(
+    profile.id,
+  );
+});
+
 test("the database holds neither the code nor the address", async () => {
   const code = await requestCode(server, email);
   const storedText = JSON.stringify(await server.context.db.select().from(signInCodes));
@@ -132,15 +182,22 @@ test("an SMS sender that knows the user delivers the code instead of mail", asyn
   expect(smsServer.mailbox.mails).toEqual([]);
 });
 
-test.each([undefined, 7, "", "maya", "a\0@example.com", "a@example.com\r\nBcc: b@example.com"])(
-  "the address %j gets 400",
-  async address => {
-    expect(await startSignIn(address)).toMatchObject({
-      status: 400,
-      body: { message: "Enter a valid e-mail address." },
-    });
-  },
-);
+test.each([
+  undefined,
+  7,
+  "",
+  "maya",
+  "a..b@example.com",
+  "a,b@example.com",
+  "a@192.0.2.1",
+  "a\0@example.com",
+  "a@example.com\r\nBcc: b@example.com",
+])("the address %j gets 400", async address => {
+  expect(await startSignIn(address)).toMatchObject({
+    status: 400,
+    body: { message: "Enter a valid e-mail address." },
+  });
+});
 
 test.each([{}, { code: "12345" }, { code: 123456 }, { code: "123456", password: "both at once" }])(
   "the credentials %j get 400",

@@ -38,6 +38,27 @@ test("a repeated report mails nothing", async () => {
   expect(server.mailbox.mails).toHaveLength(1);
 });
 
+test.each([
+  { reason: "", headers: { "idempotency-key": "second" } },
+  { reason: "Now a threat", headers: {} },
+])("a second report with $reason and $headers is mailed", async ({ reason, headers }) => {
+  await user.post(reportPath);
+  await user.post(reportPath, { reason }, headers);
+  expect(server.mailbox.mails).toHaveLength(2);
+});
+
+test("a report of a deleted message mails the text that the reporter saw", async () => {
+  await sender.delete(reportPath.replace("/report", ""));
+  await user.post(reportPath, { seenText: "Rude" });
+  expect(server.mailbox.mails[0]?.text).toContain("as the reporter's device quotes it: Rude");
+});
+
+test("a report of a deleted message with no text gets 410", async () => {
+  await sender.delete(reportPath.replace("/report", ""));
+  expect((await user.post(reportPath)).status).toBe(410);
+  expect(server.mailbox.mails).toEqual([]);
+});
+
 test("a report whose mail failed is sent by the retry", async () => {
   const headers = { "idempotency-key": "report" };
   vi.spyOn(server.context.logger, "error").mockReturnValue();

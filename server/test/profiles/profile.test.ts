@@ -92,11 +92,16 @@ test("the data export holds each kind of the user's records", async () => {
   });
 });
 
-test("the data export of a former member holds only their own messages", async () => {
+test("the data export of a former member holds only their own messages and gear", async () => {
   await user.post(`/trips/${tripId}/messages`, { text: "My message" });
   await user.post(`/trips/${tripId}/gear`, { name: "Stove" });
   await crewMember.post(`/trips/${tripId}/messages`, { text: "Their message" });
+  await crewMember.post(`/trips/${tripId}/gear`, { name: "Mug", everyoneBrings: true });
   await user.delete(`/trips/${tripId}/members/${user.id}`);
   const { body } = await user.get("/me/export");
-  expect(body).toMatchObject({ trips: [], gear: [], messages: [{ text: "My message" }] });
+  expect(body).toMatchObject({
+    trips: [],
+    gear: [{ name: "Stove" }],
+    messages: [{ text: "My message" }],
+  });
 });

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { parseSignInLink } from "@trailmuster/contract/signInLinks";
 import { createApiClient } from "./apiClient";
 import { postOrFail } from "./crew";
 import type { TestServer } from "./testServer";
@@ -18,6 +19,19 @@ export function getLatestCode(server: TestServer, email: string): string {
     ?.text.match(/\b\d{6}\b/)?.[0];
   assert(code, `no code was mailed to ${email}`);
   return code;
+}
+
+/** Returns the link's path and fragment. */
+export function getLatestLinkPath(server: TestServer, email: string): string {
+  const path = getMailsTo(server, email)
+    .at(-1)
+    ?.text.match(/\/app\/sign-in\S+/)?.[0];
+  assert(path, `no link was mailed to ${email}`);
+  return path;
+}
+
+export function getLatestLink(server: TestServer, email: string) {
+  return parseSignInLink(getLatestLinkPath(server, email));
 }
 
 export function createWrongCode(code: string): string {

@@ -25,6 +25,7 @@ function buildFallbackProfile(userId: string): Profile {
     avatarUrl: null,
     pushInstallationId: null,
     hasPassword: false,
+    hasAcceptedTerms: true,
     emailAlerts: true,
     unitSystem: "us",
     blockedUsers: [],
