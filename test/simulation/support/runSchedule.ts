@@ -151,6 +151,8 @@ async function runSchedule(world: World, steps: object[]) {
     if (step.waitsForIdle) await waitForIdle(...world.devices);
   }
   await endFaults(world);
+  // The watchlist and the profile have no stamp to reveal a restore, and are polled rarely.
+  if (isRestored) for (const { engine } of world.devices) engine.handleForeground();
   await waitForConvergence(world.devices);
   await upgradeOutdatedDevices(world);
   await assertInvariants(world, { isRestored });

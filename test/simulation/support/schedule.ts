@@ -17,19 +17,26 @@ function defineStep(kind: string, weight: number, fields: object = {}) {
   return { weight, arbitrary };
 }
 
+/** A counterexample then prints the action's name in place of its source. */
+function nameAction(action) {
+  return { ...action, [fc.toStringMethod]: () => action.type ?? action.name };
+}
+
+const changeActionArbitrary = fc.constantFrom(...CHANGE_ACTIONS.map(nameAction));
+
 const stepArbitrary = fc.oneof(
   defineStep("change", 280, {
-    action: fc.constantFrom(...CHANGE_ACTIONS),
+    action: changeActionArbitrary,
     fault: fc.option(fc.constantFrom(...REQUEST_FAULTS), { freq: 2 }),
   }),
   defineStep("backlog", 25, {
-    actions: fc.array(fc.constantFrom(...CHANGE_ACTIONS), { minLength: 3, maxLength: 6 }),
+    actions: fc.array(changeActionArbitrary, { minLength: 3, maxLength: 6 }),
     fault: fc.constantFrom("loseReply", "loseReplyHalfway", "repeatLater"),
   }),
   defineStep("fault", 140, { name: fc.constantFrom(...Object.keys(DEVICE_FAULTS)) }),
   defineStep("wait", 50, { durationMs: fc.constantFrom(20, 600, 2000, 6000, 40_000) }),
   ...ONLINE_ACTIONS.map(action =>
-    defineStep("online", action.weight, { action: fc.constant(action) }),
+    defineStep("online", action.weight, { action: fc.constant(nameAction(action)) }),
   ),
   defineStep("restoreDatabase", 3),
   defineStep("restartServer", 1),

@@ -10,7 +10,11 @@ import {
   type SubmissionState,
   submissionSchema,
 } from "./submission";
-import { classifyUnreadable, type UnreadableSubmission } from "./unreadable";
+import {
+  classifyUnreadable,
+  decodeInvalidSubmission,
+  type UnreadableSubmission,
+} from "./unreadable";
 
 const READ_RETRY_DELAY_MS = 2000;
 
@@ -53,7 +57,11 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
     try {
       const text = await storage.readText(KEYS.outbox + id);
       if (text === null) return [];
-      return decodeValue(text, submissionSchema) ?? classifyUnreadable(id, text);
+      return (
+        decodeValue(text, submissionSchema) ??
+        decodeInvalidSubmission(text) ??
+        classifyUnreadable(id, text)
+      );
     } catch {
       return { id, cause: "readFailure" };
     }

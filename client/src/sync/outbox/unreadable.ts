@@ -1,6 +1,6 @@
 import * as z from "zod";
-import { parseJson } from "../storage/format";
-import type { Submission } from "./submission";
+import { hasNewerVersion, parseJson } from "../storage/format";
+import { isUnanswered, type Submission, submissionSchema } from "./submission";
 
 /** A stored submission that cannot be sent now. Only the user may discard it. */
 export type UnreadableSubmission = { id: string } & (
@@ -15,6 +15,20 @@ const outlineSchema = z.object({
   change: z.object({ tripId: z.string().optional() }),
   state: z.object({ status: z.string() }),
 });
+
+/**
+ * Returns the submission in `text` if it fails only a rule on its values, which a release can
+ * tighten. The server would refuse it for the same reason, so an unanswered one is refused here.
+ */
+export function decodeInvalidSubmission(text: string): Submission | undefined {
+  const envelope = parseJson(text);
+  const issues = z.object({ data: submissionSchema }).safeParse(envelope).error?.issues ?? [];
+  const isWellFormed = !hasNewerVersion(text) && issues.every(({ code }) => code === "custom");
+  if (!issues[0] || !isWellFormed) return undefined;
+  const { data: submission } = envelope as { data: Submission };
+  if (!isUnanswered(submission)) return submission;
+  return { ...submission, state: { status: "refused", reason: issues[0].message } };
+}
 
 export function classifyUnreadable(id: string, text: string): UnreadableSubmission {
   const { data: envelope } = z.object({ data: outlineSchema }).safeParse(parseJson(text));
