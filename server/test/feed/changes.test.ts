@@ -5,8 +5,8 @@ import { EVENTS_PER_PAGE } from "../../src/feed/repository";
 import { postOrFail } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
 import type { TestUser } from "../support/testServer";
-import { createCrew, createTripScenario, fetchSnapshot } from "../support/tripScenario";
-import { sendTripRequest, TRIP_WRITE_ROUTES } from "../trips/tripRoutes";
+import { createCrew, fetchSnapshot } from "../support/tripScenario";
+import { createRouteScenario, sendTripRequest, TRIP_WRITE_ROUTES } from "../trips/tripRoutes";
 
 const server = useSharedServer({ environment: { RATE_LIMIT_PER_MINUTE: "100000" } });
 
@@ -21,7 +21,8 @@ async function createReplica(user: TestUser, tripId: string) {
     stamp = eventStamp;
     const [[kind, record]] = Object.entries(payload);
     const key = `${kind} ${record.id ?? `${record.permitId} ${record.userId}`}`;
-    if (record.deleted) records.delete(key);
+    const isEndedInvite = kind === "invite" && record.status !== "active";
+    if (record.deleted || isEndedInvite) records.delete(key);
     else records.set(key, record);
   }
 
@@ -56,7 +57,7 @@ test("an old state plus its events equals a fresh fetch, after any writes", asyn
     fc.array(stepArbitrary, { minLength: 15, maxLength: 30 }),
     async steps => {
       const scenario = {
-        ...(await createTripScenario(server)),
+        ...(await createRouteScenario(server)),
         guest: await server.createUser("Jonas"),
       };
       const replica = await createReplica(scenario.member, scenario.trip.id);
@@ -78,7 +79,7 @@ test("an old state plus its events equals a fresh fetch, after any writes", asyn
 test.each(STEP_ROUTES.filter(({ route }) => !route.endsWith("/report")))(
   "the Trip-Stamp of $route is the stamp of an event, also when it is sent twice",
   async tripRoute => {
-    const scenario = await createTripScenario(server);
+    const scenario = await createRouteScenario(server, [tripRoute]);
     const user = tripRoute.organizer === 403 ? scenario.owner : scenario.organizer;
 
     const first = await sendTripRequest(user, tripRoute, scenario);

@@ -1,7 +1,7 @@
 import { readEventRecord } from "@trailmuster/contract/events";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { postOrFail } from "../support/crew";
+import { createInvite, postOrFail } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
 import { createCrew, createTripScenario, fetchSnapshot } from "../support/tripScenario";
 
@@ -107,4 +107,28 @@ test("a malformed cursor answers 400", async () => {
   const { member, tripPath } = await createCrew(server);
 
   expect((await member.get(`${tripPath}/snapshot?cursor=1.2`)).status).toBe(400);
+});
+
+async function fetchInviteLabels(crew) {
+  const [{ events }] = await fetchPages(crew);
+  return events.flatMap(event => event.invite?.label ?? []);
+}
+
+test("a first fetch leaves out revoked invites and used ones without a name", async () => {
+  const crew = await createCrew(server);
+  await createInvite(crew.organizer, crew.trip.id, "Open");
+  const revoked = await createInvite(crew.organizer, crew.trip.id, "Revoked");
+
+  await crew.organizer.delete(`${crew.tripPath}/invites/${revoked.id}`);
+
+  expect(await fetchInviteLabels(crew)).toEqual(["Open"]);
+});
+
+test("a first fetch keeps the named invite by which a member joined", async () => {
+  const crew = await createCrew(server);
+  const { code } = await createInvite(crew.organizer, crew.trip.id, "Jonas");
+
+  await postOrFail(await server.createUser("Jonas"), `/invites/${code}/accept`);
+
+  expect(await fetchInviteLabels(crew)).toEqual(["Jonas"]);
 });

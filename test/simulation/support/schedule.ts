@@ -17,9 +17,9 @@ function defineStep(kind: string, weight: number, fields: object = {}) {
   return { weight, arbitrary };
 }
 
-/** A counterexample then prints the action's name in place of its source. */
+/** A counterexample then prints the action's type in place of its source. */
 function nameAction(action) {
-  return { ...action, [fc.toStringMethod]: () => action.type ?? action.name };
+  return { ...action, [fc.toStringMethod]: () => action.type };
 }
 
 const changeActionArbitrary = fc.constantFrom(...CHANGE_ACTIONS.map(nameAction));
@@ -36,7 +36,7 @@ const stepArbitrary = fc.oneof(
   defineStep("fault", 140, { name: fc.constantFrom(...Object.keys(DEVICE_FAULTS)) }),
   defineStep("wait", 50, { durationMs: fc.constantFrom(20, 600, 2000, 6000, 40_000) }),
   ...ONLINE_ACTIONS.map(action =>
-    defineStep("online", action.weight, { action: fc.constant(nameAction(action)) }),
+    defineStep("online", action.weight, { action: fc.constant(action) }),
   ),
   defineStep("restoreDatabase", 3),
   defineStep("restartServer", 1),
