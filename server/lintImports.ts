@@ -30,6 +30,7 @@ const IMPORT_ORDER = [
   "gear",
   "chat",
   "tripPermits",
+  "datePolls",
   // What spans the kinds
   "trips",
   "feed",

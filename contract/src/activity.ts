@@ -1,11 +1,18 @@
 import * as z from "zod";
 import { chatActions } from "./actions/chat";
 import type { ActionDefinition } from "./actions/definition";
+import { lotteryActions } from "./actions/lottery";
 import { memberActions } from "./actions/members";
 import { textActions } from "./actions/text";
 import { tripActions } from "./actions/trip";
 
-const DEFINITIONS = [...tripActions, ...memberActions, ...chatActions, ...textActions];
+const DEFINITIONS = [
+  ...tripActions,
+  ...memberActions,
+  ...lotteryActions,
+  ...chatActions,
+  ...textActions,
+];
 type ActionSchema = (typeof DEFINITIONS)[number]["schema"];
 
 const actionSchema = z.discriminatedUnion(

@@ -18,6 +18,7 @@ const ACCEPT_EXPIRY_OFFSET_MS = 29 * HOUR_MS;
 /** A point in a permit's lottery that causes alerts from `dueAt` until `expiresAt`. */
 export interface AlertEvent extends PastAlert {
   permitName: string;
+  windowName: string;
   dueAt: string;
   /** The `acceptBy` date for kind `accept`, otherwise the window's `closesAt`. */
   deadline: string;
@@ -63,6 +64,8 @@ export function listAlertEvents(
   const windowEvents = windows.flatMap(window =>
     listWindowPeriods(window).map(period => ({
       ...period,
+      windowId: window.id,
+      windowName: window.name,
       opensAt: window.opensAt,
       deadline: window.closesAt,
       isDaily: dailyOpeningTimes.has(Date.parse(window.opensAt)),
@@ -73,7 +76,8 @@ export function listAlertEvents(
     const dateMs = Date.parse(acceptBy);
     return {
       ...createPeriod("accept", dateMs + ACCEPT_DUE_OFFSET_MS, dateMs + ACCEPT_EXPIRY_OFFSET_MS),
-      // A win in a lottery that the feed never listed is identified by its deadline.
+      windowId: null,
+      windowName: "",
       opensAt: windowOpensAt ?? new Date(dateMs).toISOString(),
       deadline: acceptBy,
       isDaily: false,

@@ -21,11 +21,11 @@ function formatCalendarDate(date: string): string {
  * because an alert may be read days after it was sent.
  */
 export function composeAlertText(
-  { kind, permitName, deadline, isDaily }: AlertEvent,
+  { kind, permitName, windowName, deadline, isDaily }: AlertEvent,
   timeZone?: string,
 ): AlertText {
   const dailyNote = isDaily ? " It runs daily, so we only tell you once in 30 days." : "";
-  return match(kind)
+  const { title, body } = match(kind)
     .with("opens", () => ({
       title: `${permitName}: applications are open`,
       body: `Apply on Recreation.gov by ${formatInstant(deadline, timeZone)}.${dailyNote}`,
@@ -43,4 +43,7 @@ export function composeAlertText(
       body: `Accept it on Recreation.gov by ${formatCalendarDate(deadline)}, or your win lapses.`,
     }))
     .exhaustive();
+  // In the body, because a phone would cut a title before the part that tells two runs apart.
+  const hasOwnName = windowName && windowName !== permitName;
+  return { title, body: hasOwnName ? `${windowName}. ${body}` : body };
 }

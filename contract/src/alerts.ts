@@ -10,7 +10,9 @@ const MAX_PUSH_TOKEN_LENGTH = 4096;
 export const pastAlertSchema = z.object({
   permitId: z.string(),
   kind: z.enum(ALERT_KINDS),
-  /** Identifies the lottery window. */
+  /** Null for kind `accept`, and in an alert stored before windows had ids. */
+  windowId: z.string().nullable().default(null),
+  /** The window's opening time, or else the accept-by date. */
   opensAt: z.string(),
   /** From this time the text is out of date, so the alert is listed but no longer delivered. */
   expiresAt: z.string(),
@@ -19,6 +21,8 @@ export type PastAlert = z.infer<typeof pastAlertSchema>;
 
 export const alertSchema = pastAlertSchema.extend({
   id: z.string(),
+  /** The trip of the entry that a `results` or `accept` alert is about. */
+  tripId: z.string().nullable().default(null),
   title: z.string(),
   body: z.string(),
   createdAt: z.string(),
@@ -30,7 +34,14 @@ export const pushRegistrationSchema = z.object({
   token: createRequiredTextSchema("Token", MAX_PUSH_TOKEN_LENGTH).nullable(),
 });
 
-/** A user receives at most one alert per key. */
-export function getAlertKey({ permitId, kind, opensAt }: PastAlert): string {
-  return `${permitId}/${kind}/${opensAt}`;
+/** A user receives at most one alert per key. A reminder's key has its deadline, which can move. */
+export function getAlertKey({ permitId, kind, windowId, opensAt, expiresAt }: PastAlert): string {
+  if (kind === "accept") return `${permitId}/${kind}/${expiresAt}`;
+  const windowKey = `${permitId}/${kind}/${windowId ?? opensAt}`;
+  return kind === "closing" ? `${windowKey}/${expiresAt}` : windowKey;
+}
+
+/** Returns the path of the screen that the alert opens: the trip's entry, or else the permit. */
+export function getAlertPath({ permitId, tripId }: Pick<Alert, "permitId" | "tripId">): string {
+  return tripId ? `/app/trips/${tripId}/permits/${permitId}` : `/app/permits/${permitId}`;
 }

@@ -1,5 +1,6 @@
 import type * as z from "zod";
 import { activitySchema } from "./activity";
+import { dateOptionSchema, dateVoteSchema } from "./datePolls";
 import { gearItemSchema } from "./gear";
 import { inviteSummarySchema } from "./invites";
 import { COUNT_LIMITS } from "./limits";
@@ -32,6 +33,8 @@ export const KINDS = {
   pinnedMessages: { schema: pinnedMessageSchema, event: "pinnedMessage.changed", field: "record" },
   permits: { schema: tripPermitSchema, event: "permit.changed", field: "permit" },
   entries: { schema: lotteryEntrySchema, event: "entry.changed", field: "entry" },
+  dateOptions: { schema: dateOptionSchema, event: "dateOption.changed", field: "record" },
+  dateVotes: { schema: dateVoteSchema, event: "dateVote.changed", field: "record" },
   activity: { schema: activitySchema, event: "activity.changed", field: "record" },
 } as const satisfies Record<string, KindDefinition>;
 

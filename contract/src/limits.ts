@@ -12,6 +12,7 @@ export const TEXT_LIMITS = {
   gearNote: 1000,
   message: 1000,
   entryNote: 500,
+  windowId: 100,
   searchQuery: 200,
 } as const;
 
@@ -23,6 +24,10 @@ export const COUNT_LIMITS = {
   gearItemsPerTrip: 2000,
   openInvitesPerTrip: 100,
   permitsPerTrip: 20,
+  dateOptionsPerTrip: 20,
+  requestedDates: 10,
+  groupSize: 999,
+  windowsPerWatch: 100,
   tripsPerUser: 500,
   watchesPerUser: 200,
   socketsPerUser: 100,

@@ -4,13 +4,21 @@ import { HOUR_MS } from "./durations";
 /** The longest window of a daily lottery: the calendar day on which daylight saving time ends. */
 export const SHORT_WINDOW_MS = 25 * HOUR_MS;
 
-export const lotteryWindowSchema = z.object({
-  permitId: z.string(),
-  opensAt: z.string(),
-  closesAt: z.string(),
-  resultsAt: z.string().nullable(),
-  fetchedAt: z.string(),
-});
+/** One run of a permit's lottery. */
+export const lotteryWindowSchema = z
+  .object({
+    /** The provider's id. It does not change when the run's dates move. */
+    id: z.string().optional(),
+    permitId: z.string(),
+    /** The provider's name for the run, or "". */
+    name: z.string().default(""),
+    opensAt: z.string(),
+    closesAt: z.string(),
+    resultsAt: z.string().nullable(),
+    fetchedAt: z.string(),
+  })
+  // A window that was stored without an id is identified by its opening time.
+  .transform(window => ({ ...window, id: window.id ?? window.opensAt }));
 export type LotteryWindow = z.infer<typeof lotteryWindowSchema>;
 
 export const lotteryScheduleSchema = z.object({

@@ -1,5 +1,6 @@
 // The search rules shared by the server's query and the device's offline search.
 import { getLotteryStatus, type LotteryStatus } from "./lottery";
+import { listPermitAliases } from "./permitNames";
 import type { Permit } from "./permits";
 import { STATE_NAMES } from "./states";
 
@@ -10,6 +11,7 @@ const SYNONYM_GROUPS = [
   ["mountain", "mtn"],
   ["saint", "st"],
   ["fort", "ft"],
+  ["four", "4"],
   ["national park", "np"],
   ["national forest", "nf"],
   ["national monument", "nm"],
@@ -40,7 +42,10 @@ export function buildSearchText(
   permit: Pick<Permit, "name" | "facilityName" | "state"> & { city?: string },
 ): string {
   const stateName = permit.state && STATE_NAMES[permit.state];
-  return indexText([permit.name, permit.facilityName, permit.city, stateName].join(" "));
+  const names = [permit.name, ...listPermitAliases(permit.name), permit.facilityName, permit.city];
+  const text = indexText([...names, stateName].join(" "));
+  // The code gets no synonyms: Montana's is "mt".
+  return permit.state ? `${text}${permit.state.toLowerCase()} ` : text;
 }
 
 export function getSearchTerms(query: string): string[] {
@@ -53,7 +58,14 @@ export function hasWordPrefix(searchText: string, term: string): boolean {
   return searchText.includes(` ${term}`);
 }
 
-/** Orders by `terms` matched in the name, then open lotteries first, the soonest deadline first. */
+function containsAlias(terms: readonly string[], alias: string): boolean {
+  return getSearchTerms(alias).every(word => terms.includes(word));
+}
+
+/**
+ * Puts first the permits with a whole alias among `terms`. Then orders by `terms` matched in the
+ * name, and then open lotteries first, the soonest deadline first.
+ */
 export function sortSearchResults(
   permits: readonly Permit[],
   terms: readonly string[],
@@ -66,6 +78,7 @@ export function sortSearchResults(
       const deadlineKey = status.kind === "upcoming" ? "opensAt" : "closesAt";
       return {
         permit,
+        isAliasMatch: listPermitAliases(permit.name).some(alias => containsAlias(terms, alias)),
         nameMatchCount: terms.filter(term => hasWordPrefix(nameText, term)).length,
         statusRank: STATUS_ORDER.indexOf(status.kind),
         deadlineMs: "window" in status ? Date.parse(status.window[deadlineKey]) : 0,
@@ -73,6 +86,7 @@ export function sortSearchResults(
     })
     .sort(
       (a, b) =>
+        Number(b.isAliasMatch) - Number(a.isAliasMatch) ||
         b.nameMatchCount - a.nameMatchCount ||
         a.statusRank - b.statusRank ||
         a.deadlineMs - b.deadlineMs ||

@@ -61,7 +61,7 @@ describe("daily lotteries", () => {
 });
 
 test("an acceptance recorded on another trip stops the accept reminder", () => {
-  const win = { status: "won", acceptBy: "2027-03-20", windowOpensAt: createWindow(-9).opensAt };
+  const win = { status: "won", acceptBy: "2027-03-20", windowId: "season", windowOpensAt: null };
   const entries = [win, { ...win, status: "accepted", acceptBy: null }];
 
   const events = selectAlertEvents(listEvents([], [win]), { entries, pastAlerts: [] }, NOW_MS);

@@ -10,6 +10,7 @@ import { chatRouter } from "./chat/router";
 import { assertSupportedVersion } from "./core/appVersion";
 import { compressReplies } from "./core/compression";
 import type { Router } from "./core/router";
+import { datePollsRouter } from "./datePolls/router";
 import { departuresRouter } from "./departures/router";
 import { diagnosticsRouter } from "./diagnostics/router";
 import { changesRouter } from "./feed/router";
@@ -59,6 +60,7 @@ const SIGNED_IN_ROUTERS = [
   readMarksRouter,
   tripPermitsRouter,
   lotteryEntriesRouter,
+  datePollsRouter,
   calendarRouter,
   permitsRouter,
   watchRouter,

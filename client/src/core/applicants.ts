@@ -40,3 +40,8 @@ export function isFromEarlierWindow(
   const entryMs = Date.parse(entry.windowOpensAt ?? entry.updatedAt);
   return lastOpened !== undefined && entryMs < Date.parse(lastOpened.opensAt);
 }
+
+/** Returns the joined members who apply and vote, which guests do not. */
+export function getAccountMembers(members: readonly Member[]): Member[] {
+  return getJoinedMembers(members).filter(member => member.userId !== null);
+}

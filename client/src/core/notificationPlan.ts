@@ -1,5 +1,5 @@
 // Decides what the device shows, schedules and cancels when it has no push gateway.
-import { type Subscription, selectAlertEvents } from "@trailmuster/contract/alertAudience";
+import { isMuted, type Subscription, selectAlertEvents } from "@trailmuster/contract/alertAudience";
 import {
   type AlertEvent,
   compareDueTimes,
@@ -69,7 +69,7 @@ function isStillRelevant(
   nowMs: number,
 ): boolean {
   const subscription = subscriptions.find(({ permit }) => permit.id === alert.permitId);
-  if (!subscription || subscription.watch?.notify === false) return false;
+  if (!subscription || isMuted(alert.kind, subscription.watch)) return false;
   return nowMs < Date.parse(alert.expiresAt);
 }
 
@@ -88,7 +88,10 @@ export function planNotifications(
     alert => Date.parse(alert.dueAt) <= nowMs && !pendingIds.includes(getAlertKey(alert)),
   );
   const shownKeys = new Set([...ledger.shown, ...fired].map(getAlertKey));
-  const newAlerts = (serverAlerts ?? []).filter(alert => !shownKeys.has(getAlertKey(alert)));
+  // An earlier release recorded its alerts without `windowId`.
+  const wasShown = (alert: Alert): boolean =>
+    [alert, { ...alert, windowId: null }].some(variant => shownKeys.has(getAlertKey(variant)));
+  const newAlerts = (serverAlerts ?? []).filter(alert => !wasShown(alert));
   const alertsToShow = newAlerts
     .filter(alert => ledger.hasSeenServerAlerts || wasScheduled(alert))
     .filter(alert => isStillRelevant(alert, subscriptions, nowMs));

@@ -17,7 +17,10 @@ function isForUnknownWindow(
 ): boolean {
   if (alert?.kind !== "opens") return false;
   const permit = subscriptions.find(({ permit }) => permit.id === alert.permitId)?.permit;
-  return permit !== undefined && !permit.windows?.some(window => window.opensAt === alert.opensAt);
+  return (
+    permit !== undefined &&
+    !permit.windows?.some(window => window.id === (alert.windowId ?? alert.opensAt))
+  );
 }
 
 /** Delivers alerts by the push gateway or else by local notifications, and opens a tapped one. */

@@ -17,7 +17,7 @@ export function useWatchPermit(permit: Permit): PermitWatch {
     isWatched: items.some(item => item.permitId === permit.id),
     watch() {
       savePermit(permit);
-      submit({ type: "watch.add", permitId: permit.id });
+      submit({ type: "watch.add", permitId: permit.id, watchedAt: new Date().toISOString() });
       // Android reports "denied" before its first prompt, so the first watch always asks.
       if (permission.status === "undetermined" || items.length === 0) permission.request();
     },

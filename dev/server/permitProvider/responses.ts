@@ -63,7 +63,10 @@ export function buildContentPayload(permit: SamplePermit, windows: SampleWindow[
     time_zone: permit.timeZone,
     addresses: null,
     is_inactive: false,
-    important_dates: permit.lottery === "daily" ? null : buildImportantDates(permit, windows),
+    important_dates:
+      permit.lottery === "daily" || permit.lottery === "weekly"
+        ? null
+        : buildImportantDates(permit, windows),
   };
 }
 
@@ -81,7 +84,8 @@ export function buildMediaItems(permit: SamplePermit, photoOrigin: string): obje
 
 export function buildLotteryRun(facilityId: string, window: SampleWindow): object {
   return {
-    name: "Sample lottery",
+    id: window.id ?? `${facilityId}-${new Date(window.opensAt).getTime()}`,
+    name: window.name ?? "",
     status: "LotteryStatusActive",
     inventory_id: facilityId,
     inventory_type: "permit",

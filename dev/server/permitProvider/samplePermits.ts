@@ -14,7 +14,7 @@ const samplePermitSchema = z.object({
   scene: z.enum(SCENE_NAMES),
   lottery: z
     .union([
-      z.enum(["daily", "monthly"]),
+      z.enum(["daily", "weekly", "monthly"]),
       z.object({ opensInDays: z.int(), closesInDays: z.int(), resultsInDays: z.int() }),
     ])
     .nullable(),
@@ -22,5 +22,5 @@ const samplePermitSchema = z.object({
 });
 export type SamplePermit = z.infer<typeof samplePermitSchema>;
 
-/** Real places with invented lottery dates, chosen to cover every badge state. */
+/** Real places under the provider's names, with invented lottery dates, chosen to cover every badge state. */
 export const SAMPLE_PERMITS = z.array(samplePermitSchema).parse(records);

@@ -1,4 +1,5 @@
-import type { AlertKind } from "@trailmuster/contract/alerts";
+import { type AlertKind, getAlertPath } from "@trailmuster/contract/alerts";
+import { getBookingUrl } from "@trailmuster/contract/permitId";
 import { hashText } from "../core/hash";
 import type { Mail } from "../gateways/mailer";
 import { renderMail } from "../mail/layout";
@@ -25,7 +26,11 @@ export function composeAlertMail(publicUrl: string, delivery: Delivery): Mail {
     ...renderMail({
       heading: delivery.title,
       paragraphs: [delivery.body],
-      action: { label: "View permit", url: `${publicUrl}/app/permits/${delivery.permitId}` },
+      action: {
+        label: delivery.tripId ? "Update your entry" : "View permit",
+        url: `${publicUrl}${getAlertPath(delivery)}`,
+      },
+      secondaryAction: { label: "Open Recreation.gov", url: getBookingUrl(delivery.permitId) },
       footer: REASONS[delivery.kind],
       footerLink: { label: "Unsubscribe", url: unsubscribeUrl },
     }),

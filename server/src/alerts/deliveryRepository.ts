@@ -5,7 +5,7 @@ import { type AlertRow, alerts } from "./models";
 
 export type Delivery = Pick<
   AlertRow,
-  "id" | "userId" | "permitId" | "kind" | "expiresAt" | "title" | "body" | "attemptCount"
+  "id" | "userId" | "permitId" | "tripId" | "kind" | "expiresAt" | "title" | "body" | "attemptCount"
 > &
   Pick<typeof profiles.$inferSelect, "email" | "emailAlerts" | "pushInstallationId">;
 
@@ -27,8 +27,8 @@ export function claimDeliveries(
     .orderBy(alerts.nextAttemptAt)
     .limit(limit)
     .for("update", { skipLocked: true });
-  const { id, userId, permitId, kind, expiresAt, title, body, attemptCount } = alerts;
-  const alertColumns = { id, userId, permitId, kind, expiresAt, title, body, attemptCount };
+  const { id, userId, permitId, tripId, kind, expiresAt, title, body, attemptCount } = alerts;
+  const alertColumns = { id, userId, permitId, tripId, kind, expiresAt, title, body, attemptCount };
   const { email, emailAlerts, pushInstallationId } = profiles;
   // array() evaluates the locking subquery once. Under `in`, the planner may repeat it per row.
   return executor

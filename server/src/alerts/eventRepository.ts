@@ -13,7 +13,12 @@ export function findRecentWindows(executor: Executor, since: string): Promise<Lo
   return executor
     .select()
     .from(lotteryWindows)
-    .where(or(gte(lotteryWindows.closesAt, since), gte(lotteryWindows.resultsAt, since)));
+    .where(
+      and(
+        eq(lotteryWindows.listed, true),
+        or(gte(lotteryWindows.closesAt, since), gte(lotteryWindows.resultsAt, since)),
+      ),
+    );
 }
 
 /** Returns the distinct deadlines, from the date of `since`, of wins that are not yet accepted. */

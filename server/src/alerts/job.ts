@@ -1,4 +1,8 @@
-import { type Subscription, selectAlertEvents } from "@trailmuster/contract/alertAudience";
+import {
+  findAlertedEntry,
+  type Subscription,
+  selectAlertEvents,
+} from "@trailmuster/contract/alertAudience";
 import {
   type AlertEvent,
   isEventDue,
@@ -11,24 +15,27 @@ import type { AppContext } from "../core/context";
 import { runWithAdvisoryLock } from "../database/advisoryLock";
 import { toInstant } from "../database/columns";
 import { refetchLotteryFeedWithRetries } from "../permits/lotteryFeed";
+import { refreshCatalogue } from "../permits/refreshJob";
 import { findPermits } from "../permits/repository";
+import { assignAppearedWindows } from "../tripPermits/entries/windowAssignment";
 import { deliverDueAlerts } from "./delivery";
 import { findAcceptDeadlines, findRecentWindows } from "./eventRepository";
-import { insertAlerts } from "./repository";
+import { insertAlerts, type Recipient } from "./repository";
 import { readSubscriptionPages } from "./subscriptionRepository";
 
 function groupRecipients(
   events: AlertEvent[],
   subscriptions: Map<string, Subscription>,
   nowMs: number,
-): Map<AlertEvent, string[]> {
-  const userIdsByEvent = new Map(events.map((event): [AlertEvent, string[]] => [event, []]));
+): Map<AlertEvent, Recipient[]> {
+  const recipientsByEvent = new Map(events.map((event): [AlertEvent, Recipient[]] => [event, []]));
   for (const [userId, subscription] of subscriptions) {
     for (const event of selectAlertEvents(events, subscription, nowMs)) {
-      userIdsByEvent.get(event)?.push(userId);
+      const tripId = findAlertedEntry(event, subscription.entries)?.tripId ?? null;
+      recipientsByEvent.get(event)?.push({ userId, tripId });
     }
   }
-  return userIdsByEvent;
+  return recipientsByEvent;
 }
 
 async function queuePermitAlerts(
@@ -38,10 +45,10 @@ async function queuePermitAlerts(
   nowMs: number,
 ): Promise<void> {
   for await (const subscriptions of readSubscriptionPages(db, permit.id)) {
-    for (const [event, userIds] of groupRecipients(events, subscriptions, nowMs)) {
-      if (userIds.length === 0) continue;
+    for (const [event, recipients] of groupRecipients(events, subscriptions, nowMs)) {
+      if (recipients.length === 0) continue;
       const text = composeAlertText(event, permit.timeZone ?? "UTC");
-      await insertAlerts(db, { ...event, ...text, createdAt: toInstant(nowMs) }, userIds);
+      await insertAlerts(db, { ...event, ...text, createdAt: toInstant(nowMs) }, recipients);
     }
   }
 }
@@ -63,17 +70,19 @@ async function queueDueAlerts(context: AppContext): Promise<void> {
   }
 }
 
-/** Refetches the lottery feed and queues the alerts that are due. Runs never overlap. */
+/** Refetches the provider's data and queues the alerts that are due. Runs never overlap. */
 export function checkLotteries(context: AppContext, signal?: AbortSignal): Promise<void> {
+  function reportRefetchError(error: unknown): void {
+    // An aborted run fails, so that another server process repeats it.
+    signal?.throwIfAborted();
+    context.logger.warn({ err: error }, "permit provider unavailable, using the saved data");
+  }
   async function refetchAndQueue(): Promise<void> {
-    try {
-      await refetchLotteryFeedWithRetries(context, signal);
-    } catch (error) {
-      // An aborted run fails, so that another server process repeats it.
-      signal?.throwIfAborted();
-      context.logger.warn({ err: error }, "lottery feed unavailable, using the saved windows");
-    }
+    await refetchLotteryFeedWithRetries(context, signal).catch(reportRefetchError);
+    await assignAppearedWindows(context);
     await queueDueAlerts(context);
+    // Last, so that a slow catalogue delays no alert.
+    await refreshCatalogue(context, signal).catch(reportRefetchError);
   }
   const { DATABASE_URL } = context.settings;
   return runWithAdvisoryLock(DATABASE_URL, "trailmuster_alerts", refetchAndQueue, signal);

@@ -15,6 +15,11 @@ export const alerts = pgTable(
     // No foreign key: permits are never deleted, and the check would run for every watcher.
     permitId: text().notNull(),
     kind: text({ enum: ALERT_KINDS }).notNull(),
+    /** From `getAlertKey`. */
+    key: text().notNull(),
+    windowId: text(),
+    // No foreign key: an alert outlives its trip.
+    tripId: uuid(),
     opensAt: instant().notNull(),
     expiresAt: instant().notNull(),
     title: text().notNull(),
@@ -24,7 +29,7 @@ export const alerts = pgTable(
     nextAttemptAt: instant(),
   },
   table => [
-    uniqueIndex("alerts_key").on(table.permitId, table.userId, table.kind, table.opensAt),
+    uniqueIndex("alerts_key").on(table.permitId, table.userId, table.key),
     index("alerts_user_id").on(table.userId),
     index("alerts_next_attempt_at").on(table.nextAttemptAt).where(isNotNull(table.nextAttemptAt)),
   ],
@@ -32,6 +37,6 @@ export const alerts = pgTable(
 export type AlertRow = typeof alerts.$inferSelect;
 
 export function toAlert(row: AlertRow): Alert {
-  const { id, permitId, kind, opensAt, expiresAt, title, body, createdAt } = row;
-  return { id, permitId, kind, opensAt, expiresAt, title, body, createdAt };
+  const { id, permitId, tripId, kind, windowId, opensAt, expiresAt, title, body, createdAt } = row;
+  return { id, permitId, tripId, kind, windowId, opensAt, expiresAt, title, body, createdAt };
 }

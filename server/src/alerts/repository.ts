@@ -1,10 +1,10 @@
-import type { Alert } from "@trailmuster/contract/alerts";
+import { type Alert, getAlertKey } from "@trailmuster/contract/alerts";
 import { desc, eq, inArray, lt, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
 import { profiles } from "../profiles/models";
 import { watchItems } from "../watch/models";
-import { alerts, toAlert } from "./models";
+import { type AlertRow, alerts, toAlert } from "./models";
 
 const MAX_LISTED_ALERTS = 200;
 
@@ -24,24 +24,30 @@ export async function findAlerts(executor: Executor, userId: string): Promise<Al
   return rows.map(toAlert);
 }
 
+export type Recipient = Pick<AlertRow, "userId" | "tripId">;
+
 /**
- * Queues `alert` for each of `userIds` that does not have it, and sets `lastNotifiedWindow` in the
+ * Queues `alert` for each of `recipients` that does not have it, and sets `lastNotifiedWindow` in the
  * same statement. The row lock skips an account that is being deleted instead of failing the batch.
  */
 export async function insertAlerts(
   executor: Executor,
-  alert: Omit<Alert, "id">,
-  userIds: string[],
+  alert: Omit<Alert, "id" | "tripId">,
+  recipients: readonly Recipient[],
 ): Promise<void> {
-  const { permitId, kind, opensAt, expiresAt, title, body, createdAt } = alert;
+  const { permitId, kind, windowId, opensAt, expiresAt, title, body, createdAt } = alert;
+  const userIds = sql.param(recipients.map(recipient => recipient.userId));
+  const tripIds = sql.param(recipients.map(recipient => recipient.tripId));
   await executor.execute(sql`
     with inserted as (
       insert into ${alerts}
-        (user_id, permit_id, kind, opens_at, expires_at, title, body, created_at, next_attempt_at)
-      select id, ${permitId}, ${kind}, ${opensAt}, ${expiresAt}, ${title}, ${body}, ${createdAt}, ${createdAt}
-      from ${profiles}
-      where id = any(${sql.param(userIds)})
-      for key share
+        (user_id, trip_id, permit_id, kind, key, window_id, opens_at, expires_at, title, body,
+          created_at, next_attempt_at)
+      select id, recipient.trip_id, ${permitId}, ${kind}, ${getAlertKey(alert)}, ${windowId}, ${opensAt},
+        ${expiresAt}, ${title}, ${body}, ${createdAt}, ${createdAt}
+      from unnest(${userIds}::uuid[], ${tripIds}::uuid[]) as recipient (user_id, trip_id)
+      join ${profiles} on id = recipient.user_id
+      for key share of ${profiles}
       on conflict do nothing
       returning user_id, kind
     )

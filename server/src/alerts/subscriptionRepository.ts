@@ -2,6 +2,7 @@ import type { Subscription } from "@trailmuster/contract/alertAudience";
 import { and, type Column, eq, gt, lte, type SQL, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import type { Executor } from "../database/connection";
+import { memberships } from "../tripCore/models";
 import { entries } from "../tripPermits/entries/models";
 import { watchItems } from "../watch/models";
 import { alerts } from "./models";
@@ -46,21 +47,34 @@ async function findSubscriptions(
   executor: Executor,
   range: UserRange,
 ): Promise<Map<string, Subscription>> {
-  const { notify, createdAt } = watchItems;
+  const { notify, windowIds, createdAt } = watchItems;
   const watchRows = await executor
-    .select({ userId: watchItems.userId, notify, createdAt })
+    .select({ userId: watchItems.userId, notify, windowIds, createdAt })
     .from(watchItems)
     .where(matchRange(watchItems, range));
 
-  const { status, acceptBy, windowOpensAt } = entries;
+  const { tripId, status, acceptBy, windowId, windowOpensAt } = entries;
   const entryRows = await executor
-    .select({ userId: entries.userId, status, acceptBy, windowOpensAt })
+    .select({ userId: entries.userId, tripId, status, acceptBy, windowId, windowOpensAt })
     .from(entries)
-    .where(and(matchRange(entries, range), eq(entries.deleted, false)));
+    .innerJoin(
+      memberships,
+      and(eq(memberships.tripId, tripId), eq(memberships.id, entries.memberId)),
+    )
+    .where(
+      and(matchRange(entries, range), eq(entries.deleted, false), eq(memberships.status, "joined")),
+    );
 
   const { permitId, kind, opensAt, expiresAt } = alerts;
   const alertRows = await executor
-    .select({ userId: alerts.userId, permitId, kind, opensAt, expiresAt })
+    .select({
+      userId: alerts.userId,
+      permitId,
+      kind,
+      windowId: alerts.windowId,
+      opensAt,
+      expiresAt,
+    })
     .from(alerts)
     .where(matchRange(alerts, range));
 

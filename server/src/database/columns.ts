@@ -12,3 +12,8 @@ export const stamp = () => bigint({ mode: "number" }).notNull();
 export function toInstant(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
+
+/** Returns a device's `reportedAt`, or `nowMs` if it sent none or its clock is ahead. */
+export function toPastInstant(reportedAt: string | undefined, nowMs: number): string {
+  return toInstant(reportedAt ? Math.min(Date.parse(reportedAt), nowMs) : nowMs);
+}

@@ -2,6 +2,7 @@ import type { KindName } from "@trailmuster/contract/kinds";
 import { activityKind } from "../activity/kind";
 import { messageKind } from "../chat/kind";
 import { pinnedMessageKind } from "../chat/pins/kind";
+import { dateOptionKind, dateVoteKind } from "../datePolls/kind";
 import { gearKind } from "../gear/kind";
 import { inviteKind } from "../invites/kind";
 import { memberKind } from "../members/kind";
@@ -18,5 +19,7 @@ export const SERVER_KINDS: { [Name in KindName]: ServerKind<Name> } = {
   pinnedMessages: pinnedMessageKind,
   permits: tripPermitKind,
   entries: lotteryEntryKind,
+  dateOptions: dateOptionKind,
+  dateVotes: dateVoteKind,
   activity: activityKind,
 };

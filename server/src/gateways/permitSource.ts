@@ -34,7 +34,7 @@ export interface SourceList<Item> {
 /** The permit provider. Each call is one attempt, and rejects with a `PermitSourceError`. */
 export interface PermitSource {
   fetchCatalogue(signal: AbortSignal): Promise<SourceList<CatalogueRecord>>;
-  /** Resolves to null if the permit is unknown or inactive. */
+  /** Resolves to null if the provider marks the permit as inactive. */
   fetchContent(facilityId: string, signal: AbortSignal): Promise<PermitContent | null>;
   fetchPhotos(facilityId: string, signal: AbortSignal): Promise<PermitPhoto[]>;
   fetchLotteryFeed(signal: AbortSignal): Promise<SourceList<FeedWindow>>;

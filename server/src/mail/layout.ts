@@ -14,6 +14,7 @@ interface MailContent {
   code?: string;
   paragraphs: string[];
   action?: Link;
+  secondaryAction?: Link;
   /** Why the reader received the mail. */
   footer: string;
   footerLink?: Link;
@@ -29,6 +30,7 @@ const styles = {
   code: `margin:0 0 16px;padding:16px;border-radius:8px;background:${colors.page};font-size:32px;line-height:40px;font-weight:700;letter-spacing:6px;text-align:center`,
   paragraph: "margin:0 0 16px;white-space:pre-wrap;word-break:break-word",
   button: `display:inline-block;margin:0 0 16px;padding:12px 20px;border-radius:8px;background:${colors.accent};color:${colors.onAccent};font-weight:600;text-decoration:none`,
+  secondaryButton: `display:inline-block;margin:0 0 16px;padding:11px 20px;border:1px solid ${colors.line};border-radius:8px;color:${colors.accent};font-weight:600;text-decoration:none`,
   footer: `padding:16px 4px;color:${colors.quiet};font-size:13px;line-height:20px`,
   footerLink: `color:${colors.quiet}`,
 };
@@ -44,6 +46,7 @@ function renderHtml({
   code,
   paragraphs,
   action,
+  secondaryAction,
   footer,
   footerLink,
 }: MailContent): string {
@@ -62,6 +65,7 @@ function renderHtml({
 ${code ? `<p style="${styles.code}">\n${escapeHtml(code)}\n</p>` : ""}
 ${paragraphs.map(text => `<p style="${styles.paragraph}">${escapeHtml(text)}</p>`).join("\n")}
 ${renderLink(action, styles.button)}
+${renderLink(secondaryAction, styles.secondaryButton)}
 </td></tr>
 <tr><td style="${styles.footer}">${escapeHtml(footer)} ${renderLink(footerLink, styles.footerLink)}</td></tr>
 </table>
@@ -74,11 +78,20 @@ function renderText({
   code,
   paragraphs,
   action,
+  secondaryAction,
   footer,
   footerLink,
 }: MailContent): string {
   const formatLink = (link?: Link): string | undefined => link && `${link.label}: ${link.url}`;
-  return [heading, code, ...paragraphs, formatLink(action), footer, formatLink(footerLink)]
+  return [
+    heading,
+    code,
+    ...paragraphs,
+    formatLink(action),
+    formatLink(secondaryAction),
+    footer,
+    formatLink(footerLink),
+  ]
     .filter(Boolean)
     .join("\n\n");
 }

@@ -1,12 +1,10 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
-import { runWithRetries } from "@trailmuster/contract/retry";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import { runTransaction } from "../database/transaction";
-import { PermitSourceError } from "../gateways/permitSource";
-import { type CachedResource, refetchResource } from "./refetch";
+import type { CachedResource } from "./refetch";
+import { refetchWithRetries } from "./refreshJob";
 import { findSourceEventTime, recordSourceEvent } from "./repository";
 import { saveWindows } from "./windowRepository";
 
@@ -30,32 +28,10 @@ export function getFeedResource({ db, clock, permitSource }: AppContext): Cached
   };
 }
 
-function isRetryable(error: unknown): boolean {
-  return error instanceof PermitSourceError && (error.status === undefined || error.status >= 500);
-}
-
-async function refetchFeedOnce(context: AppContext, signal: AbortSignal): Promise<void> {
-  // AbortSignal.any holds its sources weakly, so an AbortSignal.timeout could be collected unfired.
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
-  try {
-    await refetchResource(
-      context,
-      getFeedResource(context),
-      AbortSignal.any([signal, timeout.signal]),
-    );
-  } finally {
-    clearTimeout(timer);
-  }
-}
-
 /** For jobs. If every attempt fails or `signal` aborts, it rejects and no saved window changes. */
 export function refetchLotteryFeedWithRetries(
   context: AppContext,
-  signal: AbortSignal = new AbortController().signal,
+  signal?: AbortSignal,
 ): Promise<void> {
-  return runWithRetries(() => refetchFeedOnce(context, signal), {
-    isRetryable,
-    sleep: durationMs => sleep(durationMs, undefined, { signal }),
-  });
+  return refetchWithRetries(context, getFeedResource(context), REQUEST_TIMEOUT_MS, signal);
 }

@@ -1,5 +1,5 @@
 import type { LotteryWindow } from "@trailmuster/contract/lottery";
-import { getFacilityId } from "@trailmuster/contract/permitId";
+import { getBookingUrl, getFacilityId } from "@trailmuster/contract/permitId";
 import type { Permit, PermitDetail } from "@trailmuster/contract/permits";
 import {
   boolean,
@@ -12,8 +12,6 @@ import {
 } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
 import type { PermitContent, PermitPhoto } from "../gateways/permitSource";
-
-const BOOKING_SITE_URL = "https://www.recreation.gov";
 
 /** Rows are never deleted, so a watch or a trip's link always has its permit. */
 export const permits = pgTable("permits", {
@@ -44,16 +42,25 @@ export const lotteryWindows = pgTable(
   "lottery_windows",
   {
     permitId: text().notNull(),
+    /** `providerId`, or the first `opensAt` of a window that was saved without one. */
+    id: text().notNull(),
+    providerId: text(),
+    name: text().notNull().default(""),
     opensAt: instant().notNull(),
     closesAt: instant().notNull(),
     resultsAt: instant(),
+    /** False if the feed dropped the window before it closed. */
+    listed: boolean().notNull().default(true),
+    firstListedAt: instant(),
     fetchedAt: instant().notNull(),
   },
   table => [
-    primaryKey({ columns: [table.permitId, table.opensAt] }),
+    primaryKey({ columns: [table.permitId, table.id] }),
+    index("lottery_windows_permit_id_opens_at").on(table.permitId, table.opensAt),
     index("lottery_windows_closes_at").on(table.closesAt),
   ],
 );
+export type WindowRow = typeof lotteryWindows.$inferSelect;
 
 /** When each event last occurred, shared by all server processes. */
 export const permitSourceEvents = pgTable("permit_source_events", {
@@ -81,7 +88,7 @@ export function toPermit(
     photoUrls: row.photos.length > 0 ? row.photos.map(photo => photo.url) : previewUrls,
     state: row.state ?? content?.state ?? null,
     timeZone: row.timeZone ?? content?.timeZone ?? null,
-    bookingUrl: `${BOOKING_SITE_URL}/permits/${getFacilityId(id)}`,
+    bookingUrl: getBookingUrl(id),
     fetchedAt,
     windows: windowsFetchedAt ? windows : null,
     windowsFetchedAt,

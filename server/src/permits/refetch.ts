@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { ApiError } from "@trailmuster/contract/errors";
 import type { AppContext } from "../core/context";
@@ -17,7 +18,7 @@ export interface CachedResource {
   refetch(signal: AbortSignal): Promise<void>;
 }
 
-function isWithin(instant: string | null, durationMs: number, nowMs: number): boolean {
+export function isWithin(instant: string | null, durationMs: number, nowMs: number): boolean {
   return instant !== null && nowMs - Date.parse(instant) < durationMs;
 }
 
@@ -61,6 +62,11 @@ export function refetchResource(
   );
 }
 
+async function rejectOnAbort({ key }: CachedResource, signal: AbortSignal): Promise<never> {
+  await once(signal, "abort");
+  throw new PermitSourceError(`${key} was not fetched before the caller's deadline`);
+}
+
 /** Refetches an expired or missing copy. Returns false if the provider failed to supply one. */
 export async function ensureFresh(
   context: AppContext,
@@ -69,10 +75,12 @@ export async function ensureFresh(
 ): Promise<boolean> {
   try {
     // The age check is shared too: one that straddled a refetch's commit would start another.
-    await runSingleFlight(context, `${resource.key}:ifExpired`, async () => {
+    const refetch = runSingleFlight(context, `${resource.key}:ifExpired`, async () => {
       if (isWithin(await resource.findFetchedAt(), resource.maxAgeMs, context.clock.now())) return;
       await refetchResource(context, resource, signal);
     });
+    // The shared refetch can be the job's, whose timeout is longer than this caller's.
+    await Promise.race([refetch, rejectOnAbort(resource, signal)]);
     return true;
   } catch (error) {
     if (!(error instanceof PermitSourceError)) throw error;

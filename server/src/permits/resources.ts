@@ -3,6 +3,7 @@ import { getFacilityId } from "@trailmuster/contract/permitId";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import { runTransaction } from "../database/transaction";
+import { hasSourceStatus } from "../gateways/permitSource";
 import type { CachedResource } from "./refetch";
 import {
   findPermitRow,
@@ -38,7 +39,14 @@ export function getContentResource(
     maxAgeMs: DAY_MS,
     findFetchedAt: async () => (await findPermitRow(db, permitId))?.contentFetchedAt ?? null,
     async refetch(signal) {
-      const content = await permitSource.fetchContent(getFacilityId(permitId), signal);
+      const content = await permitSource
+        .fetchContent(getFacilityId(permitId), signal)
+        .catch(async (error: unknown) => {
+          // A missing page is a failed check, unless the catalogue has dropped the permit too.
+          const isMissing = hasSourceStatus(error, 400, 404);
+          if (isMissing && !(await findPermitRow(db, permitId))?.listed) return null;
+          throw error;
+        });
       const fields = content ? { content, inactive: false } : { inactive: true };
       await updatePermit(db, permitId, { ...fields, contentFetchedAt: toInstant(clock.now()) });
     },

@@ -1,6 +1,6 @@
 import { createNotFoundError } from "@trailmuster/contract/errors";
 import type { LotterySchedule } from "@trailmuster/contract/lottery";
-import { findProviderPermitId } from "@trailmuster/contract/permitId";
+import { findPermitIdInText } from "@trailmuster/contract/permitId";
 import {
   getSearchTerms,
   MAX_SEARCH_RESULTS,
@@ -55,7 +55,7 @@ async function findMatchingPermits(
   executor: Executor,
   { q, state }: PermitSearchQuery,
 ): Promise<Permit[]> {
-  const id = findProviderPermitId(q);
+  const id = findPermitIdInText(q);
   const row = id ? await findPermitRow(executor, id) : undefined;
   if (row) return findPermits(executor, [row.id]);
 

@@ -1,42 +1,51 @@
 import { type LotteryWindow, SHORT_WINDOW_MS } from "@trailmuster/contract/lottery";
 import { and, asc, desc, eq, gt, lte, not, type SQL, sql } from "drizzle-orm";
-import { unionAll } from "drizzle-orm/pg-core";
+import { union } from "drizzle-orm/pg-core";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
 import type { FeedWindow } from "../gateways/permitSource";
-import { lotteryWindows, permits } from "./models";
+import { lotteryWindows, permits, type WindowRow } from "./models";
 
 // A daily lottery has hundreds of windows. These bound what is sent and saved on devices.
 const MAX_OPENED_WINDOWS = 6;
+const MAX_OPEN_WINDOWS = 30;
 const MAX_FUTURE_WINDOWS = 30;
 // PostgreSQL accepts 65,535 parameters per statement.
 const INSERT_BATCH_SIZE = 5000;
 
 const findNearestWindowsQuery = definePreparedQuery(executor => {
   const hasOpened = lte(lotteryWindows.opensAt, sql.placeholder("time"));
+  const isUnclosed = gt(lotteryWindows.closesAt, sql.placeholder("time"));
   const duration = sql`${lotteryWindows.closesAt} - ${lotteryWindows.opensAt}`;
   const isShort = lte(duration, `${SHORT_WINDOW_MS} milliseconds`);
   const selectWindows = (conditions: SQL[], direction: typeof asc, limit: number) =>
     executor
       .select()
       .from(lotteryWindows)
-      .where(and(eq(lotteryWindows.permitId, permits.id), ...conditions))
+      .where(
+        and(
+          eq(lotteryWindows.permitId, permits.id),
+          eq(lotteryWindows.listed, true),
+          ...conditions,
+        ),
+      )
       .orderBy(direction(lotteryWindows.opensAt))
       .limit(limit);
   // Short and long windows are limited separately, so that daily ones never displace a seasonal one.
-  const nearest = unionAll(
+  const nearest = union(
     selectWindows([hasOpened, isShort], desc, MAX_OPENED_WINDOWS),
     selectWindows([hasOpened, not(isShort)], desc, MAX_OPENED_WINDOWS),
+    selectWindows([hasOpened, isUnclosed], asc, MAX_OPEN_WINDOWS),
     selectWindows([not(hasOpened), isShort], asc, MAX_FUTURE_WINDOWS),
     selectWindows([not(hasOpened), not(isShort)], asc, MAX_FUTURE_WINDOWS),
   ).as("nearest");
-  const { permitId, opensAt, closesAt, resultsAt, fetchedAt } = nearest;
+  const { id, permitId, name, opensAt, closesAt, resultsAt, fetchedAt } = nearest;
   return executor
-    .select({ permitId, opensAt, closesAt, resultsAt, fetchedAt })
+    .select({ id, permitId, name, opensAt, closesAt, resultsAt, fetchedAt })
     .from(permits)
     .crossJoinLateral(nearest)
     .where(sql`${permits.id} = any(${sql.placeholder("permitIds")})`)
-    .orderBy(opensAt)
+    .orderBy(opensAt, closesAt, id)
     .prepare("find_nearest_lottery_windows");
 });
 
@@ -49,21 +58,71 @@ export function findNearestWindows(
   return findNearestWindowsQuery(executor).execute({ permitIds, time });
 }
 
-/** Replaces the open and future windows. Closed ones are kept even if the feed has dropped them. */
+/** Returns every saved window of `permitId`, those that the feed dropped included. */
+export function findPermitWindows(executor: Executor, permitId: string): Promise<WindowRow[]> {
+  return executor
+    .select()
+    .from(lotteryWindows)
+    .where(eq(lotteryWindows.permitId, permitId))
+    .orderBy(lotteryWindows.opensAt, lotteryWindows.closesAt, lotteryWindows.id);
+}
+
+/**
+ * A window that was saved without the provider's id keeps its own, because entries, alerts and
+ * devices hold it. It stands for the run that opens at its time, or the last of those to close.
+ */
+async function assignSavedIds(
+  tx: Executor,
+  windows: readonly FeedWindow[],
+): Promise<(FeedWindow & { providerId: string })[]> {
+  const savedRows = await tx
+    .select()
+    .from(lotteryWindows)
+    .where(sql`${lotteryWindows.providerId} is distinct from ${lotteryWindows.id}`);
+  const savedIds = new Map(
+    savedRows.map(row => [`${row.permitId} ${row.providerId ?? row.opensAt}`, row.id]),
+  );
+  return [...windows]
+    .sort((a, b) => Date.parse(b.closesAt) - Date.parse(a.closesAt))
+    .map(window => {
+      const openingKey = `${window.permitId} ${window.opensAt}`;
+      const savedId = savedIds.get(`${window.permitId} ${window.id}`) ?? savedIds.get(openingKey);
+      savedIds.delete(openingKey);
+      return { ...window, id: savedId ?? window.id, providerId: window.id };
+    });
+}
+
+/** Replaces the open and future windows. Closed ones stay listed even if the feed has dropped them. */
 export async function saveWindows(
   tx: Executor,
   windows: readonly FeedWindow[],
   fetchedAt: string,
 ): Promise<void> {
-  await tx.delete(lotteryWindows).where(gt(lotteryWindows.closesAt, fetchedAt));
-  const rows = windows.map(window => ({ ...window, fetchedAt }));
+  await tx
+    .update(lotteryWindows)
+    .set({ listed: false })
+    .where(gt(lotteryWindows.closesAt, fetchedAt));
+  const identifiedWindows = await assignSavedIds(tx, windows);
+  const rows = identifiedWindows.map(window => ({
+    ...window,
+    firstListedAt: fetchedAt,
+    fetchedAt,
+  }));
   for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
     await tx
       .insert(lotteryWindows)
       .values(rows.slice(start, start + INSERT_BATCH_SIZE))
       .onConflictDoUpdate({
-        target: [lotteryWindows.permitId, lotteryWindows.opensAt],
-        set: { closesAt: sql`excluded.closes_at`, resultsAt: sql`excluded.results_at`, fetchedAt },
+        target: [lotteryWindows.permitId, lotteryWindows.id],
+        set: {
+          providerId: sql`excluded.provider_id`,
+          name: sql`excluded.name`,
+          opensAt: sql`excluded.opens_at`,
+          closesAt: sql`excluded.closes_at`,
+          resultsAt: sql`excluded.results_at`,
+          listed: true,
+          fetchedAt,
+        },
       });
   }
 }

@@ -5,8 +5,10 @@ import {
 } from "@trailmuster/contract/errors";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
+import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
+import { findPermitRow } from "../permits/repository";
 import { requirePermit } from "../permits/service";
 import { requireTripAccess } from "../tripCore/access";
 import type { LockedTrip } from "../tripCore/tripTransaction";
@@ -17,10 +19,11 @@ import { clearChosenPermit, countPermitLinks, findPermitLink, savePermitLink } f
 export async function requirePermitLink(
   { tx, tripId }: LockedTrip,
   permitId: string,
-): Promise<void> {
-  if (!(await findPermitLink(tx, tripId, permitId))) {
-    throw createNotFoundError("That permit isn't linked to this trip.");
-  }
+): Promise<Pick<TripPermit, "permitId" | "permitName">> {
+  const permit =
+    (await findPermitLink(tx, tripId, permitId)) && (await findPermitRow(tx, permitId));
+  if (!permit) throw createNotFoundError("That permit isn't linked to this trip.");
+  return { permitId, permitName: permit.name };
 }
 
 export async function linkPermit(

@@ -98,7 +98,10 @@ export function editTrip(
         throw createInvalidInputError(merged.error.issues.map(issue => issue.message).join(" "));
       }
       const { chosenPermitId } = patch;
-      if (chosenPermitId) await requirePermitLink(write, chosenPermitId);
+      if (chosenPermitId && chosenPermitId !== row.chosenPermitId) {
+        const permit = await requirePermitLink(write, chosenPermitId);
+        await appendActivity(write, write.actor.memberId, { type: "permit.chosen", ...permit });
+      }
       await updateTrip(write, { ...merged.data, chosenPermitId });
       for (const action of listEditActions(row, merged.data)) {
         await appendActivity(write, write.actor.memberId, action);

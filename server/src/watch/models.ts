@@ -14,6 +14,7 @@ export const watchItems = pgTable(
       .notNull()
       .references(() => permits.id),
     notify: boolean().notNull().default(true),
+    windowIds: text().array(),
     /** `opensAt` of the last window whose opening was alerted. */
     lastNotifiedWindow: instant(),
     createdAt: instant().notNull(),

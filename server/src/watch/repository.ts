@@ -1,3 +1,4 @@
+import type { WatchPatch } from "@trailmuster/contract/watch";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
@@ -38,12 +39,12 @@ export async function insertWatchRow(
 }
 
 /** Returns false if no row has `key`. */
-export async function updateWatchNotify(
+export async function updateWatchRow(
   tx: Executor,
   key: WatchKey,
-  notify: boolean,
+  patch: WatchPatch,
 ): Promise<boolean> {
-  const { rowCount } = await tx.update(watchItems).set({ notify }).where(matchKey(key));
+  const { rowCount } = await tx.update(watchItems).set(patch).where(matchKey(key));
   return rowCount === 1;
 }
 

@@ -1,6 +1,6 @@
 import { newWatchSchema, watchPatchSchema } from "@trailmuster/contract/watch";
 import { permitParamsSchema, type Router } from "../core/router";
-import { listWatchItems, setWatchNotify, unwatchPermit, watchPermit } from "./service";
+import { editWatch, listWatchItems, unwatchPermit, watchPermit } from "./service";
 
 export const watchRouter: Router = async (app, { context }) => {
   app.get("/watch", async ({ caller }) => ({
@@ -8,7 +8,7 @@ export const watchRouter: Router = async (app, { context }) => {
   }));
 
   app.post("/watch", { schema: { body: newWatchSchema } }, async ({ caller, body }, reply) => {
-    const item = await watchPermit(context, caller, body.permitId);
+    const item = await watchPermit(context, caller, body);
     return reply.code(item ? 201 : 204).send(item);
   });
 
@@ -16,7 +16,7 @@ export const watchRouter: Router = async (app, { context }) => {
     "/watch/:permitId",
     { schema: { params: permitParamsSchema, body: watchPatchSchema } },
     async ({ caller, params, body }, reply) => {
-      const item = await setWatchNotify(context, caller, params.permitId, body.notify);
+      const item = await editWatch(context, caller, params.permitId, body);
       return reply.code(item ? 200 : 204).send(item);
     },
   );

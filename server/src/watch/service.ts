@@ -1,9 +1,14 @@
 import { createLimitError, createNotFoundError } from "@trailmuster/contract/errors";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
-import { sortWatchlist, type WatchItem } from "@trailmuster/contract/watch";
+import {
+  type NewWatch,
+  sortWatchlist,
+  type WatchItem,
+  type WatchPatch,
+} from "@trailmuster/contract/watch";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
-import { toInstant } from "../database/columns";
+import { toPastInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
 import { findPermits } from "../permits/repository";
 import { requirePermit } from "../permits/service";
@@ -14,7 +19,7 @@ import {
   findWatchRow,
   findWatchRows,
   insertWatchRow,
-  updateWatchNotify,
+  updateWatchRow,
   type WatchKey,
 } from "./repository";
 
@@ -47,7 +52,7 @@ export async function listWatchItems(
 export async function watchPermit(
   context: AppContext,
   caller: Caller,
-  permitId: string,
+  { permitId, watchedAt }: NewWatch,
 ): Promise<WatchItem | undefined> {
   await requirePermit(context, permitId);
   const key = { userId: caller.userId, permitId };
@@ -59,21 +64,21 @@ export async function watchPermit(
         `You can watch up to ${COUNT_LIMITS.watchesPerUser} permits. Unwatch one to make room.`,
       );
     }
-    await insertWatchRow(tx, key, toInstant(context.clock.now()));
+    await insertWatchRow(tx, key, toPastInstant(watchedAt, context.clock.now()));
   });
   return findWatchItem(context.db, key);
 }
 
 /** Returns undefined for a repeated request whose watch has since been removed. */
-export async function setWatchNotify(
+export async function editWatch(
   context: AppContext,
   caller: Caller,
   permitId: string,
-  notify: boolean,
+  patch: WatchPatch,
 ): Promise<WatchItem | undefined> {
   const key = { userId: caller.userId, permitId };
   await writeAccount(context, caller, async ({ tx }) => {
-    const isWatched = await updateWatchNotify(tx, key, notify);
+    const isWatched = await updateWatchRow(tx, key, patch);
     if (!isWatched) throw createNotFoundError("That permit is no longer on your watchlist.");
   });
   return findWatchItem(context.db, key);

@@ -117,6 +117,36 @@ describe("the results alert", () => {
     await expectAlerts(["results"]);
   });
 
+  test("waits for the season's results although a daily run is open too", async () => {
+    await saveWindows([
+      OPEN_WINDOW,
+      { opensInMs: -HOUR_MS, closesInMs: HOUR_MS, resultsInMs: 2 * HOUR_MS },
+    ]);
+    await saveEntry({ status: "applied" });
+    await runJobTwiceAfter(3 * HOUR_MS);
+    await expectAlerts([]);
+    await runJobTwiceAfter(15 * DAY_MS);
+    await expectAlerts(["results"]);
+  });
+
+  test("names the run, and links to the trip's entry and the booking site", async () => {
+    await saveWindows([{ ...OPEN_WINDOW, name: "Overnight Lottery" }]);
+    await saveEntry({ status: "applied" });
+    await runJobTwiceAfter(15 * DAY_MS);
+    const [{ text }] = getMailsTo(server, member.email);
+    expect(text).toContain("Overnight Lottery");
+    expect(text).toContain(`/app/trips/${tripId}/permits/${WHITNEY_ID}`);
+    expect(text).toContain("https://www.recreation.gov/permits/445860");
+  });
+
+  test("goes to someone who applied before the feed listed the run", async () => {
+    await saveWindows([]);
+    await saveEntry({ status: "applied" });
+    await saveWindows([{ ...OPEN_WINDOW, opensInMs: DAY_MS }]);
+    await runJobTwiceAfter(15 * DAY_MS);
+    await expectAlerts(["results"]);
+  });
+
   test("is not sent before the results are out", async () => {
     await saveEntry({ status: "applied" });
     await runJobTwiceAfter(14 * DAY_MS);
@@ -159,6 +189,23 @@ describe("the accept reminder", () => {
     await saveEntry({ status: "won", acceptBy });
     await runJobTwiceAfter(untilDayBeforeMs);
     await expectAlerts(["accept"]);
+  });
+
+  test("is sent although the watch is muted", async () => {
+    await watchWhitney();
+    await member.patch(`/watch/${WHITNEY_ID}`, { notify: false });
+    await saveEntry({ status: "won", acceptBy });
+    await runJobTwiceAfter(untilDayBeforeMs);
+    await expectAlerts(["accept"]);
+  });
+
+  test("is sent again for a deadline that moves after it", async () => {
+    await saveEntry({ status: "won", acceptBy });
+    await runJobTwiceAfter(untilDayBeforeMs);
+    const laterDate = new Date(Date.parse(acceptBy) + 5 * DAY_MS).toISOString().slice(0, 10);
+    await saveEntry({ status: "won", acceptBy: laterDate });
+    await runJobTwiceAfter(5 * DAY_MS);
+    await expectAlerts(["accept", "accept"]);
   });
 
   test("is not sent two days before the deadline", async () => {

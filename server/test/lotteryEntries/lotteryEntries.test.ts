@@ -110,6 +110,26 @@ describe("lottery entries", () => {
     expect(await fetchEntries()).toEqual([memberEntry]);
   });
 
+  test("an entry keeps its requested dates in their order", async () => {
+    const { member, entryPath, fetchEntries } = await createLinkedCrew();
+    const requestedDates = ["2099-07-06", "2099-06-28", "2099-07-20"];
+
+    await member.put(entryPath, { status: "applied", requestedDates });
+
+    expect(await fetchEntries()).toMatchObject([{ requestedDates }]);
+  });
+
+  test.each([
+    { windowId: "another-permit's-run" },
+    { requestedDates: ["2099-07-06", "2099-07-06"] },
+    { requestedDates: Array.from({ length: 11 }, (_, index) => `2099-07-${10 + index}`) },
+    { groupSize: 0 },
+  ])("an entry with %j is refused", async fields => {
+    const { member, entryPath } = await createLinkedCrew();
+
+    expect((await member.put(entryPath, { status: "applied", ...fields })).status).toBe(400);
+  });
+
   test("an entry needs a linked permit", async () => {
     const { member, tripPath } = await createLinkedCrew();
 
@@ -131,6 +151,10 @@ describe("lottery entries", () => {
     await member.delete(entryPath);
 
     const { events } = await fetchSnapshot(member, trip.id);
-    expect(events.at(-1).entry).toMatchObject({ deleted: true, note: "", acceptBy: null });
+    expect(events.findLast(event => event.entry).entry).toMatchObject({
+      deleted: true,
+      note: "",
+      acceptBy: null,
+    });
   });
 });

@@ -54,17 +54,14 @@ describe("content", () => {
     });
   });
 
-  test.each([
-    ["status 400", 400],
-    ["status 404", 404],
-    ["an inactive permit", buildContent({ is_inactive: true })],
-  ])("resolves to null for %s", async (_name, response) => {
-    expect(await fetchContent(response)).toBeNull();
+  test("resolves to null for an inactive permit", async () => {
+    expect(await fetchContent(buildContent({ is_inactive: true }))).toBeNull();
   });
 
   test.each([
     ["a payload without an id", buildContent({ id: "" })],
     ["an HTML page", "<html>Recreation</html>"],
+    ["status 404", 404],
     ["status 500", 500],
   ])("rejects %s", async (_name, response) => {
     await expect(fetchContent(response)).rejects.toThrow(PermitSourceError);

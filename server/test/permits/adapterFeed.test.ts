@@ -11,8 +11,10 @@ async function fetchWindows(response, signal = new AbortController().signal) {
 }
 
 test("converts a run to a window", async () => {
-  expect(await fetchWindows({ lotteries: [buildRun()] })).toEqual([
+  expect(await fetchWindows({ lotteries: [buildRun({ id: "run-1" })] })).toEqual([
     {
+      id: "run-1",
+      name: "Summer lottery",
       permitId: "FAC-100-100",
       opensAt: "2090-02-01T15:00:00.000Z",
       closesAt: "2090-03-02T07:59:00.000Z",
@@ -28,6 +30,7 @@ test.each([
   ["the type queuelottery", { inventory_type: "queuelottery" }, { permitId: "FAC-100-100" }],
   ["an unknown status", { status: "LotteryStatusPaused" }, { permitId: "FAC-100-100" }],
   ['"test" inside a word', { name: "Greatest Contest" }, { permitId: "FAC-100-100" }],
+  ["no run id", { id: undefined }, { id: "2090-02-01T15:00:00.000Z" }],
   ["an unset announced_at", { announced_at: UNSET_TIME }, { resultsAt: null }],
   ["a missing announced_at", { announced_at: undefined }, { resultsAt: null }],
   [
@@ -58,21 +61,23 @@ test.each([
   expect(await fetchWindows({ lotteries })).toMatchObject([{ permitId: "FAC-100-100" }]);
 });
 
-test("merges runs that open together into the one that closes last", async () => {
+test("merges runs with no id that open together into the one that closes last", async () => {
   const lotteries = [buildRun(), buildRun({ close_at: "2090-02-10T00:00:00Z" })];
   expect(await fetchWindows({ lotteries })).toMatchObject([
     { closesAt: "2090-03-02T07:59:00.000Z" },
   ]);
 });
 
-test("accepts a feed with no lotteries", async () => {
-  expect(await fetchWindows({ lotteries: [] })).toEqual([]);
+test("keeps two runs that open together apart by their ids", async () => {
+  const lotteries = [buildRun({ id: "season" }), buildRun({ id: "daily" })];
+  expect(await fetchWindows({ lotteries })).toMatchObject([{ id: "season" }, { id: "daily" }]);
 });
 
 test.each([
   ["an HTML page", "<html>Recreation</html>"],
   ["truncated JSON", '{"lotteries": [{'],
   ["another envelope", { results: [] }],
+  ["an empty list", { lotteries: [] }],
   ["a null list", { lotteries: null }],
   ["a field renamed in every run", { lotteries: [buildRun({ open_at: undefined })] }],
 ])("rejects %s", async (_name, response) => {

@@ -1,5 +1,9 @@
+import { EventEmitter, once } from "node:events";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
+import { checkLotteries } from "../../src/alerts/job";
+import { ensureFresh } from "../../src/permits/refetch";
+import { getCatalogueResource } from "../../src/permits/resources";
 import { PREVIEW_URL, startStubbedServer } from "./stubbedServer";
 import {
   ASSET_MEDIA_PATH,
@@ -52,6 +56,35 @@ describe("catalogue", () => {
     clock.advance(DAY_MS);
     expect((await user.get("/permits")).body.items).toMatchObject([{ id: "FAC-200-200" }]);
     expect((await user.get("/permits/100")).body.name).toBe("Granite Basin");
+  });
+
+  test("is fetched by the job before it expires, so that a search does not wait", async () => {
+    const { provider, context, clock, user } = await startStubbedServer();
+    await checkLotteries(context);
+    clock.advance(23 * HOUR_MS);
+    await checkLotteries(context);
+    provider.responses[SEARCH_PATH] = 503;
+    clock.advance(2 * HOUR_MS);
+    expect((await user.get("/permits")).body.stale).toBe(false);
+  });
+
+  test("does not hold a caller past its deadline while the job fetches it", async () => {
+    const { provider, context } = await startStubbedServer();
+    const gate = new EventEmitter();
+    provider.responses[SEARCH_PATH] = () =>
+      once(gate, "open").then(() => buildSearchPage(buildSearchRecord()));
+    const job = checkLotteries(context);
+    await vi.waitUntil(() => provider.countRequests(SEARCH_PATH) === 1, { timeout: 10_000 });
+
+    const isFresh = await ensureFresh(
+      context,
+      getCatalogueResource(context),
+      AbortSignal.timeout(20),
+    );
+
+    gate.emit("open");
+    await job;
+    expect(isFresh).toBe(false);
   });
 
   test("is not refetched to watch a saved permit", async () => {
@@ -113,9 +146,26 @@ describe("detail", () => {
     expect((await user.get("/permits?q=granite")).body.items).toEqual([]);
   });
 
+  test("treats a 404 for a listed permit as a failed check", async () => {
+    const { provider, user } = await startStubbedServer();
+    provider.responses[CONTENT_PATH] = 404;
+    expect((await user.get("/permits/100")).body).toMatchObject({ retired: false, stale: true });
+    expect((await user.get("/permits?q=granite")).body.items).toHaveLength(1);
+  });
+
+  test("marks a permit as retired after a 404 if the catalogue has dropped it too", async () => {
+    const { provider, clock, user } = await startStubbedServer();
+    await user.get("/permits");
+    provider.responses[SEARCH_PATH] = buildSearchPage(buildSearchRecord({ entity_id: "200" }));
+    provider.responses[CONTENT_PATH] = 404;
+    clock.advance(DAY_MS);
+    await user.get("/permits");
+    expect((await user.get("/permits/100")).body.retired).toBe(true);
+  });
+
   test("lists an inactive permit again if the catalogue still has it a day later", async () => {
     const { provider, clock, user } = await startStubbedServer();
-    provider.responses[CONTENT_PATH] = 404;
+    provider.responses[CONTENT_PATH] = buildContent({ is_inactive: true });
     await user.get("/permits/100");
     clock.advance(DAY_MS);
     expect((await user.get("/permits?q=granite")).body.items).toHaveLength(1);

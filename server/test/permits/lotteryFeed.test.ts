@@ -46,14 +46,17 @@ describe("GET /permits/:permitId/lottery", () => {
     expect(provider.countRequests(FEED_PATH)).toBe(1);
   });
 
-  test("keeps the saved windows, marked stale, when a refetch fails", async () => {
-    const { provider, clock, user } = await startStubbedServer();
-    const { body: saved } = await user.get(SCHEDULE_PATH);
-    provider.responses[FEED_PATH] = "<html></html>";
-    clock.advance(HOUR_MS);
-    expect(saved.windows).toHaveLength(1);
-    expect((await user.get(SCHEDULE_PATH)).body).toEqual({ ...saved, stale: true });
-  });
+  test.each(["<html></html>", 404, { lotteries: [] }])(
+    "keeps the saved windows, marked stale, when the feed answers %j",
+    async response => {
+      const { provider, clock, user } = await startStubbedServer();
+      const { body: saved } = await user.get(SCHEDULE_PATH);
+      provider.responses[FEED_PATH] = response;
+      clock.advance(HOUR_MS);
+      expect(saved.windows).toHaveLength(1);
+      expect((await user.get(SCHEDULE_PATH)).body).toEqual({ ...saved, stale: true });
+    },
+  );
 
   test("replaces a window that the provider moved", async () => {
     const { provider, clock, user } = await startStubbedServer();
@@ -70,7 +73,7 @@ describe("GET /permits/:permitId/lottery", () => {
     const run = buildRunFromNow(-DAY_MS, HOUR_MS);
     provider.responses[FEED_PATH] = { lotteries: [run] };
     await user.get(SCHEDULE_PATH);
-    provider.responses[FEED_PATH] = { lotteries: [] };
+    provider.responses[FEED_PATH] = { lotteries: [buildRun({ inventory_id: "200" })] };
     clock.advance(2 * HOUR_MS);
     expect((await user.get(SCHEDULE_PATH)).body.windows).toMatchObject([{ opensAt: run.open_at }]);
   });

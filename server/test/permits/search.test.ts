@@ -31,6 +31,9 @@ describe("GET /permits", () => {
     "Whítney",
     "Inyo National Forest",
     "lone pine",
+    "whitney ca",
+    "Mt. Whitney\nhttps://www.recreation.gov/permits/445860",
+    "Mt. Whitneyhttps://www.recreation.gov/permits/445860",
     "445860",
     "fac-445860-445860",
     "https://www.recreation.gov/permits/445860/registration/detailed-availability?date=2027-07-01",
@@ -43,16 +46,35 @@ describe("GET /permits", () => {
     ["the enchantments", "Enchantment Permit Area"],
     ["mt saint helens", "Mount St. Helens Climbing Permit"],
     ["mt ranier", "Mount Rainier Wilderness Permits"],
-    ["hell’s canyon", "Hells Canyon - Snake River"],
+    ["hell’s canyon", "Hells Canyon - Snake River (4 Rivers)"],
+    ["gates of lodore", "Dinosaur Green And Yampa River Permits"],
+    ["john muir trail", "Yosemite National Park Wilderness Permits"],
+    ["wonderland trail", "Mount Rainier Wilderness Permits"],
     ["halfdome", "Half Dome Permits"],
     ["glacier np", "Glacier Wilderness Permits"],
   ])("finds %j", async (q, expectedName) => {
     expect(await searchNames(q)).toEqual([expectedName]);
   });
 
+  test("ranks the permit that people call the Main Salmon above the powerboat permit", async () => {
+    expect(await searchNames("main salmon river")).toEqual([
+      "Salmon River (4 Rivers)",
+      "Main Salmon River (Powerboat)",
+    ]);
+  });
+
+  test.each([
+    ["four rivers", "(4 Rivers)", 4],
+    ["wave az", "(The Wave)", 2],
+  ])("finds every permit for %j", async (q, namePart, expectedCount) => {
+    expect(await searchNames(q)).toEqual(
+      Array(expectedCount).fill(expect.stringContaining(namePart)),
+    );
+  });
+
   test("ranks a match in the name above a match in the park", async () => {
     expect(await searchNames("yosemite")).toEqual([
-      "Yosemite Wilderness Permits",
+      "Yosemite National Park Wilderness Permits",
       "Half Dome Permits",
     ]);
   });

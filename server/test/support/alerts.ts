@@ -7,6 +7,8 @@ export const WHITNEY_ID = "FAC-445860-445860";
 
 /** Offsets from the server's current time. */
 interface WindowOffsets {
+  id?: string;
+  name?: string;
   opensInMs: number;
   closesInMs?: number;
   resultsInMs?: number;
@@ -17,7 +19,8 @@ export function setWhitneyWindows(server: TestServer, offsets: WindowOffsets[]) 
   const nowMs = server.clock.now();
   const toInstant = (offsetMs: number) => new Date(nowMs + offsetMs).toISOString();
   const windows = offsets.map(
-    ({ opensInMs, closesInMs = opensInMs + 14 * DAY_MS, resultsInMs }) => ({
+    ({ opensInMs, closesInMs = opensInMs + 14 * DAY_MS, resultsInMs, ...identity }) => ({
+      ...identity,
       opensAt: toInstant(opensInMs),
       closesAt: toInstant(closesInMs),
       resultsAt: resultsInMs === undefined ? null : toInstant(resultsInMs),

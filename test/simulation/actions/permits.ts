@@ -19,5 +19,9 @@ export const changeActions = [
   { type: "entry.delete", build: () => ({ permitId: PERMIT_IDS[0] }) },
   { type: "watch.add", build: () => ({ permitId: PERMIT_IDS[0] }) },
   { type: "watch.edit", build: () => ({ permitId: PERMIT_IDS[0], notify: false }) },
+  {
+    type: "watch.chooseWindows",
+    build: ({ text }) => ({ permitId: PERMIT_IDS[0], windowIds: [text] }),
+  },
   { type: "watch.remove", build: () => ({ permitId: PERMIT_IDS[0] }) },
 ];

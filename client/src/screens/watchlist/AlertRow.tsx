@@ -29,12 +29,17 @@ interface AlertRowProps {
 
 export function AlertRow({ alert, isNew, nowMs }: AlertRowProps): ReactNode {
   const navigation = useNavigation();
+  const { tripId, permitId } = alert;
   return (
     <ListRow
       title={alert.title}
       leading={<IconTile {...TILES[alert.kind]} />}
       trailing={null}
-      onPress={() => navigation.navigate("Permit", { permitId: alert.permitId })}
+      onPress={() =>
+        tripId
+          ? navigation.navigate("TripPermit", { tripId, permitId })
+          : navigation.navigate("Permit", { permitId })
+      }
     >
       <Text variant="small" color="quiet">
         {alert.body}

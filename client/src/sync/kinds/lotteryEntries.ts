@@ -1,4 +1,4 @@
-import { lotteryEntryFieldsSchema, resolveEntryWindow } from "@trailmuster/contract/lotteryEntries";
+import { applyEntryFields, lotteryEntryFieldsSchema } from "@trailmuster/contract/lotteryEntries";
 import * as z from "zod";
 import { defineTripChange } from "../changeDefinition";
 import { type Collection, putRecord } from "../trips/collections";
@@ -26,11 +26,10 @@ export const changes = [
       );
       const windows = permits.get(permitId)?.windows ?? [];
       return putRecord(snapshot, collection, {
-        ...fields,
+        ...applyEntryFields(previous, fields, windows, Date.parse(changedAt)),
         tripId,
         permitId,
         userId: actor.memberId,
-        windowOpensAt: resolveEntryWindow(fields.status, previous, windows, Date.parse(changedAt)),
         updatedAt: changedAt,
         deleted: false,
       });

@@ -1,6 +1,8 @@
 import type { KindName } from "@trailmuster/contract/kinds";
 import type { Collection } from "../trips/collections";
 import * as activity from "./activity";
+import * as dateOptions from "./dateOptions";
+import * as dateVotes from "./dateVotes";
 import * as gear from "./gear";
 import * as invites from "./invites";
 import * as entries from "./lotteryEntries";
@@ -18,6 +20,8 @@ export const CLIENT_KINDS = {
   pinnedMessages,
   permits,
   entries,
+  dateOptions,
+  dateVotes,
   activity,
 } satisfies { [Name in KindName]: { collection: Collection<Name>; changes: readonly object[] } };
 

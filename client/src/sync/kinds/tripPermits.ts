@@ -36,6 +36,7 @@ export const changes = [
       const link = { tripId, permitId, permitName, addedBy: actor.memberId, deleted: false };
       return putRecord(snapshot, collection, link);
     },
+    getCreatedIds: ({ permitId }) => [permitId],
     describe: ({ permitName }) => `Link ${permitName}`,
     listTypedText: () => [],
   }),
@@ -47,6 +48,10 @@ export const changes = [
     buildRequest: change => ({ method: "DELETE", url: getLinkUrl(change) }),
     apply: (snapshot, { permitId }) => ({
       ...snapshot,
+      trip:
+        snapshot.trip.chosenPermitId === permitId
+          ? { ...snapshot.trip, chosenPermitId: null }
+          : snapshot.trip,
       permits: snapshot.permits.filter(link => link.permitId !== permitId),
       entries: snapshot.entries.filter(entry => entry.permitId !== permitId),
     }),

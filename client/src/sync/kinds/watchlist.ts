@@ -15,9 +15,13 @@ const watchSubject = {
 export const changes = [
   defineAccountChange({
     type: "watch.add",
-    fields: { permitId: z.string() },
+    fields: { permitId: z.string(), watchedAt: z.string().optional() },
     ...watchSubject,
-    buildRequest: ({ permitId }) => ({ method: "POST", url: "/watch", data: { permitId } }),
+    buildRequest: ({ permitId, watchedAt }) => ({
+      method: "POST",
+      url: "/watch",
+      data: { permitId, watchedAt },
+    }),
     describe: (_change, name) => `Watch ${name}`,
   }),
 
@@ -31,6 +35,18 @@ export const changes = [
       data: { notify },
     }),
     describe: ({ notify }, name) => `Turn ${notify ? "on" : "off"} alerts for ${name}`,
+  }),
+
+  defineAccountChange({
+    type: "watch.chooseWindows",
+    fields: { permitId: z.string(), windowIds: z.array(z.string()).nullable() },
+    ...watchSubject,
+    buildRequest: ({ permitId, windowIds }) => ({
+      method: "PATCH",
+      url: `/watch/${permitId}`,
+      data: { windowIds },
+    }),
+    describe: (_change, name) => `Choose the lotteries to watch for ${name}`,
   }),
 
   defineAccountChange({

@@ -21,6 +21,7 @@ function applyWatchChange(
         userId: profile.id,
         permitId: permit.id,
         notify: true,
+        windowIds: null,
         lastNotifiedWindow: null,
         createdAt: new Date(createdAt).toISOString(),
         permit,
@@ -30,6 +31,10 @@ function applyWatchChange(
     case "watch.edit":
       return items.map(item =>
         item.permitId === change.permitId ? { ...item, notify: change.notify } : item,
+      );
+    case "watch.chooseWindows":
+      return items.map(item =>
+        item.permitId === change.permitId ? { ...item, windowIds: change.windowIds } : item,
       );
     case "watch.remove":
       return items.filter(item => item.permitId !== change.permitId);

@@ -12,6 +12,8 @@ import { isPermitDetail, type SavedPermit } from "./savedPermits";
 
 /** The least time between two answers for one permit, which spares a provider that is down. */
 const REFETCH_INTERVAL_MS = 10 * MINUTE_MS;
+// Each detail can cost the server three provider requests, and the provider limits their rate.
+const MAX_ANSWERS_FOR_WATCHLIST = 15;
 
 interface LinkedPermitsParts {
   api: ApiClient;
@@ -19,29 +21,40 @@ interface LinkedPermitsParts {
   permits: PermitStore;
 }
 
-function isFresh(permit: SavedPermit | undefined, nowMs: number): boolean {
+function hasFreshDetail(permit: SavedPermit | undefined, nowMs: number): boolean {
   return (
-    permit !== undefined &&
-    isPermitDetail(permit) &&
-    nowMs - Date.parse(permit.fetchedAt) < DAY_MS &&
-    permit.windowsFetchedAt !== null &&
-    nowMs - Date.parse(permit.windowsFetchedAt) < HOUR_MS
+    permit !== undefined && isPermitDetail(permit) && nowMs - Date.parse(permit.fetchedAt) < DAY_MS
   );
 }
 
-/** Returns the task that saves the details of the permits linked to upcoming and open trips. */
+function hasFreshWindows(permit: SavedPermit | undefined, nowMs: number): boolean {
+  return nowMs - Date.parse(permit?.windowsFetchedAt ?? "") < HOUR_MS;
+}
+
+/** Returns the task that saves the details of watched permits and of upcoming and open trips' permits. */
 export function createLinkedPermitsTask(context: SyncContext, parts: LinkedPermitsParts): Task {
   const { store, state, clock } = context;
   const { api, connection, permits } = parts;
   const answeredIds = new Set<string>();
 
   function findDuePermitId(): string | undefined {
-    const today = getLocalDate(clock.now());
+    const nowMs = clock.now();
+    const today = getLocalDate(nowMs);
+    const saved = store.get(state.permits);
     const openTripIds = store.get(state.openTripIds);
-    return sortByRelevance(store.get(state.tripIndex), today)
+    const linkedIds = sortByRelevance(store.get(state.tripIndex), today)
       .filter(({ trip }) => isUpcoming(trip, today) || openTripIds.includes(trip.id))
       .flatMap(indexed => indexed.permits.map(link => link.permitId))
-      .find(id => !answeredIds.has(id) && !isFresh(store.get(state.permits).get(id), clock.now()));
+      .filter(
+        id => !hasFreshDetail(saved.get(id), nowMs) || !hasFreshWindows(saved.get(id), nowMs),
+      );
+    // The watchlist's own response brings its permits' windows.
+    const watchedIds = (store.get(state.watchlist) ?? [])
+      .map(item => item.permitId)
+      .filter(
+        id => answeredIds.size < MAX_ANSWERS_FOR_WATCHLIST && !hasFreshDetail(saved.get(id), nowMs),
+      );
+    return [...linkedIds, ...watchedIds].find(id => !answeredIds.has(id));
   }
 
   async function refreshPermit(permitId: string): Promise<void> {

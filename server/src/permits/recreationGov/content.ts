@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { hasSourceStatus, type PermitContent } from "../../gateways/permitSource";
+import type { PermitContent } from "../../gateways/permitSource";
 import {
   coordinateSchema,
   facilityIdSchema,
@@ -61,12 +61,7 @@ export async function fetchContent(
   facilityId: string,
   signal: AbortSignal,
 ): Promise<PermitContent | null> {
-  try {
-    const path = `/api/permitcontent/${facilityId}`;
-    const { payload } = await fetchJson(site, path, responseSchema, signal);
-    return payload.is_inactive ? null : toPermitContent(payload);
-  } catch (error) {
-    if (hasSourceStatus(error, 400, 404)) return null;
-    throw error;
-  }
+  const path = `/api/permitcontent/${facilityId}`;
+  const { payload } = await fetchJson(site, path, responseSchema, signal);
+  return payload.is_inactive ? null : toPermitContent(payload);
 }

@@ -1,9 +1,10 @@
+import { windowIdSchema } from "@trailmuster/contract/lotteryEntries";
 import { instantSchema } from "@trailmuster/contract/primitives";
 import * as z from "zod";
-import type { FeedWindow, SourceList } from "../../gateways/permitSource";
+import { type FeedWindow, PermitSourceError, type SourceList } from "../../gateways/permitSource";
 import { facilityIdSchema, optionalTextSchema, toPermitId } from "./fields";
 import { type Endpoint, fetchJson, parseRecords } from "./http";
-import { isTestRecordName } from "./text";
+import { formatName, isTestRecordName } from "./text";
 
 const feedSchema = z.object({ lotteries: z.array(z.unknown()) });
 
@@ -11,6 +12,7 @@ const feedSchema = z.object({ lotteries: z.array(z.unknown()) });
 // some permit lotteries have the type "queuelottery".
 const runSchema = z
   .object({
+    id: windowIdSchema.catch(""),
     name: optionalTextSchema,
     inventory_id: facilityIdSchema.catch(""),
     inventory_info: z
@@ -29,6 +31,8 @@ const runSchema = z
 
 function toFeedWindow(run: z.infer<typeof runSchema>): FeedWindow {
   return {
+    id: run.id || run.open_at,
+    name: formatName(run.name),
     permitId: toPermitId(run.inventory_info.facility_id || run.inventory_id),
     opensAt: run.open_at,
     closesAt: run.close_at,
@@ -46,9 +50,9 @@ export async function fetchLotteryFeed(
     .filter(run => !isTestRecordName(`${run.name} ${run.inventory_info.facility_name}`))
     .map(toFeedWindow)
     .sort((a, b) => Date.parse(a.closesAt) - Date.parse(b.closesAt));
-  // Runs of one permit that open together are one window, which ends with the last to close.
-  const windowsByKey = new Map(
-    windows.map(window => [`${window.permitId} ${window.opensAt}`, window]),
-  );
+  // The feed also lists finished runs, so it is never empty while the provider works.
+  if (windows.length === 0) throw new PermitSourceError("the lottery feed lists no run");
+  // Runs of one permit with the same id are one window, which ends with the last to close.
+  const windowsByKey = new Map(windows.map(window => [`${window.permitId} ${window.id}`, window]));
   return { items: [...windowsByKey.values()], problems };
 }

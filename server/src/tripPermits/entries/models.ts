@@ -1,5 +1,15 @@
 import { LOTTERY_ENTRY_STATUSES, type LotteryEntry } from "@trailmuster/contract/lotteryEntries";
-import { boolean, date, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant, toInstant } from "../../database/columns";
 import { permits } from "../../permits/models";
 import { tripRecordColumns } from "../../tripCore/models";
@@ -17,7 +27,13 @@ export const entries = pgTable(
     status: text({ enum: LOTTERY_ENTRY_STATUSES }).notNull(),
     note: text().notNull(),
     acceptBy: date(),
+    windowId: text(),
     windowOpensAt: instant(),
+    requestedDates: text().array().notNull().default([]),
+    wonDate: date(),
+    groupSize: integer(),
+    /** When the author made this application, by which it joins a window that appears later. */
+    recordedAt: instant().notNull().default(sql`now()`),
     deleted: boolean().notNull(),
   },
   table => [
@@ -27,6 +43,11 @@ export const entries = pgTable(
 );
 export type LotteryEntryRow = typeof entries.$inferSelect;
 
-export function toLotteryEntry({ stamp, memberId, ...fields }: LotteryEntryRow): LotteryEntry {
+export function toLotteryEntry({
+  stamp,
+  memberId,
+  recordedAt,
+  ...fields
+}: LotteryEntryRow): LotteryEntry {
   return { ...fields, userId: memberId, updatedAt: toInstant(stamp) };
 }

@@ -1,17 +1,16 @@
-import { and, eq, not } from "drizzle-orm";
+import { BLANK_ENTRY } from "@trailmuster/contract/lotteryEntries";
+import { and, eq, isNull, not } from "drizzle-orm";
 import type { Executor } from "../../database/connection";
 import type { LockedTrip } from "../../tripCore/tripTransaction";
 import { entries, type LotteryEntryRow } from "./models";
 
 type EntryFilter = Partial<Pick<LotteryEntryRow, "permitId" | "memberId">>;
 
-const TOMBSTONE_FIELDS = {
-  status: "applied",
-  note: "",
-  acceptBy: null,
-  windowOpensAt: null,
-  deleted: true,
-} as const;
+const isUnassignedApplication = and(
+  isNull(entries.windowId),
+  eq(entries.status, "applied"),
+  not(entries.deleted),
+);
 
 /** Ignores tombstones. */
 export async function findEntries(
@@ -47,6 +46,24 @@ export async function findEntry(
   return row;
 }
 
+export async function findPermitIdsAwaitingWindows(executor: Executor): Promise<string[]> {
+  const rows = await executor
+    .selectDistinct({ permitId: entries.permitId })
+    .from(entries)
+    .where(isUnassignedApplication);
+  return rows.map(row => row.permitId);
+}
+
+export function findUnassignedApplications(
+  executor: Executor,
+  permitId: string,
+): Promise<LotteryEntryRow[]> {
+  return executor
+    .select()
+    .from(entries)
+    .where(and(eq(entries.permitId, permitId), isUnassignedApplication));
+}
+
 export async function upsertEntry(
   trip: LockedTrip,
   fields: Omit<LotteryEntryRow, "tripId" | "stamp">,
@@ -59,8 +76,12 @@ export async function upsertEntry(
   return row;
 }
 
+export async function markEntryDeleted(trip: LockedTrip, row: LotteryEntryRow): Promise<void> {
+  await upsertEntry(trip, { ...row, ...BLANK_ENTRY, deleted: true });
+}
+
 export async function markEntriesDeleted(trip: LockedTrip, filter: EntryFilter): Promise<void> {
   for (const row of await findEntries(trip.tx, trip.tripId, filter)) {
-    await upsertEntry(trip, { ...row, ...TOMBSTONE_FIELDS });
+    await markEntryDeleted(trip, row);
   }
 }

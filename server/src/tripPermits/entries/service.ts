@@ -1,22 +1,28 @@
-import { createNotFoundError } from "@trailmuster/contract/errors";
+import { findWindow } from "@trailmuster/contract/entryWindows";
+import { createInvalidInputError, createNotFoundError } from "@trailmuster/contract/errors";
 import {
+  applyEntryFields,
+  isWin,
   type LotteryEntry,
   type LotteryEntryFields,
-  resolveEntryWindow,
 } from "@trailmuster/contract/lotteryEntries";
+import { appendActivity } from "../../activity/repository";
 import type { Caller } from "../../core/caller";
 import type { AppContext } from "../../core/context";
+import { toPastInstant } from "../../database/columns";
 import { getFeedResource } from "../../permits/lotteryFeed";
 import { ensureFresh } from "../../permits/refetch";
-import { findPermits } from "../../permits/repository";
+import { findPermitWindows } from "../../permits/windowRepository";
 import { requireTripAccess } from "../../tripCore/access";
+import type { TripWrite } from "../../tripCore/tripTransaction";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../../tripCore/writeTrip";
-import { findPermitLink } from "../repository";
-import { toLotteryEntry } from "./models";
-import { findEntries, findEntry, markEntriesDeleted, upsertEntry } from "./repository";
+import { requirePermitLink } from "../service";
+import { type LotteryEntryRow, toLotteryEntry } from "./models";
+import { findEntries, findEntry, markEntryDeleted, upsertEntry } from "./repository";
 
 const FEED_TIMEOUT_MS = 3000;
-const NOT_LINKED_MESSAGE = "That permit isn't linked to this trip.";
+
+type EntryKey = Pick<LotteryEntryRow, "tripId" | "permitId" | "userId">;
 
 export async function listEntries(
   { db }: AppContext,
@@ -28,6 +34,41 @@ export async function listEntries(
   return rows.map(toLotteryEntry);
 }
 
+async function writeEntry(
+  write: TripWrite,
+  key: EntryKey,
+  fields: LotteryEntryFields,
+  recordedAt: string,
+): Promise<LotteryEntryRow> {
+  const { memberId } = write.actor;
+  const permit = await requirePermitLink(write, key.permitId);
+  const [previous] = await findEntries(write.tx, key.tripId, { permitId: key.permitId, memberId });
+  // An author can choose a window that the feed drops before the entry is sent.
+  const windows = (await findPermitWindows(write.tx, key.permitId)).filter(
+    window => window.listed || window.id === fields.windowId,
+  );
+  const content = applyEntryFields(previous, fields, windows, Date.parse(recordedAt));
+  if (content === previous) return previous;
+  const isSameWindow = previous !== undefined && previous.windowId === content.windowId;
+  if (!isSameWindow && content.windowId !== null && !findWindow(windows, content.windowId)) {
+    throw createInvalidInputError("That lottery isn't one of this permit's.");
+  }
+  const row = await upsertEntry(write, {
+    ...content,
+    ...key,
+    memberId,
+    recordedAt:
+      isSameWindow && previous.status === content.status ? previous.recordedAt : recordedAt,
+    deleted: false,
+  });
+  if (isWin(row) && !isWin(previous)) {
+    await appendActivity(write, memberId, { type: "lottery.won", ...permit, wonDate: row.wonDate });
+  } else if (isWin(previous) && !isWin(row)) {
+    await appendActivity(write, memberId, { type: "lottery.winWithdrawn", ...permit });
+  }
+  return row;
+}
+
 export async function saveEntry(
   context: AppContext,
   caller: Caller,
@@ -35,35 +76,15 @@ export async function saveEntry(
   permitId: string,
   fields: LotteryEntryFields,
 ): Promise<Stamped<LotteryEntry>> {
+  const recordedAt = toPastInstant(fields.recordedAt, context.clock.now());
   // A lottery can be published as it opens. If the provider fails, the saved windows decide.
   await ensureFresh(context, getFeedResource(context), AbortSignal.timeout(FEED_TIMEOUT_MS));
   const key = { tripId, permitId, userId: caller.userId };
   return writeTrip(context, caller, tripId, {
-    async apply(write) {
-      if (!(await findPermitLink(write.tx, tripId, permitId))) {
-        throw createNotFoundError(NOT_LINKED_MESSAGE);
-      }
-      const [permit] = await findPermits(write.tx, [permitId]);
-      const previousRow = await findEntry(write.tx, key);
-      const windowOpensAt = resolveEntryWindow(
-        fields.status,
-        previousRow && toLotteryEntry(previousRow),
-        permit?.windows ?? [],
-        context.clock.now(),
-      );
-      return toLotteryEntry(
-        await upsertEntry(write, {
-          ...fields,
-          ...key,
-          memberId: write.actor.memberId,
-          windowOpensAt,
-          deleted: false,
-        }),
-      );
-    },
+    apply: async write => toLotteryEntry(await writeEntry(write, key, fields, recordedAt)),
     async replay({ tx }) {
       const row = await findEntry(tx, key);
-      if (!row) throw createNotFoundError(NOT_LINKED_MESSAGE);
+      if (!row) throw createNotFoundError("That entry couldn't be found.");
       return toLotteryEntry(row);
     },
   });
@@ -75,7 +96,13 @@ export function deleteEntry(
   tripId: string,
   permitId: string,
 ): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, write =>
-    markEntriesDeleted(write, { permitId, memberId: write.actor.memberId }),
-  );
+  return writeTripWithoutResult(context, caller, tripId, async write => {
+    const { memberId } = write.actor;
+    const [row] = await findEntries(write.tx, tripId, { permitId, memberId });
+    if (!row) return;
+    await markEntryDeleted(write, row);
+    if (!isWin(row)) return;
+    const permit = await requirePermitLink(write, permitId);
+    await appendActivity(write, memberId, { type: "lottery.winWithdrawn", ...permit });
+  });
 }

@@ -1,4 +1,4 @@
-import { findProviderPermitId } from "@trailmuster/contract/permitId";
+import { findPermitIdInText } from "@trailmuster/contract/permitId";
 import {
   buildSearchText,
   getSearchTerms,
@@ -16,7 +16,7 @@ export function searchSavedPermits(
   { q, state }: PermitSearchQuery,
   nowMs: number,
 ): Permit[] {
-  const identifiedPermit = savedPermits.get(findProviderPermitId(q) ?? "");
+  const identifiedPermit = savedPermits.get(findPermitIdInText(q) ?? "");
   if (identifiedPermit) return [identifiedPermit];
 
   const candidates = [...savedPermits.values()]
