@@ -1,5 +1,7 @@
 import { json as readJson } from "node:stream/consumers";
 import type { Page } from "@playwright/test";
+import { updateProfile } from "@trailmuster/server/profiles/repository";
+import { createPhoto, uploadAvatar } from "@trailmuster/server/test/support/photos";
 import { getLatestCode } from "@trailmuster/server/test/support/signIn";
 import type { TestServer, TestUser } from "@trailmuster/server/test/support/testServer";
 import { createChat } from "./support/chatFixture";
@@ -38,6 +40,27 @@ test("leaving an edited name asks first", async ({ server, openApp }) => {
   await page.getByLabel("Your name").fill("Maya Reyes");
   await getButton(page, "Back").click();
   await expect(page.getByRole("dialog")).toContainText("Discard changes?");
+});
+
+test("discarding the form keeps a removed photo", async ({ server, openApp }) => {
+  const user = await server.createUser();
+  const { body: profile } = await uploadAvatar(user, await createPhoto().jpeg().toBuffer());
+  const page = await openApp(user, { path: "/app/settings/profile" });
+  await getButton(page, "Remove photo").click();
+  await getButton(page, "Back").click();
+  await getButton(page, "Discard").click();
+  await expect(page.getByLabel("Your name")).toBeHidden();
+  expect(await fetchProfile(user)).toMatchObject({ avatarUrl: profile.avatarUrl });
+});
+
+test("an existing user accepts the terms of use", async ({ server, openApp }) => {
+  const user = await server.createUser();
+  const page = await openApp(user);
+  await updateProfile(server.context.db, user.id, { termsAcceptedAt: null });
+  await page.reload();
+  await getButton(page, "Accept").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect.poll(() => fetchProfile(user)).toMatchObject({ hasAcceptedTerms: true });
 });
 
 test.describe("a password", () => {

@@ -1,10 +1,15 @@
 import type { Page } from "@playwright/test";
 import { CODE_RESEND_INTERVAL_MS } from "@trailmuster/contract/auth";
-import { createPhoto } from "@trailmuster/server/test/support/photos";
-import { createWrongCode, getLatestCode } from "@trailmuster/server/test/support/signIn";
-import { createTrip } from "../../server/test/support/crew";
+import {
+  createWrongCode,
+  getLatestCode,
+  getLatestLinkPath,
+} from "@trailmuster/server/test/support/signIn";
+import sharp from "sharp";
+import { createInvite, createTrip } from "../../server/test/support/crew";
 import { getButton } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
+import { signInWithCode } from "./support/signIn";
 
 const EMAIL = "maya@example.com";
 const PASSWORD = "granite marmot ridge";
@@ -80,18 +85,54 @@ test("a wrong password is explained and can be corrected", async ({ server, open
 test("Sign In says that the server ended the session", async ({ server, openApp }) => {
   const user = await server.createUser();
   await user.put("/me/password", { password: PASSWORD });
-  // The trip's socket reports the end of the session.
-  await createTrip(user);
-  const page = await openApp(user);
+  const trip = await createTrip(user);
+  const page = await openApp(user, { path: `/app/trips/${trip.id}` });
 
   await user.put("/me/password", { currentPassword: PASSWORD, password: "juniper canyon eddy" });
 
   await expect(page.getByText("You were signed out.")).toBeVisible();
+  await expect(page).toHaveURL("/");
 });
 
 test("Sign In says that an invite is waiting", async ({ openSignedOut }) => {
   const page = await openSignedOut({ path: "/join/ABCD2345" });
   await expect(page.getByText("You're invited to a trip.")).toBeVisible();
+});
+
+test("the code step survives a reload, and Back leaves it", async ({ openSignedOut }) => {
+  const page = await openSignedOut();
+  await submitField(page, "E-mail", EMAIL);
+  await expect(page.getByLabel("Code")).toBeVisible();
+  await page.reload();
+  await expect(page.getByLabel("Code")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByLabel("E-mail")).toHaveValue(EMAIL);
+});
+
+test("a right code signs in after its reply was lost", async ({ server, openSignedOut }) => {
+  const page = await openSignedOut({ serviceWorkers: "block" });
+  await page.route("**/auth/verify", route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await signInWithCode(page, server.mailbox, EMAIL);
+  await expect(page.getByLabel("Your name")).toBeVisible();
+});
+
+test("the mailed link signs another browser in, and keeps the invite", async ({
+  server,
+  openSignedOut,
+}) => {
+  const organizer = await server.createUser("Jonas");
+  const { code } = await createInvite(organizer, (await createTrip(organizer)).id);
+  const firstPage = await openSignedOut({ path: `/join/${code}` });
+  await submitField(firstPage, "E-mail", EMAIL);
+  await expect(firstPage.getByLabel("Code")).toBeVisible();
+
+  const page = await openSignedOut({ path: getLatestLinkPath(server, EMAIL) });
+  await getButton(page, "Sign in").click();
+  await submitField(page, "Your name", "Maya");
+
+  await expect(getButton(page, "Join")).toBeVisible();
 });
 
 test("the privacy page opens without an account", async ({ openSignedOut }) => {
@@ -108,10 +149,18 @@ test.describe("Profile Setup", () => {
     await expect(page.getByRole("alert")).toHaveText("Name is required.");
   });
 
-  test("shows the chosen photo", async ({ openApp }) => {
-    const page = await openApp({ email: EMAIL });
-    await choosePhoto(page, await createPhoto().png().toBuffer());
-    await expect(page.locator("img[src*='/avatars/']")).toHaveJSProperty("naturalWidth", 256);
+  test("saves a transparent photo on white", async ({ server, openApp }) => {
+    const page = await openApp({ email: EMAIL }, { path: "/app/settings" });
+    const background = { r: 0, g: 0, b: 0, alpha: 0 };
+    const photo = sharp({ create: { width: 600, height: 600, channels: 4, background } });
+    await choosePhoto(page, await photo.png().toBuffer());
+    await expect(getButton(page, "Change photo")).toBeVisible();
+    await submitField(page, "Your name", "Maya");
+
+    const avatarUrl = await page.locator("img[src*='/avatars/']").getAttribute("src");
+    const response = await fetch(new URL(avatarUrl, server.url));
+    const { channels } = await sharp(await response.arrayBuffer()).stats();
+    expect(channels.map(channel => channel.min)).toEqual([255, 255, 255]);
   });
 
   test("explains a file that is not an image", async ({ openApp }) => {

@@ -1,13 +1,18 @@
+import { createApiClient } from "@trailmuster/server/test/support/apiClient";
 import { expect } from "vitest";
-import { expectLive, test } from "./support/fixtures";
+import { expectLive, submitMessage, test } from "./support/fixtures";
 import { waitForIdle } from "./support/simulatedDevice";
 
 test("an account deleted on another device leaves nothing on this one", async ({
-  crew: { device, maya },
+  crew: { device, maya, tripId },
 }) => {
+  device.engine.saveDraft(tripId, "Half a thought");
   await maya.delete("/me");
 
-  await expectLive(device, () => device.session).toEqual({ status: "signedOut", isExpired: true });
+  await expectLive(device, () => device.session).toEqual({
+    status: "signedOut",
+    endReason: "accountDeleted",
+  });
   expect([...device.disk.values.keys()]).toEqual([]);
 });
 
@@ -50,4 +55,41 @@ test("a damaged profile is fetched again", async ({ crew: { device, maya } }) =>
   await waitForIdle(device);
 
   expect(device.session.profile).toEqual((await maya.get("/me")).body);
+});
+
+test("a block reaches a second device without a poll", async ({
+  cluster,
+  crew: { device, maya, jonas },
+}) => {
+  const otherDevice = createApiClient(cluster.getUrl(), await cluster.createToken(maya.id));
+
+  await otherDevice.put(`/me/blocks/${jonas.id}`);
+
+  await expectLive(device, () => device.session.profile.blockedUsers).toHaveLength(1);
+});
+
+test("a device with no trip learns at once that its session has ended", async ({
+  cluster,
+  openDevice,
+}) => {
+  const user = await cluster.createUser("Priya");
+  const device = await openDevice(user);
+
+  await user.post("/auth/sign-out");
+
+  await expectLive(device, () => device.session).toEqual({
+    status: "signedOut",
+    endReason: "ended",
+  });
+});
+
+test("unsent input counts a draft, a held delete and a change that was just made", async ({
+  crew: { device, tripId, itemId },
+}) => {
+  device.setConnected(false, false);
+  device.engine.saveDraft(tripId, "Half a thought");
+  await device.engine.submit({ type: "gear.delete", tripId, itemId }, { holdMs: 5000 });
+  await submitMessage(device, tripId, "Leaving now");
+
+  expect(device.read(device.engine.unsentInput)).toEqual({ changeCount: 2, draftCount: 1 });
 });

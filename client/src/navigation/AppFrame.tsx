@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { useAlertNotifications } from "@/hooks/useAlertNotifications";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useSyncToasts } from "@/hooks/useSyncToasts";
+import { TermsDialog } from "@/screens/auth/TermsDialog";
 import { SideRail } from "./SideRail";
 
 function AppListeners(): null {
@@ -29,15 +30,18 @@ export function AppFrame({
   const [isNavigatorMounted, setIsNavigatorMounted] = useState(false);
   useEffect(() => setIsNavigatorMounted(true), []);
   const [homeRoute = {}] = state.routes;
+  const selectedTab = getFocusedRouteNameFromRoute(homeRoute) ?? "Trips";
+  const selectTab = (screen: string): void =>
+    navigation.dispatch(StackActions.popTo("Home", { screen }));
+  // Someone who declines the terms can still download their data, sign out or delete their account.
+  const isSettingsOpen = state.index === 0 && selectedTab === "Settings";
   return (
     <View style={styles.frame}>
       {isNavigatorMounted && <AppListeners />}
-      {isWide && (
-        <SideRail
-          selectedTab={getFocusedRouteNameFromRoute(homeRoute) ?? "Trips"}
-          onSelect={screen => navigation.dispatch(StackActions.popTo("Home", { screen }))}
-        />
+      {isNavigatorMounted && !isSettingsOpen && (
+        <TermsDialog onDecline={() => selectTab("Settings")} />
       )}
+      {isWide && <SideRail selectedTab={selectedTab} onSelect={selectTab} />}
       <View role="main" style={styles.content}>
         {children}
       </View>

@@ -4,10 +4,12 @@ import { type ReactNode, useMemo } from "react";
 import { Platform } from "react-native";
 import { useServices } from "@/contexts/ServicesContext";
 import type { RootStackParams } from "@/core/routes";
-import { useClearAlertsOnSignOut } from "@/hooks/useClearAlertsOnSignOut";
 import { useSession } from "@/hooks/useSession";
+import { useSignOutCleanup } from "@/hooks/useSignOutCleanup";
 import { useTheme } from "@/hooks/useTheme";
+import { SignInLinkScreen } from "@/screens/auth/SignInLinkScreen";
 import { SignInScreen } from "@/screens/auth/SignInScreen";
+import { useSignInLink } from "@/screens/auth/useSignInLink";
 import { AppFrame } from "./AppFrame";
 import { deferScreen, usePrefetchDeferredScreens } from "./deferScreen";
 import { HomeNavigator } from "./HomeNavigator";
@@ -80,9 +82,11 @@ export function RootNavigator(): ReactNode {
   const { publicUrl } = useServices();
   const linking = useMemo(() => buildLinking(publicUrl), [publicUrl]);
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
-  useClearAlertsOnSignOut();
+  const { link, closeLink } = useSignInLink();
+  useSignOutCleanup();
   usePrefetchDeferredScreens();
   if (session.status === "loading") return null;
+  if (link) return <SignInLinkScreen key={link.linkToken} link={link} onClose={closeLink} />;
 
   const isReady = session.status === "signedIn" && session.profile.displayName !== "";
   // Linking starts only with the signed-in stack, so a link survives sign-in and Profile Setup.

@@ -2,6 +2,7 @@ import type { PagedKindName } from "@trailmuster/contract/kinds";
 import type { LotterySchedule } from "@trailmuster/contract/lottery";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { Profile } from "@trailmuster/contract/profiles";
+import type { Atom } from "jotai/vanilla";
 import type { ApiClient } from "@/services/api/client";
 import type { Transport } from "@/services/api/transport";
 import type { SyncContext } from "./context";
@@ -14,7 +15,9 @@ import { createRefresher } from "./refresher";
 import { restoreState } from "./restore";
 import type { SyncState } from "./state";
 import { saveDraft } from "./trips/drafts";
+import { createLostTrips, type LostTrips } from "./trips/lostTrips";
 import { loadOlderPage } from "./trips/olderPages";
+import { createUnsentInputAtom, type UnsentInput } from "./unsentInput";
 
 /** What screens call. */
 export interface SyncActions extends Pick<Submitter, "submit" | "cancel"> {
@@ -37,6 +40,8 @@ export interface SyncEngine
     Pick<SyncContext, "storage"> {
   api: ApiClient;
   selectors: Selectors;
+  lostTrips: LostTrips;
+  unsentInput: Atom<UnsentInput>;
   /** Loads the trip and keeps it live until the returned function is called. */
   openTrip(tripId: string): () => void;
   saveDraft(tripId: string, text: string): void;
@@ -73,6 +78,8 @@ export async function startEngine(context: SyncContext, transport: Transport): P
   return {
     api,
     selectors: parts.selectors,
+    lostTrips: createLostTrips(context),
+    unsentInput: createUnsentInputAtom(state),
     notice: state.notice,
     accountChangeCount: state.accountChangeCount,
     storage: context.storage,

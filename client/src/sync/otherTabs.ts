@@ -4,6 +4,7 @@ import type { EngineParts } from "./parts";
 import { KEYS } from "./storage/format";
 import { createTask } from "./task";
 import { loadDraft } from "./trips/drafts";
+import { loadLostTrip } from "./trips/lostTrips";
 
 /** Long enough for the other tab to finish its write. */
 const CHUNK_CHECK_DELAY_MS = 1000;
@@ -25,6 +26,7 @@ export function followOtherTabs(context: SyncContext, parts: EngineParts): void 
     [KEYS.permits]: parts.permits.load,
     [KEYS.watchlist]: parts.watchlist.load,
     [KEYS.draft]: tripId => loadDraft(context, tripId),
+    [KEYS.lostTrip]: tripId => loadLostTrip(context, tripId),
     // The tab that made a change sends it. If that tab closes, this one's next poll does.
     async [KEYS.outbox](id) {
       await outbox.load([id]);

@@ -4,6 +4,7 @@ import type { EngineParts } from "./parts";
 import { setStoredInfo } from "./storage/budget";
 import { KEYS, selectIds } from "./storage/format";
 import { loadDraft } from "./trips/drafts";
+import { loadLostTrip } from "./trips/lostTrips";
 import { tripIndexSchema } from "./trips/tripIndex";
 
 async function loadRefreshedAt({ store, state, storage }: SyncContext): Promise<void> {
@@ -50,6 +51,7 @@ export async function restoreState(context: SyncContext, parts: EngineParts): Pr
     parts.watchlist.load(),
     loadRefreshedAt(context),
     ...selectIds(keys, KEYS.draft).map(tripId => loadDraft(context, tripId)),
+    ...selectIds(keys, KEYS.lostTrip).map(tripId => loadLostTrip(context, tripId)),
   ]);
   await loadIndex(context, parts, selectIds(keys, KEYS.trip));
   await removeOrphanedChunks(context, keys);

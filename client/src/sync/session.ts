@@ -1,10 +1,10 @@
-import type { Session } from "@trailmuster/contract/auth";
+import type { Session, SessionStatus } from "@trailmuster/contract/auth";
 import type { Profile } from "@trailmuster/contract/profiles";
 import { runWithRetries } from "@trailmuster/contract/retry";
 import type { AxiosInstance } from "axios";
 import { type Atom, atom } from "jotai/vanilla";
 import type { Clock, KeyValueStorage, Socket, TokenStore } from "@/core/device";
-import { revokeSession } from "@/services/api/auth";
+import { fetchSessionStatus, revokeSession } from "@/services/api/auth";
 import { type ApiClient, createApiClient } from "@/services/api/client";
 import { createTransport } from "@/services/api/transport";
 import { sleep } from "@/services/device/clock";
@@ -25,16 +25,18 @@ export interface SyncDependencies
   openSocket(url: string, token: string): Socket;
 }
 
-/** `isExpired` is true if the server ended the session since launch. */
+export type EndReason = Exclude<SessionStatus, "active"> | "unknown";
+
+/** `endReason` is set if a session has ended since launch, other than by a plain sign-out. */
 export type SessionState =
   | { status: "loading" }
-  | { status: "signedOut"; isExpired: boolean }
+  | { status: "signedOut"; endReason?: EndReason }
   | { status: "signedIn"; profile: Profile };
 
 export interface SessionActions {
   signIn(session: Session): Promise<void>;
   /** Revokes the session if the server can be reached, and always clears the user's data. */
-  signOut(): Promise<void>;
+  signOut(endReason?: EndReason): Promise<void>;
 }
 
 /** Starts an engine for each sign-in, and stops it when the sign-in ends. */
@@ -49,7 +51,8 @@ export interface SessionManager extends SessionActions {
 export function createSessionManager(dependencies: SyncDependencies): SessionManager {
   const { appVersion, store, storage, clock, http, createId, getRandom, reportError } =
     dependencies;
-  const statusAtom = atom<SessionState["status"] | "expired">("loading");
+  const statusAtom = atom<SessionState["status"]>("loading");
+  const endReasonAtom = atom<EndReason | undefined>(undefined);
   const engineAtom = atom<SyncEngine | null>(null);
   const signedOutApi = createApiClient(createTransport(http, dependencies), dependencies);
   let engineController = new AbortController();
@@ -62,12 +65,21 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
     return engineController.signal;
   }
 
-  /** Keeps the outbox, which is sent after the same user signs in again. */
-  async function expireSession(userId: string): Promise<void> {
+  async function fetchEndReason(token: string): Promise<EndReason> {
+    const api = createApiClient(createTransport(http, { ...dependencies, token }), dependencies);
+    const status = await fetchSessionStatus(api).catch(() => "unknown" as const);
+    return status === "active" ? "ended" : status;
+  }
+
+  /** Keeps the outbox for the same user's next sign-in, unless their account was deleted. */
+  async function expireSession(userId: string, token: string): Promise<void> {
     const signal = stopEngine();
     await removeSession(dependencies).catch(reportError);
     await clearUserCaches(storage, userId).catch(reportError);
-    if (!signal.aborted) store.set(statusAtom, "expired");
+    if (!signal.aborted) store.set(statusAtom, "signedOut");
+    const endReason = await fetchEndReason(token);
+    if (endReason === "accountDeleted") await clearUserData(storage, userId).catch(reportError);
+    if (!signal.aborted) store.set(endReasonAtom, endReason);
   }
 
   async function activateSession({ token, profile }: Session, signal: AbortSignal): Promise<void> {
@@ -87,13 +99,14 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
       getRandom,
       reportError,
       onSignedOut() {
-        if (!signal.aborted) expireSession(profile.id);
+        if (!signal.aborted) expireSession(profile.id, token);
       },
     };
     const engine = await startEngine(context, createTransport(http, { ...dependencies, token }));
     if (signal.aborted) return;
     store.set(engineAtom, engine);
     store.set(statusAtom, "signedIn");
+    store.set(endReasonAtom, undefined);
   }
 
   async function openStoredSession(signal: AbortSignal): Promise<boolean> {
@@ -128,9 +141,7 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
         };
       }
       const session: SessionState =
-        status === "loading"
-          ? { status }
-          : { status: "signedOut", isExpired: status === "expired" };
+        status === "loading" ? { status } : { status: "signedOut", endReason: get(endReasonAtom) };
       return { session, engine, api: signedOutApi };
     }),
 
@@ -152,7 +163,7 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
       await activateSession(session, signal);
     },
 
-    async signOut() {
+    async signOut(endReason) {
       const engine = store.get(engineAtom);
       if (!engine) return;
       const signal = stopEngine();
@@ -161,7 +172,9 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
       await removeSession(dependencies).catch(reportError);
       await clearUserData(storage, store.get(engine.selectors.profile).id).catch(reportError);
       await revocation;
-      if (!signal.aborted) store.set(statusAtom, "signedOut");
+      if (signal.aborted) return;
+      store.set(endReasonAtom, endReason);
+      store.set(statusAtom, "signedOut");
     },
   };
 }

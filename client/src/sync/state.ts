@@ -5,6 +5,7 @@ import { atom, type createStore, type PrimitiveAtom } from "jotai/vanilla";
 import type { Submission } from "./outbox/submission";
 import type { UnreadableSubmission } from "./outbox/unreadable";
 import type { SavedPermits } from "./permits/savedPermits";
+import type { LostTrip } from "./trips/lostTrips";
 import type { TripSnapshot } from "./trips/snapshot";
 import type { TripIndex } from "./trips/tripIndex";
 
@@ -43,6 +44,9 @@ export interface SyncState {
   fetchedPages: ByTripId<readonly SnapshotPage[]>;
   /** Why each dropped trip is unavailable. */
   accessErrors: ByTripId<string>;
+  lostTrips: ByTripId<LostTrip>;
+  /** Trips that the user has asked, on this device, to leave or delete. */
+  exitingTripIds: ByTripId<true>;
   /** Trips whose snapshot was looked up in storage, whether or not one was found. */
   loadedTripIds: ByTripId<true>;
   /** One element per mounted screen. */
@@ -71,6 +75,8 @@ export function createSyncState(profile: Profile): SyncState {
     snapshots: atom({}),
     fetchedPages: atom({}),
     accessErrors: atom({}),
+    lostTrips: atom({}),
+    exitingTripIds: atom({}),
     loadedTripIds: atom({}),
     openTripIds: atom<readonly string[]>([]),
     lastReadAt: atom({}),

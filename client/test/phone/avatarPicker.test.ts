@@ -1,33 +1,36 @@
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { pickAvatarJpeg } from "@/services/device/avatarPicker";
+import { pickAvatar } from "@/services/device/avatarPicker";
 
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
 }));
 
-const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
+const ENCODED_BYTES = [0xff, 0xd8, 0xff];
 
-test("a HEIC photo is re-encoded as JPEG bytes", async () => {
+test.each([
+  ["image/heic", "jpeg"],
+  ["image/png", "png"],
+])("%s is re-encoded as %s bytes", async (mimeType, format) => {
   const saveAsync = jest.fn(async () => ({
-    base64: Buffer.from(JPEG_SIGNATURE).toString("base64"),
+    base64: Buffer.from(ENCODED_BYTES).toString("base64"),
   }));
   ImageManipulator.manipulate.mockReturnValue({
     resize: () => ({ renderAsync: async () => ({ saveAsync }) }),
   });
   launchImageLibraryAsync.mockResolvedValue({
-    assets: [{ uri: "file:///photo.heic", width: 3024, height: 4032 }],
+    assets: [{ uri: "file:///photo", mimeType, width: 3024, height: 4032 }],
   });
 
-  const jpeg = await pickAvatarJpeg();
+  const { bytes } = await pickAvatar();
 
-  expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg" }));
-  expect([...new Uint8Array(jpeg)]).toEqual(JPEG_SIGNATURE);
+  expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format }));
+  expect([...new Uint8Array(bytes)]).toEqual(ENCODED_BYTES);
 });
 
 test("cancelling the picker returns null", async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
-  expect(await pickAvatarJpeg()).toBeNull();
+  expect(await pickAvatar()).toBeNull();
 });

@@ -60,9 +60,10 @@ export async function startTestServer({ environment, services }: TestServerOptio
   async function createUser(displayName = "Maya") {
     const id = randomUUID();
     const email = `${id}@example.com`;
+    const createdAt = toInstant(clock.now());
     await server.context.db
       .insert(profiles)
-      .values({ id, email, displayName, createdAt: toInstant(clock.now()) });
+      .values({ id, email, displayName, createdAt, termsAcceptedAt: createdAt });
     const token = await createSession(server.context, id);
     return { id, email, displayName, token, ...createApiClient(server.url, token) };
   }

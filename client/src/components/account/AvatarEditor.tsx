@@ -1,29 +1,39 @@
 import cameraIcon from "@iconify-icons/mdi/camera-outline";
+import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { getErrorMessage } from "@/core/errorMessage";
-import { spacing } from "@/core/theme";
-import { useProfileMutation } from "@/hooks/useProfileMutation";
+import { View } from "react-native";
+import { radii, spacing } from "@/core/theme";
 import { useProfile } from "@/hooks/useSession";
-import { removeAvatar, uploadAvatar } from "@/services/api/account";
-import { pickAvatarJpeg } from "@/services/device/avatarPicker";
+import { createStyles } from "@/hooks/useTheme";
+import { type PickedAvatar, pickAvatar } from "@/services/device/avatarPicker";
 import { Button } from "../controls/Button";
 import { FieldError } from "../forms/FieldError";
 import { Avatar } from "../images/Avatar";
 
-/** Saves a photo as soon as it is chosen. `displayName` supplies the initial while there is none. */
-export function AvatarEditor({ displayName }: { displayName: string }): ReactNode {
-  const { id, avatarUrl } = useProfile();
+const PHOTO_SIZE = 72;
+
+export type AvatarEdit = "unchanged" | "removed" | PickedAvatar;
+
+interface AvatarEditorProps {
+  /** Supplies the initial while there is no photo. */
+  displayName: string;
+  edit: AvatarEdit;
+  onChange(edit: AvatarEdit): void;
+}
+
+/** Saves nothing itself, so that discarding the form discards the photo's change too. */
+export function AvatarEditor({ displayName, edit, onChange }: AvatarEditorProps): ReactNode {
+  const styles = useStyles();
+  const profile = useProfile();
   const [errorMessage, setErrorMessage] = useState<string>();
-  const upload = useProfileMutation(uploadAvatar);
-  const removal = useProfileMutation<void>(removeAvatar);
-  const onError = (error: Error): void => setErrorMessage(getErrorMessage(error));
+  const avatarUrl = edit === "unchanged" ? profile.avatarUrl : null;
+  const hasPhoto = avatarUrl !== null || typeof edit === "object";
 
   async function choosePhoto(): Promise<void> {
     setErrorMessage(undefined);
     try {
-      const jpeg = await pickAvatarJpeg();
-      if (jpeg) upload.mutate(jpeg, { onError });
+      const avatar = await pickAvatar();
+      if (avatar) onChange(avatar);
     } catch {
       setErrorMessage("That photo couldn't be read. Try a JPEG or PNG.");
     }
@@ -31,30 +41,35 @@ export function AvatarEditor({ displayName }: { displayName: string }): ReactNod
 
   function removePhoto(): void {
     setErrorMessage(undefined);
-    removal.mutate(undefined, { onError });
+    onChange(profile.avatarUrl ? "removed" : "unchanged");
   }
 
   return (
     <>
       <View style={styles.row}>
-        <Avatar person={{ id, displayName: displayName.trim(), avatarUrl }} size={72} />
+        {typeof edit === "object" ? (
+          <Image source={edit.uri} accessibilityLabel="Your new photo" style={styles.preview} />
+        ) : (
+          <Avatar
+            person={{ id: profile.id, displayName: displayName.trim(), avatarUrl }}
+            size={PHOTO_SIZE}
+          />
+        )}
         <View style={styles.actions}>
           <Button
             variant="outlined"
             compact
             icon={cameraIcon}
-            label={avatarUrl ? "Change photo" : "Add a photo"}
-            loading={upload.isPending}
+            label={hasPhoto ? "Change photo" : "Add a photo"}
             onPress={choosePhoto}
             style={styles.photoButton}
           />
-          {avatarUrl && (
+          {hasPhoto && (
             <Button
               variant="text"
               compact
               label="Remove"
               aria-label="Remove photo"
-              loading={removal.isPending}
               onPress={removePhoto}
             />
           )}
@@ -65,8 +80,15 @@ export function AvatarEditor({ displayName }: { displayName: string }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  // The server puts the same white behind a transparent image.
+  preview: {
+    width: PHOTO_SIZE,
+    height: PHOTO_SIZE,
+    borderRadius: radii.round,
+    backgroundColor: colors.onDark,
+  },
   actions: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
   photoButton: { flexShrink: 1 },
-});
+}));

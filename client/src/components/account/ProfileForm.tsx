@@ -1,16 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { displayNameSchema } from "@trailmuster/contract/profiles";
-import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod";
 import { getErrorMessage } from "@/core/errorMessage";
 import { useProfileMutation } from "@/hooks/useProfileMutation";
 import { useProfile } from "@/hooks/useSession";
-import { editProfile } from "@/services/api/account";
+import { editProfile, removeAvatar, uploadAvatar } from "@/services/api/account";
 import { Button } from "../controls/Button";
+import { FieldError } from "../forms/FieldError";
 import { FormTextField } from "../forms/FormTextField";
 import { UnsavedChangesGuard } from "../forms/UnsavedChangesGuard";
-import { AvatarEditor } from "./AvatarEditor";
+import { type AvatarEdit, AvatarEditor } from "./AvatarEditor";
 
 const formSchema = z.object({ displayName: displayNameSchema });
 
@@ -26,9 +27,23 @@ export function ProfileForm({ submitLabel, onSaved }: ProfileFormProps): ReactNo
   });
   const displayName = useWatch({ control, name: "displayName" });
   const save = useProfileMutation(editProfile);
+  const [avatarEdit, setAvatarEdit] = useState<AvatarEdit>("unchanged");
+  const saveAvatar = useProfileMutation((api, edit: Exclude<AvatarEdit, "unchanged">) =>
+    edit === "removed" ? removeAvatar(api) : uploadAvatar(api, edit.bytes),
+  );
+  const isSaving = saveAvatar.isPending || save.isPending;
   const submitForm = handleSubmit(fields => {
-    if (!save.isPending) save.mutate(fields);
+    if (isSaving) return;
+    if (avatarEdit === "unchanged") return save.mutate(fields);
+    // The photo goes first, because saving a name ends Profile Setup.
+    saveAvatar.mutate(avatarEdit, {
+      onSuccess() {
+        setAvatarEdit("unchanged");
+        save.mutate(fields);
+      },
+    });
   });
+  const isDirty = formState.isDirty || avatarEdit !== "unchanged";
 
   // An effect, so that the guard is off by the time `onSaved` navigates.
   const notifySaved = useEffectEvent(() => onSaved?.());
@@ -38,7 +53,8 @@ export function ProfileForm({ submitLabel, onSaved }: ProfileFormProps): ReactNo
 
   return (
     <>
-      <AvatarEditor displayName={displayName} />
+      <AvatarEditor displayName={displayName} edit={avatarEdit} onChange={setAvatarEdit} />
+      <FieldError message={saveAvatar.error && getErrorMessage(saveAvatar.error)} />
       <FormTextField
         control={control}
         name="displayName"
@@ -50,8 +66,8 @@ export function ProfileForm({ submitLabel, onSaved }: ProfileFormProps): ReactNo
         onSubmitEditing={() => submitForm()}
         error={save.error ? getErrorMessage(save.error) : undefined}
       />
-      <Button label={submitLabel} loading={save.isPending} onPress={submitForm} />
-      <UnsavedChangesGuard isDirty={formState.isDirty && !save.isSuccess} />
+      <Button label={submitLabel} loading={isSaving} onPress={submitForm} />
+      <UnsavedChangesGuard isDirty={isDirty && !save.isSuccess} />
     </>
   );
 }

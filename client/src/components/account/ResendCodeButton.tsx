@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { CODE_RESEND_INTERVAL_MS } from "@trailmuster/contract/auth";
+import { CODE_RESEND_INTERVAL_MS, type CodeRequest } from "@trailmuster/contract/auth";
 import { SECOND_MS } from "@trailmuster/contract/durations";
 import { type ReactNode, useEffect, useState } from "react";
 import { getErrorMessage } from "@/core/errorMessage";
@@ -13,11 +13,21 @@ function getRemainingSeconds(sentAtMs: number): number {
   return Math.max(0, Math.ceil((sentAtMs + CODE_RESEND_INTERVAL_MS - Date.now()) / SECOND_MS));
 }
 
-/** Mount it when a code has been sent. It is disabled while the server would mail nothing. */
-export function ResendCodeButton({ email }: { email: string }): ReactNode {
+interface ResendCodeButtonProps {
+  request: CodeRequest;
+  /** When the latest code was sent. */
+  sentAtMs: number;
+  onResent(): void;
+}
+
+/** It is disabled while the server would mail nothing. */
+export function ResendCodeButton({
+  request,
+  sentAtMs,
+  onResent,
+}: ResendCodeButtonProps): ReactNode {
   const api = useApi();
   const showToast = useToast();
-  const [sentAtMs, setSentAtMs] = useState(Date.now);
   const [remainingSeconds, setRemainingSeconds] = useState(() => getRemainingSeconds(sentAtMs));
   useEffect(() => {
     const updateCountdown = (): void => setRemainingSeconds(getRemainingSeconds(sentAtMs));
@@ -25,10 +35,10 @@ export function ResendCodeButton({ email }: { email: string }): ReactNode {
     const timer = setInterval(updateCountdown, SECOND_MS);
     return () => clearInterval(timer);
   }, [sentAtMs]);
-  const request = useMutation({
-    mutationFn: () => requestCode(api, email),
+  const resend = useMutation({
+    mutationFn: () => requestCode(api, request),
     onSuccess() {
-      setSentAtMs(Date.now());
+      onResent();
       showToast({ message: "We sent a new code." });
     },
     onError: error => showToast({ message: getErrorMessage(error) }),
@@ -38,8 +48,8 @@ export function ResendCodeButton({ email }: { email: string }): ReactNode {
       variant="text"
       label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : "Send a new code"}
       disabled={remainingSeconds > 0}
-      loading={request.isPending}
-      onPress={request.mutate}
+      loading={resend.isPending}
+      onPress={resend.mutate}
     />
   );
 }

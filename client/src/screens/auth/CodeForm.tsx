@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { signInCodeSchema } from "@trailmuster/contract/auth";
+import { ApiError } from "@trailmuster/contract/errors";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
@@ -10,17 +11,25 @@ import { FormTextField } from "@/components/forms/FormTextField";
 import { getErrorMessage } from "@/core/errorMessage";
 import { CODE_INPUT_PROPS } from "@/core/inputProps";
 import { fontFamilies, spacing, typography } from "@/core/theme";
+import type { PendingSignIn } from "./pendingSignIn";
 import { useSignIn } from "./useSignIn";
 
 const formSchema = z.object({ code: signInCodeSchema });
 
 interface CodeFormProps {
-  email: string;
+  pending: PendingSignIn;
+  onResent(): void;
   onChangeEmail(): void;
 }
 
-export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
-  const signIn = useSignIn();
+function describeError(error: Error): string {
+  const isLimited = error instanceof ApiError && error.status === 429;
+  return isLimited ? `${error.message} The link in the e-mail works now.` : getErrorMessage(error);
+}
+
+export function CodeForm({ pending, onResent, onChangeEmail }: CodeFormProps): ReactNode {
+  const { email, path, sentAtMs, idempotencyKey } = pending;
+  const signIn = useSignIn(idempotencyKey);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { code: "" },
@@ -45,11 +54,11 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
         autoFocus
         hint="No e-mail? Check your spam folder."
         onSubmitEditing={() => submitForm()}
-        error={signIn.error && completeCode ? getErrorMessage(signIn.error) : undefined}
+        error={signIn.error && completeCode ? describeError(signIn.error) : undefined}
         style={styles.code}
       />
       <Button label="Sign in" loading={signIn.isPending} onPress={submitForm} />
-      <ResendCodeButton email={email} />
+      <ResendCodeButton request={{ email, path }} sentAtMs={sentAtMs} onResent={onResent} />
       <Button
         variant="text"
         label="Use a different e-mail"

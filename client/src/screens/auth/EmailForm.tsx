@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
-import { codeRequestSchema } from "@trailmuster/contract/auth";
+import { type CodeRequest, codeRequestSchema } from "@trailmuster/contract/auth";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/controls/Button";
@@ -9,10 +9,11 @@ import { getErrorMessage } from "@/core/errorMessage";
 import { EMAIL_INPUT_PROPS } from "@/core/inputProps";
 import { useApi } from "@/hooks/useApi";
 import { requestCode } from "@/services/api/auth";
+import { getPendingPath } from "./useSignInStep";
 
 interface EmailFormProps {
   defaultEmail: string;
-  onCodeSent(email: string): void;
+  onCodeSent(request: CodeRequest): void;
   onUsePassword(email: string): void;
 }
 
@@ -22,9 +23,10 @@ export function EmailForm({ defaultEmail, onCodeSent, onUsePassword }: EmailForm
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email: defaultEmail },
   });
-  const request = useMutation({ mutationFn: (email: string) => requestCode(api, email) });
+  const request = useMutation({ mutationFn: (body: CodeRequest) => requestCode(api, body) });
   const submitForm = handleSubmit(({ email }) => {
-    if (!request.isPending) request.mutate(email, { onSuccess: () => onCodeSent(email) });
+    const body = { email, path: getPendingPath() };
+    if (!request.isPending) request.mutate(body, { onSuccess: () => onCodeSent(body) });
   });
   return (
     <>

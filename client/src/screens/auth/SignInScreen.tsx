@@ -1,89 +1,67 @@
 import { SIGN_IN_CODE_VALIDITY_MINUTES } from "@trailmuster/contract/auth";
-import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { Touchable } from "@/components/controls/Touchable";
-import { Text } from "@/components/text/Text";
-import { sizes, spacing } from "@/core/theme";
-import { useHardwareBack } from "@/hooks/useHardwareBack";
-import { useOpenPrivacyPage } from "@/hooks/useOpenPrivacyPage";
+import type { ReactNode } from "react";
 import { AuthHeading } from "./AuthHeading";
 import { AuthLayout } from "./AuthLayout";
 import { CodeForm } from "./CodeForm";
 import { EmailForm } from "./EmailForm";
-import { ExpiredSessionBanner } from "./ExpiredSessionBanner";
+import { EndedSessionBanner } from "./EndedSessionBanner";
 import { InviteBanner } from "./InviteBanner";
+import { LegalFooter } from "./LegalFooter";
 import { PasswordForm } from "./PasswordForm";
+import { createCodeStep, type SignInStep, useSignInStep } from "./useSignInStep";
+import { useStepBack } from "./useStepBack";
 
-interface SignInState {
-  step: "email" | "code" | "password";
-  email: string;
+interface StepContentProps {
+  step: SignInStep;
+  onChange(step: SignInStep): void;
 }
 
-function PrivacyFooter(): ReactNode {
-  const openPrivacyPage = useOpenPrivacyPage();
+function StepContent({ step, onChange }: StepContentProps): ReactNode {
+  const showEmailStep = (email: string): void => onChange({ name: "email", email });
+  useStepBack(step.name !== "email", () => showEmailStep(step.email));
+
+  if (step.name === "code") {
+    return (
+      <>
+        <AuthHeading
+          title="Check your e-mail"
+          message={`We sent a six-digit code to ${step.email}. It works for ${SIGN_IN_CODE_VALIDITY_MINUTES} minutes.`}
+        />
+        <CodeForm
+          pending={step}
+          onResent={() => onChange(createCodeStep(step))}
+          onChangeEmail={() => showEmailStep(step.email)}
+        />
+      </>
+    );
+  }
   return (
-    <View style={styles.footer}>
-      <Text variant="caption" color="quiet">
-        No ads. No subscriptions.
-      </Text>
-      <Touchable role="link" onPress={openPrivacyPage} style={styles.link}>
-        <Text variant="caption" color="quiet" style={styles.linkLabel}>
-          Privacy
-        </Text>
-      </Touchable>
-    </View>
+    <>
+      <AuthHeading
+        title="Trailmuster"
+        message="Win the permit, gather the crew, and know who has the stove. Works with no signal."
+      />
+      <EndedSessionBanner />
+      <InviteBanner />
+      {step.name === "email" ? (
+        <EmailForm
+          defaultEmail={step.email}
+          onCodeSent={request => onChange(createCodeStep(request))}
+          onUsePassword={email => onChange({ name: "password", email })}
+        />
+      ) : (
+        <PasswordForm defaultEmail={step.email} onUseCode={showEmailStep} />
+      )}
+    </>
   );
 }
 
 export function SignInScreen(): ReactNode {
-  const [state, setState] = useState<SignInState>({ step: "email", email: "" });
-  useHardwareBack(state.step !== "email", () => setState({ ...state, step: "email" }));
+  const [step, setStep] = useSignInStep();
+  if (!step) return null;
   return (
-    <AuthLayout landscape="alpine" footer={<PrivacyFooter />}>
-      {state.step === "code" ? (
-        <AuthHeading
-          title="Check your e-mail"
-          message={`We sent a six-digit code to ${state.email}. It works for ${SIGN_IN_CODE_VALIDITY_MINUTES} minutes.`}
-        />
-      ) : (
-        <>
-          <AuthHeading
-            title="Trailmuster"
-            message="Win the permit, gather the crew, and know who has the stove. Works with no signal."
-          />
-          <ExpiredSessionBanner />
-          <InviteBanner />
-        </>
-      )}
-      {state.step === "email" && (
-        <EmailForm
-          defaultEmail={state.email}
-          onCodeSent={email => setState({ step: "code", email })}
-          onUsePassword={email => setState({ step: "password", email })}
-        />
-      )}
-      {state.step === "code" && (
-        <CodeForm email={state.email} onChangeEmail={() => setState({ ...state, step: "email" })} />
-      )}
-      {state.step === "password" && (
-        <PasswordForm
-          defaultEmail={state.email}
-          onUseCode={email => setState({ step: "email", email })}
-        />
-      )}
+    <AuthLayout landscape="alpine" footer={<LegalFooter />}>
+      <StepContent step={step} onChange={setStep} />
     </AuthLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "center",
-    columnGap: spacing.xs,
-    padding: spacing.sm,
-  },
-  link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: "center" },
-  linkLabel: { textDecorationLine: "underline" },
-});

@@ -4,10 +4,14 @@ import { useApi } from "@/hooks/useApi";
 import { useSessionActions } from "@/hooks/useSession";
 import { verifyCredentials } from "@/services/api/auth";
 
-export function useSignIn(): UseMutationResult<void, Error, Credentials> {
+/** A code or link that was redeemed with `idempotencyKey` works again with the same key. */
+export function useSignIn(idempotencyKey?: string): UseMutationResult<void, Error, Credentials> {
   const api = useApi();
   const { signIn } = useSessionActions();
   return useMutation({
-    mutationFn: async credentials => signIn(await verifyCredentials(api, credentials)),
+    async mutationFn(credentials) {
+      const body = { ...credentials, hasAcceptedTerms: true } as const;
+      await signIn(await verifyCredentials(api, body, idempotencyKey));
+    },
   });
 }

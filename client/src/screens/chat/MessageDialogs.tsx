@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
 import type { Message } from "@trailmuster/contract/messages";
 import { type MessageReport, messageReportSchema } from "@trailmuster/contract/moderation";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/controls/Button";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
@@ -53,30 +53,33 @@ export function ReportMessageDialog({
   const api = useApi();
   const request = useMutation({
     mutationFn: (report: MessageReport) => reportMessage(api, report),
+    onSuccess: () => showToast({ message: "Report sent. Thank you." }),
   });
+  // The sender can delete the message while the dialog is open.
+  const [seenText] = useState(message.text);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(messageReportSchema),
     defaultValues: { reason: "" },
   });
 
-  function confirmReport(): void {
-    showToast({ message: "Report sent. Thank you." });
-    onDismiss();
+  // Closing would read as a cancellation, but a retry could still deliver the report.
+  function dismissUnlessPending(): void {
+    if (!request.isPending) onDismiss();
   }
 
   const sendReport = handleSubmit(({ reason }) => {
     if (request.isPending) return;
-    const report = { tripId: message.tripId, messageId: message.id, reason };
-    request.mutate(report, { onSuccess: confirmReport });
+    const report = { tripId: message.tripId, messageId: message.id, reason, seenText };
+    request.mutate(report, { onSuccess: onDismiss });
   });
 
   return (
     <Dialog
       title="Report this message?"
-      onDismiss={onDismiss}
+      onDismiss={dismissUnlessPending}
       actions={
         <>
-          <Button variant="text" label="Cancel" onPress={onDismiss} />
+          <Button variant="text" label="Cancel" disabled={request.isPending} onPress={onDismiss} />
           <Button label="Send report" loading={request.isPending} onPress={sendReport} />
         </>
       }

@@ -2,7 +2,6 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { useApi } from "@/hooks/useApi";
-import { useToast } from "@/hooks/useToast";
 import { deleteAccount } from "@/services/api/account";
 import { useSignOut } from "./useSignOut";
 
@@ -14,13 +13,9 @@ const MESSAGE = [
 export function DeleteAccountDialog({ onDismiss }: { onDismiss(): void }): ReactNode {
   const api = useApi();
   const signOut = useSignOut();
-  const showToast = useToast();
   const deletion = useMutation({
     mutationFn: () => deleteAccount(api),
-    async onSuccess() {
-      await signOut();
-      showToast({ message: "Your account was deleted." });
-    },
+    onSuccess: () => signOut("accountDeleted"),
   });
   return (
     <ConfirmDialog

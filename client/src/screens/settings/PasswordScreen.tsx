@@ -30,7 +30,12 @@ export function PasswordScreen({ navigation }: ScreenProps<"Password">): ReactNo
   const showToast = useToast();
   const { email, hasPassword } = useProfile();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const codeRequest = useMutation({ mutationFn: () => requestCode(api, email) });
+  const [codeSentAtMs, setCodeSentAtMs] = useState(0);
+  const markCodeSent = (): void => setCodeSentAtMs(Date.now());
+  const codeRequest = useMutation({
+    mutationFn: () => requestCode(api, { email }),
+    onSuccess: markCodeSent,
+  });
   const save = useProfileMutation(setPassword);
   const selectedCredential: CredentialName = codeRequest.isSuccess ? "code" : "currentPassword";
   const credentialName = hasPassword ? selectedCredential : null;
@@ -117,7 +122,9 @@ export function PasswordScreen({ navigation }: ScreenProps<"Password">): ReactNo
           style={styles.fieldAction}
         />
         <Button label="Save password" loading={save.isPending} onPress={submitForm} />
-        {credentialName === "code" && <ResendCodeButton email={email} />}
+        {credentialName === "code" && (
+          <ResendCodeButton request={{ email }} sentAtMs={codeSentAtMs} onResent={markCodeSent} />
+        )}
       </ScrollContent>
       <UnsavedChangesGuard isDirty={formState.isDirty && !save.isSuccess} />
     </Screen>

@@ -12,7 +12,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { getErrorMessage } from "@/core/errorMessage";
 import { formatCount } from "@/core/pluralize";
 import { useApi } from "@/hooks/useApi";
-import { useOpenPrivacyPage } from "@/hooks/useOpenPrivacyPage";
+import { useOpenLegalPage } from "@/hooks/useOpenLegalPage";
 import { useProfile } from "@/hooks/useSession";
 import { useShareFile } from "@/hooks/useShareFile";
 import { useTheme } from "@/hooks/useTheme";
@@ -76,7 +76,8 @@ function DataExportRow(): ReactNode {
 export function PrivacySection(): ReactNode {
   const navigation = useNavigation();
   const blockedCount = useProfile().blockedUsers.length;
-  const openPrivacyPage = useOpenPrivacyPage();
+  const openPrivacyPage = useOpenLegalPage("privacy");
+  const openTerms = useOpenLegalPage("terms");
   return (
     <Section title="Privacy">
       <CardList>
@@ -91,6 +92,11 @@ export function PrivacySection(): ReactNode {
           title="Privacy policy and contact"
           trailing={<Icon icon={openIcon} size={20} />}
           onPress={openPrivacyPage}
+        />
+        <ListRow
+          title="Terms of use"
+          trailing={<Icon icon={openIcon} size={20} />}
+          onPress={openTerms}
         />
       </CardList>
     </Section>

@@ -1,25 +1,29 @@
 import { useMutation } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
+import { useEngine } from "@/contexts/SessionContext";
 import { formatCount } from "@/core/pluralize";
-import { useSyncStatus } from "@/hooks/useSync";
 import { useSignOut } from "./useSignOut";
 
 export function SignOutDialog({ onDismiss }: { onDismiss(): void }): ReactNode {
-  const { pendingCount, refusedCount } = useSyncStatus();
+  const { changeCount, draftCount } = useAtomValue(useEngine().unsentInput);
   const signOut = useMutation({ mutationFn: useSignOut() });
-  const unsentCount = pendingCount + refusedCount;
-  const hasUnsentChanges = unsentCount > 0;
+  const losses = [
+    changeCount > 0 && formatCount(changeCount, "unsent change"),
+    draftCount > 0 && formatCount(draftCount, "draft message"),
+  ].filter(Boolean);
+  const hasUnsentInput = losses.length > 0;
   return (
     <ConfirmDialog
       title="Sign out?"
       message={
-        hasUnsentChanges
-          ? `You have ${formatCount(unsentCount, "unsent change")}, which will be lost if you sign out now.`
+        hasUnsentInput
+          ? `You have ${losses.join(" and ")}, which will be lost if you sign out now.`
           : "Your trips stay in your account and are removed from this device. You'll need a connection to sign in again."
       }
-      confirmLabel={hasUnsentChanges ? "Sign out anyway" : "Sign out"}
-      destructive={hasUnsentChanges}
+      confirmLabel={hasUnsentInput ? "Sign out anyway" : "Sign out"}
+      destructive={hasUnsentInput}
       request={signOut}
       onConfirm={signOut.mutate}
       onDismiss={onDismiss}

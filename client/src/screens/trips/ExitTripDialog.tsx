@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { Trip } from "@trailmuster/contract/trips";
 import { type ReactNode, useState } from "react";
+import { useEngine } from "@/contexts/SessionContext";
 import { useApi } from "@/hooks/useApi";
 import { useProfile } from "@/hooks/useSession";
 import { useActor } from "@/hooks/useTrips";
@@ -19,6 +20,7 @@ interface ExitTripDialogProps {
  */
 export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactNode {
   const api = useApi();
+  const { runExitRequest } = useEngine().lostTrips;
   const profile = useProfile();
   // The trip's view is gone before the dialog closes.
   const [actor] = useState(useActor(trip.id));
@@ -34,7 +36,7 @@ export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactN
         confirmLabel="Delete"
         destructive
         successMessage={`Deleted “${trip.name}”`}
-        sendRequest={() => deleteTrip(api, trip.id)}
+        sendRequest={() => runExitRequest(trip.id, () => deleteTrip(api, trip.id))}
         onSuccess={openTrips}
         onDismiss={onDismiss}
       />
@@ -48,7 +50,7 @@ export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactN
       confirmLabel="Leave"
       destructive
       successMessage={`You left “${trip.name}”`}
-      sendRequest={() => removeMember(api, trip.id, profile.id)}
+      sendRequest={() => runExitRequest(trip.id, () => removeMember(api, trip.id, profile.id))}
       onSuccess={openTrips}
       onDismiss={onDismiss}
     />

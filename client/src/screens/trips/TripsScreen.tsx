@@ -11,6 +11,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useTripList } from "@/hooks/useTrips";
+import { LostTripNotices } from "./list/LostTripNotices";
 import { TripList } from "./list/TripList";
 
 export function TripsScreen(): ReactNode {
@@ -33,6 +34,7 @@ export function TripsScreen(): ReactNode {
         </>
       ) : (
         <ScrollContent refreshControl={refreshControl}>
+          <LostTripNotices />
           {isLoading ? (
             <SkeletonList />
           ) : (

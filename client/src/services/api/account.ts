@@ -10,12 +10,12 @@ export function editProfile(api: ApiClient, data: ProfilePatch): Promise<Profile
   return api.request({ method: "PATCH", url: "/me", data, schema: profileSchema });
 }
 
-export function uploadAvatar(api: ApiClient, jpeg: ArrayBuffer): Promise<Profile> {
+export function uploadAvatar(api: ApiClient, bytes: ArrayBuffer): Promise<Profile> {
   return api.request({
     method: "PUT",
     url: "/me/avatar",
-    headers: { "content-type": "image/jpeg" },
-    data: jpeg,
+    headers: { "content-type": "application/octet-stream" },
+    data: bytes,
     schema: profileSchema,
   });
 }

@@ -5,7 +5,11 @@ import { defineAccountChange } from "../changeDefinition";
 
 export const PROFILE_QUEUE_ID = "profile";
 
-const preferencesSchema = profilePatchSchema.pick({ emailAlerts: true, unitSystem: true });
+const preferencesSchema = profilePatchSchema.pick({
+  emailAlerts: true,
+  unitSystem: true,
+  hasAcceptedTerms: true,
+});
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export const changes = [
@@ -16,7 +20,8 @@ export const changes = [
     queueId: PROFILE_QUEUE_ID,
     buildRequest: ({ patch }) => ({ method: "PATCH", url: "/me", data: patch }),
     getSubjectIds: ({ patch }) => Object.keys(patch),
-    describe({ patch: { unitSystem, emailAlerts } }) {
+    describe({ patch: { unitSystem, emailAlerts, hasAcceptedTerms } }) {
+      if (hasAcceptedTerms) return "Accept the terms of use";
       if (unitSystem) return `Use ${unitSystem === "us" ? "US" : "metric"} units`;
       return `Turn ${emailAlerts ? "on" : "off"} e-mail alerts`;
     },

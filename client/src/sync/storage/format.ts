@@ -19,6 +19,7 @@ export const KEYS = {
   alerts: "alerts/",
   outbox: "outbox/",
   draft: "draft/",
+  lostTrip: "lostTrip/",
 } as const;
 
 const envelopeSchema = z.object({ version: z.int().max(FORMAT_VERSION), data: z.unknown() });

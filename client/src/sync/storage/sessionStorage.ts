@@ -9,6 +9,8 @@ import { clearOtherUsersCaches, getUserPrefix } from "./userStorage";
  * uninstall and this value does not.
  */
 export const ACCOUNT_KEY = "account";
+/** Holds Sign In's code step. */
+export const PENDING_SIGN_IN_KEY = "pendingSignIn";
 
 interface SessionStores {
   storage: KeyValueStorage;
@@ -48,6 +50,7 @@ export async function writeSession(
   { storage, tokenStore }: SessionStores,
   { token, profile }: Session,
 ): Promise<void> {
+  await storage.removeItem(PENDING_SIGN_IN_KEY);
   await clearOtherUsersCaches(storage, profile.id);
   await storage.setItem(getUserPrefix(profile.id) + KEYS.profile, encodeValue(profile));
   // The marker is absent while the token changes, so a kill cannot pair it with another user.

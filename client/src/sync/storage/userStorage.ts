@@ -94,9 +94,9 @@ export function clearUserData(device: KeyValueStorage, userId: string): Promise<
   return removeKeys(device, key => key.startsWith(getUserPrefix(userId)));
 }
 
-/** False for the outbox and the drafts, which the server cannot restore. */
+/** False for the outbox, the drafts and the notices of lost trips, which the server cannot restore. */
 function isCacheKey(key: string): boolean {
-  return !key.includes(`/${KEYS.outbox}`) && !key.includes(`/${KEYS.draft}`);
+  return ![KEYS.outbox, KEYS.draft, KEYS.lostTrip].some(name => key.includes(`/${name}`));
 }
 
 export function clearUserCaches(device: KeyValueStorage, userId: string): Promise<void> {

@@ -13,6 +13,7 @@ import {
   type Submission,
 } from "../outbox/submission";
 import { createTask } from "../task";
+import { recordLostTrip, removeLostTrip } from "./lostTrips";
 import type { ReadMarks } from "./readMarks";
 import { reduceChanges, reduceEvents } from "./reducer";
 import { discardFetchedPages, fetchSnapshot } from "./snapshotFetcher";
@@ -102,10 +103,12 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
         await fetchChanges(tripId);
         await refuseLostSubmissions(tripId, submissions);
         store.set(state.accessErrors, errors => omitKey(errors, tripId));
+        removeLostTrip(context, tripId);
       } catch (error) {
         // With nothing saved, any refusal is final: a link can hold a malformed id.
         const isFinal = isRefusal(error) && (isTripAccessCode(error.code) || !trips.get(tripId));
         if (!isFinal) throw error;
+        await recordLostTrip(context, tripId, error.code);
         dropTrip(tripId, describeRefusal(error));
       }
       await trips.flush();

@@ -38,7 +38,9 @@ function findUnsettledTripIds(
   const droppedIds = Object.keys(store.get(state.accessErrors));
   const openIds = store.get(state.openTripIds).filter(id => !droppedIds.includes(id));
   const indexedIds = Object.keys(store.get(state.tripIndex));
-  const unlisted = [...indexedIds, ...openIds].filter(id => !serverStamps.has(id));
+  const drafts = store.get(state.drafts);
+  const draftIds = Object.keys(drafts).filter(id => drafts[id] && !droppedIds.includes(id));
+  const unlisted = [...indexedIds, ...openIds, ...draftIds].filter(id => !serverStamps.has(id));
   const relisted = droppedIds.filter(id => serverStamps.has(id));
   const withAcceptedChanges = store
     .get(state.outbox)

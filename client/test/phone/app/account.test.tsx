@@ -1,5 +1,7 @@
 import "../support/nativeModules";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act } from "@testing-library/react-native";
+import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { tokenStore } from "@/services/device/token";
@@ -14,6 +16,7 @@ import {
   restartApp,
   signInWithCode,
 } from "../support/app";
+import { deliverLink } from "../support/fakeLinking";
 import { waitForSharedFile } from "../support/files";
 import { callServer, createCrew, createUser } from "../support/server";
 
@@ -71,6 +74,33 @@ test("Settings signs out", async () => {
   expect(await tokenStore.read()).toBeNull();
 });
 
+test("sign-out removes the exported data file", async () => {
+  await launchAppAs(await createUser(), "/app/settings");
+  await pressButton("Download my data");
+  const { uri } = await waitForSharedFile();
+  await pressButton("Sign out");
+  await expectText("Sign out?");
+  await pressButton("Sign out");
+  await expectText("Send me a code");
+  expect(new File(uri).exists).toBe(false);
+});
+
+test("the code step survives a restart", async () => {
+  await launchApp();
+  await fillField("E-mail", "restart@example.com");
+  await pressButton("Send me a code");
+  await expectText("Check your e-mail");
+  await restartApp();
+  await expectText(/We sent a six-digit code to restart@example.com/);
+});
+
+test("a sign-in link that arrives while the app runs asks for a tap", async () => {
+  await launchApp();
+  await expectText("Send me a code");
+  await act(async () => deliverLink("trailmuster://app/sign-in#email=a%40example.com&linkToken=1"));
+  await expectText("Sign in on this device as a@example.com?");
+});
+
 test("Settings deletes the account", async () => {
   await launchAppAs(await createUser(), "/app/settings");
   await pressButton("Delete account");
@@ -88,12 +118,15 @@ test("Edit Profile saves the name", async () => {
 
 test("Edit Profile uploads a photo as a binary body", async () => {
   const base64 = await callServer("createJpegBase64");
-  const image = { saveAsync: async () => ({ base64 }) };
+  const image = { saveAsync: async () => ({ uri: "file:///avatar.jpg", base64 }) };
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///photo.heic" }] });
   ImageManipulator.manipulate.mockReturnValue({ resize: () => ({ renderAsync: () => image }) });
-  await launchAppAs(await createUser(), "/app/settings/profile");
+  const maya = await createUser();
+  await launchAppAs(maya, "/app/settings/profile");
   await pressButton("Add a photo");
   await expectText("Change photo");
+  await pressButton("Save");
+  await expectOnServer(maya, "/me", { avatarUrl: expect.any(String) });
 });
 
 test("Password sets a password", async () => {

@@ -23,6 +23,7 @@ export function buildSession(userId = "maya") {
     avatarUrl: null,
     pushInstallationId: null,
     hasPassword: false,
+    hasAcceptedTerms: true,
     emailAlerts: true,
     unitSystem: "us",
     blockedUsers: [],

@@ -8,6 +8,7 @@ import { sizes, spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import type { TripListItem } from "@/sync/views";
+import { LostTripNotices } from "./LostTripNotices";
 import { NextTripCard } from "./NextTripCard";
 import { TripRow } from "./TripRow";
 import { buildTripSections, type TripSection } from "./tripSections";
@@ -38,6 +39,7 @@ export function TripList({ items }: { items: readonly TripListItem[] }): ReactNo
   return (
     <SectionList
       sections={sections}
+      ListHeaderComponent={<LostTripNotices style={styles.sectionHeader} />}
       keyExtractor={item => item.trip.id}
       renderItem={renderTrip}
       renderSectionHeader={({ section }) => (

@@ -1,0 +1,1 @@
+export { useHardwareBack as useStepBack } from "@/hooks/useHardwareBack";

@@ -1,0 +1,2 @@
+/** A browser keeps no copy of a download or a picked file. */
+export async function removeTemporaryFiles(): Promise<void> {}
