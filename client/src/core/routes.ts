@@ -17,6 +17,7 @@ export type RootStackParams = {
   Trip: { tripId: string } & NavigatorScreenParams<TripTabParams>;
   NewTrip: undefined;
   EditTrip: { tripId: string };
+  Activity: { tripId: string };
   TripSheet: { tripId: string };
   Invite: { tripId: string };
   InviteAccept: { code?: string } | undefined;

@@ -34,6 +34,7 @@ const PUSHED_SCREENS = (
     "Trip",
     "NewTrip",
     "EditTrip",
+    "Activity",
     "TripSheet",
     "Invite",
     "InviteAccept",

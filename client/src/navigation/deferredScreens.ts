@@ -1,4 +1,5 @@
 // The screens that the first paint does not need. On the web they form one separate bundle.
+export { ActivityScreen } from "@/screens/activity/ActivityScreen";
 export { ProfileSetupScreen } from "@/screens/auth/ProfileSetupScreen";
 export { GearImportScreen } from "@/screens/gear/GearImportScreen";
 export { InviteAcceptScreen } from "@/screens/invites/InviteAcceptScreen";

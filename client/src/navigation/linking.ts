@@ -22,6 +22,7 @@ export function buildLinking(publicUrl: string): LinkingOptions<RootStackParams>
         NewTrip: "app/trips/new",
         Trip: { path: "app/trips/:tripId", screens: { Overview: "", Gear: "gear", Chat: "chat" } },
         EditTrip: "app/trips/:tripId/edit",
+        Activity: "app/trips/:tripId/activity",
         TripSheet: "app/trips/:tripId/sheet",
         Invite: "app/trips/:tripId/invite",
         GearImport: "app/trips/:tripId/gear/import",

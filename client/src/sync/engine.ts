@@ -17,6 +17,7 @@ import type { SyncState } from "./state";
 import { saveDraft } from "./trips/drafts";
 import { createLostTrips, type LostTrips } from "./trips/lostTrips";
 import { loadOlderPage } from "./trips/olderPages";
+import type { ReadMarks } from "./trips/readMarks";
 import { createUnsentInputAtom, type UnsentInput } from "./unsentInput";
 
 /** What screens call. */
@@ -26,7 +27,8 @@ export interface SyncActions extends Pick<Submitter, "submit" | "cancel"> {
   /** Follows an online-only write. It drops the trip if access is gone, and never rejects. */
   refreshTrip(tripId: string): Promise<void>;
   loadOlderPage(tripId: string, name: PagedKindName): Promise<void>;
-  markRead(tripId: string): void;
+  markRead: ReadMarks["markRead"];
+  markOpened: ReadMarks["markOpened"];
   saveProfile(profile: Profile): Promise<unknown>;
   savePermit(permit: SavedPermit): void;
   saveLotterySchedule(permitId: string, schedule: LotterySchedule): void;
@@ -92,6 +94,7 @@ export async function startEngine(context: SyncContext, transport: Transport): P
     openTrip,
     loadOlderPage: (tripId, name) => loadOlderPage(api, trips, tripId, name),
     markRead: parts.readMarks.markRead,
+    markOpened: parts.readMarks.markOpened,
     saveDraft: (tripId, text) => saveDraft(context, tripId, text),
     saveProfile: parts.profile.save,
     savePermit: permit => permits.save([permit]),
@@ -102,6 +105,9 @@ export async function startEngine(context: SyncContext, transport: Transport): P
       parts.sockets.replaceAll();
       refresher.refreshAll();
     },
-    handleBackground: trips.flush,
+    handleBackground() {
+      parts.readMarks.sendNow();
+      return trips.flush();
+    },
   };
 }

@@ -38,8 +38,8 @@ export function createEngineParts(context: SyncContext, transport: Transport): E
   const selectors = createSelectors(context.state);
   const outbox = createOutboxStore(context);
   const trips = createTripStore(context, outbox);
-  const readMarks = createReadMarks(context, trips);
-  const catchUp = createCatchUp(context, { connection, outbox, trips, readMarks });
+  const readMarks = createReadMarks(context, { connection, trips });
+  const catchUp = createCatchUp(context, { connection, outbox, trips });
   const sockets = createSocketPool(context, { connection, catchUp });
   const permits = createPermitStore(context);
   const watchlist = createWatchlistSync(context, { connection, outbox, permits });

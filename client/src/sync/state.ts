@@ -5,6 +5,7 @@ import { atom, type createStore, type PrimitiveAtom } from "jotai/vanilla";
 import type { Submission } from "./outbox/submission";
 import type { UnreadableSubmission } from "./outbox/unreadable";
 import type { SavedPermits } from "./permits/savedPermits";
+import type { DeviceReadMark } from "./trips/deviceReadMark";
 import type { LostTrip } from "./trips/lostTrips";
 import type { TripSnapshot } from "./trips/snapshot";
 import type { TripIndex } from "./trips/tripIndex";
@@ -51,7 +52,7 @@ export interface SyncState {
   loadedTripIds: ByTripId<true>;
   /** One element per mounted screen. */
   openTripIds: PrimitiveAtom<readonly string[]>;
-  lastReadAt: ByTripId<string>;
+  readMarks: ByTripId<DeviceReadMark>;
   drafts: ByTripId<string>;
   permits: PrimitiveAtom<SavedPermits>;
   /** Null until it has been fetched once. */
@@ -79,7 +80,7 @@ export function createSyncState(profile: Profile): SyncState {
     exitingTripIds: atom({}),
     loadedTripIds: atom({}),
     openTripIds: atom<readonly string[]>([]),
-    lastReadAt: atom({}),
+    readMarks: atom({}),
     drafts: atom({}),
     permits: atom<SavedPermits>(new Map()),
     watchlist: atom<readonly WatchItem[] | null>(null),

@@ -40,7 +40,11 @@ export async function findExportedRecords(
     .$dynamic();
   if (!isOwnRow) query.innerJoin(memberships, eq(memberships.tripId, table.tripId));
   const rows = await query;
-  return rows.map(row => ({ ...toRecord(row), ...(row.isNoteHidden && { note: undefined }) }));
+  return rows.map(row => ({
+    ...toRecord(row),
+    ...dataExport.redactedFields,
+    ...(row.isNoteHidden && { note: undefined }),
+  }));
 }
 
 export function findAccountRows(

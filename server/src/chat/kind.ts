@@ -17,5 +17,9 @@ export const messageKind = defineServerKind({
     await eraseMessages(trip, await findSentMessageIds(trip, member.id));
     await eraseReactions(trip, member.id);
   },
-  dataExport: { key: "messages", filter: eq(messages.senderId, memberships.id) },
+  dataExport: {
+    key: "messages",
+    filter: eq(messages.senderId, memberships.id),
+    redactedFields: { quote: null, reactions: undefined },
+  },
 });

@@ -1,6 +1,6 @@
 import { idSchema } from "@trailmuster/contract/primitives";
 import { announceSessionsEnded } from "../auth/sessionChannel";
-import { markMessagesDeleted } from "../chat/repository";
+import { eraseMessages } from "../chat/service";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
@@ -27,7 +27,7 @@ export function removeMessage(context: AppContext, messageId: string): Promise<s
     const tripId = isId(messageId) && (await findMessageTripId(tx, messageId));
     const trip = tripId && (await lockTrip(tripId));
     if (!trip) throw new Error(`No message has the id ${messageId}`);
-    await markMessagesDeleted(trip, [messageId]);
+    await eraseMessages(trip, [messageId]);
     return `Removed message ${messageId}.`;
   });
 }

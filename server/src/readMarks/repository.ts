@@ -1,4 +1,5 @@
-import { sql } from "drizzle-orm";
+import type { ReadMark } from "@trailmuster/contract/readMarks";
+import { and, eq, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
 import { type ReadMarkRow, readMarks } from "./models";
@@ -27,4 +28,16 @@ const advanceReadMarkQuery = definePreparedQuery(executor =>
 /** Neither stamp ever decreases. */
 export async function advanceReadMark(executor: Executor, row: ReadMarkRow): Promise<void> {
   await advanceReadMarkQuery(executor).execute(row);
+}
+
+export async function findReadMark(
+  executor: Executor,
+  tripId: string,
+  userId: string,
+): Promise<ReadMark> {
+  const [row] = await executor
+    .select({ stamp: readMarks.chatStamp, activityStamp: readMarks.activityStamp })
+    .from(readMarks)
+    .where(and(eq(readMarks.tripId, tripId), eq(readMarks.userId, userId)));
+  return row ?? { stamp: 0, activityStamp: 0 };
 }

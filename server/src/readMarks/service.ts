@@ -5,7 +5,7 @@ import { toInstant } from "../database/columns";
 import { announceAccountChange } from "../profiles/accountChannel";
 import { requireTripAccess } from "../tripCore/access";
 import type { Stamped } from "../tripCore/writeTrip";
-import { advanceReadMark } from "./repository";
+import { advanceReadMark, findReadMark } from "./repository";
 
 export async function saveReadMark(
   { db, clock }: AppContext,
@@ -15,14 +15,18 @@ export async function saveReadMark(
 ): Promise<Stamped<undefined>> {
   const { userId } = caller;
   const { latestStamp } = await requireTripAccess(db, tripId, userId);
-  await advanceReadMark(db, {
+  const previous = await findReadMark(db, tripId, userId);
+  const row = {
     tripId,
     userId,
     // A mark past `latestStamp` would hide messages that are not written yet.
     chatStamp: Math.min(stamp, latestStamp),
     activityStamp: Math.min(activityStamp, latestStamp),
     openedAt: toInstant(clock.now()),
-  });
-  await announceAccountChange(db, [userId], caller);
+  };
+  await advanceReadMark(db, row);
+  if (row.chatStamp > previous.stamp || row.activityStamp > previous.activityStamp) {
+    await announceAccountChange(db, [userId], caller);
+  }
   return { result: undefined, stamp: latestStamp };
 }

@@ -32,7 +32,12 @@ export interface ServerKind<
   /** Runs before `onDeparture`, in every trip that the account was ever on. */
   onAccountDeletion: "keep" | ((trip: LockedTrip, member: MembershipRow) => Promise<void>);
   /** The rows of "Download my data". In `filter`, `memberships` is the person's row in that trip. */
-  dataExport: { key: string; filter: SQL | undefined };
+  dataExport: {
+    key: string;
+    filter: SQL | undefined;
+    /** Replaces the fields that hold other people's content. */
+    redactedFields?: Partial<RecordOf<Name>>;
+  };
 }
 
 export function defineServerKind<

@@ -48,9 +48,10 @@ export function MessageList({
   const pageRequest = useMutation({ mutationFn: () => sync.loadOlderPage(tripId, "messages") });
 
   const isNewestVisible = isVisible && isAppActive && isFollowing;
+  const sentAt = messages.filter(({ senderId }) => senderId !== actor?.memberId).at(-1)?.sentAt;
   useEffect(() => {
-    if (isNewestVisible && unreadCount > 0) sync.markRead(tripId);
-  }, [isNewestVisible, unreadCount, sync, tripId]);
+    if (isNewestVisible && sentAt) sync.markRead(tripId, { stamp: Date.parse(sentAt) });
+  }, [isNewestVisible, sentAt, sync, tripId]);
 
   function loadOlderMessages(): void {
     if (hasOlderMessages && !pageRequest.isPending) pageRequest.mutate();

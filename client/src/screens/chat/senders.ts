@@ -3,7 +3,10 @@ import type { Message } from "@trailmuster/contract/messages";
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { AvatarPerson } from "@/components/images/Avatar";
 
-export function findSender(members: readonly Member[], { senderId }: Message): AvatarPerson {
+export function findSender(
+  members: readonly Member[],
+  { senderId }: Pick<Message, "senderId">,
+): AvatarPerson {
   const member = members.find(({ id }) => id === senderId);
   return member ?? { id: senderId, displayName: DELETED_ACCOUNT_NAME, avatarUrl: null };
 }

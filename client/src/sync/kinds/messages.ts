@@ -65,6 +65,7 @@ export const changes = [
       return { ...snapshot, messages: [...snapshot.messages, message] };
     },
     getSubjectIds: ({ messageId }) => [messageId],
+    getCreatedIds: ({ messageId }) => [messageId],
     describe: () => "Send a message",
     listTypedText: ({ text }) => [text],
   }),

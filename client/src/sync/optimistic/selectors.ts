@@ -6,6 +6,7 @@ import { isUnanswered, type Submission } from "../outbox/submission";
 import type { UnreadableSubmission } from "../outbox/unreadable";
 import type { SavedPermits } from "../permits/savedPermits";
 import type { SyncState } from "../state";
+import { type DeviceReadMark, getEffectiveReadMark } from "../trips/deviceReadMark";
 import { getFetchProgress } from "../trips/snapshotFetcher";
 import type { SyncStatus, TripListItem, TripStatus, TripView, WatchlistItem } from "../views";
 import { createProfileAtom } from "./profile";
@@ -31,6 +32,7 @@ export interface Selectors {
   getTripView(tripId: string): Atom<TripView | undefined>;
   getTripStatus(tripId: string): Atom<TripStatus>;
   getUnreadCount(tripId: string): Atom<number>;
+  getReadMark(tripId: string): Atom<DeviceReadMark>;
   getDraft(tripId: string): Atom<string>;
 }
 
@@ -94,6 +96,11 @@ export function createSelectors(state: SyncState): Selectors {
     getTripStatus: memoizeByKey(tripId => atom(get => readTripStatus(get, tripId))),
     getUnreadCount: memoizeByKey(tripId =>
       atom(get => get(tripItems).find(({ trip }) => trip.id === tripId)?.unreadCount ?? 0),
+    ),
+    getReadMark: memoizeByKey(tripId =>
+      createSharedAtom(get =>
+        getEffectiveReadMark(get(state.readMarks)[tripId], get(state.tripIndex)[tripId]?.ownMember),
+      ),
     ),
     getDraft: memoizeByKey(tripId => atom(get => get(state.drafts)[tripId] ?? "")),
   };

@@ -14,7 +14,6 @@ import {
 } from "../outbox/submission";
 import { createTask } from "../task";
 import { recordLostTrip, removeLostTrip } from "./lostTrips";
-import type { ReadMarks } from "./readMarks";
 import { reduceChanges, reduceEvents } from "./reducer";
 import { discardFetchedPages, fetchSnapshot } from "./snapshotFetcher";
 import type { TripStore } from "./tripStore";
@@ -48,17 +47,15 @@ interface CatchUpParts {
   connection: Connection;
   outbox: OutboxStore;
   trips: TripStore;
-  readMarks: ReadMarks;
 }
 
 export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchUp {
   const { store, state, clock, appVersion } = context;
-  const { connection, outbox, trips, readMarks } = parts;
+  const { connection, outbox, trips } = parts;
 
   async function fetchWholeTrip(tripId: string): Promise<void> {
     const snapshot = await fetchSnapshot(context, connection.api, tripId);
     const isOvertaken = snapshot.stamp < (trips.get(tripId)?.stamp ?? 0);
-    readMarks.initialize(snapshot);
     trips.put(snapshot);
     if (isOvertaken) await fetchChanges(tripId);
   }

@@ -6,6 +6,7 @@ import type { SyncContext } from "../context";
 import { writeCache } from "../storage/budget";
 import { KEYS } from "../storage/format";
 import type { CatchUp } from "./catchUp";
+import type { ReadMarks } from "./readMarks";
 import { indexSummary, sortByRelevance } from "./tripIndex";
 import type { TripStore } from "./tripStore";
 
@@ -13,6 +14,7 @@ interface RefreshParts {
   connection: Connection;
   trips: TripStore;
   catchUp: CatchUp;
+  readMarks: ReadMarks;
 }
 
 function indexSummaries({ store, state }: SyncContext, summaries: readonly TripSummary[]): void {
@@ -63,6 +65,7 @@ export async function refreshTrips(context: SyncContext, parts: RefreshParts): P
   const summaries = await fetchTripSummaries(connection.api);
   const serverStamps = new Map(summaries.map(({ id, stamp }) => [id, stamp]));
   indexSummaries(context, summaries);
+  parts.readMarks.reconcile(summaries);
   await trips.flush();
   // The list alone is saved data, and needs a time even if the first refresh gets no further.
   if (store.get(state.refreshedAt) === null) await saveRefreshedAt(context, startedAt);

@@ -7,6 +7,7 @@ import { stampSchema } from "@trailmuster/contract/primitives";
 import { tripPermitSchema } from "@trailmuster/contract/tripPermits";
 import { type TripSummary, tripSchema } from "@trailmuster/contract/trips";
 import * as z from "zod";
+import { type DeviceReadMark, getEffectiveReadMark } from "./deviceReadMark";
 import type { TripSnapshot } from "./snapshot";
 
 const indexedTripSchema = z.object({
@@ -38,12 +39,13 @@ export function indexSummary(
   return { ...defaults, ...existing, trip: { ...trip, notes: "" }, memberCount, stamp };
 }
 
-/** `lastReadAt` is the `sentAt` of the newest message that the user has seen. */
 export function indexSnapshot(
   existing: IndexedTrip | undefined,
   snapshot: TripSnapshot,
-  { userId, lastReadAt }: { userId: string; lastReadAt: string },
+  { userId, readMark }: { userId: string; readMark?: DeviceReadMark },
 ): IndexedTrip {
+  const ownMember = snapshot.members.find(member => member.userId === userId);
+  const lastReadAt = new Date(getEffectiveReadMark(readMark, ownMember).stamp).toISOString();
   const userIdsByMemberId = new Map(snapshot.members.map(member => [member.id, member.userId]));
   const unreadCounts: Record<string, number> = {};
   for (const { sentAt, state, senderId } of snapshot.messages) {
@@ -52,7 +54,6 @@ export function indexSnapshot(
       unreadCounts[senderUserId] = (unreadCounts[senderUserId] ?? 0) + 1;
     }
   }
-  const ownMember = snapshot.members.find(member => member.userId === userId);
   return {
     trip: { ...snapshot.trip, notes: "" },
     memberCount: getGoingMembers(snapshot.members).length,

@@ -40,11 +40,11 @@ export function createTripStore(context: SyncContext, outbox: OutboxStore): Trip
 
   function setSnapshot(snapshot: TripSnapshot): void {
     const tripId = snapshot.trip.id;
-    const lastReadAt = store.get(state.lastReadAt)[tripId] ?? "";
+    const readMark = store.get(state.readMarks)[tripId];
     store.set(state.snapshots, snapshots => ({ ...snapshots, [tripId]: snapshot }));
     store.set(state.tripIndex, index => ({
       ...index,
-      [tripId]: indexSnapshot(index[tripId], snapshot, { userId, lastReadAt }),
+      [tripId]: indexSnapshot(index[tripId], snapshot, { userId, readMark }),
     }));
   }
 

@@ -110,7 +110,7 @@ export async function writeSnapshots(disk, snapshots: TripSnapshot[]) {
   const context = { store: createStore(), state, clock: Date, storage, createId: randomUUID };
   const results = [];
   for (const snapshot of snapshots) {
-    const indexed = indexSnapshot(undefined, snapshot, { userId: "maya", lastReadAt: "" });
+    const indexed = indexSnapshot(undefined, snapshot, { userId: "maya" });
     context.store.set(state.tripIndex, index => ({ ...index, [snapshot.trip.id]: indexed }));
     results.push(await writeSnapshot(context, snapshot));
   }

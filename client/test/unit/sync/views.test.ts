@@ -107,7 +107,7 @@ test("own, deleted and blocked users' messages are not unread", async () => {
 test("messages stay read after a restart", async () => {
   const device = await openSavedTrip({ messages: [buildMessage(1)] });
 
-  device.engine.markRead("trip");
+  device.engine.markRead("trip", { stamp: Date.parse(buildMessage(1).sentAt) });
   await device.clock.advance(1000);
   await device.restart();
 

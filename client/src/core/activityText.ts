@@ -1,0 +1,22 @@
+import { type Activity, getActionDefinition } from "@trailmuster/contract/activity";
+import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members";
+import { getMemberNames } from "./members";
+
+interface Reader {
+  members: readonly Member[];
+  memberId: string;
+  nowMs: number;
+}
+
+/** Returns the row's sentence as `memberId` reads it, or "" for a later release's action. */
+export function describeActivity(
+  { actorId, action }: Activity,
+  { members, memberId, nowMs }: Reader,
+): string {
+  if (!action) return "";
+  const names = getMemberNames(members);
+  const getName = (id: string): string =>
+    id === memberId ? "you" : (names.get(id) ?? DELETED_ACCOUNT_NAME);
+  const actorName = actorId === memberId ? "You" : getName(actorId);
+  return getActionDefinition(action).describe(action, { actorName, getName, nowMs });
+}
