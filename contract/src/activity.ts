@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { chatActions } from "./actions/chat";
 import type { ActionDefinition } from "./actions/definition";
+import { gearActions } from "./actions/gear";
 import { lotteryActions } from "./actions/lottery";
 import { memberActions } from "./actions/members";
 import { textActions } from "./actions/text";
@@ -12,6 +13,7 @@ const DEFINITIONS = [
   ...lotteryActions,
   ...chatActions,
   ...textActions,
+  ...gearActions,
 ];
 type ActionSchema = (typeof DEFINITIONS)[number]["schema"];
 

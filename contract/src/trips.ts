@@ -3,6 +3,7 @@ import { TEXT_LIMITS } from "./limits";
 import { permitIdSchema } from "./permitId";
 import { calendarDateSchema, idSchema, stampSchema } from "./primitives";
 import { readMarkSchema } from "./readMarks";
+import { seenSchema } from "./seenText";
 import { createRequiredTextSchema, createTextSchema } from "./text";
 
 export const TRIP_TYPES = ["camping", "backpacking", "rafting", "climbing", "other"] as const;
@@ -91,7 +92,9 @@ export const newTripSchema = z
   .superRefine(checkRelatedFields);
 export type NewTrip = z.infer<typeof newTripSchema>;
 
+export const TRIP_TEXT_LABELS = { name: "name", locationText: "place", notes: "notes" } as const;
+
 export const tripPatchSchema = z
-  .object({ ...editableFields, chosenPermitId: permitIdSchema.nullable() })
+  .object({ ...editableFields, chosenPermitId: permitIdSchema.nullable(), seen: seenSchema })
   .partial();
 export type TripPatch = z.infer<typeof tripPatchSchema>;

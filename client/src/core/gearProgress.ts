@@ -8,7 +8,7 @@ export interface GearProgress {
 /** An "everyone brings" item is packed once each of `memberIds` has ticked it. */
 export function isPacked(item: GearItem, memberIds: readonly string[]): boolean {
   if (!item.everyoneBrings) return item.packed;
-  return memberIds.every(memberId => item.packedBy.includes(memberId));
+  return memberIds.length > 0 && memberIds.every(memberId => item.packedBy.includes(memberId));
 }
 
 export function countPacked(gear: readonly GearItem[], memberIds: readonly string[]): GearProgress {

@@ -11,7 +11,7 @@ import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { findProfile } from "../profiles/repository";
-import type { LockedTrip } from "../tripCore/tripTransaction";
+import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
 import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { assertBelowGuestLimit, assertBelowMemberLimit } from "./admission";
 import { findMember, insertGuest, refreshGuestIds, updateMembership } from "./repository";
@@ -23,23 +23,26 @@ export async function requireMember({ tx, tripId }: LockedTrip, memberId: string
   return member;
 }
 
+/** Adds a guest of the actor. */
+export async function admitGuest(write: TripWrite, guest: NewGuest): Promise<void> {
+  const hostId = write.actor.memberId;
+  const existingMember = await findMember(write.tx, write.tripId, guest.id);
+  if (existingMember?.hostId === hostId) return;
+  if (existingMember || (await findProfile(write.tx, guest.id))) throw createIdConflictError();
+  await assertBelowMemberLimit(write);
+  await assertBelowGuestLimit(write);
+  if (!(await insertGuest(write, hostId, guest))) throw createIdConflictError();
+  await refreshGuestIds(write);
+  await appendActivity(write, hostId, { type: "guest.added", memberId: guest.id, hostId });
+}
+
 export function addGuest(
   context: AppContext,
   caller: Caller,
   tripId: string,
   guest: NewGuest,
 ): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const hostId = write.actor.memberId;
-    const existingMember = await findMember(write.tx, tripId, guest.id);
-    if (existingMember?.hostId === hostId) return;
-    if (existingMember || (await findProfile(write.tx, guest.id))) throw createIdConflictError();
-    await assertBelowMemberLimit(write);
-    await assertBelowGuestLimit(write);
-    if (!(await insertGuest(write, hostId, guest))) throw createIdConflictError();
-    await refreshGuestIds(write);
-    await appendActivity(write, hostId, { type: "guest.added", memberId: guest.id, hostId });
-  });
+  return writeTripWithoutResult(context, caller, tripId, write => admitGuest(write, guest));
 }
 
 /** A member's details are left out: they are erased on departure, and the activity is not. */

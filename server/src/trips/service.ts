@@ -3,7 +3,12 @@ import { getInviteStatus } from "@trailmuster/contract/invites";
 import { getGoingMembers, type Member } from "@trailmuster/contract/members";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
-import { type TripPatch, type TripSummary, tripFieldsSchema } from "@trailmuster/contract/trips";
+import {
+  TRIP_TEXT_LABELS,
+  type TripPatch,
+  type TripSummary,
+  tripFieldsSchema,
+} from "@trailmuster/contract/trips";
 import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
@@ -12,6 +17,7 @@ import { findInvitesByIds } from "../invites/repository";
 import { countGoingMembers, findCurrentMembers } from "../members/repository";
 import { findPermits } from "../permits/repository";
 import { announceAccountChange } from "../profiles/accountChannel";
+import { recordTextEdit } from "../textEdits/service";
 import { assertOrganizer, requireTrip, requireTripAccess } from "../tripCore/access";
 import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
@@ -103,6 +109,12 @@ export function editTrip(
         await appendActivity(write, write.actor.memberId, { type: "permit.chosen", ...permit });
       }
       await updateTrip(write, { ...merged.data, chosenPermitId });
+      await recordTextEdit(write, {
+        labels: TRIP_TEXT_LABELS,
+        stored: row,
+        patch,
+        recordName: merged.data.name,
+      });
       for (const action of listEditActions(row, merged.data)) {
         await appendActivity(write, write.actor.memberId, action);
       }

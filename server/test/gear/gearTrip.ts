@@ -28,6 +28,18 @@ export async function createGearTrip(server: TestServer, tripFields?: object) {
         { claimedAt: new Date().toISOString(), ...fields },
         headers,
       ),
+    assignItems: (user: TestUser, items: GearItem[], assigneeId: string) =>
+      user.post(`${gearPath}/batch-claim`, {
+        claimedAt: new Date().toISOString(),
+        assigneeId,
+        items: items.map(item => ({
+          id: item.id,
+          expectedAssigneeId: item.assigneeId,
+          expectedQuantity: item.quantity,
+        })),
+      }),
+    deleteItems: (user: TestUser, items: { id: string }[]) =>
+      user.post(`${gearPath}/batch-delete`, { items: items.map(({ id }) => ({ id })) }),
     async addMember(displayName: string) {
       const user = await server.createUser(displayName);
       await joinTrip(maya, trip.id, user);

@@ -26,10 +26,13 @@ export function CardList({ children }: Pick<ViewProps, "children">): ReactNode {
 export function CardSegment({
   isFirst,
   isLast,
+  style,
   ...props
 }: ViewProps & { isFirst: boolean; isLast: boolean }): ReactNode {
   const styles = useStyles();
-  return <Card {...props} style={[!isFirst && styles.openTop, !isLast && styles.openBottom]} />;
+  return (
+    <Card {...props} style={[!isFirst && styles.openTop, !isLast && styles.openBottom, style]} />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,5 +1,6 @@
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
-import type { Trip, TripFields } from "@trailmuster/contract/trips";
+import { addSeenText } from "@trailmuster/contract/seenText";
+import { TRIP_TEXT_LABELS, type Trip, type TripFields } from "@trailmuster/contract/trips";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
@@ -37,7 +38,7 @@ function ExistingTripEditor({
   const [original] = useState(trip);
 
   async function saveTrip(fields: TripFields): Promise<boolean> {
-    const patch = buildTripPatch(original, fields);
+    const patch = addSeenText(TRIP_TEXT_LABELS, original, buildTripPatch(original, fields));
     if (Object.keys(patch).length === 0) return true;
     return (await sync.submit({ type: "trip.edit", tripId: trip.id, patch })) !== null;
   }

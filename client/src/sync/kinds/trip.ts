@@ -71,7 +71,10 @@ export const changes = [
       url: `/trips/${tripId}`,
       data: patch,
     }),
-    apply: (snapshot, { patch }) => ({ ...snapshot, trip: { ...snapshot.trip, ...patch } }),
+    apply: (snapshot, { patch: { seen, ...fields } }) => ({
+      ...snapshot,
+      trip: { ...snapshot.trip, ...fields },
+    }),
     getSubjectIds: ({ tripId }) => [tripId],
     describe: () => "Edit the trip",
     listTypedText: ({ patch }) => listTripText(patch),

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatTripDates } from "@trailmuster/contract/dates";
+import { getGoingMembers } from "@trailmuster/contract/members";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -36,8 +37,8 @@ function PermitPhoto({ tripId }: { tripId: string }): ReactNode {
 function CrewProgress({ item }: { item: TripListItem }): ReactNode {
   const crew = getJoinedMembers(useTripField(item.trip.id, "members") ?? []);
   const gear = useTripField(item.trip.id, "gear") ?? [];
-  const crewIds = crew.map(member => member.id);
-  const { packedCount, totalCount } = countPacked(gear, crewIds);
+  const goingIds = getGoingMembers(crew).map(member => member.id);
+  const { packedCount, totalCount } = countPacked(gear, goingIds);
   return (
     <View style={styles.progress}>
       {totalCount > 0 && (
