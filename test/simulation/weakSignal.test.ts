@@ -199,6 +199,22 @@ test("a message waits for the creation of its trip", async ({ crew: { device, ma
   expect(listTexts(await fetchItems(maya, `/trips/${tripId}/messages`))).toEqual(["Who's in?"]);
 });
 
+test("a message waits for the creation of a guest whom it names", async ({
+  crew: { device, tripId, tripUrl, jonas },
+}) => {
+  const guest = { id: randomUUID(), displayName: "Kai" };
+  const message = { messageId: randomUUID(), text: "@Kai is in", writtenAt: CLAIM.claimedAt };
+  device.network.writeFaults.push("dropRequest", "dropRequest");
+  await device.engine.submit({ type: "guest.add", tripId, guest });
+
+  await device.engine.submit({ type: "message.send", tripId, ...message, mentionIds: [guest.id] });
+  await advanceTime(2000, device);
+
+  expect(await fetchItems(jonas, `${tripUrl}/messages`)).toMatchObject([
+    { mentionIds: [guest.id] },
+  ]);
+});
+
 test("a friend's import arrives by a fetch", async ({
   crew: { device, tripId, tripUrl, jonas },
 }) => {

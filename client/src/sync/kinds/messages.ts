@@ -66,6 +66,7 @@ export const changes = [
     },
     getSubjectIds: ({ messageId }) => [messageId],
     getCreatedIds: ({ messageId }) => [messageId],
+    getRequiredIds: ({ mentionIds = [] }) => mentionIds,
     describe: () => "Send a message",
     listTypedText: ({ text }) => [text],
   }),
