@@ -10,7 +10,7 @@ services:
       HOST: 0.0.0.0
       PORT: 3000
       # The port is published on loopback only, so every request comes through the host's proxy.
-      TRUST_PROXY: ${TRUST_PROXY:-true}
+      TRUST_PROXY: ${TRUST_PROXY:-}
     ports:
       - "127.0.0.1:${PORT:-3000}:3000"
     depends_on:

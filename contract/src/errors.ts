@@ -62,3 +62,7 @@ export const UPDATE_REQUIRED_CODE = "update_required";
 export function createUpdateRequiredError(): ApiError {
   return new ApiError(426, UPDATE_REQUIRED_CODE, "Update Trailmuster to continue.");
 }
+
+export function createBusyError(): ApiError {
+  return new ApiError(503, "server_busy", "The server is busy. Try again in a moment.", 1);
+}

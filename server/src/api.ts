@@ -7,6 +7,7 @@ import { authRouter, publicAuthRouter } from "./auth/router";
 import { batchRouter } from "./batch/router";
 import { calendarRouter } from "./calendar/router";
 import { chatRouter } from "./chat/router";
+import { limitRequestsInFlight } from "./core/admission";
 import { assertSupportedVersion } from "./core/appVersion";
 import { compressReplies } from "./core/compression";
 import type { Router } from "./core/router";
@@ -70,6 +71,7 @@ const SIGNED_IN_ROUTERS = [
 const signedInRouter: Router = async (app, { context }) => {
   app.decorateRequest("caller");
   app.addHook("onRequest", request => authenticateRequest(context, request));
+  limitRequestsInFlight(app, context);
   for (const router of SIGNED_IN_ROUTERS) app.register(router, { context });
 };
 

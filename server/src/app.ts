@@ -1,4 +1,5 @@
 import cors from "@fastify/cors";
+import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { ApiError } from "@trailmuster/contract/errors";
 import { API_MARKER_HEADER, TRIP_STAMP_HEADER } from "@trailmuster/contract/http";
 import { BYTE_LIMITS } from "@trailmuster/contract/limits";
@@ -14,29 +15,26 @@ import type { AppContext } from "./core/context";
 import { handleError } from "./core/errors";
 import { acceptEmptyBodies } from "./core/jsonBody";
 import { RequestLogController } from "./core/requestLog";
+import { buildProxyTrust } from "./core/trustProxy";
 import { NOT_FOUND_PAGE, sendPage } from "./web/page";
 import { webRouter } from "./web/router";
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
-// The time allowed for receiving a request, which bounds connections that trickle a body.
-const RECEIVE_TIMEOUT_MS = 60_000;
+// Long enough to receive the largest body at 50 kbit/s. A silent connection ends much sooner.
+const RECEIVE_TIMEOUT_MS = 30 * MINUTE_MS;
+const SILENCE_TIMEOUT_MS = 2 * MINUTE_MS;
 // During a deploy another server may have the route, so the app must not take the 404 as a refusal.
 const UNKNOWN_ROUTE_RETRY_SECONDS = 5;
-
-/** Fastify's own `true` trusts every hop, including the entries that a client forges. */
-function isNearestProxy(_address: string, hopIndex: number): boolean {
-  return hopIndex === 0;
-}
 
 /** `plugins` are registered before the routes, so that they can observe them. */
 export function buildApp(context: AppContext, plugins: FastifyPluginAsync[]): FastifyInstance {
   const loggerInstance: FastifyBaseLogger = context.logger;
-  const { TRUST_PROXY } = context.settings;
   const app = fastify({
     loggerInstance,
     logController: new RequestLogController(),
-    trustProxy: TRUST_PROXY === true ? isNearestProxy : TRUST_PROXY,
+    trustProxy: buildProxyTrust(context.settings.TRUST_PROXY),
     requestTimeout: RECEIVE_TIMEOUT_MS,
+    connectionTimeout: SILENCE_TIMEOUT_MS,
     bodyLimit: BYTE_LIMITS.requestBody,
     frameworkErrors: handleError,
   });

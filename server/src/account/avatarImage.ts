@@ -5,6 +5,9 @@ import sharp from "sharp";
 const MAX_MEGAPIXELS = 50;
 const ACCEPTED_FORMATS = ["jpeg", "png", "webp"];
 
+// The cache would keep each decoded photo, at up to 300 MB, and no photo is read twice.
+sharp.cache(false);
+
 function throwUnreadableImageError(): never {
   throw createInvalidInputError("That photo couldn't be read. Use a JPEG, PNG or WebP image.");
 }

@@ -13,7 +13,7 @@ import { lockAccount } from "../profiles/writeAccount";
 import { runTripTransaction } from "../tripCore/tripTransaction";
 
 export function deleteAccount(context: AppContext, userId: string): Promise<void> {
-  return runTripTransaction(context, async transaction => {
+  return runTripTransaction(context, userId, async transaction => {
     const { tx } = transaction;
     const profile = await lockAccount(tx, userId);
     await forEachMembership(transaction, userId, eraseMember);

@@ -44,11 +44,17 @@ export const accountRouter: Router = async (app, { context }) => {
     return reply.code(204).send();
   });
 
-  app.get("/me/export", ({ caller }) => buildDataExport(context, caller.userId));
+  app.get("/me/export", { config: { concurrency: 1 } }, ({ caller }) =>
+    buildDataExport(context, caller.userId),
+  );
 
   app.put(
     "/me/avatar",
-    { bodyLimit: BYTE_LIMITS.avatar, schema: { body: avatarBodySchema } },
+    {
+      config: { concurrency: 1 },
+      bodyLimit: BYTE_LIMITS.avatar,
+      schema: { body: avatarBodySchema },
+    },
     ({ caller, body }) => setAvatar(context, caller, body),
   );
 

@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
 import { connectDatabase, type Database } from "../database/connection";
+import { createConnectionError } from "../database/errors";
 import { migrateDatabase } from "../database/migrate";
 import type { Mailer } from "../gateways/mailer";
 import type { PermitSource } from "../gateways/permitSource";
@@ -7,6 +8,7 @@ import type { PushGateway } from "../gateways/pushGateway";
 import type { SmsSender } from "../gateways/smsSender";
 import { createTripAnnouncer, type TripAnnouncer } from "./announcer";
 import type { Settings } from "./settings";
+import { createWorkQueues, type WorkQueues } from "./workQueue";
 
 /** What an entry point hands to the server. */
 export interface ServerServices {
@@ -24,19 +26,21 @@ export interface ServerServices {
 export interface AppContext extends ServerServices {
   db: Database;
   announcer: TripAnnouncer;
+  workQueues: WorkQueues;
   /** The permit provider calls in progress, by resource key. */
   pendingRefetches: Map<string, Promise<void>>;
 }
 
 export async function openContext(services: ServerServices): Promise<AppContext> {
   await migrateDatabase(services.settings.DATABASE_URL).catch(cause => {
-    throw new Error("Cannot open the database at DATABASE_URL", { cause });
+    throw createConnectionError(cause);
   });
   const db = connectDatabase(services.settings.DATABASE_URL, services.logger);
   return {
     ...services,
     db,
     announcer: createTripAnnouncer(db, services.logger),
+    workQueues: createWorkQueues(),
     pendingRefetches: new Map(),
   };
 }

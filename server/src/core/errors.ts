@@ -1,5 +1,6 @@
 import {
   ApiError,
+  createBusyError,
   createInvalidInputError,
   createLimitError,
   type ErrorBody,
@@ -7,6 +8,7 @@ import {
 import { API_MARKER_HEADER } from "@trailmuster/contract/http";
 import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+import { isContentionError } from "../database/errors";
 
 const UNREADABLE_REQUEST_MESSAGE = "That request couldn't be read.";
 
@@ -15,6 +17,10 @@ export function toApiError(error: unknown, logger: FastifyBaseLogger): ApiError 
   if (error instanceof ApiError) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     return createInvalidInputError(error.validation[0]?.message ?? UNREADABLE_REQUEST_MESSAGE);
+  }
+  if (isContentionError(error)) {
+    logger.warn({ err: error }, "the database cancelled a statement");
+    return createBusyError();
   }
   const status = error instanceof Error && "statusCode" in error ? Number(error.statusCode) : 500;
   if (status === 413) return createLimitError("That request is too large.");

@@ -1,5 +1,21 @@
-import { createInvalidInputError } from "@trailmuster/contract/errors";
+import { createInvalidInputError, createLimitError } from "@trailmuster/contract/errors";
 import type { FastifyInstance } from "fastify";
+
+const MAX_VALUE_COUNT = 20_000;
+
+/** Parsing and validating cost time and memory for each value, and megabytes of `{}` are millions. */
+function hasTooManyValues(json: string): boolean {
+  let valueCount = 0;
+  let isInString = false;
+  for (let index = 0; index < json.length && valueCount <= MAX_VALUE_COUNT; index++) {
+    const character = json[index];
+    if (character === "\\") index++;
+    else if (character === '"') isInString = !isInString;
+    else if (!isInString && (character === "," || character === "[" || character === "{"))
+      valueCount++;
+  }
+  return valueCount > MAX_VALUE_COUNT;
+}
 
 /**
  * Reads an empty or absent body as `{}`. Many HTTP clients declare a type for a request without a
@@ -11,7 +27,11 @@ export function acceptEmptyBodies(app: FastifyInstance): void {
   app.addContentTypeParser<string>(
     "application/json",
     { parseAs: "string" },
-    (request, text, done) => (text === "" ? done(null) : parseJson(request, text, done)),
+    (request, text, done) => {
+      if (text === "") done(null);
+      else if (hasTooManyValues(text)) done(createLimitError("That request is too large."));
+      else parseJson(request, text, done);
+    },
   );
   app.addContentTypeParser<Buffer>("*", { parseAs: "buffer" }, (_request, bytes, done) =>
     done(bytes.length === 0 ? null : createInvalidInputError("That Content-Type isn't supported.")),

@@ -40,7 +40,7 @@ const settingsSchema = permitSourceSettingsSchema.extend({
   MAIL_FROM: z.string().regex(MAIL_ADDRESS, "must contain an e-mail address"),
   HOST: z.string().default("0.0.0.0"),
   PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(3000),
-  TRUST_PROXY: trustProxySchema.default(false),
+  TRUST_PROXY: trustProxySchema.optional(),
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error"], "must be debug, info, warn or error")
     .default("info"),

@@ -3,11 +3,19 @@ import pg from "pg";
 import type { Logger } from "pino";
 
 const POOL_SIZE = 10;
-// Both are below the app's 10 s request timeout, so that it receives a 5xx.
+// These are below the app's 10 s request timeout, so that it receives a 5xx.
 const CONNECTION_TIMEOUT_MS = 5000;
+// Only for a database that has stopped answering. Otherwise `statement_timeout` comes first.
 const QUERY_TIMEOUT_MS = 8000;
-// Releases the row locks of a server that stopped in the middle of a transaction.
-const IDLE_TRANSACTION_TIMEOUT_MS = 5000;
+
+// Statements, because PgBouncer refuses these as start-up parameters. Dates are parsed from text, so
+// their format is fixed. The idle timeout releases the locks of a server that froze in a transaction.
+const SESSION_SETTINGS = `
+  set timezone = 'UTC';
+  set datestyle = 'ISO';
+  set lock_timeout = '2s';
+  set statement_timeout = '7s';
+  set idle_in_transaction_session_timeout = '5s'`;
 
 /** Runs queries: either the pool or one transaction. Repositories take it as first parameter. */
 export type Executor = NodePgDatabase;
@@ -25,9 +33,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    // Dates and instants are parsed from text, so their format must not follow the server's locale.
-    options: "-c TimeZone=UTC -c DateStyle=ISO",
+    onConnect: client => client.query(SESSION_SETTINGS),
     // Sends a statement without waiting for the previous one's result. See runTransaction.
     pipeline: true,
   });

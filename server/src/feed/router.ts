@@ -6,13 +6,19 @@ import { readSnapshotPage } from "./snapshot";
 export const changesRouter: Router = async (app, { context }) => {
   app.get(
     "/trips/:tripId/changes",
-    { schema: { params: tripParamsSchema, querystring: tripChangesQuerySchema } },
+    {
+      config: { concurrency: 3 },
+      schema: { params: tripParamsSchema, querystring: tripChangesQuerySchema },
+    },
     ({ caller, params, query }) => listChanges(context, caller, params.tripId, query.since),
   );
 
   app.get(
     "/trips/:tripId/snapshot",
-    { schema: { params: tripParamsSchema, querystring: snapshotQuerySchema } },
+    {
+      config: { concurrency: 3 },
+      schema: { params: tripParamsSchema, querystring: snapshotQuerySchema },
+    },
     ({ caller, params, query }) => readSnapshotPage(context, caller, params.tripId, query.cursor),
   );
 };

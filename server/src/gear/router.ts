@@ -20,7 +20,7 @@ const itemParamsSchema = tripParamsSchema.extend({ itemId: idSchema });
 export const gearRouter: Router = async (app, { context }) => {
   app.get(
     "/trips/:tripId/gear",
-    { schema: { params: tripParamsSchema } },
+    { config: { concurrency: 3 }, schema: { params: tripParamsSchema } },
     async ({ caller, params }) => ({
       items: await listGear(context, caller, params.tripId),
     }),
@@ -38,6 +38,7 @@ export const gearRouter: Router = async (app, { context }) => {
   app.post(
     "/trips/:tripId/gear/batch",
     {
+      config: { concurrency: 1 },
       bodyLimit: COUNT_LIMITS.gearListRows * MAX_ITEM_BYTES,
       schema: { params: tripParamsSchema, body: newGearBatchSchema },
     },

@@ -93,7 +93,7 @@ export async function openInvite(
 ): Promise<InvitePreview> {
   const tripId = await findTripIdByCode(context, userId, code);
   if (!tripId) throw createNotFoundError(UNKNOWN_CODE_MESSAGE);
-  return runTripTransaction(context, async transaction => {
+  return runTripTransaction(context, tripId, async transaction => {
     const locked = await lockInvite(transaction, userId, tripId, code);
     const preview = await findInvitePreview(transaction.tx, tripId);
     if (!locked || !preview) throw createNotFoundError(UNKNOWN_CODE_MESSAGE);
@@ -136,7 +136,7 @@ export async function answerInvite(
 ): Promise<Stamped<{ tripId: string }>> {
   const tripId = await findTripIdByCode(context, caller.userId, code);
   if (!tripId) throw createNotFoundError(UNKNOWN_CODE_MESSAGE);
-  return runTripTransaction(context, async transaction => {
+  return runTripTransaction(context, tripId, async transaction => {
     const locked = await lockInvite(transaction, caller.userId, tripId, code);
     if (!locked) throw createNotFoundError(UNKNOWN_CODE_MESSAGE);
     const { isRepeat } = await registerRequest(context, transaction.tx, caller);

@@ -23,7 +23,7 @@ async function requireAccount(executor: Executor, idOrEmail: string): Promise<Pr
 }
 
 export function removeMessage(context: AppContext, messageId: string): Promise<string> {
-  return runTripTransaction(context, async ({ tx, lockTrip }) => {
+  return runTripTransaction(context, messageId, async ({ tx, lockTrip }) => {
     const tripId = isId(messageId) && (await findMessageTripId(tx, messageId));
     const trip = tripId && (await lockTrip(tripId));
     if (!trip) throw new Error(`No message has the id ${messageId}`);

@@ -24,7 +24,7 @@ export function writeAccount(
   caller: Caller,
   apply: (transaction: TripTransaction) => Promise<void>,
 ): Promise<void> {
-  return runTripTransaction(context, async transaction => {
+  return runTripTransaction(context, caller.userId, async transaction => {
     await lockAccount(transaction.tx, caller.userId);
     const { isRepeat } = await registerRequest(context, transaction.tx, caller);
     if (isRepeat) return;

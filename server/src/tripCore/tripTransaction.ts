@@ -30,9 +30,13 @@ export interface TripTransaction {
 /**
  * The only source of stamps. They are taken under the trip's row lock, so stamp order is commit
  * order and a reader's cursor cannot pass an uncommitted change. Members' writes use `writeTrip`.
+ *
+ * `lockId` is the trip or account that `work` locks. Transactions with the same one wait here, so
+ * that one contended lock takes only one of the pool's connections.
  */
 export async function runTripTransaction<Result>(
   context: AppContext,
+  lockId: string,
   work: (transaction: TripTransaction) => Promise<Result>,
 ): Promise<Result> {
   const rangesByTripId = new Map<string, StampRange>();
@@ -66,11 +70,15 @@ export async function runTripTransaction<Result>(
     };
   }
 
-  const result = await runTransaction(context.db, async tx => {
+  async function runStampedWork(tx: Executor): Promise<Result> {
     const workResult = await work(createTripTransaction(tx));
     for (const [tripId, range] of rangesByTripId) await saveStampRange(tx, tripId, range);
     return workResult;
-  });
+  }
+
+  const result = await context.workQueues.run(lockId, () =>
+    runTransaction(context.db, runStampedWork),
+  );
   for (const tripId of rangesByTripId.keys()) context.announcer.announce(tripId);
   return result;
 }

@@ -25,7 +25,7 @@ export function writeTrip<Result>(
   tripId: string,
   operation: TripOperation<Result>,
 ): Promise<Stamped<Result>> {
-  return runTripTransaction(context, async ({ tx, lockTripAsMember }) => {
+  return runTripTransaction(context, tripId, async ({ tx, lockTripAsMember }) => {
     const write = await lockTripAsMember(tripId, caller.userId);
     if (!write) throw await buildAccessError(tx, tripId);
     const { isRepeat, recordIds } = await registerRequest(context, tx, caller, operation.recordIds);
@@ -46,7 +46,7 @@ export function writeTripWithoutResult(
   tripId: string,
   apply: (write: TripWrite) => Promise<void>,
 ): Promise<Stamped<undefined>> {
-  return runTripTransaction(context, async ({ tx, lockTripAsMember }) => {
+  return runTripTransaction(context, tripId, async ({ tx, lockTripAsMember }) => {
     const write = await lockTripAsMember(tripId, caller.userId);
     const { isRepeat } = await registerRequest(context, tx, caller);
     if (!isRepeat) {

@@ -54,7 +54,7 @@ export function createTrip(
   caller: Caller,
   { id: requestedId = randomUUID(), ...fields }: NewTrip,
 ): Promise<TripSummary> {
-  return runTripTransaction(context, async transaction => {
+  return runTripTransaction(context, caller.userId, async transaction => {
     const { tx } = transaction;
     await lockAccount(tx, caller.userId);
     const { recordIds } = await registerRequest(context, tx, caller, [requestedId]);

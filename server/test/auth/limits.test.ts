@@ -145,7 +145,9 @@ test("a crew of 25 behind one address signs in, with four typos each", async () 
 
 // The addresses are from the documentation ranges, and appear only as header values.
 test.each([
-  { trustProxy: "", limited: "127.0.0.1", header: "192.0.2.1", status: 429 },
+  { trustProxy: "", limited: "127.0.0.1", header: "192.0.2.1", status: 401 },
+  { trustProxy: "", limited: "192.0.2.1", header: "192.0.2.2, 192.0.2.1", status: 429 },
+  { trustProxy: "false", limited: "127.0.0.1", header: "192.0.2.1", status: 429 },
   { trustProxy: "true", limited: "192.0.2.1", header: "192.0.2.2, 192.0.2.1", status: 429 },
   { trustProxy: "true", limited: "192.0.2.1", header: "192.0.2.1, 192.0.2.2", status: 401 },
   { trustProxy: "true", limited: "192.0.2.1", header: "::ffff:192.0.2.1", status: 429 },

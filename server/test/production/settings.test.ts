@@ -7,7 +7,7 @@ const exampleText = readFileSync(new URL("../../../.env.example", import.meta.ur
 const exampleEnvironment = parseEnv(exampleText);
 
 test("the example settings trust no proxy", () => {
-  expect(parseSettings(exampleEnvironment).TRUST_PROXY).toBe(false);
+  expect(parseSettings(exampleEnvironment).TRUST_PROXY).toBeUndefined();
 });
 
 test.each(["DATABASE_URL", "PUBLIC_URL", "SMTP_URL", "MAIL_FROM"])("%s is required", name => {

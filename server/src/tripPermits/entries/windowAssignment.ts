@@ -16,7 +16,7 @@ function assignWindow(
   entry: LotteryEntryRow,
   window: LotteryWindow,
 ): Promise<void> {
-  return runTripTransaction(context, async ({ tx, lockTrip }) => {
+  return runTripTransaction(context, entry.tripId, async ({ tx, lockTrip }) => {
     const trip = await lockTrip(entry.tripId);
     // An entry that its author has changed since it was read waits for the next run.
     if (!trip || (await findEntry(tx, entry))?.stamp !== entry.stamp) return;
