@@ -1,4 +1,5 @@
 import { snapshotQuerySchema, tripChangesQuerySchema } from "@trailmuster/contract/events";
+import { STRONG_COMPRESSION } from "../core/compression";
 import { type Router, tripParamsSchema } from "../core/router";
 import { listChanges } from "./service";
 import { readSnapshotPage } from "./snapshot";
@@ -17,6 +18,7 @@ export const changesRouter: Router = async (app, { context }) => {
     "/trips/:tripId/snapshot",
     {
       config: { concurrency: 3 },
+      compress: STRONG_COMPRESSION,
       schema: { params: tripParamsSchema, querystring: snapshotQuerySchema },
     },
     ({ caller, params, query }) => readSnapshotPage(context, caller, params.tripId, query.cursor),
