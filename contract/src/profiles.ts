@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { TEXT_LIMITS } from "./limits";
+import { notificationLevelSchema } from "./notices";
 import { createRequiredTextSchema } from "./text";
 
 /** The width and height of a stored avatar. */
@@ -21,6 +22,10 @@ export const profileSchema = z.object({
   /** The default lets a profile that 1.0.0 stored open offline. Its next fetch corrects it. */
   hasAcceptedTerms: z.boolean().default(true),
   emailAlerts: z.boolean(),
+  /** Follows `emailAlerts` until it is set. */
+  emailTripNews: z.boolean().default(true),
+  /** By trip id. An absent trip has "all". */
+  notificationLevels: z.record(z.string(), notificationLevelSchema.catch("all")).default({}),
   unitSystem: unitSystemSchema,
   blockedUsers: z.array(z.object({ id: z.string(), displayName: z.string() })),
   createdAt: z.string(),
@@ -33,6 +38,7 @@ export const profilePatchSchema = z
   .object({
     displayName: displayNameSchema,
     emailAlerts: z.boolean(),
+    emailTripNews: z.boolean(),
     unitSystem: unitSystemSchema,
     hasAcceptedTerms: z.literal(true),
   })

@@ -6,7 +6,7 @@ export interface Push {
   userId: string;
   title: string;
   body: string;
-  permitId?: string;
+  path?: string;
   isCollected: boolean;
 }
 
@@ -22,8 +22,8 @@ export function createLocalPushGateway(): LocalPushGateway {
   const pushes: Push[] = [];
   return {
     pushes,
-    async send(userId, title, body, permitId) {
-      pushes.push({ id: randomUUID(), userId, title, body, permitId, isCollected: false });
+    async send(userId, title, body, path) {
+      pushes.push({ id: randomUUID(), userId, title, body, path, isCollected: false });
       console.log(`Push: ${title}`);
     },
     collect(userId) {

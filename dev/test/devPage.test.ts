@@ -39,7 +39,7 @@ test("opening a window and running the job twice shows one push in the app", asy
   await submitForm("/run-job");
   vi.advanceTimersByTime(10_000);
 
-  const expectedPush = expect.objectContaining({ permitId: WHITNEY_ID });
+  const expectedPush = expect.objectContaining({ path: `/app/permits/${WHITNEY_ID}` });
   await expect
     .poll(() => notificationCenter.show, { timeout: 30_000 })
     .toHaveBeenCalledExactlyOnceWith(expectedPush);

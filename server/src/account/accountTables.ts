@@ -3,6 +3,9 @@ import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { alerts } from "../alerts/models";
 import { sessions } from "../auth/models";
 import { messageReports } from "../moderation/models";
+import { newsCursors } from "../news/models";
+import { notices } from "../notices/models";
+import { notificationLevels } from "../profiles/notificationLevels/models";
 import { readMarks } from "../readMarks/models";
 import { textAuthors } from "../textEdits/models";
 import { memberships } from "../tripCore/models";
@@ -22,6 +25,9 @@ export interface AccountTable {
 export const ACCOUNT_TABLES: Record<string, AccountTable> = {
   watchlist: { table: watchItems, userColumn: watchItems.userId },
   alerts: { table: alerts, userColumn: alerts.userId },
+  notices: { table: notices, userColumn: notices.userId },
+  newsCursors: { table: newsCursors, userColumn: newsCursors.userId },
+  notificationLevels: { table: notificationLevels, userColumn: notificationLevels.userId },
   reports: {
     table: messageReports,
     userColumn: messageReports.reporterId,

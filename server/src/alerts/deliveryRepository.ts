@@ -1,5 +1,6 @@
 import { eq, inArray, lte, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
+import type { ClaimOptions } from "../delivery/queue";
 import { profiles } from "../profiles/models";
 import { type AlertRow, alerts } from "./models";
 
@@ -8,13 +9,6 @@ export type Delivery = Pick<
   "id" | "userId" | "permitId" | "tripId" | "kind" | "expiresAt" | "title" | "body" | "attemptCount"
 > &
   Pick<typeof profiles.$inferSelect, "email" | "emailAlerts" | "pushInstallationId">;
-
-interface ClaimOptions {
-  dueBy: string;
-  /** Until this time no other process claims the same rows. */
-  leaseEndsAt: string;
-  limit: number;
-}
 
 export function claimDeliveries(
   executor: Executor,

@@ -14,6 +14,7 @@ import type { Permit } from "@trailmuster/contract/permits";
 import type { AppContext } from "../core/context";
 import { runWithAdvisoryLock } from "../database/advisoryLock";
 import { toInstant } from "../database/columns";
+import { sendDueNews } from "../news/delivery";
 import { refetchLotteryFeedWithRetries } from "../permits/lotteryFeed";
 import { refreshCatalogue } from "../permits/refreshJob";
 import { findPermits } from "../permits/repository";
@@ -88,8 +89,9 @@ export function checkLotteries(context: AppContext, signal?: AbortSignal): Promi
   return runWithAdvisoryLock(DATABASE_URL, "trailmuster_alerts", refetchAndQueue, signal);
 }
 
-/** Runs the hourly job to completion in this process, delivery included. */
+/** Sends the trip news that is due, then runs the hourly job and its deliveries, in this process. */
 export async function runAlertJob(context: AppContext): Promise<void> {
+  await sendDueNews(context);
   await checkLotteries(context);
   await deliverDueAlerts(context);
 }

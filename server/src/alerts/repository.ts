@@ -73,7 +73,11 @@ export async function disableEmailAlerts(
     .where(eq(alerts.id, alertId));
   const [row] = await executor
     .update(profiles)
-    .set({ emailAlerts: false })
+    // `emailTripNews` would otherwise follow, and the link is only about lotteries.
+    .set({
+      emailAlerts: false,
+      emailTripNews: sql`coalesce(${profiles.emailTripNews}, ${profiles.emailAlerts})`,
+    })
     .where(inArray(profiles.id, recipientIds))
     .returning({ id: profiles.id });
   return row?.id;

@@ -1,34 +1,48 @@
 import { pushRegistrationSchema } from "@trailmuster/contract/alerts";
+import { inboxSeenSchema } from "@trailmuster/contract/inbox";
 import * as z from "zod";
 import type { Router } from "../core/router";
+import { disableTripMail } from "../news/inboxRepository";
 import { sendPage } from "../web/page";
-import { findAlerts } from "./repository";
-import { registerPushInstallation, unsubscribeRecipient } from "./service";
-import { CONFIRMATION_PAGE, INVALID_LINK_PAGE, UNSUBSCRIBED_PAGE } from "./unsubscribePages";
+import { disableEmailAlerts } from "./repository";
+import { getInbox, markInboxSeen, registerPushInstallation, unsubscribeRecipient } from "./service";
+import { ALERT_MAIL_PAGES, INVALID_LINK_PAGE, TRIP_MAIL_PAGES } from "./unsubscribePages";
 
-const unsubscribeParamsSchema = z.object({ alertId: z.string() });
+// The token of an alert's mail is the alert's id.
+const UNSUBSCRIBE_ROUTES = [
+  { url: "/unsubscribe/:token", pages: ALERT_MAIL_PAGES, disableMail: disableEmailAlerts },
+  { url: "/unsubscribe/trips/:token", pages: TRIP_MAIL_PAGES, disableMail: disableTripMail },
+];
+
+const unsubscribeParamsSchema = z.object({ token: z.string() });
 
 export const publicAlertsRouter: Router = async (app, { context }) => {
   // Mail clients post a URL-encoded or multipart form (RFC 8058), whose content is irrelevant.
   app.addContentTypeParser("*", { parseAs: "buffer" }, async () => undefined);
 
-  // Mail scanners follow every link, so a GET only asks for confirmation.
-  app.get("/unsubscribe/:alertId", (_request, reply) => sendPage(reply, CONFIRMATION_PAGE));
+  for (const { url, pages, disableMail } of UNSUBSCRIBE_ROUTES) {
+    // Mail scanners follow every link, so a GET only asks for confirmation.
+    app.get(url, (_request, reply) => sendPage(reply, pages.confirmation));
 
-  app.post(
-    "/unsubscribe/:alertId",
-    { schema: { params: unsubscribeParamsSchema } },
-    async ({ params }, reply) =>
-      (await unsubscribeRecipient(context, params.alertId))
-        ? sendPage(reply, UNSUBSCRIBED_PAGE)
+    app.post(url, { schema: { params: unsubscribeParamsSchema } }, async ({ params }, reply) =>
+      (await unsubscribeRecipient(context, disableMail, params.token))
+        ? sendPage(reply, pages.unsubscribed)
         : sendPage(reply.code(404), INVALID_LINK_PAGE),
-  );
+    );
+  }
 };
 
 export const alertsRouter: Router = async (app, { context }) => {
-  app.get("/alerts", async ({ caller }) => ({
-    items: await findAlerts(context.db, caller.userId),
-  }));
+  app.get("/alerts", ({ caller }) => getInbox(context, caller));
+
+  app.put(
+    "/alerts/seen",
+    { schema: { body: inboxSeenSchema } },
+    async ({ caller, body }, reply) => {
+      await markInboxSeen(context, caller, body.seenAt);
+      return reply.code(204).send();
+    },
+  );
 
   app.put(
     "/me/push",

@@ -1,21 +1,36 @@
 import type { Page } from "../web/page";
 
-export const CONFIRMATION_PAGE: Page = {
-  title: "Stop alert e-mails?",
-  blocks: [
-    "You will no longer get e-mails about lotteries. Your watchlist stays as it is, and alerts still appear in the app.",
-    { submitLabel: "Unsubscribe" },
-  ],
-};
+interface UnsubscribePages {
+  confirmation: Page;
+  unsubscribed: Page;
+}
 
 const SETTINGS_LINK = { linkLabel: "Open Settings", url: "/app/settings" };
 
-export const UNSUBSCRIBED_PAGE: Page = {
-  title: "You are unsubscribed",
-  blocks: ["Alert e-mails are off. You can turn them back on in Settings.", SETTINGS_LINK],
-};
+function buildUnsubscribePages(mailName: string, consequence: string): UnsubscribePages {
+  return {
+    confirmation: {
+      title: `Stop ${mailName.toLowerCase()}?`,
+      blocks: [consequence, { submitLabel: "Unsubscribe" }],
+    },
+    unsubscribed: {
+      title: "You are unsubscribed",
+      blocks: [`${mailName} are off. You can turn them back on in Settings.`, SETTINGS_LINK],
+    },
+  };
+}
+
+export const ALERT_MAIL_PAGES = buildUnsubscribePages(
+  "Alert e-mails",
+  "You will no longer get e-mails about lotteries. Your watchlist stays as it is, and alerts still appear in the app.",
+);
+
+export const TRIP_MAIL_PAGES = buildUnsubscribePages(
+  "Trip e-mails",
+  "You will no longer get e-mails about any of your trips. Their news still appears in the app, and your lottery alerts stay as they are.",
+);
 
 export const INVALID_LINK_PAGE: Page = {
   title: "This link no longer works",
-  blocks: ["Nothing was changed. You can turn alert e-mails off in Settings.", SETTINGS_LINK],
+  blocks: ["Nothing was changed. You can turn e-mails off in Settings.", SETTINGS_LINK],
 };

@@ -1,4 +1,5 @@
 // The effects that leaving, removal and account deletion share.
+
 import { DEPARTED_FIELDS } from "@trailmuster/contract/memberRules";
 import { appendActivity } from "../activity/repository";
 import { SERVER_KINDS } from "../feed/kinds";
@@ -7,6 +8,7 @@ import { requireTrip } from "../tripCore/access";
 import type { Departure } from "../tripCore/kind";
 import type { MembershipRow } from "../tripCore/models";
 import type { LockedTrip } from "../tripCore/tripTransaction";
+import { storeDepartureNotices } from "./notices";
 
 async function applyDeparture(trip: LockedTrip, departure: Departure): Promise<void> {
   const { member } = departure;
@@ -44,6 +46,10 @@ async function releaseGuests(
 
 export async function endMembership(trip: LockedTrip, departure: Departure): Promise<void> {
   const { member, cause, actorId } = departure;
+  // A statement would keep the name of a deleted account.
+  if (member.status === "joined" && cause !== "accountDeleted") {
+    await storeDepartureNotices(trip, departure);
+  }
   await applyDeparture(trip, departure);
   if (member.status !== "joined") return;
   const type = cause === "removed" ? "member.removed" : "member.left";

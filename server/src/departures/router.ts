@@ -3,11 +3,18 @@ import { idSchema } from "@trailmuster/contract/primitives";
 import { type Router, tripParamsSchema } from "../core/router";
 import { memberParamsSchema } from "../members/router";
 import { sendStamped } from "../tripCore/reply";
-import { removeGuest, removeMember, transferTrip } from "./service";
+import { deleteTrip, removeGuest, removeMember, transferTrip } from "./service";
 
 const personParamsSchema = tripParamsSchema.extend({ userId: idSchema });
 
 export const departuresRouter: Router = async (app, { context }) => {
+  app.delete(
+    "/trips/:tripId",
+    { schema: { params: tripParamsSchema } },
+    async ({ caller, params }, reply) =>
+      sendStamped(reply, 204, await deleteTrip(context, caller, params.tripId)),
+  );
+
   app.delete(
     "/trips/:tripId/members/:userId",
     { schema: { params: personParamsSchema } },

@@ -6,6 +6,7 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { SERVER_KINDS } from "../feed/kinds";
 import {
+  findCurrentMembers,
   findMembership,
   findPersonMembership,
   findSuccessorId,
@@ -13,12 +14,14 @@ import {
   updateMembership,
 } from "../members/repository";
 import { requireMember } from "../members/service";
+import { announceAccountChange } from "../profiles/accountChannel";
 import { assertOrganizer } from "../tripCore/access";
 import type { MembershipRow } from "../tripCore/models";
 import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
 import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { replaceTripWithTombstone, updateTrip } from "../trips/repository";
 import { endGuestMembership, endMembership } from "./endMembership";
+import { storeDeletionNotices } from "./notices";
 
 async function replaceOrganizer(
   trip: LockedTrip,
@@ -100,6 +103,21 @@ export function transferTrip(
     }
     if (successor.role === "member")
       await replaceOrganizer(write, write.actor.memberId, successor.id);
+  });
+}
+
+export function deleteTrip(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+): Promise<Stamped<undefined>> {
+  return writeTripWithoutResult(context, caller, tripId, async write => {
+    assertOrganizer(write.actor, "Only the organizer can delete this trip.");
+    const members = await findCurrentMembers(write.tx, tripId);
+    const userIds = members.flatMap(member => member.userId ?? []);
+    await announceAccountChange(write.tx, userIds, caller);
+    await storeDeletionNotices(write);
+    await replaceTripWithTombstone(write);
   });
 }
 

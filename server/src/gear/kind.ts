@@ -2,6 +2,7 @@ import { and, eq, not, or } from "drizzle-orm";
 import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
 import { gearItems, toGearItem } from "./models";
+import { listUnpackedItems } from "./openItems";
 import { releaseMemberGear } from "./service";
 
 export const gearKind = defineServerKind({
@@ -11,6 +12,7 @@ export const gearKind = defineServerKind({
   firstFetchFilter: not(gearItems.deleted),
   onDeparture: (trip, { member }) => releaseMemberGear(trip, member.id),
   onAccountDeletion: "keep",
+  listOpenItems: listUnpackedItems,
   dataExport: {
     key: "gear",
     filter: and(

@@ -2,6 +2,8 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND_MS } from "@trailmuster/contract/durations";
 import { deliverDueAlerts } from "../alerts/delivery";
 import type { AppContext } from "../core/context";
+import { queueDueNews } from "../news/check";
+import { deliverDueNotices } from "../news/delivery";
 import { runScheduler } from "./scheduler";
 
 const REPEAT_DELAY_MS = 2 * SECOND_MS;
@@ -25,7 +27,7 @@ async function repeatUntilAborted(
 /** Starts the background work, which resumes by itself after a database outage. */
 export async function startJobs(context: AppContext): Promise<{ stop(): Promise<void> }> {
   const controller = new AbortController();
-  const loops = [runScheduler, deliverDueAlerts].map(work =>
+  const loops = [runScheduler, deliverDueAlerts, queueDueNews, deliverDueNotices].map(work =>
     repeatUntilAborted(context, controller.signal, work),
   );
   return {

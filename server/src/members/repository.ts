@@ -10,7 +10,7 @@ import { memberLookups, toMember } from "./models";
 
 type MembershipFields = Partial<Omit<MembershipRow, "id" | "tripId" | "stamp">>;
 
-function defineMembersQuery(name: string, condition: SQL) {
+function defineMembersQuery(name: string, condition?: SQL) {
   return definePreparedQuery(executor =>
     executor
       .select({ ...getTableColumns(memberships), ...memberLookups })
@@ -30,6 +30,8 @@ const findCurrentMembersQuery = defineMembersQuery(
   ne(memberships.status, "left"),
 );
 
+const findAllMembersQuery = defineMembersQuery("find_all_members");
+
 export async function findMember(
   executor: Executor,
   tripId: string,
@@ -42,6 +44,12 @@ export async function findMember(
 /** Returns everyone who has not left, in the order of joining. */
 export async function findCurrentMembers(executor: Executor, tripId: string): Promise<Member[]> {
   const rows = await findCurrentMembersQuery(executor).execute({ tripId });
+  return rows.map(toMember);
+}
+
+/** Includes those who have left, whom records still name. */
+export async function findAllMembers(executor: Executor, tripId: string): Promise<Member[]> {
+  const rows = await findAllMembersQuery(executor).execute({ tripId });
   return rows.map(toMember);
 }
 

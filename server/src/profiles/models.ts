@@ -11,6 +11,11 @@ export const profiles = pgTable("profiles", {
   passwordHash: text(),
   pushInstallationId: text(),
   emailAlerts: boolean().notNull().default(true),
+  /** Null until the user chooses. Read it with `hasTripMail`. */
+  emailTripNews: boolean(),
+  /** The credential in the unsubscribe link of trip mail. */
+  unsubscribeToken: uuid().notNull().unique("profiles_unsubscribe_token_unique").defaultRandom(),
+  inboxSeenAt: instant(),
   unitSystem: text({ enum: ["us", "metric"] })
     .notNull()
     .default("us"),
@@ -51,7 +56,15 @@ export const blocks = pgTable(
 );
 export type BlockRow = typeof blocks.$inferSelect;
 
-export function toProfile(row: ProfileRow, blockedUsers: Profile["blockedUsers"]): Profile {
+/** Whoever turns e-mail off without knowing of trip mail, as in an earlier release, gets none. */
+export function hasTripMail(row: Pick<ProfileRow, "emailAlerts" | "emailTripNews">): boolean {
+  return row.emailTripNews ?? row.emailAlerts;
+}
+
+export function toProfile(
+  row: ProfileRow,
+  { blockedUsers, notificationLevels }: Pick<Profile, "blockedUsers" | "notificationLevels">,
+): Profile {
   return {
     id: row.id,
     // The server is its own identity provider, so the subject is the profile's id.
@@ -63,6 +76,8 @@ export function toProfile(row: ProfileRow, blockedUsers: Profile["blockedUsers"]
     hasPassword: row.passwordHash !== null,
     hasAcceptedTerms: row.termsAcceptedAt !== null,
     emailAlerts: row.emailAlerts,
+    emailTripNews: hasTripMail(row),
+    notificationLevels,
     unitSystem: row.unitSystem,
     blockedUsers,
     createdAt: row.createdAt,

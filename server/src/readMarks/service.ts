@@ -1,9 +1,11 @@
+import { NEWS_DELAYS } from "@trailmuster/contract/notices";
 import type { ReadMarkInput } from "@trailmuster/contract/readMarks";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import { announceAccountChange } from "../profiles/accountChannel";
 import { requireTripAccess } from "../tripCore/access";
+import { advanceNewsCheck } from "../tripCore/repository";
 import type { Stamped } from "../tripCore/writeTrip";
 import { advanceReadMark, findReadMark } from "./repository";
 
@@ -25,6 +27,8 @@ export async function saveReadMark(
     openedAt: toInstant(clock.now()),
   };
   await advanceReadMark(db, row);
+  // Opening the trip ends the pause after a catch-up.
+  await advanceNewsCheck(db, tripId, toInstant(clock.now() + NEWS_DELAYS.catchUpMs));
   if (row.chatStamp > previous.stamp || row.activityStamp > previous.activityStamp) {
     await announceAccountChange(db, [userId], caller);
   }

@@ -60,6 +60,13 @@ export const stampGaps = pgTable(
   ],
 );
 
+/** When `news/` next has to look at each trip. Every write brings it forward. */
+export const newsChecks = pgTable(
+  "news_checks",
+  { tripId: tripRecordColumns.tripId, dueAt: instant().notNull() },
+  table => [primaryKey({ columns: [table.tripId] }), index("news_checks_due_at").on(table.dueAt)],
+);
+
 export const memberships = pgTable(
   "memberships",
   {

@@ -1,8 +1,8 @@
 import type { Actor } from "@trailmuster/contract/members";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
-import { deletedTrips, memberships, type TripRow, trips } from "./models";
+import { deletedTrips, memberships, newsChecks, type TripRow, trips } from "./models";
 
 export interface TripAccess {
   actor: Actor;
@@ -72,4 +72,16 @@ export async function findTrip(executor: Executor, tripId: string): Promise<Trip
 
 export async function isTripDeleted(executor: Executor, tripId: string): Promise<boolean> {
   return (await executor.$count(deletedTrips, eq(deletedTrips.id, tripId))) > 0;
+}
+
+/** Moves the trip's news check to `dueAt`, if it has one that is later. */
+export async function advanceNewsCheck(
+  executor: Executor,
+  tripId: string,
+  dueAt: string,
+): Promise<void> {
+  await executor
+    .update(newsChecks)
+    .set({ dueAt })
+    .where(and(eq(newsChecks.tripId, tripId), gt(newsChecks.dueAt, dueAt)));
 }

@@ -1,11 +1,14 @@
 // A trip's logical clock. Its gaps are stored, so that a stamp from a lost history is recognized.
+
 import { DAY_MS } from "@trailmuster/contract/durations";
+import { NEWS_DELAYS } from "@trailmuster/contract/notices";
 import { and, eq, gt, lt, type SQL, sql } from "drizzle-orm";
 import type { AppContext } from "../core/context";
+import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
 import { deleteInBatches } from "../database/deleteInBatches";
 import { definePreparedQuery } from "../database/preparedQuery";
-import { stampGaps, trips } from "./models";
+import { newsChecks, stampGaps, trips } from "./models";
 
 // Twice the session timeout, after which a device has dropped its saved trips.
 const GAP_RETENTION_MS = 360 * DAY_MS;
@@ -26,8 +29,20 @@ const saveStampRangeQuery = definePreparedQuery(executor => {
       .where(eq(trips.id, sql.placeholder("tripId")))
       .returning({ id: trips.id }),
   );
+  // In the same statement, so that news costs a write no round trip.
+  const dueAt = sql`excluded.due_at`;
+  const scheduledCheck = executor.$with("scheduled_check").as(
+    executor
+      .insert(newsChecks)
+      .select(sql`select id, ${sql.placeholder("checkDueAt")} from ${updatedTrip}`)
+      .onConflictDoUpdate({
+        target: newsChecks.tripId,
+        set: { dueAt },
+        setWhere: gt(newsChecks.dueAt, dueAt),
+      }),
+  );
   return executor
-    .with(updatedTrip)
+    .with(updatedTrip, scheduledCheck)
     .insert(stampGaps)
     .select(
       sql`select id, ${sql.placeholder("previousStamp")}, ${sql.placeholder("firstStamp")} from ${updatedTrip}`,
@@ -40,7 +55,8 @@ export async function saveStampRange(
   tripId: string,
   range: StampRange,
 ): Promise<void> {
-  await saveStampRangeQuery(tx).execute({ tripId, ...range });
+  const checkDueAt = toInstant(range.firstStamp + NEWS_DELAYS.importantMs);
+  await saveStampRangeQuery(tx).execute({ tripId, checkDueAt, ...range });
 }
 
 /** In a query of `trips`: true if the trip never had `stamp`, so its holder saw another history. */

@@ -8,6 +8,8 @@ import { type StampRange, saveStampRange } from "./stamps";
 export interface LockedTrip {
   tx: Executor;
   tripId: string;
+  /** The time at which the lock was taken. */
+  nowMs: number;
   /** Advances the trip's clock. Every changed record takes a stamp of its own. */
   takeStamp(): number;
   /** Resets the trip's clock after a write that stored nothing, since no event would reach it. */
@@ -52,7 +54,7 @@ export async function runTripTransaction<Result>(
     const discardStamps = (): void => {
       rangesByTripId.delete(tripId);
     };
-    return { tx, tripId, takeStamp, discardStamps, getLatestStamp };
+    return { tx, tripId, nowMs: context.clock.now(), takeStamp, discardStamps, getLatestStamp };
   }
 
   function createTripTransaction(tx: Executor): TripTransaction {

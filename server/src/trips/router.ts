@@ -2,7 +2,7 @@ import { newTripSchema, tripPatchSchema } from "@trailmuster/contract/trips";
 import { type Router, tripParamsSchema } from "../core/router";
 import { sendStamped } from "../tripCore/reply";
 import { createTrip } from "./creation";
-import { deleteTrip, editTrip, getTripDetail, listTrips } from "./service";
+import { editTrip, getTripDetail, listTrips } from "./service";
 
 export const tripsRouter: Router = async (app, { context }) => {
   app.get("/trips", async ({ caller }) => ({ items: await listTrips(context, caller) }));
@@ -21,12 +21,5 @@ export const tripsRouter: Router = async (app, { context }) => {
     { schema: { params: tripParamsSchema, body: tripPatchSchema } },
     async ({ caller, params, body }, reply) =>
       sendStamped(reply, 200, await editTrip(context, caller, params.tripId, body)),
-  );
-
-  app.delete(
-    "/trips/:tripId",
-    { schema: { params: tripParamsSchema } },
-    async ({ caller, params }, reply) =>
-      sendStamped(reply, 204, await deleteTrip(context, caller, params.tripId)),
   );
 };

@@ -16,16 +16,15 @@ import type { Executor } from "../database/connection";
 import { findInvitesByIds } from "../invites/repository";
 import { countGoingMembers, findCurrentMembers } from "../members/repository";
 import { findPermits } from "../permits/repository";
-import { announceAccountChange } from "../profiles/accountChannel";
 import { recordTextEdit } from "../textEdits/service";
 import { assertOrganizer, requireTrip, requireTripAccess } from "../tripCore/access";
 import type { LockedTrip } from "../tripCore/tripTransaction";
-import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
+import { type Stamped, writeTrip } from "../tripCore/writeTrip";
 import { findPermitLinks } from "../tripPermits/repository";
 import { requirePermitLink } from "../tripPermits/service";
 import { listEditActions } from "./editActions";
 import { toTripSummary } from "./models";
-import { findJoinedTrips, replaceTripWithTombstone, updateTrip } from "./repository";
+import { findJoinedTrips, updateTrip } from "./repository";
 
 interface TripDetail extends TripSummary {
   members: Member[];
@@ -121,19 +120,5 @@ export function editTrip(
       return loadTripSummary(write);
     },
     replay: loadTripSummary,
-  });
-}
-
-export function deleteTrip(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    assertOrganizer(write.actor, "Only the organizer can delete this trip.");
-    const members = await findCurrentMembers(write.tx, tripId);
-    const userIds = members.flatMap(member => member.userId ?? []);
-    await announceAccountChange(write.tx, userIds, caller);
-    await replaceTripWithTombstone(write);
   });
 }

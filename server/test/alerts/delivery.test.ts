@@ -35,7 +35,12 @@ describe("channel", () => {
     await runAlertJob(server.context);
 
     expect(sendPush.mock.calls).toEqual([
-      [watcher.id, "Mt. Whitney: applications are open", expect.any(String), WHITNEY_ID],
+      [
+        watcher.id,
+        "Mt. Whitney: applications are open",
+        expect.any(String),
+        `/app/permits/${WHITNEY_ID}`,
+      ],
     ]);
     expect(server.mailbox.mails).toEqual([]);
   });

@@ -28,6 +28,7 @@ const IMPERSONAL_TABLES = [
   "permit_source_events",
   "deleted_trips",
   "stamp_gaps",
+  "news_checks",
   "deleted_trip_codes",
   "group_links",
 ];

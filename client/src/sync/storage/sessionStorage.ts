@@ -29,6 +29,8 @@ function buildFallbackProfile(userId: string): Profile {
     hasPassword: false,
     hasAcceptedTerms: true,
     emailAlerts: true,
+    emailTripNews: true,
+    notificationLevels: {},
     unitSystem: "us",
     blockedUsers: [],
     createdAt: "",
