@@ -4,7 +4,7 @@ import { require as requireTypeScript } from "tsx/cjs/api";
 import * as z from "zod";
 
 // Expo compiles this file, but not the TypeScript that it imports.
-const { WEB_APP_PATH_PREFIXES }: typeof import("@trailmuster/contract/http") = requireTypeScript(
+const { APP_LINK_PATH_PREFIXES }: typeof import("@trailmuster/contract/http") = requireTypeScript(
   "@trailmuster/contract/http",
   __filename,
 );
@@ -111,7 +111,7 @@ const config: ExpoConfig = {
       action: "VIEW",
       autoVerify: true,
       category: ["BROWSABLE", "DEFAULT"],
-      data: WEB_APP_PATH_PREFIXES.map(prefix => ({
+      data: APP_LINK_PATH_PREFIXES.map(prefix => ({
         scheme: "https",
         host,
         pathPrefix: `${prefix}/`,

@@ -26,6 +26,7 @@ const IMPORT_ORDER = [
   "textEdits",
   "members",
   "invites",
+  "invitations",
   "groupLinks",
   "gear",
   "chat",

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@trailmuster/contract/durations";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { isSameDay } from "date-fns/isSameDay";
@@ -37,6 +38,23 @@ export function formatDateRange(startDate: string, endDate: string, nowMs: numbe
 export function formatTripDates(trip: TripDates, nowMs: number): string {
   const range = formatDateRange(trip.startDate, trip.endDate, nowMs);
   return trip.datesTentative ? `Sometime ${range}` : range;
+}
+
+/** Counts both the first and the last day. */
+export function countTripDays({ startDate, endDate }: TripDates): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+}
+
+/** "Thu, Aug 12", with the year if it is not the current one. */
+export function formatWeekday(date: string, nowMs: number): string {
+  return `${format(parseISO(date), "EEE")}, ${formatDay(date, nowMs)}`;
+}
+
+export function formatWeekdayRange(trip: TripDates, nowMs: number): string {
+  if (trip.datesTentative) return formatTripDates(trip, nowMs);
+  const { startDate, endDate } = trip;
+  const start = formatWeekday(startDate, nowMs);
+  return startDate === endDate ? start : `${start} – ${formatWeekday(endDate, nowMs)}`;
 }
 
 export function formatTime(epochMs: number): string {

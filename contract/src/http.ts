@@ -9,8 +9,8 @@ export const MINIMAL_REPLY_PREFERENCE = "return=minimal";
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const RETRY_DELAYS_MS = [1000, 2000, 4000] as const;
 
-/**
- * Path prefixes of the web app's pages, which an installed phone app opens in place of the browser.
- * No API route, and no page for people without the app, starts with one of them.
- */
-export const WEB_APP_PATH_PREFIXES = ["/app", "/join", "/g"] as const;
+/** Path prefixes of the web app's pages. No API route or server-rendered page starts with one. */
+export const WEB_APP_PATH_PREFIXES = ["/app", "/join"] as const;
+
+/** What an installed phone app opens in place of the browser: those pages, and a group link's. */
+export const APP_LINK_PATH_PREFIXES = [...WEB_APP_PATH_PREFIXES, "/g"] as const;

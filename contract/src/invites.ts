@@ -1,5 +1,7 @@
 import * as z from "zod";
 import { COUNT_LIMITS, TEXT_LIMITS } from "./limits";
+import { type Actor, isOwnerOrOrganizer } from "./members";
+import { idSchema } from "./primitives";
 import { createRequiredTextSchema, createTextSchema } from "./text";
 
 export const INVITE_CODE_LENGTH = 8;
@@ -15,6 +17,10 @@ export const inviteSummarySchema = z.object({
   expiresAt: z.string(),
   status: z.enum(INVITE_STATUSES),
   usedBy: z.string().nullable(),
+  /** The guest that whoever accepts becomes. */
+  guestId: z.string().nullable().default(null),
+  /** True if it went straight to an account from an earlier crew, which alone can answer it. */
+  isInvitation: z.boolean().default(false),
 });
 export type InviteSummary = z.infer<typeof inviteSummarySchema>;
 
@@ -23,7 +29,9 @@ export type Invite = z.infer<typeof inviteSchema>;
 
 export const newInviteSchema = z.object({
   label: createTextSchema("Name", TEXT_LIMITS.inviteLabel).default(""),
+  guestId: idSchema.nullable().default(null),
 });
+export type NewInvite = z.infer<typeof newInviteSchema>;
 
 /** Body of `POST /trips/:tripId/invites/batch`, which answers with a list of invites. */
 export const newInviteBatchSchema = z.object({
@@ -41,6 +49,8 @@ export const invitePreviewSchema = z.object({
   organizerName: z.string(),
   /** Present only when the caller has already joined. */
   tripId: z.string().optional(),
+  /** Present if accepting takes over this guest. */
+  guestName: z.string().optional(),
 });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
@@ -58,4 +68,12 @@ export function getInviteStatus(
   return invite.status === "active" && Date.parse(invite.expiresAt) <= nowMs
     ? "expired"
     : invite.status;
+}
+
+/** Who can revoke or replace an invite: the organizer, and its guest's host or else its creator. */
+export function canManageInvite(
+  actor: Actor,
+  invite: Pick<InviteSummary, "createdBy" | "guestId">,
+): boolean {
+  return isOwnerOrOrganizer(actor, invite.guestId ?? invite.createdBy);
 }

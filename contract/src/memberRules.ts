@@ -11,6 +11,7 @@ import {
   type MemberPatch,
   memberSchema,
   type NewGuest,
+  normalizeName,
 } from "./members";
 
 /** What ends with a membership. */
@@ -66,4 +67,17 @@ export function applyMemberPatch(actor: Actor, member: Member, patch: MemberPatc
     );
   }
   return { ...member, ...patch };
+}
+
+/** Returns a joined guest who may be the person called `displayName`: "Sam" matches "Sam Lee". */
+export function findNamesakeGuest(
+  members: readonly Member[],
+  displayName: string,
+): Member | undefined {
+  const name = `${normalizeName(displayName)} `;
+  return members.find(member => {
+    const guestName = `${normalizeName(member.displayName)} `;
+    const hasMatchingName = name.startsWith(guestName) || guestName.startsWith(name);
+    return member.status === "joined" && isGuest(member) && hasMatchingName;
+  });
 }

@@ -1,8 +1,8 @@
-import { WEB_APP_PATH_PREFIXES } from "./http";
+import { APP_LINK_PATH_PREFIXES } from "./http";
 
 const SIGN_IN_LINK_PREFIX = "/app/sign-in#";
 const APP_PATH = new RegExp(
-  `(?:${WEB_APP_PATH_PREFIXES.join("|")})(?:/[\\w\\-./?=&%]{0,500})?(?=#|$)`,
+  `(?:${APP_LINK_PATH_PREFIXES.join("|")})(?:/[\\w\\-./?=&%]{0,500})?(?=#|$)`,
 );
 
 /** What the link in a sign-in mail carries. */

@@ -17,7 +17,9 @@ import { diagnosticsRouter } from "./diagnostics/router";
 import { changesRouter } from "./feed/router";
 import { gearRouter } from "./gear/router";
 import { gearListsRouter } from "./gearLists/router";
-import { invitesRouter } from "./invites/router";
+import { groupLinksRouter, publicGroupLinksRouter } from "./groupLinks/router";
+import { invitationsRouter } from "./invitations/router";
+import { invitesRouter, publicInvitesRouter } from "./invites/router";
 import { membersRouter } from "./members/router";
 import { moderationRouter } from "./moderation/router";
 import { permitsRouter } from "./permits/router";
@@ -39,6 +41,8 @@ const API_HEADERS = {
 const PUBLIC_ROUTERS = [
   publicAuthRouter,
   publicAccountRouter,
+  publicInvitesRouter,
+  publicGroupLinksRouter,
   publicAlertsRouter,
   diagnosticsRouter,
   socketRouter,
@@ -54,6 +58,8 @@ const SIGNED_IN_ROUTERS = [
   membersRouter,
   departuresRouter,
   invitesRouter,
+  invitationsRouter,
+  groupLinksRouter,
   gearRouter,
   gearListsRouter,
   chatRouter,

@@ -78,13 +78,7 @@ export const avatarColors = [
   "#A21CAF",
 ] as const;
 
-/** Sky gradient from the top, and ridge colors from the farthest. */
-export const landscapePalettes = {
-  alpine: { sky: ["#BFDBFE", "#FDE9CC"], ridges: ["#93A8D0", "#607DB0", "#35517F", "#1B2E4F"] },
-  forest: { sky: ["#CDE9E2", "#F7F2D8"], ridges: ["#8DB9A8", "#57917C", "#2F6753", "#173F33"] },
-  canyon: { sky: ["#FED7AA", "#FFF1DC"], ridges: ["#E8A577", "#CC7248", "#9C4628", "#5C2718"] },
-} as const;
-export type LandscapeName = keyof typeof landscapePalettes;
+export type { LandscapeName } from "@trailmuster/contract/tripTypeStyles";
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { control: 8, card: 12, round: 999 } as const;

@@ -4,6 +4,7 @@ import hikingIcon from "@iconify-icons/mdi/hiking";
 import kayakingIcon from "@iconify-icons/mdi/kayaking";
 import tentIcon from "@iconify-icons/mdi/tent";
 import type { TripType } from "@trailmuster/contract/trips";
+import { TRIP_TYPE_STYLES } from "@trailmuster/contract/tripTypeStyles";
 import type { LandscapeName, TintName } from "./theme";
 
 interface TripTypeDetails {
@@ -14,9 +15,9 @@ interface TripTypeDetails {
 }
 
 export const TRIP_TYPE_DETAILS: Record<TripType, TripTypeDetails> = {
-  camping: { label: "Camping", icon: tentIcon, tint: "green", landscape: "forest" },
-  backpacking: { label: "Backpacking", icon: hikingIcon, tint: "blue", landscape: "alpine" },
-  rafting: { label: "Rafting", icon: kayakingIcon, tint: "cyan", landscape: "canyon" },
-  climbing: { label: "Climbing", icon: carabinerIcon, tint: "amber", landscape: "canyon" },
-  other: { label: "Other", icon: compassIcon, tint: "neutral", landscape: "alpine" },
+  camping: { ...TRIP_TYPE_STYLES.camping, icon: tentIcon, tint: "green" },
+  backpacking: { ...TRIP_TYPE_STYLES.backpacking, icon: hikingIcon, tint: "blue" },
+  rafting: { ...TRIP_TYPE_STYLES.rafting, icon: kayakingIcon, tint: "cyan" },
+  climbing: { ...TRIP_TYPE_STYLES.climbing, icon: carabinerIcon, tint: "amber" },
+  other: { ...TRIP_TYPE_STYLES.other, icon: compassIcon, tint: "neutral" },
 };

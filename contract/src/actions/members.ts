@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { rsvpSchema } from "../members";
 import { defineAction } from "./definition";
+import { groupLinkActions } from "./groupLinks";
 import { guestActions } from "./guests";
 
 export const memberActions = [
@@ -49,4 +50,5 @@ export const memberActions = [
   }),
 
   ...guestActions,
+  ...groupLinkActions,
 ];

@@ -58,14 +58,15 @@ function createLimiter({ db }: AppContext, limit: RateLimit): RateLimiterPostgre
   });
 }
 
-/** Counts one use by `subject`, or throws 429. It takes a connection: call it outside transactions. */
+/** Counts uses by `subject`, or throws 429. It takes a connection: call it outside transactions. */
 export async function consumeLimit(
   context: AppContext,
   limit: RateLimit,
   subject: string,
+  useCount = 1,
 ): Promise<void> {
   try {
-    await createLimiter(context, limit).consume(hashText(subject));
+    await createLimiter(context, limit).consume(hashText(subject), useCount);
   } catch (rejection) {
     throw toRateLimitError(rejection, limit.message);
   }

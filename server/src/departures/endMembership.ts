@@ -4,6 +4,7 @@ import { DEPARTED_FIELDS } from "@trailmuster/contract/memberRules";
 import { appendActivity } from "../activity/repository";
 import { SERVER_KINDS } from "../feed/kinds";
 import { findHostedGuests, refreshGuestIds, updateMembership } from "../members/repository";
+import { announceAccountChange } from "../profiles/accountChannel";
 import { requireTrip } from "../tripCore/access";
 import type { Departure } from "../tripCore/kind";
 import type { MembershipRow } from "../tripCore/models";
@@ -17,6 +18,7 @@ async function applyDeparture(trip: LockedTrip, departure: Departure): Promise<v
   }
   const hasDeparted = member.hasDeparted || member.status === "joined";
   await updateMembership(trip, member.id, { ...DEPARTED_FIELDS, hasDeparted });
+  if (member.userId !== null) await announceAccountChange(trip.tx, [member.userId]);
 }
 
 /** Neither branch changes a guest's `getSettlingMemberId`, so no balance moves. */

@@ -5,6 +5,8 @@ import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { SERVER_KINDS } from "../feed/kinds";
+import { replaceActiveLink } from "../groupLinks/service";
+import { revokeInvitesCreatedBy } from "../invites/ending";
 import {
   findCurrentMembers,
   findMembership,
@@ -48,9 +50,10 @@ async function removeOtherMember(
 ): Promise<void> {
   assertOrganizer(write.actor, "Only the organizer can remove a member.");
   if (!member) throw createMemberNotFoundError();
-  if (member.status !== "left") {
-    await endMembership(write, { member, cause: "removed", actorId: write.actor.memberId });
-  }
+  if (member.status === "left") await revokeInvitesCreatedBy(write, member.id);
+  else await endMembership(write, { member, cause: "removed", actorId: write.actor.memberId });
+  // Clearing a declined row is tidying up, and does not bar the person.
+  if (member.status === "declined") return;
   await updateMembership(write, member.id, { removedStamp: write.getLatestStamp() });
 }
 
@@ -79,12 +82,14 @@ export function removeMember(
   caller: Caller,
   tripId: string,
   personId: string,
+  { replaceLink }: { replaceLink: boolean },
 ): Promise<Stamped<undefined>> {
   return writeTripWithoutResult(context, caller, tripId, async write => {
     const member = await findPersonMembership(write.tx, tripId, personId);
-    if (member?.id === write.actor.memberId) await leaveTrip(write, member);
-    else if (member && isGuest(member)) await removeManagedGuest(write, member.id);
-    else await removeOtherMember(write, member);
+    if (member?.id === write.actor.memberId) return leaveTrip(write, member);
+    if (member && isGuest(member)) return removeManagedGuest(write, member.id);
+    await removeOtherMember(write, member);
+    if (replaceLink) await replaceActiveLink(write, context.clock.now());
   });
 }
 

@@ -11,7 +11,7 @@ export const groupLinks = pgTable(
     /** Null after the trip is deleted. */
     tripId: uuid().references(() => trips.id, { onDelete: "set null" }),
     expiresAt: instant().notNull(),
-    /** True once it is replaced or turned off. It is false for at most one link of a trip. */
+    /** True once it is replaced or turned off. */
     isRevoked: boolean().notNull().default(false),
   },
   table => [index("group_links_trip_id").on(table.tripId)],

@@ -1,20 +1,25 @@
-import { and, eq, ne, or, sql } from "drizzle-orm";
+import { and, eq, isNotNull, or, sql } from "drizzle-orm";
 import { defineServerKind } from "../tripCore/kind";
 import { memberships, trips } from "../tripCore/models";
+import { eraseInviteLabels, releaseMemberInvites } from "./ending";
 import { invites, toInviteSummary } from "./models";
-import { eraseInviteLabels, revokeInvitesCreatedBy } from "./service";
 
-// The crew list matches a member to their other codes by the name on the one that they opened.
-const isNamingMember = sql`${invites.label} <> '' and ${invites.id} in (
-  select ${memberships.inviteId} from ${memberships}
-  where ${and(eq(memberships.tripId, trips.id), ne(memberships.status, "left"))})`;
+// The crew list shows a declined invite on the row of the member or guest that it was for.
+const isDeclined = sql`${invites.status} = 'used' and exists (
+  select from ${memberships} where ${and(
+    eq(memberships.tripId, trips.id),
+    or(
+      and(eq(memberships.inviteId, invites.id), eq(memberships.status, "declined")),
+      and(eq(memberships.id, invites.guestId), isNotNull(memberships.hostId)),
+    ),
+  )})`;
 
 export const inviteKind = defineServerKind({
   name: "invites",
   table: invites,
   toRecord: toInviteSummary,
-  firstFetchFilter: or(eq(invites.status, "active"), isNamingMember),
-  onDeparture: (trip, { member }) => revokeInvitesCreatedBy(trip, member.id),
+  firstFetchFilter: or(eq(invites.status, "active"), isDeclined),
+  onDeparture: releaseMemberInvites,
   onAccountDeletion: eraseInviteLabels,
   dataExport: {
     key: "invites",

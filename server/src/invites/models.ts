@@ -35,15 +35,15 @@ export const invites = pgTable(
 );
 export type InviteRow = typeof invites.$inferSelect;
 
-/** The codes of deleted trips, so that their holders learn why they no longer work. */
 export const deletedTripCodes = pgTable("deleted_trip_codes", {
   code: text().primaryKey(),
   expiresAt: instant().notNull(),
 });
 
 export function toInviteSummary(row: InviteRow): InviteSummary {
-  const { id, tripId, label, createdBy, expiresAt, status, usedBy } = row;
-  return { id, tripId, label, createdBy, expiresAt, status, usedBy };
+  const { id, tripId, label, createdBy, expiresAt, status, usedBy, guestId } = row;
+  const isInvitation = row.recipientId !== null;
+  return { id, tripId, label, createdBy, expiresAt, status, usedBy, guestId, isInvitation };
 }
 
 export function toInvite(row: InviteRow, nowMs: number): Invite {

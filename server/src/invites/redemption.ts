@@ -1,32 +1,35 @@
-// What the recipient of an invite does with its code: open, accept or decline.
+// What the recipient of an invite does with its code: check, open, accept or decline.
 
 import { MINUTE_MS } from "@trailmuster/contract/durations";
-import { createNotFoundError } from "@trailmuster/contract/errors";
+import {
+  createForbiddenError,
+  createNotFoundError,
+  createTripAccessError,
+} from "@trailmuster/contract/errors";
 import { getInviteStatus, type InvitePreview } from "@trailmuster/contract/invites";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
-import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { limitFailures, type RateLimit } from "../core/rateLimit";
-import { toInstant } from "../database/columns";
 import { registerRequest } from "../idempotency/service";
-import { assertBelowMemberLimit, assertBelowTripLimit } from "../members/admission";
 import { countMembers, findPersonMembership, saveMembership } from "../members/repository";
+import { requireMember } from "../members/service";
 import { lockAccount } from "../profiles/writeAccount";
-import type { MembershipRow } from "../tripCore/models";
-import {
-  type LockedTrip,
-  runTripTransaction,
-  type TripTransaction,
-} from "../tripCore/tripTransaction";
+import { runTripTransaction } from "../tripCore/tripTransaction";
 import type { Stamped } from "../tripCore/writeTrip";
+import {
+  type Applicant,
+  admitUser,
+  assertCanTakeOverGuest,
+  recordDecline,
+  takeOverGuest,
+} from "./admission";
 import { isWellFormedInviteCode } from "./codes";
+import { isDeletedTripCode } from "./deletedTrips";
 import { createEndedInviteError } from "./errors";
 import type { InviteRow } from "./models";
-import { findInviteByCode, findInvitePreview } from "./repository";
-import { endInvite } from "./service";
-
-const UNKNOWN_CODE_MESSAGE = "That invite code wasn't found. Check it and try again.";
+import { findInviteByCode } from "./repository";
+import { loadTripPreview } from "./tripPreview";
 
 const GUESS_LIMIT: RateLimit = {
   name: "invite_guesses",
@@ -35,114 +38,113 @@ const GUESS_LIMIT: RateLimit = {
   message: "Too many unknown codes.",
 };
 
-type InviteAnswer = "joined" | "declined";
-
-interface LockedInvite {
-  trip: LockedTrip;
-  invite: InviteRow;
-  /** The recipient. */
-  userId: string;
-  membership: MembershipRow | undefined;
+/** An unknown `code` counts against `guesser`: a network, or a user id. */
+async function requireInvite(
+  context: AppContext,
+  guesser: string,
+  code: string,
+): Promise<InviteRow> {
+  const { db } = context;
+  const isWellFormed = isWellFormedInviteCode(code);
+  const invite = await limitFailures(context, GUESS_LIMIT, guesser, async () =>
+    isWellFormed ? findInviteByCode(db, code) : undefined,
+  );
+  if (invite) return invite;
+  if (isWellFormed && (await isDeletedTripCode(db, code)))
+    throw createTripAccessError("trip_deleted");
+  throw createNotFoundError("That invite code wasn't found. Check it and try again.");
 }
 
-/** Returns the id of the code's trip. An unknown code counts against `GUESS_LIMIT`. */
-function findTripIdByCode(
+/** Runs `work` with the user's account and the invite's trip locked. */
+async function runWithInvite<Result>(
   context: AppContext,
   userId: string,
   code: string,
-): Promise<string | undefined> {
-  return limitFailures(context, GUESS_LIMIT, userId, async () =>
-    isWellFormedInviteCode(code) ? (await findInviteByCode(context.db, code))?.tripId : undefined,
-  );
+  work: (applicant: Applicant, invite: InviteRow) => Promise<Result>,
+): Promise<Result> {
+  const { tripId } = await requireInvite(context, userId, code);
+  return runTripTransaction(context, tripId, async ({ tx, lockTrip }) => {
+    const profile = await lockAccount(tx, userId);
+    const trip = await lockTrip(tripId);
+    // Read again, because another user may have spent the code before the lock was granted.
+    const invite = await findInviteByCode(tx, code);
+    if (!trip || !invite) throw createTripAccessError("trip_deleted");
+    const membership = await findPersonMembership(tx, tripId, userId);
+    return work({ trip, profile, membership, nowMs: context.clock.now() }, invite);
+  });
 }
 
-async function lockInvite(
-  { tx, lockTrip }: TripTransaction,
-  userId: string,
-  tripId: string,
-  code: string,
-): Promise<LockedInvite | undefined> {
-  await lockAccount(tx, userId);
-  const trip = await lockTrip(tripId);
-  // Read again, because another user may have spent the code before the lock was granted.
-  const invite = await findInviteByCode(tx, code);
-  if (!trip || !invite) return undefined;
-  return { trip, invite, userId, membership: await findPersonMembership(tx, tripId, userId) };
-}
-
-function assertInviteUsable({ invite, membership }: LockedInvite, nowMs: number): void {
+function assertInviteActive(invite: InviteRow, nowMs: number): void {
   const status = getInviteStatus(invite, nowMs);
   if (status !== "active") throw createEndedInviteError(status);
+}
+
+function assertInviteUsable({ profile, membership, nowMs }: Applicant, invite: InviteRow): void {
+  assertInviteActive(invite, nowMs);
   if (membership && invite.createdStamp < membership.removedStamp) {
     throw createEndedInviteError("revoked");
   }
+  if (invite.recipientId !== null && invite.recipientId !== profile.id) {
+    throw createForbiddenError("This invite was sent to another account.");
+  }
 }
 
-async function markInvited({ trip, invite, userId, membership }: LockedInvite): Promise<void> {
-  if (membership?.status === "invited" && membership.inviteId === invite.id) return;
+/** Throws if the code has ended. It needs no session, so it reveals nothing of the trip. */
+export async function checkInvite(
+  context: AppContext,
+  network: string,
+  code: string,
+): Promise<void> {
+  assertInviteActive(await requireInvite(context, network, code), context.clock.now());
+}
+
+async function markInvited(
+  { trip, profile, membership }: Applicant,
+  inviteId: string,
+): Promise<void> {
+  if (membership?.status === "invited" && membership.inviteId === inviteId) return;
   // Anyone can open a code that was posted in public, so the list of invited users is bounded.
   if ((await countMembers(trip.tx, trip.tripId, "invited")) >= COUNT_LIMITS.membersPerTrip) return;
-  await saveMembership(trip, userId, { role: "member", status: "invited", inviteId: invite.id });
+  await saveMembership(trip, profile.id, { role: "member", status: "invited", inviteId });
 }
 
-/** Lists the caller as invited, without spending the code. */
-export async function openInvite(
-  context: AppContext,
-  { userId }: Caller,
-  code: string,
-): Promise<InvitePreview> {
-  const tripId = await findTripIdByCode(context, userId, code);
-  if (!tripId) throw createNotFoundError(UNKNOWN_CODE_MESSAGE);
-  return runTripTransaction(context, tripId, async transaction => {
-    const locked = await lockInvite(transaction, userId, tripId, code);
-    const preview = await findInvitePreview(transaction.tx, tripId);
-    if (!locked || !preview) throw createNotFoundError(UNKNOWN_CODE_MESSAGE);
-    if (locked.membership?.status === "joined") return { ...preview, tripId };
-    assertInviteUsable(locked, context.clock.now());
-    await markInvited(locked);
-    return preview;
-  });
-}
-
-async function spendInvite(
-  locked: LockedInvite,
-  answer: InviteAnswer,
-  nowMs: number,
-): Promise<void> {
-  const { trip, invite, userId, membership } = locked;
-  const memberId = membership?.id ?? userId;
-  assertInviteUsable(locked, nowMs);
-  if (answer === "joined") {
-    await assertBelowMemberLimit(trip);
-    await assertBelowTripLimit(trip.tx, userId);
-  }
-  await saveMembership(trip, userId, {
-    role: "member",
-    status: answer,
-    inviteId: invite.id,
-    joinedAt: answer === "joined" ? toInstant(nowMs) : null,
-  });
-  await endInvite(trip, invite.id, { status: "used", usedBy: memberId });
-  if (answer === "joined")
-    await appendActivity(trip, memberId, { type: "member.joined", memberId });
-}
-
-/** A caller who has already joined spends nothing and stays joined, whatever the answer. */
-export async function answerInvite(
+/** Lists the caller as invited, unless the crew lists them as a guest. It does not spend the code. */
+export function openInvite(
   context: AppContext,
   caller: Caller,
   code: string,
-  answer: InviteAnswer,
-): Promise<Stamped<{ tripId: string }>> {
-  const tripId = await findTripIdByCode(context, caller.userId, code);
-  if (!tripId) throw createNotFoundError(UNKNOWN_CODE_MESSAGE);
-  return runTripTransaction(context, tripId, async transaction => {
-    const locked = await lockInvite(transaction, caller.userId, tripId, code);
-    if (!locked) throw createNotFoundError(UNKNOWN_CODE_MESSAGE);
-    const { isRepeat } = await registerRequest(context, transaction.tx, caller);
-    if (!isRepeat && locked.membership?.status !== "joined") {
-      await spendInvite(locked, answer, context.clock.now());
+): Promise<InvitePreview> {
+  return runWithInvite(context, caller.userId, code, async (applicant, invite) => {
+    const { trip, membership } = applicant;
+    const { tripName, organizerName } = await loadTripPreview(trip.tx, trip.tripId);
+    const preview = { tripName, organizerName };
+    if (membership?.status === "joined") return { ...preview, tripId: trip.tripId };
+    assertInviteUsable(applicant, invite);
+    if (invite.guestId === null) {
+      await markInvited(applicant, invite.id);
+      return preview;
     }
-    return { result: { tripId }, stamp: locked.trip.getLatestStamp() };
+    assertCanTakeOverGuest(applicant);
+    return { ...preview, guestName: (await requireMember(trip, invite.guestId)).displayName };
+  });
+}
+
+/** A caller who has already joined spends nothing and stays joined, whatever the answer. */
+export function answerInvite(
+  context: AppContext,
+  caller: Caller,
+  code: string,
+  answer: "joined" | "declined",
+): Promise<Stamped<{ tripId: string }>> {
+  return runWithInvite(context, caller.userId, code, async (applicant, invite) => {
+    const { trip, membership } = applicant;
+    const { isRepeat } = await registerRequest(context, trip.tx, caller);
+    if (!isRepeat && membership?.status !== "joined") {
+      assertInviteUsable(applicant, invite);
+      if (answer === "declined") await recordDecline(applicant, invite);
+      else if (invite.guestId !== null) await takeOverGuest(applicant, invite, invite.guestId);
+      else await admitUser(applicant, { rsvp: "going", invite });
+    }
+    return { result: { tripId: trip.tripId }, stamp: trip.getLatestStamp() };
   });
 }

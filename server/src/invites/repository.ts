@@ -1,9 +1,6 @@
-import type { InvitePreview } from "@trailmuster/contract/invites";
 import type { Member } from "@trailmuster/contract/members";
 import { and, eq, gt, inArray, ne, or, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
-import { profiles } from "../profiles/models";
-import { memberships, trips } from "../tripCore/models";
 import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type InviteRow, invites } from "./models";
 
@@ -28,13 +25,47 @@ export function findInvitesByIds(
   return findInvites(executor, tripId, inArray(invites.id, inviteIds));
 }
 
+export async function findInvite(
+  executor: Executor,
+  tripId: string,
+  inviteId: string,
+): Promise<InviteRow | undefined> {
+  const [row] = await findInvitesByIds(executor, tripId, [inviteId]);
+  return row;
+}
+
+/** Includes expired invites, because expiry is never written. */
+function findUnusedInvites(
+  executor: Executor,
+  tripId: string,
+  condition?: SQL,
+): Promise<InviteRow[]> {
+  return findInvites(executor, tripId, and(eq(invites.status, "active"), condition));
+}
+
 export function findUnusedInvitesCreatedBy(
   executor: Executor,
   tripId: string,
   memberId: string,
 ): Promise<InviteRow[]> {
-  const condition = and(eq(invites.createdBy, memberId), eq(invites.status, "active"));
-  return findInvites(executor, tripId, condition);
+  const isCreator = or(eq(invites.createdBy, memberId), eq(invites.firstCreatedBy, memberId));
+  return findUnusedInvites(executor, tripId, isCreator);
+}
+
+export function findUnusedGuestInvites(
+  executor: Executor,
+  tripId: string,
+  guestId: string,
+): Promise<InviteRow[]> {
+  return findUnusedInvites(executor, tripId, eq(invites.guestId, guestId));
+}
+
+export function findUnusedInvitations(
+  executor: Executor,
+  tripId: string,
+  recipientId: string,
+): Promise<InviteRow[]> {
+  return findUnusedInvites(executor, tripId, eq(invites.recipientId, recipientId));
 }
 
 /** Returns the labelled invites that the member used or opened, or that carry their name. */
@@ -56,22 +87,6 @@ export async function findInviteByCode(
 ): Promise<InviteRow | undefined> {
   const [row] = await executor.select().from(invites).where(eq(invites.code, code));
   return row;
-}
-
-export async function findInvitePreview(
-  executor: Executor,
-  tripId: string,
-): Promise<InvitePreview | undefined> {
-  const [preview] = await executor
-    .select({ tripName: trips.name, organizerName: profiles.displayName })
-    .from(trips)
-    .innerJoin(
-      memberships,
-      and(eq(memberships.tripId, trips.id), eq(memberships.id, trips.organizerId)),
-    )
-    .innerJoin(profiles, eq(profiles.id, memberships.userId))
-    .where(eq(trips.id, tripId));
-  return preview;
 }
 
 export async function countOpenInvites(
@@ -97,7 +112,7 @@ export async function insertInvite(tx: Executor, row: InviteRow): Promise<boolea
 export async function updateInvite(
   trip: LockedTrip,
   inviteId: string,
-  fields: Partial<Pick<InviteRow, "label" | "status" | "usedBy">>,
+  fields: Partial<Pick<InviteRow, "label" | "status" | "usedBy" | "createdBy" | "firstCreatedBy">>,
 ): Promise<void> {
   await trip.tx
     .update(invites)

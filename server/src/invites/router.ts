@@ -5,13 +5,25 @@ import {
 } from "@trailmuster/contract/invites";
 import { idSchema } from "@trailmuster/contract/primitives";
 import * as z from "zod";
+import { getClientNetwork } from "../core/clientNetwork";
 import { type Router, tripParamsSchema } from "../core/router";
 import { sendStamped } from "../tripCore/reply";
-import { answerInvite, openInvite } from "./redemption";
-import { createInvites, listInvites, revokeInvite } from "./service";
+import { answerInvite, checkInvite, openInvite } from "./redemption";
+import { createInvites, listInvites, resendInvite, revokeInvite } from "./service";
 
 const inviteParamsSchema = tripParamsSchema.extend({ inviteId: idSchema });
 const codeParamsSchema = z.object({ code: z.string().overwrite(normalizeInviteCode) });
+
+export const publicInvitesRouter: Router = async (app, { context }) => {
+  app.get(
+    "/invites/:code/status",
+    { schema: { params: codeParamsSchema } },
+    async (request, reply) => {
+      await checkInvite(context, getClientNetwork(request), request.params.code);
+      return reply.code(204).send();
+    },
+  );
+};
 
 export const invitesRouter: Router = async (app, { context }) => {
   app.get(
@@ -24,7 +36,7 @@ export const invitesRouter: Router = async (app, { context }) => {
     "/trips/:tripId/invites",
     { schema: { params: tripParamsSchema, body: newInviteSchema } },
     async ({ caller, params, body }, reply) => {
-      const { result, stamp } = await createInvites(context, caller, params.tripId, [body.label]);
+      const { result, stamp } = await createInvites(context, caller, params.tripId, [body]);
       return sendStamped(reply, 201, { result: result[0], stamp });
     },
   );
@@ -33,8 +45,18 @@ export const invitesRouter: Router = async (app, { context }) => {
     "/trips/:tripId/invites/batch",
     { schema: { params: tripParamsSchema, body: newInviteBatchSchema } },
     async ({ caller, params, body }, reply) => {
-      const { result, stamp } = await createInvites(context, caller, params.tripId, body.labels);
+      const newInvites = body.labels.map(label => ({ label, guestId: null }));
+      const { result, stamp } = await createInvites(context, caller, params.tripId, newInvites);
       return sendStamped(reply, 201, { result: { items: result }, stamp });
+    },
+  );
+
+  app.post(
+    "/trips/:tripId/invites/:inviteId/resend",
+    { schema: { params: inviteParamsSchema } },
+    async ({ caller, params }, reply) => {
+      const { result, stamp } = await resendInvite(context, caller, params.tripId, params.inviteId);
+      return sendStamped(reply, 201, { result: result[0], stamp });
     },
   );
 

@@ -5,45 +5,53 @@ import {
   createLimitError,
   createNotFoundError,
 } from "@trailmuster/contract/errors";
-import { INVITE_VALIDITY_DAYS, type Invite } from "@trailmuster/contract/invites";
+import {
+  canManageInvite,
+  INVITE_VALIDITY_DAYS,
+  type Invite,
+  type NewInvite,
+} from "@trailmuster/contract/invites";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
-import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
+import { assertManagesGuest, createMemberNotFoundError } from "@trailmuster/contract/memberRules";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
-import { findInvitees, findMember, updateMembership } from "../members/repository";
+import { findInvitees, updateMembership } from "../members/repository";
+import { requireMember } from "../members/service";
 import { requireTripAccess } from "../tripCore/access";
-import type { MembershipRow } from "../tripCore/models";
-import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
+import type { TripWrite } from "../tripCore/tripTransaction";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { generateInviteCode } from "./codes";
+import { revokeInvites } from "./ending";
 import { createEndedInviteError } from "./errors";
 import { type InviteRow, toInvite } from "./models";
 import {
   countOpenInvites,
+  findInvite,
   findInvites,
   findInvitesByIds,
-  findInvitesNaming,
-  findUnusedInvitesCreatedBy,
   insertInvite,
-  updateInvite,
 } from "./repository";
 
-const REVOKED_FIELDS = { status: "revoked", label: "" } as const;
+type InviteFields = Pick<InviteRow, "id" | "label" | "guestId" | "recipientId">;
 
+/** A guest's invite hands over their place and history, so only those who manage it get its code. */
 export async function listInvites(
   { db, clock }: AppContext,
   caller: Caller,
   tripId: string,
 ): Promise<Invite[]> {
-  await requireTripAccess(db, tripId, caller.userId);
+  const { actor } = await requireTripAccess(db, tripId, caller.userId);
   const rows = await findInvites(db, tripId);
-  return rows.map(row => toInvite(row, clock.now()));
+  return rows
+    .filter(row => row.guestId === null || canManageInvite(actor, row))
+    .map(row => toInvite(row, clock.now()));
 }
 
-async function insertInviteWithUniqueCode(
+export async function insertInviteWithUniqueCode(
   write: TripWrite,
-  fields: Pick<InviteRow, "id" | "label" | "expiresAt">,
+  fields: InviteFields,
+  nowMs: number,
 ): Promise<InviteRow> {
   const stamp = write.takeStamp();
   const row: InviteRow = {
@@ -51,58 +59,118 @@ async function insertInviteWithUniqueCode(
     tripId: write.tripId,
     code: generateInviteCode(),
     createdBy: write.actor.memberId,
+    firstCreatedBy: null,
     createdStamp: stamp,
     stamp,
+    expiresAt: toInstant(nowMs + INVITE_VALIDITY_DAYS * DAY_MS),
     status: "active",
     usedBy: null,
-    guestId: null,
-    recipientId: null,
-    firstCreatedBy: null,
   };
   while (!(await insertInvite(write.tx, row))) row.code = generateInviteCode();
   return row;
 }
 
-/** Creates one invite for each of `labels`, or none. */
+/** Call it after inserting: the refusal rolls the transaction back. */
+export async function assertWithinOpenInviteLimit(
+  { tx, tripId }: TripWrite,
+  nowMs: number,
+): Promise<void> {
+  if ((await countOpenInvites(tx, tripId, toInstant(nowMs))) > COUNT_LIMITS.openInvitesPerTrip) {
+    throw createLimitError(
+      `A trip can have at most ${COUNT_LIMITS.openInvitesPerTrip} open invites. Revoke some first.`,
+    );
+  }
+}
+
+/** `writeTrip` for a change that answers with the new invites `inviteIds`. */
+function writeInvites(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  inviteIds: string[],
+  insertRows: (write: TripWrite, nowMs: number) => Promise<void>,
+): Promise<Stamped<Invite[]>> {
+  const nowMs = context.clock.now();
+  async function loadInvites({ tx }: TripWrite, ids: string[]): Promise<Invite[]> {
+    return (await findInvitesByIds(tx, tripId, ids)).map(row => toInvite(row, nowMs));
+  }
+  return writeTrip(context, caller, tripId, {
+    recordIds: inviteIds,
+    async apply(write) {
+      await insertRows(write, nowMs);
+      await assertWithinOpenInviteLimit(write, nowMs);
+      return loadInvites(write, inviteIds);
+    },
+    replay: loadInvites,
+  });
+}
+
+async function assertCanInviteGuest(write: TripWrite, guestId: string): Promise<void> {
+  const guest = await requireMember(write, guestId);
+  if (guest.status !== "joined") throw createMemberNotFoundError();
+  assertManagesGuest(write.actor, guest);
+}
+
+/** Creates all of `newInvites`, or none. */
 export function createInvites(
   context: AppContext,
   caller: Caller,
   tripId: string,
-  labels: string[],
+  newInvites: NewInvite[],
 ): Promise<Stamped<Invite[]>> {
-  const nowMs = context.clock.now();
-  const expiresAt = toInstant(nowMs + INVITE_VALIDITY_DAYS * DAY_MS);
-  const newInvites = labels.map(label => ({ id: randomUUID(), label, expiresAt }));
-  return writeTrip(context, caller, tripId, {
-    recordIds: newInvites.map(invite => invite.id),
-    async apply(write) {
-      const openCount = await countOpenInvites(write.tx, tripId, toInstant(nowMs));
-      if (openCount + labels.length > COUNT_LIMITS.openInvitesPerTrip) {
-        throw createLimitError(
-          `A trip can have at most ${COUNT_LIMITS.openInvitesPerTrip} open invites. Revoke some first.`,
-        );
-      }
-      const rows: InviteRow[] = [];
-      for (const fields of newInvites) rows.push(await insertInviteWithUniqueCode(write, fields));
-      return rows.map(row => toInvite(row, nowMs));
-    },
-    async replay({ tx }, inviteIds) {
-      const rows = await findInvitesByIds(tx, tripId, inviteIds);
-      return rows.map(row => toInvite(row, nowMs));
-    },
+  const invites = newInvites.map(invite => ({ ...invite, id: randomUUID(), recipientId: null }));
+  const inviteIds = invites.map(invite => invite.id);
+  return writeInvites(context, caller, tripId, inviteIds, async (write, nowMs) => {
+    for (const fields of invites) {
+      if (fields.guestId !== null) await assertCanInviteGuest(write, fields.guestId);
+      await insertInviteWithUniqueCode(write, fields, nowMs);
+    }
   });
 }
 
-/** Spends or revokes an invite. Users who only opened it are no longer listed as invited. */
-export async function endInvite(
-  trip: LockedTrip,
+async function requireManagedInvite(
+  { tx, tripId, actor }: TripWrite,
   inviteId: string,
-  fields: { status: "used"; usedBy: string } | typeof REVOKED_FIELDS,
-): Promise<void> {
-  await updateInvite(trip, inviteId, fields);
-  for (const invitee of await findInvitees(trip.tx, trip.tripId, inviteId)) {
-    await updateMembership(trip, invitee.id, { status: "left" });
+): Promise<InviteRow> {
+  const invite = await findInvite(tx, tripId, inviteId);
+  if (!invite) throw createNotFoundError("That invite couldn't be found.");
+  if (!canManageInvite(actor, invite)) {
+    throw createForbiddenError(
+      "Only the organizer or the person who made this invite can revoke or replace it.",
+    );
   }
+  return invite;
+}
+
+/** Replaces an open, expired or declined invite. The person keeps their one row in the crew. */
+export function resendInvite(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  inviteId: string,
+): Promise<Stamped<Invite[]>> {
+  const id = randomUUID();
+  return writeInvites(context, caller, tripId, [id], async (write, nowMs) => {
+    const invite = await requireManagedInvite(write, inviteId);
+    if (invite.status === "revoked") throw createEndedInviteError("revoked");
+    const isUsed = invite.status === "used";
+    const invitees = await findInvitees(
+      write.tx,
+      tripId,
+      inviteId,
+      isUsed ? "declined" : "invited",
+    );
+    if (isUsed && invitees.length === 0) throw createEndedInviteError("used");
+
+    const { label, guestId } = invite;
+    // Whoever declined an invitation is not shown it again, so its replacement is a plain code.
+    const recipientId = isUsed ? null : invite.recipientId;
+    await insertInviteWithUniqueCode(write, { id, label, guestId, recipientId }, nowMs);
+    for (const invitee of invitees) {
+      await updateMembership(write, invitee.id, { status: "invited", inviteId: id });
+    }
+    if (!isUsed) await revokeInvites(write, [invite]);
+  });
 }
 
 export function revokeInvite(
@@ -112,27 +180,8 @@ export function revokeInvite(
   inviteId: string,
 ): Promise<Stamped<undefined>> {
   return writeTripWithoutResult(context, caller, tripId, async write => {
-    const [invite] = await findInvitesByIds(write.tx, tripId, [inviteId]);
-    if (!invite) throw createNotFoundError("That invite couldn't be found.");
-    if (!isOwnerOrOrganizer(write.actor, invite.createdBy)) {
-      throw createForbiddenError(
-        "Only the organizer or the person who made this invite can revoke it.",
-      );
-    }
+    const invite = await requireManagedInvite(write, inviteId);
     if (invite.status === "used") throw createEndedInviteError("used");
-    if (invite.status === "active") await endInvite(write, inviteId, REVOKED_FIELDS);
+    if (invite.status === "active") await revokeInvites(write, [invite]);
   });
-}
-
-export async function revokeInvitesCreatedBy(trip: LockedTrip, memberId: string): Promise<void> {
-  for (const invite of await findUnusedInvitesCreatedBy(trip.tx, trip.tripId, memberId)) {
-    await endInvite(trip, invite.id, REVOKED_FIELDS);
-  }
-}
-
-export async function eraseInviteLabels(trip: LockedTrip, { id }: MembershipRow): Promise<void> {
-  const member = await findMember(trip.tx, trip.tripId, id);
-  for (const invite of member ? await findInvitesNaming(trip.tx, member) : []) {
-    await updateInvite(trip, invite.id, { label: "" });
-  }
 }

@@ -4,7 +4,9 @@ import { deleteExpiredLinks } from "../auth/links";
 import { deleteExpiredSessions } from "../auth/sessions";
 import type { AppContext } from "../core/context";
 import { deleteExpiredRateLimits } from "../core/rateLimit";
+import { deleteOldGroupLinks } from "../groupLinks/service";
 import { deleteExpiredIdempotencyKeys } from "../idempotency/service";
+import { deleteOldTripCodes } from "../invites/deletedTrips";
 import { deleteOldStampGaps } from "../tripCore/stamps";
 
 export async function deleteExpiredRows(context: AppContext): Promise<void> {
@@ -14,5 +16,7 @@ export async function deleteExpiredRows(context: AppContext): Promise<void> {
   await deleteExpiredRateLimits(context);
   await deleteExpiredIdempotencyKeys(context);
   await deleteOldStampGaps(context);
+  await deleteOldTripCodes(context);
+  await deleteOldGroupLinks(context);
   await deleteOldAlerts(context);
 }

@@ -1,5 +1,5 @@
-import type { Member, NewGuest } from "@trailmuster/contract/members";
-import { and, eq, getTableColumns, isNotNull, ne, or, type SQL, sql } from "drizzle-orm";
+import type { Member, MemberDetails, NewGuest } from "@trailmuster/contract/members";
+import { and, desc, eq, getTableColumns, isNotNull, ne, or, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
@@ -82,8 +82,9 @@ export async function findPersonMembership(
   personId: string,
 ): Promise<MembershipRow | undefined> {
   const isPerson = or(eq(memberships.userId, personId), eq(memberships.id, personId));
-  const [row] = await findMemberships(executor, tripId, isPerson);
-  return row;
+  const rows = await findMemberships(executor, tripId, isPerson);
+  // Taking over a guest can leave a tombstone whose member id is the user id.
+  return rows.find(row => row.userId === personId) ?? rows[0];
 }
 
 /** Returns, in lock order, the trips in which `userId` has a membership of any status. */
@@ -96,14 +97,32 @@ export async function findMembershipTripIds(executor: Executor, userId: string):
   return rows.map(row => row.tripId);
 }
 
-/** Returns the people who opened the invite and have not answered it. */
+/** Returns the people who opened the invite and have not answered it, or who declined it. */
 export function findInvitees(
   executor: Executor,
   tripId: string,
   inviteId: string,
+  status: "invited" | "declined" = "invited",
 ): Promise<MembershipRow[]> {
-  const isInvitee = and(eq(memberships.inviteId, inviteId), eq(memberships.status, "invited"));
+  const isInvitee = and(eq(memberships.inviteId, inviteId), eq(memberships.status, status));
   return findMemberships(executor, tripId, isInvitee);
+}
+
+/** Returns the details of the user's most recently joined membership that has any. */
+export async function findLatestDetails(
+  executor: Executor,
+  userId: string,
+): Promise<MemberDetails | undefined> {
+  const { phone, foodNeeds, emergencyContact, payTo } = memberships;
+  const columns = { phone, foodNeeds, emergencyContact, payTo };
+  const hasDetails = or(...Object.values(columns).map(column => ne(column, "")));
+  const [details] = await executor
+    .select(columns)
+    .from(memberships)
+    .where(and(eq(memberships.userId, userId), hasDetails))
+    .orderBy(desc(memberships.joinedAt))
+    .limit(1);
+  return details;
 }
 
 /** Includes the guests who have left. */

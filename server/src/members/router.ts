@@ -1,7 +1,12 @@
-import { memberPatchSchema, newGuestSchema } from "@trailmuster/contract/members";
+import {
+  EMPTY_MEMBER_DETAILS,
+  memberPatchSchema,
+  newGuestSchema,
+} from "@trailmuster/contract/members";
 import { idSchema } from "@trailmuster/contract/primitives";
 import { type Router, tripParamsSchema } from "../core/router";
 import { sendStamped } from "../tripCore/reply";
+import { findLatestDetails } from "./repository";
 import { addGuest, editMember } from "./service";
 
 export const memberParamsSchema = tripParamsSchema.extend({ memberId: idSchema });
@@ -12,6 +17,12 @@ export const membersRouter: Router = async (app, { context }) => {
     { schema: { params: tripParamsSchema, body: newGuestSchema } },
     async ({ caller, params, body }, reply) =>
       sendStamped(reply, 204, await addGuest(context, caller, params.tripId, body)),
+  );
+
+  app.get(
+    "/me/details",
+    async ({ caller }) =>
+      (await findLatestDetails(context.db, caller.userId)) ?? EMPTY_MEMBER_DETAILS,
   );
 
   app.patch(

@@ -59,6 +59,20 @@ function listEditActions(before: Member, after: Member): ActivityAction[] {
   return actions;
 }
 
+export async function saveMemberPatch(
+  write: TripWrite,
+  memberId: string,
+  patch: MemberPatch,
+): Promise<void> {
+  const member = await requireMember(write, memberId);
+  const editedMember = applyMemberPatch(write.actor, member, patch);
+  const { displayName: guestName, ...fields } = patch;
+  await updateMembership(write, memberId, { ...fields, guestName });
+  for (const action of listEditActions(member, editedMember)) {
+    await appendActivity(write, write.actor.memberId, action);
+  }
+}
+
 export function editMember(
   context: AppContext,
   caller: Caller,
@@ -66,13 +80,7 @@ export function editMember(
   memberId: string,
   patch: MemberPatch,
 ): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const member = await requireMember(write, memberId);
-    const editedMember = applyMemberPatch(write.actor, member, patch);
-    const { displayName: guestName, ...fields } = patch;
-    await updateMembership(write, memberId, { ...fields, guestName });
-    for (const action of listEditActions(member, editedMember)) {
-      await appendActivity(write, write.actor.memberId, action);
-    }
-  });
+  return writeTripWithoutResult(context, caller, tripId, write =>
+    saveMemberPatch(write, memberId, patch),
+  );
 }

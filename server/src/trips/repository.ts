@@ -4,6 +4,7 @@ import { and, count, eq, getTableColumns, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
+import { archiveInviteCodes } from "../invites/deletedTrips";
 import { isMembershipReadMark, readMarks } from "../readMarks/models";
 import { deletedTrips, memberships, type TripRow, trips } from "../tripCore/models";
 import type { LockedTrip } from "../tripCore/tripTransaction";
@@ -55,6 +56,7 @@ export async function updateTrip(
 export async function replaceTripWithTombstone(trip: LockedTrip): Promise<void> {
   // Only a trip that took a stamp is announced, and the announcement closes its sockets.
   trip.takeStamp();
+  await archiveInviteCodes(trip);
   await trip.tx.delete(trips).where(eq(trips.id, trip.tripId));
   await trip.tx.insert(deletedTrips).values({ id: trip.tripId });
 }

@@ -1,4 +1,4 @@
-import { WEB_APP_PATH_PREFIXES } from "@trailmuster/contract/http";
+import { APP_LINK_PATH_PREFIXES } from "@trailmuster/contract/http";
 import type { Router } from "../core/router";
 
 /** Serves the files through which iOS and Android let the installed app open the web app's links. */
@@ -8,7 +8,7 @@ export const appLinksRouter: Router = async (app, { context }) => {
   if (APPLE_TEAM_ID) {
     const appIDs = [`${APPLE_TEAM_ID}.${APP_ID}`];
     // Android takes the same paths from the intent filter in client/app.config.ts.
-    const components = WEB_APP_PATH_PREFIXES.map(prefix => ({ "/": `${prefix}/*` }));
+    const components = APP_LINK_PATH_PREFIXES.map(prefix => ({ "/": `${prefix}/*` }));
     app.get("/.well-known/apple-app-site-association", async () => ({
       applinks: { details: [{ appIDs, components }] },
     }));

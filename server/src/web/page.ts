@@ -22,6 +22,15 @@ export const NOT_FOUND_PAGE: Page = {
   blocks: ["Check the address, or go to your trips.", { linkLabel: "Open Trailmuster", url: "/" }],
 };
 
+/** A page with a layout of its own. The caller escapes what it puts in the HTML fields. */
+export interface HtmlDocument {
+  title: string;
+  /** It can use `brandColors` as CSS variables. */
+  styleSheet: string;
+  headHtml?: string;
+  bodyHtml: string;
+}
+
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'";
 
@@ -30,9 +39,11 @@ function renderColorVariables(colors: Record<string, string>): string {
   return `:root { ${declarations.join("; ")} }`;
 }
 
-const STYLE_SHEET = `
+const COLOR_VARIABLES = `
 ${renderColorVariables(brandColors)}
-@media (prefers-color-scheme: dark) { ${renderColorVariables(darkBrandColors)} }
+@media (prefers-color-scheme: dark) { ${renderColorVariables(darkBrandColors)} }`;
+
+const STYLE_SHEET = `
 body { max-width: 680px; margin: 0 auto; padding: 16px; background: var(--page); color: var(--text);
   font: 1rem/1.55 system-ui, sans-serif; overflow-wrap: anywhere }
 a { display: inline-block; padding: 10px 0; color: var(--accent); font-weight: 600 }
@@ -66,7 +77,7 @@ function renderBlock(block: PageBlock): string {
     .exhaustive();
 }
 
-function renderPage({ title, blocks }: Page): string {
+function renderDocument({ title, styleSheet, headHtml = "", bodyHtml }: HtmlDocument): string {
   return `<!doctype html>
 <html lang="en">
 <head>
@@ -74,22 +85,29 @@ function renderPage({ title, blocks }: Page): string {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="color-scheme" content="light dark">
 <title>${escapeHtml(title)} · Trailmuster</title>
-<style>${STYLE_SHEET}</style>
+${headHtml}
+<style>${COLOR_VARIABLES}${styleSheet}</style>
 </head>
 <body>
-<header><a href="/">Trailmuster</a></header>
-<main>
-<h1>${escapeHtml(title)}</h1>
-${blocks.map(renderBlock).join("\n")}
-</main>
+${bodyHtml}
 </body>
 </html>`;
 }
 
 /** Sends a server-rendered page, which needs neither scripts nor a session. */
-export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
+export function sendDocument(reply: FastifyReply, document: HtmlDocument): FastifyReply {
   return reply
     .type("text/html; charset=utf-8")
     .header("content-security-policy", CONTENT_SECURITY_POLICY)
-    .send(renderPage(page));
+    .send(renderDocument(document));
+}
+
+/** `sendDocument` in the standard layout. */
+export function sendPage(reply: FastifyReply, { title, blocks }: Page): FastifyReply {
+  const bodyHtml = `<header><a href="/">Trailmuster</a></header>
+<main>
+<h1>${escapeHtml(title)}</h1>
+${blocks.map(renderBlock).join("\n")}
+</main>`;
+  return sendDocument(reply, { title, styleSheet: STYLE_SHEET, bodyHtml });
 }

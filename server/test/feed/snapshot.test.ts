@@ -124,11 +124,11 @@ test("a first fetch leaves out revoked invites and used ones without a name", as
   expect(await fetchInviteLabels(crew)).toEqual(["Open"]);
 });
 
-test("a first fetch keeps the named invite by which a member joined", async () => {
+test("a first fetch keeps the invite that a listed member declined", async () => {
   const crew = await createCrew(server);
   const { code } = await createInvite(crew.organizer, crew.trip.id, "Jonas");
 
-  await postOrFail(await server.createUser("Jonas"), `/invites/${code}/accept`);
+  await postOrFail(await server.createUser("Jonas"), `/invites/${code}/decline`);
 
   expect(await fetchInviteLabels(crew)).toEqual(["Jonas"]);
 });

@@ -179,6 +179,15 @@ describe.each([
     expect(await guest.post(`${invitePath}/decline`)).toMatchObject(expected);
   });
 
+  test("is told before sign-in", async () => {
+    const crew = await createInvitedCrew();
+
+    await endInvite(crew);
+
+    const response = await server.signedOut.get(`${crew.invitePath}/status`);
+    expect(response).toMatchObject({ status: 410, body: { code, message } });
+  });
+
   test("stops listing a user who only opened the code", async () => {
     const crew = await createInvitedCrew();
     await crew.guest.get(crew.invitePath);
@@ -222,11 +231,16 @@ test("revoking a used invite says that it was used", async () => {
   expect(response).toMatchObject({ status: 410, body: { code: "invite_used" } });
 });
 
-test("a deleted trip's code is unknown", async () => {
+test("a deleted trip's code says that the trip was deleted", async () => {
   const { organizer, guest, tripPath, invitePath } = await createInvitedCrew();
   await organizer.delete(tripPath);
 
-  expect((await guest.post(`${invitePath}/accept`)).status).toBe(404);
+  const expected = {
+    status: 404,
+    body: { code: "trip_deleted", message: "This trip was deleted." },
+  };
+  expect(await guest.post(`${invitePath}/accept`)).toMatchObject(expected);
+  expect(await server.signedOut.get(`${invitePath}/status`)).toMatchObject(expected);
 });
 
 test("twenty unknown codes bring 429, also for a valid code", async () => {

@@ -14,5 +14,6 @@ export const ROUTES: TripRoute[] = [
     organizer: 201,
     getBody: () => ({ labels: ["Ana", "Leo"] }),
   },
+  { route: "POST /trips/:tripId/invites/:inviteId/resend", member: 403, organizer: 201 },
   { route: "DELETE /trips/:tripId/invites/:inviteId", member: 403, organizer: 204 },
 ];

@@ -1,13 +1,14 @@
-import { formatDay, formatTripDates, getLocalDate, isUpcoming } from "@trailmuster/contract/dates";
+import {
+  countTripDays,
+  formatTripDates,
+  getLocalDate,
+  isUpcoming,
+} from "@trailmuster/contract/dates";
 import type { TripDates } from "@trailmuster/contract/trips";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
-/** Counts both the first and the last day. */
-export function countTripDays({ startDate, endDate }: TripDates): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
-}
+export { countTripDays, formatWeekday, formatWeekdayRange } from "@trailmuster/contract/dates";
 
 /** "In 9 days", "Tomorrow", "Today" or "Day 2 of 5", for a trip with set dates that has not ended. */
 export function formatCountdown(trip: TripDates, nowMs: number): string {
@@ -16,18 +17,6 @@ export function formatCountdown(trip: TripDates, nowMs: number): string {
   if (daysUntilStart === 1) return "Tomorrow";
   if (daysUntilStart === 0) return "Today";
   return `Day ${1 - daysUntilStart} of ${countTripDays(trip)}`;
-}
-
-/** "Thu, Aug 12", with the year if it is not the current one. */
-export function formatWeekday(date: string, nowMs: number): string {
-  return `${format(parseISO(date), "EEE")}, ${formatDay(date, nowMs)}`;
-}
-
-export function formatWeekdayRange(trip: TripDates, nowMs: number): string {
-  if (trip.datesTentative) return formatTripDates(trip, nowMs);
-  const { startDate, endDate } = trip;
-  const start = formatWeekday(startDate, nowMs);
-  return startDate === endDate ? start : `${start} – ${formatWeekday(endDate, nowMs)}`;
 }
 
 /** "Aug 12 – 16 · 4 going", or "4 went" once the trip has ended. */
