@@ -29,6 +29,7 @@ const IMPORT_ORDER = [
   "invitations",
   "groupLinks",
   "gear",
+  "costs",
   "chat",
   "tripPermits",
   "datePolls",

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { chatActions } from "./actions/chat";
+import { costActions } from "./actions/costs";
 import type { ActionDefinition } from "./actions/definition";
 import { gearActions } from "./actions/gear";
 import { lotteryActions } from "./actions/lottery";
@@ -13,6 +14,7 @@ const DEFINITIONS = [
   ...lotteryActions,
   ...chatActions,
   ...textActions,
+  ...costActions,
   ...gearActions,
 ];
 type ActionSchema = (typeof DEFINITIONS)[number]["schema"];

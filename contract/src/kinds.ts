@@ -1,5 +1,6 @@
 import type * as z from "zod";
 import { activitySchema } from "./activity";
+import { expenseSchema, paymentSchema } from "./costs";
 import { dateOptionSchema, dateVoteSchema } from "./datePolls";
 import { gearItemSchema } from "./gear";
 import { inviteSummarySchema } from "./invites";
@@ -35,6 +36,8 @@ export const KINDS = {
   entries: { schema: lotteryEntrySchema, event: "entry.changed", field: "entry" },
   dateOptions: { schema: dateOptionSchema, event: "dateOption.changed", field: "record" },
   dateVotes: { schema: dateVoteSchema, event: "dateVote.changed", field: "record" },
+  expenses: { schema: expenseSchema, event: "expense.changed", field: "record" },
+  payments: { schema: paymentSchema, event: "payment.changed", field: "record" },
   activity: { schema: activitySchema, event: "activity.changed", field: "record" },
 } as const satisfies Record<string, KindDefinition>;
 

@@ -12,6 +12,8 @@ export const TEXT_LIMITS = {
   gearNote: 1000,
   message: 1000,
   entryNote: 500,
+  expenseTitle: 100,
+  paymentNote: 200,
   windowId: 100,
   searchQuery: 200,
 } as const;
@@ -24,6 +26,9 @@ export const COUNT_LIMITS = {
   gearItemsPerTrip: 2000,
   openInvitesPerTrip: 100,
   permitsPerTrip: 20,
+  expensesPerTrip: 20_000,
+  paymentsPerTrip: 5000,
+  peoplePerExpense: 200,
   dateOptionsPerTrip: 20,
   requestedDates: 10,
   groupSize: 999,

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { currencySchema, DEFAULT_CURRENCY } from "./currencies";
 import { TEXT_LIMITS } from "./limits";
 import { permitIdSchema } from "./permitId";
 import { calendarDateSchema, idSchema, stampSchema } from "./primitives";
@@ -24,6 +25,8 @@ export const tripSchema = z.object({
   lat: z.number().nullable(),
   lon: z.number().nullable(),
   notes: z.string(),
+  /** The ISO 4217 code of every amount in the trip. */
+  currency: z.string().default(DEFAULT_CURRENCY),
   organizerId: z.string(),
   createdAt: z.string(),
   updatedAt: z.string(),
@@ -88,6 +91,7 @@ export const newTripSchema = z
     lat: editableFields.lat.default(null),
     lon: editableFields.lon.default(null),
     notes: editableFields.notes.default(""),
+    currency: currencySchema.default(DEFAULT_CURRENCY),
   })
   .superRefine(checkRelatedFields);
 export type NewTrip = z.infer<typeof newTripSchema>;
@@ -95,6 +99,11 @@ export type NewTrip = z.infer<typeof newTripSchema>;
 export const TRIP_TEXT_LABELS = { name: "name", locationText: "place", notes: "notes" } as const;
 
 export const tripPatchSchema = z
-  .object({ ...editableFields, chosenPermitId: permitIdSchema.nullable(), seen: seenSchema })
+  .object({
+    ...editableFields,
+    chosenPermitId: permitIdSchema.nullable(),
+    currency: currencySchema,
+    seen: seenSchema,
+  })
   .partial();
 export type TripPatch = z.infer<typeof tripPatchSchema>;

@@ -11,6 +11,7 @@ import { limitRequestsInFlight } from "./core/admission";
 import { assertSupportedVersion } from "./core/appVersion";
 import { compressReplies } from "./core/compression";
 import type { Router } from "./core/router";
+import { costsRouter } from "./costs/router";
 import { datePollsRouter } from "./datePolls/router";
 import { departuresRouter } from "./departures/router";
 import { diagnosticsRouter } from "./diagnostics/router";
@@ -62,6 +63,7 @@ const SIGNED_IN_ROUTERS = [
   groupLinksRouter,
   gearRouter,
   gearListsRouter,
+  costsRouter,
   chatRouter,
   activityRouter,
   readMarksRouter,

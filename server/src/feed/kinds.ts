@@ -2,6 +2,7 @@ import type { KindName } from "@trailmuster/contract/kinds";
 import { activityKind } from "../activity/kind";
 import { messageKind } from "../chat/kind";
 import { pinnedMessageKind } from "../chat/pins/kind";
+import { expenseKind, paymentKind } from "../costs/kind";
 import { dateOptionKind, dateVoteKind } from "../datePolls/kind";
 import { gearKind } from "../gear/kind";
 import { inviteKind } from "../invites/kind";
@@ -21,5 +22,7 @@ export const SERVER_KINDS: { [Name in KindName]: ServerKind<Name> } = {
   entries: lotteryEntryKind,
   dateOptions: dateOptionKind,
   dateVotes: dateVoteKind,
+  expenses: expenseKind,
+  payments: paymentKind,
   activity: activityKind,
 };

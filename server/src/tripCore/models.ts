@@ -1,4 +1,5 @@
 // The tables that every read and write of a trip checks. `trips/` and `members/` hold their rules.
+import { DEFAULT_CURRENCY } from "@trailmuster/contract/currencies";
 import { MEMBER_ROLES, MEMBER_STATUSES, RSVPS } from "@trailmuster/contract/members";
 import { TRIP_TYPES } from "@trailmuster/contract/trips";
 import { isNotNull } from "drizzle-orm";
@@ -27,6 +28,7 @@ export const trips = pgTable("trips", {
   lat: doublePrecision(),
   lon: doublePrecision(),
   notes: text().notNull(),
+  currency: text().notNull().default(DEFAULT_CURRENCY),
   /** A member id. */
   organizerId: uuid().notNull(),
   /** A user id. */

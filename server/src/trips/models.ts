@@ -15,6 +15,7 @@ export function toTrip(row: TripRow): Trip {
     lat: row.lat,
     lon: row.lon,
     notes: row.notes,
+    currency: row.currency,
     organizerId: row.organizerId,
     createdAt: toInstant(row.createdStamp),
     updatedAt: toInstant(row.stamp),

@@ -44,7 +44,7 @@ export async function insertTrip(tx: Executor, row: TripRow): Promise<boolean> {
 
 export async function updateTrip(
   trip: LockedTrip,
-  fields: Partial<TripFields & Pick<TripRow, "organizerId" | "chosenPermitId">>,
+  fields: Partial<TripFields & Pick<TripRow, "organizerId" | "chosenPermitId" | "currency">>,
 ): Promise<void> {
   await trip.tx
     .update(trips)

@@ -12,6 +12,7 @@ import {
 import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
+import { assertCurrencyCanChange } from "../costs/service";
 import type { Executor } from "../database/connection";
 import { findInvitesByIds } from "../invites/repository";
 import { countGoingMembers, findCurrentMembers } from "../members/repository";
@@ -102,12 +103,13 @@ export function editTrip(
       if (!merged.success) {
         throw createInvalidInputError(merged.error.issues.map(issue => issue.message).join(" "));
       }
-      const { chosenPermitId } = patch;
+      const { chosenPermitId, currency } = patch;
       if (chosenPermitId && chosenPermitId !== row.chosenPermitId) {
         const permit = await requirePermitLink(write, chosenPermitId);
         await appendActivity(write, write.actor.memberId, { type: "permit.chosen", ...permit });
       }
-      await updateTrip(write, { ...merged.data, chosenPermitId });
+      if (currency && currency !== row.currency) await assertCurrencyCanChange(write);
+      await updateTrip(write, { ...merged.data, chosenPermitId, currency });
       await recordTextEdit(write, {
         labels: TRIP_TEXT_LABELS,
         stored: row,

@@ -46,7 +46,8 @@ async function fetchTrip(user, tripId: string) {
   const view = { trip, ...mapKinds(name => listRecords(KINDS[name])) };
   view.messages.sort((a, b) => a.sentAt.localeCompare(b.sentAt));
   view.activity.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
-  return { stamp, view };
+  const ledger = (await user.get(`/trips/${tripId}/balances`)).body;
+  return { stamp, view, ledger };
 }
 
 /** A device keeps the invites that it saw end, which a fresh fetch leaves out. */
@@ -69,6 +70,12 @@ function assertViewMatches(view, expected, message: string) {
       `${message}: ${name}`,
     );
   }
+}
+
+function assertLedgerMatches({ balances, transfers }, expected, message: string) {
+  const amounts = balances.map(({ memberId, amount }) => ({ memberId, amount }));
+  assert.deepEqual(amounts, expected.balances, `${message}: balances`);
+  assert.deepEqual(transfers, expected.transfers, `${message}: transfers`);
 }
 
 /** What a device does not know must not keep the rest from it. */
@@ -119,6 +126,11 @@ async function assertDeviceMatches(device, { summaries, watchlist, profile, serv
   for (const { id } of summaries) {
     const view = device.getView(id) ?? (await device.openTrip(id));
     assertViewMatches(view, serverTrips.get(id).view, message);
+    assertLedgerMatches(
+      device.read(device.engine.selectors.getLedger(id)),
+      serverTrips.get(id).ledger,
+      message,
+    );
   }
   assert.deepEqual(device.session.profile, profile, `${message}: profile`);
   const listWatches = ({ items }) => items.map(({ id, notify }) => ({ id, notify }));

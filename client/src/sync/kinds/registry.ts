@@ -3,11 +3,13 @@ import type { Collection } from "../trips/collections";
 import * as activity from "./activity";
 import * as dateOptions from "./dateOptions";
 import * as dateVotes from "./dateVotes";
+import * as expenses from "./expenses";
 import * as gear from "./gear";
 import * as invites from "./invites";
 import * as entries from "./lotteryEntries";
 import * as members from "./members";
 import * as messages from "./messages";
+import * as payments from "./payments";
 import * as pinnedMessages from "./pinnedMessages";
 import * as permits from "./tripPermits";
 
@@ -22,6 +24,8 @@ export const CLIENT_KINDS = {
   entries,
   dateOptions,
   dateVotes,
+  expenses,
+  payments,
   activity,
 } satisfies { [Name in KindName]: { collection: Collection<Name>; changes: readonly object[] } };
 

@@ -1,4 +1,5 @@
 import icon from "@iconify-icons/mdi/tent";
+import { DEFAULT_CURRENCY } from "@trailmuster/contract/currencies";
 import { memberSchema } from "@trailmuster/contract/members";
 import {
   type TripFields,
@@ -23,6 +24,7 @@ export function buildCreatedTrip(
       id: tripId,
       organizerId: id,
       chosenPermitId: null,
+      currency: DEFAULT_CURRENCY,
       deleted: false,
     }),
     members: [

@@ -1,3 +1,4 @@
+import type { Ledger } from "@trailmuster/contract/ledger";
 import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
 import type { Profile } from "@trailmuster/contract/profiles";
 import { type Atom, atom, type Getter } from "jotai/vanilla";
@@ -9,6 +10,7 @@ import type { SyncState } from "../state";
 import { type DeviceReadMark, getEffectiveReadMark } from "../trips/deviceReadMark";
 import { getFetchProgress } from "../trips/snapshotFetcher";
 import type { SyncStatus, TripListItem, TripStatus, TripView, WatchlistItem } from "../views";
+import { createLedgerAtom } from "./ledger";
 import { createProfileAtom } from "./profile";
 import { createSharedAtom } from "./sharing";
 import { createOutlinesAtom, createOwnEntriesAtom, createTripListAtom } from "./tripList";
@@ -33,6 +35,7 @@ export interface Selectors {
   getTripStatus(tripId: string): Atom<TripStatus>;
   getUnreadCount(tripId: string): Atom<number>;
   getReadMark(tripId: string): Atom<DeviceReadMark>;
+  getLedger(tripId: string): Atom<Ledger>;
   getDraft(tripId: string): Atom<string>;
 }
 
@@ -102,6 +105,7 @@ export function createSelectors(state: SyncState): Selectors {
         getEffectiveReadMark(get(state.readMarks)[tripId], get(state.tripIndex)[tripId]?.ownMember),
       ),
     ),
+    getLedger: memoizeByKey(tripId => createLedgerAtom(getTripView(tripId))),
     getDraft: memoizeByKey(tripId => atom(get => get(state.drafts)[tripId] ?? "")),
   };
 }

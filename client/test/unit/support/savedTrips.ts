@@ -82,6 +82,7 @@ export function buildTripSnapshot({
     endDate: date,
     datesTentative: false,
     chosenPermitId: null,
+    currency: "USD",
     locationText: "",
     lat: null,
     lon: null,

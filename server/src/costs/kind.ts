@@ -1,0 +1,47 @@
+import { and, eq, not, or, sql } from "drizzle-orm";
+import { defineServerKind } from "../tripCore/kind";
+import { memberships } from "../tripCore/models";
+import { expenses, payments, toCost } from "./models";
+
+const isSharedByMember = sql`${expenses.split} -> 'parts'
+  @> jsonb_build_array(jsonb_build_object('memberId', ${memberships.id}))`;
+
+export const expenseKind = defineServerKind({
+  name: "expenses",
+  table: expenses,
+  toRecord: row => toCost(row),
+  firstFetchFilter: not(expenses.deleted),
+  onDeparture: "keep",
+  onAccountDeletion: "keep",
+  dataExport: {
+    key: "expenses",
+    filter: and(
+      not(expenses.deleted),
+      or(
+        eq(expenses.createdBy, memberships.id),
+        eq(expenses.paidBy, memberships.id),
+        isSharedByMember,
+      ),
+    ),
+  },
+});
+
+export const paymentKind = defineServerKind({
+  name: "payments",
+  table: payments,
+  toRecord: row => toCost(row),
+  firstFetchFilter: not(payments.deleted),
+  onDeparture: "keep",
+  onAccountDeletion: "keep",
+  dataExport: {
+    key: "payments",
+    filter: and(
+      not(payments.deleted),
+      or(
+        eq(payments.createdBy, memberships.id),
+        eq(payments.fromId, memberships.id),
+        eq(payments.toId, memberships.id),
+      ),
+    ),
+  },
+});
