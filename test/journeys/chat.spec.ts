@@ -7,6 +7,7 @@ import {
   sendMessage,
 } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
+import { goOffline } from "./support/offline";
 
 test.describe("messages", () => {
   test("arrive live in both directions", async ({ server, openApp }) => {
@@ -201,4 +202,47 @@ test("a screen reader is told of an incoming message, not of earlier ones", asyn
   await postAsJonas("Leaving at six.");
 
   await expect(page.getByRole("log")).toHaveText("Jonas: Leaving at six.");
+});
+
+test("a reaction, a pin and a reply with a mention are made offline", async ({
+  server,
+  openApp,
+}) => {
+  const { maya, jonas, path, tripPath, postAsJonas } = await createChat(server);
+  const question = await postAsJonas("Who has a spare oar?");
+  const page = await openApp(maya, { path });
+  await goOffline(page, question.text);
+  const optionsButton = page.getByRole("button", { name: "Options for Jonas's message" });
+
+  await optionsButton.press("Enter");
+  await page.getByRole("checkbox", { name: "Heart" }).click();
+  await optionsButton.press("Enter");
+  await getButton(page, "Pin for everyone").click();
+  await optionsButton.press("Enter");
+  await getButton(page, "Reply").click();
+  await expect(getComposer(page)).toBeFocused();
+  await page.keyboard.type("@j");
+  await getButton(page, "Mention Jonas").click();
+  await page.keyboard.type("I do\n");
+  await expect(getMessage(page, "@Jonas I do")).toContainText(question.text);
+  await page.context().setOffline(false);
+
+  const jonasPage = await openApp(jonas, { path });
+  await expect(getMessage(jonasPage, "@Jonas I do")).toContainText(question.text);
+  await expect(jonasPage.getByRole("checkbox", { name: "Heart, 1" })).toBeVisible();
+  await expect(getButton(jonasPage, `Pinned message: ${question.text}`)).toBeVisible();
+  expect((await jonas.get(`${tripPath}/messages`)).body.items[1].mentionIds).toEqual([jonas.id]);
+});
+
+test("a blocked sender shows in no quote or pin", async ({ server, openApp }) => {
+  const { maya, jonas, path, tripPath, postAsJonas } = await createChat(server);
+  const { id } = await postAsJonas("Buy my watches");
+  await jonas.put(`${tripPath}/messages/${id}/pin`);
+  await maya.post(`${tripPath}/messages`, { text: "No thanks", replyToId: id });
+  await maya.put(`/me/blocks/${jonas.id}`);
+
+  const page = await openApp(maya, { path });
+
+  await expect(getMessage(page, "No thanks")).toBeVisible();
+  await expect(page.getByText("Buy my watches")).toHaveCount(0);
 });

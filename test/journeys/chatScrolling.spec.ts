@@ -1,16 +1,7 @@
 import type { Locator, Page, Route } from "@playwright/test";
-import type { TestServer } from "@trailmuster/server/test/support/testServer";
-import { createChat } from "./support/chatFixture";
+import { createLongChat } from "./support/chatFixture";
 import { getButton, getMessage, sendMessage } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
-
-/** The texts run from "Message 1" to "Message `messageCount`". */
-async function createLongChat(server: TestServer, messageCount: number) {
-  const chat = await createChat(server);
-  for (let number = 1; number <= messageCount; number++)
-    await chat.postAsJonas(`Message ${number}`);
-  return chat;
-}
 
 async function scrollUpTo(page: Page, target: Locator) {
   await page.getByRole("region", { name: "Messages" }).hover();
@@ -96,4 +87,39 @@ test("the newest message stays visible when the list shrinks", async ({ server, 
   await page.setViewportSize({ width: 390, height: 500 });
 
   await expect(getMessage(page, "Message 60")).toBeInViewport();
+});
+
+test("the chat opens at the first unread message, even on an older page", async ({
+  server,
+  openApp,
+}) => {
+  const { maya, path } = await createLongChat(server, 230, 20);
+
+  const page = await openApp(maya, { path });
+
+  await expect(page.getByText("210 new", { exact: true })).toBeInViewport();
+  await expect(getMessage(page, "Message 21")).toBeInViewport();
+  await expect(page.getByRole("button", { name: /^(19|20)\d new messages$/ })).toBeVisible();
+});
+
+test("returning to the chat opens it at what arrived meanwhile", async ({ server, openApp }) => {
+  const { maya, path, postAsJonas } = await createLongChat(server, 5);
+  const page = await openApp(maya, { path });
+  await page.getByRole("tab", { name: "Overview" }).click();
+  for (let number = 1; number <= 30; number++) await postAsJonas(`Later ${number}`);
+
+  await page.getByRole("tab", { name: "30 unread" }).click();
+
+  await expect(page.getByText("30 new", { exact: true })).toBeInViewport();
+});
+
+test("a pin of a message on an older page shows, and leads to it", async ({ server, openApp }) => {
+  const { maya, path, tripPath, messages } = await createLongChat(server, 230);
+  await maya.put(`${tripPath}/messages/${messages[9].id}/pin`);
+  const page = await openApp(maya, { path });
+
+  await getButton(page, "Pinned message: Message 10").click();
+  await getButton(page, "Show in chat").click();
+
+  await expect(getMessage(page, "Message 10")).toBeInViewport();
 });

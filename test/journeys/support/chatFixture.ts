@@ -10,8 +10,26 @@ export async function createChat(server: TestServer) {
   return {
     maya,
     jonas,
+    tripPath: `/trips/${trip.id}`,
     path: `/app/trips/${trip.id}/chat`,
     postAsJonas: (text: string, writtenAt?: string) =>
       postOrFail(jonas, `/trips/${trip.id}/messages`, { text, writtenAt }),
   };
+}
+
+/** The texts run from "Message 1" to "Message `messageCount`". Maya has read `readCount` of them. */
+export async function createLongChat(
+  server: TestServer,
+  messageCount: number,
+  readCount = messageCount,
+) {
+  const chat = await createChat(server);
+  const messages = [];
+  for (let number = 1; number <= messageCount; number++) {
+    messages.push(await chat.postAsJonas(`Message ${number}`));
+  }
+  await chat.maya.put(`${chat.tripPath}/seen`, {
+    stamp: Date.parse(messages[readCount - 1].sentAt),
+  });
+  return { ...chat, messages };
 }

@@ -1,16 +1,13 @@
 import type { Message } from "@trailmuster/contract/messages";
-import { memo, type ReactNode, useMemo, useState } from "react";
+import { memo, type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { EmptyState } from "@/components/feedback/EmptyState";
-import { ScrollContent } from "@/components/layout/ScrollContent";
-import { useProfile } from "@/hooks/useSession";
-import { useTripField } from "@/hooks/useTrips";
+import { useActor, useTripField } from "@/hooks/useTrips";
+import { ChatTimeline } from "./ChatTimeline";
 import { Composer } from "./Composer";
 import { MessageActions } from "./MessageActions";
-import { MessageList } from "./MessageList";
-import { NewMessageAnnouncement } from "./NewMessageAnnouncement";
-import { excludeBlockedSenders, findSender } from "./senders";
-import { useFollowBottom } from "./useFollowBottom";
+import type { MessageListHandle } from "./MessageList";
+import { PinnedBar } from "./PinnedBar";
+import { getSenderName } from "./senders";
 
 interface ChatTabProps {
   tripId: string;
@@ -19,47 +16,43 @@ interface ChatTabProps {
 }
 
 export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps): ReactNode {
-  const { blockedUsers } = useProfile();
   const members = useTripField(tripId, "members");
-  const allMessages = useTripField(tripId, "messages");
-  const hasOlderMessages = useTripField(tripId, "hasOlder")?.messages ?? false;
-  const follower = useFollowBottom();
+  const actor = useActor(tripId);
+  const listRef = useRef<MessageListHandle>(null);
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
-  const messages = useMemo(
-    () => allMessages && members && excludeBlockedSenders(allMessages, members, blockedUsers),
-    [allMessages, members, blockedUsers],
-  );
-  if (!members || !messages) return null;
+  const [replyToId, setReplyToId] = useState<string | null>(null);
+  if (!members || !actor) return null;
 
   return (
     <View style={styles.container}>
-      {messages.length > 0 || hasOlderMessages ? (
-        <MessageList
-          follower={follower}
-          tripId={tripId}
-          messages={messages}
-          members={members}
-          hasOlderMessages={hasOlderMessages}
-          isVisible={isVisible}
-          onSelect={setSelectedMessage}
-        />
-      ) : (
-        <ScrollContent>
-          <EmptyState
-            landscape="alpine"
-            title="No messages yet"
-            message="Say hello. Anything you write without signal is sent when you're back in range."
-          />
-        </ScrollContent>
-      )}
-      <Composer tripId={tripId} onSend={follower.scrollToBottom} />
-      {isVisible && (
-        <NewMessageAnnouncement tripId={tripId} newestMessage={messages.at(-1)} members={members} />
-      )}
+      <PinnedBar
+        tripId={tripId}
+        members={members}
+        onShowMessage={messageId => listRef.current?.showMessage(messageId)}
+      />
+      <ChatTimeline
+        ref={listRef}
+        tripId={tripId}
+        members={members}
+        ownMemberId={actor.memberId}
+        isVisible={isVisible}
+        onSelect={setSelectedMessage}
+      />
+      <Composer
+        tripId={tripId}
+        members={members}
+        actor={actor}
+        replyToId={replyToId}
+        onChangeReplyTo={setReplyToId}
+        onSend={() => listRef.current?.scrollToBottom()}
+      />
       {selectedMessage && (
         <MessageActions
           message={selectedMessage}
-          senderName={findSender(members, selectedMessage).displayName}
+          senderName={getSenderName(members, selectedMessage.senderId)}
+          members={members}
+          ownMemberId={actor.memberId}
+          onReply={() => setReplyToId(selectedMessage.id)}
           onDismiss={() => setSelectedMessage(null)}
         />
       )}

@@ -1,10 +1,12 @@
+import closeIcon from "@iconify-icons/mdi/close";
 import sendIcon from "@iconify-icons/mdi/send";
 import { TEXT_LIMITS } from "@trailmuster/contract/limits";
+import type { Actor, Member } from "@trailmuster/contract/members";
 import { messageTextSchema } from "@trailmuster/contract/messages";
 import { countCharacters } from "@trailmuster/contract/text";
 import { randomUUID } from "expo-crypto";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
+import { type TextInput, View } from "react-native";
 import { IconButton } from "@/components/controls/IconButton";
 import { FieldError } from "@/components/forms/FieldError";
 import { spacing } from "@/core/theme";
@@ -12,6 +14,18 @@ import { useDraft } from "@/hooks/useDraft";
 import { useSync } from "@/hooks/useSync";
 import { createStyles } from "@/hooks/useTheme";
 import { ComposerInput } from "./ComposerInput";
+import { MentionPicker } from "./MentionPicker";
+import {
+  findMentionQuery,
+  findMentions,
+  insertMention,
+  listMentionTargets,
+  type MentionTarget,
+  suggestTargets,
+} from "./mentions";
+import { QuoteBlock } from "./QuoteBlock";
+import { getSenderName } from "./senders";
+import { useMessage } from "./useMessage";
 
 const MAX_INPUT_HEIGHT = 140;
 
@@ -24,11 +38,42 @@ function getDraftError(draft: string): string | undefined {
   return excessCount > 0 ? `${error} Shorten it by ${excessCount} to send.` : error;
 }
 
-export function Composer({ tripId, onSend }: { tripId: string; onSend(): void }): ReactNode {
+interface ComposerProps {
+  tripId: string;
+  members: readonly Member[];
+  actor: Actor;
+  replyToId: string | null;
+  onChangeReplyTo(messageId: string | null): void;
+  onSend(): void;
+}
+
+export function Composer(props: ComposerProps): ReactNode {
+  const { tripId, members, actor, replyToId, onChangeReplyTo, onSend } = props;
   const styles = useStyles();
   const sync = useSync();
   const [draft, setDraft] = useDraft(tripId);
   const text = messageTextSchema.safeParse(draft).data;
+  const inputRef = useRef<TextInput>(null);
+  const replyTo = useMessage(tripId, replyToId);
+  const [caretIndex, setCaretIndex] = useState(0);
+  const targets = useMemo(() => listMentionTargets(members, actor), [members, actor]);
+  const query = findMentionQuery(draft, caretIndex);
+  const suggestions = query ? suggestTargets(targets, query) : [];
+
+  useEffect(() => {
+    if (replyToId === null) return;
+    // Deferred, because the closing dialog first returns the focus to the message.
+    const frame = requestAnimationFrame(() => inputRef.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [replyToId]);
+
+  function selectMention(target: MentionTarget): void {
+    if (!query) return;
+    const result = insertMention(draft, query, target);
+    setDraft(result.text);
+    setCaretIndex(result.caretIndex);
+    inputRef.current?.focus();
+  }
 
   async function sendMessage(): Promise<void> {
     if (!text) return;
@@ -38,32 +83,68 @@ export function Composer({ tripId, onSend }: { tripId: string; onSend(): void })
       messageId: randomUUID(),
       text,
       writtenAt: new Date().toISOString(),
+      replyToId: replyTo?.id,
+      ...findMentions(text, targets),
     });
     setDraft("");
+    onChangeReplyTo(null);
     onSend();
     const isStored = (await submission) !== null;
-    if (!isStored) setDraft(draft);
+    if (isStored) return;
+    setDraft(draft);
+    onChangeReplyTo(replyToId);
+  }
+
+  /** Completes an unfinished name, or else sends. */
+  function handleEnter(): void {
+    const [suggestion] = suggestions;
+    if (suggestion && suggestion.name !== query?.text) selectMention(suggestion);
+    else sendMessage();
   }
 
   return (
-    <View style={styles.composer}>
-      <FieldError message={getDraftError(draft)} />
-      <View style={styles.controls}>
-        <ComposerInput
-          label="Message the crew"
-          placeholder="Message the crew"
-          hideLabel
-          value={draft}
-          onChangeText={setDraft}
-          onEnter={sendMessage}
-          containerStyle={styles.field}
-          style={styles.input}
-        />
-        <View style={styles.sendButton}>
-          <IconButton icon={sendIcon} label="Send" filled disabled={!text} onPress={sendMessage} />
+    <>
+      {suggestions.length > 0 && <MentionPicker targets={suggestions} onSelect={selectMention} />}
+      <View style={styles.composer}>
+        {replyTo && (
+          <View style={styles.reply}>
+            <QuoteBlock
+              title={`Replying to ${getSenderName(members, replyTo.senderId)}`}
+              text={replyTo.text}
+            />
+            <IconButton
+              icon={closeIcon}
+              label="Cancel reply"
+              onPress={() => onChangeReplyTo(null)}
+            />
+          </View>
+        )}
+        <FieldError message={getDraftError(draft)} />
+        <View style={styles.controls}>
+          <ComposerInput
+            ref={inputRef}
+            label="Message the crew"
+            placeholder="Message the crew"
+            hideLabel
+            value={draft}
+            onChangeText={setDraft}
+            onSelectionChange={({ nativeEvent }) => setCaretIndex(nativeEvent.selection.end)}
+            onEnter={handleEnter}
+            containerStyle={styles.field}
+            style={styles.input}
+          />
+          <View style={styles.sendButton}>
+            <IconButton
+              icon={sendIcon}
+              label="Send"
+              filled
+              disabled={!text}
+              onPress={sendMessage}
+            />
+          </View>
         </View>
       </View>
-    </View>
+    </>
   );
 }
 
@@ -75,6 +156,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,
+  },
+  reply: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.md,
   },
   controls: { flexDirection: "row", alignItems: "flex-end", gap: spacing.md },
   field: { flex: 1 },

@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect, useRef } from "react";
+import { type ReactNode, useImperativeHandle, useLayoutEffect, useRef } from "react";
 import type { TextInput, TextInputKeyPressEvent } from "react-native";
 import { TextField } from "@/components/forms/TextField";
 import type { ComposerInputProps } from "./ComposerInput";
@@ -10,8 +10,9 @@ function isSendKey({ key, shiftKey, isComposing, keyCode }: KeyboardEvent): bool
   return key === "Enter" && !shiftKey && !isComposing && keyCode !== IME_KEY_CODE;
 }
 
-export function ComposerInput({ onEnter, ...props }: ComposerInputProps): ReactNode {
+export function ComposerInput({ onEnter, ref, ...props }: ComposerInputProps): ReactNode {
   const inputRef = useRef<TextInput & HTMLTextAreaElement>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
 
   // A textarea does not grow with its text. The height is reset first so that it can also shrink.
   useLayoutEffect(() => {

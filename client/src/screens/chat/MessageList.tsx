@@ -1,77 +1,120 @@
-import arrowDownIcon from "@iconify-icons/mdi/arrow-down";
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import { FlashList, type ListRenderItemInfo, type ViewToken } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import type { Member } from "@trailmuster/contract/members";
 import type { Message } from "@trailmuster/contract/messages";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, type Ref, useEffect, useImperativeHandle } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { FloatingButton } from "@/components/controls/FloatingButton";
+import { match } from "ts-pattern";
+import { EmptyState } from "@/components/feedback/EmptyState";
 import { ListCell } from "@/components/lists/ListCell";
-import { formatCount } from "@/core/pluralize";
-import { useIsAppActive } from "@/hooks/useIsAppActive";
+import { OlderPageButton } from "@/components/lists/OlderPageButton";
+import { describeActivity } from "@/core/activityText";
 import { useNow } from "@/hooks/useNow";
 import { useSync } from "@/hooks/useSync";
-import { useActor, useTripField, useUnreadCount } from "@/hooks/useTrips";
+import { useTripField } from "@/hooks/useTrips";
+import { type ChatRow, isOwnRow } from "./chatRows";
+import { LatestButton } from "./LatestButton";
 import { MessageRow } from "./MessageRow";
 import { getMessageLayout } from "./messageLayout";
-import { OlderMessagesHeader } from "./OlderMessagesHeader";
-import { findSender } from "./senders";
-import type { BottomFollower } from "./useFollowBottom";
+import { NoticeRow } from "./NoticeRow";
+import { useFollowBottom } from "./useFollowBottom";
+import { useShowMessage } from "./useShowMessage";
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
 
-interface MessageListProps {
-  follower: BottomFollower;
-  tripId: string;
-  messages: readonly Message[];
-  members: readonly Member[];
-  hasOlderMessages: boolean;
-  isVisible: boolean;
-  onSelect(message: Message): void;
+export interface MessageListHandle {
+  scrollToBottom(): void;
+  showMessage(messageId: string): void;
 }
 
-export function MessageList({
-  follower: { listRef, listProps, isFollowing, scrollToBottom },
-  tripId,
-  messages,
-  members,
-  hasOlderMessages,
-  isVisible,
-  onSelect,
-}: MessageListProps): ReactNode {
+interface MessageListProps {
+  ref: Ref<MessageListHandle>;
+  tripId: string;
+  rows: readonly ChatRow[];
+  members: readonly Member[];
+  ownMemberId: string;
+  hasMessages: boolean;
+  hasOlderMessages: boolean;
+  /** True while the rows on screen count as read. */
+  isActive: boolean;
+  onSelect(message: Message): void;
+  onExpand(rowKey: string): void;
+}
+
+export function MessageList(props: MessageListProps): ReactNode {
+  const { tripId, rows, members, ownMemberId, hasOlderMessages, isActive } = props;
   const sync = useSync();
-  const actor = useActor(tripId);
   const nowMs = useNow();
-  const isAppActive = useIsAppActive();
-  const unreadCount = useUnreadCount(tripId);
   const pendingIds = useTripField(tripId, "pendingIds");
   const pageRequest = useMutation({ mutationFn: () => sync.loadOlderPage(tripId, "messages") });
 
-  const isNewestVisible = isVisible && isAppActive && isFollowing;
-  const sentAt = messages.filter(({ senderId }) => senderId !== actor?.memberId).at(-1)?.sentAt;
-  useEffect(() => {
-    if (isNewestVisible && sentAt) sync.markRead(tripId, { stamp: Date.parse(sentAt) });
-  }, [isNewestVisible, sentAt, sync, tripId]);
+  // A row's layout depends on its predecessor. The oldest row stays hidden until that is loaded,
+  // or it would resize and shift the list when the older page arrives.
+  const hiddenCount = hasOlderMessages && rows.length > 1 ? 1 : 0;
+  const listedRows = rows.slice(hiddenCount);
+  const unreadIndex = listedRows.findIndex(row => row.type === "unread");
+  const { listRef, listProps, position, scrollToBottom, scrollToRow } = useFollowBottom(
+    unreadIndex === -1 ? undefined : unreadIndex,
+  );
+  const { showMessage, highlightedId } = useShowMessage(tripId, listedRows, scrollToRow);
+  useImperativeHandle(props.ref, () => ({ scrollToBottom, showMessage }), [
+    scrollToBottom,
+    showMessage,
+  ]);
+
+  /** The user's own rows are skipped, because an unconfirmed one has only the device's time. */
+  function getNewestStamp(candidates: readonly ChatRow[]): number {
+    const row = candidates.filter(candidate => !isOwnRow(candidate, ownMemberId)).at(-1);
+    return row ? Date.parse(row.sentAt) : 0;
+  }
+
+  const seenStamp = isActive && position === "bottom" ? getNewestStamp(rows) : 0;
+  useEffect(() => sync.markRead(tripId, { stamp: seenStamp }), [sync, tripId, seenStamp]);
+
+  function markViewedRows({ viewableItems }: { viewableItems: ViewToken<ChatRow>[] }): void {
+    const stamp = getNewestStamp(viewableItems.flatMap(({ item }) => item ?? []));
+    if (isActive) sync.markRead(tripId, { stamp });
+  }
 
   function loadOlderMessages(): void {
     if (hasOlderMessages && !pageRequest.isPending) pageRequest.mutate();
   }
 
-  // A row's layout depends on its predecessor. The oldest message stays hidden until that is
-  // loaded, or its row would resize and shift the list when the older page arrives.
-  const hiddenCount = hasOlderMessages && messages.length > 1 ? 1 : 0;
-
-  function renderMessage({ item, index: rowIndex }: ListRenderItemInfo<Message>): ReactElement {
-    const index = rowIndex + hiddenCount;
+  function renderRow({ item: row, index: listIndex }: ListRenderItemInfo<ChatRow>): ReactElement {
+    const index = listIndex + hiddenCount;
+    const layout = getMessageLayout(rows[index - 1], row, rows[index + 1]);
+    if (row.type === "message") {
+      return (
+        <MessageRow
+          {...layout}
+          message={row.message}
+          members={members}
+          ownMemberId={ownMemberId}
+          isPending={pendingIds?.has(row.key) ?? false}
+          isHighlighted={row.key === highlightedId}
+          nowMs={nowMs}
+          onSelect={props.onSelect}
+          onShowMessage={showMessage}
+        />
+      );
+    }
+    const text = match(row)
+      .with({ type: "quietLine" }, ({ activity }) =>
+        describeActivity(activity, { members, memberId: ownMemberId, nowMs }),
+      )
+      .with({ type: "foldedLines" }, ({ count }) => `Show ${count} earlier updates`)
+      .with({ type: "deletedMessages" }, ({ count }) => `${count} messages deleted`)
+      .with({ type: "unread" }, ({ count, isPartial }) => `${count}${isPartial ? "+" : ""} new`)
+      .exhaustive();
     return (
-      <MessageRow
-        {...getMessageLayout(messages[index - 1], item, messages[index + 1])}
-        message={item}
-        sender={findSender(members, item)}
-        isOwn={item.senderId === actor?.memberId}
-        isPending={pendingIds?.has(item.id) ?? false}
+      <NoticeRow
+        type={row.type}
+        rowKey={row.key}
+        text={text}
+        sentAt={row.sentAt}
+        startsDay={layout.startsDay}
         nowMs={nowMs}
-        onSelect={onSelect}
+        onExpand={props.onExpand}
       />
     );
   }
@@ -81,25 +124,30 @@ export function MessageList({
       <FlashList
         {...listProps}
         ref={listRef}
-        data={messages.slice(hiddenCount)}
-        keyExtractor={message => message.id}
-        renderItem={renderMessage}
+        data={listedRows}
+        keyExtractor={row => row.key}
+        getItemType={row => row.type}
+        renderItem={renderRow}
         CellRendererComponent={ListCell}
         maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={2}
+        onViewableItemsChanged={markViewedRows}
         ListHeaderComponent={
-          <OlderMessagesHeader hasOlderMessages={hasOlderMessages} request={pageRequest} />
+          props.hasMessages || hasOlderMessages ? (
+            <OlderPageButton name="messages" hasOlder={hasOlderMessages} request={pageRequest} />
+          ) : (
+            <EmptyState
+              landscape="alpine"
+              title="No messages yet"
+              message="Say hello. Anything you write without signal is sent when you're back in range."
+            />
+          )
         }
       />
-      {!isFollowing && (
-        <FloatingButton
-          icon={arrowDownIcon}
-          label={unreadCount > 0 ? formatCount(unreadCount, "new message") : "Latest"}
-          onPress={scrollToBottom}
-        />
-      )}
+      {position === "above" && <LatestButton tripId={tripId} onPress={scrollToBottom} />}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { Message } from "@trailmuster/contract/messages";
 import { type ReactNode, useState } from "react";
 import { Announcement } from "@/components/feedback/Announcement";
 import { useActor } from "@/hooks/useTrips";
-import { findSender } from "./senders";
+import { getSenderName } from "./senders";
 
 interface NewMessageAnnouncementProps {
   tripId: string;
@@ -25,7 +25,7 @@ export function NewMessageAnnouncement({
     message.senderId !== actor?.memberId;
   return (
     <Announcement
-      message={isIncoming ? `${findSender(members, message).displayName}: ${message.text}` : null}
+      message={isIncoming ? `${getSenderName(members, message.senderId)}: ${message.text}` : null}
     />
   );
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from "@trailmuster/contract/durations";
 import type { Message } from "@trailmuster/contract/messages";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
+import type { ChatRow } from "./chatRows";
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 const MIN_NOTABLE_DELAY_MS = 15 * MINUTE_MS;
@@ -14,12 +15,14 @@ export interface MessageLayout {
   endsGroup: boolean;
 }
 
+type Row = Pick<ChatRow, "senderId" | "sentAt">;
+
 // Not `!isSameDay`: a queued message follows newer ones, and separators must not go back in time.
-function isOnLaterDay(message: Message, previous: Message): boolean {
+function isOnLaterDay(message: Row, previous: Row): boolean {
   return differenceInCalendarDays(message.sentAt, previous.sentAt) > 0;
 }
 
-function continuesGroup(message: Message, previous: Message): boolean {
+function continuesGroup(message: Row, previous: Row): boolean {
   return (
     message.senderId === previous.senderId &&
     Date.parse(message.sentAt) - Date.parse(previous.sentAt) <= MAX_GROUP_GAP_MS &&
@@ -27,11 +30,11 @@ function continuesGroup(message: Message, previous: Message): boolean {
   );
 }
 
-/** Reads only the adjacent messages, so rendering cost is independent of the chat's length. */
+/** Reads only the adjacent rows, so rendering cost is independent of the chat's length. */
 export function getMessageLayout(
-  previous: Message | undefined,
-  message: Message,
-  next: Message | undefined,
+  previous: Row | undefined,
+  message: Row,
+  next: Row | undefined,
 ): MessageLayout {
   return {
     startsDay: !previous || isOnLaterDay(message, previous),

@@ -2,6 +2,7 @@ import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members
 import type { Message } from "@trailmuster/contract/messages";
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { AvatarPerson } from "@/components/images/Avatar";
+import { getMemberNames } from "@/core/members";
 
 export function findSender(
   members: readonly Member[],
@@ -11,15 +12,31 @@ export function findSender(
   return member ?? { id: senderId, displayName: DELETED_ACCOUNT_NAME, avatarUrl: null };
 }
 
+export function getSenderName(members: readonly Member[], senderId: string): string {
+  return getMemberNames(members).get(senderId) ?? DELETED_ACCOUNT_NAME;
+}
+
+export function listBlockedMemberIds(
+  members: readonly Member[],
+  blockedUsers: Profile["blockedUsers"],
+): string[] {
+  return members
+    .filter(({ userId }) => blockedUsers.some(({ id }) => id === userId))
+    .map(({ id }) => id);
+}
+
+/** Also removes the quotes of the blocked senders' messages. */
 export function excludeBlockedSenders(
   messages: readonly Message[],
   members: readonly Member[],
   blockedUsers: Profile["blockedUsers"],
 ): readonly Message[] {
-  const blockedMembers = members.filter(({ userId }) =>
-    blockedUsers.some(({ id }) => id === userId),
-  );
-  if (blockedMembers.length === 0) return messages;
-  const blockedIds = new Set(blockedMembers.map(({ id }) => id));
-  return messages.filter(message => !blockedIds.has(message.senderId));
+  const blockedIds = new Set(listBlockedMemberIds(members, blockedUsers));
+  if (blockedIds.size === 0) return messages;
+  return messages
+    .filter(message => !blockedIds.has(message.senderId))
+    .map(message => {
+      const quotesBlockedSender = message.quote && blockedIds.has(message.quote.senderId);
+      return quotesBlockedSender ? { ...message, replyToId: null, quote: null } : message;
+    });
 }

@@ -1,58 +1,89 @@
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
-import type { Message } from "@trailmuster/contract/messages";
-import { type RefObject, useRef, useState } from "react";
+import { type RefObject, useCallback, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import { spacing } from "@/core/theme";
+import type { ChatRow } from "./chatRows";
 
 /** Absorbs the rounding of fractional offsets and heights. */
 const BOTTOM_TOLERANCE = 4;
 
-export interface BottomFollower {
-  listRef: RefObject<FlashListRef<Message> | null>;
+interface BottomFollower {
+  listRef: RefObject<FlashListRef<ChatRow> | null>;
   listProps: Pick<
-    FlashListProps<Message>,
-    "onLoad" | "onScroll" | "onLayout" | "onContentSizeChange"
+    FlashListProps<ChatRow>,
+    "initialScrollIndex" | "onLoad" | "onScroll" | "onLayout" | "onContentSizeChange"
   >;
-  /** False from when the user scrolls up until the list is back at the bottom. */
-  isFollowing: boolean;
+  /** `unknown` lasts until a list that opens at `initialIndex` has measured its rows. */
+  position: "unknown" | "bottom" | "above";
   scrollToBottom(): void;
+  scrollToRow(index: number): void;
+}
+
+/** True if the rows from `index` on fit in the list, so that scrolling there reaches the bottom. */
+function fitsFromIndex(list: FlashListRef<ChatRow>, index: number): boolean {
+  const height = list.getChildContainerDimensions().height - (list.getLayout(index)?.y ?? 0);
+  return height <= list.getWindowSize().height + BOTTOM_TOLERANCE;
 }
 
 /**
  * Keeps the list at its bottom while the user has not scrolled up. FlashList's own
  * `autoscrollToBottomThreshold` loses the bottom when the keyboard or the composer shrinks the list.
  */
-export function useFollowBottom(): BottomFollower {
-  const listRef = useRef<FlashListRef<Message>>(null);
+export function useFollowBottom(initialIndex: number | undefined): BottomFollower {
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
   const lastOffsetRef = useRef(0);
-  const [isFollowing, setIsFollowing] = useState(true);
+  const [position, setPosition] = useState<BottomFollower["position"]>(
+    initialIndex === undefined ? "bottom" : "unknown",
+  );
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const bottomDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    if (bottomDistance <= BOTTOM_TOLERANCE) setIsFollowing(true);
-    else if (contentOffset.y < lastOffsetRef.current) setIsFollowing(false);
+    if (bottomDistance <= BOTTOM_TOLERANCE) setPosition("bottom");
+    else if (contentOffset.y < lastOffsetRef.current) setPosition("above");
     lastOffsetRef.current = contentOffset.y;
   }
 
-  function scrollToBottom(): void {
-    setIsFollowing(true);
+  const scrollToBottom = useCallback(() => {
+    setPosition("bottom");
     // FlashList's scrollToEnd is deferred by a timer, which would override a scroll by the user.
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }, []);
+
+  const scrollToRow = useCallback(
+    (index: number) => {
+      const list = listRef.current;
+      if (!list || fitsFromIndex(list, index)) return scrollToBottom();
+      setPosition("above");
+      list.scrollToIndex({ index, viewOffset: -spacing.xl });
+    },
+    [scrollToBottom],
+  );
+
+  function handleLoad(): void {
+    const list = listRef.current;
+    if (list && initialIndex !== undefined && !fitsFromIndex(list, initialIndex)) {
+      setPosition("above");
+    } else {
+      scrollToBottom();
+    }
   }
 
   function handleResize(): void {
-    if (isFollowing) scrollToBottom();
+    if (position === "bottom") scrollToBottom();
   }
 
   return {
     listRef,
     listProps: {
-      onLoad: scrollToBottom,
+      initialScrollIndex: initialIndex,
+      onLoad: handleLoad,
       onScroll: handleScroll,
       onLayout: handleResize,
       onContentSizeChange: handleResize,
     },
-    isFollowing,
+    position,
     scrollToBottom,
+    scrollToRow,
   };
 }

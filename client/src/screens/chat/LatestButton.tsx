@@ -1,0 +1,11 @@
+import arrowDownIcon from "@iconify-icons/mdi/arrow-down";
+import type { ReactNode } from "react";
+import { FloatingButton } from "@/components/controls/FloatingButton";
+import { formatCount } from "@/core/pluralize";
+import { useUnreadCount } from "@/hooks/useTrips";
+
+export function LatestButton({ tripId, onPress }: { tripId: string; onPress(): void }): ReactNode {
+  const unreadCount = useUnreadCount(tripId);
+  const label = unreadCount > 0 ? formatCount(unreadCount, "new message") : "Latest";
+  return <FloatingButton icon={arrowDownIcon} label={label} onPress={onPress} />;
+}
