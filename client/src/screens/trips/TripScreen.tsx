@@ -5,6 +5,7 @@ import { Screen } from "@/components/layout/Screen";
 import { TripGate } from "@/components/layout/TripGate";
 import type { ScreenProps } from "@/core/routes";
 import { useIsWide } from "@/hooks/useIsWide";
+import { useMarkOpened } from "@/hooks/useReadMark";
 import { TripChatPane } from "./detail/TripChat";
 import { TripHeader } from "./detail/TripHeader";
 import { TripTabs } from "./detail/TripTabs";
@@ -14,6 +15,7 @@ export function TripScreen({ route }: ScreenProps<"Trip">): ReactNode {
   const { tripId } = route.params;
   const isWide = useIsWide();
   const [tripToExit, setTripToExit] = useState<Trip | null>(null);
+  useMarkOpened(tripId);
   return (
     <>
       {/* A link to another trip reuses this route. The key discards the previous trip's state. */}

@@ -1,6 +1,7 @@
 import inviteIcon from "@iconify-icons/mdi/account-plus-outline";
 import calendarIcon from "@iconify-icons/mdi/calendar-plus";
 import sheetIcon from "@iconify-icons/mdi/file-document-outline";
+import activityIcon from "@iconify-icons/mdi/history";
 import leaveIcon from "@iconify-icons/mdi/logout";
 import editIcon from "@iconify-icons/mdi/pencil-outline";
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
@@ -48,6 +49,11 @@ export const TripHeader = memo(function TripHeader({
             label: "Invite",
             icon: inviteIcon,
             onPress: () => navigation.navigate("Invite", params),
+          },
+          {
+            label: "Activity",
+            icon: activityIcon,
+            onPress: () => navigation.navigate("Activity", params),
           },
           {
             label: "Trip sheet",

@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import { FocusBoundary } from "@/components/dialogs/FocusBoundary";
 import { SyncBanner } from "@/components/feedback/SyncBanner";
 import type { TripTabParams } from "@/core/routes";
+import { ActivityBanner } from "@/screens/activity/ActivityBanner";
 import { GearTab } from "@/screens/gear/GearTab";
 import { OverviewTab } from "./OverviewTab";
 import { TripChat } from "./TripChat";
@@ -42,6 +43,7 @@ export const TripTabs = memo(function TripTabs({
         <>
           <TripTabBar {...props} tripId={tripId} />
           <SyncBanner tripId={tripId} />
+          <ActivityBanner tripId={tripId} />
         </>
       )}
     >
