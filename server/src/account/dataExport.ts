@@ -12,6 +12,7 @@ import {
   findAccountRows,
   findExportedRecords,
   findPermitNames,
+  findReactions,
 } from "./exportRepository";
 
 async function attachPermitNames(
@@ -45,6 +46,7 @@ export async function buildDataExport(context: AppContext, userId: string): Prom
     },
     trips: (await findJoinedTrips(db, userId)).map(toTrip),
     ...lists,
+    reactions: await findReactions(db, userId),
     avatar: avatar ? `data:image/jpeg;base64,${avatar.jpeg.toString("base64")}` : null,
   };
 }

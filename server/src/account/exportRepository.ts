@@ -2,6 +2,7 @@ import type { KindName } from "@trailmuster/contract/kinds";
 import { and, eq, getTableColumns, inArray, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { activities } from "../activity/models";
+import { messages } from "../chat/models";
 import type { Executor } from "../database/connection";
 import { permits } from "../permits/models";
 import type { RecordTable, ServerKind } from "../tripCore/kind";
@@ -62,6 +63,17 @@ export function findAccountRows(
     .$dynamic();
   if (membershipJoin) query.innerJoin(memberships, membershipJoin);
   return query;
+}
+
+/** Reactions are stored on other people's messages, which the download leaves out. */
+export async function findReactions(executor: Executor, userId: string): Promise<ExportedRecord[]> {
+  const { rows } = await executor.execute(sql`
+    select ${messages.tripId} as "tripId", ${messages.id} as "messageId", entry.key as reaction
+    from ${memberships}
+    join ${messages} on ${messages.tripId} = ${memberships.tripId}
+    cross join jsonb_each(${messages.reactions}) as entry
+    where ${memberships.userId} = ${userId} and entry.value ? ${memberships.id}::text`);
+  return rows;
 }
 
 export async function findPermitNames(

@@ -1,3 +1,4 @@
+import { REACTIONS } from "@trailmuster/contract/messages";
 import { profileSchema } from "@trailmuster/contract/profiles";
 import { beforeEach, expect, test } from "vitest";
 import { createTrip, joinTrip } from "../support/crew";
@@ -104,4 +105,14 @@ test("the data export of a former member holds only their own messages and gear"
     gear: [{ name: "Stove" }],
     messages: [{ text: "My message" }],
   });
+});
+
+test("the data export holds only the user's own reactions", async () => {
+  const { body: message } = await crewMember.post(`/trips/${tripId}/messages`, { text: "Won!" });
+  const [reaction] = REACTIONS;
+  await user.put(`/trips/${tripId}/messages/${message.id}/reactions/${reaction}`);
+  expect((await user.get("/me/export")).body.reactions).toEqual([
+    { tripId, messageId: message.id, reaction },
+  ]);
+  expect((await crewMember.get("/me/export")).body.reactions).toEqual([]);
 });
