@@ -1,11 +1,11 @@
 import type { Page } from "@playwright/test";
 import { CODE_RESEND_INTERVAL_MS } from "@trailmuster/contract/auth";
+import { createPhoto, findDarkestValues } from "@trailmuster/server/test/support/photos";
 import {
   createWrongCode,
   getLatestCode,
   getLatestLinkPath,
 } from "@trailmuster/server/test/support/signIn";
-import sharp from "sharp";
 import { createInvite, createTrip } from "../../server/test/support/crew";
 import { getButton } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
@@ -151,16 +151,13 @@ test.describe("Profile Setup", () => {
 
   test("saves a transparent photo on white", async ({ server, openApp }) => {
     const page = await openApp({ email: EMAIL }, { path: "/app/settings" });
-    const background = { r: 0, g: 0, b: 0, alpha: 0 };
-    const photo = sharp({ create: { width: 600, height: 600, channels: 4, background } });
-    await choosePhoto(page, await photo.png().toBuffer());
+    await choosePhoto(page, await createPhoto().ensureAlpha(0).png().toBuffer());
     await expect(getButton(page, "Change photo")).toBeVisible();
     await submitField(page, "Your name", "Maya");
 
     const avatarUrl = await page.locator("img[src*='/avatars/']").getAttribute("src");
     const response = await fetch(new URL(avatarUrl, server.url));
-    const { channels } = await sharp(await response.arrayBuffer()).stats();
-    expect(channels.map(channel => channel.min)).toEqual([255, 255, 255]);
+    expect(await findDarkestValues(await response.arrayBuffer())).toEqual([255, 255, 255]);
   });
 
   test("explains a file that is not an image", async ({ openApp }) => {
