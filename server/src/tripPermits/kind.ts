@@ -1,4 +1,4 @@
-import { and, eq, not, sql } from "drizzle-orm";
+import { and, eq, not, or, sql } from "drizzle-orm";
 import { permits } from "../permits/models";
 import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
@@ -17,6 +17,9 @@ export const tripPermitKind = defineServerKind({
   onAccountDeletion: "keep",
   dataExport: {
     key: "linkedPermits",
-    filter: and(eq(memberships.status, "joined"), not(tripPermits.deleted)),
+    filter: and(
+      or(eq(memberships.status, "joined"), eq(tripPermits.addedBy, memberships.id)),
+      not(tripPermits.deleted),
+    ),
   },
 });
