@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { COUNT_LIMITS, TEXT_LIMITS } from "./limits";
+import { newGuestSchema } from "./members";
 import { idSchema, instantSchema } from "./primitives";
 import { seenSchema } from "./seenText";
 import { createRequiredTextSchema, createTextSchema, formatInteger } from "./text";
@@ -72,27 +73,56 @@ export const newGearItemSchema = z.object({
 });
 export type NewGearItem = z.infer<typeof newGearItemSchema>;
 
-function hasUniqueIds(items: NewGearItem[]): boolean {
+function hasUniqueIds(items: { id?: string }[]): boolean {
   const ids = items.flatMap(item => item.id ?? []);
   return new Set(ids).size === ids.length;
 }
 
-/** Body of `POST /trips/:tripId/gear/batch`, which adds all of the items or none. */
-export const newGearBatchSchema = z.object({
-  items: z
-    .array(newGearItemSchema, "Add from 1 to 1,000 items at a time.")
+function createBatchSchema<Item extends z.ZodType<{ id?: string }>>(item: Item): z.ZodArray<Item> {
+  const maxCount = COUNT_LIMITS.gearItemsPerTrip;
+  return z
+    .array(item, `Choose from 1 to ${formatInteger(maxCount)} items at a time.`)
     .min(1)
-    .max(COUNT_LIMITS.gearListRows)
-    .refine(hasUniqueIds, "Each item needs its own id."),
+    .max(maxCount)
+    .refine(hasUniqueIds, "Each item needs its own id.");
+}
+
+/** What an item of an added list can have besides its fields. */
+export const listedItemOptions = {
+  assigneeId: idSchema.nullish(),
+  /** Exempts the item from `rejectDuplicates`. */
+  isRepeat: z.boolean().optional(),
+};
+
+export const gearListOptions = {
+  /** New guests of the caller, to whom the items may be assigned. */
+  guests: z.array(newGuestSchema).max(COUNT_LIMITS.membersPerTrip).optional(),
+  /** Refuses the list if the trip has an item with the `getDuplicateKey` of one of its items. */
+  rejectDuplicates: z.boolean().optional(),
+};
+
+/** Body of `POST /trips/:tripId/gear/batch`, which adds all of the items and guests, or none. */
+export const newGearBatchSchema = z.object({
+  items: createBatchSchema(newGearItemSchema.extend(listedItemOptions)),
+  ...gearListOptions,
 });
+export type NewGearBatch = z.infer<typeof newGearBatchSchema>;
 
 export const GEAR_TEXT_LABELS = { name: "name", category: "category", note: "note" } as const;
 
+/** The fields that the member who brings an item can edit. */
+export const BRINGER_FIELDS: readonly string[] = ["weightGrams", "note"];
+
+/** The item as the device displayed it. */
+const expectations = { expectedAssigneeId: idSchema.nullable(), expectedQuantity: quantitySchema };
+
+/** The expectations apply to `packed`, and `expectedAssigneeId` to `everyoneBrings` too. */
 export const gearPatchSchema = gearFieldsSchema
   .extend({
     packed: z.boolean(),
-    /** The assignee that the device displayed when `packed` was set. */
-    expectedAssigneeId: idSchema.nullable(),
+    ...expectations,
+    /** Whose tick `packed` sets on an "everyone brings" item. Defaults to the caller. */
+    packerId: idSchema,
     seen: seenSchema,
   })
   .partial();
@@ -101,13 +131,47 @@ export type GearPatch = z.infer<typeof gearPatchSchema>;
 export const gearClaimSchema = z.object({
   /** Recorded only: arrival order at the server decides between claims. */
   claimedAt: instantSchema,
-  /** Defaults to the caller. Only the organizer may name another member. */
+  /** Defaults to the caller. A host may name their guest, and the organizer anyone. */
   assigneeId: idSchema.optional(),
   /** Claims `quantity` pieces as a new item with this `id`. */
   split: z.object({ id: idSchema, quantity: quantitySchema }).optional(),
+  expectedQuantity: quantitySchema.optional(),
 });
 export type GearClaim = z.infer<typeof gearClaimSchema>;
 
 /** Query of `DELETE /trips/:tripId/gear/:itemId/claim`. */
 export const gearUnclaimSchema = z.object({ expectedAssigneeId: idSchema.optional() });
 export type GearUnclaim = z.infer<typeof gearUnclaimSchema>;
+
+/** Body of `POST /trips/:tripId/gear/batch-claim`, which assigns all of the items or none. */
+export const gearBatchClaimSchema = gearClaimSchema
+  .pick({ claimedAt: true, assigneeId: true })
+  .extend({ items: createBatchSchema(z.object({ id: idSchema, ...expectations })) });
+export type GearBatchClaim = z.infer<typeof gearBatchClaimSchema>;
+
+/** Body of `POST /trips/:tripId/gear/batch-delete`, which deletes all of the items or none. */
+export const gearBatchDeletionSchema = z.object({
+  items: createBatchSchema(z.object({ id: idSchema, seen: seenSchema })),
+});
+export type GearBatchDeletion = z.infer<typeof gearBatchDeletionSchema>;
+
+export function getCategoryKey(category: string): string {
+  return (category.trim() || DEFAULT_GEAR_CATEGORY).toLowerCase();
+}
+
+export function getDuplicateKey({ category, name }: Pick<GearFields, "category" | "name">): string {
+  return `${getCategoryKey(category)}\n${name.toLowerCase()}`;
+}
+
+export function isUnclaimed(item: GearItem): boolean {
+  return item.assigneeId === null && !item.everyoneBrings;
+}
+
+/** Returns the ids of the members who have a claim on `item` or, if everyone brings it, a tick. */
+export function listCommittedIds(item: GearItem): string[] {
+  return item.assigneeId === null ? item.packedBy : [item.assigneeId];
+}
+
+export function formatItemTitle({ name, quantity }: GearFields): string {
+  return quantity === 1 ? name : `${name} ×\u00A0${quantity}`;
+}

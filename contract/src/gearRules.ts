@@ -1,8 +1,17 @@
 // State transitions of a gear item. The server persists their result and the device displays it
 // optimistically. Each throws an ApiError when the transition is not allowed.
 import { ApiError, createForbiddenError, createNotFoundError } from "./errors";
-import type { GearClaim, GearFields, GearItem, GearPatch, GearUnclaim } from "./gear";
-import { type Actor, isOwnerOrOrganizer } from "./members";
+import {
+  BRINGER_FIELDS,
+  type GearClaim,
+  type GearFields,
+  type GearItem,
+  type GearPatch,
+  gearFieldsSchema,
+  isUnclaimed,
+} from "./gear";
+import { COUNT_LIMITS } from "./limits";
+import { type Actor, canActFor, isOwnerOrOrganizer } from "./members";
 
 export interface GearRuleContext {
   item: GearItem;
@@ -11,21 +20,25 @@ export interface GearRuleContext {
   assigneeName: string | null;
 }
 
+type AssigneeExpectation = Pick<GearPatch, "expectedAssigneeId">;
+
 function createAlreadyClaimedError({ assigneeName }: GearRuleContext): ApiError {
   return new ApiError(409, "already_claimed", `Already claimed by ${assigneeName}`);
 }
 
-function assertExpectedAssignee(
+function createQuantityError({ name, quantity }: GearItem, expectedQuantity: number): ApiError {
+  const message = `${name} went from ${expectedQuantity} to ${quantity} in the meantime.`;
+  return new ApiError(409, "quantity_changed", message);
+}
+
+function assertNoUnexpectedClaim(
   context: GearRuleContext,
-  expectedAssigneeId: string | null | undefined,
+  { expectedAssigneeId }: AssigneeExpectation,
 ): void {
   const { assigneeId } = context.item;
-  const isHeldByAnotherMember = assigneeId !== null && assigneeId !== context.actor.memberId;
-  if (
-    expectedAssigneeId !== undefined &&
-    isHeldByAnotherMember &&
-    assigneeId !== expectedAssigneeId
-  ) {
+  if (expectedAssigneeId === undefined || assigneeId === null) return;
+  // The actor's own claim, made on another device, does not conflict with "unclaimed".
+  if (assigneeId !== (expectedAssigneeId ?? context.actor.memberId)) {
     throw createAlreadyClaimedError(context);
   }
 }
@@ -34,20 +47,52 @@ function assertNotDeleted({ item }: GearRuleContext): void {
   if (item.deleted) throw createNotFoundError("That item is no longer on the list.");
 }
 
-function assertCanEdit({ item, actor }: GearRuleContext): void {
-  if (!isOwnerOrOrganizer(actor, item.createdBy)) {
+export function canManageItem(actor: Actor, item: GearItem): boolean {
+  return isOwnerOrOrganizer(actor, item.createdBy);
+}
+
+/** True if the actor, or a guest that they act for, has claimed `item`. */
+export function isBringer(actor: Actor, item: GearItem): boolean {
+  return item.assigneeId !== null && canActFor(actor, item.assigneeId);
+}
+
+function assertCanManage({ item, actor }: GearRuleContext): void {
+  if (!canManageItem(actor, item)) {
     throw createForbiddenError(
       "Only the organizer or the person who added this item can change it.",
     );
   }
 }
 
-export function buildGearItem(
-  fields: GearFields & Pick<GearItem, "id" | "tripId" | "createdBy" | "createdAt">,
-): GearItem {
+function assertCanAssign(actor: Actor, item: GearFields, assigneeId: string): void {
+  if (!isOwnerOrOrganizer(actor, assigneeId)) {
+    throw createForbiddenError("Only the organizer can assign an item to someone else.");
+  }
+  if (item.everyoneBrings) {
+    const message = "Everyone brings their own, so this can't be claimed.";
+    throw new ApiError(409, "everyone_brings", message);
+  }
+}
+
+/** `guests` are added together with the `items`, so they are not yet among the actor's. */
+export function assertCanAddItems(
+  actor: Actor,
+  items: readonly (GearFields & { assigneeId?: string | null })[],
+  guests: readonly { id: string }[],
+): void {
+  const host = { ...actor, guestIds: [...actor.guestIds, ...guests.map(({ id }) => id)] };
+  for (const item of items) if (item.assigneeId) assertCanAssign(host, item, item.assigneeId);
+}
+
+export function buildGearItem({
+  assigneeId = null,
+  ...fields
+}: GearFields &
+  Pick<GearItem, "id" | "tripId" | "createdBy" | "createdAt"> &
+  Partial<Pick<GearItem, "assigneeId">>): GearItem {
   return {
     ...fields,
-    assigneeId: null,
+    assigneeId,
     packed: false,
     packedBy: [],
     updatedAt: fields.createdAt,
@@ -55,10 +100,19 @@ export function buildGearItem(
   };
 }
 
+function clearTicks(item: GearItem): GearItem {
+  return { ...item, packed: false, packedBy: [] };
+}
+
+/** A tick says that the assignee has packed the item, so it does not pass to another. */
+function setAssignee(item: GearItem, assigneeId: string | null): GearItem {
+  return { ...clearTicks(item), assigneeId };
+}
+
 function applyFields(item: GearItem, fields: Partial<GearFields>): GearItem {
   const edited = { ...item, ...fields };
-  if (edited.everyoneBrings === item.everyoneBrings) return edited;
-  return { ...edited, assigneeId: null, packed: false, packedBy: [] };
+  if (edited.everyoneBrings !== item.everyoneBrings) return setAssignee(edited, null);
+  return edited.quantity > item.quantity ? clearTicks(edited) : edited;
 }
 
 function applyPacked(item: GearItem, memberId: string, packed: boolean): GearItem {
@@ -67,14 +121,39 @@ function applyPacked(item: GearItem, memberId: string, packed: boolean): GearIte
   return { ...item, packedBy: packed ? [...otherMemberIds, memberId] : otherMemberIds };
 }
 
+/** Refuses a tick that would now say something other than what its author meant. */
+function assertTickIsCurrent(item: GearItem, patch: GearPatch): void {
+  const { packed, packerId, expectedAssigneeId, expectedQuantity = item.quantity } = patch;
+  const isClaimGone = packed && Boolean(expectedAssigneeId) && item.assigneeId === null;
+  if (isClaimGone || (packerId && !item.everyoneBrings)) {
+    throw new ApiError(409, "bringer_changed", `Who brings ${item.name} changed in the meantime.`);
+  }
+  if (packed && item.quantity > expectedQuantity) throw createQuantityError(item, expectedQuantity);
+}
+
 export function applyGearPatch(context: GearRuleContext, patch: GearPatch): GearItem {
   assertNotDeleted(context);
-  const { packed, expectedAssigneeId, seen: _seen, ...fields } = patch;
-  if (Object.keys(fields).length > 0) assertCanEdit(context);
-  const edited = applyFields(context.item, fields);
+  const { item, actor } = context;
+  const {
+    packed,
+    packerId = actor.memberId,
+    expectedAssigneeId,
+    expectedQuantity,
+    seen,
+    ...fields
+  } = patch;
+  const canEditAsBringer = (name: string): boolean =>
+    BRINGER_FIELDS.includes(name) && isBringer(actor, item);
+  if (!Object.keys(fields).every(canEditAsBringer)) assertCanManage(context);
+  if (packed !== undefined || fields.everyoneBrings) assertNoUnexpectedClaim(context, patch);
+  const edited = applyFields(item, fields);
   if (packed === undefined) return edited;
-  assertExpectedAssignee(context, expectedAssigneeId);
-  return applyPacked(edited, context.actor.memberId, packed);
+
+  assertTickIsCurrent(edited, patch);
+  if (!canActFor(actor, packerId)) {
+    throw createForbiddenError("You can only tick this for yourself and your guests.");
+  }
+  return applyPacked(edited, packerId, packed);
 }
 
 interface GearClaimResult {
@@ -83,23 +162,18 @@ interface GearClaimResult {
   remainder?: GearItem;
 }
 
-export function applyGearClaim(context: GearRuleContext, claim: GearClaim): GearClaimResult {
+export function applyGearClaim(
+  context: GearRuleContext,
+  claim: Partial<GearClaim>,
+): GearClaimResult {
   assertNotDeleted(context);
   const { item, actor } = context;
-  const { assigneeId = actor.memberId, split } = claim;
-  if (!isOwnerOrOrganizer(actor, assigneeId)) {
-    throw createForbiddenError("Only the organizer can assign an item to someone else.");
-  }
-  if (item.everyoneBrings) {
-    throw new ApiError(
-      409,
-      "everyone_brings",
-      "Everyone brings their own, so this can't be claimed.",
-    );
-  }
+  const { assigneeId = actor.memberId, split, expectedQuantity = item.quantity } = claim;
+  assertCanAssign(actor, item, assigneeId);
+  assertNoUnexpectedClaim(context, { expectedAssigneeId: assigneeId });
+  if (item.quantity !== expectedQuantity) throw createQuantityError(item, expectedQuantity);
   if (item.assigneeId === assigneeId) return { claimed: item };
-  if (item.assigneeId !== null) throw createAlreadyClaimedError(context);
-  if (!split) return { claimed: { ...item, assigneeId } };
+  if (!split) return { claimed: setAssignee(item, assigneeId) };
 
   const remainingQuantity = item.quantity - split.quantity;
   if (remainingQuantity < 0) {
@@ -107,52 +181,78 @@ export function applyGearClaim(context: GearRuleContext, claim: GearClaim): Gear
   }
   // The claimed pieces always take `split.id`, because queued changes already refer to it.
   return {
-    claimed: { ...item, ...split, assigneeId },
+    claimed: setAssignee({ ...item, ...split }, assigneeId),
     remainder:
       remainingQuantity > 0 ? { ...item, quantity: remainingQuantity } : buildTombstone(item),
   };
 }
 
-function clearClaim(item: GearItem): GearItem {
-  return { ...item, assigneeId: null, packed: false };
-}
-
-export function applyGearUnclaim(context: GearRuleContext, unclaim: GearUnclaim): GearItem {
+export function applyGearUnclaim(context: GearRuleContext, unclaim: AssigneeExpectation): GearItem {
   assertNotDeleted(context);
   const { item, actor } = context;
   if (item.assigneeId === null) return item;
-  assertExpectedAssignee(context, unclaim.expectedAssigneeId);
+  assertNoUnexpectedClaim(context, unclaim);
   if (!isOwnerOrOrganizer(actor, item.assigneeId)) {
     throw createForbiddenError(
       "Only the organizer or the person bringing this item can unclaim it.",
     );
   }
-  return clearClaim(item);
+  return setAssignee(item, null);
+}
+
+/** Claims the whole item, first taking it from `expectedAssigneeId` if there is one. */
+export function applyGearReassignment(
+  context: GearRuleContext,
+  claim: Pick<GearClaim, "assigneeId" | "expectedQuantity"> & AssigneeExpectation,
+): GearItem {
+  const isAssigned = context.item.assigneeId === (claim.assigneeId ?? context.actor.memberId);
+  const item = isAssigned ? context.item : applyGearUnclaim(context, claim);
+  return applyGearClaim({ ...context, item }, claim).claimed;
+}
+
+const PART_FIELDS = gearFieldsSchema.keyof().options.filter(name => name !== "quantity");
+
+/** True for two parts of one split item that differ only in quantity, and fit in one row. */
+export function canJoinParts(first: GearItem, second: GearItem): boolean {
+  return (
+    // Stamps are unique in a trip, so only the parts of an item share its `createdAt`.
+    first.createdAt === second.createdAt &&
+    first.id !== second.id &&
+    first.quantity + second.quantity <= COUNT_LIMITS.gearQuantity &&
+    PART_FIELDS.every(name => first[name] === second[name])
+  );
+}
+
+/**
+ * Returns the items to save for `part`, which has just been unclaimed: its tombstone and the
+ * enlarged rest, or `part` alone if `gear` has no unclaimed rest that it can join.
+ */
+export function joinUnclaimedPart(part: GearItem, gear: readonly GearItem[]): GearItem[] {
+  const rest = gear.find(item => isUnclaimed(item) && canJoinParts(item, part));
+  if (!rest) return [part];
+  return [buildTombstone(part), applyFields(rest, { quantity: rest.quantity + part.quantity })];
 }
 
 /** Removes the claim and the tick of a member who is no longer in the trip. */
 export function applyMemberDeparture(item: GearItem, memberId: string): GearItem {
   if (item.everyoneBrings) return applyPacked(item, memberId, false);
-  return item.assigneeId === memberId ? clearClaim(item) : item;
+  return item.assigneeId === memberId ? setAssignee(item, null) : item;
 }
 
 function buildTombstone(item: GearItem): GearItem {
   return {
-    ...item,
+    ...setAssignee(item, null),
     name: "",
     category: "",
     quantity: 1,
     weightGrams: null,
     note: "",
-    assigneeId: null,
-    packed: false,
     everyoneBrings: false,
-    packedBy: [],
     deleted: true,
   };
 }
 
 export function applyGearDeletion(context: GearRuleContext): GearItem {
-  assertCanEdit(context);
+  assertCanManage(context);
   return buildTombstone(context.item);
 }

@@ -8,6 +8,7 @@ import {
   applyGearPatch,
   applyGearUnclaim,
   buildGearItem,
+  joinUnclaimedPart,
 } from "../src/gearRules";
 
 const claimedAt = "2030-05-01T12:00:00.000Z";
@@ -24,13 +25,10 @@ const cooler = buildGearItem({
   createdAt: claimedAt,
 });
 
-function buildContext(userId: string, fields: Partial<GearItem> = {}) {
-  const role = userId === "organizer" ? "organizer" : "member";
-  return {
-    item: { ...cooler, ...fields },
-    actor: { memberId: userId, role, guestIds: [] },
-    assigneeName: "Ana",
-  };
+function buildContext(memberId: string, fields: Partial<GearItem> = {}) {
+  const role = memberId === "organizer" ? "organizer" : "member";
+  const actor = { memberId, role, guestIds: memberId === "host" ? ["guest"] : [] } as const;
+  return { item: { ...cooler, ...fields }, actor, assigneeName: "Ana" };
 }
 
 describe("editing", () => {
@@ -149,6 +147,122 @@ describe("unclaiming", () => {
     const context = buildContext("organizer", { assigneeId: "ana" });
     expect(() => applyGearUnclaim(context, { expectedAssigneeId: "ben" })).toThrow(
       "Already claimed by Ana",
+    );
+  });
+});
+
+describe("the member who brings an item", () => {
+  test.each([
+    ["ana", "ana"],
+    ["host", "guest"],
+  ])("%s sets the weight and note of what %s brings", (memberId, assigneeId) => {
+    const patch = { weightGrams: 5, note: "Blue" };
+    expect(applyGearPatch(buildContext(memberId, { assigneeId }), patch)).toMatchObject(patch);
+  });
+
+  test("cannot rename it", () => {
+    const context = buildContext("ana", { assigneeId: "ana" });
+    expect(() => applyGearPatch(context, { note: "", name: "Box" })).toThrow("Only the organizer");
+  });
+
+  test("is the only other member who can weigh it", () => {
+    const context = buildContext("ben", { assigneeId: "ana" });
+    expect(() => applyGearPatch(context, { weightGrams: 5 })).toThrow("Only the organizer");
+  });
+});
+
+describe("a tick stays true", () => {
+  test.each([undefined, { id: "part", quantity: 1 }])("a claim with split %j clears it", split => {
+    const { claimed } = applyGearClaim(buildContext("ben", { packed: true }), { split });
+    expect(claimed.packed).toBe(false);
+  });
+
+  test.each([
+    [5, false],
+    [3, true],
+  ])("changing 4 packed pieces to %i leaves it %s", (quantity, expected) => {
+    expect(applyGearPatch(buildContext("creator", { packed: true }), { quantity }).packed).toBe(
+      expected,
+    );
+  });
+
+  test("raising the quantity clears everyone's", () => {
+    const context = buildContext("creator", { everyoneBrings: true, packedBy: ["ana"] });
+    expect(applyGearPatch(context, { quantity: 5 }).packedBy).toEqual([]);
+  });
+
+  test.each([
+    [{ expectedQuantity: 1 }, "Cooler went from 1 to 4"],
+    [{ expectedAssigneeId: "ben" }, "Who brings Cooler changed"],
+    [{ packerId: "ben" }, "Who brings Cooler changed"],
+  ])("a late one that relied on %j is refused", (expectation, message) => {
+    expect(() => applyGearPatch(buildContext("ben"), { packed: true, ...expectation })).toThrow(
+      message,
+    );
+  });
+});
+
+test('a late switch to "everyone brings" does not erase a claim that it had not seen', () => {
+  const context = buildContext("creator", { assigneeId: "ana" });
+  expect(() => applyGearPatch(context, { everyoneBrings: true, expectedAssigneeId: null })).toThrow(
+    "Already claimed by Ana",
+  );
+});
+
+describe("a host", () => {
+  test("claims for a guest", () => {
+    expect(applyGearClaim(buildContext("host"), { assigneeId: "guest" }).claimed.assigneeId).toBe(
+      "guest",
+    );
+  });
+
+  test("unclaims for a guest", () => {
+    expect(applyGearUnclaim(buildContext("host", { assigneeId: "guest" }), {})).toEqual(cooler);
+  });
+
+  test("ticks for a guest", () => {
+    const context = buildContext("host", { everyoneBrings: true });
+    expect(applyGearPatch(context, { packed: true, packerId: "guest" }).packedBy).toEqual([
+      "guest",
+    ]);
+  });
+
+  test("cannot tick for another member", () => {
+    const context = buildContext("host", { everyoneBrings: true });
+    expect(() => applyGearPatch(context, { packed: true, packerId: "ana" })).toThrow(
+      "yourself and your guests",
+    );
+  });
+});
+
+describe("joining an unclaimed part", () => {
+  test.each([{ note: "Mine leaks" }, { createdAt: "another item's" }, { quantity: 96 }])(
+    "a part with %j stays a row of its own",
+    fields => {
+      const part = { ...cooler, id: "part", ...fields };
+      expect(joinUnclaimedPart(part, [cooler])).toEqual([part]);
+    },
+  );
+
+  test("any splits, once all are unclaimed, are one row of the first quantity", () => {
+    const quantities = fc.array(fc.integer({ min: 1, max: 4 }), { maxLength: 5 });
+    fc.assert(
+      fc.property(quantities, splitQuantities => {
+        const gear = new Map([[cooler.id, { ...cooler, quantity: 20 }]]);
+        const listItems = () => [...gear.values()].filter(item => !item.deleted);
+        const saveItems = (items: GearItem[]) => items.map(item => gear.set(item.id, item));
+        for (const [index, quantity] of splitQuantities.entries()) {
+          const claim = { split: { id: `part ${index}`, quantity } };
+          saveItems(Object.values(applyGearClaim(buildContext("ben", gear.get(cooler.id)), claim)));
+        }
+        for (const part of listItems().filter(item => item.assigneeId)) {
+          saveItems(
+            joinUnclaimedPart(applyGearUnclaim(buildContext("ben", part), {}), listItems()),
+          );
+        }
+        expect(listItems()).toMatchObject([{ quantity: 20, assigneeId: null }]);
+      }),
+      { seed: 1, examples: [[[4, 4, 4, 4, 4]]] },
     );
   });
 });

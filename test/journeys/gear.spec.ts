@@ -130,6 +130,17 @@ test("a delete is sent unless it is undone", async ({ openApp }) => {
   await expect(getGearRow(page, "Stove")).toBeVisible();
 });
 
+test("deleting an item does not scroll the list", async ({ openApp }) => {
+  const items = Array.from({ length: 45 }, (_, index) => ({ name: `Stake ${index}` }));
+  await trip.maya.post(`${trip.gearPath}/batch`, { items });
+  const page = await openApp(trip.maya, { path });
+
+  await chooseItemAction(getGearRow(page, "Stake 0"), "Delete");
+  await expect(page.getByText("Deleted Stake 0")).toBeVisible();
+
+  await expect(getGearRow(page, "Stake 1")).toBeInViewport();
+});
+
 test("an offline claim waits, then loses to an earlier one", async ({ openApp }) => {
   const { id } = await trip.addItem();
   const page = await openApp(trip.jonas, { path });

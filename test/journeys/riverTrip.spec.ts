@@ -44,7 +44,7 @@ test("a crew of twelve shares out the gear for a river trip", async ({ server, o
       await collapseCategories(page, ["Ranger check", "Boats", "Safety"]);
     }
     await chooseItemAction(getGearRow(jonas, "Cooler"), "Bring some");
-    await pressDialogButton(jonas, "More");
+    await pressDialogButton(jonas, "More pieces");
     await pressDialogButton(jonas, "Bring 2");
     await expect(getGearRow(maya, "Cooler")).toContainText("Cooler × 2");
   });

@@ -22,6 +22,7 @@ export type RootStackParams = {
   Invite: { tripId: string };
   InviteAccept: { code?: string } | undefined;
   GearImport: { tripId: string; source?: "starter" | "trip" | "file" };
+  GearWeights: { tripId: string };
   LinkPermit: { tripId: string };
   TripPermit: { tripId: string; permitId: string };
   Permit: { permitId: string };

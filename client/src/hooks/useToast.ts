@@ -1,8 +1,13 @@
 import { atom, useSetAtom } from "jotai";
 
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
 interface Toast {
   message: string;
-  action?: { label: string; onPress(): void };
+  action?: ToastAction;
   durationMs?: number;
   /** Stays beside later toasts. By default, the next toast replaces this one. */
   isStacked?: boolean;

@@ -39,6 +39,7 @@ const PUSHED_SCREENS = (
     "Invite",
     "InviteAccept",
     "GearImport",
+    "GearWeights",
     "LinkPermit",
     "TripPermit",
     "Permit",

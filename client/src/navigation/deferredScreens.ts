@@ -2,6 +2,7 @@
 export { ActivityScreen } from "@/screens/activity/ActivityScreen";
 export { ProfileSetupScreen } from "@/screens/auth/ProfileSetupScreen";
 export { GearImportScreen } from "@/screens/gear/GearImportScreen";
+export { GearWeightsScreen } from "@/screens/gear/GearWeightsScreen";
 export { InviteAcceptScreen } from "@/screens/invites/InviteAcceptScreen";
 export { InviteScreen } from "@/screens/invites/InviteScreen";
 export { TripPermitScreen } from "@/screens/lotteryEntries/TripPermitScreen";

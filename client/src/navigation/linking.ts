@@ -26,6 +26,7 @@ export function buildLinking(publicUrl: string): LinkingOptions<RootStackParams>
         TripSheet: "app/trips/:tripId/sheet",
         Invite: "app/trips/:tripId/invite",
         GearImport: "app/trips/:tripId/gear/import",
+        GearWeights: "app/trips/:tripId/gear/weights",
         LinkPermit: "app/trips/:tripId/permits",
         TripPermit: "app/trips/:tripId/permits/:permitId",
         InviteAccept: "join/:code?",

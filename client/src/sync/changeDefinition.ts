@@ -50,6 +50,8 @@ export interface TripChangeDefinition<Change> extends ChangeDefinition<Change> {
    * before its change's reply, so it must alter nothing in a snapshot that includes the change.
    */
   apply(snapshot: TripSnapshot, change: Change, context: ChangeContext): TripSnapshot;
+  /** Returns what the user can send in place of the refused `change`, and its button's label. */
+  buildRetry?(change: Change, view: TripView): { label: string; change: Change } | undefined;
 }
 
 type TripShape<Shape> = Shape & { tripId: z.ZodString };

@@ -1,14 +1,29 @@
 import { ApiError, createIdConflictError } from "@trailmuster/contract/errors";
-import type { GearClaim, GearItem, GearUnclaim } from "@trailmuster/contract/gear";
-import { applyGearClaim, applyGearUnclaim } from "@trailmuster/contract/gearRules";
+import type { GearBatchClaim, GearClaim, GearItem, GearUnclaim } from "@trailmuster/contract/gear";
+import {
+  applyGearClaim,
+  applyGearReassignment,
+  applyGearUnclaim,
+  applyMemberDeparture,
+  joinUnclaimedPart,
+} from "@trailmuster/contract/gearRules";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
-import { findMembership } from "../members/repository";
-import type { TripWrite } from "../tripCore/tripTransaction";
-import { type Stamped, writeTrip } from "../tripCore/writeTrip";
+import { copyTextAuthors } from "../textEdits/service";
+import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
+import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
+import { appendGearActivity } from "./activity";
 import { toGearItem, toGearItemRow } from "./models";
-import { findGearItem } from "./repository";
-import { insertWithinLimit, loadItem, saveItem } from "./service";
+import { findGearItem, findGearParts, findMemberGear } from "./repository";
+import {
+  assertAssigneesJoined,
+  createItemNotFoundError,
+  insertWithinLimit,
+  loadItem,
+  loadItems,
+  saveItem,
+  saveItems,
+} from "./storedItems";
 
 /** Returns the item that `split` created, if this claim is a repeat. */
 async function findEarlierSplit(
@@ -25,13 +40,18 @@ async function findEarlierSplit(
   return item;
 }
 
-async function assertAssigneeJoined(
-  { tx, tripId }: TripWrite,
-  { assigneeId }: GearClaim,
-): Promise<void> {
-  if (assigneeId && (await findMembership(tx, tripId, assigneeId))?.status !== "joined") {
-    throw new ApiError(409, "assignee_not_joined", "That person isn't on this trip.");
-  }
+async function saveSplit(
+  write: TripWrite,
+  claimed: GearItem,
+  remainder: GearItem,
+  claimedAt: string,
+): Promise<GearItem> {
+  await saveItem(write, remainder);
+  const row = toGearItemRow(claimed, write.takeStamp(), claimedAt);
+  const insertedCount = await insertWithinLimit(write, [row]);
+  if (insertedCount === 0) throw createIdConflictError();
+  await copyTextAuthors(write, remainder.id, claimed.id);
+  return toGearItem(row);
 }
 
 async function saveClaim(write: TripWrite, itemId: string, claim: GearClaim): Promise<GearItem> {
@@ -41,14 +61,12 @@ async function saveClaim(write: TripWrite, itemId: string, claim: GearClaim): Pr
 
   const { claimed, remainder } = applyGearClaim(stored, claim);
   if (claimed === stored.item) return claimed;
-  await assertAssigneeJoined(write, claim);
-  if (!remainder) return saveItem(write, claimed, claim.claimedAt);
-
-  await saveItem(write, remainder);
-  const row = toGearItemRow(claimed, write.takeStamp(), claim.claimedAt);
-  const insertedCount = await insertWithinLimit(write, [row]);
-  if (insertedCount === 0) throw createIdConflictError();
-  return toGearItem(row);
+  await assertAssigneesJoined(write, [claimed]);
+  const saved = remainder
+    ? await saveSplit(write, claimed, remainder, claim.claimedAt)
+    : await saveItem(write, claimed, claim.claimedAt);
+  await appendGearActivity(write, "gear.assigned", [saved]);
+  return saved;
 }
 
 export function claimGearItem(
@@ -67,6 +85,52 @@ export function claimGearItem(
   });
 }
 
+/** Adds the item's name to a refusal, because a batch has many. */
+const applyNamedReassignment: typeof applyGearReassignment = (stored, claim) => {
+  try {
+    return applyGearReassignment(stored, claim);
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.message.includes(stored.item.name)) throw error;
+    throw new ApiError(error.status, error.code, `${stored.item.name}: ${error.message}`);
+  }
+};
+
+export function claimGearItems(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  { items, assigneeId, claimedAt }: GearBatchClaim,
+): Promise<Stamped<undefined>> {
+  return writeTripWithoutResult(context, caller, tripId, async write => {
+    const storedById = await loadItems(write, items);
+    const changes = items.flatMap(({ id, ...expectations }) => {
+      const stored = storedById.get(id);
+      if (!stored) throw createItemNotFoundError();
+      const after = applyNamedReassignment(stored, { assigneeId, ...expectations });
+      return after === stored.item ? [] : { before: stored.item, after };
+    });
+    await assertAssigneesJoined(write, [{ assigneeId }]);
+    const savedItems = await saveItems(
+      write,
+      changes.map(({ after }) => after),
+      claimedAt,
+    );
+    await appendGearActivity(
+      write,
+      "gear.unassigned",
+      changes.map(({ before }) => before),
+    );
+    await appendGearActivity(write, "gear.assigned", savedItems);
+  });
+}
+
+/** Returns the item that now holds the pieces of `part`. */
+async function saveUnclaimedPart(trip: LockedTrip, part: GearItem): Promise<GearItem> {
+  const rows = await findGearParts(trip.tx, trip.tripId, Date.parse(part.createdAt));
+  const savedItems = await saveItems(trip, joinUnclaimedPart(part, rows.map(toGearItem)));
+  return savedItems.at(-1) ?? part;
+}
+
 export function unclaimGearItem(
   context: AppContext,
   caller: Caller,
@@ -78,8 +142,17 @@ export function unclaimGearItem(
     async apply(write) {
       const stored = await loadItem(write, itemId);
       const unclaimed = applyGearUnclaim(stored, unclaim);
-      return unclaimed === stored.item ? unclaimed : saveItem(write, unclaimed);
+      if (unclaimed === stored.item) return unclaimed;
+      const saved = await saveUnclaimedPart(write, unclaimed);
+      await appendGearActivity(write, "gear.unassigned", [stored.item]);
+      return saved;
     },
     replay: async write => (await loadItem(write, itemId)).item,
   });
+}
+
+export async function releaseMemberGear(trip: LockedTrip, memberId: string): Promise<void> {
+  for (const row of await findMemberGear(trip.tx, trip.tripId, memberId)) {
+    await saveUnclaimedPart(trip, applyMemberDeparture(toGearItem(row), memberId));
+  }
 }

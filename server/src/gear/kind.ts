@@ -1,9 +1,9 @@
 import { and, eq, not, or } from "drizzle-orm";
 import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
+import { releaseMemberGear } from "./claimService";
 import { gearItems, toGearItem } from "./models";
 import { listUnpackedItems } from "./openItems";
-import { releaseMemberGear } from "./service";
 
 export const gearKind = defineServerKind({
   name: "gear",

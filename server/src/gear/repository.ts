@@ -1,6 +1,7 @@
 import {
   and,
   arrayContains,
+  count,
   eq,
   getTableColumns,
   inArray,
@@ -9,73 +10,86 @@ import {
   type SQL,
   sql,
 } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
 import { type GearItemRow, gearItems } from "./models";
 
-const columns = getTableColumns(gearItems);
+const columns = Object.entries(getTableColumns(gearItems));
 
-/** A placeholder for each column, so that a prepared statement takes a whole row. */
-const rowPlaceholders = Object.fromEntries(
-  Object.keys(columns).map(name => [name, sql`${sql.placeholder(name)}`]),
-) as Record<keyof GearItemRow, SQL>;
+/** Reads the JSON array `rows` as a table, so that one prepared statement takes any number. */
+const rowsFromJson = sql`select * from json_to_recordset(${sql.placeholder("rows")}) as item(${sql.join(
+  columns.map(([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`),
+  sql`, `,
+)})`;
 
 const isInTrip = eq(gearItems.tripId, sql.placeholder("tripId"));
 const isListed = and(isInTrip, not(gearItems.deleted));
 
-function buildInsert(executor: Executor, rows: (GearItemRow | typeof rowPlaceholders)[]) {
-  // Counting in RETURNING saves a round trip. The subquery sees the table before the insert.
-  return executor
-    .insert(gearItems)
-    .values(rows)
-    .onConflictDoNothing()
-    .returning({ previousCount: executor.$count(gearItems, isListed) });
-}
-
-const insertItemQuery = definePreparedQuery(executor =>
-  buildInsert(executor, [rowPlaceholders]).prepare("insert_gear_item"),
-);
-
-const updateItemQuery = definePreparedQuery(executor =>
+const countItemsQuery = definePreparedQuery(executor =>
   executor
-    .update(gearItems)
-    .set(rowPlaceholders)
-    .where(eq(gearItems.id, sql.placeholder("id")))
-    .prepare("update_gear_item"),
-);
-
-const findItemQuery = definePreparedQuery(executor =>
-  executor
-    .select()
-    .from(gearItems)
-    .where(and(isInTrip, eq(gearItems.id, sql.placeholder("itemId"))))
-    .prepare("find_gear_item"),
-);
-
-const findListQuery = definePreparedQuery(executor =>
-  executor
-    .select()
+    .select({ itemCount: count() })
     .from(gearItems)
     .where(isListed)
-    .orderBy(gearItems.createdStamp, gearItems.id)
-    .prepare("find_gear_list"),
+    .prepare("count_gear_items"),
 );
 
-/** Skips each row whose id exists. `previousCount` is the trip's item count, or 0 if all do. */
-export async function insertGearItems(
-  tx: Executor,
-  tripId: string,
-  rows: GearItemRow[],
-): Promise<{ insertedCount: number; previousCount: number }> {
-  const results =
-    rows.length === 1
-      ? await insertItemQuery(tx).execute(rows[0])
-      : await buildInsert(tx, rows).execute({ tripId });
-  return { insertedCount: results.length, previousCount: results[0]?.previousCount ?? 0 };
+const insertItemsQuery = definePreparedQuery(executor =>
+  executor
+    .insert(gearItems)
+    .select(rowsFromJson)
+    .onConflictDoNothing()
+    .prepare("insert_gear_items"),
+);
+
+// An upsert always finds its rows by the primary key, whatever plan is cached.
+const updateItemsQuery = definePreparedQuery(executor =>
+  executor
+    .insert(gearItems)
+    .select(rowsFromJson)
+    .onConflictDoUpdate({
+      target: gearItems.id,
+      set: Object.fromEntries(
+        columns.map(([key]) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
+      ),
+    })
+    .prepare("update_gear_items"),
+);
+
+function defineItemsQuery(name: string, condition: SQL | undefined) {
+  return definePreparedQuery(executor =>
+    executor
+      .select()
+      .from(gearItems)
+      .where(condition)
+      .orderBy(gearItems.createdStamp, gearItems.id)
+      .prepare(name),
+  );
 }
 
-export async function updateGearItem(tx: Executor, row: GearItemRow): Promise<void> {
-  await updateItemQuery(tx).execute(row);
+const findListQuery = defineItemsQuery("find_gear_list", isListed);
+const findItemQuery = defineItemsQuery(
+  "find_gear_item",
+  and(isInTrip, eq(gearItems.id, sql.placeholder("itemId"))),
+);
+const findPartsQuery = defineItemsQuery(
+  "find_gear_parts",
+  and(isListed, eq(gearItems.createdStamp, sql.placeholder("createdStamp"))),
+);
+
+export async function countGearItems(executor: Executor, tripId: string): Promise<number> {
+  const [row] = await countItemsQuery(executor).execute({ tripId });
+  return row?.itemCount ?? 0;
+}
+
+/** Skips each row whose id exists, and returns the number inserted. */
+export async function insertGearItems(tx: Executor, rows: GearItemRow[]): Promise<number> {
+  const { rowCount } = await insertItemsQuery(tx).execute({ rows: JSON.stringify(rows) });
+  return rowCount ?? 0;
+}
+
+export async function updateGearItems(tx: Executor, rows: GearItemRow[]): Promise<void> {
+  await updateItemsQuery(tx).execute({ rows: JSON.stringify(rows) });
 }
 
 /** Also finds a tombstone. */
@@ -88,6 +102,7 @@ export async function findGearItem(
   return row;
 }
 
+/** Also finds tombstones. */
 export function findGearItems(
   executor: Executor,
   tripId: string,
@@ -102,6 +117,15 @@ export function findGearItems(
 
 export function findGearList(executor: Executor, tripId: string): Promise<GearItemRow[]> {
   return findListQuery(executor).execute({ tripId });
+}
+
+/** Returns the rows into which the item created at `createdStamp` is split. */
+export function findGearParts(
+  executor: Executor,
+  tripId: string,
+  createdStamp: number,
+): Promise<GearItemRow[]> {
+  return findPartsQuery(executor).execute({ tripId, createdStamp });
 }
 
 /** Returns the items that `memberId` has claimed or, if everyone brings them, ticked. */

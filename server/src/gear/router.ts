@@ -1,4 +1,6 @@
 import {
+  gearBatchClaimSchema,
+  gearBatchDeletionSchema,
   gearClaimSchema,
   gearPatchSchema,
   gearUnclaimSchema,
@@ -9,11 +11,14 @@ import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { idSchema } from "@trailmuster/contract/primitives";
 import { type Router, tripParamsSchema } from "../core/router";
 import { sendStamped } from "../tripCore/reply";
-import { claimGearItem, unclaimGearItem } from "./claimService";
-import { addGearItems, deleteGearItem, editGearItem, listGear } from "./service";
+import { addGearItems } from "./additionService";
+import { claimGearItem, claimGearItems, unclaimGearItem } from "./claimService";
+import { deleteGearItem, deleteGearItems, editGearItem, listGear } from "./service";
 
 // Fits an item whose 1,120 characters of text each take 6 bytes of JSON.
 const MAX_ITEM_BYTES = 7 * 1024;
+const BATCH_BODY_LIMIT = COUNT_LIMITS.gearListRows * MAX_ITEM_BYTES;
+const BATCH_CLAIM_BODY_LIMIT = COUNT_LIMITS.gearItemsPerTrip * 256;
 
 const itemParamsSchema = tripParamsSchema.extend({ itemId: idSchema });
 
@@ -30,7 +35,9 @@ export const gearRouter: Router = async (app, { context }) => {
     "/trips/:tripId/gear",
     { schema: { params: tripParamsSchema, body: newGearItemSchema } },
     async ({ caller, params, body }, reply) => {
-      const { result, stamp } = await addGearItems(context, caller, params.tripId, [body]);
+      const { result, stamp } = await addGearItems(context, caller, params.tripId, {
+        items: [body],
+      });
       return sendStamped(reply, 201, { result: result[0], stamp });
     },
   );
@@ -39,13 +46,35 @@ export const gearRouter: Router = async (app, { context }) => {
     "/trips/:tripId/gear/batch",
     {
       config: { concurrency: 1 },
-      bodyLimit: COUNT_LIMITS.gearListRows * MAX_ITEM_BYTES,
+      bodyLimit: BATCH_BODY_LIMIT,
       schema: { params: tripParamsSchema, body: newGearBatchSchema },
     },
     async ({ caller, params, body }, reply) => {
-      const { result, stamp } = await addGearItems(context, caller, params.tripId, body.items);
+      const { result, stamp } = await addGearItems(context, caller, params.tripId, body);
       return sendStamped(reply, 201, { result: { items: result }, stamp });
     },
+  );
+
+  app.post(
+    "/trips/:tripId/gear/batch-claim",
+    {
+      config: { concurrency: 1 },
+      bodyLimit: BATCH_CLAIM_BODY_LIMIT,
+      schema: { params: tripParamsSchema, body: gearBatchClaimSchema },
+    },
+    async ({ caller, params, body }, reply) =>
+      sendStamped(reply, 204, await claimGearItems(context, caller, params.tripId, body)),
+  );
+
+  app.post(
+    "/trips/:tripId/gear/batch-delete",
+    {
+      config: { concurrency: 1 },
+      bodyLimit: BATCH_BODY_LIMIT,
+      schema: { params: tripParamsSchema, body: gearBatchDeletionSchema },
+    },
+    async ({ caller, params, body }, reply) =>
+      sendStamped(reply, 204, await deleteGearItems(context, caller, params.tripId, body)),
   );
 
   app.patch(

@@ -1,74 +1,24 @@
-import { randomUUID } from "node:crypto";
 import {
-  createIdConflictError,
-  createLimitError,
-  createNotFoundError,
-} from "@trailmuster/contract/errors";
-import {
-  GEAR_LIMIT_MESSAGE,
   GEAR_TEXT_LABELS,
+  type GearBatchDeletion,
   type GearItem,
   type GearPatch,
-  type NewGearItem,
 } from "@trailmuster/contract/gear";
 import {
   applyGearDeletion,
   applyGearPatch,
-  applyMemberDeparture,
-  buildGearItem,
   type GearRuleContext,
 } from "@trailmuster/contract/gearRules";
-import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
-import { toInstant } from "../database/columns";
-import { findMember } from "../members/repository";
 import { recordTextEdit } from "../textEdits/service";
 import { requireTripAccess } from "../tripCore/access";
-import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
+import type { TripWrite } from "../tripCore/tripTransaction";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
-import { type GearItemRow, toGearItem, toGearItemRow } from "./models";
-import {
-  findGearItem,
-  findGearItems,
-  findGearList,
-  findMemberGear,
-  insertGearItems,
-  updateGearItem,
-} from "./repository";
-
-type StoredItem = GearRuleContext & Pick<GearItemRow, "claimedAt">;
-
-/** Also loads a tombstone, which the rules refuse to change. */
-export async function loadItem(
-  { tx, tripId, actor }: TripWrite,
-  itemId: string,
-): Promise<StoredItem> {
-  const row = await findGearItem(tx, tripId, itemId);
-  if (!row) throw createNotFoundError("That item isn't on the list.");
-  const assignee = row.assigneeId ? await findMember(tx, tripId, row.assigneeId) : undefined;
-  const assigneeName = assignee?.displayName ?? null;
-  return { item: toGearItem(row), actor, assigneeName, claimedAt: row.claimedAt };
-}
-
-export async function saveItem(
-  trip: LockedTrip,
-  item: GearItem,
-  claimedAt: string | null = null,
-): Promise<GearItem> {
-  const row = toGearItemRow(item, trip.takeStamp(), claimedAt);
-  await updateGearItem(trip.tx, row);
-  return toGearItem(row);
-}
-
-/** Returns the number of rows whose id was new. Throws 413 past the trip's item limit. */
-export async function insertWithinLimit(trip: LockedTrip, rows: GearItemRow[]): Promise<number> {
-  const { insertedCount, previousCount } = await insertGearItems(trip.tx, trip.tripId, rows);
-  if (previousCount + insertedCount > COUNT_LIMITS.gearItemsPerTrip) {
-    throw createLimitError(GEAR_LIMIT_MESSAGE);
-  }
-  return insertedCount;
-}
+import { appendGearActivity } from "./activity";
+import { toGearItem } from "./models";
+import { findGearList } from "./repository";
+import { loadItem, loadItems, saveItem, saveItems } from "./storedItems";
 
 export async function listGear(
   { db }: AppContext,
@@ -80,34 +30,9 @@ export async function listGear(
   return rows.map(toGearItem);
 }
 
-export function addGearItems(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-  newItems: NewGearItem[],
-): Promise<Stamped<GearItem[]>> {
-  const items = newItems.map(item => ({ ...item, id: item.id ?? randomUUID() }));
-  const itemIds = items.map(item => item.id);
-  return writeTrip(context, caller, tripId, {
-    recordIds: itemIds,
-    async apply(write) {
-      const rows = items.map(fields => {
-        const stamp = write.takeStamp();
-        const origin = { tripId, createdBy: write.actor.memberId, createdAt: toInstant(stamp) };
-        return toGearItemRow(buildGearItem({ ...fields, ...origin }), stamp, null);
-      });
-      const insertedCount = await insertWithinLimit(write, rows);
-      if (insertedCount === rows.length) return rows.map(toGearItem);
-
-      const storedRows = await findGearItems(write.tx, tripId, itemIds);
-      const ownRows = storedRows.filter(row => row.createdBy === write.actor.memberId);
-      const isRepeat = insertedCount === 0 && ownRows.length === rows.length;
-      if (!isRepeat) throw createIdConflictError();
-      write.discardStamps();
-      return ownRows.map(toGearItem);
-    },
-    replay: async ({ tx }, firstIds) => (await findGearItems(tx, tripId, firstIds)).map(toGearItem),
-  });
+function recordItemTextEdit(write: TripWrite, stored: GearItem, patch: GearPatch): Promise<void> {
+  const recordName = patch.name ?? stored.name;
+  return recordTextEdit(write, { labels: GEAR_TEXT_LABELS, stored, patch, recordName });
 }
 
 export function editGearItem(
@@ -120,17 +45,29 @@ export function editGearItem(
   return writeTrip(context, caller, tripId, {
     async apply(write) {
       const stored = await loadItem(write, itemId);
-      const edited = applyGearPatch(stored, patch);
-      await recordTextEdit(write, {
-        labels: GEAR_TEXT_LABELS,
-        stored: stored.item,
-        patch,
-        recordName: edited.name,
-      });
-      return saveItem(write, edited, stored.claimedAt);
+      const edited = await saveItem(write, applyGearPatch(stored, patch), stored.claimedAt);
+      await recordItemTextEdit(write, stored.item, patch);
+      if (edited.everyoneBrings !== stored.item.everyoneBrings) {
+        await appendGearActivity(write, "gear.unassigned", [stored.item]);
+      } else if (edited.quantity !== stored.item.quantity) {
+        await appendGearActivity(write, "gear.recounted", [
+          { ...edited, packedBy: stored.item.packedBy },
+        ]);
+      }
+      return edited;
     },
     replay: async write => (await loadItem(write, itemId)).item,
   });
+}
+
+async function saveDeletions(write: TripWrite, storedItems: GearRuleContext[]): Promise<void> {
+  const listed = storedItems.filter(({ item }) => !item.deleted);
+  await saveItems(write, listed.map(applyGearDeletion));
+  await appendGearActivity(
+    write,
+    "gear.deleted",
+    listed.map(({ item }) => item),
+  );
 }
 
 export function deleteGearItem(
@@ -139,14 +76,25 @@ export function deleteGearItem(
   tripId: string,
   itemId: string,
 ): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const stored = await loadItem(write, itemId);
-    if (!stored.item.deleted) await saveItem(write, applyGearDeletion(stored));
-  });
+  return writeTripWithoutResult(context, caller, tripId, async write =>
+    saveDeletions(write, [await loadItem(write, itemId)]),
+  );
 }
 
-export async function releaseMemberGear(trip: LockedTrip, memberId: string): Promise<void> {
-  for (const row of await findMemberGear(trip.tx, trip.tripId, memberId)) {
-    await saveItem(trip, applyMemberDeparture(toGearItem(row), memberId));
-  }
+/** Ignores the items that are not on the list. */
+export function deleteGearItems(
+  context: AppContext,
+  caller: Caller,
+  tripId: string,
+  { items }: GearBatchDeletion,
+): Promise<Stamped<undefined>> {
+  return writeTripWithoutResult(context, caller, tripId, async write => {
+    const storedById = await loadItems(write, items);
+    await saveDeletions(write, [...storedById.values()]);
+    for (const { id, seen } of items) {
+      const item = storedById.get(id)?.item;
+      const hasUnseenNote = item && item.note !== (seen?.note ?? item.note);
+      if (hasUnseenNote) await recordItemTextEdit(write, item, { note: "", seen });
+    }
+  });
 }

@@ -38,3 +38,14 @@ export async function recordTextEdit<Field extends string>(
     }
   }
 }
+
+/** Call it when a new record starts with the text of another. */
+export async function copyTextAuthors(
+  write: TripWrite,
+  sourceId: string,
+  recordId: string,
+): Promise<void> {
+  for (const [field, authorId] of await findTextAuthors(write, sourceId)) {
+    await saveTextAuthor(write, { recordId, field, authorId });
+  }
+}

@@ -122,6 +122,30 @@ describe("claiming some of 4 coolers", () => {
     expect(await listShares()).toEqual([{ assigneeId: trip.jonas.id, quantity: 4 }]);
   });
 
+  test("a claim of all 4 is refused once someone has taken 3", async () => {
+    await trip.claimItem(trip.maya, coolerId, { split: { id: randomUUID(), quantity: 3 } });
+    expect(await trip.claimItem(trip.jonas, coolerId, { expectedQuantity: 4 })).toMatchObject({
+      status: 409,
+      body: { code: "quantity_changed", message: "Cooler went from 4 to 1 in the meantime." },
+    });
+  });
+
+  test("an unclaimed part joins the rest", async () => {
+    const split = { id: randomUUID(), quantity: 1 };
+    await trip.claimItem(trip.jonas, coolerId, { split });
+    const { body } = await trip.jonas.delete(`${trip.gearPath}/${split.id}/claim`);
+    expect(body).toMatchObject({ id: coolerId, quantity: 4 });
+    expect(await trip.listItems()).toEqual([body]);
+  });
+
+  test("the parts of a member who leaves join the rest", async () => {
+    for (const quantity of [1, 2]) {
+      await trip.claimItem(trip.jonas, coolerId, { split: { id: randomUUID(), quantity } });
+    }
+    await trip.jonas.delete(`/trips/${trip.tripId}/members/${trip.jonas.id}`);
+    expect(await listShares()).toEqual([{ assigneeId: null, quantity: 4 }]);
+  });
+
   test("a repeated split takes no more", async () => {
     const split = { id: randomUUID(), quantity: 1 };
     const first = await trip.claimItem(trip.jonas, coolerId, { split });

@@ -78,6 +78,13 @@ describe("adding a batch", () => {
     expect(response.body.items).toHaveLength(1000);
   });
 
+  test("accepts a whole trip's 2,000 items, and a repeat of them", async () => {
+    const items = buildItems(2000).map(item => ({ ...item, id: randomUUID() }));
+    await addBatch(items);
+    expect((await addBatch(items)).status).toBe(201);
+    expect(await trip.listItems()).toHaveLength(2000);
+  });
+
   test("adds nothing if one item is invalid", async () => {
     expect((await addBatch([{ name: "Tent" }, { name: "" }])).status).toBe(400);
     expect(await trip.listItems()).toEqual([]);

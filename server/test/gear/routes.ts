@@ -21,6 +21,21 @@ export const ROUTES: TripRoute[] = [
     getBody: () => ({ items: [{ name: "Rope" }, { name: "Helmet" }] }),
   },
   {
+    route: "POST /trips/:tripId/gear/batch-claim",
+    member: 204,
+    organizer: 204,
+    getBody: ({ item }) => ({
+      claimedAt: "2027-06-01T10:00:00Z",
+      items: [{ id: item.id, expectedAssigneeId: null, expectedQuantity: item.quantity }],
+    }),
+  },
+  {
+    route: "POST /trips/:tripId/gear/batch-delete",
+    member: 403,
+    organizer: 204,
+    getBody: ({ item }) => ({ items: [{ id: item.id }] }),
+  },
+  {
     route: "PATCH /trips/:tripId/gear/:itemId",
     member: 403,
     organizer: 200,

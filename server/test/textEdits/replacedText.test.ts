@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { getActionDefinition } from "@trailmuster/contract/activity";
 import { beforeEach, expect, test } from "vitest";
 import { createGearTrip, type GearTrip } from "../gear/gearTrip";
@@ -54,4 +55,33 @@ test("kept text is erased with its author's account", async () => {
   await trip.jonas.delete("/me");
 
   expect(await listReplacements()).toMatchObject([{ text: "" }, { text: "Maya's" }]);
+});
+
+test("a note that a deletion had not seen is kept", async () => {
+  const [item] = await trip.listItems();
+
+  await trip.maya.post(`${trip.gearPath}/batch-delete`, {
+    items: [{ id: item?.id, seen: { note: "" } }],
+  });
+
+  expect(await listReplacements()).toMatchObject([{ text: "First", authorId: trip.jonas.id }]);
+});
+
+test("a part of a split item keeps its note's author", async () => {
+  const { body: item } = await trip.maya.patch(itemPath, { note: "Maya's", quantity: 2 });
+  const split = { id: randomUUID(), quantity: 1 };
+  await trip.claimItem(trip.jonas, item.id, { split });
+
+  await trip.jonas.patch(`${trip.gearPath}/${split.id}`, { note: "", seen: { note: "First" } });
+
+  expect(await listReplacements()).toMatchObject([{ authorId: trip.maya.id }]);
+});
+
+test("a trip's notes are kept too", async () => {
+  const tripPath = `/trips/${trip.tripId}`;
+  await trip.maya.patch(tripPath, { notes: "Gate code 4411" });
+
+  await trip.maya.patch(tripPath, { notes: "Meet at six", seen: { notes: "" } });
+
+  expect(await listReplacements()).toMatchObject([{ text: "Gate code 4411", fieldLabel: "notes" }]);
 });

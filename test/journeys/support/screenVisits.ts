@@ -66,7 +66,7 @@ async function visitGear({ page, checkScreen }: VisitContext) {
   await pressRow(page, /^Fuel canister/);
   await checkScreen("Item details", page.getByRole("dialog"));
   await pressDialogButton(page, "Assign to someone");
-  await checkScreen("Item assignment", getButton(page, "Fewer"));
+  await checkScreen("Item assignment", getButton(page, "Fewer pieces"));
   await pressDialogButton(page, "Cancel");
   await getButton(page, "Add item").click();
   await checkScreen("Quick add", getButton(page, "More details"));

@@ -42,13 +42,15 @@ export const changeActions = [
     type: "gear.add",
     build: ({ text }) => ({ items: [1, 2, 3].map(row => buildItem({ name: `${text}.${row}` })) }),
   },
-  defineItemAction("gear.edit", (_item, { text, choice }) => ({
-    patch: { note: text, weightGrams: choice + 1 },
+  defineItemAction("gear.edit", (item, { text, choice }) => ({
+    patch: { note: text, weightGrams: choice + 1, seen: { note: item.note } },
   })),
   defineItemAction("gear.edit", (item, { choice }) => ({
     patch: { packed: choice % 3 > 0, expectedAssigneeId: item.assigneeId },
   })),
-  defineItemAction("gear.claim", (_item, { now }) => ({ claim: { claimedAt: now } })),
+  defineItemAction("gear.claim", (item, { now }) => ({
+    claim: { claimedAt: now, expectedQuantity: item.quantity },
+  })),
   splitClaimAction,
   splitClaimAction,
   defineItemAction("gear.claim", (_item, input) => ({
@@ -65,6 +67,44 @@ export const changeActions = [
       () => ({}),
       item => item.name !== COOLERS.name,
     ),
+    hasUndo: true,
+  },
+  {
+    type: "gear.add",
+    build({ text, choice }) {
+      const guest = { id: randomUUID(), displayName: `Guest ${choice}`, paysOwnWay: false };
+      const items = [
+        { ...buildItem({ name: text }), assigneeId: guest.id },
+        buildItem({ name: "Listed" }),
+      ];
+      return { items, guests: [guest], rejectDuplicates: choice % 2 === 0 };
+    },
+  },
+  {
+    type: "gear.batchClaim",
+    build(input) {
+      const items = input.view.gear
+        .filter(item => !item.everyoneBrings)
+        .slice(-2)
+        .map(item => ({
+          id: item.id,
+          expectedAssigneeId: item.assigneeId,
+          expectedQuantity: item.quantity,
+        }));
+      return items.length > 0
+        ? { items, claimedAt: input.now, assigneeId: pickMemberId(input) }
+        : undefined;
+    },
+  },
+  {
+    type: "gear.batchDelete",
+    build({ view }) {
+      const items = view.gear
+        .filter(item => item.name !== COOLERS.name)
+        .slice(-2)
+        .map(({ id, note }) => ({ id, seen: { note } }));
+      return items.length > 0 ? { items } : undefined;
+    },
     hasUndo: true,
   },
 ];

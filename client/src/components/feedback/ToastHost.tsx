@@ -1,17 +1,29 @@
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { Snackbar } from "react-native-paper";
+import { Snackbar, type SnackbarProps } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes } from "@/core/theme";
-import { toastsAtom } from "@/hooks/useToast";
+import { type ToastAction, toastsAtom } from "@/hooks/useToast";
 import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
+import { guardPress } from "../controls/DoubleTapGuard";
 
 const DEFAULT_DURATION_MS = 5000;
 // A toast does not scroll, and the longest fits a 320-point screen up to this scale.
 const MAX_TEXT_SCALE = 1.5;
 // Clears the tab bar, a bottom action bar and the chat composer.
 const BOTTOM_CLEARANCE = 68;
+
+/** The next toast takes the place of this one, under the second tap of a double tap. */
+function guardAction({ label, onPress }: ToastAction): SnackbarProps["action"] {
+  return {
+    label,
+    onPress(event) {
+      guardPress(event);
+      onPress();
+    },
+  };
+}
 
 export function ToastHost(): ReactNode {
   const [toasts, setToasts] = useAtom(toastsAtom);
@@ -25,7 +37,7 @@ export function ToastHost(): ReactNode {
           key={toast.sequence}
           visible
           duration={toast.durationMs ?? DEFAULT_DURATION_MS}
-          action={toast.action}
+          action={toast.action && guardAction(toast.action)}
           onDismiss={() => setToasts(current => current.filter(other => other !== toast))}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           wrapperStyle={styles.wrapper}

@@ -1,3 +1,4 @@
+import { getCategoryKey } from "@trailmuster/contract/gear";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { ScrollView, View } from "react-native";
@@ -5,7 +6,6 @@ import { Touchable } from "@/components/controls/Touchable";
 import { Text } from "@/components/text/Text";
 import { radii, sizes, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
-import { getCategoryKey } from "./categories";
 import type { GearForm } from "./useGearForm";
 
 interface CategoryChipsProps {

@@ -1,65 +1,84 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import type { GearItem } from "@trailmuster/contract/gear";
+import { type GearItem, getCategoryKey } from "@trailmuster/contract/gear";
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { FLOATING_BUTTON_INSET } from "@/components/controls/FloatingButton";
-import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { ListCell } from "@/components/lists/ListCell";
 import { Text } from "@/components/text/Text";
 import { countPacked } from "@/core/gearProgress";
-import { sizes, spacing } from "@/core/theme";
+import { spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useTripField } from "@/hooks/useTrips";
-import { getCategoryKey } from "./categories";
 import {
   buildChecklistRows,
   type ChecklistRow,
   filterGear,
   type GearFilter,
 } from "./checklistRows";
-import { GearMenu } from "./GearMenu";
-import { GearRow } from "./GearRow";
+import { GearRow, SelectableGearRow } from "./GearRow";
 import { GearSummary } from "./GearSummary";
+import { GearTableHeader } from "./GearTableCells";
+import { GearToolbar } from "./GearToolbar";
+import type { ItemTask } from "./ItemDetailsDialog";
 import { SectionToggle } from "./SectionToggle";
+import { SelectionBar } from "./SelectionBar";
+import type { GearLayout } from "./useGearLayout";
 import type { GearScope } from "./useGearScope";
 import { useKeySet } from "./useKeySet";
 
-const FILTER_OPTIONS = [
-  { value: "all", label: "All" },
-  { value: "mine", label: "Mine" },
-  { value: "unclaimed", label: "Unclaimed" },
-] as const;
-
 // FlashList's default on phones. Its web default is double, which slows the first paint.
 const DRAW_DISTANCE = 250;
+// Anchoring to a row would scroll the filter away when its rows change.
+const NO_ANCHORING = { disabled: true };
+const MAX_WIDTH = 960;
 
 export type AddedItem = Pick<GearItem, "id" | "category">;
+export type GearMode = "viewing" | "adding" | "selecting";
 
 interface GearChecklistProps {
   scope: GearScope;
   gear: GearItem[];
   /** The item that this user added last, which the list reveals. */
   addedItem: AddedItem | undefined;
-  onOpenItem(itemId: string): void;
+  layout: GearLayout;
+  mode: GearMode;
+  onChangeMode(mode: GearMode): void;
+  onOpenItem(item: GearItem, task?: ItemTask): void;
 }
+
+const getRowKey = (row: ChecklistRow): string => row.key;
+const getRowType = (row: ChecklistRow): string => row.type;
 
 export function GearChecklist({
   scope,
   gear,
   addedItem,
+  layout,
+  mode,
+  onChangeMode,
   onOpenItem,
 }: GearChecklistProps): ReactNode {
+  const { actor, ownIds, goingIds } = scope;
+  const isSelecting = mode === "selecting";
   const listRef = useRef<FlashListRef<ChecklistRow>>(null);
   const revealedItemRef = useRef<AddedItem>(undefined);
+  const gearRef = useRef(gear);
   const pendingIds = useTripField(scope.tripId, "pendingIds");
   const refreshControl = useRefreshControl();
   const [filter, setFilter] = useState<GearFilter>("all");
   const [collapsedKeys, setCollapsed] = useKeySet<string>();
+  const [selectedIds, setSelected] = useKeySet<string>();
 
-  const visibleGear = filterGear(gear, filter, scope.actor.memberId);
-  const packerIds = filter === "mine" ? [scope.actor.memberId] : scope.crew.map(({ id }) => id);
+  const visibleGear = filterGear(gear, filter, ownIds);
+  const packerIds =
+    filter === "mine"
+      ? ownIds.filter(id => id === actor.memberId || goingIds.includes(id))
+      : goingIds;
   const rows = buildChecklistRows(visibleGear, packerIds, collapsedKeys);
   const addedIndex = rows.findIndex(row => row.key === addedItem?.id);
+
+  useEffect(() => {
+    gearRef.current = gear;
+  }, [gear]);
 
   useEffect(() => {
     if (!addedItem || addedItem === revealedItemRef.current) return;
@@ -72,78 +91,98 @@ export function GearChecklist({
     listRef.current?.scrollToIndex({ index: addedIndex, viewPosition: 0.5, animated: true });
   }, [addedItem, addedIndex, setCollapsed]);
 
+  function endSelection(): void {
+    setSelected([...selectedIds], false);
+    onChangeMode("viewing");
+  }
+
   function renderRow({ item: row }: { item: ChecklistRow }): ReactElement {
-    if (row.type === "item") {
+    if (row.type === "category") {
       return (
-        <GearRow
-          scope={scope}
-          item={row.item}
-          isFirst={row.isFirst}
-          isLast={row.isLast}
-          isPending={pendingIds?.has(row.key) ?? false}
-          onOpen={onOpenItem}
+        <SectionToggle
+          sectionKey={row.key}
+          title={row.title}
+          count={`${row.progress.packedCount}/${row.progress.totalCount}`}
+          isCollapsed={row.isCollapsed}
+          onCollapse={setCollapsed}
         />
       );
     }
-    return (
-      <SectionToggle
-        sectionKey={row.key}
-        title={row.title}
-        count={`${row.progress.packedCount}/${row.progress.totalCount}`}
-        isCollapsed={row.isCollapsed}
-        onCollapse={setCollapsed}
-      />
+    const { item, isFirst, isLast } = row;
+    const props = {
+      scope,
+      item,
+      layout,
+      isFirst,
+      isLast,
+      isPending: pendingIds?.has(item.id) ?? false,
+    };
+    return isSelecting ? (
+      <SelectableGearRow {...props} isSelected={selectedIds.has(item.id)} onSelect={setSelected} />
+    ) : (
+      <GearRow {...props} onOpen={onOpenItem} />
     );
   }
 
   return (
-    <View style={styles.column}>
-      <FlashList
-        ref={listRef}
-        data={rows}
-        renderItem={renderRow}
-        CellRendererComponent={ListCell}
-        keyExtractor={row => row.key}
-        getItemType={row => row.type}
-        drawDistance={DRAW_DISTANCE}
-        // Anchoring to a row would scroll the filter away when its rows change.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <GearSummary scope={scope} gear={gear} progress={countPacked(visibleGear, packerIds)} />
-            <View style={styles.toolbar}>
-              <View style={styles.filter}>
-                <SegmentedControl
-                  label="Show"
-                  options={FILTER_OPTIONS}
-                  value={filter}
-                  onChange={setFilter}
-                />
-              </View>
-              <GearMenu scope={scope} gear={gear} />
+    <>
+      <View style={styles.column}>
+        <FlashList
+          ref={listRef}
+          data={rows}
+          renderItem={renderRow}
+          CellRendererComponent={ListCell}
+          keyExtractor={getRowKey}
+          getItemType={getRowType}
+          drawDistance={DRAW_DISTANCE}
+          maintainVisibleContentPosition={NO_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <GearSummary
+                scope={scope}
+                gear={gear}
+                layout={layout}
+                progress={countPacked(visibleGear, packerIds)}
+              />
+              <GearToolbar
+                scope={scope}
+                gearRef={gearRef}
+                filter={filter}
+                onChangeFilter={setFilter}
+                hasAddButton={layout === "table"}
+                onChangeMode={onChangeMode}
+              />
+              {layout === "table" && rows.length > 0 && <GearTableHeader />}
             </View>
-          </View>
-        }
-        ListEmptyComponent={
-          <Text color="quiet" style={styles.emptyMessage}>
-            {filter === "mine"
-              ? "You aren't bringing anything yet. See what's left under Unclaimed."
-              : "Everything is claimed."}
-          </Text>
-        }
-      />
-    </View>
+          }
+          ListEmptyComponent={
+            <Text color="quiet" style={styles.emptyMessage}>
+              {filter === "mine"
+                ? "You aren't bringing anything yet. See what's left under Unclaimed."
+                : "Everything is claimed."}
+            </Text>
+          }
+        />
+      </View>
+      {isSelecting && (
+        <SelectionBar
+          scope={scope}
+          gear={visibleGear}
+          selectedIds={selectedIds}
+          onSelect={setSelected}
+          onClose={endSelection}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: "100%", maxWidth: sizes.contentWidth, alignSelf: "center" },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: FLOATING_BUTTON_INSET },
+  column: { flex: 1, width: "100%", maxWidth: MAX_WIDTH, alignSelf: "center" },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   header: { gap: spacing.md, paddingTop: spacing.lg },
-  toolbar: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },
-  filter: { flex: 1 },
   emptyMessage: { padding: spacing.xxl, textAlign: "center" },
 });

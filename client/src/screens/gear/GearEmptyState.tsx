@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { sizes } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { IMPORT_SOURCES } from "./importing/importSources";
 
@@ -12,24 +10,19 @@ export function GearEmptyState({ tripId }: { tripId: string }): ReactNode {
   const navigation = useNavigation();
   return (
     <ScrollContent refreshControl={useRefreshControl()}>
-      <View style={styles.content}>
-        <EmptyState
-          title="No gear yet"
-          message="List what the crew needs, then everyone claims what they'll bring."
-        >
-          {IMPORT_SOURCES.map(({ value: source, actionLabel }, index) => (
-            <Button
-              key={source}
-              label={actionLabel}
-              variant={index === 0 ? "primary" : "outlined"}
-              onPress={() => navigation.navigate("GearImport", { tripId, source })}
-            />
-          ))}
-        </EmptyState>
-      </View>
+      <EmptyState
+        title="No gear yet"
+        message="List what the crew needs, then everyone claims what they'll bring."
+      >
+        {IMPORT_SOURCES.map(({ value: source, actionLabel }, index) => (
+          <Button
+            key={source}
+            label={actionLabel}
+            variant={index === 0 ? "primary" : "outlined"}
+            onPress={() => navigation.navigate("GearImport", { tripId, source })}
+          />
+        ))}
+      </EmptyState>
     </ScrollContent>
   );
 }
-
-// The padding clears the floating button.
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: sizes.control } });

@@ -6,6 +6,7 @@ import { Button } from "@/components/controls/Button";
 import { Switch } from "@/components/controls/Switch";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { Dialog } from "@/components/dialogs/Dialog";
+import { FieldError } from "@/components/forms/FieldError";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
@@ -13,17 +14,20 @@ import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useTripField } from "@/hooks/useTrips";
 import { CategoryChips } from "./CategoryChips";
 import { suggestCategories } from "./categories";
-import type { GearFormValues } from "./gearForm";
+import { type GearFormValues, WEIGHT_HINTS, WEIGHT_INPUT_PROPS } from "./gearForm";
 import { useGearForm } from "./useGearForm";
 import type { GearScope } from "./useGearScope";
-
-const WEIGHT_HINTS = { us: "In ounces, or as 2 lb 3 oz", metric: "In grams, or as 1.5 kg" };
 
 interface GearFormDialogProps {
   scope: GearScope;
   title: string;
   submitLabel: string;
   initialValues: GearFormValues;
+  /** Shows only the contract's `BRINGER_FIELDS`. */
+  isBringerForm?: boolean;
+  notice?: string;
+  /** What switching "Everyone brings" erases. The user must confirm it. */
+  switchWarning?: string;
   /** Resolves to true if the fields were saved, which dismisses the dialog. */
   onSubmit(fields: GearFields, values: GearFormValues): Promise<boolean>;
   onDismiss(): void;
@@ -34,6 +38,9 @@ export function GearFormDialog({
   title,
   submitLabel,
   initialValues,
+  isBringerForm,
+  notice,
+  switchWarning,
   onSubmit,
   onDismiss,
 }: GearFormDialogProps): ReactNode {
@@ -43,12 +50,14 @@ export function GearFormDialog({
   );
   const isStacked = useIsTextLarge();
   const { isDirty, isSubmitting } = formState;
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [confirmation, setConfirmation] = useState<"discard" | "switch">();
   const categories = suggestCategories(useTripField(scope.tripId, "gear") ?? []);
 
-  const requestDismiss = isDirty ? () => setIsConfirmingDiscard(true) : onDismiss;
+  const requestDismiss = isDirty ? () => setConfirmation("discard") : onDismiss;
   const saveFields = handleSubmit(async fields => {
-    if (await onSubmit(fields, getValues())) onDismiss();
+    const isSwitched = fields.everyoneBrings !== initialValues.everyoneBrings;
+    if (isSwitched && switchWarning && confirmation !== "switch") setConfirmation("switch");
+    else if (await onSubmit(fields, getValues())) onDismiss();
   });
   function submitForm(): void {
     if (!isSubmitting) saveFields();
@@ -67,54 +76,71 @@ export function GearFormDialog({
           </>
         }
       >
-        <FormTextField {...singleLineProps} name="name" label="Item name" />
-        <View>
-          <FormTextField
-            {...singleLineProps}
-            name="category"
-            label="Category"
-            placeholder="Other"
-          />
-          <CategoryChips control={control} categories={categories} />
-        </View>
+        <FieldError message={notice} />
+        {!isBringerForm && (
+          <>
+            <FormTextField {...singleLineProps} name="name" label="Item name" />
+            <View>
+              <FormTextField
+                {...singleLineProps}
+                name="category"
+                label="Category"
+                placeholder="Other"
+              />
+              <CategoryChips control={control} categories={categories} />
+            </View>
+          </>
+        )}
         <View style={[styles.amounts, !isStacked && styles.row]}>
+          {!isBringerForm && (
+            <FormTextField
+              {...singleLineProps}
+              name="quantity"
+              label="Quantity"
+              inputMode="numeric"
+              selectTextOnFocus
+              containerStyle={!isStacked && styles.quantity}
+            />
+          )}
           <FormTextField
             {...singleLineProps}
-            name="quantity"
-            label="Quantity"
-            inputMode="numeric"
-            selectTextOnFocus
-            containerStyle={!isStacked && styles.quantity}
-          />
-          <FormTextField
-            {...singleLineProps}
+            {...WEIGHT_INPUT_PROPS}
             name="weightGrams"
             label="Weight of one"
             hint={WEIGHT_HINTS[scope.unitSystem]}
-            keyboardType="numbers-and-punctuation"
-            autoCapitalize="none"
-            autoCorrect={false}
             containerStyle={!isStacked && styles.weight}
           />
         </View>
         <FormTextField control={control} name="note" label="Note" multiline />
-        <View style={styles.switchRow}>
-          <View style={styles.switchTexts}>
-            <Text weight="medium">Everyone brings</Text>
-            <Text variant="caption" color="quiet">
-              Nobody claims it. Each person ticks their own.
-            </Text>
+        {!isBringerForm && (
+          <View style={styles.switchRow}>
+            <View style={styles.switchTexts}>
+              <Text weight="medium">Everyone brings</Text>
+              <Text variant="caption" color="quiet">
+                Nobody claims it. Each person ticks their own.
+              </Text>
+            </View>
+            <Controller
+              control={control}
+              name="everyoneBrings"
+              render={({ field }) => (
+                <Switch label="Everyone brings" checked={field.value} onChange={field.onChange} />
+              )}
+            />
           </View>
-          <Controller
-            control={control}
-            name="everyoneBrings"
-            render={({ field }) => (
-              <Switch label="Everyone brings" checked={field.value} onChange={field.onChange} />
-            )}
-          />
-        </View>
+        )}
       </Dialog>
-      {isConfirmingDiscard && (
+      {confirmation === "switch" && switchWarning && (
+        <ConfirmDialog
+          title={initialValues.everyoneBrings ? "Make it shared gear?" : "Have everyone bring it?"}
+          message={switchWarning}
+          confirmLabel="Change it"
+          cancelLabel="Keep editing"
+          onConfirm={submitForm}
+          onDismiss={() => setConfirmation(undefined)}
+        />
+      )}
+      {confirmation === "discard" && (
         <ConfirmDialog
           title="Discard changes?"
           message="This item hasn't been saved."
@@ -122,7 +148,7 @@ export function GearFormDialog({
           cancelLabel="Keep editing"
           destructive
           onConfirm={onDismiss}
-          onDismiss={() => setIsConfirmingDiscard(false)}
+          onDismiss={() => setConfirmation(undefined)}
         />
       )}
     </>

@@ -8,17 +8,16 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TripGate } from "@/components/layout/TripGate";
-import { formatCount } from "@/core/pluralize";
 import type { RootStackParams, ScreenProps } from "@/core/routes";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
-import { useToast } from "@/hooks/useToast";
 import type { TripView } from "@/sync/views";
+import type { GearList } from "./importing/bringers";
 import { ChosenListPreview } from "./importing/ChosenListPreview";
 import { FileSource } from "./importing/FileSource";
 import { type ChosenList, IMPORT_SOURCES } from "./importing/importSources";
 import { StarterSource } from "./importing/StarterSource";
 import { TripSource } from "./importing/TripSource";
-import { useGearActions } from "./useGearActions";
+import { useAddGearList } from "./importing/useAddGearList";
 
 const TITLE = "Add a list";
 
@@ -32,30 +31,30 @@ function GearImport({
   initialSource = "starter",
 }: GearImportProps): ReactNode {
   const navigation = useNavigation();
-  const showToast = useToast();
-  const actions = useGearActions(trip.id);
+  const addGearList = useAddGearList(trip.id);
   const [source, setSource] = useState(initialSource);
   const [pastedText, setPastedText] = useState("");
   const [list, setList] = useState<ChosenList>();
-  const [status, setStatus] = useState<"choosing" | "adding" | "added">("choosing");
+  // Keeps the preview from marking its own items as duplicates while the screen closes.
+  const [gearBeforeAdding, setGearBeforeAdding] = useState<GearFields[]>();
+  const [isAdded, setIsAdded] = useState(false);
   const closePreview = (): void => setList(undefined);
   useHardwareBack(list !== undefined, closePreview);
 
   useEffect(() => {
-    if (status !== "added") return;
+    if (!isAdded) return;
     navigation.dispatch(StackActions.popTo("Trip", { tripId: trip.id, screen: "Gear" }));
-  }, [status, navigation, trip.id]);
+  }, [isAdded, navigation, trip.id]);
 
-  async function addItems(items: GearFields[]): Promise<void> {
-    setStatus("adding");
-    const itemIds = await actions.addItems(items);
-    if (itemIds) showToast({ message: `Added ${formatCount(itemIds.length, "item")}` });
-    setStatus(itemIds ? "added" : "choosing");
+  async function addList(gearList: GearList): Promise<void> {
+    setGearBeforeAdding(gear);
+    if (await addGearList(gearList)) setIsAdded(true);
+    else setGearBeforeAdding(undefined);
   }
 
   return (
     <Screen>
-      <UnsavedChangesGuard isDirty={pastedText.trim() !== "" && status !== "added"} />
+      <UnsavedChangesGuard isDirty={pastedText.trim() !== "" && !isAdded} />
       <ScreenHeader
         onBack={list && closePreview}
         title={list?.title ?? TITLE}
@@ -66,7 +65,12 @@ function GearImport({
       {list ? (
         <ChosenListPreview
           list={list}
-          target={{ tripId: trip.id, gear, isAdding: status !== "choosing", addItems }}
+          target={{
+            tripId: trip.id,
+            gear: gearBeforeAdding ?? gear,
+            isAdding: gearBeforeAdding !== undefined,
+            addList,
+          }}
           onChangeList={closePreview}
         />
       ) : (

@@ -1,43 +1,24 @@
-import type { GearItem } from "@trailmuster/contract/gear";
-import { type ReactNode, useState } from "react";
+import { type GearItem, isUnclaimed } from "@trailmuster/contract/gear";
+import type { ReactNode } from "react";
 import { ClaimDialog } from "./ClaimDialog";
-import { isUnclaimed } from "./checklistRows";
-import { GearFormDialog } from "./GearFormDialog";
-import { pickEditedFields, toGearFormValues } from "./gearForm";
+import { EditItemDialog } from "./EditItemDialog";
 import { ItemDetailsDialog, type ItemTask } from "./ItemDetailsDialog";
 import type { GearScope } from "./useGearScope";
 
 interface GearItemDialogsProps {
   scope: GearScope;
   item: GearItem;
+  task: ItemTask | undefined;
+  onOpen(item: GearItem, task: ItemTask): void;
   onDismiss(): void;
 }
 
-function EditItemDialog({ scope, item, onDismiss }: GearItemDialogsProps): ReactNode {
-  const { unitSystem, actions } = scope;
-  // Edits that arrive while the form is open are neither reverted nor counted as seen.
-  const [original] = useState(item);
-  const initialValues = toGearFormValues(original, unitSystem);
-  return (
-    <GearFormDialog
-      scope={scope}
-      title="Edit item"
-      submitLabel="Save"
-      initialValues={initialValues}
-      onSubmit={(fields, values) =>
-        actions.editItem(original, pickEditedFields(fields, values, initialValues))
-      }
-      onDismiss={onDismiss}
-    />
-  );
-}
-
-/** Shows an item's details, then the dialog of the task that is chosen there. */
-export function GearItemDialogs(props: GearItemDialogsProps): ReactNode {
-  const [task, setTask] = useState<ItemTask>();
+/** Shows an item's details, or the dialog of `task`. */
+export function GearItemDialogs({ task, onOpen, ...props }: GearItemDialogsProps): ReactNode {
+  const { item } = props;
   if (task === "edit") return <EditItemDialog {...props} />;
+  if (item.deleted) return null;
   // If another member claims the item meanwhile, the details return and show who.
-  if (task && isUnclaimed(props.item))
-    return <ClaimDialog {...props} isAssigning={task === "assign"} />;
-  return <ItemDetailsDialog {...props} onSelectTask={setTask} />;
+  if (task && isUnclaimed(item)) return <ClaimDialog {...props} isAssigning={task === "assign"} />;
+  return <ItemDetailsDialog {...props} onSelectTask={nextTask => onOpen(item, nextTask)} />;
 }

@@ -1,95 +1,114 @@
-import type { GearItem } from "@trailmuster/contract/gear";
+import selectedIcon from "@iconify-icons/mdi/check-circle";
+import unselectedIcon from "@iconify-icons/mdi/circle-outline";
+import { type GearItem, isUnclaimed } from "@trailmuster/contract/gear";
 import { memo, type ReactNode, useRef } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Checkbox } from "@/components/controls/Checkbox";
 import { Touchable } from "@/components/controls/Touchable";
-import { PendingMark } from "@/components/feedback/PendingMark";
-import { Avatar, AvatarStack } from "@/components/images/Avatar";
+import { Icon } from "@/components/images/Icon";
 import { CardSegment } from "@/components/layout/Card";
-import { Text } from "@/components/text/Text";
 import { isPacked } from "@/core/gearProgress";
-import { spacing } from "@/core/theme";
-import { useIsTextLarge } from "@/hooks/useIsTextLarge";
-import { isUnclaimed } from "./checklistRows";
-import { formatItemTitle, formatItemWeight, joinDetails } from "./itemLabels";
+import { sizes, spacing } from "@/core/theme";
+import { useTheme } from "@/hooks/useTheme";
+import { GearListCells } from "./GearListCells";
+import { ACTION_COLUMN_WIDTH, GearTableCells } from "./GearTableCells";
+import type { ItemTask } from "./ItemDetailsDialog";
+import type { GearLayout } from "./useGearLayout";
 import type { GearScope } from "./useGearScope";
 
-const MAX_PACKER_AVATARS = 2;
-
-interface GearRowProps {
+interface RowProps {
   scope: GearScope;
   item: GearItem;
+  layout: GearLayout;
   isFirst: boolean;
   isLast: boolean;
   isPending: boolean;
-  onOpen(itemId: string): void;
 }
 
 export const GearRow = memo(function GearRow({
-  scope,
-  item,
+  layout,
   isFirst,
   isLast,
-  isPending,
   onOpen,
-}: GearRowProps): ReactNode {
-  const { actor, crew, unitSystem, actions } = scope;
+  ...cellProps
+}: RowProps & { onOpen(item: GearItem, task?: ItemTask): void }): ReactNode {
+  const { item } = cellProps;
+  const { actor, actions } = cellProps.scope;
   const contentRef = useRef<View>(null);
-  const isStacked = useIsTextLarge();
-  const assignee = crew.find(member => member.id === item.assigneeId);
-  const packers = crew.filter(member => item.packedBy.includes(member.id));
-  const details = joinDetails([
-    isUnclaimed(item) && "Unclaimed",
-    assignee !== undefined && (assignee.id === actor.memberId ? "You" : assignee.displayName),
-    item.everyoneBrings
-      ? `Everyone brings · ${packers.length} of ${crew.length} packed`
-      : formatItemWeight(item, unitSystem),
-  ]);
+  const Cells = layout === "table" ? GearTableCells : GearListCells;
+  const canClaim = isUnclaimed(item);
 
   function claimItem(): void {
     // The Claim button is about to be removed, and the keyboard focus would go with it.
     if (Platform.OS === "web") contentRef.current?.focus();
-    actions.claimItem(item);
+    if (item.quantity > 1) onOpen(item, "bringSome");
+    else actions.claimItem(item);
   }
 
-  const claimButton = isUnclaimed(item) && (
-    <Button
-      label="Claim"
-      aria-label={`Claim ${item.name}`}
-      variant="outlined"
-      compact
-      onPress={claimItem}
-      style={isStacked && styles.stackedButton}
-    />
-  );
   return (
-    <CardSegment role="group" aria-label={item.name} isFirst={isFirst} isLast={isLast}>
-      <View style={styles.row}>
-        <Checkbox
-          label={`Packed: ${item.name}`}
-          checked={isPacked(item, [actor.memberId])}
-          onChange={packed => actions.setPacked(item, packed)}
+    <CardSegment
+      role="group"
+      aria-label={item.name}
+      isFirst={isFirst}
+      isLast={isLast}
+      style={styles.row}
+    >
+      <Checkbox
+        label={`Packed: ${item.name}`}
+        checked={isPacked(item, [actor.memberId])}
+        onChange={packed => actions.setPacked(item, packed, actor.memberId)}
+      />
+      <Touchable
+        // A browser returns the focus here after a dialog, and would scroll to a recycled element.
+        key={Platform.OS === "web" ? item.id : undefined}
+        ref={contentRef}
+        onPress={() => onOpen(item)}
+        style={[styles.content, layout === "table" && !canClaim && styles.emptyActionColumn]}
+      >
+        <Cells {...cellProps} />
+      </Touchable>
+      {canClaim && (
+        <Button
+          label="Claim"
+          aria-label={`Claim ${item.name}`}
+          variant={layout === "table" ? "text" : "outlined"}
+          compact
+          onPress={claimItem}
+          style={claimButtonStyles[layout]}
         />
-        <Touchable ref={contentRef} onPress={() => onOpen(item.id)} style={styles.content}>
-          <View style={styles.texts}>
-            <Text weight="medium">{formatItemTitle(item)}</Text>
-            <Text variant="caption" color="quiet">
-              {details}
-            </Text>
-            {item.note !== "" && (
-              <Text variant="caption" color="quiet" numberOfLines={1}>
-                {item.note}
-              </Text>
-            )}
-            {isPending && <PendingMark />}
-          </View>
-          {assignee && <Avatar person={assignee} size={28} />}
-          {packers.length > 0 && <AvatarStack people={packers} maxCount={MAX_PACKER_AVATARS} />}
-        </Touchable>
-        {!isStacked && claimButton}
-      </View>
-      {isStacked && claimButton}
+      )}
+    </CardSegment>
+  );
+});
+
+export const SelectableGearRow = memo(function SelectableGearRow({
+  layout,
+  isFirst,
+  isLast,
+  isSelected,
+  onSelect,
+  ...cellProps
+}: RowProps & {
+  isSelected: boolean;
+  onSelect(itemIds: string[], isSelected: boolean): void;
+}): ReactNode {
+  const { item } = cellProps;
+  const { colors } = useTheme();
+  const Cells = layout === "table" ? GearTableCells : GearListCells;
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast} style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        onPress={() => onSelect([item.id], !isSelected)}
+        style={[styles.content, layout === "table" && styles.emptyActionColumn]}
+      >
+        <View style={styles.selectionMark}>
+          <Icon icon={isSelected ? selectedIcon : unselectedIcon} color={colors.accent} />
+        </View>
+        <Cells {...cellProps} />
+      </Touchable>
     </CardSegment>
   );
 });
@@ -97,20 +116,30 @@ export const GearRow = memo(function GearRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.xs,
+    columnGap: spacing.xs,
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },
   content: {
     flex: 1,
-    minHeight: 60,
+    minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingVertical: spacing.sm,
     outlineOffset: -2,
   },
-  texts: { flex: 1, gap: 2 },
-  stackedButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+  emptyActionColumn: { paddingRight: ACTION_COLUMN_WIDTH + spacing.xs },
+  selectionMark: {
+    width: sizes.touchTarget - spacing.xs,
+    alignItems: "center",
+    paddingLeft: spacing.xs,
+  },
+});
+
+const claimButtonStyles = StyleSheet.create({
+  list: {},
+  stacked: { flexGrow: 1, flexBasis: "90%", marginLeft: spacing.sm, marginBottom: spacing.md },
+  table: { width: ACTION_COLUMN_WIDTH, paddingHorizontal: 0, outlineOffset: -2 },
 });

@@ -1,19 +1,29 @@
-import { memo, type ReactNode, useState } from "react";
+import plusIcon from "@iconify-icons/mdi/plus";
+import type { GearItem } from "@trailmuster/contract/gear";
+import { memo, type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/controls/Button";
 import { SkeletonList } from "@/components/feedback/Skeleton";
+import { ActionBar } from "@/components/layout/ActionBar";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useTripField } from "@/hooks/useTrips";
-import { type AddedItem, GearChecklist } from "./GearChecklist";
+import { type AddedItem, GearChecklist, type GearMode } from "./GearChecklist";
 import { GearEmptyState } from "./GearEmptyState";
 import { GearItemDialogs } from "./GearItemDialogs";
+import type { ItemTask } from "./ItemDetailsDialog";
 import { QuickAdd } from "./QuickAdd";
+import { useGearLayout } from "./useGearLayout";
 import { useGearScope } from "./useGearScope";
 
 export const GearTab = memo(function GearTab({ tripId }: { tripId: string }): ReactNode {
   const scope = useGearScope(tripId);
   const gear = useTripField(tripId, "gear");
-  const [openItemId, setOpenItemId] = useState<string>();
+  const [opened, setOpened] = useState<{ item: GearItem; task?: ItemTask }>();
   const [addedItem, setAddedItem] = useState<AddedItem>();
+  const [mode, setMode] = useState<GearMode>("viewing");
+  const [layout, measureLayout] = useGearLayout();
+  const openItem = useCallback((item: GearItem, task?: ItemTask) => setOpened({ item, task }), []);
+  const closeQuickAdd = useCallback(() => setMode("viewing"), []);
   if (!gear) {
     return (
       <ScrollContent>
@@ -22,17 +32,43 @@ export const GearTab = memo(function GearTab({ tripId }: { tripId: string }): Re
     );
   }
 
-  const openItem = gear.find(item => item.id === openItemId);
+  // A table has the button in its toolbar, which leaves more room for rows.
+  const hasAddBar =
+    gear.length === 0 ? mode !== "adding" : mode === "viewing" && layout !== "table";
   return (
-    <View style={styles.tab}>
+    <View onLayout={measureLayout} style={styles.tab}>
       {gear.length === 0 ? (
         <GearEmptyState tripId={tripId} />
       ) : (
-        <GearChecklist scope={scope} gear={gear} addedItem={addedItem} onOpenItem={setOpenItemId} />
+        <GearChecklist
+          scope={scope}
+          gear={gear}
+          addedItem={addedItem}
+          layout={layout}
+          mode={mode}
+          onChangeMode={setMode}
+          onOpenItem={openItem}
+        />
       )}
-      <QuickAdd scope={scope} onAdded={setAddedItem} />
-      {openItem && (
-        <GearItemDialogs scope={scope} item={openItem} onDismiss={() => setOpenItemId(undefined)} />
+      {hasAddBar && (
+        <ActionBar>
+          <Button label="Add item" icon={plusIcon} onPress={() => setMode("adding")} />
+        </ActionBar>
+      )}
+      <QuickAdd
+        scope={scope}
+        isOpen={mode === "adding"}
+        onAdded={setAddedItem}
+        onClose={closeQuickAdd}
+      />
+      {opened && (
+        <GearItemDialogs
+          scope={scope}
+          item={gear.find(({ id }) => id === opened.item.id) ?? { ...opened.item, deleted: true }}
+          task={opened.task}
+          onOpen={openItem}
+          onDismiss={() => setOpened(undefined)}
+        />
       )}
     </View>
   );

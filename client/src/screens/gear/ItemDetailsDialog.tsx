@@ -4,7 +4,8 @@ import unclaimIcon from "@iconify-icons/mdi/hand-back-right-off-outline";
 import claimIcon from "@iconify-icons/mdi/hand-back-right-outline";
 import editIcon from "@iconify-icons/mdi/pencil-outline";
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
-import type { GearItem } from "@trailmuster/contract/gear";
+import { formatItemTitle, type GearItem, isUnclaimed } from "@trailmuster/contract/gear";
+import { canManageItem, isBringer } from "@trailmuster/contract/gearRules";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
@@ -12,8 +13,7 @@ import type { MenuAction } from "@/components/controls/OverflowMenu";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { ActionList } from "@/components/lists/ActionList";
 import { Text } from "@/components/text/Text";
-import { isUnclaimed } from "./checklistRows";
-import { formatItemTitle, formatItemWeight, joinDetails } from "./itemLabels";
+import { formatItemWeight, joinDetails } from "./itemLabels";
 import { PackerList } from "./PackerList";
 import type { GearScope } from "./useGearScope";
 
@@ -32,12 +32,12 @@ function listItemActions({
   onSelectTask,
   onDismiss,
 }: ItemDetailsDialogProps): (MenuAction | false)[] {
-  const { actor, crew, actions } = scope;
+  const { actor, assignees, actions } = scope;
   const canClaim = isUnclaimed(item);
   const canSplit = canClaim && item.quantity > 1;
-  const canAssign = canClaim && actor.role === "organizer" && crew.length > 1;
+  const canAssign = canClaim && assignees.length > 1;
   const canUnclaim = item.assigneeId !== null && isOwnerOrOrganizer(actor, item.assigneeId);
-  const canEdit = isOwnerOrOrganizer(actor, item.createdBy);
+  const canManage = canManageItem(actor, item);
   const dismissAfter = (action: (item: GearItem) => void) => (): void => {
     action(item);
     onDismiss();
@@ -59,12 +59,16 @@ function listItemActions({
       icon: unclaimIcon,
       onPress: dismissAfter(actions.unclaimItem),
     },
-    canEdit && { label: "Edit", icon: editIcon, onPress: () => onSelectTask("edit") },
-    canEdit && {
+    (canManage || isBringer(actor, item)) && {
+      label: canManage ? "Edit" : "Edit weight and note",
+      icon: editIcon,
+      onPress: () => onSelectTask("edit"),
+    },
+    canManage && {
       label: "Delete",
       icon: deleteIcon,
       destructive: true,
-      onPress: dismissAfter(actions.deleteItem),
+      onPress: dismissAfter(() => actions.deleteItems([item])),
     },
   ];
 }
@@ -86,7 +90,7 @@ export function ItemDetailsDialog(props: ItemDetailsDialogProps): ReactNode {
         ])}
       </Text>
       {item.note !== "" && <Text selectable>{item.note}</Text>}
-      <PackerList item={item} crew={scope.crew} />
+      <PackerList scope={scope} item={item} />
       <ActionList actions={listItemActions(props)} />
     </Dialog>
   );

@@ -1,28 +1,45 @@
 import type { GearItem } from "@trailmuster/contract/gear";
-import type { Member } from "@trailmuster/contract/members";
+import { canActFor } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Checkbox } from "@/components/controls/Checkbox";
 import { Badge } from "@/components/feedback/Badge";
 import { Avatar } from "@/components/images/Avatar";
 import { Text } from "@/components/text/Text";
 import { isPacked } from "@/core/gearProgress";
-import { spacing } from "@/core/theme";
+import { sizes, spacing } from "@/core/theme";
+import { joinDetails } from "./itemLabels";
+import type { GearScope } from "./useGearScope";
 
-/** Lists the members who bring `item`, and whether each has packed it. */
-export function PackerList({ item, crew }: { item: GearItem; crew: Member[] }): ReactNode {
+/** Lists the members who bring `item`, and whether each has packed it. A host ticks for guests. */
+export function PackerList({ scope, item }: { scope: GearScope; item: GearItem }): ReactNode {
+  const { actor, crew, getName, actions } = scope;
   const packers = crew.filter(member => item.everyoneBrings || member.id === item.assigneeId);
   if (packers.length === 0) return null;
+
+  function renderStatus(memberId: string): ReactNode {
+    const checked = isPacked(item, [memberId]);
+    if (!item.everyoneBrings || !canActFor(actor, memberId)) {
+      return checked ? <Badge label="Packed" tint="green" /> : <Badge label="Not packed" />;
+    }
+    return (
+      <Checkbox
+        label={`Packed for ${getName(memberId)}`}
+        checked={checked}
+        onChange={packed => actions.setPacked(item, packed, memberId)}
+      />
+    );
+  }
+
   return (
-    <View role="list" aria-label="Brought by" style={styles.list}>
+    <View role="list" aria-label="Brought by">
       {packers.map(member => (
         <View key={member.id} role="listitem" style={styles.row}>
           <Avatar person={member} size={28} />
-          <Text style={styles.name}>{member.displayName}</Text>
-          {isPacked(item, [member.id]) ? (
-            <Badge label="Packed" tint="green" />
-          ) : (
-            <Badge label="Not packed" />
-          )}
+          <Text style={styles.name}>
+            {joinDetails([getName(member.id), member.rsvp === "maybe" && "Maybe"])}
+          </Text>
+          {renderStatus(member.id)}
         </View>
       ))}
     </View>
@@ -30,7 +47,11 @@ export function PackerList({ item, crew }: { item: GearItem; crew: Member[] }): 
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
   name: { flex: 1 },
 });

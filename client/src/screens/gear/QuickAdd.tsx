@@ -1,7 +1,5 @@
-import plusIcon from "@iconify-icons/mdi/plus";
 import type { GearFields } from "@trailmuster/contract/gear";
 import { memo, type ReactNode, useState } from "react";
-import { FloatingButton } from "@/components/controls/FloatingButton";
 import type { AddedItem } from "./GearChecklist";
 import { GearFormDialog } from "./GearFormDialog";
 import { EMPTY_GEAR_FORM } from "./gearForm";
@@ -11,43 +9,48 @@ import type { GearScope } from "./useGearScope";
 
 interface QuickAddProps {
   scope: GearScope;
+  isOpen: boolean;
   onAdded(item: AddedItem): void;
+  onClose(): void;
 }
 
 /** The form lives here, so that typed text survives closing the bar. */
-export const QuickAdd = memo(function QuickAdd({ scope, onAdded }: QuickAddProps): ReactNode {
-  const [mode, setMode] = useState<"closed" | "bar" | "dialog">("closed");
+export const QuickAdd = memo(function QuickAdd({
+  scope,
+  isOpen,
+  onAdded,
+  onClose,
+}: QuickAddProps): ReactNode {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const form = useGearForm(EMPTY_GEAR_FORM, scope.unitSystem);
 
   async function addItem(fields: GearFields): Promise<boolean> {
     // Cleared before the write, so that it cannot erase the start of the next name.
     form.resetField("name");
-    const [id] = (await scope.actions.addItems([fields])) ?? [];
+    const id = await scope.actions.addItem(fields);
     if (id) onAdded({ id, category: fields.category });
     else form.setValue("name", fields.name);
-    return id !== undefined;
+    return id !== null;
   }
 
-  if (mode === "closed") {
-    return <FloatingButton label="Add item" icon={plusIcon} onPress={() => setMode("bar")} />;
-  }
+  if (!isOpen) return null;
   return (
     <>
       <QuickAddBar
         tripId={scope.tripId}
         form={form}
         onSubmit={form.handleSubmit(addItem)}
-        onShowDetails={() => setMode("dialog")}
-        onClose={() => setMode("closed")}
+        onShowDetails={() => setIsDialogOpen(true)}
+        onClose={onClose}
       />
-      {mode === "dialog" && (
+      {isDialogOpen && (
         <GearFormDialog
           scope={scope}
           title="New item"
           submitLabel="Add"
           initialValues={form.getValues()}
           onSubmit={addItem}
-          onDismiss={() => setMode("bar")}
+          onDismiss={() => setIsDialogOpen(false)}
         />
       )}
     </>

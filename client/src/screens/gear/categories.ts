@@ -1,4 +1,4 @@
-import { DEFAULT_GEAR_CATEGORY } from "@trailmuster/contract/gear";
+import { DEFAULT_GEAR_CATEGORY, getCategoryKey } from "@trailmuster/contract/gear";
 
 const COMMON_CATEGORIES = ["Shelter", "Sleep", "Kitchen", "Food", "Water", "Clothing", "Safety"];
 
@@ -7,10 +7,6 @@ interface CategoryGroup<Item> {
   /** The spelling of the group's first item. */
   title: string;
   items: Item[];
-}
-
-export function getCategoryKey(category: string): string {
-  return (category.trim() || DEFAULT_GEAR_CATEGORY).toLowerCase();
 }
 
 /** Groups regardless of letter case, in order of first appearance and with "Other" last. */

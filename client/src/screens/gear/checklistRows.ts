@@ -1,4 +1,4 @@
-import type { GearItem } from "@trailmuster/contract/gear";
+import { type GearItem, isUnclaimed } from "@trailmuster/contract/gear";
 import { countPacked, type GearProgress } from "@/core/gearProgress";
 import { groupByCategory } from "./categories";
 
@@ -9,14 +9,15 @@ export type ChecklistRow = { key: string } & (
   | { type: "item"; item: GearItem; isFirst: boolean; isLast: boolean }
 );
 
-export function isUnclaimed(item: GearItem): boolean {
-  return item.assigneeId === null && !item.everyoneBrings;
-}
-
-export function filterGear(gear: GearItem[], filter: GearFilter, memberId: string): GearItem[] {
+/** `ownIds` are the members whose items count as "mine". */
+export function filterGear(
+  gear: GearItem[],
+  filter: GearFilter,
+  ownIds: readonly string[],
+): GearItem[] {
   if (filter === "all") return gear;
   if (filter === "unclaimed") return gear.filter(isUnclaimed);
-  return gear.filter(item => item.everyoneBrings || item.assigneeId === memberId);
+  return gear.filter(item => item.everyoneBrings || ownIds.some(id => id === item.assigneeId));
 }
 
 /** `packerIds` are the members whose ticks make an "everyone brings" item count as packed. */

@@ -1,6 +1,6 @@
 import type { GearItem } from "@trailmuster/contract/gear";
 import { FORMULA_CELL } from "@trailmuster/contract/gearLists";
-import type { Member } from "@trailmuster/contract/members";
+import { getGoingMembers, type Member } from "@trailmuster/contract/members";
 import Papa from "papaparse";
 import { isPacked } from "@/core/gearProgress";
 
@@ -23,9 +23,9 @@ const BYTE_ORDER_MARK = "\uFEFF";
 
 export function buildGearCsv(
   gear: readonly GearItem[],
-  crew: readonly Pick<Member, "id" | "displayName">[],
+  crew: readonly Pick<Member, "id" | "displayName" | "status" | "rsvp">[],
 ): string {
-  const crewIds = crew.map(member => member.id);
+  const goingIds = getGoingMembers(crew).map(member => member.id);
   const data = gear.map(item => ({
     "Item Name": item.name,
     Category: item.category,
@@ -36,7 +36,7 @@ export function buildGearCsv(
     unit: "gram",
     "Everyone brings": item.everyoneBrings ? "yes" : "",
     "Brought by": crew.find(member => member.id === item.assigneeId)?.displayName,
-    Packed: isPacked(item, crewIds) ? "yes" : "",
+    Packed: isPacked(item, goingIds) ? "yes" : "",
   }));
   const fields = [...LIGHTERPACK_HEADERS, ...CREW_HEADERS];
   return BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: FORMULA_CELL });

@@ -18,24 +18,36 @@ export const EMPTY_GEAR_FORM: GearFormValues = {
   everyoneBrings: false,
 };
 
+export const DEFAULT_WEIGHT_UNITS = { us: "oz", metric: "g" } as const;
+export const WEIGHT_HINTS = { us: "In ounces, or as 2 lb 3 oz", metric: "In grams, or as 1.5 kg" };
+export const WEIGHT_INPUT_PROPS = {
+  keyboardType: "numbers-and-punctuation",
+  autoCapitalize: "none",
+  autoCorrect: false,
+} as const;
+
+export function createWeightTextSchema(unitSystem: UnitSystem): z.ZodType<number | null, string> {
+  const defaultUnit = DEFAULT_WEIGHT_UNITS[unitSystem];
+  return z
+    .string()
+    .trim()
+    .refine(
+      text => text === "" || parseWeight(text, defaultUnit) !== undefined,
+      "Type a weight such as 1.5 kg or 2 lb 3 oz.",
+    )
+    .transform(text => parseWeight(text, defaultUnit) ?? null)
+    .pipe(gearFieldsSchema.shape.weightGrams);
+}
+
 export function createGearFormSchema(
   unitSystem: UnitSystem,
 ): z.ZodType<GearFields, GearFormValues> {
-  const defaultUnit = unitSystem === "metric" ? "g" : "oz";
   return gearFieldsSchema.extend({
     quantity: z
       .string()
       .transform(text => Number(text.trim() || 1))
       .pipe(gearFieldsSchema.shape.quantity),
-    weightGrams: z
-      .string()
-      .trim()
-      .refine(
-        text => text === "" || parseWeight(text, defaultUnit) !== undefined,
-        "Type a weight such as 1.5 kg or 2 lb 3 oz.",
-      )
-      .transform(text => parseWeight(text, defaultUnit) ?? null)
-      .pipe(gearFieldsSchema.shape.weightGrams),
+    weightGrams: createWeightTextSchema(unitSystem),
   });
 }
 

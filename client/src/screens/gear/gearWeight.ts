@@ -13,3 +13,8 @@ export function sumWeightByAssignee(gear: readonly GearItem[]): Map<string | nul
   }
   return totals;
 }
+
+/** Returns the shared items that `sumWeightByAssignee` leaves out for lack of a weight. */
+export function listUnweighed(gear: readonly GearItem[]): GearItem[] {
+  return gear.filter(item => !item.everyoneBrings && item.weightGrams === null);
+}

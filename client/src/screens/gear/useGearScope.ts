@@ -1,7 +1,12 @@
-import type { Actor, Member } from "@trailmuster/contract/members";
+import {
+  type Actor,
+  getGoingMembers,
+  isOwnerOrOrganizer,
+  type Member,
+} from "@trailmuster/contract/members";
 import type { UnitSystem } from "@trailmuster/contract/profiles";
 import { useMemo } from "react";
-import { findActor, getJoinedMembers } from "@/core/members";
+import { findActor, getHostedGuests, getJoinedMembers, getMemberNames } from "@/core/members";
 import { useProfile } from "@/hooks/useSession";
 import { useTripField } from "@/hooks/useTrips";
 import { type GearActions, useGearActions } from "./useGearActions";
@@ -12,6 +17,13 @@ export interface GearScope {
   actor: Actor;
   /** The joined members. */
   crew: Member[];
+  /** The members that the actor may assign gear to, including themselves. */
+  assignees: Member[];
+  /** The actor and the guests that they host. */
+  ownIds: string[];
+  goingIds: string[];
+  /** Returns a name that no other member has. */
+  getName(memberId: string): string;
   unitSystem: UnitSystem;
   actions: GearActions;
 }
@@ -23,6 +35,18 @@ export function useGearScope(tripId: string): GearScope {
   const actions = useGearActions(tripId);
   return useMemo(() => {
     const crew = getJoinedMembers(members ?? []);
-    return { tripId, actor: findActor(crew, userId), crew, unitSystem, actions };
+    const names = getMemberNames(members ?? []);
+    const actor = findActor(crew, userId);
+    return {
+      tripId,
+      actor,
+      crew,
+      assignees: crew.filter(({ id }) => isOwnerOrOrganizer(actor, id)),
+      ownIds: [actor.memberId, ...getHostedGuests(crew, actor.memberId).map(({ id }) => id)],
+      goingIds: getGoingMembers(crew).map(({ id }) => id),
+      getName: memberId => names.get(memberId) ?? "",
+      unitSystem,
+      actions,
+    };
   }, [tripId, members, userId, unitSystem, actions]);
 }

@@ -7,8 +7,12 @@ export function useKeySet<Key>(initialKeys?: Key[]): [ReadonlySet<Key>, UpdateKe
   const [keySet, setKeySet] = useState(() => new Set(initialKeys));
   const updateKeys = useCallback<UpdateKeys<Key>>((keys, isIncluded) => {
     setKeySet(previous => {
-      const otherKeys = [...previous].filter(key => !keys.includes(key));
-      return new Set(isIncluded ? [...otherKeys, ...keys] : otherKeys);
+      const next = new Set(previous);
+      for (const key of keys) {
+        if (isIncluded) next.add(key);
+        else next.delete(key);
+      }
+      return next;
     });
   }, []);
   return [keySet, updateKeys];

@@ -8,6 +8,7 @@ import { spacing } from "@/core/theme";
 import { useCopyText } from "@/hooks/useCopyText";
 import { getDefinition, getTypedText } from "@/sync/changes";
 import { describeSubmission, type Submission } from "@/sync/outbox/submission";
+import { RetryButton } from "./RetryButton";
 
 const PREVIEW_LINE_COUNT = 4;
 
@@ -46,6 +47,9 @@ export function OutboxRow({ submission, nowMs, onDiscard }: OutboxRowProps): Rea
           </Text>
         )}
         <View style={styles.actions}>
+          {state.status === "refused" && "tripId" in change && getDefinition(change).buildRetry && (
+            <RetryButton changeId={submission.id} change={change} />
+          )}
           {typedText !== "" && (
             <Button variant="text" compact label="Copy" onPress={() => copyText(typedText)} />
           )}

@@ -10,6 +10,12 @@ import { isUnanswered, type Submission } from "./submission";
 /** A change that is answered within this time is never marked as waiting. */
 const PENDING_MARK_DELAY_MS = 1500;
 
+interface SubmitOptions {
+  holdMs?: number;
+  /** Sends the held changes first. By default, this change overtakes them. */
+  endsHolds?: boolean;
+}
+
 interface Receipt {
   changeId: string;
   /** Cancels the change. Returns false, and does nothing, if the server may already have it. */
@@ -19,7 +25,7 @@ interface Receipt {
 /** Takes the user's changes into the outbox and out of it. */
 export interface Submitter {
   /** Updates the views synchronously. Resolves to null if the change could not be stored. */
-  submit(change: Change, options?: { holdMs?: number }): Promise<Receipt | null>;
+  submit(change: Change, options?: SubmitOptions): Promise<Receipt | null>;
   /** Discards a refused change, or a waiting one together with its dependents. */
   cancel(changeId: string): Promise<void>;
   /** Starts the hold of a submission that was read from storage. */
@@ -63,14 +69,16 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
     );
   }
 
+  function endHold({ id, change }: Submission): void {
+    if (outbox.find(id)?.state.status !== "held") return;
+    markRecent(id);
+    outbox.setState(id, { status: "queued" });
+    sender.drainQueue(getQueueId(change));
+  }
+
   function resumeHold(submission: Submission): void {
     if (submission.state.status !== "held") return;
-    clock.setTimer(() => {
-      if (outbox.find(submission.id)?.state.status !== "held") return;
-      markRecent(submission.id);
-      outbox.setState(submission.id, { status: "queued" });
-      sender.drainQueue(getQueueId(submission.change));
-    }, submission.state.holdMs);
+    clock.setTimer(() => endHold(submission), submission.state.holdMs);
   }
 
   async function cancelChange(changeId: string): Promise<void> {
@@ -99,12 +107,13 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
     };
   }
 
-  const submitChange: Submitter["submit"] = async (change, { holdMs } = {}) => {
+  const submitChange: Submitter["submit"] = async (change, { holdMs, endsHolds } = {}) => {
     const unsent = change.type === "message.delete" && findUnattemptedMessage(change.messageId);
     if (unsent) {
       await cancelChange(unsent.id);
       return buildReceipt(unsent.id);
     }
+    if (endsHolds) store.get(state.outbox).forEach(endHold);
     const submission: Submission = {
       id: context.createId(),
       // The time also orders it after a stored submission that has not been read yet.

@@ -52,7 +52,7 @@ test.each([
   ["mine", ["Stove", "Helmet"]],
   ["unclaimed", ["Map", "Pump"]],
 ] as const)("the %s filter shows %j", (filter, expectedNames) => {
-  expect(filterGear(gear, filter, "ana").map(item => item.name)).toEqual(expectedNames);
+  expect(filterGear(gear, filter, ["ana"]).map(item => item.name)).toEqual(expectedNames);
 });
 
 test.each([

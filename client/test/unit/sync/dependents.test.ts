@@ -35,3 +35,16 @@ test("a new trip's changes depend on it, and another trip's do not", () => {
 
   expect(listDependentIndexes({ type: "trip.create" }, addStove, otherTripEdit)).toEqual([1]);
 });
+
+const claimStove = { type: "gear.claim", itemId: "stove", claim: {} };
+const tickStove = { ...buildEdit("stove"), patch: { packed: true, expectedAssigneeId: "ana" } };
+
+test("a tick depends on its claim, and an edit does not", () => {
+  expect(listDependentIndexes(claimStove, buildEdit("stove"), tickStove)).toEqual([2]);
+});
+
+test("a tick after a second claim does not depend on the first", () => {
+  const unclaim = { type: "gear.unclaim", itemId: "stove" };
+
+  expect(listDependentIndexes(claimStove, unclaim, claimStove, tickStove)).toEqual([1]);
+});

@@ -1,4 +1,3 @@
-import { gearFieldsSchema } from "@trailmuster/contract/gear";
 import type { ReactNode } from "react";
 import { useTrip } from "@/hooks/useTrips";
 import { buildStarterItems } from "../starterLists/starterLists";
@@ -6,6 +5,7 @@ import { FilePreview } from "./FilePreview";
 import { ImportPreview, type ImportTarget } from "./ImportPreview";
 import type { ChosenList } from "./importSources";
 import { PreviewFailure, PreviewSkeleton } from "./PreviewStates";
+import { buildCopiedItems } from "./tripCopy";
 
 interface PreviewProps {
   target: ImportTarget;
@@ -28,8 +28,7 @@ function TripPreview({
       />
     );
   }
-  // The schema drops the ids, claims and ticks.
-  const items = tripState.view.gear.map(item => gearFieldsSchema.parse(item));
+  const items = buildCopiedItems(tripState.view.gear);
   if (items.length === 0) {
     return (
       <PreviewFailure

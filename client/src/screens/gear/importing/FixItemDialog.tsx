@@ -2,18 +2,17 @@ import type { GearFields } from "@trailmuster/contract/gear";
 import type { ReactNode } from "react";
 import { GearFormDialog } from "../GearFormDialog";
 import { pickEditedFields, toGearFormValues } from "../gearForm";
-import { useGearScope } from "../useGearScope";
+import type { GearScope } from "../useGearScope";
 
 interface FixItemDialogProps {
-  tripId: string;
+  scope: GearScope;
   item: GearFields;
   /** Receives only the edited fields, so that the others follow a later choice of columns. */
   onFix(fields: Partial<GearFields>): void;
   onDismiss(): void;
 }
 
-export function FixItemDialog({ tripId, item, onFix, onDismiss }: FixItemDialogProps): ReactNode {
-  const scope = useGearScope(tripId);
+export function FixItemDialog({ scope, item, onFix, onDismiss }: FixItemDialogProps): ReactNode {
   const initialValues = toGearFormValues(item, scope.unitSystem);
   return (
     <GearFormDialog

@@ -2,25 +2,28 @@ import { FlashList } from "@shopify/flash-list";
 import { GEAR_LIMIT_MESSAGE, type GearFields } from "@trailmuster/contract/gear";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { formatTotalWeight } from "@trailmuster/contract/weight";
+import { randomUUID } from "expo-crypto";
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { FieldError } from "@/components/forms/FieldError";
+import { ActionBar } from "@/components/layout/ActionBar";
 import { CardSegment } from "@/components/layout/Card";
 import { ListCell } from "@/components/lists/ListCell";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
 import { formatCount } from "@/core/pluralize";
 import { sizes, spacing } from "@/core/theme";
-import { useProfile } from "@/hooks/useSession";
-import { createStyles } from "@/hooks/useTheme";
 import { sumWeight } from "../gearWeight";
 import { joinDetails } from "../itemLabels";
 import { SectionToggle } from "../SectionToggle";
+import { useGearScope } from "../useGearScope";
 import { useKeySet } from "../useKeySet";
+import { BringersSection } from "./BringersSection";
+import { type BringerChoice, buildGearList, type GearList, listBringers } from "./bringers";
 import { FixItemDialog } from "./FixItemDialog";
 import { PreviewItem } from "./PreviewItem";
-import { type PreviewEntry, type PreviewList, toGearFields } from "./previewEntries";
+import type { PreviewEntry, PreviewList } from "./previewEntries";
 import { buildPreviewRows, listInitiallyCollapsedKeys, type PreviewRow } from "./previewRows";
 import { usePreviewEntries } from "./usePreviewEntries";
 
@@ -29,7 +32,7 @@ export interface ImportTarget {
   tripId: string;
   gear: readonly GearFields[];
   isAdding: boolean;
-  addItems(items: GearFields[]): void;
+  addList(list: GearList): void;
 }
 
 interface ImportPreviewProps extends PropsWithChildren {
@@ -46,18 +49,21 @@ export function ImportPreview({
   blockedLabel,
   children,
 }: ImportPreviewProps): ReactNode {
-  const styles = useStyles();
-  const { unitSystem } = useProfile();
-  // A snapshot, because `target.gear` includes the new items while the screen closes.
-  const [existingGear] = useState(target.gear);
-  const { entries, selectEntries, fixEntry } = usePreviewEntries(list, existingGear);
+  const scope = useGearScope(target.tripId);
+  const { unitSystem } = scope;
+  const { entries, selectEntries, fixEntry } = usePreviewEntries(list, target.gear);
+  const [bringerChoices, setBringerChoices] = useState(new Map<string, BringerChoice>());
   const [collapsedKeys, setCollapsed] = useKeySet(listInitiallyCollapsedKeys(list));
   const [openEntry, setOpenEntry] = useState<PreviewEntry>();
 
-  const selectedItems = entries.filter(entry => entry.isSelected).map(toGearFields);
-  const totalGrams = sumWeight(selectedItems);
-  const isAllSelected = selectedItems.length === entries.length;
-  const isOverLimit = existingGear.length + selectedItems.length > COUNT_LIMITS.gearItemsPerTrip;
+  const selectedEntries = entries.filter(entry => entry.isSelected);
+  const omittedDuplicateCount = entries.filter(
+    entry => entry.isDuplicate && !entry.isSelected,
+  ).length;
+  const bringers = listBringers(selectedEntries, scope, bringerChoices);
+  const totalGrams = sumWeight(selectedEntries.map(entry => entry.item));
+  const isAllSelected = selectedEntries.length === entries.length;
+  const isOverLimit = target.gear.length + selectedEntries.length > COUNT_LIMITS.gearItemsPerTrip;
 
   function renderRow({ item: row }: { item: PreviewRow }): ReactElement {
     if (row.type === "section") {
@@ -103,10 +109,19 @@ export function ImportPreview({
           ListHeaderComponent={
             <View style={styles.header}>
               {children}
+              {bringers.length > 0 && (
+                <BringersSection
+                  scope={scope}
+                  bringers={bringers}
+                  onChoose={({ key }, choice) =>
+                    setBringerChoices(new Map(bringerChoices).set(key, choice))
+                  }
+                />
+              )}
               <View style={styles.selection}>
                 <Text weight="semibold" style={styles.fill}>
                   {joinDetails([
-                    `${selectedItems.length} of ${list.items.length} selected`,
+                    `${selectedEntries.length} of ${list.items.length} selected`,
                     totalGrams > 0 && formatTotalWeight(totalGrams, unitSystem),
                   ])}
                 </Text>
@@ -121,20 +136,25 @@ export function ImportPreview({
           }
         />
       </View>
-      <View style={styles.footer}>
-        <View style={[styles.column, styles.footerContent]}>
-          <FieldError message={isOverLimit ? GEAR_LIMIT_MESSAGE : null} />
-          <Button
-            label={blockedLabel ?? `Add ${formatCount(selectedItems.length, "item")}`}
-            disabled={blockedLabel !== undefined || isOverLimit || selectedItems.length === 0}
-            loading={target.isAdding}
-            onPress={() => target.addItems(selectedItems)}
-          />
-        </View>
-      </View>
+      <ActionBar>
+        {omittedDuplicateCount > 0 && (
+          <Text
+            variant="small"
+            color="quiet"
+            aria-live="polite"
+          >{`Leaves out ${formatCount(omittedDuplicateCount, "item")} that the trip has already.`}</Text>
+        )}
+        <FieldError message={isOverLimit ? GEAR_LIMIT_MESSAGE : null} />
+        <Button
+          label={blockedLabel ?? `Add ${formatCount(selectedEntries.length, "item")}`}
+          disabled={blockedLabel !== undefined || isOverLimit || selectedEntries.length === 0}
+          loading={target.isAdding}
+          onPress={() => target.addList(buildGearList(selectedEntries, bringers, randomUUID))}
+        />
+      </ActionBar>
       {openEntry && (
         <FixItemDialog
-          tripId={target.tripId}
+          scope={scope}
           item={openEntry.item}
           onFix={fields => fixEntry(openEntry, fields)}
           onDismiss={() => setOpenEntry(undefined)}
@@ -144,12 +164,10 @@ export function ImportPreview({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   column: { width: "100%", maxWidth: sizes.contentWidth, alignSelf: "center" },
   fill: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   header: { gap: spacing.sm, paddingTop: spacing.md },
   selection: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },
-  footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
-  footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-}));
+});

@@ -1,4 +1,5 @@
 import editIcon from "@iconify-icons/mdi/pencil-outline";
+import { formatItemTitle } from "@trailmuster/contract/gear";
 import type { UnitSystem } from "@trailmuster/contract/profiles";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,7 +8,7 @@ import { Touchable } from "@/components/controls/Touchable";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
 import { sizes, spacing } from "@/core/theme";
-import { formatItemTitle, formatItemWeight, joinDetails } from "../itemLabels";
+import { formatItemWeight, joinDetails } from "../itemLabels";
 import type { PreviewEntry } from "./previewEntries";
 
 interface PreviewItemProps {

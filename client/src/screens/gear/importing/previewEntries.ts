@@ -1,8 +1,9 @@
-import type { GearFields } from "@trailmuster/contract/gear";
+import { type GearFields, getDuplicateKey } from "@trailmuster/contract/gear";
 import type { GearListItem, GearListPreview } from "@trailmuster/contract/gearLists";
 import { TEXT_LIMITS } from "@trailmuster/contract/limits";
 import { countCharacters } from "@trailmuster/contract/text";
-import { getCategoryKey } from "../categories";
+
+const FULL_NOTE_WARNING = "The note is too long to also hold the name of who brings it.";
 
 /** Only a list that was read from a file has lines, bringers, and skipped and altered rows. */
 export interface PreviewList extends Partial<Pick<GearListPreview, "skipped" | "altered">> {
@@ -12,6 +13,8 @@ export interface PreviewList extends Partial<Pick<GearListPreview, "skipped" | "
 /** What the user did to one entry. */
 export interface EntryChoice {
   isSelected?: boolean;
+  /** True if the entry was displayed as a duplicate when `isSelected` was set. */
+  wasDuplicate?: boolean;
   fixedFields?: Partial<GearFields>;
 }
 
@@ -30,8 +33,11 @@ export interface PreviewEntry {
   isSelected: boolean;
 }
 
-function getItemKey({ category, name }: GearFields): string {
-  return `${getCategoryKey(category)}\n${name.toLowerCase()}`;
+/** Returns undefined if the result would be too long. */
+export function addBringerToNote(note: string, name: string | null): string | undefined {
+  if (name === null) return note;
+  const extendedNote = `Brought by ${name}\n${note}`.trim();
+  return countCharacters(extendedNote) > TEXT_LIMITS.gearNote ? undefined : extendedNote;
 }
 
 export function buildEntries(
@@ -39,31 +45,25 @@ export function buildEntries(
   gear: readonly GearFields[],
   choices: ReadonlyMap<string, EntryChoice>,
 ): PreviewEntry[] {
-  const existingKeys = new Set(gear.map(getItemKey));
+  const existingKeys = new Set(gear.map(getDuplicateKey));
   const warnings = new Map(altered.map(({ itemIndex, reason }) => [itemIndex, reason]));
   const itemCountsByLine = new Map<number, number>();
   return items.map(({ line = 0, broughtBy = null, ...fields }, itemIndex) => {
     const indexInLine = itemCountsByLine.get(line) ?? 0;
     itemCountsByLine.set(line, indexInLine + 1);
     const key = `${line}.${indexInLine}`;
-    const { isSelected, fixedFields } = choices.get(key) ?? {};
+    const { isSelected = true, wasDuplicate = false, fixedFields } = choices.get(key) ?? {};
     const item = { ...fields, ...fixedFields };
-    const isDuplicate = existingKeys.has(getItemKey(item));
+    const isDuplicate = existingKeys.has(getDuplicateKey(item));
+    const isNoteFull = addBringerToNote(item.note, broughtBy) === undefined;
     return {
       key,
       item,
       broughtBy: item.everyoneBrings ? null : broughtBy,
-      warning: warnings.get(itemIndex),
+      warning: warnings.get(itemIndex) ?? (isNoteFull ? FULL_NOTE_WARNING : undefined),
       isFixed: fixedFields !== undefined,
       isDuplicate,
-      isSelected: isSelected ?? !isDuplicate,
+      isSelected: isSelected && (wasDuplicate || !isDuplicate),
     };
   });
-}
-
-/** Returns the fields to add. The bringer's name goes into the note, unless the note is full. */
-export function toGearFields({ item, broughtBy }: PreviewEntry): GearFields {
-  if (!broughtBy) return item;
-  const note = `Brought by ${broughtBy}\n${item.note}`.trim();
-  return countCharacters(note) > TEXT_LIMITS.gearNote ? item : { ...item, note };
 }

@@ -18,22 +18,28 @@ export function usePreviewEntries(list: PreviewList, gear: readonly GearFields[]
   const [choices, setChoices] = useState<ReadonlyMap<string, EntryChoice>>(new Map());
   const entries = useMemo(() => buildEntries(list, gear, choices), [list, gear, choices]);
 
-  function updateChoices(changedEntries: PreviewEntry[], change: EntryChoice): void {
+  function updateChoices(
+    changedEntries: PreviewEntry[],
+    buildChange: (entry: PreviewEntry) => EntryChoice,
+  ): void {
     setChoices(previous => {
       const next = new Map(previous);
-      for (const { key } of changedEntries) next.set(key, { ...previous.get(key), ...change });
+      for (const entry of changedEntries) {
+        next.set(entry.key, { ...previous.get(entry.key), ...buildChange(entry) });
+      }
       return next;
     });
   }
 
   return {
     entries,
-    selectEntries: (changedEntries, isSelected) => updateChoices(changedEntries, { isSelected }),
+    selectEntries: (changedEntries, isSelected) =>
+      updateChoices(changedEntries, entry => ({ isSelected, wasDuplicate: entry.isDuplicate })),
     fixEntry(entry, fields) {
       if (Object.keys(fields).length === 0) return;
-      updateChoices([entry], {
+      updateChoices([entry], () => ({
         fixedFields: { ...choices.get(entry.key)?.fixedFields, ...fields },
-      });
+      }));
     },
   };
 }
