@@ -107,15 +107,15 @@ test("a first fetch starts again after a database restore", async ({
   expect(device.getView(tripId).gear).toEqual([]);
 });
 
-test("60 waiting changes arrive in order, in three requests", async ({
+test("150 waiting changes arrive in order, in six requests", async ({
   crew: { device, tripId, tripUrl, jonas },
 }) => {
-  await queueItems(device, tripId, buildNames(60));
+  await queueItems(device, tripId, buildNames(150));
 
   await reconnectDevice(device);
 
-  expect(await fetchGearNames(jonas, tripUrl)).toEqual(["Stove", ...buildNames(60)]);
-  expect(countRequests(device, "POST /batch")).toBe(3);
+  expect(await fetchGearNames(jonas, tripUrl)).toEqual(["Stove", ...buildNames(150)]);
+  expect(countRequests(device, "POST /batch")).toBe(6);
 });
 
 test("a batch whose reply is lost halfway applies each change once", async ({
