@@ -40,7 +40,7 @@ export const tripSummarySchema = tripSchema.extend({
   memberCount: z.int(),
   stamp: stampSchema,
   /** The caller's read mark. Only the trip list has it, once one is stored. */
-  seen: readMarkSchema.optional(),
+  readMark: readMarkSchema.optional(),
 });
 export type TripSummary = z.infer<typeof tripSummarySchema>;
 

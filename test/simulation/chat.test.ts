@@ -12,7 +12,7 @@ async function receiveMessage({ jonas, tripUrl, device }) {
 }
 
 async function fetchSeenStamp(user) {
-  return (await fetchItems(user, "/trips"))[0].seen?.stamp;
+  return (await fetchItems(user, "/trips"))[0].readMark?.stamp;
 }
 
 test("a new device counts only what was not read elsewhere", async ({ crew, openDevice }) => {

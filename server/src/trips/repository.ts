@@ -19,7 +19,7 @@ const findJoinedTripsQuery = definePreparedQuery(executor => {
     .select({
       ...getTableColumns(trips),
       memberCount: sql<number>`${memberCount}::int`,
-      seen: { stamp: readMarks.chatStamp, activityStamp: readMarks.activityStamp },
+      readMark: { stamp: readMarks.chatStamp, activityStamp: readMarks.activityStamp },
     })
     .from(memberships)
     .innerJoin(trips, eq(trips.id, memberships.tripId))
@@ -32,7 +32,7 @@ const findJoinedTripsQuery = definePreparedQuery(executor => {
 export function findJoinedTrips(
   executor: Executor,
   userId: string,
-): Promise<(TripRow & { memberCount: number; seen: ReadMark | null })[]> {
+): Promise<(TripRow & { memberCount: number; readMark: ReadMark | null })[]> {
   return findJoinedTripsQuery(executor).execute({ userId });
 }
 

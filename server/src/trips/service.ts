@@ -45,7 +45,10 @@ export async function loadTripSummary({
 
 export async function listTrips({ db }: AppContext, caller: Caller): Promise<TripSummary[]> {
   const rows = await findJoinedTrips(db, caller.userId);
-  return rows.map(row => ({ ...toTripSummary(row, row.memberCount), seen: row.seen ?? undefined }));
+  return rows.map(row => ({
+    ...toTripSummary(row, row.memberCount),
+    readMark: row.readMark ?? undefined,
+  }));
 }
 
 /** Someone who only opened an invite is listed while it is active. */

@@ -17,7 +17,7 @@ async function createChat() {
 }
 
 async function fetchMark(user) {
-  return (await user.get("/trips")).body.items[0].seen;
+  return (await user.get("/trips")).body.items[0].readMark;
 }
 
 test("a stamp alone marks both the chat and the activity", async () => {

@@ -86,15 +86,16 @@ export function createReadMarks(
     sendTask.schedule(SEND_DELAY_MS);
   }
 
-  function reconcileTrip({ id, stamp: latestStamp, seen = EMPTY_READ_MARK }: TripSummary): void {
+  function reconcileTrip(summary: TripSummary): void {
+    const { id, stamp: latestStamp, readMark: serverMark = EMPTY_READ_MARK } = summary;
     const mark = getMark(id);
     // The server stores no stamp past `latestStamp`, which a database restore can lower.
     const isAhead =
-      Math.min(mark.stamp, latestStamp) > seen.stamp ||
-      Math.min(mark.activityStamp, latestStamp) > seen.activityStamp;
+      Math.min(mark.stamp, latestStamp) > serverMark.stamp ||
+      Math.min(mark.activityStamp, latestStamp) > serverMark.activityStamp;
     if (isAhead || unsentTripIds.has(id)) scheduleSend(id);
-    const remoteStamp = seen.stamp > mark.stamp ? seen.stamp : 0;
-    if (advanceMark(id, { ...seen, remoteStamp })) saveTask.run();
+    const remoteStamp = serverMark.stamp > mark.stamp ? serverMark.stamp : 0;
+    if (advanceMark(id, { ...serverMark, remoteStamp })) saveTask.run();
   }
 
   return {

@@ -33,7 +33,7 @@ export type TripIndex = z.infer<typeof tripIndexSchema>;
 
 export function indexSummary(
   existing: IndexedTrip | undefined,
-  { memberCount, stamp, seen: _seen, ...trip }: TripSummary,
+  { memberCount, stamp, readMark: _readMark, ...trip }: TripSummary,
 ): IndexedTrip {
   const defaults = { permits: [], ownEntries: [], unreadCounts: {}, stored: null };
   return { ...defaults, ...existing, trip: { ...trip, notes: "" }, memberCount, stamp };
