@@ -1,8 +1,11 @@
 import * as z from "zod";
-import { HOUR_MS } from "./durations";
+import { HOUR_MS, MINUTE_MS } from "./durations";
 
 /** The longest window of a daily lottery: the calendar day on which daylight saving time ends. */
 export const SHORT_WINDOW_MS = 25 * HOUR_MS;
+
+/** The provider can publish a lottery at the moment it opens, so a day-old copy is too old. */
+export const FEED_MAX_AGE_MS = 15 * MINUTE_MS;
 
 /** One run of a permit's lottery. */
 export const lotteryWindowSchema = z

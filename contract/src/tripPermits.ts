@@ -9,3 +9,12 @@ export const tripPermitSchema = z.object({
   deleted: z.boolean(),
 });
 export type TripPermit = z.infer<typeof tripPermitSchema>;
+
+export function sortChosenFirst(
+  links: readonly TripPermit[],
+  chosenPermitId: string | null,
+): TripPermit[] {
+  return [...links].sort(
+    (a, b) => Number(b.permitId === chosenPermitId) - Number(a.permitId === chosenPermitId),
+  );
+}

@@ -30,6 +30,13 @@ test("two people plan a trip by keyboard alone", async ({ server, openSignedOut,
   await test.step("she creates a trip", async () => {
     await tabAndPress(getButton(mayaPage, "Create"));
     await tabAndPress(mayaPage.getByRole("radio", { name: "Climbing" }), "Space");
+    await tabAndPress(mayaPage.getByRole("button", { name: "Start date" }));
+    await tabAndPress(getButton(mayaPage, "Next month"));
+    for (const name of ["Start date", "End date"]) {
+      await tabAndPress(
+        mayaPage.getByRole("dialog", { name }).getByRole("button", { name: / 1, / }),
+      );
+    }
     await tabAndSubmit(getField(mayaPage, "Trip name"), TRIP_NAME);
     await expect(mayaPage.getByText("Climbing · 1 day")).toBeVisible();
     await tabAndPress(getButton(mayaPage, "Back"));

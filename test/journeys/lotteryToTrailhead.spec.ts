@@ -47,6 +47,7 @@ test("three people go from a lottery to the trailhead", async ({ server, openApp
     await getButton(mayaPage, "Link Permit").click();
     await mayaPage.getByLabel("Search permits").fill("enchantments");
     await mayaPage.getByRole("button", { name: PERMIT_NAME }).click();
+    await getButton(mayaPage, "Link 1 permit").click();
     await getButton(theoPage, `Watch ${PERMIT_NAME}`).click();
     await expect
       .poll(async () => (await theo.get("/watch")).body.items)
@@ -78,11 +79,11 @@ test("three people go from a lottery to the trailhead", async ({ server, openApp
   await test.step("Maya loses, and Priya wins with an accept-by date", async () => {
     await saveEntry(mayaPage, "Lost");
     await saveEntry(priyaPage, "Won", async () => {
-      await getButton(priyaPage, "Add accept-by date").click();
+      await getButton(priyaPage, "Accept by, Choose").click();
       await getButton(priyaPage, "Next month").click();
       await priyaPage.getByRole("button", { name: / 15, / }).click();
     });
-    await expect(theoPage.getByText("Priya won")).toBeVisible();
+    await expect(theoPage.getByText("Priya won", { exact: true })).toBeVisible();
     await expect(theoPage.getByText(/accept by \w+ 15/)).toBeVisible();
   });
 

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import { createTrip, joinTrip, postOrFail } from "@trailmuster/server/test/support/crew";
+import { chooseNextMonthDates } from "./support/calendar";
 import { getButton, getMessage, sendMessage } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
 import { chooseItemAction, getGearRow } from "./support/gearPages";
@@ -12,6 +13,7 @@ const DESOLATION_ID = "FAC-233261-233261";
 
 async function saveTripName(page: Page, name: string) {
   await page.getByRole("textbox", { name: "Trip name" }).fill(name);
+  await chooseNextMonthDates(page);
   await getButton(page, "Save").click();
   await expect(page.getByRole("heading", { name })).toBeVisible();
 }

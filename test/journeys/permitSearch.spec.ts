@@ -81,7 +81,8 @@ test("Link Permit links the chosen permit and offers to watch it", async ({ serv
   await page.getByRole("button", { name: "Link Permit" }).click();
   await getSearchField(page).fill("mt whitney");
   await getResult(page, "Mt. Whitney").click();
-  await page.getByRole("button", { name: "Watch", exact: true }).click();
+  await page.getByRole("button", { name: "Link 1 permit" }).click();
+  await page.getByRole("button", { name: "Watch Mt. Whitney" }).click();
 
   await expect
     .poll(() => user.get(`/trips/${trip.id}`))

@@ -1,3 +1,4 @@
+import { chooseNextMonthDates } from "./support/calendar";
 import {
   enterInviteCode,
   getButton,
@@ -28,6 +29,7 @@ test("two people plan a trip from sign-in to chat", async ({ server, openSignedO
   await test.step("Maya creates a trip", async () => {
     await getButton(mayaPage, "Create").click();
     await mayaPage.getByRole("textbox", { name: "Trip name" }).fill(TRIP_NAME);
+    await chooseNextMonthDates(mayaPage);
     await getButton(mayaPage, "Save").click();
     await expect(getCrewRow(mayaPage, "Maya")).toContainText("organizer");
     await getButton(mayaPage, "Back").click();

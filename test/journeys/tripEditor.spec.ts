@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { createTrip, joinTrip } from "@trailmuster/server/test/support/crew";
+import { chooseNextMonthDates, pressDay } from "./support/calendar";
 import { expect, test } from "./support/fixtures";
 import { chooseTripOption, pressDialogButton } from "./support/tripPages";
 
@@ -8,19 +9,6 @@ const DATE_ERROR = "The end date must be on or after the start date.";
 async function startNewTrip(page: Page, name: string) {
   await page.getByRole("button", { name: "Create" }).click();
   await page.getByLabel("Trip name").fill(name);
-}
-
-/** Presses `dayOfMonth` in the open calendar dialog named `title`. */
-async function pressDay(page: Page, title: string, dayOfMonth: number) {
-  const calendar = page.getByRole("dialog", { name: title });
-  await calendar.getByRole("button", { name: new RegExp(` ${dayOfMonth}, \\d{4}`) }).click();
-}
-
-async function chooseNextMonthDates(page: Page, startDay: number, endDay: number) {
-  await page.getByRole("button", { name: "Start date" }).click();
-  await pressDialogButton(page, "Next month");
-  await pressDay(page, "Start date", startDay);
-  await pressDay(page, "End date", endDay);
 }
 
 function getSaveButton(page: Page) {
@@ -42,6 +30,14 @@ test("acceptance check 2: an end date before the start date blocks saving", asyn
   expect((await maya.get("/trips")).body.items).toEqual([]);
 });
 
+test("a new trip is not saved until its dates are chosen", async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser("Maya"));
+  await startNewTrip(page, "Granite Basin");
+  await getSaveButton(page).click();
+
+  await expect(page.getByRole("alert")).toContainText("Choose the dates");
+});
+
 test("moving the start date clears the date error", async ({ server, openApp }) => {
   const page = await openApp(await server.createUser("Maya"));
   await startNewTrip(page, "Granite Basin");
@@ -49,7 +45,7 @@ test("moving the start date clears the date error", async ({ server, openApp }) 
   await expect(page.getByText(DATE_ERROR)).toBeVisible();
 
   await page.getByRole("button", { name: "Start date" }).click();
-  await pressDay(page, "Start date", 8);
+  await pressDay(page, 8);
   await expect(page.getByText(DATE_ERROR)).toBeHidden();
 });
 
@@ -72,6 +68,8 @@ test("saving a new trip opens it with every field", async ({ server, openApp }) 
 test("pressing Enter twice creates one trip", async ({ server, openApp }) => {
   const page = await openApp(await server.createUser("Maya"));
   await startNewTrip(page, "Granite Basin");
+  await chooseNextMonthDates(page);
+  await page.getByLabel("Trip name").click();
   await page.keyboard.type("\n\n");
   await expect(page.getByRole("heading", { name: "Granite Basin" })).toBeVisible();
 

@@ -62,8 +62,6 @@ export function findLeadingTally(tallies: readonly OptionTally[]): OptionTally |
 }
 
 export interface DatePollSummary {
-  optionCount: number;
-  voterCount: number;
   /** Those who have not answered for every option. */
   awaitedMembers: Member[];
   needsOwnAnswer: boolean;
@@ -82,8 +80,6 @@ export function summarizeDatePoll(sources: DatePollSources): DatePollSummary | n
   const unanswered = new Set(tallies.flatMap(tally => tally.voters.unanswered));
   const answeredCount = crew.length - unanswered.size;
   return {
-    optionCount: tallies.length,
-    voterCount: crew.length,
     awaitedMembers: crew.filter(member => unanswered.has(member)),
     needsOwnAnswer: tallies.some(tally => tally.ownAnswer === undefined),
     statusText:

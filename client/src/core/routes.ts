@@ -15,7 +15,8 @@ export type RootStackParams = {
   ProfileSetup: undefined;
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   Trip: { tripId: string } & NavigatorScreenParams<TripTabParams>;
-  NewTrip: undefined;
+  /** `permitId` is linked to the new trip. */
+  NewTrip: { permitId?: string } | undefined;
   EditTrip: { tripId: string };
   Activity: { tripId: string };
   TripSheet: { tripId: string };
@@ -24,7 +25,9 @@ export type RootStackParams = {
   GearImport: { tripId: string; source?: "starter" | "trip" | "file" };
   GearWeights: { tripId: string };
   LinkPermit: { tripId: string };
-  TripPermit: { tripId: string; permitId: string };
+  TripPermit: { tripId: string; permitId: string; mode?: "edit" };
+  LotteryEntries: { tripId: string };
+  DatePoll: { tripId: string };
   Permit: { permitId: string };
   Alerts: undefined;
   Outbox: undefined;

@@ -42,6 +42,8 @@ const PUSHED_SCREENS = (
     "GearWeights",
     "LinkPermit",
     "TripPermit",
+    "LotteryEntries",
+    "DatePoll",
     "Permit",
     "Alerts",
     "Outbox",

@@ -1,10 +1,12 @@
 // The screens that the first paint does not need. On the web they form one separate bundle.
 export { ActivityScreen } from "@/screens/activity/ActivityScreen";
 export { ProfileSetupScreen } from "@/screens/auth/ProfileSetupScreen";
+export { DatePollScreen } from "@/screens/datePoll/DatePollScreen";
 export { GearImportScreen } from "@/screens/gear/GearImportScreen";
 export { GearWeightsScreen } from "@/screens/gear/GearWeightsScreen";
 export { InviteAcceptScreen } from "@/screens/invites/InviteAcceptScreen";
 export { InviteScreen } from "@/screens/invites/InviteScreen";
+export { LotteryEntriesScreen } from "@/screens/lotteryEntries/LotteryEntriesScreen";
 export { TripPermitScreen } from "@/screens/lotteryEntries/TripPermitScreen";
 export { OutboxScreen } from "@/screens/outbox/OutboxScreen";
 export { LinkPermitScreen } from "@/screens/permits/LinkPermitScreen";

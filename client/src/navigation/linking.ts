@@ -29,6 +29,8 @@ export function buildLinking(publicUrl: string): LinkingOptions<RootStackParams>
         GearWeights: "app/trips/:tripId/gear/weights",
         LinkPermit: "app/trips/:tripId/permits",
         TripPermit: "app/trips/:tripId/permits/:permitId",
+        LotteryEntries: "app/trips/:tripId/entries",
+        DatePoll: "app/trips/:tripId/dates",
         InviteAccept: "join/:code?",
         Permit: "app/permits/:permitId",
         Alerts: "app/alerts",

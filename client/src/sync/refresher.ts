@@ -51,6 +51,7 @@ export function createRefresher(context: SyncContext, parts: EngineParts): Refre
     start() {
       signal.addEventListener("abort", store.sub(state.connection, handleConnectionChange));
       signal.addEventListener("abort", store.sub(state.tripIndex, linkedPermitsTask.run));
+      signal.addEventListener("abort", store.sub(state.watchlist, linkedPermitsTask.run));
       signal.addEventListener("abort", store.sub(state.accountChangeCount, refreshAll));
       startPolling(syncTrips, TRIP_POLL_INTERVAL_MS);
       startPolling(refreshAccount, ACCOUNT_POLL_INTERVAL_MS);

@@ -6,7 +6,7 @@ import { AppState } from "react-native";
 import { ServicesContext } from "@/contexts/ServicesContext";
 import { useAlertNotifications } from "@/hooks/useAlertNotifications";
 import { useClearAlertsOnSignOut } from "@/hooks/useClearAlertsOnSignOut";
-import { useWatchPermit } from "@/hooks/useWatchPermit";
+import { useWatchPermits } from "@/hooks/useWatchPermits";
 import { createUserStorage } from "@/sync/storage/userStorage";
 import { device, resetDevice, tapNotification } from "./support/fakeNotifications";
 
@@ -63,7 +63,7 @@ function renderAlertHooks(pushGateway?: object) {
     () => {
       useAlertNotifications();
       useClearAlertsOnSignOut();
-      return useWatchPermit(PERMIT);
+      return useWatchPermits();
     },
     { wrapper },
   );
@@ -89,7 +89,7 @@ test("the first watch asks for permission, and granting it schedules the alert",
   await act(() => jest.advanceTimersByTimeAsync(0));
   expect(device.permission).toBe("undetermined");
 
-  await act(async () => result.current.watch());
+  await act(async () => result.current.watchPermits([PERMIT]));
 
   await waitForPendingCount(1);
 });

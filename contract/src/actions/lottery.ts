@@ -44,6 +44,14 @@ export const lotteryActions = [
   }),
 
   defineAction({
+    type: "permit.unlinked",
+    fields: { ...permitFields, applicantIds: z.array(z.string()) },
+    describe: ({ permitName }, { actorName }) =>
+      `${actorName} unlinked ${getShortPermitName(permitName)} and its lottery entries`,
+    listAffectedIds: ({ applicantIds }) => applicantIds,
+  }),
+
+  defineAction({
     type: "dateOption.proposed",
     isQuietLine: true,
     fields: rangeFields,

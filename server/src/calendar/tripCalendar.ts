@@ -1,5 +1,6 @@
 import { buildCalendarEvent } from "@trailmuster/contract/calendarEvent";
 import { DAY_MS } from "@trailmuster/contract/durations";
+import type { LotteryWindow } from "@trailmuster/contract/lottery";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { Trip } from "@trailmuster/contract/trips";
 import { ICalCalendar, type ICalEventData } from "ical-generator";
@@ -36,6 +37,11 @@ function buildTripEvent(trip: Trip): ICalEventData {
   };
 }
 
+/** A window with no id from the provider keeps the UID that calendars already hold. */
+function getWindowUid({ id, opensAt }: LotteryWindow): string {
+  return id === opensAt ? String(Date.parse(opensAt)) : encodeURIComponent(id);
+}
+
 function buildLotteryEvents(permit: Permit): ICalEventData[] {
   return (permit.windows ?? []).flatMap(window =>
     LOTTERY_EVENTS.flatMap(({ field, title }) => {
@@ -43,9 +49,9 @@ function buildLotteryEvents(permit: Permit): ICalEventData[] {
       if (instant === null) return [];
       return {
         // Independent of the trip, so that two trips with one permit add its dates once.
-        id: `${permit.id}-${Date.parse(window.opensAt)}-${field}@trailmuster`,
+        id: `${permit.id}-${getWindowUid(window)}-${field}@trailmuster`,
         start: instant,
-        summary: `${title}: ${toCalendarText(permit.name)}`,
+        summary: `${title}: ${toCalendarText([permit.name, window.name].filter(Boolean).join(" · "))}`,
         url: permit.bookingUrl,
       };
     }),

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
+import { FEED_MAX_AGE_MS } from "@trailmuster/contract/lottery";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import { runTransaction } from "../database/transaction";
@@ -7,9 +7,6 @@ import type { CachedResource } from "./refetch";
 import { refetchWithRetries } from "./refreshJob";
 import { findSourceEventTime, recordSourceEvent } from "./repository";
 import { saveWindows } from "./windowRepository";
-
-// The provider can publish a lottery at the moment it opens, so a day-old copy is too old.
-const FEED_MAX_AGE_MS = 15 * MINUTE_MS;
 
 export function getFeedResource({ db, clock, permitSource }: AppContext): CachedResource {
   return {

@@ -6,6 +6,7 @@ import {
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
+import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { findPermitRow } from "../permits/repository";
@@ -13,7 +14,7 @@ import { requirePermit } from "../permits/service";
 import { requireTripAccess } from "../tripCore/access";
 import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
-import { markEntriesDeleted } from "./entries/repository";
+import { findEntries, markEntriesDeleted } from "./entries/repository";
 import { clearChosenPermit, countPermitLinks, findPermitLink, savePermitLink } from "./repository";
 
 export async function requirePermitLink(
@@ -62,7 +63,18 @@ export function unlinkPermit(
       );
     }
     await clearChosenPermit(write, permitId);
-    await markEntriesDeleted(write, { permitId });
+    const applicantIds = (await findEntries(write.tx, tripId, { permitId })).map(
+      entry => entry.memberId,
+    );
+    if (applicantIds.length > 0) {
+      const permit = await requirePermitLink(write, permitId);
+      await appendActivity(write, write.actor.memberId, {
+        type: "permit.unlinked",
+        ...permit,
+        applicantIds,
+      });
+      await markEntriesDeleted(write, { permitId });
+    }
     await savePermitLink(write, permitId, { addedBy: link.addedBy, deleted: true });
   });
 }

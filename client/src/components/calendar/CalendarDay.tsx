@@ -1,3 +1,4 @@
+import type { DateRange } from "@trailmuster/contract/datePolls";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { createContext, type ReactNode, useContext } from "react";
@@ -12,20 +13,26 @@ import { Text } from "../text/Text";
 export const MAX_CALENDAR_TEXT_SCALE = 1.6;
 const MARKER_SIZE = 40;
 
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
-
-interface CalendarState {
-  today: string;
-  selection: DateRange | undefined;
-  minDate: string | undefined;
+export interface CalendarSelection {
+  range?: DateRange;
+  /** Separate dates, each shown with its position in this list. */
+  rankedDates?: readonly string[];
+  minDate?: string;
   onSelect(date: string): void;
 }
 
 /** react-native-calendars passes no custom props to its `dayComponent`. */
-export const CalendarContext = createContext<CalendarState | null>(null);
+export const CalendarContext = createContext<(CalendarSelection & { today: string }) | null>(null);
+
+function describeDay(
+  date: string,
+  { isToday, isSelected, rank }: { isToday: boolean; isSelected: boolean; rank: number },
+): string {
+  const fullDate = format(parseISO(date), "EEEE, MMMM d, yyyy");
+  return [fullDate, isToday && "today", isSelected && "selected", rank > 0 && `choice ${rank}`]
+    .filter(Boolean)
+    .join(", ");
+}
 
 export function CalendarDay({ date }: { date?: DateData }): ReactNode {
   const styles = useStyles();
@@ -33,19 +40,16 @@ export function CalendarDay({ date }: { date?: DateData }): ReactNode {
   if (!date || !calendar) return null;
 
   const { dateString, day } = date;
-  const { today, selection, minDate, onSelect } = calendar;
+  const { today, range, rankedDates = [], minDate, onSelect } = calendar;
   const isToday = dateString === today;
-  const isStart = dateString === selection?.startDate;
-  const isEnd = dateString === selection?.endDate;
-  const isSelected = isStart || isEnd;
-  const isInRange =
-    selection && selection.startDate <= dateString && dateString <= selection.endDate;
-  const fullDate = format(parseISO(dateString), "EEEE, MMMM d, yyyy");
+  const isStart = dateString === range?.startDate;
+  const isEnd = dateString === range?.endDate;
+  const rank = rankedDates.indexOf(dateString) + 1;
+  const isSelected = isStart || isEnd || rank > 0;
+  const isInRange = range && range.startDate <= dateString && dateString <= range.endDate;
   return (
     <Touchable
-      aria-label={[fullDate, isToday && "today", isSelected && "selected"]
-        .filter(Boolean)
-        .join(", ")}
+      aria-label={describeDay(dateString, { isToday, isSelected, rank })}
       disabled={minDate !== undefined && dateString < minDate}
       onPress={() => onSelect(dateString)}
       style={styles.cell}
@@ -61,6 +65,13 @@ export function CalendarDay({ date }: { date?: DateData }): ReactNode {
         >
           {day}
         </Text>
+        {rank > 0 && (
+          <View style={styles.rank}>
+            <Text variant="caption" weight="semibold" color="accent" allowFontScaling={false}>
+              {rank}
+            </Text>
+          </View>
+        )}
       </View>
     </Touchable>
   );
@@ -88,6 +99,17 @@ const useStyles = createStyles(({ colors, tints }) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.round,
+  },
+  rank: {
+    position: "absolute",
+    top: -2,
+    right: -4,
+    minWidth: 18,
+    alignItems: "center",
+    borderWidth: 1,
+    borderColor: colors.accent,
+    borderRadius: radii.round,
+    backgroundColor: colors.card,
   },
   today: { borderWidth: 1, borderColor: colors.accent },
   selected: { backgroundColor: colors.accent },

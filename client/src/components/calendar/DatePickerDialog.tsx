@@ -1,21 +1,15 @@
-import { getLocalDate } from "@trailmuster/contract/dates";
+import type { DateRange } from "@trailmuster/contract/datePolls";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { Calendar } from "react-native-calendars";
-import { spacing } from "@/core/theme";
-import { useNow } from "@/hooks/useNow";
 import { Button } from "../controls/Button";
 import { Dialog } from "../dialogs/Dialog";
-import { CalendarContext, CalendarDay, type DateRange } from "./CalendarDay";
-import { CalendarHeader } from "./CalendarHeader";
-
-const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
+import { MonthCalendar } from "./MonthCalendar";
 
 /** Every date is `YYYY-MM-DD`. */
 interface DatePickerDialogProps {
   title: string;
-  /** The calendar opens on this date's month, or on the current month without one. */
   value: string | null | undefined;
+  /** Without a `value`, the calendar opens on this date's month, or else on the current one. */
+  initialDate?: string;
   /** Highlighted in place of `value`. */
   range?: DateRange;
   minDate?: string;
@@ -27,34 +21,24 @@ interface DatePickerDialogProps {
 export function DatePickerDialog({
   title,
   value,
+  initialDate,
   range,
   minDate,
   onSelect,
   onDismiss,
 }: DatePickerDialogProps): ReactNode {
-  const today = getLocalDate(useNow());
-  const selection = range ?? (value ? { startDate: value, endDate: value } : undefined);
   return (
     <Dialog
       title={title}
       onDismiss={onDismiss}
       actions={<Button variant="text" label="Cancel" onPress={onDismiss} />}
     >
-      <CalendarContext value={{ today, selection, minDate, onSelect }}>
-        <Calendar
-          current={value || today}
-          hideExtraDays
-          customHeader={CalendarHeader}
-          dayComponent={CalendarDay}
-          theme={CALENDAR_THEME}
-          style={styles.calendar}
-        />
-      </CalendarContext>
+      <MonthCalendar
+        initialDate={value || initialDate}
+        range={range ?? (value ? { startDate: value, endDate: value } : undefined)}
+        minDate={minDate}
+        onSelect={onSelect}
+      />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  // The height of a six-week month, so that the arrows stay in position from month to month.
-  calendar: { minHeight: 340, marginHorizontal: -spacing.xl },
-});

@@ -13,11 +13,19 @@ interface PermitRowProps extends PropsWithChildren {
   permit: Permit;
   /** An interactive element beside the row, such as a switch. */
   control?: ReactNode;
-  onPress(): void;
+  /** For a list whose heading gives the age of its lottery dates. */
+  hideAge?: boolean;
+  onPress?(): void;
 }
 
 /** `children` appear under the lottery badge. */
-export function PermitRow({ permit, control, onPress, children }: PermitRowProps): ReactNode {
+export function PermitRow({
+  permit,
+  control,
+  hideAge,
+  onPress,
+  children,
+}: PermitRowProps): ReactNode {
   const hasThumbnail = !useIsTextLarge();
   return (
     <ListRow
@@ -35,7 +43,10 @@ export function PermitRow({ permit, control, onPress, children }: PermitRowProps
       onPress={onPress}
     >
       <View style={styles.badge}>
-        <LotteryBadge windows={permit.windows} />
+        <LotteryBadge
+          windows={permit.windows}
+          fetchedAt={hideAge ? null : permit.windowsFetchedAt}
+        />
       </View>
       {children}
     </ListRow>

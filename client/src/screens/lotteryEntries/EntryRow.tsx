@@ -1,34 +1,63 @@
-import { formatDay } from "@trailmuster/contract/dates";
-import type { LotteryWindow } from "@trailmuster/contract/lottery";
+import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
+import { getHoldState } from "@trailmuster/contract/heldPermits";
+import { isWin, type LotteryEntry } from "@trailmuster/contract/lotteryEntries";
 import type { ReactNode } from "react";
 import { Avatar } from "@/components/images/Avatar";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
-import { type Applicant, isFromEarlierWindow, isWin } from "@/core/applicants";
-import { useNow } from "@/hooks/useNow";
-import { ENTRY_STATUS_DETAILS } from "./entryStatuses";
+import type { Applicant } from "@/core/applicants";
+import { getWindowName } from "@/core/lotteryText";
+import { formatCount } from "@/core/pluralize";
+import type { CrewLottery } from "./crewLotteries";
+import { ENTRY_STATUS_DETAILS, HOLD_STATE_DETAILS } from "./entryStatuses";
 
-interface EntryRowProps extends Applicant {
-  windows: readonly LotteryWindow[];
+function describeDates(entry: LotteryEntry, nowMs: number): string {
+  const { requestedDates, wonDate, groupSize } = entry;
+  if (isWin(entry)) {
+    const details = [
+      wonDate && `Starts ${formatDay(wonDate, nowMs)}`,
+      groupSize && formatCount(groupSize, "person", "people"),
+    ];
+    return details.filter(Boolean).join(" · ");
+  }
+  const days = requestedDates.map(date => formatDay(date, nowMs));
+  return days.length > 0 ? `Asked for ${days.join(" · ")}` : "";
 }
 
-export function EntryRow({ member, entry, windows }: EntryRowProps): ReactNode {
-  const nowMs = useNow();
-  const avatar = <Avatar person={member} />;
-  if (!entry) return <ListRow leading={avatar} title={member.displayName} subtitle="No entry" />;
+interface EntryRowProps {
+  applicant: Applicant;
+  lottery: CrewLottery;
+  nowMs: number;
+}
 
-  const { label, tint } = ENTRY_STATUS_DETAILS[entry.status];
-  const isEarlier = isFromEarlierWindow(entry, windows, nowMs);
+export function EntryRow({
+  applicant: { member, name, entry, window, isEarlier },
+  lottery,
+  nowMs,
+}: EntryRowProps): ReactNode {
+  const avatar = <Avatar person={member} />;
+  if (!entry) return <ListRow leading={avatar} title={name} subtitle="No entry" />;
+
+  const win = lottery.wins.find(({ holderId }) => holderId === member.id);
+  const holdState = win && getHoldState(win, getLocalDate(nowMs));
+  const { label, tint } = holdState
+    ? HOLD_STATE_DETAILS[holdState]
+    : ENTRY_STATUS_DETAILS[entry.status];
+  const windowName =
+    window && lottery.windows.length > 1 ? getWindowName(window, nowMs) : undefined;
+  const datesText = describeDates(entry, nowMs);
   return (
     <ListRow
       leading={avatar}
-      title={member.displayName}
-      subtitle={isEarlier ? "In an earlier lottery" : undefined}
-      badge={{ label, tint: isEarlier && !isWin(entry) ? "neutral" : tint }}
+      title={name}
+      subtitle={isEarlier ? "In an earlier lottery" : windowName}
+      badge={{ label, tint: isEarlier && !win ? "neutral" : tint }}
     >
+      {datesText ? <Text variant="small">{datesText}</Text> : null}
       {entry.status === "won" && entry.acceptBy && (
         <Text variant="small" weight="medium" color="warning">
-          Accept by {formatDay(entry.acceptBy, nowMs)}
+          {entry.acceptBy < getLocalDate(nowMs) ? "Had to accept by" : "Accept by"}{" "}
+          {formatDay(entry.acceptBy, nowMs)}
         </Text>
       )}
       {entry.note ? (

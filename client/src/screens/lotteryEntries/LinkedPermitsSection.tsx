@@ -1,55 +1,77 @@
 import ticketIcon from "@iconify-icons/mdi/ticket-confirmation-outline";
 import { useNavigation } from "@react-navigation/native";
-import type { TripPermit } from "@trailmuster/contract/tripPermits";
-import type { ReactNode } from "react";
+import { getLocalDate } from "@trailmuster/contract/dates";
+import { type ReactNode, useState } from "react";
 import { PendingMark } from "@/components/feedback/PendingMark";
 import { IconTile } from "@/components/images/IconTile";
 import { CardList } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { ListRow } from "@/components/lists/ListRow";
-import { LotteryBadge } from "@/components/permits/LotteryBadge";
-import { type Applicant, listApplicants } from "@/core/applicants";
+import { getLotteryBadge, ScheduleAge } from "@/components/permits/LotteryBadge";
+import { Text } from "@/components/text/Text";
+import { findCrewWindow } from "@/core/applicants";
+import { useLotteryStatus } from "@/hooks/useLotteryStatus";
 import { useNow } from "@/hooks/useNow";
 import { useSavedPermits } from "@/hooks/useSavedPermits";
 import { useTripField } from "@/hooks/useTrips";
-import { summarizeEntries, summarizeWinners } from "./entrySummary";
+import { type CrewLottery, listCrewLotteries } from "./crewLotteries";
+import { getWinBadge, summarizeEntries } from "./entrySummary";
+import { FoldRow } from "./FoldRow";
+import { getCapacityWarning } from "./highlights";
+import { useLotterySources } from "./useLotterySources";
 import { WatchOffer } from "./WatchOffer";
 
-interface LinkedPermitRowProps {
-  link: TripPermit;
-  applicants: readonly Applicant[];
-  isPending: boolean;
-}
-
-function LinkedPermitRow({ link, applicants, isPending }: LinkedPermitRowProps): ReactNode {
-  const { tripId, permitId, permitName } = link;
+function LinkedPermitRow({ lottery }: { lottery: CrewLottery }): ReactNode {
+  const {
+    permit,
+    wins: [win],
+  } = lottery;
+  const { tripId, permitId, permitName } = lottery.link;
   const navigation = useNavigation();
-  const nowMs = useNow();
-  const permit = useSavedPermits().get(permitId);
-  const summary = summarizeEntries(applicants, permit?.windows ?? [], nowMs);
-  const winners = summarizeWinners(applicants);
+  const isPending = useTripField(tripId, "pendingIds")?.has(permitId);
+  const members = useTripField(tripId, "members") ?? [];
+  const capacityWarning = win?.isChosen && getCapacityWarning(win, members);
+  // Once the crew is in a run, the badge is that run's and not the next one's.
+  const crewWindow = findCrewWindow(lottery.applicants);
+  const { status, nowMs } = useLotteryStatus(crewWindow ? [crewWindow] : (permit?.windows ?? null));
+  const winBadge = getWinBadge(lottery.wins, getLocalDate(nowMs));
+  const hasStatus = permit && !winBadge && !(crewWindow && status.kind === "none");
   return (
-    <>
-      <ListRow
-        title={permitName}
-        subtitle={summary ?? permit?.facilityName}
-        badge={winners ? { label: winners, tint: "green" } : undefined}
-        onPress={() => navigation.navigate("TripPermit", { tripId, permitId })}
-      >
-        {permit && !summary && <LotteryBadge windows={permit.windows} />}
-        {isPending && <PendingMark />}
-      </ListRow>
-      {permit && !winners && <WatchOffer permit={permit} />}
-    </>
+    <ListRow
+      title={permitName}
+      subtitle={summarizeEntries(lottery, nowMs) ?? permit?.facilityName}
+      badge={hasStatus ? getLotteryBadge(status, nowMs) : winBadge}
+      onPress={() => navigation.navigate("TripPermit", { tripId, permitId })}
+    >
+      {hasStatus && (
+        <ScheduleAge status={status} fetchedAt={permit.windowsFetchedAt} nowMs={nowMs} />
+      )}
+      {capacityWarning && (
+        <Text variant="caption" weight="medium" color="warning">
+          {capacityWarning}
+        </Text>
+      )}
+      {isPending && <PendingMark />}
+    </ListRow>
   );
 }
 
 export function LinkedPermitsSection({ tripId }: { tripId: string }): ReactNode {
   const navigation = useNavigation();
-  const links = useTripField(tripId, "permits") ?? [];
-  const members = useTripField(tripId, "members") ?? [];
-  const entries = useTripField(tripId, "entries") ?? [];
-  const pendingIds = useTripField(tripId, "pendingIds");
+  const sources = useLotterySources(tripId);
+  const savedPermits = useSavedPermits();
+  const nowMs = useNow();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const lotteries = sources ? listCrewLotteries(sources, savedPermits, nowMs) : [];
+  const active = lotteries.filter(lottery => !lottery.isFolded);
+  const folded = lotteries.filter(lottery => lottery.isFolded);
+  const hasLottery = lotteries.some(
+    ({ windows, applicants }) => windows.length > 0 || applicants.some(({ entry }) => entry),
+  );
+  const hasWin = active.some(lottery => lottery.wins.length > 0);
+  const renderRow = (lottery: CrewLottery): ReactNode => (
+    <LinkedPermitRow key={lottery.link.permitId} lottery={lottery} />
+  );
   return (
     <Section
       title="Permits"
@@ -59,22 +81,27 @@ export function LinkedPermitsSection({ tripId }: { tripId: string }): ReactNode 
       }}
     >
       <CardList>
-        {links.length === 0 && (
+        {lotteries.length === 0 && (
           <ListRow
             leading={<IconTile icon={ticketIcon} />}
             title="No permits linked"
             subtitle="Link one to follow its lottery as a crew."
           />
         )}
-        {links.map(link => (
-          <LinkedPermitRow
-            key={link.permitId}
-            link={link}
-            applicants={listApplicants(members, entries, link.permitId)}
-            isPending={pendingIds?.has(link.permitId) ?? false}
+        {active.map(renderRow)}
+        {folded.length > 0 && (
+          <FoldRow foldedCount={folded.length} isExpanded={isExpanded} onChange={setIsExpanded} />
+        )}
+        {isExpanded && folded.map(renderRow)}
+        {hasLottery && (folded.length === 0 || isExpanded) && (
+          <ListRow
+            title="Who applied for what"
+            titleColor="accent"
+            onPress={() => navigation.navigate("LotteryEntries", { tripId })}
           />
-        ))}
+        )}
       </CardList>
+      {!hasWin && <WatchOffer permits={active.flatMap(lottery => lottery.permit ?? [])} />}
     </Section>
   );
 }

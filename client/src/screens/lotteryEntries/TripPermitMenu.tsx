@@ -1,23 +1,36 @@
 import unlinkIcon from "@iconify-icons/mdi/link-off";
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
-import type { TripPermit } from "@trailmuster/contract/tripPermits";
+import undoIcon from "@iconify-icons/mdi/undo";
+import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import { type ReactNode, useState } from "react";
 import { OverflowMenu } from "@/components/controls/OverflowMenu";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
+import { formatNameList } from "@/core/nameList";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useSync } from "@/hooks/useSync";
+import type { CrewLottery, LotterySources } from "./crewLotteries";
 
 interface TripPermitMenuProps {
-  link: TripPermit;
+  lottery: CrewLottery;
+  view: LotterySources;
   hasEntry: boolean;
-  canUnlink: boolean;
 }
 
-export function TripPermitMenu({ link, hasEntry, canUnlink }: TripPermitMenuProps): ReactNode {
+export function TripPermitMenu({
+  lottery: { link, wins },
+  view: { trip, actor },
+  hasEntry,
+}: TripPermitMenuProps): ReactNode {
   const { tripId, permitId, permitName } = link;
   const sync = useSync();
   const goBack = useGoBack();
   const [dialog, setDialog] = useState<"removeEntry" | "unlink" | null>(null);
+  const canUnlink = isOwnerOrOrganizer(actor, link.addedBy);
+  const canClearChoice = actor.role === "organizer" && trip.chosenPermitId === permitId;
+  const winWarning =
+    wins.length > 0
+      ? ` That includes what ${formatNameList(wins.map(win => win.holderName))} won.`
+      : "";
   if (!hasEntry && !canUnlink) return null;
 
   function removeEntry(): void {
@@ -40,6 +53,12 @@ export function TripPermitMenu({ link, hasEntry, canUnlink }: TripPermitMenuProp
             icon: deleteIcon,
             onPress: () => setDialog("removeEntry"),
           },
+          canClearChoice && {
+            label: "Consider all permits again",
+            icon: undoIcon,
+            onPress: () =>
+              sync.submit({ type: "trip.edit", tripId, patch: { chosenPermitId: null } }),
+          },
           canUnlink && {
             label: "Unlink permit",
             icon: unlinkIcon,
@@ -61,7 +80,7 @@ export function TripPermitMenu({ link, hasEntry, canUnlink }: TripPermitMenuProp
       {dialog === "unlink" && (
         <ConfirmDialog
           title="Unlink this permit?"
-          message={`${permitName} and the crew's entries for it are removed from this trip.`}
+          message={`${permitName} and the crew's entries for it are removed from this trip.${winWarning}`}
           confirmLabel="Unlink"
           destructive
           onConfirm={unlinkPermit}

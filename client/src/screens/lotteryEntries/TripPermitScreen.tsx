@@ -1,4 +1,3 @@
-import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
@@ -9,16 +8,18 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Section } from "@/components/layout/Section";
 import { TripGate } from "@/components/layout/TripGate";
-import { listApplicants } from "@/core/applicants";
 import type { ScreenProps } from "@/core/routes";
 import { useGoBack } from "@/hooks/useGoBack";
+import { useNow } from "@/hooks/useNow";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useSavedPermits } from "@/hooks/useSavedPermits";
 import type { TripView } from "@/sync/views";
+import { listCrewLotteries } from "./crewLotteries";
 import { EntryRow } from "./EntryRow";
 import { OwnEntrySection } from "./OwnEntrySection";
 import { PermitCard } from "./PermitCard";
 import { TripPermitMenu } from "./TripPermitMenu";
+import { WinCard } from "./WinCard";
 
 const TITLE = "Lottery entries";
 
@@ -36,41 +37,56 @@ function UnlinkedPermit(): ReactNode {
   );
 }
 
-function PermitEntries({ view, permitId }: { view: TripView; permitId: string }): ReactNode {
-  const refreshControl = useRefreshControl();
-  const permit = useSavedPermits().get(permitId);
-  const link = view.permits.find(candidate => candidate.permitId === permitId);
-  if (!link) return <UnlinkedPermit />;
+interface PermitEntriesProps {
+  view: TripView;
+  permitId: string;
+  isFormOnly: boolean;
+}
 
-  const windows = permit?.windows ?? [];
-  const applicants = listApplicants(view.members, view.entries, permitId);
-  const ownEntry = applicants.find(({ member }) => member.id === view.actor.memberId);
-  const otherEntries = applicants.filter(applicant => applicant !== ownEntry);
+function PermitEntries({ view, permitId, isFormOnly }: PermitEntriesProps): ReactNode {
+  const refreshControl = useRefreshControl();
+  const nowMs = useNow();
+  const lottery = listCrewLotteries(view, useSavedPermits(), nowMs).find(
+    ({ link }) => link.permitId === permitId,
+  );
+  if (!lottery) return <UnlinkedPermit />;
+
+  const { link, permit, applicants, wins } = lottery;
+  const ownApplicant = applicants.find(({ member }) => member.id === view.actor.memberId);
+  const otherApplicants = applicants.filter(applicant => applicant !== ownApplicant);
   return (
     <Screen>
-      <ScreenHeader title={TITLE} subtitle={view.trip.name}>
+      <ScreenHeader title={TITLE} subtitle={isFormOnly ? link.permitName : view.trip.name}>
         <TripPermitMenu
-          link={link}
-          hasEntry={ownEntry?.entry !== undefined}
-          canUnlink={isOwnerOrOrganizer(view.actor, link.addedBy)}
+          lottery={lottery}
+          view={view}
+          hasEntry={ownApplicant?.entry !== undefined}
         />
       </ScreenHeader>
       <SyncBanner tripId={view.trip.id} />
       <ScrollContent refreshControl={refreshControl}>
-        <PermitCard link={link} permit={permit} />
-        {ownEntry && (
+        {!isFormOnly && wins.map(win => <WinCard key={win.holderId} win={win} sources={view} />)}
+        {!isFormOnly && <PermitCard link={link} permit={permit} />}
+        {ownApplicant && (
           <OwnEntrySection
-            {...ownEntry}
-            link={link}
-            windows={windows}
-            isPending={view.pendingIds.has(permitId)}
+            key={permitId}
+            applicant={ownApplicant}
+            lottery={lottery}
+            view={view}
+            nowMs={nowMs}
+            isFormOnly={isFormOnly}
           />
         )}
-        {otherEntries.length > 0 && (
+        {otherApplicants.length > 0 && (
           <Section title="Rest of the crew">
             <CardList>
-              {otherEntries.map(applicant => (
-                <EntryRow key={applicant.member.id} {...applicant} windows={windows} />
+              {otherApplicants.map(applicant => (
+                <EntryRow
+                  key={applicant.member.id}
+                  applicant={applicant}
+                  lottery={lottery}
+                  nowMs={nowMs}
+                />
               ))}
             </CardList>
           </Section>
@@ -81,10 +97,10 @@ function PermitEntries({ view, permitId }: { view: TripView; permitId: string })
 }
 
 export function TripPermitScreen({ route }: ScreenProps<"TripPermit">): ReactNode {
-  const { tripId, permitId } = route.params;
+  const { tripId, permitId, mode } = route.params;
   return (
     <TripGate tripId={tripId} title={TITLE}>
-      {view => <PermitEntries view={view} permitId={permitId} />}
+      {view => <PermitEntries view={view} permitId={permitId} isFormOnly={mode === "edit"} />}
     </TripGate>
   );
 }

@@ -1,46 +1,44 @@
 import bellIcon from "@iconify-icons/mdi/bell-outline";
 import type { Permit } from "@trailmuster/contract/permits";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
-import { radii, spacing } from "@/core/theme";
-import { createStyles } from "@/hooks/useTheme";
-import { useWatchPermit } from "@/hooks/useWatchPermit";
+import { spacing } from "@/core/theme";
+import { useWatchPermits } from "@/hooks/useWatchPermits";
 
-/** Renders nothing once the user watches `permit`. */
-export function WatchOffer({ permit }: { permit: Permit }): ReactNode {
-  const styles = useStyles();
-  const { isWatched, watch } = useWatchPermit(permit);
-  if (isWatched) return null;
+/** One offer for all of `permits` that the user does not watch. Without any, it renders nothing. */
+export function WatchOffer({ permits }: { permits: readonly Permit[] }): ReactNode {
+  const { isWatched, watchPermits } = useWatchPermits();
+  const unwatched = permits.filter(permit => !isWatched(permit.id));
+  const [first] = unwatched;
+  if (!first) return null;
+  const hasSeveral = unwatched.length > 1;
   return (
     <View style={styles.offer}>
       <Icon icon={bellIcon} size={16} />
-      <Text variant="caption" color="quiet" style={styles.message}>
+      <Text variant="small" color="quiet" style={styles.message}>
         Want lottery alerts?
       </Text>
       <Button
         variant="text"
         compact
-        label="Watch"
-        aria-label={`Watch ${permit.name}`}
-        onPress={watch}
+        label={hasSeveral ? `Watch all ${unwatched.length}` : "Watch"}
+        aria-label={hasSeveral ? undefined : `Watch ${first.name}`}
+        onPress={() => watchPermits(unwatched)}
       />
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   offer: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    marginHorizontal: spacing.sm,
-    marginBottom: spacing.sm,
-    paddingLeft: spacing.sm,
-    borderRadius: radii.control,
-    backgroundColor: colors.page,
+    marginVertical: -spacing.sm,
+    marginRight: -spacing.md,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
-}));
+  message: { flex: 1 },
+});

@@ -1,54 +1,64 @@
-import { formatDay } from "@trailmuster/contract/dates";
-import { findLastOpenedWindow, type LotteryWindow } from "@trailmuster/contract/lottery";
-import { type Applicant, isFromEarlierWindow, listWins } from "@/core/applicants";
-import { formatTimeLeft } from "@/core/lotteryText";
+import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
+import { getHoldState, type HeldPermit } from "@trailmuster/contract/heldPermits";
+import { match } from "ts-pattern";
+import type { BadgeProps } from "@/components/feedback/Badge";
+import { type Applicant, findCrewWindow, listCurrentApplicants } from "@/core/applicants";
+import { describeWindowStage } from "@/core/lotteryText";
+import { formatCount } from "@/core/pluralize";
+import type { CrewLottery } from "./crewLotteries";
+import { HOLD_STATE_DETAILS } from "./entryStatuses";
 
-function describeWindowStage(window: LotteryWindow | undefined, nowMs: number): string | null {
-  if (!window) return null;
-  const { closesAt, resultsAt } = window;
-  if (nowMs < Date.parse(closesAt)) return formatTimeLeft(closesAt, nowMs);
-  if (!resultsAt) return null;
-  return nowMs < Date.parse(resultsAt)
-    ? `results ${formatDay(resultsAt, nowMs)}`
-    : "results are out";
+function describeHold(win: HeldPermit, nowMs: number): string | null {
+  const acceptBy = win.acceptBy && formatDay(win.acceptBy, nowMs);
+  return match(getHoldState(win, getLocalDate(nowMs)))
+    .with("won", () => acceptBy && `accept by ${acceptBy}`)
+    .with("accepted", () => "accepted")
+    .with("unconfirmed", () => `${win.holderName} had to accept by ${acceptBy}`)
+    .with("holderLeft", () => `${win.holderName} won, then left the trip`)
+    .with(
+      "past",
+      () => win.wonDate && `${win.holderName}'s win was for ${formatDay(win.wonDate, nowMs)}`,
+    )
+    .exhaustive();
 }
 
-function describeAcceptance(wins: readonly Applicant[], nowMs: number): string | null {
-  if (wins.some(({ entry }) => entry?.status === "accepted")) return "accepted";
-  const [earliestDeadline] = wins.flatMap(({ entry }) => entry?.acceptBy ?? []).sort();
-  return earliestDeadline ? `accept by ${formatDay(earliestDeadline, nowMs)}` : null;
+/** Says "nobody won" only if everyone has said that they lost. */
+function describeDraw(crew: readonly Applicant[], nowMs: number): string | null {
+  const current = listCurrentApplicants(crew);
+  const lostCount = current.filter(({ entry }) => entry?.status === "lost").length;
+  if (lostCount === crew.length) return "nobody won";
+  if (lostCount === current.length) return `${lostCount} lost`;
+  if (lostCount > 0) return `${lostCount} lost, ${current.length - lostCount} yet to report`;
+  const window = findCrewWindow(crew);
+  return window ? describeWindowStage(window, nowMs) : null;
 }
 
 /** For example "3 of 4 applied · closes in 2 days". Returns null without a current entry or a win. */
 export function summarizeEntries(
-  applicants: readonly Applicant[],
-  windows: readonly LotteryWindow[],
+  { applicants, wins: [win] }: CrewLottery,
   nowMs: number,
 ): string | null {
-  const wins = listWins(applicants);
-  const currentEntries = applicants
-    .flatMap(({ entry }) => entry ?? [])
-    .filter(entry => !isFromEarlierWindow(entry, windows, nowMs));
-  if (currentEntries.length === 0 && wins.length === 0) return null;
-
-  function describeStage(): string | null {
-    if (wins.length > 0) return describeAcceptance(wins, nowMs);
-    if (currentEntries.every(entry => entry.status === "lost")) return "nobody won";
-    return describeWindowStage(findLastOpenedWindow(windows, nowMs), nowMs);
+  if (win?.isChosen && getHoldState(win, getLocalDate(nowMs)) === "accepted") {
+    const size = win.groupSize ? `, for ${formatCount(win.groupSize, "person", "people")}` : "";
+    return `${win.holderName} holds it${size}`;
   }
-
-  const participation =
-    currentEntries.length > 0
-      ? `${currentEntries.length} of ${applicants.length} applied`
-      : "Earlier lottery";
-  return [participation, describeStage()].filter(Boolean).join(" · ");
+  const crew = applicants.filter(({ member }) => member.status === "joined");
+  const appliedCount = listCurrentApplicants(crew).length;
+  if (appliedCount === 0) return win ? describeHold(win, nowMs) : null;
+  const stage = win ? describeHold(win, nowMs) : describeDraw(crew, nowMs);
+  return [`${appliedCount} of ${crew.length} applied`, stage].filter(Boolean).join(" · ");
 }
 
-/** For example "Priya won". Returns null if nobody has won. */
-export function summarizeWinners(applicants: readonly Applicant[]): string | null {
-  const names = listWins(applicants).map(({ member }) => member.displayName);
-  if (names.length === 0) return null;
-  return names.length > 2
-    ? `${names[0]} and ${names.length - 1} others won`
-    : `${names.join(" and ")} won`;
+/** For example "Priya won". It is green only for a permit that the crew is known to have. */
+export function getWinBadge(wins: readonly HeldPermit[], today: string): BadgeProps | undefined {
+  const [first] = wins;
+  if (!first) return undefined;
+  const badge = HOLD_STATE_DETAILS[getHoldState(first, today)];
+  if (badge.tint !== "green" || (first.isChosen && first.isAccepted)) return badge;
+  const names = wins
+    .filter(win => ["won", "accepted"].includes(getHoldState(win, today)))
+    .map(win => win.holderName);
+  const winners =
+    names.length > 2 ? `${names[0]} and ${names.length - 1} others` : names.join(" and ");
+  return { ...badge, label: `${winners} won` };
 }

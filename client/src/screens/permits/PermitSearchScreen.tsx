@@ -14,6 +14,7 @@ export function PermitSearchScreen(): ReactNode {
         renderRow={permit => (
           <PermitRow
             permit={permit}
+            hideAge
             onPress={() => navigation.navigate("Permit", { permitId: permit.id })}
           />
         )}

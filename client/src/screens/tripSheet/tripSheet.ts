@@ -1,9 +1,8 @@
 import type { GearItem } from "@trailmuster/contract/gear";
-import type { TripPermit } from "@trailmuster/contract/tripPermits";
+import { type HeldPermit, listHeldPermits } from "@trailmuster/contract/heldPermits";
 import type { Trip } from "@trailmuster/contract/trips";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { listApplicants, listWins } from "@/core/applicants";
 import { formatCoordinates, getCoordinates } from "@/core/coordinates";
 import { getJoinedMembers } from "@/core/members";
 import type { TripView } from "@/sync/views";
@@ -33,16 +32,19 @@ function listLocation(trip: Trip): string[] {
   return [trip.locationText, coordinates ? `Coordinates: ${formatCoordinates(coordinates)}` : ""];
 }
 
-function describePermit(
-  { permitId, permitName }: TripPermit,
-  { members, entries }: TripPlan,
-): string {
-  const holders = listWins(listApplicants(members, entries, permitId)).map(({ member, entry }) =>
-    entry?.status === "accepted"
-      ? `held by ${member.displayName}`
-      : `won by ${member.displayName}, not yet accepted`,
-  );
-  return holders.length > 0 ? `- ${permitName} (${holders.join("; ")})` : `- ${permitName}`;
+function describeHolder({ holderName, isAccepted, hasHolderLeft }: HeldPermit): string {
+  if (hasHolderLeft) return `won by ${holderName}, holder left`;
+  return isAccepted ? `held by ${holderName}` : `won by ${holderName}, not yet accepted`;
+}
+
+/** Once one permit is the trip, the others are left out. */
+function listPermits(plan: TripPlan): string[] {
+  const heldPermits = listHeldPermits(plan);
+  const chosenLinks = plan.permits.filter(link => link.permitId === plan.trip.chosenPermitId);
+  return (chosenLinks.length > 0 ? chosenLinks : plan.permits).map(({ permitId, permitName }) => {
+    const holders = heldPermits.filter(held => held.permitId === permitId).map(describeHolder);
+    return holders.length > 0 ? `- ${permitName} (${holders.join("; ")})` : `- ${permitName}`;
+  });
 }
 
 function describeGear(owner: string, items: readonly GearItem[]): string {
@@ -83,7 +85,7 @@ export function buildTripSheet(
     { heading: "When", lines: listDates(trip) },
     { heading: "Where", lines: listLocation(trip) },
     { heading: `Crew of ${crew.length}`, lines: crew },
-    { heading: "Permits", lines: plan.permits.map(link => describePermit(link, plan)) },
+    { heading: "Permits", lines: listPermits(plan) },
     { heading: "Notes", lines: [trip.notes] },
     { heading: "Who brings what", lines: includeGear ? listGear(plan) : [] },
   ];

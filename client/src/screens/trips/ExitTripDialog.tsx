@@ -45,6 +45,7 @@ export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactN
   return (
     <TripActionDialog
       tripId={trip.id}
+      departingMemberId={actor?.memberId}
       title="Leave this trip?"
       message="You'll lose access to its gear list and chat, and what you claimed becomes unclaimed. You'd need a new invite to come back."
       confirmLabel="Leave"

@@ -1,40 +1,41 @@
-import { getLocalDate } from "@trailmuster/contract/dates";
 import type { TripFields } from "@trailmuster/contract/trips";
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
 import type { ScreenProps } from "@/core/routes";
+import { useSavedPermits } from "@/hooks/useSavedPermits";
 import { useSync } from "@/hooks/useSync";
+import { useLinkPermits } from "../permits/useLinkPermits";
 import { TripEditor } from "./editor/TripEditor";
 
-function buildBlankTrip(): TripFields {
-  const today = getLocalDate(Date.now());
-  return {
-    name: "",
-    type: "camping",
-    startDate: today,
-    endDate: today,
-    datesTentative: false,
-    locationText: "",
-    lat: null,
-    lon: null,
-    notes: "",
-  };
-}
+const BLANK_TRIP: TripFields = {
+  name: "",
+  type: "camping",
+  startDate: "",
+  endDate: "",
+  datesTentative: false,
+  locationText: "",
+  lat: null,
+  lon: null,
+  notes: "",
+};
 
-export function NewTripScreen({ navigation }: ScreenProps<"NewTrip">): ReactNode {
+export function NewTripScreen({ navigation, route }: ScreenProps<"NewTrip">): ReactNode {
   const sync = useSync();
   // One id per editor, so that a repeated save cannot create a second trip.
   const [tripId] = useState(randomUUID);
-  const [initialFields] = useState(buildBlankTrip);
+  const linkPermits = useLinkPermits();
+  const permit = useSavedPermits().get(route.params?.permitId ?? "");
 
   async function saveTrip(fields: TripFields): Promise<boolean> {
-    return (await sync.submit({ type: "trip.create", tripId, fields })) !== null;
+    if (!(await sync.submit({ type: "trip.create", tripId, fields }))) return false;
+    if (permit) await linkPermits(tripId, [permit]);
+    return true;
   }
 
   return (
     <TripEditor
       title="New trip"
-      initialFields={initialFields}
+      initialFields={BLANK_TRIP}
       onSave={saveTrip}
       onSaved={() => navigation.replace("Trip", { tripId, screen: "Overview" })}
     />

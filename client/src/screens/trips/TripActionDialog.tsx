@@ -3,10 +3,13 @@ import type { ComponentProps, ReactNode } from "react";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { useSync, useSyncStatus } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
+import { useHolderWarning } from "../lotteryEntries/useHolderWarning";
 
 interface TripActionDialogProps
   extends Omit<ComponentProps<typeof ConfirmDialog>, "request" | "onConfirm"> {
   tripId: string;
+  /** The member who leaves by this action. The question then warns of any permit that they hold. */
+  departingMemberId?: string;
   successMessage: string;
   sendRequest(): Promise<unknown>;
   onSuccess?(): void;
@@ -15,12 +18,14 @@ interface TripActionDialogProps
 /** Confirms and sends a write that cannot wait in the outbox, then refreshes the trip. */
 export function TripActionDialog({
   tripId,
-  message,
+  departingMemberId,
+  message: question,
   successMessage,
   sendRequest,
   onSuccess,
   ...dialogProps
 }: TripActionDialogProps): ReactNode {
+  const message = question + useHolderWarning(tripId, departingMemberId);
   const sync = useSync();
   const { isOnline } = useSyncStatus();
   const showToast = useToast();

@@ -69,6 +69,7 @@ test("Link Permit links a permit, whose photos then show in Overview", async () 
   await fillField("Search permits", "whitney");
   await expectText(/^1 permit ·/);
   await pressButton(/Mt\. Whitney/);
+  await pressButton("Link 1 permit");
   expect(await screen.findByLabelText(/^Mt\. Whitney, photo 1 of/)).toBeTruthy();
   await waitFor(async () => {
     const { events } = await maya.request("GET", `${tripPath}/changes`);

@@ -23,8 +23,9 @@ test("the trip editor creates a trip with dates from the calendar", async () => 
   await launchAppAs(maya);
   await pressButton("Create");
   await fillField("Trip name", "Larch March");
-  await pressButton(/^End date/);
+  await pressButton(/^Start date/);
   await pressButton("Next month");
+  await pressButton(/ 10, \d{4}$/);
   await pressButton(/ 15, \d{4}$/);
   await pressButton("Save");
   await expectText("Maya (you)");

@@ -1,6 +1,11 @@
 import { getLotteryStatus } from "@trailmuster/contract/lottery";
 import { afterEach, expect, test, vi } from "vitest";
-import { formatTimeLeft, formatZonedTime, getLotteryLabel } from "@/core/lotteryText";
+import {
+  describeScheduleAge,
+  formatTimeLeft,
+  formatZonedTime,
+  getLotteryLabel,
+} from "@/core/lotteryText";
 import { buildWindow } from "./permitRecords";
 
 const NOW_MS = Date.parse("2027-01-15T12:00:00Z");
@@ -50,3 +55,18 @@ test.each([
 ])("the time left until %s rounds down", (closesAt, expected) => {
   expect(formatTimeLeft(closesAt, NOW_MS)).toBe(expected);
 });
+
+test.each([
+  ["no lottery", 10, [], null],
+  ["no lottery", 40, [], "Updated 40 minutes ago"],
+  ["an upcoming lottery", 40, [WINDOW], null],
+  ["an upcoming lottery", 180, [WINDOW], "Updated 3 hours ago"],
+])(
+  "%s, as known %i minutes ago, gives its age only if stale",
+  (_name, minutes, windows, expected) => {
+    const fetchedAt = new Date(NOW_MS - minutes * 60_000).toISOString();
+    expect(describeScheduleAge(getLotteryStatus(windows, NOW_MS), fetchedAt, NOW_MS)).toBe(
+      expected,
+    );
+  },
+);

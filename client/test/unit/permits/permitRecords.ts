@@ -8,7 +8,15 @@ export function buildWindow(
   closesAt: string,
   resultsAt: string | null = null,
 ): LotteryWindow {
-  return { permitId: "FAC-1-1", opensAt, closesAt, resultsAt, fetchedAt: FETCHED_AT };
+  return {
+    id: opensAt,
+    permitId: "FAC-1-1",
+    name: "",
+    opensAt,
+    closesAt,
+    resultsAt,
+    fetchedAt: FETCHED_AT,
+  };
 }
 
 export function buildPermit(facilityId: string, fields: object = {}): Permit {

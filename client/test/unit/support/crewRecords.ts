@@ -1,4 +1,4 @@
-import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
+import { BLANK_ENTRY, type LotteryEntry } from "@trailmuster/contract/lotteryEntries";
 import { type Member, memberSchema } from "@trailmuster/contract/members";
 
 export const PERMIT_ID = "FAC-100-100";
@@ -24,10 +24,7 @@ export function buildEntry(userId: string, fields: Partial<LotteryEntry> = {}): 
     tripId: "trip",
     permitId: PERMIT_ID,
     userId,
-    status: "applied",
-    note: "",
-    acceptBy: null,
-    windowOpensAt: null,
+    ...BLANK_ENTRY,
     updatedAt: "2027-01-01T00:00:00.000Z",
     deleted: false,
     ...fields,

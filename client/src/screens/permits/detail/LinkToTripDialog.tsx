@@ -10,9 +10,13 @@ import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
 import { useNow } from "@/hooks/useNow";
+import { useToast } from "@/hooks/useToast";
 import { useTripList } from "@/hooks/useTrips";
+import { useWatchPermits } from "@/hooks/useWatchPermits";
 import { buildTripSections } from "../../trips/list/tripSections";
-import { useLinkPermit } from "../useLinkPermit";
+import { useLinkPermits } from "../useLinkPermits";
+
+const OFFER_DURATION_MS = 8000;
 
 interface LinkToTripDialogProps {
   permit: Permit;
@@ -22,19 +26,28 @@ interface LinkToTripDialogProps {
 export function LinkToTripDialog({ permit, onDismiss }: LinkToTripDialogProps): ReactNode {
   const navigation = useNavigation();
   const nowMs = useNow();
-  const linkPermit = useLinkPermit(permit);
+  const linkPermits = useLinkPermits();
+  const { isWatched, watchPermits } = useWatchPermits();
+  const showToast = useToast();
   const { items, isLoading } = useTripList();
   const sortedItems = buildTripSections(items, getLocalDate(nowMs)).flatMap(({ data }) => data);
   const hasNoTrips = !isLoading && items.length === 0;
 
-  function selectTrip(trip: Trip): void {
+  async function selectTrip(trip: Trip): Promise<void> {
     onDismiss();
-    linkPermit(trip);
+    if (!(await linkPermits(trip.id, [permit]))) return;
+    const confirmation = `Linked to ${trip.name}.`;
+    const offer = {
+      message: `${confirmation} Want lottery alerts?`,
+      action: { label: "Watch", onPress: () => watchPermits([permit]) },
+      durationMs: OFFER_DURATION_MS,
+    };
+    showToast(isWatched(permit.id) ? { message: confirmation } : offer);
   }
 
   function createTrip(): void {
     onDismiss();
-    navigation.navigate("NewTrip");
+    navigation.navigate("NewTrip", { permitId: permit.id });
   }
 
   return (
@@ -44,13 +57,19 @@ export function LinkToTripDialog({ permit, onDismiss }: LinkToTripDialogProps): 
       actions={
         <>
           <Button variant="text" label="Cancel" onPress={onDismiss} />
-          {hasNoTrips && <Button label="Create a trip" onPress={createTrip} />}
+          <Button
+            variant={hasNoTrips ? "primary" : "outlined"}
+            label="Create a trip"
+            onPress={createTrip}
+          />
         </>
       }
     >
       {isLoading && <SkeletonList />}
       {hasNoTrips && (
-        <Text color="quiet">You have no trips yet. Create one, then link this permit to it.</Text>
+        <Text color="quiet">
+          You have no trips yet. Create one, and this permit is linked to it.
+        </Text>
       )}
       {items.length > 0 && (
         <CardList>

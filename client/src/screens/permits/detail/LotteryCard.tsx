@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/layout/Card";
 import { LotteryBadge } from "@/components/permits/LotteryBadge";
 import { Text } from "@/components/text/Text";
-import { formatZonedTime } from "@/core/lotteryText";
+import { describeScheduleAge, formatZonedTime } from "@/core/lotteryText";
 import { spacing } from "@/core/theme";
 import { useLotteryStatus } from "@/hooks/useLotteryStatus";
 import { formatUpdatedTime } from "../formatUpdatedTime";
@@ -28,10 +28,16 @@ function CurrentSchedule({
   const following = findFollowingWindow(windows, current);
   return (
     <>
+      {current.name ? (
+        <Text variant="small" weight="medium">
+          {current.name}
+        </Text>
+      ) : null}
       <LotteryTimeline window={current} nowMs={nowMs} />
       {following && (
         <Text variant="small" color="quiet">
-          Another lottery runs from {formatZonedTime(following.opensAt, nowMs)} to{" "}
+          Another lottery{following.name && `, ${following.name},`} runs from{" "}
+          {formatZonedTime(following.opensAt, nowMs)} to{" "}
           {formatZonedTime(following.closesAt, nowMs)}.
         </Text>
       )}
@@ -56,7 +62,7 @@ function EmptySchedule({ windows, nowMs }: ScheduleProps): ReactNode {
       {lastWindow && (
         <View>
           <Text role="heading" aria-level={3} variant="small" weight="semibold">
-            Last lottery
+            Last lottery{lastWindow.name && `: ${lastWindow.name}`}
           </Text>
           <LotteryTimeline window={lastWindow} nowMs={nowMs} />
         </View>
@@ -79,7 +85,10 @@ export function LotteryCard({
   const hasNoLottery = status.kind === "none" && !isFailing(request);
   const hasBadge = "window" in status || hasNoLottery || request.state === "offline";
   const updatedText = permit.windows && formatUpdatedTime([permit], nowMs);
-  const freshnessText = request.state === "loading" ? "Checking for dates…" : updatedText;
+  const freshnessTexts =
+    request.state === "loading"
+      ? ["Checking for dates…", describeScheduleAge(status, permit.windowsFetchedAt, nowMs)]
+      : [updatedText];
   return (
     <Card padded role="region" aria-label="Lottery">
       <View style={styles.header}>
@@ -94,7 +103,7 @@ export function LotteryCard({
       )}
       {hasNoLottery && <EmptySchedule windows={windows} nowMs={nowMs} />}
       <Text variant="caption" color="quiet">
-        {[freshnessText, "Data source: Recreation.gov"].filter(Boolean).join(" · ")}
+        {[...freshnessTexts, "Data source: Recreation.gov"].filter(Boolean).join(" · ")}
       </Text>
     </Card>
   );

@@ -10,24 +10,31 @@ import { IconButton } from "@/components/controls/IconButton";
 import { spacing } from "@/core/theme";
 import { useBookingSite } from "@/hooks/useBookingSite";
 import { useCopyText } from "@/hooks/useCopyText";
-import { useWatchPermit } from "@/hooks/useWatchPermit";
+import { useSync } from "@/hooks/useSync";
+import { useWatchPermits } from "@/hooks/useWatchPermits";
 import { LinkToTripDialog } from "./LinkToTripDialog";
 
 export function PermitActions({ permit }: { permit: Permit }): ReactNode {
-  const { isWatched, watch, unwatch } = useWatchPermit(permit);
+  const { submit } = useSync();
+  const { isWatched, watchPermits } = useWatchPermits();
   const [isLinking, setIsLinking] = useState(false);
   return (
     <View style={styles.actions}>
-      {isWatched ? (
+      {isWatched(permit.id) ? (
         <Button
           variant="outlined"
           icon={unwatchIcon}
           label="Unwatch"
-          onPress={unwatch}
+          onPress={() => submit({ type: "watch.remove", permitId: permit.id })}
           style={styles.action}
         />
       ) : (
-        <Button icon={watchIcon} label="Watch" onPress={watch} style={styles.action} />
+        <Button
+          icon={watchIcon}
+          label="Watch"
+          onPress={() => watchPermits([permit])}
+          style={styles.action}
+        />
       )}
       <Button
         variant="outlined"

@@ -19,6 +19,7 @@ import { ImportantDates } from "./ImportantDates";
 import { LotteryCard } from "./LotteryCard";
 import { BookingActions, PermitActions } from "./PermitActions";
 import { TextSection } from "./TextSection";
+import { WatchedWindows } from "./WatchedWindows";
 
 interface PermitContentProps {
   permit: SavedPermit;
@@ -60,6 +61,7 @@ export function PermitContent({ permit, detailRequest }: PermitContentProps): Re
       )}
       <PermitActions permit={permit} />
       <LotteryCard permit={permit} request={{ ...scheduleRequest, refetch }} />
+      <WatchedWindows permit={permit} />
       <BookingActions bookingUrl={permit.bookingUrl} />
       {!isFailing(scheduleRequest) && <RequestBanner request={detailRequest} />}
       <TextSection title="About" text={permit.description} />

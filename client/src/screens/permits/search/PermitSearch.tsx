@@ -15,12 +15,25 @@ import { SearchField } from "./SearchField";
 import { StateFilter } from "./StateFilter";
 import { usePermitSearch } from "./usePermitSearch";
 
+interface PermitSearchProps {
+  renderRow(permit: Permit): ReactNode;
+  /** Listed first where they match, and all of them before anything is typed. */
+  preferredPermits?: readonly Permit[];
+}
+
 /** The search controls and their results. It fills the screen below the header. */
-export function PermitSearch({ renderRow }: { renderRow(permit: Permit): ReactNode }): ReactNode {
+export function PermitSearch({ renderRow, preferredPermits = [] }: PermitSearchProps): ReactNode {
   const nowMs = useNow();
   const [text, setText] = useState("");
   const [state, setState] = useState("");
-  const { permits, request } = usePermitSearch({ q: text.trim(), state });
+  const { permits: results, request } = usePermitSearch({ q: text.trim(), state });
+  const isPreferred = ({ id }: Permit): boolean =>
+    preferredPermits.some(permit => permit.id === id);
+  const isFiltered = text.trim() !== "" || state !== "";
+  const permits = [
+    ...(isFiltered ? results.filter(isPreferred) : preferredPermits),
+    ...results.filter(permit => !isPreferred(permit)),
+  ];
   const hasResults = permits.length > 0;
   return (
     <>

@@ -45,6 +45,7 @@ export function MemberMenu({ member }: { member: Member }): ReactNode {
       {openDialog === "remove" && (
         <TripActionDialog
           tripId={tripId}
+          departingMemberId={memberId}
           title={`Remove ${displayName}?`}
           message="They lose access to this trip, and the gear they claimed becomes unclaimed. They'd need a new invite to come back."
           confirmLabel="Remove"

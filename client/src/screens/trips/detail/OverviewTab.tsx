@@ -1,6 +1,6 @@
 import leaveIcon from "@iconify-icons/mdi/logout";
 import type { Trip } from "@trailmuster/contract/trips";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { Gallery } from "@/components/images/Gallery";
 import { Card } from "@/components/layout/Card";
@@ -9,20 +9,15 @@ import { Section } from "@/components/layout/Section";
 import { LinkedText } from "@/components/text/LinkedText";
 import { Text } from "@/components/text/Text";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
-import { useSavedPermits } from "@/hooks/useSavedPermits";
+import { useTripPermits } from "@/hooks/useTripPermits";
 import { useActor, useTripField } from "@/hooks/useTrips";
+import { DatePollRow } from "@/screens/datePoll/DatePollRow";
 import { LinkedPermitsSection } from "@/screens/lotteryEntries/LinkedPermitsSection";
 import { CrewSection } from "./CrewSection";
 import { PlanCard } from "./PlanCard";
 
 function TripGallery({ tripId }: { tripId: string }): ReactNode {
-  const links = useTripField(tripId, "permits");
-  const savedPermits = useSavedPermits();
-  const permits = useMemo(
-    () => (links ?? []).flatMap(link => savedPermits.get(link.permitId) ?? []),
-    [links, savedPermits],
-  );
-  return <Gallery permits={permits} />;
+  return <Gallery permits={useTripPermits(tripId)} />;
 }
 
 interface OverviewTabProps {
@@ -38,6 +33,7 @@ export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
   return (
     <ScrollContent hero={<TripGallery tripId={tripId} />} refreshControl={refreshControl}>
       <PlanCard trip={trip} />
+      <DatePollRow trip={trip} />
       <LinkedPermitsSection tripId={tripId} />
       <CrewSection trip={trip} />
       {trip.notes !== "" && (

@@ -1,61 +1,50 @@
-import calendarIcon from "@iconify-icons/mdi/calendar-blank-outline";
+import type { DateRange } from "@trailmuster/contract/datePolls";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { DateButton } from "@/components/calendar/DateButton";
 import { DatePickerDialog } from "@/components/calendar/DatePickerDialog";
-import { Touchable } from "@/components/controls/Touchable";
+import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { FieldError } from "@/components/forms/FieldError";
-import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
-import { radii, sizes, spacing } from "@/core/theme";
+import { spacing } from "@/core/theme";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
-import { useNow } from "@/hooks/useNow";
-import { createStyles } from "@/hooks/useTheme";
-import { formatWeekday } from "../tripDates";
 import type { TripFormControl } from "./tripForm";
 
-const LABELS = { startDate: "Start date", endDate: "End date" };
-type DateName = keyof typeof LABELS;
+const MODE_OPTIONS = [
+  { value: "exact", label: "Exact dates" },
+  { value: "tentative", label: "Sometime between" },
+] as const;
 
-interface DateButtonProps {
-  label: string;
-  date: string;
-  isInvalid: boolean;
-  onPress(): void;
-}
-
-function DateButton({ label, date, isInvalid, onPress }: DateButtonProps): ReactNode {
-  const styles = useStyles();
-  const isStacked = useIsTextLarge();
-  const dateText = formatWeekday(date, useNow());
-  return (
-    <View style={[styles.field, isStacked ? styles.fullWidth : styles.column]}>
-      <Text variant="small" weight="medium" color="quiet" aria-hidden>
-        {label}
-      </Text>
-      <Touchable
-        aria-label={`${label}, ${dateText}`}
-        onPress={onPress}
-        style={[styles.button, isInvalid && styles.invalid]}
-      >
-        <Text style={styles.column}>{dateText}</Text>
-        <Icon icon={calendarIcon} size={18} />
-      </Touchable>
-    </View>
-  );
-}
+const MODE_TEXTS = {
+  exact: {
+    startDate: "Start date",
+    endDate: "End date",
+    missingDates: "Choose the dates, or “Sometime between” if they aren't set yet.",
+  },
+  tentative: {
+    startDate: "Earliest date",
+    endDate: "Latest date",
+    missingDates: "Choose the earliest and the latest date.",
+  },
+};
 
 interface DateRangeFieldProps {
   control: TripFormControl;
   onChange(): void;
 }
 
+/** A new trip's dates are "" until they are chosen. */
 export function DateRangeField({ control, onChange }: DateRangeFieldProps): ReactNode {
-  const styles = useStyles();
+  const isStacked = useIsTextLarge();
   const start = useController({ control, name: "startDate" });
   const end = useController({ control, name: "endDate" });
-  const [editedName, setEditedName] = useState<DateName | null>(null);
+  const tentative = useController({ control, name: "datesTentative" }).field;
+  const [editedName, setEditedName] = useState<keyof DateRange | null>(null);
   const range = { startDate: start.field.value, endDate: end.field.value };
+  const mode = tentative.value ? "tentative" : "exact";
+  const texts = MODE_TEXTS[mode];
+  const error = start.fieldState.error ?? end.fieldState.error;
 
   /** A start after the end moves the end with it, and the calendar goes on to ask for the end. */
   function selectStartDate(date: string): void {
@@ -74,24 +63,40 @@ export function DateRangeField({ control, onChange }: DateRangeFieldProps): Reac
 
   return (
     <View style={styles.field}>
+      <Text variant="small" weight="medium" color="quiet" aria-hidden>
+        When
+      </Text>
+      <SegmentedControl
+        label="When"
+        options={MODE_OPTIONS}
+        value={mode}
+        onChange={value => tentative.onChange(value === "tentative")}
+      />
       <View style={styles.row}>
         <DateButton
-          label={LABELS.startDate}
+          label={texts.startDate}
           date={range.startDate}
           isInvalid={start.fieldState.invalid}
           onPress={() => setEditedName("startDate")}
+          style={isStacked ? styles.fullWidth : styles.column}
         />
         <DateButton
-          label={LABELS.endDate}
+          label={texts.endDate}
           date={range.endDate}
           isInvalid={end.fieldState.invalid}
-          onPress={() => setEditedName("endDate")}
+          onPress={() => setEditedName(range.startDate ? "endDate" : "startDate")}
+          style={isStacked ? styles.fullWidth : styles.column}
         />
       </View>
-      <FieldError message={(start.fieldState.error ?? end.fieldState.error)?.message} />
+      <FieldError message={error && (range.startDate ? error.message : texts.missingDates)} />
+      {tentative.value && !error && (
+        <Text variant="caption" color="quiet">
+          Set the real dates later, from the crew's answers or a lottery win.
+        </Text>
+      )}
       {editedName && (
         <DatePickerDialog
-          title={LABELS[editedName]}
+          title={texts[editedName]}
           value={range[editedName]}
           range={range}
           onSelect={editedName === "startDate" ? selectStartDate : selectEndDate}
@@ -102,23 +107,9 @@ export function DateRangeField({ control, onChange }: DateRangeFieldProps): Reac
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
   column: { flex: 1 },
   fullWidth: { width: "100%" },
-  button: {
-    flexGrow: 1,
-    minHeight: sizes.control,
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radii.control,
-    backgroundColor: colors.card,
-  },
-  invalid: { borderColor: colors.error },
-}));
+});

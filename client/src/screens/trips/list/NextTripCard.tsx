@@ -18,7 +18,7 @@ import { getJoinedMembers } from "@/core/members";
 import { radii, spacing } from "@/core/theme";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
 import { useIsWide } from "@/hooks/useIsWide";
-import { useSavedPermits } from "@/hooks/useSavedPermits";
+import { useTripPermits } from "@/hooks/useTripPermits";
 import { useTripField } from "@/hooks/useTrips";
 import type { TripListItem } from "@/sync/views";
 import { formatCountdown } from "../tripDates";
@@ -27,9 +27,7 @@ import { UnreadMessages } from "./UnreadMessages";
 
 /** Transparent until the photo loads, so that the trip type's landscape shows without signal. */
 function PermitPhoto({ tripId }: { tripId: string }): ReactNode {
-  const links = useTripField(tripId, "permits") ?? [];
-  const permits = useSavedPermits();
-  const [url] = links.flatMap(link => permits.get(link.permitId)?.photoUrls ?? []);
+  const [url] = useTripPermits(tripId).flatMap(permit => permit.photoUrls);
   if (!url) return null;
   return <Image source={url} alt="" accessibilityLabel="" style={StyleSheet.absoluteFill} />;
 }
