@@ -9,6 +9,7 @@ const IMPORT_ORDER = [
   "gateways",
   "core",
   "mail",
+  "delivery",
   "web",
   "idempotency",
   "batch",
@@ -16,6 +17,7 @@ const IMPORT_ORDER = [
   // What the kinds stand on
   "tripCore",
   "profiles",
+  "notices",
   "auth",
   "permits",
   "watch",
@@ -39,6 +41,7 @@ const IMPORT_ORDER = [
   "departures",
   "calendar",
   "moderation",
+  "news",
   "alerts",
   "account",
   "sockets",

@@ -23,6 +23,7 @@ import { invitationsRouter } from "./invitations/router";
 import { invitesRouter, publicInvitesRouter } from "./invites/router";
 import { membersRouter } from "./members/router";
 import { moderationRouter } from "./moderation/router";
+import { newsRouter } from "./news/router";
 import { permitsRouter } from "./permits/router";
 import { readMarksRouter } from "./readMarks/router";
 import { socketRouter } from "./sockets/router";
@@ -67,6 +68,7 @@ const SIGNED_IN_ROUTERS = [
   chatRouter,
   activityRouter,
   readMarksRouter,
+  newsRouter,
   tripPermitsRouter,
   lotteryEntriesRouter,
   datePollsRouter,

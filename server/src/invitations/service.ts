@@ -11,8 +11,9 @@ import { registerRequest } from "../idempotency/service";
 import { assertWithinOpenInviteLimit, insertInviteWithUniqueCode } from "../invites/service";
 import { loadTripPreview } from "../invites/tripPreview";
 import { saveMembership } from "../members/repository";
+import { type ComposedNotice, storeNotices } from "../notices/service";
 import { announceAccountChange } from "../profiles/accountChannel";
-import { buildAccessError, requireTripAccess } from "../tripCore/access";
+import { buildAccessError, requireTrip, requireTripAccess } from "../tripCore/access";
 import { runTripTransaction, type TripWrite } from "../tripCore/tripTransaction";
 import type { Stamped } from "../tripCore/writeTrip";
 import {
@@ -60,16 +61,28 @@ async function createInvitations(
   recipientIds: string[],
   nowMs: number,
 ): Promise<void> {
+  const { name: tripName } = await requireTrip(write.tx, write.tripId);
+  const notices: ComposedNotice[] = [];
   for (const recipientId of recipientIds) {
     const inviteId = randomUUID();
-    await insertInviteWithUniqueCode(
+    const { code } = await insertInviteWithUniqueCode(
       write,
       { id: inviteId, label: "", guestId: null, recipientId },
       nowMs,
     );
     await saveMembership(write, recipientId, { role: "member", status: "invited", inviteId });
+    notices.push({
+      userId: recipientId,
+      kind: "invitation",
+      // Revoking and inviting again sends no second mail.
+      key: `invitation/${write.tripId}`,
+      title: `You are invited to ${tripName}`,
+      lines: ["Someone from one of your earlier trips wants you along."],
+      path: `/join/${code}`,
+    });
   }
   await assertWithinOpenInviteLimit(write, nowMs);
+  await storeNotices(write, notices);
   await announceAccountChange(write.tx, recipientIds);
 }
 

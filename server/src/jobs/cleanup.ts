@@ -7,6 +7,7 @@ import { deleteExpiredRateLimits } from "../core/rateLimit";
 import { deleteOldGroupLinks } from "../groupLinks/service";
 import { deleteExpiredIdempotencyKeys } from "../idempotency/service";
 import { deleteOldTripCodes } from "../invites/deletedTrips";
+import { deleteOldNotices } from "../notices/service";
 import { deleteOldStampGaps } from "../tripCore/stamps";
 
 export async function deleteExpiredRows(context: AppContext): Promise<void> {
@@ -19,4 +20,5 @@ export async function deleteExpiredRows(context: AppContext): Promise<void> {
   await deleteOldTripCodes(context);
   await deleteOldGroupLinks(context);
   await deleteOldAlerts(context);
+  await deleteOldNotices(context);
 }

@@ -1,7 +1,10 @@
 // Every release must open this dump. Never regenerate it: add a new version beside it.
+
 import { readFile } from "node:fs/promises";
+import { DAY_MS } from "@trailmuster/contract/durations";
 import pg from "pg";
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { sendDueNews } from "../../src/news/delivery";
 import recorded from "../fixtures/database.v1.json";
 import { createApiClient } from "../support/apiClient";
 import { createTestDatabase } from "../support/testDatabase";
@@ -71,4 +74,14 @@ test("a stored idempotency key still deduplicates its request", async () => {
   );
 
   expect(response.body).toMatchObject({ name: "Stove", category: "Kitchen", weightGrams: 73.5 });
+});
+
+test("the first catch-up after the upgrade holds no stored message", async () => {
+  await api.post(`/trips/${recorded.tripId}/messages`, { text: "Written after the upgrade" });
+  const clock = { now: () => Date.parse(recorded.dumpedAt) + DAY_MS };
+
+  await sendDueNews({ ...server.context, clock });
+
+  const quotedLines = server.mailbox.mails.flatMap(mail => mail.text.match(/^> .*/gm));
+  expect(new Set(quotedLines)).toEqual(new Set(["> Written after the upgrade"]));
 });
