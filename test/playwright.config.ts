@@ -1,6 +1,23 @@
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "./journeys/support/chromium";
 
+// The address bar's popups cost each browser context a second of CPU time. This list replaces
+// Playwright's own, so it repeats the features that affect tests or use the network.
+const DISABLED_FEATURES = [
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
+
 export default defineConfig({
   testDir: "journeys",
   fullyParallel: true,
@@ -10,7 +27,10 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_FEATURES}`],
+    },
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     timezoneId: "America/Los_Angeles",
