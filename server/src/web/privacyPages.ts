@@ -15,7 +15,7 @@ export function buildPrivacyPage(supportEmail: string): Page {
         items: [
           "Your e-mail address, to sign you in and send the permit alerts you ask for. Other people in the app never see it.",
           "Your name and photo. Your crews see them, and anyone with an invite code sees the trip's name and its organizer's name. Photos are shrunk and lose their location tags.",
-          "Your trips with their map pins, invites, gear, chat messages and lottery entries. The members of each trip see them. They are not end-to-end encrypted.",
+          "Your trips with their map pins, invites, gear, chat messages, answers about dates and lottery entries. The members of each trip see them. They are not end-to-end encrypted.",
           "Your watchlist, alerts, settings, how far you have read each trip and when you last opened it, the people you block, which messages you reported and why, when you accepted the terms of use, and whether your account is suspended.",
           "An account id, when each sign-in was last used, and a notification id if your phone registers for push. Passwords and sign-in codes, links and tokens are kept only as hashes.",
         ],
