@@ -126,6 +126,7 @@ const config: ExpoConfig = {
     ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
     // Without the scene life cycle, an Xcode 27 build crashes at launch on iOS 27.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    "expo-background-task",
     "expo-font",
     "expo-web-browser",
     ["expo-secure-store", { faceIDPermission: false }],

@@ -1,8 +1,10 @@
 import "@/core/configureZod";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
+import { syncInBackground } from "@/contexts/backgroundSync";
 import { getApiUrl } from "@/core/environment";
 import type { AppServices } from "@/core/services";
+import { defineBackgroundTask } from "@/services/device/backgroundTask";
 import { registerServiceWorker } from "@/services/device/serviceWorker";
 import { App } from "./App";
 
@@ -11,3 +13,4 @@ const services: AppServices = { apiUrl: getApiUrl(), publicUrl: getApiUrl() };
 
 registerRootComponent(() => createElement(App, { services }));
 registerServiceWorker();
+defineBackgroundTask(() => syncInBackground(services));

@@ -1,6 +1,8 @@
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
+import { syncInBackground } from "@/contexts/backgroundSync";
 import type { AppServices } from "@/core/services";
+import { defineBackgroundTask } from "@/services/device/backgroundTask";
 import { App } from "../../client/App";
 import { DEV_PORTS } from "../ports";
 import { createLocalPushGateway } from "./pushGateway";
@@ -15,3 +17,4 @@ const services: AppServices = {
 };
 
 registerRootComponent(() => <App services={services} />);
+defineBackgroundTask(() => syncInBackground(services));

@@ -9,8 +9,8 @@ async function showWaitingPushes(url: string): Promise<void> {
   // The dev page is unreachable while the server restarts or the device is offline.
   const response = await fetch(url, { method: "POST" }).catch(() => undefined);
   if (!response?.ok) return;
-  const pushes: LocalNotification[] = await response.json();
-  for (const push of pushes) await notificationCenter.show(push);
+  const pushes: Omit<LocalNotification, "channelId">[] = await response.json();
+  for (const push of pushes) await notificationCenter.show({ ...push, channelId: "trip-news" });
 }
 
 /** The app's half. While the app runs, it shows the server half's pushes as local notifications. */

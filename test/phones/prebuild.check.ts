@@ -96,6 +96,13 @@ describe("the iOS project", () => {
     expect(release.ios.appDelegate).not.toContain("startReactNative");
   });
 
+  test("permits the background task", () => {
+    expect(release.ios.info.UIBackgroundModes).toContain("processing");
+    expect(release.ios.info.BGTaskSchedulerPermittedIdentifiers).toEqual([
+      "com.expo.modules.backgroundtask.processing",
+    ]);
+  });
+
   test("gives its own reason in each permission prompt", () => {
     for (const key of listIosPermissions(release)) {
       expect(release.ios.info[key]).toMatch(/^Trailmuster (uses|doesn't use) /);
@@ -186,6 +193,12 @@ describe("the Android project", () => {
     );
     expect(libraryScript).toContain("'AsyncStorage_db_size_in_MB'");
     expect(release.android.gradleProperties).toMatch(/^AsyncStorage_db_size_in_MB=200$/m);
+  });
+
+  test("links the service that runs the background task", async () => {
+    expect(JSON.stringify(await readLibraryManifests())).toContain(
+      "expo.modules.taskManager.TaskJobService",
+    );
   });
 
   test("is excluded from backups", () => {

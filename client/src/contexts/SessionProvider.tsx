@@ -1,49 +1,23 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import { useAtomValue, useStore } from "jotai";
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from "react";
 import { AppState } from "react-native";
-import { APP_VERSION } from "@/core/environment";
-import { reportCrash } from "@/services/api/crashReports";
-import { createHttpClient } from "@/services/api/transport";
-import { systemClock } from "@/services/device/clock";
 import { subscribeToNetwork } from "@/services/device/network";
-import { openSocket } from "@/services/device/socket";
-import { deviceStorage, requestPersistentStorage } from "@/services/device/storage";
-import { tokenStore } from "@/services/device/token";
-import { createSessionManager } from "@/sync/session";
+import { requestPersistentStorage } from "@/services/device/storage";
+import { createDeviceSessionManager, startDeviceSession } from "./deviceSession";
 import { useServices } from "./ServicesContext";
 import { SessionContext } from "./SessionContext";
 
-/** Hands the sync layer the device's facilities and lifecycle events. */
+/** Runs the sync layer, and hands it the app's lifecycle events. */
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const { apiUrl } = useServices();
   const store = useStore();
   const queryClient = useQueryClient();
-  const [manager] = useState(() =>
-    createSessionManager({
-      appVersion: APP_VERSION,
-      store,
-      storage: deviceStorage,
-      tokenStore,
-      clock: systemClock,
-      http: createHttpClient(apiUrl),
-      openSocket,
-      createId: randomUUID,
-      getRandom: Math.random,
-      reportError(error) {
-        console.error(error);
-        reportCrash(apiUrl, error);
-      },
-    }),
-  );
+  const [manager] = useState(() => createDeviceSessionManager(apiUrl, store));
   const current = useAtomValue(manager.current);
   const runningEngine = current.session.status === "signedIn" ? current.engine : null;
 
-  useEffect(() => {
-    manager.start();
-    return manager.stop;
-  }, [manager]);
+  useEffect(() => startDeviceSession(manager, store), [manager, store]);
 
   useEffect(() => {
     if (!runningEngine) return;

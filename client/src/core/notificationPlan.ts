@@ -1,12 +1,22 @@
 // Decides what the device shows, schedules and cancels when it has no push gateway.
-import { isMuted, type Subscription, selectAlertEvents } from "@trailmuster/contract/alertAudience";
+import {
+  findAlertedEntry,
+  isMuted,
+  type Subscription,
+  selectAlertEvents,
+} from "@trailmuster/contract/alertAudience";
 import {
   type AlertEvent,
   compareDueTimes,
   isEventDue,
   listAlertEvents,
 } from "@trailmuster/contract/alertEvents";
-import { type Alert, getAlertKey, pastAlertSchema } from "@trailmuster/contract/alerts";
+import {
+  type Alert,
+  getAlertKey,
+  getAlertPath,
+  pastAlertSchema,
+} from "@trailmuster/contract/alerts";
 import { composeAlertText } from "@trailmuster/contract/alertText";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import type { Permit } from "@trailmuster/contract/permits";
@@ -44,21 +54,32 @@ interface NotificationPlan {
   toSchedule: { notification: LocalNotification; atMs: number }[];
 }
 
-function toNotification(alert: Alert | AlertEvent): LocalNotification {
+type OwnEvent = AlertEvent & Pick<Alert, "tripId">;
+
+function toNotification(alert: Alert | OwnEvent): LocalNotification {
   const { title, body } = "title" in alert ? alert : composeAlertText(alert);
-  return { id: getAlertKey(alert), title, body, permitId: alert.permitId };
+  return {
+    id: getAlertKey(alert),
+    title,
+    body,
+    path: getAlertPath(alert),
+    channelId: "permit-alerts",
+  };
 }
 
 function listUnshownEvents(
   subscriptions: PermitSubscription[],
   shown: Ledger["shown"],
   nowMs: number,
-): AlertEvent[] {
+): OwnEvent[] {
   return subscriptions
     .flatMap(({ permit, watch, entries }) => {
       const events = listAlertEvents(permit, entries, nowMs);
       const pastAlerts = shown.filter(alert => alert.permitId === permit.id);
-      return selectAlertEvents(events, { watch, entries, pastAlerts }, nowMs);
+      return selectAlertEvents(events, { watch, entries, pastAlerts }, nowMs).map(event => ({
+        ...event,
+        tripId: findAlertedEntry(event, entries)?.tripId ?? null,
+      }));
     })
     .sort(compareDueTimes);
 }

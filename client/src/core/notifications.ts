@@ -6,8 +6,10 @@ export interface LocalNotification {
   id: string;
   title: string;
   body: string;
-  /** The permit that a tap opens. */
-  permitId?: string;
+  /** The screen that a tap opens. */
+  path: string;
+  /** Android lets the user silence each channel. */
+  channelId: "permit-alerts" | "trip-news";
 }
 
 /** The operating system's or the browser's notifications. */
@@ -24,5 +26,5 @@ export interface NotificationCenter {
   /** Removes pending and displayed notifications. */
   clear(): Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that removes `listener`. */
-  addTapListener(listener: (permitId: string) => void): () => void;
+  addTapListener(listener: (path: string) => void): () => void;
 }

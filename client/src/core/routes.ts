@@ -19,6 +19,7 @@ export type RootStackParams = {
   NewTrip: { permitId?: string } | undefined;
   EditTrip: { tripId: string };
   Activity: { tripId: string };
+  TripNotifications: { tripId: string };
   TripSheet: { tripId: string };
   Invite: { tripId: string };
   InviteAccept: { code?: string } | undefined;

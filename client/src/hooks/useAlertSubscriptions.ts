@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import type { PermitSubscription } from "@/core/notificationPlan";
+import { listPermitSubscriptions } from "@/core/permitSubscriptions";
 import { useSavedPermits, useWatchlist } from "./useSavedPermits";
 import { useOwnEntries, useTripList } from "./useTrips";
 
@@ -10,14 +11,8 @@ export function useAlertSubscriptions(): PermitSubscription[] | undefined {
   const ownEntries = useOwnEntries();
   const permits = useSavedPermits();
   const isLoading = isWatchlistLoading || areTripsLoading;
-  return useMemo(() => {
-    if (isLoading) return undefined;
-    const permitIds = new Set([...watches, ...ownEntries].map(record => record.permitId));
-    return [...permitIds].flatMap(permitId => {
-      const watch = watches.find(item => item.permitId === permitId);
-      const permit = watch?.permit ?? permits.get(permitId);
-      const entries = ownEntries.filter(entry => entry.permitId === permitId);
-      return permit ? { permit, watch, entries } : [];
-    });
-  }, [isLoading, watches, ownEntries, permits]);
+  return useMemo(
+    () => (isLoading ? undefined : listPermitSubscriptions(watches, ownEntries, permits)),
+    [isLoading, watches, ownEntries, permits],
+  );
 }

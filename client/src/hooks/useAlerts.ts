@@ -1,19 +1,20 @@
 import { useQuery } from "@tanstack/react-query";
-import type { Alert } from "@trailmuster/contract/alerts";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
-import { fetchAlerts } from "@/services/api/alerts";
-import { storedAlerts } from "@/sync/alerts/alertStorage";
+import type { Inbox } from "@trailmuster/contract/inbox";
+import { useCallback } from "react";
+import { loadInbox, refreshInbox } from "@/sync/alerts/inbox";
 import { useApi } from "./useApi";
 import { useIsAppActive } from "./useIsAppActive";
 import { useProfile } from "./useSession";
 import { useSyncStatus, useUserStorage } from "./useSync";
 
-const REFETCH_INTERVAL_MS = 2 * MINUTE_MS;
+export const INBOX_REFETCH_INTERVAL_MS = 2 * MINUTE_MS;
 
 interface AlertList {
-  /** Newest first: the server's list, else the saved copy. Undefined while there is neither. */
-  alerts: Alert[] | undefined;
+  /** The server's, else the saved copy. Undefined while there is neither. */
+  inbox: Inbox | undefined;
   isLoading: boolean;
+  /** Joins a request that is in progress. */
   refetch(): Promise<unknown>;
 }
 
@@ -25,25 +26,21 @@ export function useAlerts(): AlertList {
   const isAppActive = useIsAppActive();
   const saved = useQuery({
     queryKey: ["alerts", userId, "saved"],
-    queryFn: () => storedAlerts.load(storage),
+    queryFn: () => loadInbox(storage),
     staleTime: Number.POSITIVE_INFINITY,
   });
-  const fetched = useQuery({
+  const { data, isFetching, refetch } = useQuery({
     queryKey: ["alerts", userId, "fetched"],
-    async queryFn({ signal }) {
-      const alerts = await fetchAlerts(api, signal);
-      await storedAlerts.save(storage, alerts);
-      return alerts;
-    },
-    // Enabling a query refetches it, which covers reconnecting and returning to the foreground.
-    enabled: isOnline && isAppActive,
-    refetchInterval: REFETCH_INTERVAL_MS,
+    queryFn: ({ signal }) => refreshInbox(api, storage, signal),
+    // Enabling a query refetches it, which covers reconnecting.
+    enabled: isOnline,
+    refetchInterval: isAppActive && INBOX_REFETCH_INTERVAL_MS,
     meta: { isAccountData: true },
   });
-  const alerts = fetched.data ?? saved.data ?? undefined;
+  const inbox = data ?? saved.data ?? undefined;
   return {
-    alerts,
-    isLoading: alerts === undefined && (saved.isLoading || fetched.isFetching),
-    refetch: fetched.refetch,
+    inbox,
+    isLoading: inbox === undefined && (saved.isLoading || isFetching),
+    refetch: useCallback(() => refetch({ cancelRefetch: false }), [refetch]),
   };
 }

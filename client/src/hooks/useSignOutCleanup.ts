@@ -2,13 +2,18 @@ import { findAppPath } from "@trailmuster/contract/signInLinks";
 import { useSetAtom } from "jotai";
 import { useEffect } from "react";
 import { useSessionContext } from "@/contexts/SessionContext";
+import { cancelBackgroundTask } from "@/services/device/backgroundTask";
 import { clearInitialURL, getInitialURL } from "@/services/device/initialUrl";
 import { removeTemporaryFiles } from "@/services/device/temporaryFiles";
 import { clearLocalAlerts } from "@/sync/alerts/alertScheduler";
 import { toastsAtom } from "./useToast";
 
 /** Everything that a user leaves on the device outside their `UserStorage` is removed here. */
-const CLEANUP_STEPS: (() => Promise<unknown>)[] = [clearLocalAlerts, removeTemporaryFiles];
+const CLEANUP_STEPS: (() => Promise<unknown>)[] = [
+  cancelBackgroundTask,
+  clearLocalAlerts,
+  removeTemporaryFiles,
+];
 
 /**
  * Follows the session's status, so it also covers a session that the server or another browser tab

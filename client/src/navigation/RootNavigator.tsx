@@ -35,6 +35,7 @@ const PUSHED_SCREENS = (
     "NewTrip",
     "EditTrip",
     "Activity",
+    "TripNotifications",
     "TripSheet",
     "Invite",
     "InviteAccept",

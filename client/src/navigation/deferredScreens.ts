@@ -1,5 +1,7 @@
 // The screens that the first paint does not need. On the web they form one separate bundle.
 export { ActivityScreen } from "@/screens/activity/ActivityScreen";
+export { AlertsScreen } from "@/screens/alerts/AlertsScreen";
+export { TripNotificationsScreen } from "@/screens/alerts/TripNotificationsScreen";
 export { ProfileSetupScreen } from "@/screens/auth/ProfileSetupScreen";
 export { DatePollScreen } from "@/screens/datePoll/DatePollScreen";
 export { GearImportScreen } from "@/screens/gear/GearImportScreen";
@@ -20,5 +22,4 @@ export { TripSheetScreen } from "@/screens/tripSheet/TripSheetScreen";
 export { EditTripScreen } from "@/screens/trips/EditTripScreen";
 export { NewTripScreen } from "@/screens/trips/NewTripScreen";
 export { TripScreen } from "@/screens/trips/TripScreen";
-export { AlertsScreen } from "@/screens/watchlist/AlertsScreen";
 export { WatchlistScreen } from "@/screens/watchlist/WatchlistScreen";

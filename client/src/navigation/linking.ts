@@ -23,6 +23,7 @@ export function buildLinking(publicUrl: string): LinkingOptions<RootStackParams>
         Trip: { path: "app/trips/:tripId", screens: { Overview: "", Gear: "gear", Chat: "chat" } },
         EditTrip: "app/trips/:tripId/edit",
         Activity: "app/trips/:tripId/activity",
+        TripNotifications: "app/trips/:tripId/notifications",
         TripSheet: "app/trips/:tripId/sheet",
         Invite: "app/trips/:tripId/invite",
         GearImport: "app/trips/:tripId/gear/import",

@@ -42,6 +42,8 @@ export interface ChangeDefinition<Change> {
   describe(change: Change, subjectName: string): string;
   /** What the user typed, which they can copy if the change does not go through. */
   listTypedText(change: Change): (string | undefined)[];
+  /** The optimistic rule of a change to the user's profile. */
+  applyToProfile?(profile: Profile, change: Change): Profile;
 }
 
 export interface TripChangeDefinition<Change> extends ChangeDefinition<Change> {

@@ -48,6 +48,8 @@ export interface SyncEngine
   openTrip(tripId: string): () => void;
   saveDraft(tripId: string, text: string): void;
   handleNetworkChange(isConnected: boolean): void;
+  /** Sends what is waiting, then fetches and stores what is new. Resolves to false if offline. */
+  synchronize(): Promise<boolean>;
   handleForeground(): void;
   /** Resolves when everything in memory is in storage. */
   handleBackground(): Promise<unknown>;
@@ -101,6 +103,16 @@ export async function startEngine(context: SyncContext, transport: Transport): P
     saveLotterySchedule: permits.saveSchedule,
     saveSearchResults: permits.save,
     handleNetworkChange: connection.handleNetworkChange,
+    async synchronize() {
+      if (!(await connection.check())) return false;
+      parts.sockets.replaceAll();
+      await parts.sender.drainAll();
+      await refresher.refreshAll();
+      // A lane that waited for another, or for an Undo period, has started since.
+      await Promise.all([parts.sender.drainAll(), parts.readMarks.sendNow()]);
+      await trips.flush();
+      return connection.isOnline();
+    },
     handleForeground() {
       parts.sockets.replaceAll();
       refresher.refreshAll();

@@ -3,9 +3,10 @@ import { fetchProfile } from "@/services/api/account";
 import type { Connection } from "./connection";
 import type { SyncContext } from "./context";
 import { PROFILE_QUEUE_ID } from "./kinds/preferences";
+import { applyPreferences } from "./optimistic/profile";
 import { shareValue } from "./optimistic/sharing";
 import type { OutboxStore } from "./outbox/outboxStore";
-import { listAcceptedSubmissionIds } from "./outbox/submission";
+import { listAcceptedSubmissionIds, type Submission } from "./outbox/submission";
 import { writeCache } from "./storage/budget";
 import { KEYS } from "./storage/format";
 import { createTask } from "./task";
@@ -17,6 +18,8 @@ export interface ProfileSync {
   /** Resolves to whether it was stored. */
   save(profile: Profile): Promise<boolean>;
   refresh(): Promise<boolean>;
+  /** Saves what a trip's accepted changes did to the profile, which no trip event reports. */
+  confirmTripChanges(accepted: readonly Submission[]): Promise<void>;
 }
 
 interface ProfileParts {
@@ -47,9 +50,19 @@ export function createProfileSync(context: SyncContext, parts: ProfileParts): Pr
     if (isSaved) await outbox.remove(submission => includedIds.includes(submission.id));
   }
 
+  const refreshTask = createTask(context, refreshProfile);
+
   return {
     save: saveProfile,
-    refresh: createTask(context, refreshProfile).run,
+    refresh: refreshTask.run,
+    async confirmTripChanges(accepted) {
+      const confirmed = store.get(state.profile);
+      const profile = accepted.reduce(applyPreferences, confirmed);
+      if (profile === confirmed) return;
+      await saveProfile(profile);
+      // The request may have been a repeat, which changes nothing.
+      refreshTask.run();
+    },
     async load() {
       const profile = await storage.read(KEYS.profile, profileSchema);
       if (profile) setProfile(profile);

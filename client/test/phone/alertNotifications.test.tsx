@@ -5,7 +5,7 @@ import { Provider } from "jotai";
 import { AppState } from "react-native";
 import { ServicesContext } from "@/contexts/ServicesContext";
 import { useAlertNotifications } from "@/hooks/useAlertNotifications";
-import { useClearAlertsOnSignOut } from "@/hooks/useClearAlertsOnSignOut";
+import { useSignOutCleanup } from "@/hooks/useSignOutCleanup";
 import { useWatchPermits } from "@/hooks/useWatchPermits";
 import { createUserStorage } from "@/sync/storage/userStorage";
 import { device, resetDevice, tapNotification } from "./support/fakeNotifications";
@@ -22,18 +22,25 @@ const mockWatchlist = {
   isLoading: false,
 };
 const mockSession = { status: "signedIn" };
-const mockNavigation = { navigate: jest.fn() };
+const mockLinkTo = jest.fn();
 const mockStorage = createUserStorage(AsyncStorage, "maya", new AbortController().signal, () => {});
 const mockApi = { request: jest.fn() };
 
+jest.mock(
+  "expo-background-task",
+  () => require("./support/fakeBackgroundTasks").backgroundTaskModule,
+);
+jest.mock("expo-task-manager", () => require("./support/fakeBackgroundTasks").taskManagerModule);
 jest.mock("expo-notifications", () => require("./support/fakeNotifications").notificationsModule);
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("@react-navigation/native", () => ({ useNavigation: () => mockNavigation }));
+jest.mock("@react-navigation/native", () => ({ useLinkTo: () => mockLinkTo }));
+jest.mock("@/contexts/SessionContext", () => ({
+  useSessionContext: () => ({ session: mockSession, engine: null }),
+}));
 jest.mock("@/hooks/useApi", () => ({ useApi: () => mockApi }));
 jest.mock("@/hooks/useSession", () => ({
-  useSession: () => mockSession,
   useProfile: () => ({ id: "maya" }),
 }));
 jest.mock("@/hooks/useSync", () => ({
@@ -62,7 +69,7 @@ function renderAlertHooks(pushGateway?: object) {
   return renderHook(
     () => {
       useAlertNotifications();
-      useClearAlertsOnSignOut();
+      useSignOutCleanup();
       return useWatchPermits();
     },
     { wrapper },
@@ -144,7 +151,7 @@ test("a tap opens the permit", async () => {
 
   tapNotification(request);
 
-  expect(mockNavigation.navigate.mock.calls).toEqual([["Permit", { permitId: PERMIT.id }]]);
+  expect(mockLinkTo.mock.calls).toEqual([[`/app/permits/${PERMIT.id}`]]);
 });
 
 test("the tap that launched the app opens the permit only once", async () => {
@@ -154,7 +161,7 @@ test("the tap that launched the app opens the permit only once", async () => {
   renderAlertHooks();
   await waitForPendingCount(1);
 
-  expect(mockNavigation.navigate.mock.calls).toEqual([["Permit", { permitId: PERMIT.id }]]);
+  expect(mockLinkTo.mock.calls).toEqual([[`/app/permits/${PERMIT.id}`]]);
 });
 
 test("the end of the session cancels the schedule", async () => {

@@ -1,3 +1,4 @@
+import { NOTIFICATION_LEVELS } from "@trailmuster/contract/notices";
 import { pickItem } from "../support/actionInput";
 
 export const changeActions = [
@@ -9,5 +10,9 @@ export const changeActions = [
         choice,
       ),
     }),
+  },
+  {
+    type: "notifications.set",
+    build: ({ choice }) => ({ level: pickItem(NOTIFICATION_LEVELS, choice) }),
   },
 ];

@@ -8,7 +8,7 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
   return (
     <View style={styles.header}>
       <ScreenTitle variant="display">{title}</ScreenTitle>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -27,4 +27,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
+  actions: { flexDirection: "row", alignItems: "center" },
 });

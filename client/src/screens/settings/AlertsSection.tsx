@@ -1,46 +1,31 @@
 import type { ReactNode } from "react";
-import { match } from "ts-pattern";
+import { NotificationPermissionRow } from "@/components/account/NotificationPermissionRow";
+import { TripMailRow } from "@/components/account/TripMailRow";
 import { Switch } from "@/components/controls/Switch";
 import { PendingMark } from "@/components/feedback/PendingMark";
 import { CardList } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { ListRow } from "@/components/lists/ListRow";
-import { useNotificationPermission } from "@/hooks/useNotificationPermission";
-import { usePreference } from "./usePreference";
-
-function NotificationRow(): ReactNode {
-  const { status, request, openSettings } = useNotificationPermission();
-  const rowProps = match(status)
-    .with("loading", () => ({}))
-    .with("granted", () => ({
-      subtitle: "Allowed on this device",
-      badge: { label: "On", tint: "green" } as const,
-    }))
-    .with("undetermined", () => ({
-      subtitle: "Allow them on this device",
-      badge: { label: "Off" },
-      onPress: request,
-    }))
-    .with("denied", () => ({
-      subtitle: "Allow them in your device's settings",
-      badge: { label: "Blocked", tint: "amber" } as const,
-      onPress: openSettings,
-    }))
-    .with("unsupported", () => ({ subtitle: "Not available in this browser" }))
-    .exhaustive();
-  return <ListRow title="Notifications" {...rowProps} />;
-}
+import { usePreference } from "@/hooks/usePreference";
+import { useProfile } from "@/hooks/useSession";
+import { useSync } from "@/hooks/useSync";
 
 export function AlertsSection(): ReactNode {
-  const { value, isPending, setValue } = usePreference("emailAlerts");
+  const { value, isPending } = usePreference("emailAlerts");
+  const { emailTripNews } = useProfile();
+  const { submit } = useSync();
+  // `emailTripNews` is sent too, because until it is set it follows `emailAlerts`.
+  const setEmailAlerts = (emailAlerts: boolean): unknown =>
+    submit({ type: "preferences.edit", patch: { emailAlerts, emailTripNews } });
   return (
-    <Section title="Permit alerts">
+    <Section title="Alerts">
       <CardList>
-        <NotificationRow />
+        <NotificationPermissionRow />
+        <TripMailRow />
         <ListRow
           title="E-mail alerts"
           subtitle="Lottery openings, deadlines and results"
-          control={<Switch label="E-mail alerts" checked={value} onChange={setValue} />}
+          control={<Switch label="E-mail alerts" checked={value} onChange={setEmailAlerts} />}
         >
           {isPending && <PendingMark />}
         </ListRow>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { PendingMark } from "@/components/feedback/PendingMark";
 import { Section } from "@/components/layout/Section";
-import { usePreference } from "./usePreference";
+import { usePreference } from "@/hooks/usePreference";
 
 const UNIT_OPTIONS = [
   { value: "us", label: "US (lb, oz)" },

@@ -11,6 +11,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useTripList } from "@/hooks/useTrips";
+import { AlertsButton } from "../alerts/AlertsButton";
 import { LostTripNotices } from "./list/LostTripNotices";
 import { TripList } from "./list/TripList";
 
@@ -25,6 +26,7 @@ export function TripsScreen(): ReactNode {
     <Screen isTab>
       <TabHeader title="Trips">
         {hasTrips && <Button variant="text" compact label="Enter a code" onPress={openCodeEntry} />}
+        <AlertsButton />
       </TabHeader>
       <SyncBanner />
       {hasTrips ? (

@@ -4,6 +4,7 @@ import { sortWatchlist, type WatchItem } from "@trailmuster/contract/watch";
 import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { PermissionBanner } from "@/components/feedback/PermissionBanner";
 import { SkeletonList } from "@/components/feedback/Skeleton";
 import { SyncBanner } from "@/components/feedback/SyncBanner";
 import { Screen } from "@/components/layout/Screen";
@@ -12,9 +13,11 @@ import { TabHeader } from "@/components/layout/TabHeader";
 import { useNow } from "@/hooks/useNow";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useWatchlist } from "@/hooks/useSavedPermits";
-import { AlertsButton } from "./AlertsButton";
-import { PermissionBanner } from "./PermissionBanner";
+import { AlertsButton } from "../alerts/AlertsButton";
 import { WatchSection } from "./WatchSection";
+
+// A watchlist that was built on another device has not prompted on this one.
+const NOTIFICATION_OFFER = "Get a notification on this device when a lottery opens.";
 
 function WatchlistContent(): ReactNode {
   const navigation = useNavigation();
@@ -49,6 +52,7 @@ function WatchlistContent(): ReactNode {
 
 export function WatchlistScreen(): ReactNode {
   const refreshControl = useRefreshControl();
+  const hasWatches = useWatchlist().items.length > 0;
   return (
     <Screen isTab>
       <TabHeader title="Watchlist">
@@ -56,7 +60,7 @@ export function WatchlistScreen(): ReactNode {
       </TabHeader>
       <SyncBanner />
       <ScrollContent refreshControl={refreshControl}>
-        <PermissionBanner />
+        <PermissionBanner offer={hasWatches ? NOTIFICATION_OFFER : undefined} />
         <WatchlistContent />
       </ScrollContent>
     </Screen>

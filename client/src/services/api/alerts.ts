@@ -1,12 +1,12 @@
-import { type Alert, alertSchema } from "@trailmuster/contract/alerts";
-import { createListSchema } from "@trailmuster/contract/primitives";
+import { type Inbox, inboxSchema } from "@trailmuster/contract/inbox";
 import type { ApiClient } from "./client";
 
-const alertListSchema = createListSchema(alertSchema);
+export function fetchInbox(api: ApiClient, signal?: AbortSignal): Promise<Inbox> {
+  return api.request({ url: "/alerts", schema: inboxSchema, signal });
+}
 
-export async function fetchAlerts(api: ApiClient, signal: AbortSignal): Promise<Alert[]> {
-  const { items } = await api.request({ url: "/alerts", schema: alertListSchema, signal });
-  return items;
+export async function saveInboxSeenAt(api: ApiClient, seenAt: string): Promise<void> {
+  await api.request({ method: "PUT", url: "/alerts/seen", data: { seenAt } });
 }
 
 /** A null `token` returns the user's alerts to e-mail. */

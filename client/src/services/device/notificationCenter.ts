@@ -1,3 +1,4 @@
+import { getAlertPath } from "@trailmuster/contract/alerts";
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 import type {
@@ -6,7 +7,13 @@ import type {
   NotificationPermissionStatus,
 } from "@/core/notifications";
 
-const CHANNEL_ID = "permit-alerts";
+const CHANNELS: Record<LocalNotification["channelId"], { name: string; description: string }> = {
+  "permit-alerts": {
+    name: "Permit alerts",
+    description: "Lottery openings, deadlines and results",
+  },
+  "trip-news": { name: "Trip news", description: "Changes, mentions and what you missed" },
+};
 
 // Without a handler, a notification that fires while the app is in the foreground is hidden.
 Notifications.setNotificationHandler({
@@ -18,13 +25,19 @@ Notifications.setNotificationHandler({
   }),
 });
 
-async function createAndroidChannel(): Promise<void> {
+async function createAndroidChannels(): Promise<void> {
   if (Platform.OS !== "android") return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: "Permit alerts",
-    description: "Lottery openings, deadlines and results",
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+  for (const [channelId, texts] of Object.entries(CHANNELS)) {
+    const importance = Notifications.AndroidImportance.HIGH;
+    await Notifications.setNotificationChannelAsync(channelId, { ...texts, importance });
+  }
+}
+
+function findTappedPath(response: Notifications.NotificationResponse | null): string | undefined {
+  const { path, permitId } = response?.notification.request.content.data ?? {};
+  if (typeof path === "string") return path;
+  // A notification that an earlier release scheduled names only its permit.
+  return typeof permitId === "string" ? getAlertPath({ permitId, tripId: null }) : undefined;
 }
 
 function toPermissionStatus(
@@ -34,13 +47,13 @@ function toPermissionStatus(
 }
 
 async function submitRequest(
-  { id, title, body, permitId }: LocalNotification,
+  { id, title, body, path }: LocalNotification,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
-  await createAndroidChannel();
+  await createAndroidChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { permitId } },
+    content: { title, body, sound: true, data: { path } },
     trigger,
   });
 }
@@ -50,20 +63,23 @@ export const notificationCenter: NotificationCenter = {
 
   async requestPermission() {
     // Android 13 and later show no prompt until a channel exists.
-    await createAndroidChannel();
+    await createAndroidChannels();
     return toPermissionStatus(await Notifications.requestPermissionsAsync());
   },
 
   openSettings: () => Linking.openSettings(),
 
   show: notification =>
-    submitRequest(notification, Platform.OS === "android" ? { channelId: CHANNEL_ID } : null),
+    submitRequest(
+      notification,
+      Platform.OS === "android" ? { channelId: notification.channelId } : null,
+    ),
 
   schedule: (notification, atMs) =>
     submitRequest(notification, {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: atMs,
-      channelId: CHANNEL_ID,
+      channelId: notification.channelId,
     }),
 
   async listPendingIds() {
@@ -80,11 +96,11 @@ export const notificationCenter: NotificationCenter = {
 
   addTapListener(listener) {
     const handleResponse = (response: Notifications.NotificationResponse | null): void => {
-      const permitId = response?.notification.request.content.data?.permitId;
-      if (typeof permitId !== "string") return;
+      const path = findTappedPath(response);
+      if (!path) return;
       // Otherwise the next listener would receive the same tap as its launch response.
       Notifications.clearLastNotificationResponse();
-      listener(permitId);
+      listener(path);
     };
     handleResponse(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -8,14 +8,14 @@ import type {
 // A browser has no scheduler, so a request is a timer that lasts as long as the page.
 const timersById = new Map<string, ReturnType<typeof setTimeout>>();
 const displayedNotifications = new Set<Notification>();
-const tapListeners = new Set<(permitId: string) => void>();
+const tapListeners = new Set<(path: string) => void>();
 
 function getPermissionStatus(): NotificationPermissionStatus {
   if (!("Notification" in window)) return "unsupported";
   return Notification.permission === "default" ? "undetermined" : Notification.permission;
 }
 
-function displayNotification({ id, title, body, permitId }: LocalNotification): void {
+function displayNotification({ id, title, body, path }: LocalNotification): void {
   try {
     // Tabs that display the same tag produce one notification.
     const notification = new Notification(title, { body, tag: id });
@@ -24,7 +24,7 @@ function displayNotification({ id, title, body, permitId }: LocalNotification): 
     notification.addEventListener("click", () => {
       window.focus();
       notification.close();
-      if (permitId) for (const listener of tapListeners) listener(permitId);
+      for (const listener of tapListeners) listener(path);
     });
   } catch (error) {
     // Mobile browsers reserve notifications for web push. The e-mail reaches those users.

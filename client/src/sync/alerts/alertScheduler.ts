@@ -1,8 +1,13 @@
+import type { Inbox } from "@trailmuster/contract/inbox";
+import { planNoticeNotifications } from "@/core/inboxEntries";
 import { type AlertSources, EMPTY_LEDGER, planNotifications } from "@/core/notificationPlan";
 import { createSerialQueue } from "@/core/serialQueue";
 import { notificationCenter } from "../../services/device/notificationCenter";
 import type { UserStorage } from "../storage/userStorage";
-import { storedLedger } from "./alertStorage";
+import { storedKnownNoticeIds, storedLedger } from "./alertStorage";
+
+// Twice what the inbox lists, so that an older copy of it makes the device forget nothing.
+const MAX_KNOWN_NOTICE_COUNT = 100;
 
 // Overlapping operations would read the same ledger and show an alert twice.
 const enqueueOperation = createSerialQueue();
@@ -30,6 +35,25 @@ export function updateLocalAlerts(storage: UserStorage, sources: AlertSources): 
         notificationCenter.schedule(notification, atMs),
       ),
     );
+  });
+}
+
+/** Shows each new notice once, if it is younger than `maxAgeMs`. */
+export function showNewNotices(
+  storage: UserStorage,
+  inbox: Inbox,
+  maxAgeMs: number,
+): Promise<void> {
+  return runAlertOperation(async () => {
+    const listedIds = inbox.notices.map(notice => notice.id);
+    // The first list predates this installation.
+    const knownIds = (await storedKnownNoticeIds.load(storage)) ?? listedIds;
+    const recordedIds = [...new Set([...listedIds, ...knownIds])].slice(0, MAX_KNOWN_NOTICE_COUNT);
+    // Recorded first, so that a crash cannot repeat a notification.
+    const isRecorded = await storedKnownNoticeIds.save(storage, recordedIds);
+    if (!isRecorded || (await notificationCenter.getPermission()) !== "granted") return;
+    const notifications = planNoticeNotifications(inbox, { knownIds, maxAgeMs, nowMs: Date.now() });
+    for (const notification of notifications) await notificationCenter.show(notification);
   });
 }
 

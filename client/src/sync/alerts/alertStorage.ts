@@ -1,4 +1,5 @@
 import { alertSchema } from "@trailmuster/contract/alerts";
+import { noticeSchema } from "@trailmuster/contract/notices";
 import * as z from "zod";
 import { ledgerSchema } from "@/core/notificationPlan";
 import { KEYS } from "../storage/format";
@@ -21,7 +22,10 @@ function defineStoredValue<Value>(name: string, schema: z.ZodType<Value>): Store
 
 export const storedLedger = defineStoredValue("ledger", ledgerSchema);
 export const storedAlerts = defineStoredValue("list", z.array(alertSchema));
-/** `createdAt` of the newest alert that the user has seen in the list. */
+export const storedNotices = defineStoredValue("notices", z.array(noticeSchema));
+/** The notices that this device has shown as notifications, or has decided not to. */
+export const storedKnownNoticeIds = defineStoredValue("knownNoticeIds", z.array(z.string()));
+/** `createdAt` of the newest entry that the user has seen in the list. */
 export const storedSeenAt = defineStoredValue("seenAt", z.string());
 /** The token that this device last registered with the server. */
 export const storedPushToken = defineStoredValue("pushToken", z.string());

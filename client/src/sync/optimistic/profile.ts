@@ -1,12 +1,13 @@
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { Atom } from "jotai/vanilla";
+import { getDefinition } from "../changes";
 import type { Submission } from "../outbox/submission";
 import type { SyncState } from "../state";
 import { createSharedAtom } from "./sharing";
 
-function applyPreferences(profile: Profile, { change, state }: Submission): Profile {
-  const isDisplayed = change.type === "preferences.edit" && state.status !== "refused";
-  return isDisplayed ? { ...profile, ...change.patch } : profile;
+export function applyPreferences(profile: Profile, { change, state }: Submission): Profile {
+  if (state.status === "refused") return profile;
+  return getDefinition(change).applyToProfile?.(profile, change) ?? profile;
 }
 
 export function createProfileAtom(state: SyncState): Atom<Profile> {

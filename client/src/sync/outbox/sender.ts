@@ -27,7 +27,8 @@ import { isUnanswered, type Submission } from "./submission";
 /** Sends each lane's changes in order, one batch at a time, while the device is online. */
 export interface Sender {
   drainQueue(queueId: string): void;
-  drainAll(): void;
+  /** Resolves when each lane is empty, blocked or has failed once. */
+  drainAll(): Promise<unknown>;
 }
 
 interface SenderParts {
@@ -71,6 +72,7 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
     const accepted = batch.slice(0, stamps.length);
     const change = accepted[0]?.change;
     if (!change) return;
+    if ("tripId" in change) await profile.confirmTripChanges(accepted);
     await outbox.setStates(
       new Map(
         accepted.map(({ id }, index) => [id, { status: "accepted", stamp: stamps[index] ?? 0 }]),
@@ -129,13 +131,13 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
     }),
   );
 
-  function drainLanes(predicate: (change: Change) => boolean): void {
+  function drainLanes(predicate: (change: Change) => boolean): Promise<unknown> {
     const changes = store
       .get(state.outbox)
       .filter(isUnanswered)
       .map(({ change }) => change);
-    for (const laneId of new Set(changes.filter(predicate).map(getLaneId)))
-      getLaneTask(laneId).run();
+    const laneIds = new Set(changes.filter(predicate).map(getLaneId));
+    return Promise.all([...laneIds].map(laneId => getLaneTask(laneId).run()));
   }
 
   return {

@@ -43,6 +43,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 // The tests have no Maps key, so mounting a map fails here as it does on Android.
 jest.mock("react-native-maps", () => ({}));
 
+jest.mock("expo-background-task", () => require("./fakeBackgroundTasks").backgroundTaskModule);
 jest.mock("expo-calendar/legacy", () => require("./fakeCalendar").calendarModule);
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
@@ -57,3 +58,4 @@ jest.mock("expo-notifications", () => require("./fakeNotifications").notificatio
 jest.mock("expo-secure-store", () => require("./fakeKeychain").secureStoreModule);
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock("expo-task-manager", () => require("./fakeBackgroundTasks").taskManagerModule);

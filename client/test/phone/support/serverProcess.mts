@@ -15,6 +15,10 @@ const procedures = {
   sendRequest: (token, method, path, body) =>
     createApiClient(server.url, token).sendRequest(method, path, body ?? undefined),
   createJpegBase64: async () => (await createPhoto().jpeg().toBuffer()).toString("base64"),
+  async runAlertJobAfter(delayMs) {
+    server.clock.advance(delayMs);
+    await runAlertJob(server.context);
+  },
   async openLottery(facilityId) {
     const opensAt = Date.now();
     server.provider.setWindows(facilityId, [{ opensAt, closesAt: opensAt + 14 * DAY_MS }]);

@@ -1,4 +1,5 @@
 import inviteIcon from "@iconify-icons/mdi/account-plus-outline";
+import notificationsIcon from "@iconify-icons/mdi/bell-outline";
 import calendarIcon from "@iconify-icons/mdi/calendar-plus";
 import sheetIcon from "@iconify-icons/mdi/file-document-outline";
 import activityIcon from "@iconify-icons/mdi/history";
@@ -61,6 +62,11 @@ export const TripHeader = memo(function TripHeader({
             onPress: () => navigation.navigate("TripSheet", params),
           },
           { label: "Add to calendar", icon: calendarIcon, onPress: addToCalendar },
+          {
+            label: "Notifications",
+            icon: notificationsIcon,
+            onPress: () => navigation.navigate("TripNotifications", params),
+          },
           !isOrganizer && {
             label: "Leave Trip",
             icon: leaveIcon,

@@ -1,9 +1,13 @@
+import invitationIcon from "@iconify-icons/mdi/account-plus-outline";
+import packingIcon from "@iconify-icons/mdi/bag-personal-outline";
 import bellRingIcon from "@iconify-icons/mdi/bell-ring-outline";
+import importantIcon from "@iconify-icons/mdi/bullhorn-outline";
 import calendarCheckIcon from "@iconify-icons/mdi/calendar-check-outline";
+import reminderIcon from "@iconify-icons/mdi/clock-outline";
+import departureIcon from "@iconify-icons/mdi/logout";
+import catchUpIcon from "@iconify-icons/mdi/message-text-outline";
 import ticketIcon from "@iconify-icons/mdi/ticket-confirmation-outline";
 import timerIcon from "@iconify-icons/mdi/timer-sand";
-import { useNavigation } from "@react-navigation/native";
-import type { Alert, AlertKind } from "@trailmuster/contract/alerts";
 import { formatAge } from "@trailmuster/contract/dates";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -12,42 +16,47 @@ import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
 import type { IconData } from "@/core/iconData";
+import type { InboxEntry } from "@/core/inboxEntries";
 import { spacing, type TintName } from "@/core/theme";
 
-const TILES: Record<AlertKind, { icon: IconData; tint: TintName }> = {
+const TILES: Record<InboxEntry["kind"], { icon: IconData; tint: TintName }> = {
   opens: { icon: bellRingIcon, tint: "green" },
   closing: { icon: timerIcon, tint: "amber" },
   results: { icon: ticketIcon, tint: "blue" },
   accept: { icon: calendarCheckIcon, tint: "red" },
+  important: { icon: importantIcon, tint: "blue" },
+  catchUp: { icon: catchUpIcon, tint: "cyan" },
+  packing: { icon: packingIcon, tint: "amber" },
+  reminder: { icon: reminderIcon, tint: "amber" },
+  departure: { icon: departureIcon, tint: "neutral" },
+  invitation: { icon: invitationIcon, tint: "green" },
 };
 
 interface AlertRowProps {
-  alert: Alert;
+  entry: InboxEntry;
   isNew: boolean;
   nowMs: number;
+  onOpen(path: string): void;
 }
 
-export function AlertRow({ alert, isNew, nowMs }: AlertRowProps): ReactNode {
-  const navigation = useNavigation();
-  const { tripId, permitId } = alert;
+export function AlertRow({ entry, isNew, nowMs, onOpen }: AlertRowProps): ReactNode {
+  const { kind, title, body, path, createdAt } = entry;
   return (
     <ListRow
-      title={alert.title}
-      leading={<IconTile {...TILES[alert.kind]} />}
+      title={title}
+      leading={<IconTile {...TILES[kind]} />}
       trailing={null}
-      onPress={() =>
-        tripId
-          ? navigation.navigate("TripPermit", { tripId, permitId })
-          : navigation.navigate("Permit", { permitId })
-      }
+      onPress={path === null ? undefined : () => onOpen(path)}
     >
-      <Text variant="small" color="quiet">
-        {alert.body}
-      </Text>
+      {body !== "" && (
+        <Text variant="small" color="quiet">
+          {body}
+        </Text>
+      )}
       <View style={styles.footer}>
         {isNew && <Badge label="New" tint="blue" />}
         <Text variant="caption" color="quiet">
-          {formatAge(Date.parse(alert.createdAt), nowMs)}
+          {formatAge(Date.parse(createdAt), nowMs)}
         </Text>
       </View>
     </ListRow>

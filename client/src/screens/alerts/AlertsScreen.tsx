@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { PermissionBanner } from "@/components/feedback/PermissionBanner";
 import { SkeletonList } from "@/components/feedback/Skeleton";
 import { SyncBanner } from "@/components/feedback/SyncBanner";
 import { Screen } from "@/components/layout/Screen";
@@ -11,9 +12,9 @@ import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { AlertList } from "./AlertList";
 
 function AlertsContent(): ReactNode {
-  const { alerts, isLoading, refetch } = useAlerts();
+  const { inbox, isLoading, refetch } = useAlerts();
   if (isLoading) return <SkeletonList />;
-  if (!alerts) {
+  if (!inbox) {
     return (
       <EmptyState
         landscape="canyon"
@@ -24,16 +25,16 @@ function AlertsContent(): ReactNode {
       </EmptyState>
     );
   }
-  if (alerts.length === 0) {
+  if (inbox.items.length + inbox.notices.length === 0) {
     return (
       <EmptyState
         landscape="alpine"
         title="No alerts yet"
-        message="Openings, deadlines and results for your permits will be listed here."
+        message="News from your trips will be listed here, with openings, deadlines and results for your permits."
       />
     );
   }
-  return <AlertList alerts={alerts} />;
+  return <AlertList inbox={inbox} />;
 }
 
 export function AlertsScreen(): ReactNode {
@@ -44,6 +45,7 @@ export function AlertsScreen(): ReactNode {
       <ScreenHeader title="Alerts" />
       <SyncBanner />
       <ScrollContent refreshControl={refreshControl}>
+        <PermissionBanner offer="Get a notification on this device when there is news." />
         <AlertsContent />
       </ScrollContent>
     </Screen>

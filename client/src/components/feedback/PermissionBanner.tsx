@@ -1,13 +1,12 @@
 import bellOffIcon from "@iconify-icons/mdi/bell-off-outline";
 import bellRingIcon from "@iconify-icons/mdi/bell-ring-outline";
 import type { ReactNode } from "react";
-import { Banner } from "@/components/feedback/Banner";
 import { useNotificationPermission } from "@/hooks/useNotificationPermission";
-import { useWatchlist } from "@/hooks/useSavedPermits";
+import { Banner } from "./Banner";
 
-export function PermissionBanner(): ReactNode {
+/** `offer` is shown on a device that has not been asked yet. */
+export function PermissionBanner({ offer }: { offer?: string }): ReactNode {
   const { status, request, openSettings } = useNotificationPermission();
-  const hasWatches = useWatchlist().items.length > 0;
   if (status === "denied") {
     return (
       <Banner
@@ -17,13 +16,12 @@ export function PermissionBanner(): ReactNode {
       />
     );
   }
-  // A watchlist that was built on another device has not prompted on this one.
-  if (status === "undetermined" && hasWatches) {
+  if (status === "undetermined" && offer) {
     return (
       <Banner
         icon={bellRingIcon}
         tint="blue"
-        message="Get a notification on this device when a lottery opens."
+        message={offer}
         action={{ label: "Turn on", onPress: request }}
       />
     );

@@ -4,19 +4,23 @@ import { type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/controls/IconButton";
 import { UnreadBadge } from "@/components/feedback/Badge";
+import { isNewEntry, listInboxEntries } from "@/core/inboxEntries";
 import { useAlerts } from "@/hooks/useAlerts";
-import { isUnseen, useSeenAlerts } from "./useSeenAlerts";
+import { useSeenAlerts } from "./useSeenAlerts";
 
 export function AlertsButton(): ReactNode {
   const navigation = useNavigation();
-  const { alerts = [], refetch } = useAlerts();
-  const { seenAt } = useSeenAlerts();
+  const { inbox, refetch } = useAlerts();
+  const { seenAt } = useSeenAlerts(inbox);
   useFocusEffect(
     useCallback(() => {
       refetch();
     }, [refetch]),
   );
-  const unseenCount = alerts.filter(alert => isUnseen(alert, seenAt)).length;
+  const unseenCount =
+    inbox && seenAt !== undefined
+      ? listInboxEntries(inbox).filter(entry => isNewEntry(entry, seenAt)).length
+      : 0;
   return (
     <View>
       <IconButton
