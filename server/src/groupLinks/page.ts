@@ -1,11 +1,11 @@
 // The page behind a group link. It is rendered here, so that it paints at once and messengers can preview it.
-import peopleIcon from "@iconify-icons/mdi/account-multiple";
-import carabinerIcon from "@iconify-icons/mdi/carabiner";
-import compassIcon from "@iconify-icons/mdi/compass-outline";
-import hikingIcon from "@iconify-icons/mdi/hiking";
-import kayakingIcon from "@iconify-icons/mdi/kayaking";
-import markerIcon from "@iconify-icons/mdi/map-marker";
-import tentIcon from "@iconify-icons/mdi/tent";
+import peopleIcon from "@iconify-icons/mdi/account-multiple.js";
+import carabinerIcon from "@iconify-icons/mdi/carabiner.js";
+import compassIcon from "@iconify-icons/mdi/compass-outline.js";
+import hikingIcon from "@iconify-icons/mdi/hiking.js";
+import kayakingIcon from "@iconify-icons/mdi/kayaking.js";
+import markerIcon from "@iconify-icons/mdi/map-marker.js";
+import tentIcon from "@iconify-icons/mdi/tent.js";
 import { formatWeekdayRange } from "@trailmuster/contract/dates";
 import { buildLinkAnswerPath, LINK_PAGE_TEXTS } from "@trailmuster/contract/groupLinks";
 import {
