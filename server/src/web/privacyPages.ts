@@ -1,7 +1,7 @@
 import type { Page } from "./page";
 
 const DELETED_DATA =
-  "Deleting your account immediately erases your e-mail address, name, photo, password, messages, lottery entries, watchlist and alerts. You leave every trip, and gear you claimed becomes unclaimed.";
+  "Deleting your account immediately erases your e-mail address, name, photo, password, messages, text of yours that was kept in a trip's activity, lottery entries, watchlist and alerts. You leave every trip, and gear you claimed becomes unclaimed.";
 const RETAINED_DATA =
   "Each trip you organize passes to its longest-standing member, or is deleted if nobody else has joined. Trip details and gear items you added stay with the crew, without your name. Backups, and reports already mailed to support, keep their copies until they are discarded.";
 
