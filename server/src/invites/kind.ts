@@ -23,6 +23,6 @@ export const inviteKind = defineServerKind({
   onAccountDeletion: eraseInviteLabels,
   dataExport: {
     key: "invites",
-    filter: and(eq(memberships.status, "joined"), eq(invites.createdBy, memberships.id)),
+    filter: or(eq(invites.createdBy, memberships.id), eq(invites.firstCreatedBy, memberships.id)),
   },
 });

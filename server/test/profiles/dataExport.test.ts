@@ -6,7 +6,7 @@ import { hashText } from "../../src/core/hash";
 import { toInstant } from "../../src/database/columns";
 import { SERVER_KINDS } from "../../src/feed/kinds";
 import { WHITNEY_ID } from "../support/alerts";
-import { postOrFail } from "../support/crew";
+import { createInvite, postOrFail } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
 import { createCrew } from "../support/tripScenario";
 
@@ -64,7 +64,15 @@ test("it holds alerts past the 200 that the app lists", async () => {
   const rows = Array.from({ length: 201 }, (_, index) => {
     const time = toInstant(index);
     const times = { opensAt: time, expiresAt: time, createdAt: time };
-    return { userId: user.id, permitId: WHITNEY_ID, kind: "opens", title: "", body: "", ...times };
+    return {
+      userId: user.id,
+      permitId: WHITNEY_ID,
+      kind: "opens",
+      key: time,
+      title: "",
+      body: "",
+      ...times,
+    };
   });
   await server.context.db.insert(alerts).values(rows);
 
@@ -101,4 +109,20 @@ test("a removed member gets their own gear notes, and none written since", async
     ["Stove", "Needs fuel"],
     ["Lockbox", undefined],
   ]);
+});
+
+test("a former member gets the invites and permit links that they made", async () => {
+  const { organizer, member, trip, tripPath } = await createCrew(server);
+  const { code } = await createInvite(member, trip.id, "Priya");
+  await member.put(`${tripPath}/permits/${WHITNEY_ID}`);
+  await member.delete(`${tripPath}/members/${member.id}`);
+  await createInvite(organizer, trip.id, "Theo");
+
+  const { body } = await member.get("/me/export");
+
+  expect(body).toMatchObject({
+    invites: [{ label: "Priya" }],
+    linkedPermits: [{ permitId: WHITNEY_ID }],
+  });
+  expect(JSON.stringify(body)).not.toContain(code);
 });

@@ -25,6 +25,8 @@ export function buildSession(userId = "maya") {
     hasPassword: false,
     hasAcceptedTerms: true,
     emailAlerts: true,
+    emailTripNews: true,
+    notificationLevels: {},
     unitSystem: "us",
     blockedUsers: [],
     createdAt: CREATED_AT,
