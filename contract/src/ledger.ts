@@ -132,8 +132,10 @@ export function buildLedger(totalsById: MemberTotals, members: readonly LedgerMe
   return { balances, transfers: listTransfers(balances) };
 }
 
-export function findBalance({ balances }: Ledger, memberId: string): Balance | undefined {
-  return balances.find(balance => balance.memberId === memberId);
+/** Returns a balance of zero for a member whom the ledger does not list. */
+export function getBalance({ balances }: Ledger, memberId: string): Balance {
+  const listedBalance = balances.find(balance => balance.memberId === memberId);
+  return listedBalance ?? { memberId, guestIds: [], ...ZERO_TOTALS, amount: 0 };
 }
 
 export function listMemberTransfers({ transfers }: Ledger, memberId: string): Transfer[] {

@@ -7,6 +7,7 @@ import { profiles } from "@trailmuster/server/profiles/models";
 import { startServer } from "@trailmuster/server/server";
 import { format } from "date-fns/format";
 import { createMailbox } from "../mailbox";
+import { addDemoCosts } from "./demoCosts";
 import {
   type DemoGearItem,
   type DemoTrip,
@@ -79,6 +80,7 @@ export async function seedEmptyDatabase(
     for (const [category, items] of Object.entries(MAIN_TRIP_GEAR)) {
       for (const item of items) await addGearItem(crew, tripPath, { ...item, category });
     }
+    await addDemoCosts(crew, tripPath);
     for (const [minutesAgo, sender, text] of MAIN_TRIP_MESSAGES) {
       clockLagMs = minutesAgo * MINUTE_MS;
       await crew[sender].post(`${tripPath}/messages`, { text });

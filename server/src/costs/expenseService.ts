@@ -19,8 +19,14 @@ import { toInstant } from "../database/columns";
 import { recordTextEdit } from "../textEdits/service";
 import type { TripWrite } from "../tripCore/tripTransaction";
 import { expenses } from "./models";
-import { findExpense, saveCost } from "./repository";
-import { assertBelowLimit, buildActionFields, isRepeatedCreation, loadRuleContext } from "./writes";
+import { findExpense } from "./repository";
+import {
+  assertBelowLimit,
+  buildActionFields,
+  isRepeatedCreation,
+  loadRuleContext,
+  storeCost,
+} from "./writes";
 
 async function requireExpense(write: TripWrite, expenseId: string): Promise<Expense> {
   const expense = await findExpense(write, expenseId);
@@ -34,7 +40,7 @@ export async function addExpense(write: TripWrite, fields: NewExpense): Promise<
   const context = await loadRuleContext(write);
   const stamp = write.takeStamp();
   const expense = buildExpense(context, fields, toInstant(stamp));
-  await saveCost(write, expense, stamp);
+  await storeCost(write, context, { after: expense }, stamp);
   await appendActivity(write, write.actor.memberId, {
     type: "expense.added",
     ...buildActionFields(context, expense),
@@ -59,7 +65,8 @@ export async function editExpense(
     patch,
     recordName: edited.title,
   });
-  await saveCost(write, { ...edited, editCount: stored.editCount + 1 }, write.takeStamp());
+  const after = { ...edited, editCount: stored.editCount + 1 };
+  await storeCost(write, context, { before: stored, after });
   await appendActivity(write, write.actor.memberId, {
     type: "expense.edited",
     ...buildActionFields(context, stored),
@@ -72,7 +79,7 @@ export async function deleteExpense(write: TripWrite, expenseId: string): Promis
   const stored = await requireExpense(write, expenseId);
   if (stored.deleted) return;
   const context = await loadRuleContext(write);
-  await saveCost(write, applyExpenseDeletion(context, stored), write.takeStamp());
+  await storeCost(write, context, { before: stored, after: applyExpenseDeletion(context, stored) });
   await appendActivity(write, write.actor.memberId, {
     type: "expense.deleted",
     ...buildActionFields(context, stored),

@@ -2,6 +2,7 @@ import { and, eq, not, or, sql } from "drizzle-orm";
 import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
 import { expenses, payments, toCost } from "./models";
+import { listStatementLines } from "./statements";
 
 const isSharedByMember = sql`${expenses.split} -> 'parts'
   @> jsonb_build_array(jsonb_build_object('memberId', ${memberships.id}))`;
@@ -13,6 +14,7 @@ export const expenseKind = defineServerKind({
   firstFetchFilter: not(expenses.deleted),
   onDeparture: "keep",
   onAccountDeletion: "keep",
+  listStatementLines,
   dataExport: {
     key: "expenses",
     filter: and(

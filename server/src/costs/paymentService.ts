@@ -18,8 +18,14 @@ import { toInstant } from "../database/columns";
 import { recordTextEdit } from "../textEdits/service";
 import type { TripWrite } from "../tripCore/tripTransaction";
 import { payments } from "./models";
-import { findPayment, findPaymentsByAmount, saveCost } from "./repository";
-import { assertBelowLimit, buildActionFields, isRepeatedCreation, loadRuleContext } from "./writes";
+import { findPayment, findPaymentsByAmount } from "./repository";
+import {
+  assertBelowLimit,
+  buildActionFields,
+  isRepeatedCreation,
+  loadRuleContext,
+  storeCost,
+} from "./writes";
 
 async function requirePayment(write: TripWrite, paymentId: string): Promise<Payment> {
   const payment = await findPayment(write, paymentId);
@@ -34,7 +40,7 @@ export async function addPayment(write: TripWrite, fields: NewPayment): Promise<
   const context = { ...(await loadRuleContext(write)), payments: similarPayments };
   const stamp = write.takeStamp();
   const payment = buildPayment(context, fields, toInstant(stamp));
-  await saveCost(write, payment, stamp);
+  await storeCost(write, context, { after: payment }, stamp);
   await appendActivity(write, write.actor.memberId, {
     type: "payment.added",
     ...buildActionFields(context, payment),
@@ -58,7 +64,8 @@ export async function editPayment(
     patch,
     recordName: "a payment",
   });
-  await saveCost(write, { ...edited, editCount: stored.editCount + 1 }, write.takeStamp());
+  const after = { ...edited, editCount: stored.editCount + 1 };
+  await storeCost(write, context, { before: stored, after });
   await appendActivity(write, write.actor.memberId, {
     type: "payment.edited",
     ...buildActionFields(context, stored),
@@ -71,7 +78,7 @@ export async function deletePayment(write: TripWrite, paymentId: string): Promis
   const stored = await requirePayment(write, paymentId);
   if (stored.deleted) return;
   const context = await loadRuleContext(write);
-  await saveCost(write, applyPaymentDeletion(context, stored), write.takeStamp());
+  await storeCost(write, context, { before: stored, after: applyPaymentDeletion(context, stored) });
   await appendActivity(write, write.actor.memberId, {
     type: "payment.deleted",
     ...buildActionFields(context, stored),

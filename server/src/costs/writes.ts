@@ -3,13 +3,15 @@
 import type { CostRuleContext } from "@trailmuster/contract/costRules";
 import type { Cost } from "@trailmuster/contract/costs";
 import { createIdConflictError, createLimitError } from "@trailmuster/contract/errors";
+import { updateTotals } from "@trailmuster/contract/ledger";
 import { formatInteger } from "@trailmuster/contract/text";
 import { getTableName } from "drizzle-orm";
 import { findAllMembers } from "../members/repository";
 import { requireTrip } from "../tripCore/access";
 import type { TripWrite } from "../tripCore/tripTransaction";
 import { type CostTable, expenses } from "./models";
-import { countCosts, findExpense, findPayment } from "./repository";
+import { countCosts, findExpense, findPayment, saveCost } from "./repository";
+import { storeLateStatements } from "./statements";
 
 export async function loadRuleContext({ tx, tripId, actor }: TripWrite): Promise<CostRuleContext> {
   return { actor, trip: await requireTrip(tx, tripId), members: await findAllMembers(tx, tripId) };
@@ -37,6 +39,21 @@ export async function assertBelowLimit(
   if ((await countCosts(write, table)) < maxCount) return;
   throw createLimitError(
     `A trip can have at most ${formatInteger(maxCount)} ${getTableName(table)}. Delete some to make room.`,
+  );
+}
+
+/** `before` is undefined for a new cost. */
+export async function storeCost(
+  write: TripWrite,
+  { members }: CostRuleContext,
+  { before, after }: { before?: Cost; after: Cost },
+  stamp = write.takeStamp(),
+): Promise<void> {
+  await saveCost(write, after, stamp);
+  await storeLateStatements(
+    write,
+    members,
+    updateTotals(new Map(), [after], before ? [before] : []),
   );
 }
 

@@ -64,7 +64,9 @@ export async function endGuestMembership(
   guest: MembershipRow & { hostId: string },
   actorId: string,
 ): Promise<void> {
-  await applyDeparture(trip, { member: guest, cause: "removed", actorId });
+  const departure: Departure = { member: guest, cause: "removed", actorId };
+  await storeDepartureNotices(trip, departure);
+  await applyDeparture(trip, departure);
   await refreshGuestIds(trip);
   await appendActivity(trip, actorId, {
     type: "guest.removed",

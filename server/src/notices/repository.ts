@@ -1,5 +1,5 @@
 import { DAY_MS } from "@trailmuster/contract/durations";
-import { inArray } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
 import { profiles } from "../profiles/models";
@@ -12,7 +12,7 @@ const INSERT_BATCH_SIZE = 1000;
 export type NewNotice = Pick<
   typeof notices.$inferInsert,
   "userId" | "tripId" | "kind" | "key" | "title" | "lines" | "source" | "path"
-> & { expiresAtMs?: number };
+> & { dueAtMs?: number; expiresAtMs?: number };
 
 /** Lists and queues each notice whose key is new. Returns the ids of the users who got one. */
 export async function insertNotices(
@@ -21,12 +21,14 @@ export async function insertNotices(
   nowMs: number,
 ): Promise<string[]> {
   const createdAt = toInstant(nowMs);
-  const rows = newNotices.map(({ expiresAtMs = nowMs + DELIVERY_PERIOD_MS, ...notice }) => ({
-    ...notice,
-    createdAt,
-    nextAttemptAt: createdAt,
-    expiresAt: toInstant(expiresAtMs),
-  }));
+  const rows = newNotices.map(
+    ({ dueAtMs = nowMs, expiresAtMs = nowMs + DELIVERY_PERIOD_MS, ...notice }) => ({
+      ...notice,
+      createdAt,
+      nextAttemptAt: toInstant(dueAtMs),
+      expiresAt: toInstant(expiresAtMs),
+    }),
+  );
   const userIds = new Set<string>();
   for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
     const insertedRows = await tx
@@ -37,6 +39,14 @@ export async function insertNotices(
     for (const { userId } of insertedRows) userIds.add(userId);
   }
   return [...userIds];
+}
+
+export async function deleteNoticesByKey(
+  tx: Executor,
+  userIds: string[],
+  key: string,
+): Promise<void> {
+  await tx.delete(notices).where(and(inArray(notices.userId, userIds), eq(notices.key, key)));
 }
 
 /** Returns those of `userIds` that exist, and defers their deletion until `tx` ends. */

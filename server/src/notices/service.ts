@@ -11,7 +11,7 @@ import { insertNotices, lockExistingUserIds } from "./repository";
 
 const RETENTION_MS = 365 * DAY_MS;
 
-/** Its text is final. It outlives the trip and other people's accounts, so it names nobody. */
+/** Its text is final. It outlives the trip and other people's accounts: only a statement has names. */
 export interface ComposedNotice {
   userId: string;
   kind: "departure" | "invitation";
@@ -21,6 +21,8 @@ export interface ComposedNotice {
   lines: string[];
   /** The screen that it opens, such as `/join/ABCD2345`. */
   path?: string;
+  /** It is listed at once, and delivered from this time. */
+  dueAtMs?: number;
 }
 
 /**
