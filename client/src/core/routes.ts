@@ -8,7 +8,12 @@ export type HomeTabParams = {
   Settings: undefined;
 };
 
-export type TripTabParams = { Overview: undefined; Gear: undefined; Chat: undefined };
+export type TripTabParams = {
+  Overview: undefined;
+  Gear: undefined;
+  Costs: undefined;
+  Chat: undefined;
+};
 
 export type RootStackParams = {
   SignIn: undefined;
@@ -25,6 +30,12 @@ export type RootStackParams = {
   InviteAccept: { code?: string } | undefined;
   GearImport: { tripId: string; source?: "starter" | "trip" | "file" };
   GearWeights: { tripId: string };
+  Cost: { tripId: string; costId: string };
+  ExpenseEditor: { tripId: string; expenseId?: string };
+  /** `fromId` and `toId` name the transfer to mark paid. */
+  PaymentEditor: { tripId: string; paymentId?: string; fromId?: string; toId?: string };
+  Balances: { tripId: string };
+  Balance: { tripId: string; memberId: string };
   LinkPermit: { tripId: string };
   TripPermit: { tripId: string; permitId: string; mode?: "edit" };
   LotteryEntries: { tripId: string };

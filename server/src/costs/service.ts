@@ -1,5 +1,5 @@
 import type { Activity } from "@trailmuster/contract/activity";
-import { ApiError } from "@trailmuster/contract/errors";
+import { ApiError, createNotFoundError } from "@trailmuster/contract/errors";
 import { type Balance, buildLedger, sumCosts, type Transfer } from "@trailmuster/contract/ledger";
 import { findCostActivity } from "../activity/costActivity";
 import type { Caller } from "../core/caller";
@@ -40,7 +40,9 @@ export async function listCostHistory(
   costId: string,
 ): Promise<Activity[]> {
   await requireTripAccess(db, tripId, caller.userId);
-  return findCostActivity(db, tripId, costId);
+  const history = await findCostActivity(db, tripId, costId);
+  if (history.length === 0) throw createNotFoundError("That cost isn't on this trip.");
+  return history;
 }
 
 export async function assertCurrencyCanChange(trip: LockedTrip): Promise<void> {

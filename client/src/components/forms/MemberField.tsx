@@ -28,7 +28,7 @@ export function MemberField({
     <>
       <PickerField
         {...props}
-        valueText={chosenMember ? getName(chosenMember) : "Choose"}
+        valueText={chosenMember && getName(chosenMember)}
         leading={chosenMember && <Avatar person={chosenMember} size={24} />}
         icon={chevronDownIcon}
         onPress={() => setIsOpen(true)}

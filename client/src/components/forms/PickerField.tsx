@@ -8,12 +8,17 @@ import { Icon } from "../images/Icon";
 import { Text } from "../text/Text";
 import { FieldError } from "./FieldError";
 
+const PLACEHOLDER = "Choose";
+
 export interface PickerFieldProps {
   label: string;
-  valueText: string;
+  /** Undefined until a value is chosen. */
+  valueText: string | undefined;
   icon: IconData;
   leading?: ReactNode;
   error?: string;
+  /** For an error that is displayed elsewhere. */
+  isInvalid?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
   onPress(): void;
 }
@@ -25,6 +30,7 @@ export function PickerField({
   icon,
   leading,
   error,
+  isInvalid = Boolean(error),
   containerStyle,
   onPress,
 }: PickerFieldProps): ReactNode {
@@ -35,15 +41,17 @@ export function PickerField({
         {label}
       </Text>
       <Touchable
-        aria-label={`${label}, ${valueText}`}
+        aria-label={`${label}, ${valueText ?? PLACEHOLDER}`}
         onPress={() => {
           Keyboard.dismiss();
           onPress();
         }}
-        style={[styles.button, Boolean(error) && styles.invalid]}
+        style={[styles.button, isInvalid && styles.invalid]}
       >
-        {leading}
-        <Text style={styles.value}>{valueText}</Text>
+        {leading && <View style={styles.leading}>{leading}</View>}
+        <Text color={valueText ? "text" : "quiet"} style={styles.value}>
+          {valueText ?? PLACEHOLDER}
+        </Text>
         <Icon icon={icon} size={18} />
       </Touchable>
       <FieldError message={error} />
@@ -54,10 +62,10 @@ export function PickerField({
 const useStyles = createStyles(({ colors }) => ({
   field: { gap: spacing.xs },
   button: {
+    flexGrow: 1,
     minHeight: sizes.control,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     paddingVertical: spacing.xs,
@@ -66,6 +74,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.card,
   },
+  leading: { marginRight: spacing.sm },
   value: { flex: 1 },
   invalid: { borderColor: colors.error },
 }));

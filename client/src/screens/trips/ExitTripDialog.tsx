@@ -7,6 +7,7 @@ import { useProfile } from "@/hooks/useSession";
 import { useActor } from "@/hooks/useTrips";
 import { removeMember } from "@/services/api/members";
 import { deleteTrip } from "@/services/api/trips";
+import { useCrewBalanceWarning } from "../costs/useBalanceWarnings";
 import { TripActionDialog } from "./TripActionDialog";
 
 interface ExitTripDialogProps {
@@ -24,6 +25,7 @@ export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactN
   const profile = useProfile();
   // The trip's view is gone before the dialog closes.
   const [actor] = useState(useActor(trip.id));
+  const balanceWarning = useCrewBalanceWarning(trip.id);
   const navigation = useNavigation();
   const openTrips = (): void =>
     navigation.dispatch(StackActions.popTo("Home", { screen: "Trips" }));
@@ -32,7 +34,7 @@ export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactN
       <TripActionDialog
         tripId={trip.id}
         title="Delete this trip?"
-        message={`This deletes “${trip.name}” for the whole crew, with its gear, messages, invites and permit links. It can't be undone.`}
+        message={`This deletes “${trip.name}” for the whole crew, with its gear, messages, invites and permit links. It can't be undone.${balanceWarning}`}
         confirmLabel="Delete"
         destructive
         successMessage={`Deleted “${trip.name}”`}

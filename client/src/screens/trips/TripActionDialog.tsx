@@ -3,12 +3,13 @@ import type { ComponentProps, ReactNode } from "react";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { useSync, useSyncStatus } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
+import { useMemberBalanceWarning } from "../costs/useBalanceWarnings";
 import { useHolderWarning } from "../lotteryEntries/useHolderWarning";
 
 interface TripActionDialogProps
   extends Omit<ComponentProps<typeof ConfirmDialog>, "request" | "onConfirm"> {
   tripId: string;
-  /** The member who leaves by this action. The question then warns of any permit that they hold. */
+  /** The member who leaves by this action. The question then warns of their permits and balance. */
   departingMemberId?: string;
   successMessage: string;
   sendRequest(): Promise<unknown>;
@@ -25,7 +26,10 @@ export function TripActionDialog({
   onSuccess,
   ...dialogProps
 }: TripActionDialogProps): ReactNode {
-  const message = question + useHolderWarning(tripId, departingMemberId);
+  const message =
+    question +
+    useHolderWarning(tripId, departingMemberId) +
+    useMemberBalanceWarning(tripId, departingMemberId);
   const sync = useSync();
   const { isOnline } = useSyncStatus();
   const showToast = useToast();

@@ -3,6 +3,7 @@ import {
   applyPaymentDeletion,
   applyPaymentPatch,
   buildPayment,
+  findDuplicatePayment,
 } from "@trailmuster/contract/costRules";
 import { newPaymentSchema, type Payment, paymentPatchSchema } from "@trailmuster/contract/costs";
 import { formatMoney } from "@trailmuster/contract/money";
@@ -13,6 +14,8 @@ import type { TripSnapshot } from "../trips/snapshot";
 import { buildRuleContext, COST_SET_ID, costKeys, formatTypedAmount } from "./costChanges";
 
 export const collection: Collection<"payments"> = { name: "payments", ...costKeys };
+
+const REPEAT_LABEL = "Record as a second payment";
 
 interface PaymentChange {
   tripId: string;
@@ -55,6 +58,11 @@ export const changes = [
       const added = buildPayment(ruleContext, { ...payment, currency }, context.changedAt);
       return putRecord(snapshot, collection, added);
     },
+    buildRetry(change, view) {
+      const payment = { ...change.payment, isRepeat: true };
+      const duplicate = findDuplicatePayment(view, { ...payment, createdBy: view.actor.memberId });
+      return duplicate && { label: REPEAT_LABEL, change: { ...change, payment } };
+    },
     getSubjectIds: ({ payment }) => [payment.id, COST_SET_ID],
     getCreatedIds: ({ payment }) => [payment.id],
     getRequiredIds: ({ payment }) => [payment.fromId, payment.toId],
@@ -76,6 +84,12 @@ export const changes = [
       updatePayment(snapshot, paymentId, payment =>
         applyPaymentPatch(buildRuleContext(snapshot, context), payment, { ...patch, currency }),
       ),
+    buildRetry(change, view) {
+      const patch = { ...change.patch, isRepeat: true };
+      const payment = view.payments.find(({ id }) => id === change.paymentId);
+      const duplicate = payment && findDuplicatePayment(view, { ...payment, ...patch });
+      return duplicate && { label: REPEAT_LABEL, change: { ...change, patch } };
+    },
     getSubjectIds: ({ paymentId }) => [paymentId, COST_SET_ID],
     getRequiredIds: ({ patch }) => [patch.fromId, patch.toId],
     describe: (_change, amountText) => `Edit the payment of ${amountText}`,

@@ -11,6 +11,7 @@ import { Text } from "@/components/text/Text";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useTripPermits } from "@/hooks/useTripPermits";
 import { useActor, useTripField } from "@/hooks/useTrips";
+import { OwnBalanceRow } from "@/screens/costs/OwnBalanceRow";
 import { DatePollRow } from "@/screens/datePoll/DatePollRow";
 import { LinkedPermitsSection } from "@/screens/lotteryEntries/LinkedPermitsSection";
 import { CrewSection } from "./CrewSection";
@@ -34,6 +35,7 @@ export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
     <ScrollContent hero={<TripGallery tripId={tripId} />} refreshControl={refreshControl}>
       <PlanCard trip={trip} />
       <DatePollRow trip={trip} />
+      <OwnBalanceRow trip={trip} />
       <LinkedPermitsSection tripId={tripId} />
       <CrewSection trip={trip} />
       {trip.notes !== "" && (

@@ -6,6 +6,7 @@ import { FocusBoundary } from "@/components/dialogs/FocusBoundary";
 import { SyncBanner } from "@/components/feedback/SyncBanner";
 import type { TripTabParams } from "@/core/routes";
 import { ActivityBanner } from "@/screens/activity/ActivityBanner";
+import { CostsTab } from "@/screens/costs/CostsTab";
 import { GearTab } from "@/screens/gear/GearTab";
 import { OverviewTab } from "./OverviewTab";
 import { TripChat } from "./TripChat";
@@ -51,6 +52,7 @@ export const TripTabs = memo(function TripTabs({
         {() => <OverviewTab tripId={tripId} onExit={onExit} />}
       </Tabs.Screen>
       <Tabs.Screen name="Gear">{() => <GearTab tripId={tripId} />}</Tabs.Screen>
+      <Tabs.Screen name="Costs">{() => <CostsTab tripId={tripId} />}</Tabs.Screen>
       {hasChatTab && <Tabs.Screen name="Chat">{() => <TripChat tripId={tripId} />}</Tabs.Screen>}
     </Tabs.Navigator>
   );
