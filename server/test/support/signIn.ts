@@ -43,8 +43,12 @@ export async function requestCode(server: TestServer, email: string): Promise<st
   return getLatestCode(server, email);
 }
 
-export async function signInByCode(server: TestServer, email: string) {
+export async function signInByCode(server: TestServer, email: string, fields = {}) {
   const code = await requestCode(server, email);
-  const { token, profile } = await postOrFail(server.signedOut, "/auth/verify", { email, code });
+  const { token, profile } = await postOrFail(server.signedOut, "/auth/verify", {
+    email,
+    code,
+    ...fields,
+  });
   return { token, profile, ...createApiClient(server.url, token) };
 }

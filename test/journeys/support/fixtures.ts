@@ -5,8 +5,8 @@ import {
   expect,
   type Page,
 } from "@playwright/test";
+import { signInByCode } from "@trailmuster/server/test/support/signIn";
 import { startTestServer, type TestServer } from "@trailmuster/server/test/support/testServer";
-import { signInWithCode } from "./signIn";
 
 type PageOptions = BrowserContextOptions & { path?: string };
 
@@ -15,7 +15,7 @@ interface Fixtures {
   server: TestServer;
   /** Opens the app signed out, in a browser context of its own. */
   openSignedOut(options?: PageOptions): Promise<Page>;
-  /** Opens the app in a browser context of its own and signs `user` in. */
+  /** Opens the app in a browser context of its own where `user` has just signed in. */
   openApp(user: { email: string }, options?: PageOptions): Promise<Page>;
 }
 
@@ -46,9 +46,17 @@ export const test = base.extend<Fixtures>({
 
   async openApp({ openSignedOut, server }, use) {
     await use(async (user, options) => {
-      const page = await openSignedOut(options);
-      await signInWithCode(page, server.mailbox, user.email);
-      return page;
+      const { token, profile } = await signInByCode(server, user.email, { hasAcceptedTerms: true });
+      const localStorage = [
+        { name: "session-token", value: token },
+        { name: "account", value: profile.id },
+        {
+          name: `user/${profile.id}/profile`,
+          value: JSON.stringify({ version: 1, data: profile }),
+        },
+      ];
+      const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
+      return openSignedOut({ ...options, storageState });
     });
   },
 });
