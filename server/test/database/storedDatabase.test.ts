@@ -85,3 +85,12 @@ test("the first catch-up after the upgrade holds no stored message", async () =>
   const quotedLines = server.mailbox.mails.flatMap(mail => mail.text.match(/^> .*/gm));
   expect(new Set(quotedLines)).toEqual(new Set(["> Written after the upgrade"]));
 });
+
+test("a member has read up to their own last stored message", async () => {
+  const messages = (await api.get(`/trips/${recorded.tripId}/messages`)).body.items;
+  const { sentAt } = messages.find(({ text }) => text === "Trailhead at six?");
+
+  const { items } = (await api.get("/trips")).body;
+
+  expect(items.find(({ id }) => id === recorded.tripId).readMark.stamp).toBe(Date.parse(sentAt));
+});

@@ -14,6 +14,8 @@ import { useUnreadRange } from "./useUnreadRange";
 
 /** Opening the chat loads no more than this to reach the first unread message. */
 const MAX_UNREAD_LOAD_COUNT = 5 * PAGE_SIZES.messages;
+/** Quiet lines further back than this are left to the Activity screen. */
+const MAX_ACTIVITY_LOAD_COUNT = 5 * PAGE_SIZES.activity;
 
 interface ChatTimelineProps {
   ref: Ref<MessageListHandle>;
@@ -59,9 +61,11 @@ export const ChatTimeline = memo(function ChatTimeline({
   const lacksFirstUnread =
     (unreadRow?.isPartial ?? false) && messages.length < MAX_UNREAD_LOAD_COUNT;
   const { isLoading } = useOlderPages(tripId, "messages", isActive && lacksFirstUnread);
-  // The quiet lines must reach as far back as the loaded messages.
   const earliestAt = (hasOlderMessages && messages[0]?.sentAt) || "";
-  useOlderPages(tripId, "activity", isActive && (activity?.[0]?.createdAt ?? "") > earliestAt);
+  const lacksQuietLines =
+    (activity?.[0]?.createdAt ?? "") > earliestAt &&
+    (activity?.length ?? 0) < MAX_ACTIVITY_LOAD_COUNT;
+  useOlderPages(tripId, "activity", isActive && lacksQuietLines);
 
   return (
     <>
