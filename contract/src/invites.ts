@@ -19,8 +19,6 @@ export const inviteSummarySchema = z.object({
   usedBy: z.string().nullable(),
   /** The guest that whoever accepts becomes. */
   guestId: z.string().nullable().default(null),
-  /** True if it went straight to an account from an earlier crew, which alone can answer it. */
-  isInvitation: z.boolean().default(false),
 });
 export type InviteSummary = z.infer<typeof inviteSummarySchema>;
 

@@ -79,6 +79,14 @@ export const memberPatchSchema = z
   .partial();
 export type MemberPatch = z.infer<typeof memberPatchSchema>;
 
+/** Query of `DELETE /trips/:tripId/members/:userId`. */
+export const removalOptionsSchema = z.object({
+  replaceLink: z.stringbool().default(false),
+  /** The status that the device showed, so that clearing a row never removes someone who has since joined. */
+  expectedStatus: z.enum(MEMBER_STATUSES).optional(),
+});
+export type RemovalOptions = z.infer<typeof removalOptionsSchema>;
+
 /** Body of `PUT /trips/:tripId/organizer`. */
 export const organizerTransferSchema = z.object({ userId: idSchema });
 

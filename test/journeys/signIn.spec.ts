@@ -94,8 +94,10 @@ test("Sign In says that the server ended the session", async ({ server, openApp 
   await expect(page).toHaveURL("/");
 });
 
-test("Sign In says that an invite is waiting", async ({ openSignedOut }) => {
-  const page = await openSignedOut({ path: "/join/ABCD2345" });
+test("Sign In says that an invite is waiting", async ({ server, openSignedOut }) => {
+  const organizer = await server.createUser("Maya");
+  const { code } = await createInvite(organizer, (await createTrip(organizer)).id);
+  const page = await openSignedOut({ path: `/join/${code}` });
   await expect(page.getByText("You're invited to a trip.")).toBeVisible();
 });
 

@@ -1,6 +1,6 @@
 import { type Actor, isGuest, type Member, normalizeName } from "@trailmuster/contract/members";
 
-function compareJoiningOrder(first: Member, second: Member): number {
+export function compareJoiningOrder(first: Member, second: Member): number {
   return (
     Number(second.status === "joined") - Number(first.status === "joined") ||
     (first.joinedAt ?? "").localeCompare(second.joinedAt ?? "")
@@ -36,29 +36,33 @@ export function findActor(members: readonly Member[], userId: string): Actor {
   return { memberId, role, guestIds: guests.map(guest => guest.id) };
 }
 
+/** Returns a function that numbers a name if it was seen before: "Sam", then "Sam 2". */
+export function createNameAllocator(takenNames: readonly string[] = []): (name: string) => string {
+  const normalizedNames = new Set(takenNames.map(normalizeName));
+  return name => {
+    let uniqueName = name;
+    for (let ordinal = 2; normalizedNames.has(normalizeName(uniqueName)); ordinal++) {
+      uniqueName = `${name} ${ordinal}`;
+    }
+    normalizedNames.add(normalizeName(uniqueName));
+    return uniqueName;
+  };
+}
+
 function buildMemberNames(members: readonly Member[]): Map<string, string> {
   const normalizedNames = members.map(member => normalizeName(member.displayName));
 
   function qualifyName({ displayName, hostId, status }: Member): string {
     const name = normalizeName(displayName);
     if (normalizedNames.indexOf(name) === normalizedNames.lastIndexOf(name)) return displayName;
-    if (status !== "joined") return `${displayName} (${status})`;
+    if (status === "left") return `${displayName} (left)`;
     const host = members.find(({ id }) => id === hostId);
     return host ? `${displayName} (with ${host.displayName})` : displayName;
   }
 
-  const names = new Map<string, string>();
-  const takenNames = new Set<string>();
-  for (const member of [...members].sort(compareJoiningOrder)) {
-    const qualifiedName = qualifyName(member);
-    let name = qualifiedName;
-    for (let ordinal = 2; takenNames.has(normalizeName(name)); ordinal++) {
-      name = `${qualifiedName} ${ordinal}`;
-    }
-    takenNames.add(normalizeName(name));
-    names.set(member.id, name);
-  }
-  return names;
+  const allocateName = createNameAllocator();
+  const sortedMembers = [...members].sort(compareJoiningOrder);
+  return new Map(sortedMembers.map(member => [member.id, allocateName(qualifyName(member))]));
 }
 
 const memberNamesCache = new WeakMap<readonly Member[], ReadonlyMap<string, string>>();

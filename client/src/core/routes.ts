@@ -27,6 +27,11 @@ export type RootStackParams = {
   TripNotifications: { tripId: string };
   TripSheet: { tripId: string };
   Invite: { tripId: string };
+  Crew: { tripId: string };
+  Member: { tripId: string; memberId: string };
+  EditMember: { tripId: string; memberId: string };
+  AddGuest: { tripId: string };
+  GroupLink: { token: string; rsvp?: string };
   InviteAccept: { code?: string } | undefined;
   GearImport: { tripId: string; source?: "starter" | "trip" | "file" };
   GearWeights: { tripId: string };

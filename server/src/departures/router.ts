@@ -1,13 +1,11 @@
-import { organizerTransferSchema } from "@trailmuster/contract/members";
+import { organizerTransferSchema, removalOptionsSchema } from "@trailmuster/contract/members";
 import { idSchema } from "@trailmuster/contract/primitives";
-import * as z from "zod";
 import { type Router, tripParamsSchema } from "../core/router";
 import { memberParamsSchema } from "../members/router";
 import { sendStamped } from "../tripCore/reply";
 import { deleteTrip, removeGuest, removeMember, transferTrip } from "./service";
 
 const personParamsSchema = tripParamsSchema.extend({ userId: idSchema });
-const removalQuerySchema = z.object({ replaceLink: z.stringbool().default(false) });
 
 export const departuresRouter: Router = async (app, { context }) => {
   app.delete(
@@ -19,7 +17,7 @@ export const departuresRouter: Router = async (app, { context }) => {
 
   app.delete(
     "/trips/:tripId/members/:userId",
-    { schema: { params: personParamsSchema, querystring: removalQuerySchema } },
+    { schema: { params: personParamsSchema, querystring: removalOptionsSchema } },
     async ({ caller, params: { tripId, userId }, query }, reply) =>
       sendStamped(reply, 204, await removeMember(context, caller, tripId, userId, query)),
   );

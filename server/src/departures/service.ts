@@ -1,6 +1,6 @@
-import { createForbiddenError } from "@trailmuster/contract/errors";
+import { ApiError, createForbiddenError } from "@trailmuster/contract/errors";
 import { assertManagesGuest, createMemberNotFoundError } from "@trailmuster/contract/memberRules";
-import { isGuest } from "@trailmuster/contract/members";
+import { isGuest, type RemovalOptions } from "@trailmuster/contract/members";
 import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
@@ -82,10 +82,13 @@ export function removeMember(
   caller: Caller,
   tripId: string,
   personId: string,
-  { replaceLink }: { replaceLink: boolean },
+  { replaceLink, expectedStatus }: RemovalOptions,
 ): Promise<Stamped<undefined>> {
   return writeTripWithoutResult(context, caller, tripId, async write => {
     const member = await findPersonMembership(write.tx, tripId, personId);
+    if (member && expectedStatus && member.status !== expectedStatus) {
+      throw new ApiError(409, "status_changed", "Their answer has changed, so nothing was done.");
+    }
     if (member?.id === write.actor.memberId) return leaveTrip(write, member);
     if (member && isGuest(member)) return removeManagedGuest(write, member.id);
     await removeOtherMember(write, member);

@@ -42,8 +42,7 @@ export const deletedTripCodes = pgTable("deleted_trip_codes", {
 
 export function toInviteSummary(row: InviteRow): InviteSummary {
   const { id, tripId, label, createdBy, expiresAt, status, usedBy, guestId } = row;
-  const isInvitation = row.recipientId !== null;
-  return { id, tripId, label, createdBy, expiresAt, status, usedBy, guestId, isInvitation };
+  return { id, tripId, label, createdBy, expiresAt, status, usedBy, guestId };
 }
 
 export function toInvite(row: InviteRow, nowMs: number): Invite {

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { isGuest } from "@trailmuster/contract/members";
+import { isGuest, RSVPS } from "@trailmuster/contract/members";
 import { pickItem, pickMemberId } from "../support/actionInput";
 
 export const changeActions = [
@@ -14,7 +14,16 @@ export const changeActions = [
     type: "member.edit",
     build: ({ view: { actor }, text, choice }) => ({
       memberId: pickItem([actor.memberId, ...actor.guestIds], choice),
-      patch: pickItem([{ rsvp: "maybe" }, { rsvp: "going" }, { foodNeeds: text }], choice),
+      patch: pickItem(
+        [
+          { rsvp: "maybe" },
+          { rsvp: "going" },
+          { foodNeeds: text },
+          { paysOwnWay: true },
+          { displayName: text },
+        ],
+        choice,
+      ),
     }),
   },
   {
@@ -46,13 +55,22 @@ export const onlineActions = [
   },
   {
     weight: 9,
-    async run(api, { view }, inviteeApi) {
+    async run(api, { view, choice }, inviteeApi) {
       const { code } = await api.request({
         method: "POST",
         url: `/trips/${view.trip.id}/invites`,
-        data: {},
+        data: { guestId: pickItem([null, ...view.actor.guestIds], choice) },
       });
       await inviteeApi.request({ method: "POST", url: `/invites/${code}/accept` });
+    },
+  },
+  {
+    weight: 9,
+    async run(api, { view, choice }, holderApi) {
+      const method = view.actor.role === "organizer" ? "PUT" : "GET";
+      const { token } = await api.request({ method, url: `/trips/${view.trip.id}/link` });
+      const data = { rsvp: pickItem(RSVPS, choice) };
+      await holderApi.request({ method: "POST", url: `/links/${token}/join`, data });
     },
   },
 ];

@@ -1,11 +1,11 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { getErrorMessage } from "@/core/errorMessage";
 import { Button } from "../controls/Button";
 import { FieldError } from "../forms/FieldError";
 import { Text } from "../text/Text";
 import { Dialog } from "./Dialog";
 
-interface ConfirmDialogProps {
+interface ConfirmDialogProps extends PropsWithChildren {
   title: string;
   message: string;
   confirmLabel: string;
@@ -26,6 +26,7 @@ export function ConfirmDialog({
   request,
   onConfirm,
   onDismiss,
+  children,
 }: ConfirmDialogProps): ReactNode {
   // Closing would read as a cancellation, but a request in progress goes on and can still succeed.
   const isPending = request?.isPending ?? false;
@@ -51,6 +52,7 @@ export function ConfirmDialog({
       }
     >
       <Text color="quiet">{message}</Text>
+      {children}
       <FieldError message={request?.error && getErrorMessage(request.error)} />
     </Dialog>
   );

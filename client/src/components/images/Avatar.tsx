@@ -3,21 +3,32 @@ import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "@/contexts/ServicesContext";
+import { getInitial } from "@/core/initials";
 import { avatarColors, radii } from "@/core/theme";
+import { useMemberInitials } from "@/hooks/useMemberInitials";
 import { createStyles } from "@/hooks/useTheme";
 import { Text } from "../text/Text";
 
-export type AvatarPerson = Pick<Member, "id" | "displayName" | "avatarUrl">;
+/** With `tripId`, the person is a member, whose initials differ from the rest of that crew's. */
+export type AvatarPerson = Pick<Member, "id" | "displayName" | "avatarUrl"> & { tripId?: string };
+
+interface AvatarProps {
+  person: AvatarPerson;
+  size?: number;
+}
 
 function getAvatarColor(personId: string): string | undefined {
   return avatarColors[Number.parseInt(personId.slice(-4), 16) % avatarColors.length];
 }
 
-/** The initial stays under the photo, so it shows while the photo is loading or unavailable. */
-export function Avatar({ person, size = 32 }: { person: AvatarPerson; size?: number }): ReactNode {
+/** The initials stay under the photo, so they show while it is loading or unavailable. */
+function AvatarCircle({
+  person,
+  size = 32,
+  initials = getInitial(person.displayName),
+}: AvatarProps & { initials?: string }): ReactNode {
   const styles = useStyles();
   const { apiUrl } = useServices();
-  const [initial = "?"] = person.displayName;
   return (
     <View
       accessible
@@ -34,7 +45,7 @@ export function Avatar({ person, size = 32 }: { person: AvatarPerson; size?: num
         allowFontScaling={false}
         style={{ fontSize: size * 0.42, lineHeight: size }}
       >
-        {initial.toUpperCase()}
+        {initials}
       </Text>
       {person.avatarUrl && (
         <Image
@@ -47,6 +58,15 @@ export function Avatar({ person, size = 32 }: { person: AvatarPerson; size?: num
       )}
     </View>
   );
+}
+
+function MemberAvatar({ tripId, ...props }: AvatarProps & { tripId: string }): ReactNode {
+  return <AvatarCircle {...props} initials={useMemberInitials(tripId, props.person.id)} />;
+}
+
+export function Avatar(props: AvatarProps): ReactNode {
+  const { tripId } = props.person;
+  return tripId ? <MemberAvatar {...props} tripId={tripId} /> : <AvatarCircle {...props} />;
 }
 
 export function AvatarStack({

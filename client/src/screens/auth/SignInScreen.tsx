@@ -1,5 +1,7 @@
 import { SIGN_IN_CODE_VALIDITY_MINUTES } from "@trailmuster/contract/auth";
 import type { ReactNode } from "react";
+import { findGroupLink } from "../groupLink/linkPaths";
+import { SignedOutLink } from "../groupLink/SignedOutLink";
 import { AuthHeading } from "./AuthHeading";
 import { AuthLayout } from "./AuthLayout";
 import { CodeForm } from "./CodeForm";
@@ -8,6 +10,7 @@ import { EndedSessionBanner } from "./EndedSessionBanner";
 import { InviteBanner } from "./InviteBanner";
 import { LegalFooter } from "./LegalFooter";
 import { PasswordForm } from "./PasswordForm";
+import { usePendingPath } from "./usePendingPath";
 import { createCodeStep, type SignInStep, useSignInStep } from "./useSignInStep";
 import { useStepBack } from "./useStepBack";
 
@@ -58,6 +61,13 @@ function StepContent({ step, onChange }: StepContentProps): ReactNode {
 
 export function SignInScreen(): ReactNode {
   const [step, setStep] = useSignInStep();
+  const [pendingPath, setPendingPath] = usePendingPath();
+  const groupLink = findGroupLink(pendingPath);
+  if (groupLink && !groupLink.rsvp) {
+    return (
+      <SignedOutLink key={groupLink.token} token={groupLink.token} onContinue={setPendingPath} />
+    );
+  }
   if (!step) return null;
   return (
     <AuthLayout landscape="alpine" footer={<LegalFooter />}>

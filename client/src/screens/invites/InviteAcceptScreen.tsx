@@ -1,5 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
+import type { InvitePreview } from "@trailmuster/contract/invites";
 import { type ReactNode, useCallback, useEffect } from "react";
+import { EmptyState } from "@/components/feedback/EmptyState";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollContent } from "@/components/layout/ScrollContent";
@@ -10,6 +12,12 @@ import { InviteAnswer } from "./InviteAnswer";
 import { InviteCodeForm } from "./InviteCodeForm";
 import { inviteCodeFormSchema } from "./inviteForms";
 import { OfflineNotice } from "./OfflineNotice";
+
+function describeInvite({ organizerName, guestName }: InvitePreview): string {
+  const invitation = `You're invited. ${organizerName} is organizing this trip.`;
+  if (guestName === undefined) return invitation;
+  return `${invitation} You take the place of the guest ${guestName}, with their gear and their share of the costs.`;
+}
 
 export function InviteAcceptScreen({ route, navigation }: ScreenProps<"InviteAccept">): ReactNode {
   const api = useApi();
@@ -46,14 +54,20 @@ export function InviteAcceptScreen({ route, navigation }: ScreenProps<"InviteAcc
       <OfflineNotice />
       <ScrollContent>
         {preview && !joinedTripId ? (
-          <InviteAnswer
-            code={code}
-            preview={preview}
-            onJoin={openTrip}
-            onDecline={() => navigation.popTo("Home", { screen: "Trips" })}
-          />
+          <EmptyState landscape="alpine" title={preview.tripName} message={describeInvite(preview)}>
+            <InviteAnswer
+              code={code}
+              onJoin={openTrip}
+              onDecline={() => navigation.popTo("Home", { screen: "Trips" })}
+            />
+          </EmptyState>
         ) : (
-          <InviteCodeForm submittedCode={routeCode} request={previewQuery} onSubmit={submitCode} />
+          <InviteCodeForm
+            submittedCode={routeCode}
+            request={previewQuery}
+            onSubmit={submitCode}
+            onSubmitGroupLink={token => navigation.replace("GroupLink", { token })}
+          />
         )}
       </ScrollContent>
     </Screen>

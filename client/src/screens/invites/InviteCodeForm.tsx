@@ -9,6 +9,7 @@ import { Card } from "@/components/layout/Card";
 import { Text } from "@/components/text/Text";
 import { getErrorMessage } from "@/core/errorMessage";
 import { sizes, typography } from "@/core/theme";
+import { findGroupLink } from "../groupLink/linkPaths";
 import { inviteCodeFormSchema } from "./inviteForms";
 
 const HTTP_GONE = 410;
@@ -18,14 +19,16 @@ interface InviteCodeFormProps {
   submittedCode: string;
   request: { isFetching: boolean; error: Error | null };
   onSubmit(code: string): void;
+  onSubmitGroupLink(token: string): void;
 }
 
 export function InviteCodeForm({
   submittedCode,
   request,
   onSubmit,
+  onSubmitGroupLink,
 }: InviteCodeFormProps): ReactNode {
-  const { control, handleSubmit, formState, reset, trigger } = useForm({
+  const { control, getValues, handleSubmit, formState, reset, trigger } = useForm({
     resolver: zodResolver(inviteCodeFormSchema),
     values: { code: submittedCode },
   });
@@ -38,6 +41,12 @@ export function InviteCodeForm({
     reset({ code });
     onSubmit(code);
   });
+
+  function submitInput(): void {
+    const groupLink = findGroupLink(getValues("code"));
+    if (groupLink) onSubmitGroupLink(groupLink.token);
+    else submitCode();
+  }
 
   const error = formState.isDirty || request.isFetching ? null : request.error;
   const isInviteGone = error instanceof ApiError && error.status === HTTP_GONE;
@@ -61,10 +70,10 @@ export function InviteCodeForm({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
-        onSubmitEditing={() => submitCode()}
+        onSubmitEditing={submitInput}
         style={styles.input}
       />
-      <Button label="Continue" loading={request.isFetching} onPress={submitCode} />
+      <Button label="Continue" loading={request.isFetching} onPress={submitInput} />
     </Card>
   );
 }

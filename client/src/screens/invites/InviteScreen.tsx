@@ -1,10 +1,14 @@
 import type { ReactNode } from "react";
+import { CardList } from "@/components/layout/Card";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TripGate } from "@/components/layout/TripGate";
 import type { ScreenProps } from "@/core/routes";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { AddGuestRow } from "../crew/AddGuestRow";
+import { EarlierCrews } from "./EarlierCrews";
+import { GroupLinkCard } from "./GroupLinkCard";
 import { NewInviteForm } from "./NewInviteForm";
 import { OfflineNotice } from "./OfflineNotice";
 import { PendingInvites } from "./PendingInvites";
@@ -18,7 +22,12 @@ export function InviteScreen({ route }: ScreenProps<"Invite">): ReactNode {
           <ScreenHeader title="Invite" subtitle={view.trip.name} />
           <OfflineNotice />
           <ScrollContent refreshControl={refreshControl}>
-            <NewInviteForm trip={view.trip} />
+            <GroupLinkCard view={view} />
+            <CardList>
+              <AddGuestRow tripId={view.trip.id} />
+            </CardList>
+            <EarlierCrews view={view} />
+            <NewInviteForm view={view} />
             <PendingInvites view={view} />
           </ScrollContent>
         </Screen>

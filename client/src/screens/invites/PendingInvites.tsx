@@ -1,6 +1,6 @@
 import alertIcon from "@iconify-icons/mdi/alert-circle-outline";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { getInviteStatus, type InviteSummary } from "@trailmuster/contract/invites";
+import type { InviteSummary } from "@trailmuster/contract/invites";
 import { type ReactNode, useState } from "react";
 import { Banner } from "@/components/feedback/Banner";
 import { CardList } from "@/components/layout/Card";
@@ -11,8 +11,8 @@ import { useNow } from "@/hooks/useNow";
 import { useSyncStatus } from "@/hooks/useSync";
 import { fetchInvites } from "@/services/api/invites";
 import type { TripView } from "@/sync/views";
+import { useCrewList } from "../crew/useCrewList";
 import { PendingInviteRow } from "./PendingInviteRow";
-import { RevokeInviteDialog } from "./RevokeInviteDialog";
 
 function compareNewestFirst(first: InviteSummary, second: InviteSummary): number {
   return Date.parse(second.expiresAt) - Date.parse(first.expiresAt);
@@ -22,9 +22,11 @@ export function PendingInvites({ view }: { view: TripView }): ReactNode {
   const api = useApi();
   const nowMs = useNow();
   const { isOnline } = useSyncStatus();
-  const [inviteToRevoke, setInviteToRevoke] = useState<InviteSummary | null>(null);
+  const [dialog, setDialog] = useState<ReactNode>(null);
+  const crewRows = useCrewList(view.trip.id);
+  // Expiry is never written, so these include the expired invites.
   const summaries = view.invites
-    .filter(summary => getInviteStatus(summary, nowMs) === "active")
+    .filter(summary => summary.status === "active")
     .sort(compareNewestFirst);
 
   // Trip events omit invite codes, so they are fetched whenever the set of invites changes.
@@ -50,7 +52,7 @@ export function PendingInvites({ view }: { view: TripView }): ReactNode {
         {summaries.length === 0 && (
           <ListRow
             title="No pending invites"
-            subtitle="An invite stays here until it's answered or expires."
+            subtitle="An invite stays here until it's answered or revoked."
           />
         )}
         {summaries.map(summary => (
@@ -58,15 +60,14 @@ export function PendingInvites({ view }: { view: TripView }): ReactNode {
             key={summary.id}
             view={view}
             summary={summary}
+            name={crewRows.find(row => row.invite?.id === summary.id)?.name}
             invite={invitesQuery.data?.find(invite => invite.id === summary.id)}
             nowMs={nowMs}
-            onRevoke={() => setInviteToRevoke(summary)}
+            onShowDialog={setDialog}
           />
         ))}
       </CardList>
-      {inviteToRevoke && (
-        <RevokeInviteDialog invite={inviteToRevoke} onDismiss={() => setInviteToRevoke(null)} />
-      )}
+      {dialog}
     </Section>
   );
 }

@@ -8,10 +8,16 @@ import { revokeInvite } from "@/services/api/invites";
 
 interface RevokeInviteDialogProps {
   invite: InviteSummary;
+  /** Undefined for an unnamed invite. */
+  name: string | undefined;
   onDismiss(): void;
 }
 
-export function RevokeInviteDialog({ invite, onDismiss }: RevokeInviteDialogProps): ReactNode {
+export function RevokeInviteDialog({
+  invite,
+  name,
+  onDismiss,
+}: RevokeInviteDialogProps): ReactNode {
   const api = useApi();
   const sync = useSync();
   const request = useMutation({
@@ -23,7 +29,7 @@ export function RevokeInviteDialog({ invite, onDismiss }: RevokeInviteDialogProp
   });
   return (
     <ConfirmDialog
-      title={invite.label ? `Revoke ${invite.label}'s invite?` : "Revoke this invite?"}
+      title={name ? `Revoke ${name}'s invite?` : "Revoke this invite?"}
       message="Its code and link will stop working. You can create a new invite at any time."
       confirmLabel="Revoke"
       destructive

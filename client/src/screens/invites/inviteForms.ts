@@ -22,6 +22,13 @@ export const inviteCodeFormSchema = z.object({
     ),
 });
 
+export const NAMES_INPUT_PROPS = {
+  autoCapitalize: "words",
+  autoComplete: "off",
+  autoCorrect: false,
+  enterKeyHint: "done",
+} as const;
+
 /** Keeps duplicates, because two people can share a name. */
 export function splitNames(input: string): string[] {
   return input

@@ -4,10 +4,11 @@ import { type ReactNode, useState } from "react";
 import { useEngine } from "@/contexts/SessionContext";
 import { useApi } from "@/hooks/useApi";
 import { useProfile } from "@/hooks/useSession";
-import { useActor } from "@/hooks/useTrips";
+import { useActor, useTripField } from "@/hooks/useTrips";
 import { removeMember } from "@/services/api/members";
 import { deleteTrip } from "@/services/api/trips";
 import { useCrewBalanceWarning } from "../costs/useBalanceWarnings";
+import { describeGuestDeparture } from "../crew/departureText";
 import { TripActionDialog } from "./TripActionDialog";
 
 interface ExitTripDialogProps {
@@ -26,6 +27,7 @@ export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactN
   // The trip's view is gone before the dialog closes.
   const [actor] = useState(useActor(trip.id));
   const balanceWarning = useCrewBalanceWarning(trip.id);
+  const [members = []] = useState(useTripField(trip.id, "members"));
   const navigation = useNavigation();
   const openTrips = (): void =>
     navigation.dispatch(StackActions.popTo("Home", { screen: "Trips" }));
@@ -49,7 +51,7 @@ export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactN
       tripId={trip.id}
       departingMemberId={actor?.memberId}
       title="Leave this trip?"
-      message="You'll lose access to its gear list and chat, and what you claimed becomes unclaimed. You'd need a new invite to come back."
+      message={`You'll lose access to its gear list and chat, what you claimed becomes unclaimed, and your details are erased. You'd need the group link or a new invite to come back.${describeGuestDeparture(members, actor?.memberId ?? profile.id)}`}
       confirmLabel="Leave"
       destructive
       successMessage={`You left “${trip.name}”`}

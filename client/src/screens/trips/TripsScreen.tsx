@@ -12,6 +12,7 @@ import { TabHeader } from "@/components/layout/TabHeader";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useTripList } from "@/hooks/useTrips";
 import { AlertsButton } from "../alerts/AlertsButton";
+import { InvitationCards } from "../invites/InvitationCards";
 import { LostTripNotices } from "./list/LostTripNotices";
 import { TripList } from "./list/TripList";
 
@@ -37,6 +38,7 @@ export function TripsScreen(): ReactNode {
       ) : (
         <ScrollContent refreshControl={refreshControl}>
           <LostTripNotices />
+          <InvitationCards />
           {isLoading ? (
             <SkeletonList />
           ) : (

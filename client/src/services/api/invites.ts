@@ -1,6 +1,7 @@
 import {
   type Invite,
   type InvitePreview,
+  type InviteSummary,
   inviteAnswerSchema,
   invitePreviewSchema,
   inviteSchema,
@@ -59,4 +60,25 @@ export function answerInvite(
     url: `/invites/${code}/${answer}`,
     schema: inviteAnswerSchema,
   });
+}
+
+/** Whoever accepts the invite takes over the guest. */
+export function createGuestInvite(
+  api: ApiClient,
+  tripId: string,
+  guestId: string,
+): Promise<Invite> {
+  const url = `/trips/${tripId}/invites`;
+  return api.request({ method: "POST", url, data: { guestId }, schema: inviteSchema });
+}
+
+/** Resolves to the invite that replaces it. */
+export function resendInvite(api: ApiClient, { id, tripId }: InviteSummary): Promise<Invite> {
+  const url = `/trips/${tripId}/invites/${id}/resend`;
+  return api.request({ method: "POST", url, schema: inviteSchema });
+}
+
+/** Rejects with the reason if the code is unknown or has ended. Needs no session. */
+export async function checkInvite(api: ApiClient, code: string): Promise<void> {
+  await api.request({ url: `/invites/${code}/status` });
 }

@@ -1,3 +1,8 @@
+import {
+  type MemberDetails,
+  memberDetailsSchema,
+  type RemovalOptions,
+} from "@trailmuster/contract/members";
 import type { ApiClient } from "./client";
 
 /** `personId` is a member id or a user id. Leaves the trip if it is the caller's. */
@@ -5,8 +10,9 @@ export async function removeMember(
   api: ApiClient,
   tripId: string,
   personId: string,
+  params: Partial<RemovalOptions> = {},
 ): Promise<void> {
-  await api.request({ method: "DELETE", url: `/trips/${tripId}/members/${personId}` });
+  await api.request({ method: "DELETE", url: `/trips/${tripId}/members/${personId}`, params });
 }
 
 export async function transferOrganizer(
@@ -19,4 +25,9 @@ export async function transferOrganizer(
     url: `/trips/${tripId}/organizer`,
     data: { userId: personId },
   });
+}
+
+/** Resolves to what the user last told a crew about themselves. */
+export function fetchLatestDetails(api: ApiClient): Promise<MemberDetails> {
+  return api.request({ url: "/me/details", schema: memberDetailsSchema });
 }

@@ -1,92 +1,82 @@
+import maybeIcon from "@iconify-icons/mdi/help-circle-outline";
 import { useNavigation } from "@react-navigation/native";
+import type { Actor } from "@trailmuster/contract/members";
 import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Avatar } from "@/components/images/Avatar";
-import { CardList } from "@/components/layout/Card";
+import { Banner } from "@/components/feedback/Banner";
+import { Card, CardList } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { ListRow } from "@/components/lists/ListRow";
-import { Text } from "@/components/text/Text";
-import { radii, sizes, type TintName } from "@/core/theme";
-import { useIsTextLarge } from "@/hooks/useIsTextLarge";
-import { useNow } from "@/hooks/useNow";
-import { useProfile } from "@/hooks/useSession";
-import { createStyles } from "@/hooks/useTheme";
+import { useSync } from "@/hooks/useSync";
 import { useActor, useTripField } from "@/hooks/useTrips";
-import { buildCrewList, type CrewRow, type CrewStatus } from "./crewList";
-import { MemberMenu } from "./MemberMenu";
+import { CrewListRow } from "@/screens/crew/CrewListRow";
+import { formatCrewHeadcount } from "@/screens/crew/crewList";
+import { useCrewActions } from "@/screens/crew/useCrewActions";
+import { useCrewList } from "@/screens/crew/useCrewList";
+import { GroupLinkOffer } from "@/screens/invites/GroupLinkCard";
 
-const STATUS_TINTS: Record<CrewStatus, TintName> = {
-  organizer: "blue",
-  joined: "green",
-  invited: "amber",
-  declined: "neutral",
-};
+const MAX_ROW_COUNT = 4;
 
-function InviteeAvatar({ name }: { name: string }): ReactNode {
-  const styles = useStyles();
-  const [initial] = name.toUpperCase();
+function MaybeBanner({ tripId, memberId }: { tripId: string; memberId: string }): ReactNode {
+  const { submit } = useSync();
+  const onPress = () => submit({ type: "member.edit", tripId, memberId, patch: { rsvp: "going" } });
   return (
-    <View style={styles.inviteeAvatar}>
-      <Text variant="small" weight="semibold" color="quiet" allowFontScaling={false}>
-        {initial}
-      </Text>
-    </View>
+    <Banner
+      icon={maybeIcon}
+      tint="blue"
+      message="You're a maybe, so you aren't counted yet."
+      action={{ label: "I'm going", onPress }}
+    />
   );
 }
 
-function CrewListRow({ row, hasMenuColumn }: { row: CrewRow; hasMenuColumn: boolean }): ReactNode {
-  const styles = useStyles();
-  const profile = useProfile();
-  const hasAvatar = !useIsTextLarge();
-  const { name, status, member } = row;
-  const menu = member && status === "joined" && <MemberMenu member={member} />;
+function CrewSummary({ trip, actor }: { trip: Trip; actor: Actor }): ReactNode {
+  const navigation = useNavigation();
+  const { listActions, dialog } = useCrewActions(trip, actor);
+  const members = useTripField(trip.id, "members") ?? [];
+  const rows = useCrewList(trip.id).filter(row => row.status !== "left");
+  const displayedRows = rows.slice(0, MAX_ROW_COUNT);
+  const hasMenuColumn = displayedRows.some(row => listActions(row).length > 0);
+  const isMaybe = members.some(({ id, rsvp }) => id === actor.memberId && rsvp === "maybe");
+  const isOrganizerAlone = !rows.some(
+    ({ status, member }) => status === "joined" && member?.userId,
+  );
   return (
-    <ListRow
-      title={member?.userId === profile.id ? `${name} (you)` : name}
-      leading={
-        hasAvatar && (
-          <View aria-hidden>
-            {member ? <Avatar person={member} /> : <InviteeAvatar name={name} />}
-          </View>
-        )
-      }
-      badge={{ label: status, tint: STATUS_TINTS[status] }}
-      control={hasMenuColumn && <View style={styles.menuColumn}>{menu}</View>}
-    />
+    <>
+      {isMaybe && <MaybeBanner tripId={trip.id} memberId={actor.memberId} />}
+      {isOrganizerAlone && (
+        <Card padded>
+          <GroupLinkOffer trip={trip} />
+        </Card>
+      )}
+      <CardList>
+        {displayedRows.map(row => (
+          <CrewListRow
+            key={row.key}
+            row={row}
+            actions={listActions(row)}
+            hasMenuColumn={hasMenuColumn}
+          />
+        ))}
+        <ListRow
+          title={rows.length > MAX_ROW_COUNT ? `See all ${rows.length}` : "Guests and details"}
+          titleColor="accent"
+          subtitle={rows.length > MAX_ROW_COUNT ? formatCrewHeadcount(members) : undefined}
+          onPress={() => navigation.navigate("Crew", { tripId: trip.id })}
+        />
+      </CardList>
+      {dialog}
+    </>
   );
 }
 
 export function CrewSection({ trip }: { trip: Trip }): ReactNode {
   const navigation = useNavigation();
-  const members = useTripField(trip.id, "members") ?? [];
-  const invites = useTripField(trip.id, "invites") ?? [];
-  const rows = buildCrewList(members, invites, useNow());
-  const isOrganizer = useActor(trip.id)?.role === "organizer";
-  const hasMenuColumn = isOrganizer && rows.some(row => row.status === "joined");
+  const actor = useActor(trip.id);
   const openInvite = (): void => navigation.navigate("Invite", { tripId: trip.id });
   return (
     <Section title="Crew" action={{ label: "Invite", onPress: openInvite }}>
-      <CardList>
-        {rows.map(row => (
-          <CrewListRow key={row.key} row={row} hasMenuColumn={hasMenuColumn} />
-        ))}
-      </CardList>
+      {actor && <CrewSummary trip={trip} actor={actor} />}
     </Section>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  // Rows without a menu keep the column, so that the badges line up.
-  menuColumn: { width: sizes.touchTarget },
-  inviteeAvatar: {
-    width: 32,
-    height: 32,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: colors.outline,
-    borderRadius: radii.round,
-  },
-}));

@@ -7,13 +7,14 @@ import leaveIcon from "@iconify-icons/mdi/logout";
 import editIcon from "@iconify-icons/mdi/pencil-outline";
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import { useNavigation } from "@react-navigation/native";
+import { getGoingMembers } from "@trailmuster/contract/members";
 import type { Trip } from "@trailmuster/contract/trips";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { OverflowMenu } from "@/components/controls/OverflowMenu";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { getJoinedMembers } from "@/core/members";
 import { useNow } from "@/hooks/useNow";
 import { useActor } from "@/hooks/useTrips";
+import { HandOverDialog } from "@/screens/crew/HandOverDialog";
 import type { TripView } from "@/sync/views";
 import { formatTripSubtitle } from "../tripDates";
 import { useAddToCalendar } from "./useAddToCalendar";
@@ -31,11 +32,12 @@ export const TripHeader = memo(function TripHeader({
   const nowMs = useNow();
   const isOrganizer = useActor(trip.id)?.role === "organizer";
   const addToCalendar = useAddToCalendar(trip);
+  const [isHandingOver, setIsHandingOver] = useState(false);
   const params = { tripId: trip.id };
   return (
     <ScreenHeader
       title={trip.name}
-      subtitle={formatTripSubtitle(trip, getJoinedMembers(members).length, nowMs)}
+      subtitle={formatTripSubtitle(trip, getGoingMembers(members).length, nowMs)}
       hideDivider
     >
       <OverflowMenu
@@ -74,6 +76,11 @@ export const TripHeader = memo(function TripHeader({
             onPress: () => onExit(trip),
           },
           isOrganizer && {
+            label: "Hand over or leave",
+            icon: leaveIcon,
+            onPress: () => setIsHandingOver(true),
+          },
+          isOrganizer && {
             label: "Delete",
             icon: deleteIcon,
             destructive: true,
@@ -81,6 +88,9 @@ export const TripHeader = memo(function TripHeader({
           },
         ]}
       />
+      {isHandingOver && (
+        <HandOverDialog members={members} onDismiss={() => setIsHandingOver(false)} />
+      )}
     </ScreenHeader>
   );
 });

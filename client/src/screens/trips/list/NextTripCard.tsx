@@ -45,7 +45,7 @@ function CrewProgress({ item }: { item: TripListItem }): ReactNode {
         </View>
       )}
       <View style={[styles.row, styles.crewRow]}>
-        <AvatarStack people={crew} />
+        <AvatarStack people={getGoingMembers(crew)} />
         <Text variant="caption" color="quiet" style={styles.fill}>
           {item.memberCount} going{totalCount > 0 && ` · ${packedCount}/${totalCount} packed`}
         </Text>

@@ -7,6 +7,7 @@ import { Section } from "@/components/layout/Section";
 import { sizes, spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
+import { InvitationCards } from "@/screens/invites/InvitationCards";
 import type { TripListItem } from "@/sync/views";
 import { LostTripNotices } from "./LostTripNotices";
 import { NextTripCard } from "./NextTripCard";
@@ -39,7 +40,12 @@ export function TripList({ items }: { items: readonly TripListItem[] }): ReactNo
   return (
     <SectionList
       sections={sections}
-      ListHeaderComponent={<LostTripNotices style={styles.sectionHeader} />}
+      ListHeaderComponent={
+        <>
+          <LostTripNotices style={styles.sectionHeader} />
+          <InvitationCards style={styles.sectionHeader} />
+        </>
+      }
       keyExtractor={item => item.trip.id}
       renderItem={renderTrip}
       renderSectionHeader={({ section }) => (

@@ -1,0 +1,136 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { COUNT_LIMITS } from "@trailmuster/contract/limits";
+import { guestFieldsSchema } from "@trailmuster/contract/members";
+import { randomUUID } from "expo-crypto";
+import { type ReactNode, useState } from "react";
+import { Controller, useForm, useWatch } from "react-hook-form";
+import * as z from "zod";
+import { Button } from "@/components/controls/Button";
+import { CheckboxRow } from "@/components/controls/CheckboxRow";
+import { FormTextField } from "@/components/forms/FormTextField";
+import { Card } from "@/components/layout/Card";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { TripGate } from "@/components/layout/TripGate";
+import { Text } from "@/components/text/Text";
+import { getJoinedMembers } from "@/core/members";
+import { formatCount } from "@/core/pluralize";
+import type { ScreenProps } from "@/core/routes";
+import { useSync } from "@/hooks/useSync";
+import { useToast } from "@/hooks/useToast";
+import type { TripView } from "@/sync/views";
+import { NAMES_INPUT_PROPS, splitNames } from "../invites/inviteForms";
+import { FormExit } from "./FormExit";
+
+interface GuestForm {
+  names: string;
+  paysOwnWay: boolean;
+}
+
+function createGuestFormSchema(freePlaceCount: number): z.ZodType<GuestForm, GuestForm> {
+  return z.object({
+    names: z.string().superRefine((input, context) => {
+      const names = splitNames(input);
+      const namesSchema = z
+        .array(guestFieldsSchema.shape.displayName)
+        .min(1, "Enter a name.")
+        .max(
+          freePlaceCount,
+          `A trip holds ${COUNT_LIMITS.membersPerTrip} people, and this one has room for ${freePlaceCount} more.`,
+        );
+      const issue = namesSchema.safeParse(names).error?.issues[0];
+      if (issue) context.addIssue(issue.message);
+    }),
+    paysOwnWay: z.boolean(),
+  });
+}
+
+function AddGuestForm({ view: { trip, members } }: { view: TripView }): ReactNode {
+  const { submit } = useSync();
+  const showToast = useToast();
+  const [isSaved, setIsSaved] = useState(false);
+  const freePlaceCount = Math.max(
+    COUNT_LIMITS.membersPerTrip - getJoinedMembers(members).length,
+    0,
+  );
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(createGuestFormSchema(freePlaceCount)),
+    defaultValues: { names: "", paysOwnWay: false },
+  });
+  const { isSubmitting } = formState;
+  const nameCount = splitNames(useWatch({ control, name: "names" })).length;
+
+  async function addGuests({ names: input, paysOwnWay }: GuestForm): Promise<void> {
+    const names = splitNames(input);
+    const receipts = await Promise.all(
+      names.map(displayName =>
+        submit({
+          type: "guest.add",
+          tripId: trip.id,
+          guest: { id: randomUUID(), displayName, paysOwnWay },
+        }),
+      ),
+    );
+    const unsavedNames = names.filter((_name, index) => receipts[index] === null);
+    if (unsavedNames.length > 0) return setValue("names", unsavedNames.join(", "));
+    showToast({
+      message: `Added ${names.length === 1 ? names[0] : formatCount(names.length, "guest")}`,
+    });
+    setIsSaved(true);
+  }
+
+  function submitForm(): void {
+    if (!isSubmitting && !isSaved) handleSubmit(addGuests)();
+  }
+
+  return (
+    <Card padded>
+      <Text variant="small" color="quiet">
+        A guest needs no account. They are counted, bring gear and share costs, and you act for
+        them.
+      </Text>
+      <FormTextField
+        {...NAMES_INPUT_PROPS}
+        control={control}
+        name="names"
+        label="Guest's name"
+        hint="Separate several names with commas."
+        autoFocus
+        onSubmitEditing={submitForm}
+      />
+      <Controller
+        control={control}
+        name="paysOwnWay"
+        render={({ field }) => (
+          <CheckboxRow
+            label="Pays their own way"
+            hint="Otherwise you settle their share of the costs."
+            checked={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Button
+        label={nameCount > 1 ? `Add ${nameCount} guests` : "Add guest"}
+        onPress={submitForm}
+      />
+      <FormExit isDirty={nameCount > 0} isSaved={isSaved} />
+    </Card>
+  );
+}
+
+export function AddGuestScreen({ route }: ScreenProps<"AddGuest">): ReactNode {
+  return (
+    <TripGate tripId={route.params.tripId} title="Add a guest">
+      {view => (
+        <Screen>
+          <ScreenHeader title="Add a guest" subtitle={view.trip.name} />
+          <ScrollContent>
+            <AddGuestForm view={view} />
+          </ScrollContent>
+        </Screen>
+      )}
+    </TripGate>
+  );
+}

@@ -1,0 +1,162 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import eyeIcon from "@iconify-icons/mdi/eye-outline";
+import historyIcon from "@iconify-icons/mdi/history";
+import { useQuery } from "@tanstack/react-query";
+import {
+  type Actor,
+  canActFor,
+  guestFieldsSchema,
+  isGuest,
+  MEMBER_DETAIL_FIELDS,
+  type Member,
+  type MemberDetails,
+  type MemberPatch,
+  memberDetailsSchema,
+} from "@trailmuster/contract/members";
+import { type ReactNode, useState } from "react";
+import { Controller, useForm } from "react-hook-form";
+import type * as z from "zod";
+import { Button } from "@/components/controls/Button";
+import { CheckboxRow } from "@/components/controls/CheckboxRow";
+import { Banner } from "@/components/feedback/Banner";
+import { EmptyState } from "@/components/feedback/EmptyState";
+import { FormTextField } from "@/components/forms/FormTextField";
+import type { ScreenProps } from "@/core/routes";
+import { useApi } from "@/hooks/useApi";
+import { useSync } from "@/hooks/useSync";
+import { fetchLatestDetails } from "@/services/api/members";
+import { FormExit } from "./FormExit";
+import { MemberGate } from "./MemberGate";
+import { DETAIL_DISPLAYS } from "./memberDetails";
+
+const memberFormSchema = memberDetailsSchema.extend(guestFieldsSchema.shape);
+type MemberFormValues = z.infer<typeof memberFormSchema>;
+
+const FORM_FIELDS = memberFormSchema.keyof().options;
+
+function hasDetails(details: MemberDetails): boolean {
+  return MEMBER_DETAIL_FIELDS.some(field => details[field] !== "");
+}
+
+/** Offers what the user told another crew. Accepting only fills the form. */
+function LatestDetailsButton({ onFill }: { onFill(details: MemberDetails): void }): ReactNode {
+  const api = useApi();
+  const { data: details } = useQuery({
+    queryKey: ["latestDetails"],
+    queryFn: () => fetchLatestDetails(api),
+    gcTime: 0,
+  });
+  if (!details || !hasDetails(details)) return null;
+  return (
+    <Button
+      variant="outlined"
+      icon={historyIcon}
+      label="Fill in from my last trip"
+      onPress={() => onFill(details)}
+    />
+  );
+}
+
+function MemberForm({ member, actor }: { member: Member; actor: Actor }): ReactNode {
+  const { submit } = useSync();
+  const [initialValues] = useState<MemberFormValues>(member);
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, handleSubmit, getValues, setValue, formState } = useForm({
+    resolver: zodResolver(memberFormSchema),
+    defaultValues: initialValues,
+  });
+  const { id: memberId, tripId } = member;
+  const isSelf = memberId === actor.memberId;
+  const isHost = member.hostId === actor.memberId;
+
+  function fillEmptyFields(details: MemberDetails): void {
+    for (const field of MEMBER_DETAIL_FIELDS.filter(name => getValues(name) === "")) {
+      setValue(field, details[field], { shouldDirty: true });
+    }
+  }
+
+  async function saveChanges(values: MemberFormValues): Promise<void> {
+    const changedFields = FORM_FIELDS.filter(field => values[field] !== initialValues[field]);
+    const patch: MemberPatch = Object.fromEntries(
+      changedFields.map(field => [field, values[field]]),
+    );
+    setIsSaved(
+      changedFields.length === 0 ||
+        (await submit({ type: "member.edit", tripId, memberId, patch })) !== null,
+    );
+  }
+
+  return (
+    <>
+      {isGuest(member) && (
+        <FormTextField
+          control={control}
+          name="displayName"
+          label="Guest's name"
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+      )}
+      {isHost && (
+        <Controller
+          control={control}
+          name="paysOwnWay"
+          render={({ field }) => (
+            <CheckboxRow
+              label="Pays their own way"
+              hint="Otherwise you settle their share. This covers earlier costs too."
+              checked={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
+      {(isSelf || isHost) && (
+        <>
+          <Banner
+            icon={eyeIcon}
+            tint="blue"
+            message="All optional. Everyone on this trip sees them, and leaving erases them."
+          />
+          {isSelf && !hasDetails(initialValues) && <LatestDetailsButton onFill={fillEmptyFields} />}
+          {MEMBER_DETAIL_FIELDS.map(field => (
+            <FormTextField
+              key={field}
+              control={control}
+              name={field}
+              label={DETAIL_DISPLAYS[field].label}
+              hint={DETAIL_DISPLAYS[field].hint}
+              inputMode={field === "phone" ? "tel" : "text"}
+              autoComplete={field === "phone" && isSelf ? "tel" : "off"}
+              autoCorrect={field === "foodNeeds"}
+            />
+          ))}
+        </>
+      )}
+      <Button label="Save" onPress={handleSubmit(saveChanges)} />
+      <FormExit isDirty={formState.isDirty} isSaved={isSaved} />
+    </>
+  );
+}
+
+export function EditMemberScreen({ route }: ScreenProps<"EditMember">): ReactNode {
+  return (
+    <MemberGate
+      {...route.params}
+      getTitle={({ id, displayName }, { actor }) =>
+        `About ${id === actor.memberId ? "me" : displayName}`
+      }
+    >
+      {(member, { actor }) =>
+        canActFor(actor, member.id) ? (
+          <MemberForm key={member.id} member={member} actor={actor} />
+        ) : (
+          <EmptyState
+            title="You can't edit this"
+            message="Each person edits their own details, and a host their guests'."
+          />
+        )
+      }
+    </MemberGate>
+  );
+}

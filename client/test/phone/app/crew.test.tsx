@@ -1,0 +1,39 @@
+import "../support/nativeModules";
+import {
+  expectText,
+  launchApp,
+  launchAppAs,
+  openLink,
+  PUBLIC_URL,
+  pressButton,
+  signInWithCode,
+} from "../support/app";
+import { createCrew, createUser } from "../support/server";
+
+async function createLinkedCrew() {
+  const crew = await createCrew();
+  const { token } = await crew.maya.request("PUT", `${crew.tripPath}/link`);
+  return { ...crew, linkPath: `/g/${token}` };
+}
+
+test("a group link shows the trip before sign-in, and the answer survives it", async () => {
+  const { linkPath } = await createLinkedCrew();
+  const priya = await createUser("Priya");
+  await launchApp(linkPath);
+  await expectText("Maya invites you to");
+
+  await pressButton("Maybe");
+  await signInWithCode(priya.email);
+
+  await expectText(/You're a maybe/);
+});
+
+test("a group link takes a member's running app to the trip", async () => {
+  const { jonas, linkPath } = await createLinkedCrew();
+  await launchAppAs(jonas);
+  await expectText("Granite Basin");
+
+  await openLink(`${PUBLIC_URL}${linkPath}`);
+
+  await expectText("Jonas (you)");
+});
