@@ -35,6 +35,7 @@ const IMPORT_ORDER = [
   "chat",
   "tripPermits",
   "datePolls",
+  "plan",
   // What spans the kinds
   "trips",
   "feed",

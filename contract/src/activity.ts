@@ -5,6 +5,7 @@ import type { ActionDefinition } from "./actions/definition";
 import { gearActions } from "./actions/gear";
 import { lotteryActions } from "./actions/lottery";
 import { memberActions } from "./actions/members";
+import { planActions } from "./actions/plan";
 import { textActions } from "./actions/text";
 import { tripActions } from "./actions/trip";
 
@@ -16,6 +17,7 @@ const DEFINITIONS = [
   ...textActions,
   ...costActions,
   ...gearActions,
+  ...planActions,
 ];
 type ActionSchema = (typeof DEFINITIONS)[number]["schema"];
 

@@ -8,7 +8,10 @@ import { COUNT_LIMITS } from "./limits";
 import { lotteryEntrySchema } from "./lotteryEntries";
 import { memberSchema } from "./members";
 import { messageSchema, pinnedMessageSchema } from "./messages";
+import { planItemSchema } from "./planItems";
+import { taskSchema } from "./tasks";
 import { tripPermitSchema } from "./tripPermits";
+import { vehicleSchema } from "./vehicles";
 
 export interface KindDefinition {
   schema: z.ZodType<object>;
@@ -38,6 +41,9 @@ export const KINDS = {
   dateVotes: { schema: dateVoteSchema, event: "dateVote.changed", field: "record" },
   expenses: { schema: expenseSchema, event: "expense.changed", field: "record" },
   payments: { schema: paymentSchema, event: "payment.changed", field: "record" },
+  planItems: { schema: planItemSchema, event: "planItem.changed", field: "record" },
+  tasks: { schema: taskSchema, event: "task.changed", field: "record" },
+  vehicles: { schema: vehicleSchema, event: "vehicle.changed", field: "record" },
   activity: { schema: activitySchema, event: "activity.changed", field: "record" },
 } as const satisfies Record<string, KindDefinition>;
 

@@ -37,3 +37,8 @@ export function createRequiredTextSchema(label: string, maxLength: number): z.Zo
     `${label} is required.`,
   );
 }
+
+/** "Ben", "Ben and Cass" or "Ben, Cass and Gus". Hermes has no `Intl.ListFormat`. */
+export function joinTerms(terms: readonly string[]): string {
+  return [terms.slice(0, -1).join(", "), terms.at(-1)].filter(Boolean).join(" and ");
+}

@@ -27,6 +27,8 @@ export const tripSchema = z.object({
   notes: z.string(),
   /** The ISO 4217 code of every amount in the trip. */
   currency: z.string().default(DEFAULT_CURRENCY),
+  /** The sum of the days by which `movePlan` has moved the plan. */
+  planOffsetDays: z.int().default(0),
   organizerId: z.string(),
   createdAt: z.string(),
   updatedAt: z.string(),
@@ -103,6 +105,8 @@ export const tripPatchSchema = z
     ...editableFields,
     chosenPermitId: permitIdSchema.nullable(),
     currency: currencySchema,
+    /** Moves every plan item as far as `startDate` moves. */
+    movePlan: z.boolean("movePlan must be true or false."),
     seen: seenSchema,
   })
   .partial();

@@ -25,6 +25,7 @@ import { membersRouter } from "./members/router";
 import { moderationRouter } from "./moderation/router";
 import { newsRouter } from "./news/router";
 import { permitsRouter } from "./permits/router";
+import { planRouter } from "./plan/router";
 import { readMarksRouter } from "./readMarks/router";
 import { socketRouter } from "./sockets/router";
 import { lotteryEntriesRouter } from "./tripPermits/entries/router";
@@ -65,6 +66,7 @@ const SIGNED_IN_ROUTERS = [
   gearRouter,
   gearListsRouter,
   costsRouter,
+  planRouter,
   chatRouter,
   activityRouter,
   readMarksRouter,

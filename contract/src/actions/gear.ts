@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { joinTerms } from "../text";
 import { defineAction } from "./definition";
 
 export const MAX_SHARE_ITEM_NAMES = 3;
@@ -17,7 +18,7 @@ type GearShare = z.infer<typeof shareSchema>;
 function formatItems({ itemNames, itemCount }: GearShare): string {
   const unnamedCount = itemCount - itemNames.length;
   const terms = unnamedCount > 0 ? [...itemNames, `${unnamedCount} more`] : itemNames;
-  return [terms.slice(0, -1).join(", "), terms.at(-1)].filter(Boolean).join(" and ");
+  return joinTerms(terms);
 }
 
 function defineGearAction<Type extends string>(

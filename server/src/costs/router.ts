@@ -5,11 +5,8 @@ import {
   paymentPatchSchema,
 } from "@trailmuster/contract/costs";
 import { idSchema } from "@trailmuster/contract/primitives";
-import type { FastifyReply } from "fastify";
 import { type Router, tripParamsSchema } from "../core/router";
-import { sendStamped } from "../tripCore/reply";
-import type { TripWrite } from "../tripCore/tripTransaction";
-import { writeTripWithoutResult } from "../tripCore/writeTrip";
+import { createWriteRunner } from "../tripCore/reply";
 import { addExpense, deleteExpense, editExpense } from "./expenseService";
 import { addPayment, deletePayment, editPayment } from "./paymentService";
 import { getBalances, listCostHistory } from "./service";
@@ -19,14 +16,7 @@ const paymentParamsSchema = tripParamsSchema.extend({ paymentId: idSchema });
 const costParamsSchema = tripParamsSchema.extend({ costId: idSchema });
 
 export const costsRouter: Router = async (app, { context }) => {
-  async function runWrite(
-    reply: FastifyReply,
-    tripId: string,
-    apply: (write: TripWrite) => Promise<void>,
-  ): Promise<FastifyReply> {
-    const { caller } = reply.request;
-    return sendStamped(reply, 204, await writeTripWithoutResult(context, caller, tripId, apply));
-  }
+  const runWrite = createWriteRunner(context);
 
   app.get(
     "/trips/:tripId/balances",

@@ -7,6 +7,7 @@ import { dateOptionKind, dateVoteKind } from "../datePolls/kind";
 import { gearKind } from "../gear/kind";
 import { inviteKind } from "../invites/kind";
 import { memberKind } from "../members/kind";
+import { planItemKind, taskKind, vehicleKind } from "../plan/kind";
 import type { ServerKind } from "../tripCore/kind";
 import { lotteryEntryKind } from "../tripPermits/entries/kind";
 import { tripPermitKind } from "../tripPermits/kind";
@@ -24,5 +25,8 @@ export const SERVER_KINDS: { [Name in KindName]: ServerKind<Name> } = {
   dateVotes: dateVoteKind,
   expenses: expenseKind,
   payments: paymentKind,
+  planItems: planItemKind,
+  tasks: taskKind,
+  vehicles: vehicleKind,
   activity: activityKind,
 };

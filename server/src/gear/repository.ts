@@ -10,9 +10,9 @@ import {
   type SQL,
   sql,
 } from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
+import { buildExcludedValues } from "../database/upsert";
 import { type GearItemRow, gearItems } from "./models";
 
 const columns = Object.entries(getTableColumns(gearItems));
@@ -49,9 +49,7 @@ const updateItemsQuery = definePreparedQuery(executor =>
     .select(rowsFromJson)
     .onConflictDoUpdate({
       target: gearItems.id,
-      set: Object.fromEntries(
-        columns.map(([key]) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
-      ),
+      set: buildExcludedValues(gearItems),
     })
     .prepare("update_gear_items"),
 );

@@ -4,6 +4,7 @@ import { MEMBER_ROLES, MEMBER_STATUSES, RSVPS } from "@trailmuster/contract/memb
 import { TRIP_TYPES } from "@trailmuster/contract/trips";
 import { isNotNull } from "drizzle-orm";
 import {
+  bigint,
   boolean,
   date,
   doublePrecision,
@@ -29,6 +30,7 @@ export const trips = pgTable("trips", {
   lon: doublePrecision(),
   notes: text().notNull(),
   currency: text().notNull().default(DEFAULT_CURRENCY),
+  planOffsetDays: bigint({ mode: "number" }).notNull().default(0),
   /** A member id. */
   organizerId: uuid().notNull(),
   /** A user id. */

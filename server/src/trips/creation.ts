@@ -64,6 +64,7 @@ export function createTrip(
       ...fields,
       id,
       chosenPermitId: null,
+      planOffsetDays: 0,
       organizerId: caller.userId,
       createdBy: caller.userId,
       createdStamp: stamp,

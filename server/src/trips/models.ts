@@ -16,6 +16,7 @@ export function toTrip(row: TripRow): Trip {
     lon: row.lon,
     notes: row.notes,
     currency: row.currency,
+    planOffsetDays: row.planOffsetDays,
     organizerId: row.organizerId,
     createdAt: toInstant(row.createdStamp),
     updatedAt: toInstant(row.stamp),

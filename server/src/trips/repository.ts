@@ -44,7 +44,9 @@ export async function insertTrip(tx: Executor, row: TripRow): Promise<boolean> {
 
 export async function updateTrip(
   trip: LockedTrip,
-  fields: Partial<TripFields & Pick<TripRow, "organizerId" | "chosenPermitId" | "currency">>,
+  fields: Partial<
+    TripFields & Pick<TripRow, "organizerId" | "chosenPermitId" | "currency" | "planOffsetDays">
+  >,
 ): Promise<void> {
   await trip.tx
     .update(trips)

@@ -2,6 +2,7 @@ import { createInvalidInputError } from "@trailmuster/contract/errors";
 import { getInviteStatus } from "@trailmuster/contract/invites";
 import { getGoingMembers, type Member } from "@trailmuster/contract/members";
 import type { Permit } from "@trailmuster/contract/permits";
+import { countPlanMoveDays } from "@trailmuster/contract/planItemRules";
 import type { TripPermit } from "@trailmuster/contract/tripPermits";
 import {
   TRIP_TEXT_LABELS,
@@ -17,6 +18,7 @@ import type { Executor } from "../database/connection";
 import { findInvitesByIds } from "../invites/repository";
 import { countGoingMembers, findCurrentMembers } from "../members/repository";
 import { findPermits } from "../permits/repository";
+import { movePlanItems } from "../plan/itemService";
 import { recordTextEdit } from "../textEdits/service";
 import { assertOrganizer, requireTrip, requireTripAccess } from "../tripCore/access";
 import type { LockedTrip } from "../tripCore/tripTransaction";
@@ -112,7 +114,10 @@ export function editTrip(
         await appendActivity(write, write.actor.memberId, { type: "permit.chosen", ...permit });
       }
       if (currency && currency !== row.currency) await assertCurrencyCanChange(write);
-      await updateTrip(write, { ...merged.data, chosenPermitId, currency });
+      const planMoveDays = countPlanMoveDays(row, patch);
+      const planOffsetDays = row.planOffsetDays + planMoveDays;
+      await updateTrip(write, { ...merged.data, chosenPermitId, currency, planOffsetDays });
+      if (planMoveDays !== 0) await movePlanItems(write, planMoveDays);
       await recordTextEdit(write, {
         labels: TRIP_TEXT_LABELS,
         stored: row,

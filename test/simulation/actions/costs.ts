@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { buildLedger, sumCosts } from "@trailmuster/contract/ledger";
-import { pickItem, pickMemberId } from "../support/actionInput";
+import { defineRecordAction, pickItem, pickMemberId } from "../support/actionInput";
 
 const DATE = "2099-08-02";
 
@@ -10,18 +10,6 @@ function buildSplit({ view, choice }) {
     .filter(({ status }) => status === "joined")
     .map(({ id }, index) => ({ memberId: id, value: pickItem([1, 1, 0.5, 2], choice + index) }));
   return { mode: "shares", parts };
-}
-
-/** Returns an action on one of the displayed records of `collection`. */
-function defineRecordAction(type, collection, buildFields) {
-  return {
-    type,
-    hasUndo: type.endsWith(".delete"),
-    build(input) {
-      const record = pickItem(input.view[collection], input.choice);
-      return record && buildFields(record, input);
-    },
-  };
 }
 
 const addExpenseAction = {

@@ -20,3 +20,15 @@ export function pickMemberId({ view, choice }: ActionInput) {
     choice,
   )?.id;
 }
+
+/** Returns an action on one of the displayed records of `collection`. */
+export function defineRecordAction(type, collection, buildFields) {
+  return {
+    type,
+    hasUndo: type.endsWith(".delete"),
+    build(input) {
+      const record = pickItem(input.view[collection], input.choice);
+      return record && buildFields(record, input);
+    },
+  };
+}

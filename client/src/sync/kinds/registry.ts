@@ -11,7 +11,10 @@ import * as members from "./members";
 import * as messages from "./messages";
 import * as payments from "./payments";
 import * as pinnedMessages from "./pinnedMessages";
+import * as planItems from "./planItems";
+import * as tasks from "./tasks";
 import * as permits from "./tripPermits";
+import * as vehicles from "./vehicles";
 
 /** The reducer, the view, storage and the outbox are derived from each module's two exports. */
 export const CLIENT_KINDS = {
@@ -26,6 +29,9 @@ export const CLIENT_KINDS = {
   dateVotes,
   expenses,
   payments,
+  planItems,
+  tasks,
+  vehicles,
   activity,
 } satisfies { [Name in KindName]: { collection: Collection<Name>; changes: readonly object[] } };
 

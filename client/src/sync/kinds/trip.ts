@@ -1,6 +1,7 @@
 import icon from "@iconify-icons/mdi/tent";
 import { DEFAULT_CURRENCY } from "@trailmuster/contract/currencies";
 import { memberSchema } from "@trailmuster/contract/members";
+import { countPlanMoveDays, shiftPlanItems } from "@trailmuster/contract/planItemRules";
 import {
   type TripFields,
   type TripPatch,
@@ -24,6 +25,7 @@ export function buildCreatedTrip(
       id: tripId,
       organizerId: id,
       chosenPermitId: null,
+      planOffsetDays: 0,
       currency: DEFAULT_CURRENCY,
       deleted: false,
     }),
@@ -40,6 +42,17 @@ export function buildCreatedTrip(
         avatarUrl,
       }),
     ],
+  };
+}
+
+function applyTripPatch(snapshot: TripSnapshot, patch: TripPatch): TripSnapshot {
+  const { trip, planItems } = snapshot;
+  const { seen, movePlan, ...fields } = patch;
+  const planMoveDays = countPlanMoveDays(trip, patch);
+  return {
+    ...snapshot,
+    trip: { ...trip, ...fields, planOffsetDays: trip.planOffsetDays + planMoveDays },
+    planItems: planMoveDays === 0 ? planItems : shiftPlanItems(planItems, planMoveDays),
   };
 }
 
@@ -73,10 +86,7 @@ export const changes = [
       url: `/trips/${tripId}`,
       data: patch,
     }),
-    apply: (snapshot, { patch: { seen, ...fields } }) => ({
-      ...snapshot,
-      trip: { ...snapshot.trip, ...fields },
-    }),
+    apply: (snapshot, { patch }) => applyTripPatch(snapshot, patch),
     getSubjectIds: ({ tripId }) => [tripId],
     describe: () => "Edit the trip",
     listTypedText: ({ patch }) => listTripText(patch),

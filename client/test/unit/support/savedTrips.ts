@@ -84,6 +84,7 @@ export function buildTripSnapshot({
     endDate: date,
     datesTentative: false,
     chosenPermitId: null,
+    planOffsetDays: 0,
     currency: "USD",
     locationText: "",
     lat: null,
