@@ -1,13 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { formatItemTitle, type GearItem } from "@trailmuster/contract/gear";
-import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from "react";
-import { useForm } from "react-hook-form";
-import { FlatList, StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { FlatList, StyleSheet, type TextInput, View } from "react-native";
 import * as z from "zod";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { FieldError } from "@/components/forms/FieldError";
-import { FormTextField } from "@/components/forms/FormTextField";
+import { TextField } from "@/components/forms/TextField";
 import { UnsavedChangesGuard } from "@/components/forms/UnsavedChangesGuard";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { CardSegment } from "@/components/layout/Card";
@@ -42,11 +42,13 @@ function WeightsForm({ view, onSaved }: { view: TripView; onSaved(): void }): Re
       .filter(item => !item.everyoneBrings),
   );
   const initialTexts = items.map(item => toGearFormValues(item, unitSystem).weightGrams);
-  const { control, formState, getValues, handleSubmit, setFocus } = useForm({
+  const { control, formState, getValues, handleSubmit } = useForm({
     defaultValues: { weights: initialTexts },
     resolver: zodResolver(z.object({ weights: z.array(createWeightTextSchema(unitSystem)) })),
     mode: "onBlur",
   });
+  // The form's `setFocus` is deferred, so the next digit typed could go to the previous field.
+  const inputsRef = useRef<(TextInput | null)[]>([]);
   const [isSaved, setIsSaved] = useState(false);
   const invalidItem = items.find((_item, index) => formState.errors.weights?.[index]);
 
@@ -80,20 +82,33 @@ function WeightsForm({ view, onSaved }: { view: TripView; onSaved(): void }): Re
             ])}
           </Text>
         </View>
-        <FormTextField
-          {...WEIGHT_INPUT_PROPS}
+        <Controller
           control={control}
           name={`weights.${index}`}
-          label={`Weight of one: ${item.name}`}
-          hideLabel
-          placeholder={`${DEFAULT_WEIGHT_UNITS[unitSystem]}${item.quantity > 1 ? " each" : ""}`}
-          selectTextOnFocus
-          enterKeyHint={isLast ? "done" : "next"}
-          submitBehavior="submit"
-          // react-native-web does not support `submitBehavior`.
-          blurOnSubmit={false}
-          onSubmitEditing={() => (isLast ? saveWeights() : setFocus(`weights.${index + 1}`))}
-          containerStyle={styles.field}
+          render={({ field, fieldState }) => (
+            <TextField
+              {...WEIGHT_INPUT_PROPS}
+              ref={input => {
+                inputsRef.current[index] = input;
+              }}
+              value={field.value}
+              onChangeText={field.onChange}
+              onBlur={field.onBlur}
+              error={fieldState.error?.message}
+              label={`Weight of one: ${item.name}`}
+              hideLabel
+              placeholder={`${DEFAULT_WEIGHT_UNITS[unitSystem]}${item.quantity > 1 ? " each" : ""}`}
+              selectTextOnFocus={field.value !== ""}
+              enterKeyHint={isLast ? "done" : "next"}
+              submitBehavior="submit"
+              // react-native-web does not support `submitBehavior`.
+              blurOnSubmit={false}
+              onSubmitEditing={() =>
+                isLast ? saveWeights() : inputsRef.current[index + 1]?.focus()
+              }
+              containerStyle={styles.field}
+            />
+          )}
         />
       </CardSegment>
     );

@@ -64,7 +64,7 @@ export function BringersSection({ scope, bringers, onChoose }: BringersSectionPr
             ])}
             badge={
               !bringer.matchedId && bringer.choice.type === "nobody"
-                ? { label: "No match", tint: "amber" }
+                ? { label: "Choose", tint: "amber" }
                 : undefined
             }
             onPress={() => setOpenBringer(bringer)}
