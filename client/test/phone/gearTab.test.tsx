@@ -42,11 +42,11 @@ test("a tick in a list of 500 items renders one row", async () => {
   render(<GearTab tripId="trip" />, { wrapper: PaperProvider });
   // FlashList mounts its rows over several frames.
   await act(() => jest.runAllTimersAsync());
-  // A row formats its title once per render.
-  const formatItemTitle = jest.spyOn(itemLabels, "formatItemTitle");
+  // A row formats its bringer once per render.
+  const formatBringer = jest.spyOn(itemLabels, "formatBringer");
 
   fireEvent.press(screen.getByLabelText("Packed: Stake 3"));
 
   expect(screen.getByText("1/500 packed")).toBeOnTheScreen();
-  expect(formatItemTitle).toHaveBeenCalledTimes(1);
+  expect(formatBringer).toHaveBeenCalledTimes(1);
 }, 120_000);
