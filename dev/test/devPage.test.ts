@@ -1,3 +1,4 @@
+import { createNewsCrew, fetchNotices } from "@trailmuster/server/test/news/support";
 import { createWhitneyWatcher, WHITNEY_ID } from "@trailmuster/server/test/support/alerts";
 import { startTestServer, type TestServer } from "@trailmuster/server/test/support/testServer";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
@@ -43,6 +44,28 @@ test("opening a window and running the job twice shows one push in the app", asy
   await expect
     .poll(() => notificationCenter.show, { timeout: 30_000 })
     .toHaveBeenCalledExactlyOnceWith(expectedPush);
+});
+
+test("making news due sends each waiting catch-up, dated now", async () => {
+  const { maya, sam, sendMessage } = await createNewsCrew(server);
+
+  for (const text of ["First", "Second"]) {
+    await sendMessage(maya, text);
+    await submitForm("/send-news");
+  }
+
+  const [notice] = await fetchNotices(sam);
+  expect(server.mailbox.mails.filter(mail => mail.to === sam.email)).toHaveLength(2);
+  expect(Date.parse(notice.createdAt)).toBeLessThanOrEqual(server.clock.now());
+});
+
+test("the next reminder of a trip that is years away can be sent now", async () => {
+  const { maya, assignItem } = await createNewsCrew(server);
+  await assignItem("Stove", maya.id);
+
+  await submitForm("/send-news", { includesReminders: "true" });
+
+  expect(server.mailbox.mails).toMatchObject([{ text: expect.stringContaining("- Stove") }]);
 });
 
 test("taking the provider down makes a search stale until it is brought back", async () => {

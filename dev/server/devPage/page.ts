@@ -8,7 +8,7 @@ const POLL_INTERVAL_MS = 1500;
 
 export interface PageQuery {
   /** The control that was just used. */
-  done?: "job" | "window";
+  done?: "job" | "window" | "news";
   facilityId?: string;
 }
 
@@ -44,6 +44,16 @@ function renderJobCard({ done }: PageQuery): string {
   <p>Sends what is due: a push to those who allowed notifications, and mail to the rest.</p>
   <button>Run the job</button>
   ${done === "job" ? renderNotice("The job has run.") : ""}
+</form>`;
+}
+
+function renderNewsCard({ done }: PageQuery): string {
+  return `<form class="card" method="post" action="/send-news">
+  <h3>Trip news</h3>
+  <p>Skips the wait for changes, mentions and catch-ups, or for each trip's next reminder.</p>
+  <button>Make it due now</button>
+  <button class="outlined" name="includesReminders" value="true">Send the reminders</button>
+  ${done === "news" ? renderNotice("Whatever was waiting has been sent.") : ""}
 </form>`;
 }
 
@@ -93,7 +103,7 @@ export function renderPage({ mails, pushes, providerState, query }: PageState): 
 <main>
   <section>
     <h2>Mail</h2>
-    ${renderList(mails, renderMail, "Sign-in codes and alert e-mails appear here as they are sent.")}
+    ${renderList(mails, renderMail, "Sign-in codes, alerts and trip news appear here as they are sent.")}
     <h2>Pushes</h2>
     ${renderList(pushes, renderPush, "Alerts sent through the local push gateway appear here.")}
   </section>
@@ -101,6 +111,7 @@ export function renderPage({ mails, pushes, providerState, query }: PageState): 
     <h2>Controls</h2>
     ${providerState ? renderWindowCard(query) : ""}
     ${renderJobCard(query)}
+    ${renderNewsCard(query)}
     ${providerState ? renderProviderCard(providerState.isDown) : ""}
   </section>
 </main>

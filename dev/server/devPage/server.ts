@@ -13,6 +13,7 @@ import { expireSavedPermits } from "../permitProvider/expireSavedPermits";
 import type { PermitProvider } from "../permitProvider/server";
 import type { LocalPushGateway } from "../pushGateway";
 import { type PageQuery, renderPage } from "./page";
+import { sendNextReminders, sendWaitingNews } from "./waitingNews";
 
 interface DevPageOptions {
   port: number;
@@ -71,6 +72,11 @@ export async function startDevPage({
   app.post("/run-job", async (_request, reply) => {
     await runAlertJob(context);
     return reply.redirect("/?done=job", 303);
+  });
+
+  app.post<FormRoute>("/send-news", async ({ body }, reply) => {
+    await (body.has("includesReminders") ? sendNextReminders(context) : sendWaitingNews(context));
+    return reply.redirect("/?done=news", 303);
   });
 
   app.post<FormRoute>("/outage", async ({ body }, reply) => {
