@@ -71,10 +71,10 @@ export function composePackingText(
     .filter(list => list.items.length > 0);
   if (!ownLists[0]) return undefined;
   const itemCount = ownLists.reduce((count, list) => count + list.items.length, 0);
-  const heading = `${trip.name} starts ${formatDay(trip.startDate, nowMs)}`;
+  const startDay = formatDay(trip.startDate, nowMs);
   return {
-    title: `${heading}: ${formatCount(itemCount, "thing")} left for you`,
-    heading,
+    title: `${trip.name} starts ${startDay}: ${formatCount(itemCount, "thing")} left for you`,
+    heading: `Before you leave for ${trip.name}`,
     caption: buildTripCaption(trip, nowMs),
     sections: ownLists.map(list => buildSection(list.heading, list.items)),
     path: ownLists[0].path,

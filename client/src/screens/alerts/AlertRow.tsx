@@ -9,8 +9,9 @@ import catchUpIcon from "@iconify-icons/mdi/message-text-outline";
 import ticketIcon from "@iconify-icons/mdi/ticket-confirmation-outline";
 import timerIcon from "@iconify-icons/mdi/timer-sand";
 import { formatAge } from "@trailmuster/contract/dates";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/controls/Button";
 import { Badge } from "@/components/feedback/Badge";
 import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
@@ -32,6 +33,8 @@ const TILES: Record<InboxEntry["kind"], { icon: IconData; tint: TintName }> = {
   invitation: { icon: invitationIcon, tint: "green" },
 };
 
+const COLLAPSED_LINE_COUNT = 4;
+
 interface AlertRowProps {
   entry: InboxEntry;
   isNew: boolean;
@@ -39,8 +42,12 @@ interface AlertRowProps {
   onOpen(path: string): void;
 }
 
+/** An entry without a screen, such as a statement, is read here, so a long one expands. */
 export function AlertRow({ entry, isNew, nowMs, onOpen }: AlertRowProps): ReactNode {
   const { kind, title, body, path, createdAt } = entry;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const lines = body.split("\n");
+  const isExpandable = path === null && lines.length > COLLAPSED_LINE_COUNT;
   return (
     <ListRow
       title={title}
@@ -49,8 +56,8 @@ export function AlertRow({ entry, isNew, nowMs, onOpen }: AlertRowProps): ReactN
       onPress={path === null ? undefined : () => onOpen(path)}
     >
       {body !== "" && (
-        <Text variant="small" color="quiet">
-          {body}
+        <Text variant="small" color="quiet" selectable={path === null}>
+          {isExpanded ? body : lines.slice(0, COLLAPSED_LINE_COUNT).join("\n")}
         </Text>
       )}
       <View style={styles.footer}>
@@ -58,6 +65,14 @@ export function AlertRow({ entry, isNew, nowMs, onOpen }: AlertRowProps): ReactN
         <Text variant="caption" color="quiet">
           {formatAge(Date.parse(createdAt), nowMs)}
         </Text>
+        {isExpandable && (
+          <Button
+            variant="text"
+            compact
+            label={isExpanded ? "Show less" : "Show all"}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
       </View>
     </ListRow>
   );

@@ -56,7 +56,9 @@ function LevelSection({ tripId }: { tripId: string }): ReactNode {
             if (newLevel !== level) submit({ type: "notifications.set", tripId, level: newLevel });
           }}
         />
-        <Text aria-live="polite">{LEVEL_TEXTS[level].description}</Text>
+        <Text variant="small" aria-live="polite">
+          {LEVEL_TEXTS[level].description}
+        </Text>
         <Text variant="caption" color="quiet">
           The crew can't see your choice.
         </Text>

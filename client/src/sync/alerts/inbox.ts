@@ -1,5 +1,5 @@
 import type { Inbox } from "@trailmuster/contract/inbox";
-import { getLaterInstant } from "@/core/inboxEntries";
+import { getLaterInstant, isNewEntry, listInboxEntries } from "@/core/inboxEntries";
 import { fetchInbox, saveInboxSeenAt } from "@/services/api/alerts";
 import type { ApiClient } from "@/services/api/client";
 import type { UserStorage } from "../storage/userStorage";
@@ -25,7 +25,10 @@ export async function refreshInbox(
   const deviceSeenAt = await storedSeenAt.load(storage);
   const seenAt = getLaterInstant(deviceSeenAt, inbox.seenAt);
   if (seenAt && seenAt !== deviceSeenAt) await storedSeenAt.save(storage, seenAt);
+  const isServerBehind = listInboxEntries(inbox).some(
+    entry => isNewEntry(entry, inbox.seenAt) && !isNewEntry(entry, seenAt),
+  );
   // The next refresh repeats it if it fails.
-  if (seenAt && seenAt !== inbox.seenAt) saveInboxSeenAt(api, seenAt).catch(() => {});
+  if (seenAt && isServerBehind) saveInboxSeenAt(api, seenAt).catch(() => {});
   return { ...inbox, seenAt };
 }

@@ -2,8 +2,8 @@ import "../support/nativeModules";
 import { screen, waitFor } from "@testing-library/react-native";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { BackgroundTaskResult } from "expo-background-task";
+import { syncInBackground } from "@/contexts/backgroundSync";
 import { defineBackgroundTask } from "@/services/device/backgroundTask";
-import { syncInBackground } from "@/sync/backgroundSync";
 import * as engineModule from "@/sync/engine";
 import {
   expectOnServer,
