@@ -13,7 +13,7 @@ export function buildPrivacyPage(supportEmail: string): Page {
       { heading: "Linked to your account" },
       {
         items: [
-          "Your e-mail address, to sign you in and send the permit alerts you ask for. Other people in the app never see it.",
+          "Your e-mail address, to sign you in and send news of your trips and the permit alerts you ask for. Other people in the app never see it.",
           "Your name and photo. Your crews see them, and anyone with an invite code sees the trip's name and its organizer's name. Anyone with a group link, and the chat app that previews it, also sees the trip's type, dates, place and headcount. Someone who opens it under your guest's name is told your name, so that they can ask you for an invite. Photos are shrunk and lose their location tags.",
           "Your trips with their map pins, invites, gear, chat messages, answers about dates and lottery entries. The members of each trip see them. They are not end-to-end encrypted.",
           "Your answer to a trip, the guests you add, and the optional phone number, food needs, emergency contact and way to be paid that you enter for yourself or a guest. Only that trip's members see them. Those four details are erased when you or the guest leave it, and are never copied to another trip unless you ask.",
@@ -34,14 +34,14 @@ export function buildPrivacyPage(supportEmail: string): Page {
       { heading: "Who else receives data" },
       {
         items: [
-          "Our mail provider delivers your sign-in codes and alerts.",
+          "Our mail provider delivers your sign-in codes, alerts and trip news. Trip news quotes the messages that a member has missed, yours included, and a mail that was sent cannot be recalled.",
           "Google receives your network address and the area shown when a map is on screen. Its map software may collect device identifiers and usage data under Google's own privacy policy.",
           "Permit photos load from Recreation.gov and its agencies, which see your network address. Your searches are not passed on to them.",
           "When someone reports a message, our support staff receive its text, its sender's name and id, and the reporter's name, address and reason. They can remove it and suspend its sender.",
         ],
       },
       { heading: "Your choices" },
-      "In Settings you can download your data, turn off e-mail alerts and crash reports, and delete your account.",
+      "In Settings you can download your data, turn off e-mail alerts, trip e-mail and crash reports, and delete your account.",
       DELETED_DATA,
       RETAINED_DATA,
       { linkLabel: "How to delete your account", url: "/delete-account" },
