@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Badge } from "@/components/feedback/Badge";
 import { Avatar } from "@/components/images/Avatar";
+import { Section } from "@/components/layout/Section";
 import { Text } from "@/components/text/Text";
 import { describeActivity } from "@/core/activityText";
 import { radii, sizes, spacing } from "@/core/theme";
@@ -54,16 +55,9 @@ export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps): R
   return (
     <View style={styles.container}>
       {sectionTitle && (
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="small"
-          weight="semibold"
-          color="quiet"
-          style={styles.title}
-        >
-          {sectionTitle}
-        </Text>
+        <View style={styles.title}>
+          <Section title={sectionTitle} />
+        </View>
       )}
       <View
         role="article"
@@ -100,7 +94,7 @@ const useStyles = createStyles(({ colors, tints }) => ({
     alignSelf: "center",
     paddingHorizontal: spacing.lg,
   },
-  title: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  title: { paddingTop: spacing.md },
   row: {
     flexDirection: "row",
     gap: spacing.md,
