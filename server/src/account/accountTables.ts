@@ -25,7 +25,7 @@ export interface AccountTable {
 export const ACCOUNT_TABLES: Record<string, AccountTable> = {
   watchlist: { table: watchItems, userColumn: watchItems.userId },
   alerts: { table: alerts, userColumn: alerts.userId },
-  notices: { table: notices, userColumn: notices.userId },
+  notices: { table: notices, userColumn: notices.userId, omittedColumns: [notices.namedUsers] },
   newsCursors: { table: newsCursors, userColumn: newsCursors.userId },
   notificationLevels: { table: notificationLevels, userColumn: notificationLevels.userId },
   reports: {

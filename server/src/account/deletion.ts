@@ -8,6 +8,7 @@ import { deleteRateLimits } from "../core/rateLimit";
 import { eraseMember } from "../departures/service";
 import { deleteUserKeys } from "../idempotency/repository";
 import { forEachMembership } from "../members/accountChanges";
+import { eraseNamedUser } from "../notices/namedUsers";
 import { deleteProfile } from "../profiles/repository";
 import { lockAccount } from "../profiles/writeAccount";
 import { runTripTransaction } from "../tripCore/tripTransaction";
@@ -17,6 +18,7 @@ export function deleteAccount(context: AppContext, userId: string): Promise<void
     const { tx } = transaction;
     const profile = await lockAccount(tx, userId);
     await forEachMembership(transaction, userId, eraseMember);
+    await eraseNamedUser(tx, userId);
     await deleteUserKeys(tx, userId);
     await deleteAddressCode(tx, hashText(profile.email));
     await deleteAddressLinks(tx, hashText(profile.email));

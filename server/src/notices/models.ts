@@ -26,6 +26,13 @@ interface NewsSource extends NewsRange {
   activityIds: string[];
 }
 
+/** Someone whom a notice's `lines` name, with their details as they were then. */
+export interface NamedUser {
+  userId: string;
+  name: string;
+  payTo: string;
+}
+
 /** These kinds come in large numbers and are delivered after the others. */
 export const isLowPriority = sql`(kind in ('catchUp', 'packing', 'reminder'))`;
 
@@ -44,6 +51,7 @@ export const notices = pgTable(
     key: text(),
     title: text().notNull(),
     lines: text().array().notNull().default([]),
+    namedUsers: jsonb().$type<NamedUser[]>(),
     source: jsonb().$type<NewsSource>(),
     path: text(),
     createdAt: instant().notNull(),
@@ -57,6 +65,9 @@ export const notices = pgTable(
     uniqueIndex("notices_key").on(table.userId, table.key).where(isNotNull(table.key)),
     index("notices_user_id_created_at").on(table.userId, table.createdAt),
     index("notices_trip_id").on(table.tripId),
+    index("notices_named_users")
+      .using("gin", table.namedUsers.op("jsonb_path_ops"))
+      .where(isNotNull(table.namedUsers)),
     index("notices_next_attempt_at")
       .on(isLowPriority, table.nextAttemptAt)
       .where(isNotNull(table.nextAttemptAt)),

@@ -11,7 +11,7 @@ const INSERT_BATCH_SIZE = 1000;
 
 export type NewNotice = Pick<
   typeof notices.$inferInsert,
-  "userId" | "tripId" | "kind" | "key" | "title" | "lines" | "source" | "path"
+  "userId" | "tripId" | "kind" | "key" | "title" | "lines" | "namedUsers" | "source" | "path"
 > & { dueAtMs?: number; expiresAtMs?: number };
 
 /** Lists and queues each notice whose key is new. Returns the ids of the users who got one. */

@@ -1,0 +1,2 @@
+ALTER TABLE "notices" ADD COLUMN "named_users" jsonb;--> statement-breakpoint
+CREATE INDEX "notices_named_users" ON "notices" USING gin ("named_users" jsonb_path_ops) WHERE "notices"."named_users" is not null;
