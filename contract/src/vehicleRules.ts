@@ -49,12 +49,17 @@ export function applyRiderRemoval(
 /** A person has one seat of each kind, so a seat in `target` ends the one they had. */
 function vacateOtherSeat(
   context: VehicleRuleContext,
-  target: Vehicle,
+  target: Pick<Vehicle, "id" | "kind">,
   memberId: string,
 ): Vehicle[] {
   const occupied = findOccupiedVehicle(context.vehicles, target.kind, memberId);
   if (!occupied || occupied.id === target.id) return [];
   return applyRiderRemoval(context, occupied, memberId);
+}
+
+/** Throws if the driver of `vehicle` drives another of its kind. */
+export function assertCanDrive(context: VehicleRuleContext, vehicle: NewVehicle): void {
+  vacateOtherSeat(context, vehicle, vehicle.driverId);
 }
 
 export function applyRiderAddition(

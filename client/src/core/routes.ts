@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
+import type { VehicleKind } from "@trailmuster/contract/vehicles";
 
 export type HomeTabParams = {
   Trips: undefined;
@@ -8,8 +9,11 @@ export type HomeTabParams = {
   Settings: undefined;
 };
 
+export type PlanSection = "days" | "tasks" | "rides";
+
 export type TripTabParams = {
   Overview: undefined;
+  Plan: { section?: PlanSection } | undefined;
   Gear: undefined;
   Costs: undefined;
   Chat: undefined;
@@ -33,6 +37,10 @@ export type RootStackParams = {
   AddGuest: { tripId: string };
   GroupLink: { token: string; rsvp?: string };
   InviteAccept: { code?: string } | undefined;
+  /** Without `itemId`, it adds an item on `date`. */
+  PlanItemEditor: { tripId: string; itemId?: string; date?: string };
+  TaskEditor: { tripId: string; taskId?: string };
+  VehicleEditor: { tripId: string; vehicleId?: string; kind?: VehicleKind };
   GearImport: { tripId: string; source?: "starter" | "trip" | "file" };
   GearWeights: { tripId: string };
   Cost: { tripId: string; costId: string };

@@ -8,6 +8,7 @@ import { startServer } from "@trailmuster/server/server";
 import { format } from "date-fns/format";
 import { createMailbox } from "../mailbox";
 import { addDemoCosts } from "./demoCosts";
+import { addDemoPlan, MAIN_TRIP_PLAN } from "./demoPlan";
 import {
   type DemoGearItem,
   type DemoTrip,
@@ -81,6 +82,7 @@ export async function seedEmptyDatabase(
       for (const item of items) await addGearItem(crew, tripPath, { ...item, category });
     }
     await addDemoCosts(crew, tripPath);
+    await addDemoPlan(crew, tripPath, MAIN_TRIP_PLAN);
     for (const [minutesAgo, sender, text] of MAIN_TRIP_MESSAGES) {
       clockLagMs = minutesAgo * MINUTE_MS;
       await crew[sender].post(`${tripPath}/messages`, { text });

@@ -3,12 +3,9 @@ import type { Cost } from "@trailmuster/contract/costs";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CardSegment } from "@/components/layout/Card";
-import { ListCell } from "@/components/lists/ListCell";
+import { LIST_PROPS } from "@/components/lists/listProps";
 import { sizes, spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
-
-// FlashList's default on phones. Its web default is double, which slows the first paint.
-const DRAW_DISTANCE = 250;
 
 interface CostListProps {
   costs: readonly Cost[];
@@ -35,11 +32,8 @@ export function CostList({ costs, header, columnHeadings, renderCost }: CostList
       <FlashList
         data={costs}
         renderItem={renderItem}
-        CellRendererComponent={ListCell}
+        {...LIST_PROPS}
         keyExtractor={cost => cost.id}
-        drawDistance={DRAW_DISTANCE}
-        // Anchoring to a row would scroll the balance away when a cost is added above that row.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}

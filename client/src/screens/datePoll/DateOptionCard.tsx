@@ -19,6 +19,7 @@ import { formatCount } from "@/core/pluralize";
 import { spacing } from "@/core/theme";
 import { useSync } from "@/hooks/useSync";
 import { useUndoableSubmit } from "@/hooks/useUndoableSubmit";
+import { useTripEdit } from "@/screens/plan/useTripEdit";
 import type { TripView } from "@/sync/views";
 import { countTripDays, formatWeekdayRange } from "../trips/tripDates";
 import { VoteBreakdown } from "./VoteBreakdown";
@@ -46,13 +47,14 @@ export function DateOptionCard({ tally, isLeading, view, nowMs }: DateOptionCard
   const { id: optionId, tripId, startDate, endDate, createdBy } = tally.option;
   const { submit } = useSync();
   const submitWithUndo = useUndoableSubmit();
+  const { editTrip, movePlanDialog } = useTripEdit(tripId);
   const [isPicking, setIsPicking] = useState(false);
   const dates = { startDate, endDate, datesTentative: false };
   const rangeText = formatDateRange(startDate, endDate, nowMs);
 
   function pickDates(): void {
     setIsPicking(false);
-    submit({ type: "trip.edit", tripId, patch: dates });
+    editTrip(dates);
   }
 
   function removeOption(): void {
@@ -113,6 +115,7 @@ export function DateOptionCard({ tally, isLeading, view, nowMs }: DateOptionCard
           onDismiss={() => setIsPicking(false)}
         />
       )}
+      {movePlanDialog}
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type GearItem, getCategoryKey } from "@trailmuster/contract/gear";
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ListCell } from "@/components/lists/ListCell";
+import { LIST_PROPS } from "@/components/lists/listProps";
 import { Text } from "@/components/text/Text";
 import { countPacked } from "@/core/gearProgress";
 import { spacing } from "@/core/theme";
@@ -25,10 +25,6 @@ import type { GearLayout } from "./useGearLayout";
 import type { GearScope } from "./useGearScope";
 import { useKeySet } from "./useKeySet";
 
-// FlashList's default on phones. Its web default is double, which slows the first paint.
-const DRAW_DISTANCE = 250;
-// Anchoring to a row would scroll the filter away when its rows change.
-const NO_ANCHORING = { disabled: true };
 const MAX_WIDTH = 960;
 
 export type AddedItem = Pick<GearItem, "id" | "category">;
@@ -131,11 +127,9 @@ export function GearChecklist({
           ref={listRef}
           data={rows}
           renderItem={renderRow}
-          CellRendererComponent={ListCell}
+          {...LIST_PROPS}
           keyExtractor={getRowKey}
           getItemType={getRowType}
-          drawDistance={DRAW_DISTANCE}
-          maintainVisibleContentPosition={NO_ANCHORING}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={styles.content}

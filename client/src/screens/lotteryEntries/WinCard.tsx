@@ -9,9 +9,9 @@ import { Banner } from "@/components/feedback/Banner";
 import { HighlightCard } from "@/components/layout/HighlightCard";
 import { Text } from "@/components/text/Text";
 import { useNow } from "@/hooks/useNow";
-import { useSync } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
 import { useTripField } from "@/hooks/useTrips";
+import { type TripEdit, useTripEdit } from "@/screens/plan/useTripEdit";
 import type { LotterySources } from "./crewLotteries";
 import { buildWinHighlight, getCapacityWarning, suggestTripDates } from "./highlights";
 
@@ -23,9 +23,9 @@ interface WinCardProps {
 function MakeTripDialog({
   win,
   sources: { trip, members, permits },
+  editTrip,
   onDismiss,
-}: WinCardProps & { onDismiss(): void }): ReactNode {
-  const { submit } = useSync();
+}: WinCardProps & Pick<TripEdit, "editTrip"> & { onDismiss(): void }): ReactNode {
   const showToast = useToast();
   const dateOptions = useTripField(trip.id, "dateOptions") ?? [];
   const capacityWarning = getCapacityWarning(win, members);
@@ -33,7 +33,7 @@ function MakeTripDialog({
   async function makeTrip({ startDate, endDate }: DateRange): Promise<void> {
     onDismiss();
     const patch = { startDate, endDate, datesTentative: false, chosenPermitId: win.permitId };
-    if (await submit({ type: "trip.edit", tripId: trip.id, patch })) {
+    if (await editTrip(patch)) {
       showToast({
         message: `The trip is set for ${formatDateRange(startDate, endDate, Date.now())}`,
       });
@@ -61,6 +61,7 @@ function MakeTripDialog({
 
 export function WinCard({ win, sources }: WinCardProps): ReactNode {
   const { warnings, canMakeTrip, ...highlight } = buildWinHighlight(win, sources, useNow());
+  const { editTrip, movePlanDialog } = useTripEdit(sources.trip.id);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <HighlightCard {...highlight}>
@@ -69,8 +70,14 @@ export function WinCard({ win, sources }: WinCardProps): ReactNode {
       ))}
       {canMakeTrip && <Button label="Make this the trip" onPress={() => setIsDialogOpen(true)} />}
       {isDialogOpen && (
-        <MakeTripDialog win={win} sources={sources} onDismiss={() => setIsDialogOpen(false)} />
+        <MakeTripDialog
+          win={win}
+          sources={sources}
+          editTrip={editTrip}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
       )}
+      {movePlanDialog}
     </HighlightCard>
   );
 }

@@ -12,8 +12,8 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TripGate } from "@/components/layout/TripGate";
 import { ListRow } from "@/components/lists/ListRow";
 import type { ScreenProps } from "@/core/routes";
-import { useSync } from "@/hooks/useSync";
 import { useTheme } from "@/hooks/useTheme";
+import { useTripEdit } from "@/screens/plan/useTripEdit";
 import { ExitTripDialog } from "./ExitTripDialog";
 import { TripEditor } from "./editor/TripEditor";
 import { buildTripPatch } from "./editor/tripForm";
@@ -32,7 +32,7 @@ function ExistingTripEditor({
   onDelete,
   ...editorProps
 }: ExistingTripEditorProps): ReactNode {
-  const sync = useSync();
+  const { editTrip, movePlanDialog } = useTripEdit(trip.id);
   const { colors } = useTheme();
   // Comparing with the live trip would revert edits that arrive while the editor is open.
   const [original] = useState(trip);
@@ -40,7 +40,7 @@ function ExistingTripEditor({
   async function saveTrip(fields: TripFields): Promise<boolean> {
     const patch = addSeenText(TRIP_TEXT_LABELS, original, buildTripPatch(original, fields));
     if (Object.keys(patch).length === 0) return true;
-    return (await sync.submit({ type: "trip.edit", tripId: trip.id, patch })) !== null;
+    return editTrip(patch);
   }
 
   return (
@@ -54,6 +54,7 @@ function ExistingTripEditor({
           onPress={onDelete}
         />
       </Card>
+      {movePlanDialog}
     </TripEditor>
   );
 }

@@ -8,6 +8,7 @@ import { useController, useForm } from "react-hook-form";
 import { Platform } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { DateField } from "@/components/forms/DateField";
+import { FieldPair, FormScreen } from "@/components/forms/FormScreen";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { MemberField } from "@/components/forms/MemberField";
 import { TripGate } from "@/components/layout/TripGate";
@@ -16,7 +17,6 @@ import type { TripView } from "@/sync/views";
 import { buildCostScope, listFormMembers } from "../costScope";
 import { DeletedCostScreen } from "../DeletedCostScreen";
 import { AmountField } from "./AmountField";
-import { CostFormLayout, FieldPair } from "./CostFormLayout";
 import {
   buildExpenseAddition,
   buildExpenseEdit,
@@ -70,7 +70,7 @@ function ExpenseForm({
   }
 
   return (
-    <CostFormLayout
+    <FormScreen
       title={`${original ? "Edit" : "Add"} ${isRefund ? "refund" : "expense"}`}
       headerAction={
         <Button
@@ -135,7 +135,7 @@ function ExpenseForm({
           clearErrors("mode");
         }}
       />
-    </CostFormLayout>
+    </FormScreen>
   );
 }
 

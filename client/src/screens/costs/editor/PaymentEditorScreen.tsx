@@ -12,6 +12,7 @@ import { useController, useForm } from "react-hook-form";
 import { Button } from "@/components/controls/Button";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { DateField } from "@/components/forms/DateField";
+import { FieldPair, FormScreen } from "@/components/forms/FormScreen";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { MemberField } from "@/components/forms/MemberField";
 import { Card } from "@/components/layout/Card";
@@ -24,7 +25,6 @@ import { buildCostScope, listFormMembers } from "../costScope";
 import { DeletedCostScreen } from "../DeletedCostScreen";
 import { useLedger } from "../useLedger";
 import { AmountField } from "./AmountField";
-import { CostFormLayout, FieldPair } from "./CostFormLayout";
 import {
   buildPaymentAddition,
   buildPaymentEdit,
@@ -75,7 +75,7 @@ function PaymentForm({ view, original, transfer }: PaymentFormProps): ReactNode 
   const payTo = members.find(({ id }) => id === toId.value && id !== actor.memberId)?.payTo;
   const isDuplicate = refusal?.code === POSSIBLE_DUPLICATE_CODE;
   return (
-    <CostFormLayout
+    <FormScreen
       title={original ? "Edit payment" : "Record a payment"}
       isDirty={isDirty}
       isSaved={isSaved}
@@ -139,7 +139,7 @@ function PaymentForm({ view, original, transfer }: PaymentFormProps): ReactNode 
           onDismiss={clearRefusal}
         />
       )}
-    </CostFormLayout>
+    </FormScreen>
   );
 }
 

@@ -15,11 +15,11 @@ import { formatDecimal } from "@trailmuster/contract/money";
 import { addSeenText } from "@trailmuster/contract/seenText";
 import type { Control } from "react-hook-form";
 import * as z from "zod";
+import { pickChangedFields } from "@/core/changedFields";
 import type { Change } from "@/sync/changes";
 import type { TripView } from "@/sync/views";
 import { listFormMembers } from "../costScope";
 import { createAmountTextSchema, parseAmountOrZero } from "./amountText";
-import { pickChangedFields } from "./changedFields";
 
 /** It keeps each mode's input, so that switching modes loses nothing. */
 const splitFormSchema = z.object({

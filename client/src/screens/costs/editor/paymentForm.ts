@@ -10,10 +10,10 @@ import type { Transfer } from "@trailmuster/contract/ledger";
 import { formatDecimal } from "@trailmuster/contract/money";
 import { addSeenText } from "@trailmuster/contract/seenText";
 import * as z from "zod";
+import { pickChangedFields } from "@/core/changedFields";
 import type { Change } from "@/sync/changes";
 import type { TripView } from "@/sync/views";
 import { createAmountTextSchema } from "./amountText";
-import { pickChangedFields } from "./changedFields";
 
 export type PaymentFormValues = Record<keyof PaymentValues, string>;
 

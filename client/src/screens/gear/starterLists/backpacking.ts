@@ -9,7 +9,6 @@ export const BACKPACKING_LIST: StarterList = {
       shared: [
         { name: "Wilderness permit", note: "The permit holder carries it, with photo ID" },
         "Paper map and compass",
-        "Trailhead parking pass",
       ],
       personal: ["Phone with offline maps"],
     },

@@ -37,7 +37,6 @@ export const CAMPING_LIST: StarterList = {
     {
       category: "Camp",
       shared: [
-        { name: "Campsite reservation", note: "Save a copy that works without signal" },
         { name: "Lantern", quantity: 2 },
         "Folding table",
         { name: "Firewood", note: "Buy it near the campground, and check for fire bans" },

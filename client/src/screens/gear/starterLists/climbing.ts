@@ -50,13 +50,7 @@ export const CLIMBING_LIST: StarterList = {
     },
     {
       category: "Safety",
-      shared: [
-        "Guidebook or saved topos",
-        { name: "Permit or parking pass", note: "Check for seasonal closures" },
-        "First aid kit",
-        "Satellite messenger",
-        "Knife",
-      ],
+      shared: ["Guidebook or saved topos", "First aid kit", "Satellite messenger", "Knife"],
       personal: ["Headlamp"],
     },
     {

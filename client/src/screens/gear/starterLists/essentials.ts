@@ -6,7 +6,7 @@ export const ESSENTIALS_LIST: StarterList = {
   sections: [
     {
       category: "Navigation",
-      shared: ["Permits and passes", "Paper map and compass", "Power bank and cables"],
+      shared: ["Paper map and compass", "Power bank and cables"],
       personal: ["Phone with offline maps"],
     },
     {

@@ -29,10 +29,6 @@ export const RAFTING_LIST: StarterList = {
         { name: "Spare oar or paddle", quantity: 3, note: "At least one per boat" },
         { name: "Throw bag", quantity: 3, note: "One per boat" },
         "Shovel and bucket",
-        {
-          name: "Invasive species permit or inspection",
-          note: "Some states require one for each boat",
-        },
       ],
       personal: [
         {
@@ -109,7 +105,7 @@ export const RAFTING_LIST: StarterList = {
     },
     {
       category: "Shuttle",
-      shared: ["Shuttle booking", "Spare vehicle keys", "Trailer with spare tire"],
+      shared: ["Spare vehicle keys", "Trailer with spare tire"],
     },
   ],
 };

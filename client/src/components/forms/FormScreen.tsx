@@ -11,7 +11,7 @@ import { spacing } from "@/core/theme";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 
-interface CostFormLayoutProps extends PropsWithChildren {
+interface FormScreenProps extends PropsWithChildren {
   title: string;
   headerAction?: ReactNode;
   isDirty: boolean;
@@ -22,7 +22,7 @@ interface CostFormLayoutProps extends PropsWithChildren {
   onSave(): void;
 }
 
-export function CostFormLayout({
+export function FormScreen({
   title,
   headerAction,
   isDirty,
@@ -30,7 +30,7 @@ export function CostFormLayout({
   error,
   onSave,
   children,
-}: CostFormLayoutProps): ReactNode {
+}: FormScreenProps): ReactNode {
   const closeScreen = useEffectEvent(useGoBack());
   useEffect(() => {
     if (isSaved) closeScreen();

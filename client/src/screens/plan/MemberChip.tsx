@@ -1,0 +1,58 @@
+import checkIcon from "@iconify-icons/mdi/check";
+import type { Member } from "@trailmuster/contract/members";
+import type { ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+import { Touchable, type TouchableProps } from "@/components/controls/Touchable";
+import { Avatar } from "@/components/images/Avatar";
+import { Icon } from "@/components/images/Icon";
+import { Text } from "@/components/text/Text";
+import { radii, sizes, spacing } from "@/core/theme";
+import { createStyles, useTheme } from "@/hooks/useTheme";
+
+interface MemberChipProps extends Pick<TouchableProps, "role" | "aria-label" | "aria-checked"> {
+  label: string;
+  /** Without one, the chip is drawn as a vacancy. */
+  member?: Member;
+  onPress(): void;
+}
+
+export function MemberChip({ label, member, onPress, ...props }: MemberChipProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isChecked = props["aria-checked"] === true;
+  return (
+    <Touchable aria-label={label} {...props} onPress={() => onPress()} style={styles.target}>
+      <View
+        style={[styles.chip, member ? styles.filled : styles.vacant, isChecked && styles.checked]}
+      >
+        {member && <Avatar person={member} size={24} />}
+        <Text variant="small" color={member ? "text" : "quiet"} style={styles.label}>
+          {label}
+        </Text>
+        {isChecked && <Icon icon={checkIcon} size={16} color={colors.accent} />}
+      </View>
+    </Touchable>
+  );
+}
+
+export function ChipGroup({ style, ...props }: ViewProps): ReactNode {
+  return <View {...props} style={[useStyles().group, style]} />;
+}
+
+const useStyles = createStyles(({ colors, tints }) => ({
+  group: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  target: { maxWidth: "100%", minHeight: sizes.touchTarget, justifyContent: "center" },
+  chip: {
+    minHeight: 32,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingRight: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.round,
+  },
+  filled: { paddingLeft: spacing.xs, backgroundColor: tints.neutral.background },
+  vacant: { paddingLeft: 10, borderWidth: 1, borderStyle: "dashed", borderColor: colors.outline },
+  checked: { backgroundColor: tints.blue.background },
+  label: { flexShrink: 1 },
+}));
