@@ -2,10 +2,12 @@ import * as z from "zod";
 import { chatActions } from "./actions/chat";
 import { costActions } from "./actions/costs";
 import type { ActionDefinition } from "./actions/definition";
+import { fileActions } from "./actions/files";
 import { gearActions } from "./actions/gear";
 import { lotteryActions } from "./actions/lottery";
 import { memberActions } from "./actions/members";
 import { planActions } from "./actions/plan";
+import { safetyActions } from "./actions/safety";
 import { textActions } from "./actions/text";
 import { tripActions } from "./actions/trip";
 
@@ -17,6 +19,8 @@ const DEFINITIONS = [
   ...textActions,
   ...costActions,
   ...gearActions,
+  ...fileActions,
+  ...safetyActions,
   ...planActions,
 ];
 type ActionSchema = (typeof DEFINITIONS)[number]["schema"];

@@ -2,6 +2,7 @@ import type * as z from "zod";
 import { activitySchema } from "./activity";
 import { expenseSchema, paymentSchema } from "./costs";
 import { dateOptionSchema, dateVoteSchema } from "./datePolls";
+import { tripFileSchema } from "./files";
 import { gearItemSchema } from "./gear";
 import { inviteSummarySchema } from "./invites";
 import { COUNT_LIMITS } from "./limits";
@@ -9,6 +10,7 @@ import { lotteryEntrySchema } from "./lotteryEntries";
 import { memberSchema } from "./members";
 import { messageSchema, pinnedMessageSchema } from "./messages";
 import { planItemSchema } from "./planItems";
+import { safetySchema } from "./safety";
 import { taskSchema } from "./tasks";
 import { tripPermitSchema } from "./tripPermits";
 import { vehicleSchema } from "./vehicles";
@@ -44,6 +46,8 @@ export const KINDS = {
   planItems: { schema: planItemSchema, event: "planItem.changed", field: "record" },
   tasks: { schema: taskSchema, event: "task.changed", field: "record" },
   vehicles: { schema: vehicleSchema, event: "vehicle.changed", field: "record" },
+  files: { schema: tripFileSchema, event: "file.changed", field: "record" },
+  safety: { schema: safetySchema, event: "safety.changed", field: "record" },
   activity: { schema: activitySchema, event: "activity.changed", field: "record" },
 } as const satisfies Record<string, KindDefinition>;
 

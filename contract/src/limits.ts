@@ -18,6 +18,9 @@ export const TEXT_LIMITS = {
   planNote: 1000,
   vehicleName: 60,
   plate: 20,
+  fileName: 255,
+  contactName: 60,
+  whoToCall: 500,
   windowId: 100,
   searchQuery: 200,
 } as const;
@@ -38,6 +41,7 @@ export const COUNT_LIMITS = {
   tasksPerTrip: 1000,
   vehiclesPerTrip: 200,
   seatsPerVehicle: 60,
+  filesPerTrip: 50,
   requestedDates: 10,
   groupSize: 999,
   windowsPerWatch: 100,
@@ -56,4 +60,8 @@ export const BYTE_LIMITS = {
   socketFrame: 16 * 1024,
   gearListFile: 1024 * 1024,
   avatar: 5 * 1024 * 1024,
+  file: 10 * 1024 * 1024,
+  filesPerTrip: 100 * 1024 * 1024,
+  /** For each user. */
+  uploadsPerDay: 500 * 1024 * 1024,
 } as const;

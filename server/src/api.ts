@@ -16,6 +16,7 @@ import { datePollsRouter } from "./datePolls/router";
 import { departuresRouter } from "./departures/router";
 import { diagnosticsRouter } from "./diagnostics/router";
 import { changesRouter } from "./feed/router";
+import { filesRouter } from "./files/router";
 import { gearRouter } from "./gear/router";
 import { gearListsRouter } from "./gearLists/router";
 import { groupLinksRouter, publicGroupLinksRouter } from "./groupLinks/router";
@@ -27,6 +28,8 @@ import { newsRouter } from "./news/router";
 import { permitsRouter } from "./permits/router";
 import { planRouter } from "./plan/router";
 import { readMarksRouter } from "./readMarks/router";
+import { safetyRouter } from "./safety/router";
+import { safetyPageRouter } from "./safetyPage/router";
 import { socketRouter } from "./sockets/router";
 import { lotteryEntriesRouter } from "./tripPermits/entries/router";
 import { tripPermitsRouter } from "./tripPermits/router";
@@ -46,6 +49,7 @@ const PUBLIC_ROUTERS = [
   publicAccountRouter,
   publicInvitesRouter,
   publicGroupLinksRouter,
+  safetyPageRouter,
   publicAlertsRouter,
   diagnosticsRouter,
   socketRouter,
@@ -74,6 +78,8 @@ const SIGNED_IN_ROUTERS = [
   tripPermitsRouter,
   lotteryEntriesRouter,
   datePollsRouter,
+  filesRouter,
+  safetyRouter,
   calendarRouter,
   permitsRouter,
   watchRouter,

@@ -5,6 +5,7 @@ import { APP_VERSION } from "@/core/environment";
 import { reportCrash } from "@/services/api/crashReports";
 import { createHttpClient } from "@/services/api/transport";
 import { systemClock } from "@/services/device/clock";
+import { fileStore } from "@/services/device/fileStore";
 import { openSocket } from "@/services/device/socket";
 import { deviceStorage } from "@/services/device/storage";
 import { tokenStore } from "@/services/device/token";
@@ -26,6 +27,7 @@ export function createDeviceSessionManager(apiUrl: string, store: Store): Sessio
     appVersion: APP_VERSION,
     store,
     storage: deviceStorage,
+    fileStore,
     tokenStore,
     clock: systemClock,
     http: createHttpClient(apiUrl),

@@ -1,5 +1,7 @@
 // The device facilities that the sync layer is handed.
 
+import type { TripFile } from "@trailmuster/contract/files";
+
 export type Unsubscribe = () => void;
 
 export interface Clock {
@@ -22,6 +24,25 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
   /** Reports each key that another browser tab writes or removes. A phone has one process. */
   subscribe?(listener: (key: string) => void): Unsubscribe;
+}
+
+export type StoredFile = Pick<TripFile, "id" | "name" | "type">;
+
+/** Holds the copies of trips' files. */
+export interface FileStore {
+  listIds(): Promise<string[]>;
+  /** An interrupted write leaves no copy. */
+  write(file: StoredFile, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Resolves to undefined if there is no copy. */
+  getUri(file: StoredFile): Promise<string | undefined>;
+  remove(fileId: string): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  /** In bytes, or 0 if the picker does not report it. */
+  size: number;
+  readBytes(): Promise<ArrayBuffer>;
 }
 
 export interface TokenStore {

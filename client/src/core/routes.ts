@@ -30,6 +30,9 @@ export type RootStackParams = {
   Activity: { tripId: string };
   TripNotifications: { tripId: string };
   TripSheet: { tripId: string };
+  Safety: { tripId: string };
+  Files: { tripId: string };
+  File: { tripId: string; fileId: string };
   Invite: { tripId: string };
   Crew: { tripId: string };
   Member: { tripId: string; memberId: string };

@@ -3,6 +3,7 @@ import { useSetAtom } from "jotai";
 import { useEffect } from "react";
 import { useSessionContext } from "@/contexts/SessionContext";
 import { cancelBackgroundTask } from "@/services/device/backgroundTask";
+import { removeStoredFiles } from "@/services/device/fileStore";
 import { clearInitialURL, getInitialURL } from "@/services/device/initialUrl";
 import { removeTemporaryFiles } from "@/services/device/temporaryFiles";
 import { clearLocalAlerts } from "@/sync/alerts/alertScheduler";
@@ -12,6 +13,7 @@ import { toastsAtom } from "./useToast";
 const CLEANUP_STEPS: (() => Promise<unknown>)[] = [
   cancelBackgroundTask,
   clearLocalAlerts,
+  removeStoredFiles,
   removeTemporaryFiles,
 ];
 

@@ -9,12 +9,14 @@ import { StyleSheet, View } from "react-native";
 import { useAlertNotifications } from "@/hooks/useAlertNotifications";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useSyncToasts } from "@/hooks/useSyncToasts";
+import { useUploadWarning } from "@/hooks/useUploadWarning";
 import { TermsDialog } from "@/screens/auth/TermsDialog";
 import { SideRail } from "./SideRail";
 
 function AppListeners(): null {
   useAlertNotifications();
   useSyncToasts();
+  useUploadWarning();
   return null;
 }
 

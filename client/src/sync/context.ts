@@ -1,5 +1,5 @@
 import type { SocketScope } from "@trailmuster/contract/socket";
-import type { Clock, Socket } from "@/core/device";
+import type { Clock, FileStore, Socket } from "@/core/device";
 import type { Store, SyncState } from "./state";
 import type { UserStorage } from "./storage/userStorage";
 
@@ -10,6 +10,7 @@ export interface SyncContext {
   store: Store;
   state: SyncState;
   storage: UserStorage;
+  fileStore: FileStore;
   /** Its timers are cancelled when `signal` aborts. */
   clock: Clock;
   /** Aborts when the engine stops. */

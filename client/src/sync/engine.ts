@@ -6,10 +6,11 @@ import type { Atom } from "jotai/vanilla";
 import type { ApiClient } from "@/services/api/client";
 import type { Transport } from "@/services/api/transport";
 import type { SyncContext } from "./context";
+import { startCopySync } from "./files/copySync";
 import type { Selectors } from "./optimistic/selectors";
 import { followOtherTabs } from "./otherTabs";
 import type { Submitter } from "./outbox/submitter";
-import { createEngineParts } from "./parts";
+import { createEngineParts, type EngineParts } from "./parts";
 import type { SavedPermit } from "./permits/savedPermits";
 import { createRefresher } from "./refresher";
 import { restoreState } from "./restore";
@@ -39,6 +40,7 @@ export interface SyncActions extends Pick<Submitter, "submit" | "cancel"> {
 export interface SyncEngine
   extends SyncActions,
     Pick<SyncState, "notice" | "accountChangeCount">,
+    Pick<EngineParts, "copies" | "uploads">,
     Pick<SyncContext, "storage"> {
   api: ApiClient;
   selectors: Selectors;
@@ -63,6 +65,7 @@ export async function startEngine(context: SyncContext, transport: Transport): P
   const refresher = createRefresher(context, parts);
   await restoreState(context, parts);
   followOtherTabs(context, parts);
+  startCopySync(context, parts);
   refresher.start();
 
   async function loadTrip(tripId: string): Promise<void> {
@@ -82,6 +85,8 @@ export async function startEngine(context: SyncContext, transport: Transport): P
   return {
     api,
     selectors: parts.selectors,
+    copies: parts.copies,
+    uploads: parts.uploads,
     lostTrips: createLostTrips(context),
     unsentInput: createUnsentInputAtom(state),
     notice: state.notice,

@@ -2,6 +2,8 @@ import { type ApiClient, createApiClient } from "@/services/api/client";
 import type { Transport } from "@/services/api/transport";
 import { type Connection, createConnection } from "./connection";
 import type { SyncContext } from "./context";
+import { createFileCopies, type FileCopies } from "./files/copies";
+import { createUploads, type Uploads } from "./files/uploads";
 import { createSelectors, type Selectors } from "./optimistic/selectors";
 import { createOutboxStore, type OutboxStore } from "./outbox/outboxStore";
 import { createSender, type Sender } from "./outbox/sender";
@@ -29,6 +31,8 @@ export interface EngineParts {
   profile: ProfileSync;
   sender: Sender;
   submitter: Submitter;
+  copies: FileCopies;
+  uploads: Uploads;
 }
 
 /** Each part depends only on those before it. */
@@ -53,6 +57,8 @@ export function createEngineParts(context: SyncContext, transport: Transport): E
     profile,
   });
   const submitter = createSubmitter(context, { outbox, sender, selectors, catchUp });
+  const copies = createFileCopies(context, api);
+  const uploads = createUploads(context, { api, catchUp, copies });
   return {
     connection,
     api,
@@ -67,5 +73,7 @@ export function createEngineParts(context: SyncContext, transport: Transport): E
     profile,
     sender,
     submitter,
+    copies,
+    uploads,
   };
 }

@@ -17,7 +17,10 @@ import { clearUserCaches, clearUserData, createUserStorage } from "./storage/use
 
 /** Everything outside the sync layer that it uses. */
 export interface SyncDependencies
-  extends Pick<SyncContext, "appVersion" | "store" | "createId" | "getRandom" | "reportError"> {
+  extends Pick<
+    SyncContext,
+    "appVersion" | "store" | "fileStore" | "createId" | "getRandom" | "reportError"
+  > {
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   clock: Clock;
@@ -89,6 +92,7 @@ export function createSessionManager(dependencies: SyncDependencies): SessionMan
       store,
       state: createSyncState(profile),
       storage: createUserStorage(storage, profile.id, signal, reportError),
+      fileStore: dependencies.fileStore,
       clock: bindClock(clock, signal),
       signal,
       openSocket(scope) {

@@ -7,6 +7,7 @@ import { newsCursors } from "../news/models";
 import { notices } from "../notices/models";
 import { notificationLevels } from "../profiles/notificationLevels/models";
 import { readMarks } from "../readMarks/models";
+import { safetyLinks } from "../safety/links/models";
 import { textAuthors } from "../textEdits/models";
 import { memberships } from "../tripCore/models";
 import { watchItems } from "../watch/models";
@@ -41,6 +42,15 @@ export const ACCOUNT_TABLES: Record<string, AccountTable> = {
       eq(memberships.tripId, textAuthors.tripId),
       eq(memberships.id, textAuthors.authorId),
     ),
+  },
+  safetyLinks: {
+    table: safetyLinks,
+    userColumn: memberships.userId,
+    membershipJoin: and(
+      eq(memberships.tripId, safetyLinks.tripId),
+      eq(memberships.id, safetyLinks.memberId),
+    ),
+    omittedColumns: [safetyLinks.token],
   },
   sessions: { table: sessions, userColumn: sessions.userId, omittedColumns: [sessions.tokenHash] },
 };

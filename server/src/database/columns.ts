@@ -6,6 +6,8 @@ export const instant = customType<{ data: string; driverData: string }>({
   fromDriver: value => new Date(value).toISOString(),
 });
 
+export const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
+
 /** A value of a trip's logical clock. Named like Drizzle's own column builders. */
 export const stamp = () => bigint({ mode: "number" }).notNull();
 

@@ -4,10 +4,12 @@ import { messageKind } from "../chat/kind";
 import { pinnedMessageKind } from "../chat/pins/kind";
 import { expenseKind, paymentKind } from "../costs/kind";
 import { dateOptionKind, dateVoteKind } from "../datePolls/kind";
+import { fileKind } from "../files/kind";
 import { gearKind } from "../gear/kind";
 import { inviteKind } from "../invites/kind";
 import { memberKind } from "../members/kind";
 import { planItemKind, taskKind, vehicleKind } from "../plan/kind";
+import { safetyKind } from "../safety/kind";
 import type { ServerKind } from "../tripCore/kind";
 import { lotteryEntryKind } from "../tripPermits/entries/kind";
 import { tripPermitKind } from "../tripPermits/kind";
@@ -28,5 +30,7 @@ export const SERVER_KINDS: { [Name in KindName]: ServerKind<Name> } = {
   planItems: planItemKind,
   tasks: taskKind,
   vehicles: vehicleKind,
+  files: fileKind,
+  safety: safetyKind,
   activity: activityKind,
 };

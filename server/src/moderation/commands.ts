@@ -1,5 +1,11 @@
 import type { AppContext } from "../core/context";
-import { removeMessage, restoreAccount, suspendAccount } from "./operatorService";
+import {
+  listTripFiles,
+  removeFile,
+  removeMessage,
+  restoreAccount,
+  suspendAccount,
+} from "./operatorService";
 import { findNewestReports } from "./repository";
 
 const MAX_LISTED_REPORTS = 500;
@@ -24,9 +30,15 @@ async function listReports({ db }: AppContext): Promise<string> {
   return reports.map(formatJsonLine).join("\n");
 }
 
+async function listFiles(context: AppContext, idOrEmail: string): Promise<string> {
+  return (await listTripFiles(context, idOrEmail)).map(formatJsonLine).join("\n");
+}
+
 const COMMANDS = new Map<string, Command>([
   ["reports", { run: listReports }],
   ["remove-message", { parameter: "MESSAGE_ID", run: removeMessage }],
+  ["files", { parameter: "USER_ID_OR_EMAIL", run: listFiles }],
+  ["remove-file", { parameter: "FILE_ID", run: removeFile }],
   ["suspend", { parameter: "USER_ID_OR_EMAIL", run: suspendAccount }],
   ["restore", { parameter: "USER_ID_OR_EMAIL", run: restoreAccount }],
 ]);

@@ -1,9 +1,15 @@
+import type { TripFile } from "@trailmuster/contract/files";
 import { idSchema } from "@trailmuster/contract/primitives";
+import { appendActivity } from "../activity/repository";
 import { announceSessionsEnded } from "../auth/sessionChannel";
 import { eraseMessages } from "../chat/service";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
+import { toTripFile } from "../files/models";
+import { findFile, findTripFiles } from "../files/repository";
+import { eraseFile } from "../files/service";
+import { findMembershipTripIds } from "../members/repository";
 import { toStoredEmail } from "../profiles/email";
 import type { ProfileRow } from "../profiles/models";
 import { findProfile, findProfileByEmail, updateProfile } from "../profiles/repository";
@@ -29,6 +35,29 @@ export function removeMessage(context: AppContext, messageId: string): Promise<s
     if (!trip) throw new Error(`No message has the id ${messageId}`);
     await eraseMessages(trip, [messageId]);
     return `Removed message ${messageId}.`;
+  });
+}
+
+/** Returns the files of every trip that the account was on, so it suits a complainant too. */
+export async function listTripFiles({ db }: AppContext, idOrEmail: string): Promise<TripFile[]> {
+  const { id } = await requireAccount(db, idOrEmail);
+  const tripFiles: TripFile[] = [];
+  for (const tripId of await findMembershipTripIds(db, id)) {
+    tripFiles.push(...(await findTripFiles(db, tripId)).map(toTripFile));
+  }
+  return tripFiles;
+}
+
+export function removeFile(context: AppContext, fileId: string): Promise<string> {
+  return runTripTransaction(context, fileId, async ({ tx, lockTrip }) => {
+    const tripId = isId(fileId) && (await findFile(tx, fileId))?.tripId;
+    const trip = tripId && (await lockTrip(tripId));
+    const file = trip && (await findFile(tx, fileId));
+    if (!trip || !file || file.deleted) throw new Error(`No file has the id ${fileId}`);
+    const uploaderId = file.uploadedBy;
+    await appendActivity(trip, uploaderId, { type: "file.moderated", uploaderId });
+    await eraseFile(trip, file, uploaderId);
+    return `Removed file ${fileId}.`;
   });
 }
 

@@ -1,6 +1,6 @@
 import type { Profile } from "@trailmuster/contract/profiles";
-import { boolean, customType, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { instant } from "../database/columns";
+import { boolean, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { bytea, instant } from "../database/columns";
 import { toDisplayedEmail } from "./email";
 
 export const profiles = pgTable("profiles", {
@@ -25,8 +25,6 @@ export const profiles = pgTable("profiles", {
   createdAt: instant().notNull(),
 });
 export type ProfileRow = typeof profiles.$inferSelect;
-
-const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
 
 export const avatars = pgTable("avatars", {
   /** Random and new for each upload, so that the URL is unguessable and can be cached for good. */

@@ -19,6 +19,8 @@ import { findInvitesByIds } from "../invites/repository";
 import { countGoingMembers, findCurrentMembers } from "../members/repository";
 import { findPermits } from "../permits/repository";
 import { movePlanItems } from "../plan/itemService";
+import { deleteLinksIfExpired } from "../safety/links/service";
+import { reviewSafety } from "../safety/service";
 import { recordTextEdit } from "../textEdits/service";
 import { assertOrganizer, requireTrip, requireTripAccess } from "../tripCore/access";
 import type { LockedTrip } from "../tripCore/tripTransaction";
@@ -126,6 +128,10 @@ export function editTrip(
       });
       for (const action of listEditActions(row, merged.data)) {
         await appendActivity(write, write.actor.memberId, action);
+      }
+      if (merged.data.endDate !== row.endDate) {
+        await deleteLinksIfExpired(write, row);
+        await reviewSafety(write, merged.data.endDate);
       }
       return loadTripSummary(write);
     },

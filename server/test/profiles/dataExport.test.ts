@@ -22,6 +22,8 @@ const CREDENTIAL_TABLES = [
   "rate_limits",
   "idempotency_keys",
 ];
+// The download lists each file, whose bytes have a route of their own.
+const BINARY_TABLES = ["file_contents"];
 const IMPERSONAL_TABLES = [
   "permits",
   "lottery_windows",
@@ -31,6 +33,7 @@ const IMPERSONAL_TABLES = [
   "news_checks",
   "deleted_trip_codes",
   "group_links",
+  "calendar_sequences",
 ];
 
 test("every table is a kind, is in ACCOUNT_TABLES, or is listed here with its reason", async () => {
@@ -42,6 +45,7 @@ test("every table is a kind, is in ACCOUNT_TABLES, or is listed here with its re
     ...exportedTables.map(({ table }) => getTableName(table)),
     ...NAMED_TABLES,
     ...CREDENTIAL_TABLES,
+    ...BINARY_TABLES,
     ...IMPERSONAL_TABLES,
   ];
 

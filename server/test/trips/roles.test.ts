@@ -86,7 +86,9 @@ describe.each(["member", "organizer"] as const)("%s", role => {
 });
 
 describe("an id from another trip", () => {
-  const recordRoutes = TRIP_ROUTES.filter(({ route }) => /:(?!tripId|permitId)\w+Id/.test(route));
+  const recordRoutes = TRIP_ROUTES.filter(
+    ({ route, upload }) => !upload && /:(?!tripId|permitId)\w+Id/.test(route),
+  );
 
   test.each([...recordRoutes, ...TRIP_ROUTES.filter(({ route }) => route.endsWith("/organizer"))])(
     "$route answers 404, even to the organizer of both trips",

@@ -10,6 +10,8 @@ export interface TripRoute {
   createRecords?(scenario: TripScenario): Promise<Record<string, string>>;
   getBody?(scenario: TripScenario): object;
   getParams?(scenario: TripScenario): Record<string, string>;
+  /** For a route that takes a file's bytes, and creates the record that its path names. */
+  upload?: { name: string; bytes: Buffer };
 }
 
 /** Every route under `/trips/:tripId`, with a valid request. Each domain lists its own. */
@@ -36,7 +38,7 @@ export function getAllowedUser(tripRoute: TripRoute, scenario: TripScenario) {
 
 export function sendTripRequest(
   user: Pick<TestUser, "sendRequest">,
-  { route, getBody, getParams }: TripRoute,
+  { route, getBody, getParams, upload }: TripRoute,
   scenario: TripScenario,
   overrides: { params?: Record<string, string>; body?: unknown; headers?: object } = {},
 ) {
@@ -53,5 +55,9 @@ export function sendTripRequest(
     ...overrides.params,
   };
   const path = pattern.replace(/:(\w+)/g, (_match, name) => params[name]);
+  if (upload) {
+    const headers = { "content-type": "application/octet-stream", ...overrides.headers };
+    return user.sendRequest(method, `${path}?name=${upload.name}`, upload.bytes, headers);
+  }
   return user.sendRequest(method, path, overrides.body ?? getBody?.(scenario), overrides.headers);
 }

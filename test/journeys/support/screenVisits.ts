@@ -42,7 +42,7 @@ async function visitCrew({ page, account, checkScreen }: VisitContext) {
   await checkScreen("Invite", getButton(page, "Share invite for Sam"));
   await getButton(page, "Back").click();
   await chooseTripOption(page, "Trip sheet");
-  await checkScreen("Trip sheet", page.getByRole("switch"));
+  await checkScreen("Trip sheet", page.getByRole("switch").first());
   await getButton(page, "Back").click();
   await getButton(page, "Link Permit").click();
   await checkScreen("Link Permit", page.getByRole("button", { name: "Salmon" }).first());

@@ -1,6 +1,6 @@
 import { EventEmitter, once } from "node:events";
 import { Agent, request as sendHttpRequest } from "node:http";
-import { text } from "node:stream/consumers";
+import { buffer, text } from "node:stream/consumers";
 import { BATCH_PATH } from "@trailmuster/contract/batch";
 import { IDEMPOTENCY_KEY_HEADER, TRIP_STAMP_HEADER } from "@trailmuster/contract/http";
 import axios, { type InternalAxiosRequestConfig } from "axios";
@@ -91,7 +91,10 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
     const response = {
       status: message.statusCode,
       headers: message.headers,
-      data: renameTypes(await text(message)),
+      data:
+        config.responseType === "arraybuffer"
+          ? await buffer(message)
+          : renameTypes(await text(message)),
     };
     const answers = listAnswers(config, response);
     network.acceptances.push(...answers.filter(answer => answer.key && answer.status < 300));

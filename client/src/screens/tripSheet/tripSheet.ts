@@ -1,30 +1,52 @@
 import type { GearItem } from "@trailmuster/contract/gear";
-import { type HeldPermit, listHeldPermits } from "@trailmuster/contract/heldPermits";
+import type { Member, Rsvp } from "@trailmuster/contract/members";
+import { areTimesOutdated } from "@trailmuster/contract/safetyRules";
+import {
+  describeAlarm,
+  formatCrewName,
+  listCampLines,
+  listCrew,
+  listDateLines,
+  listPermitLines,
+  listVehicleLines,
+  OUTDATED_TIMES_TEXT,
+  omitBlankSections,
+  type SheetSection,
+} from "@trailmuster/contract/tripSheet";
 import type { Trip } from "@trailmuster/contract/trips";
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
+import { formatZonedTime } from "@trailmuster/contract/zonedTime";
 import { formatCoordinates, getCoordinates } from "@/core/coordinates";
 import { getJoinedMembers } from "@/core/members";
 import type { TripView } from "@/sync/views";
 
-type TripPlan = Pick<TripView, "trip" | "members" | "permits" | "entries" | "gear">;
+type TripPlan = Pick<
+  TripView,
+  "trip" | "members" | "permits" | "entries" | "gear" | "planItems" | "vehicles" | "safety"
+>;
+
+export interface SheetOptions {
+  includeGear: boolean;
+  includeNotes: boolean;
+}
 
 interface TripSheet {
   title: string;
-  sections: { heading: string; lines: string[] }[];
+  sections: SheetSection[];
 }
 
-// The reader may open the sheet much later, so dates always have a weekday and a year.
-function formatFullDate(date: string): string {
-  return format(parseISO(date), "EEEE, MMMM d, yyyy");
+function addBullets(lines: string[]): string[] {
+  return lines.map(line => `- ${line}`);
 }
 
-function listDates({ startDate, endDate, datesTentative }: Trip): string[] {
-  if (datesTentative) {
-    return [`Sometime between ${formatFullDate(startDate)} and ${formatFullDate(endDate)}`];
-  }
-  if (startDate === endDate) return [formatFullDate(startDate)];
-  return [`Start: ${formatFullDate(startDate)}`, `End: ${formatFullDate(endDate)}`];
+function listSafetyLines({ trip, safety: [safety] }: TripPlan): string[] {
+  if (!safety) return [];
+  const { dueOutAt, checkedOutAt, timeZone } = safety;
+  return [
+    checkedOutAt ? `We're out, since ${formatZonedTime(checkedOutAt, timeZone)}` : "",
+    dueOutAt ? `Due out: ${formatZonedTime(dueOutAt, timeZone)}` : "",
+    describeAlarm(safety),
+    areTimesOutdated(trip, safety) ? OUTDATED_TIMES_TEXT : "",
+  ];
 }
 
 function listLocation(trip: Trip): string[] {
@@ -32,18 +54,10 @@ function listLocation(trip: Trip): string[] {
   return [trip.locationText, coordinates ? `Coordinates: ${formatCoordinates(coordinates)}` : ""];
 }
 
-function describeHolder({ holderName, isAccepted, hasHolderLeft }: HeldPermit): string {
-  if (hasHolderLeft) return `won by ${holderName}, holder left`;
-  return isAccepted ? `held by ${holderName}` : `won by ${holderName}, not yet accepted`;
-}
-
-/** Once one permit is the trip, the others are left out. */
-function listPermits(plan: TripPlan): string[] {
-  const heldPermits = listHeldPermits(plan);
-  const chosenLinks = plan.permits.filter(link => link.permitId === plan.trip.chosenPermitId);
-  return (chosenLinks.length > 0 ? chosenLinks : plan.permits).map(({ permitId, permitName }) => {
-    const holders = heldPermits.filter(held => held.permitId === permitId).map(describeHolder);
-    return holders.length > 0 ? `- ${permitName} (${holders.join("; ")})` : `- ${permitName}`;
+function listPeople(members: readonly Member[], rsvp: Rsvp): string[] {
+  return listCrew(members, rsvp).map(person => {
+    const host = members.find(({ id }) => id === person.hostId);
+    return host ? `${person.displayName} (${host.displayName}'s guest)` : formatCrewName(person);
   });
 }
 
@@ -72,28 +86,27 @@ function listGear({ members, gear }: TripPlan): string[] {
   ];
 }
 
-/** Omits blank lines, and sections that have no lines left. */
 export function buildTripSheet(
   plan: TripPlan,
-  { includeGear }: { includeGear: boolean },
+  { includeGear, includeNotes }: SheetOptions,
 ): TripSheet {
-  const { trip } = plan;
-  const crew = getJoinedMembers(plan.members).map(({ displayName, role }) =>
-    role === "organizer" ? `- ${displayName} (organizer)` : `- ${displayName}`,
-  );
-  const sections = [
-    { heading: "When", lines: listDates(trip) },
-    { heading: "Where", lines: listLocation(trip) },
-    { heading: `Crew of ${crew.length}`, lines: crew },
-    { heading: "Permits", lines: listPermits(plan) },
-    { heading: "Notes", lines: [trip.notes] },
-    { heading: "Who brings what", lines: includeGear ? listGear(plan) : [] },
-  ];
+  const { trip, members, planItems, vehicles } = plan;
+  const going = listPeople(members, "going");
   return {
     title: trip.type === "other" ? trip.name : `${trip.name} (${trip.type})`,
-    sections: sections
-      .map(({ heading, lines }) => ({ heading, lines: lines.filter(line => line !== "") }))
-      .filter(({ lines }) => lines.length > 0),
+    sections: omitBlankSections([
+      { heading: "When", lines: listDateLines(trip) },
+      { heading: "If we're late", lines: listSafetyLines(plan) },
+      { heading: "Where", lines: listLocation(trip) },
+      { heading: `Crew of ${going.length}`, lines: addBullets(going) },
+      { heading: "Maybe going", lines: addBullets(listPeople(members, "maybe")) },
+      { heading: "Permit", lines: listPermitLines(plan) },
+      { heading: "Camps", lines: addBullets(listCampLines(planItems)) },
+      { heading: "Cars", lines: addBullets(listVehicleLines(vehicles, "car")) },
+      { heading: "Boats", lines: addBullets(listVehicleLines(vehicles, "boat")) },
+      { heading: "Notes", lines: includeNotes ? [trip.notes] : [] },
+      { heading: "Who brings what", lines: includeGear ? listGear(plan) : [] },
+    ]),
   };
 }
 

@@ -24,7 +24,8 @@ export interface HttpRequest<Body> {
   headers?: Record<string, string>;
   /** Validates the response's body. */
   schema?: z.ZodType<Body>;
-  responseType?: "json" | "text";
+  responseType?: "json" | "text" | "arraybuffer";
+  onUploadProgress?(event: { loaded: number }): void;
   signal?: AbortSignal;
 }
 
@@ -55,9 +56,11 @@ export function createHttpClient(apiUrl: string, clock: Clock = systemClock): Ax
 }
 
 function buildApiError({ status, headers, data }: AxiosResponse<unknown>): ApiError {
-  // With `responseType: "text"`, axios leaves an error's JSON unparsed too.
+  // With a `responseType` other than "json", axios leaves an error's JSON unparsed too.
+  const isBinary = data instanceof ArrayBuffer || data instanceof Uint8Array;
+  const body = isBinary ? new TextDecoder().decode(data) : data;
   const { code, message } = errorBodySchema.parse(
-    typeof data === "string" ? JSON.parse(data) : data,
+    typeof body === "string" ? JSON.parse(body) : body,
   );
   return new ApiError(status, code, message, Number(headers["retry-after"]) || undefined);
 }

@@ -1,17 +1,21 @@
 import { MINUTE_MS } from "@trailmuster/contract/durations";
-import type { DocumentPickerAsset } from "expo-document-picker";
-import type { TextFile } from "./files";
+import type { PickedAsset, TextFile } from "./files";
 
 /** The browser replaces the characters of `name` that its file system reserves. */
-export async function shareFile({ name, mimeType, text }: TextFile): Promise<void> {
+export function downloadUrl(url: string, name: string): void {
   const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = url;
   link.download = name;
   link.click();
-  // Safari reads the URL only after the user confirms the download.
-  setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
 }
 
-export function readPickedFile({ file }: DocumentPickerAsset): Promise<ArrayBuffer> {
+export async function shareFile({ name, mimeType, text }: TextFile): Promise<void> {
+  const url = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  downloadUrl(url, name);
+  // Safari reads the URL only after the user confirms the download.
+  setTimeout(() => URL.revokeObjectURL(url), MINUTE_MS);
+}
+
+export function readPickedFile({ file }: PickedAsset): Promise<ArrayBuffer> {
   return new Response(file).arrayBuffer();
 }

@@ -4,6 +4,7 @@ import * as activity from "./activity";
 import * as dateOptions from "./dateOptions";
 import * as dateVotes from "./dateVotes";
 import * as expenses from "./expenses";
+import * as files from "./files";
 import * as gear from "./gear";
 import * as invites from "./invites";
 import * as entries from "./lotteryEntries";
@@ -12,6 +13,7 @@ import * as messages from "./messages";
 import * as payments from "./payments";
 import * as pinnedMessages from "./pinnedMessages";
 import * as planItems from "./planItems";
+import * as safety from "./safety";
 import * as tasks from "./tasks";
 import * as permits from "./tripPermits";
 import * as vehicles from "./vehicles";
@@ -32,6 +34,8 @@ export const CLIENT_KINDS = {
   planItems,
   tasks,
   vehicles,
+  files,
+  safety,
   activity,
 } satisfies { [Name in KindName]: { collection: Collection<Name>; changes: readonly object[] } };
 

@@ -10,6 +10,7 @@ import type { SyncState } from "../state";
 import { type DeviceReadMark, getEffectiveReadMark } from "../trips/deviceReadMark";
 import { getFetchProgress } from "../trips/snapshotFetcher";
 import type { SyncStatus, TripListItem, TripStatus, TripView, WatchlistItem } from "../views";
+import { listCheckOutSubmissions } from "./checkOut";
 import { createLedgerAtom } from "./ledger";
 import { createProfileAtom } from "./profile";
 import { createSharedAtom } from "./sharing";
@@ -36,6 +37,7 @@ export interface Selectors {
   getUnreadCount(tripId: string): Atom<number>;
   getReadMark(tripId: string): Atom<DeviceReadMark>;
   getLedger(tripId: string): Atom<Ledger>;
+  getCheckOutSubmissions(tripId: string): Atom<Submission[]>;
   getDraft(tripId: string): Atom<string>;
 }
 
@@ -106,6 +108,9 @@ export function createSelectors(state: SyncState): Selectors {
       ),
     ),
     getLedger: memoizeByKey(tripId => createLedgerAtom(getTripView(tripId))),
+    getCheckOutSubmissions: memoizeByKey(tripId =>
+      createSharedAtom(get => listCheckOutSubmissions(get(state.outbox), tripId)),
+    ),
     getDraft: memoizeByKey(tripId => atom(get => get(state.drafts)[tripId] ?? "")),
   };
 }

@@ -16,6 +16,7 @@ const indexedTripSchema = z.object({
   memberCount: z.int(),
   stamp: stampSchema,
   permits: z.array(tripPermitSchema),
+  fileIds: z.array(z.string()).default([]),
   ownMember: memberSchema.optional(),
   /** The user's lottery entries, from which the phone schedules reminders. */
   ownEntries: z.array(lotteryEntrySchema),
@@ -35,7 +36,7 @@ export function indexSummary(
   existing: IndexedTrip | undefined,
   { memberCount, stamp, readMark: _readMark, ...trip }: TripSummary,
 ): IndexedTrip {
-  const defaults = { permits: [], ownEntries: [], unreadCounts: {}, stored: null };
+  const defaults = { permits: [], fileIds: [], ownEntries: [], unreadCounts: {}, stored: null };
   return { ...defaults, ...existing, trip: { ...trip, notes: "" }, memberCount, stamp };
 }
 
@@ -59,6 +60,7 @@ export function indexSnapshot(
     memberCount: getGoingMembers(snapshot.members).length,
     stamp: snapshot.stamp,
     permits: snapshot.permits,
+    fileIds: snapshot.files.map(file => file.id),
     ownMember,
     ownEntries: snapshot.entries.filter(entry => entry.userId === ownMember?.id),
     unreadCounts,

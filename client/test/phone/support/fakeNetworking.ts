@@ -1,6 +1,6 @@
 // Stands in for the native halves of React Native's XMLHttpRequest and WebSocket, on real sockets.
 import { type ClientRequest, request as createHttpRequest } from "node:http";
-import { text as readText } from "node:stream/consumers";
+import { buffer as readBytes } from "node:stream/consumers";
 import { DeviceEventEmitter, NativeModules, Platform } from "react-native";
 import NodeSocket from "ws";
 
@@ -13,13 +13,14 @@ export function setSignal(isAvailable: boolean) {
   if (!hasSignal) for (const socket of sockets.values()) socket.terminate();
 }
 
-function sendRequest(requestId, { method, url, headers, data }) {
+function sendRequest(requestId, { method, url, headers, data, responseType }) {
   const complete = (error?: Error) =>
     DeviceEventEmitter.emit("didCompleteNetworkResponse", [requestId, error?.message, false]);
   const request = createHttpRequest(url, { method, headers, agent: false }, response => {
     const metadata = [requestId, response.statusCode, response.headers, url];
     DeviceEventEmitter.emit("didReceiveNetworkResponse", metadata);
-    readText(response).then(body => {
+    readBytes(response).then(bytes => {
+      const body = bytes.toString(responseType === "base64" ? "base64" : "utf8");
       DeviceEventEmitter.emit("didReceiveNetworkData", [requestId, body]);
       complete();
     }, complete);
@@ -37,8 +38,14 @@ Object.assign(NativeModules.Networking, {
       reportRequestId(requestId);
       sendRequest(requestId, query);
     },
-    android(method, url, requestId, headerEntries, data) {
-      sendRequest(requestId, { method, url, headers: Object.fromEntries(headerEntries), data });
+    android(method, url, requestId, headerEntries, data, responseType) {
+      sendRequest(requestId, {
+        method,
+        url,
+        headers: Object.fromEntries(headerEntries),
+        data,
+        responseType,
+      });
     },
   }),
   abortRequest: requestId => requests.get(requestId).destroy(),

@@ -42,6 +42,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 }));
 // The tests have no Maps key, so mounting a map fails here as it does on Android.
 jest.mock("react-native-maps", () => ({}));
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 
 jest.mock("expo-background-task", () => require("./fakeBackgroundTasks").backgroundTaskModule);
 jest.mock("expo-calendar/legacy", () => require("./fakeCalendar").calendarModule);
@@ -53,6 +54,7 @@ jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
 }));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock("expo-linking", () => require("./fakeLinking").linkingModule);
 jest.mock("expo-notifications", () => require("./fakeNotifications").notificationsModule);
 jest.mock("expo-secure-store", () => require("./fakeKeychain").secureStoreModule);

@@ -6,6 +6,7 @@ import { createHttpClient } from "@/services/api/transport";
 import { createSessionManager, type SyncDependencies } from "@/sync/session";
 import { createManualClock } from "./manualClock";
 import { createMemoryDisk } from "./memoryDisk";
+import { createMemoryFileStore } from "./memoryFileStore";
 
 export const KEYCHAIN_KEY = "keychain";
 export const APP_VERSION = "2.0.0";
@@ -23,6 +24,7 @@ const NO_NETWORK: Network = {
 export function createTestDevice({ network = NO_NETWORK, disk = createMemoryDisk() } = {}) {
   const clock = createManualClock();
   const store = createStore();
+  const fileStore = createMemoryFileStore();
   const reportedErrors: unknown[] = [];
   const http = createHttpClient("http://127.0.0.1");
   http.defaults.adapter = network.adapter;
@@ -37,6 +39,7 @@ export function createTestDevice({ network = NO_NETWORK, disk = createMemoryDisk
       appVersion,
       store,
       storage: disk.connect(),
+      fileStore,
       tokenStore,
       clock,
       http,
@@ -49,6 +52,7 @@ export function createTestDevice({ network = NO_NETWORK, disk = createMemoryDisk
 
   const device = {
     disk,
+    fileStore,
     clock,
     tokenStore,
     reportedErrors,

@@ -1,4 +1,5 @@
 import { STATE_NAMES } from "@trailmuster/contract/states";
+import { isTimeZone } from "@trailmuster/contract/zonedTime";
 import * as z from "zod";
 import type { PermitLocation } from "../../gateways/permitSource";
 import { cleanText } from "./text";
@@ -28,15 +29,6 @@ export const optionalTextSchema = z.string().catch("").transform(cleanText);
 
 /** Search records hold coordinates as strings, and content as numbers. 0 means unset. */
 export const coordinateSchema = z.coerce.number().catch(0);
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat("en-US", { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 export const timeZoneSchema = z.string().refine(isTimeZone).nullable().catch(null);
 

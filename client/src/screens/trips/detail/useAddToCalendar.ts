@@ -1,6 +1,8 @@
 import { buildCalendarEvent } from "@trailmuster/contract/calendarEvent";
+import { getLocalDate } from "@trailmuster/contract/dates";
 import type { Trip } from "@trailmuster/contract/trips";
 import { useToast } from "@/hooks/useToast";
+import { useTripField } from "@/hooks/useTrips";
 import { openEventDialog } from "@/services/device/calendar";
 
 const RESULT_MESSAGES = {
@@ -11,9 +13,13 @@ const RESULT_MESSAGES = {
 /** Returns a function that opens the system's add-event dialog with the trip filled in. */
 export function useAddToCalendar(trip: Trip): () => void {
   const showToast = useToast();
+  const members = useTripField(trip.id, "members") ?? [];
+  const permits = useTripField(trip.id, "permits") ?? [];
+  const entries = useTripField(trip.id, "entries") ?? [];
   return async () => {
+    const event = buildCalendarEvent({ trip, members, permits, entries }, getLocalDate(Date.now()));
     try {
-      const result = await openEventDialog(buildCalendarEvent(trip));
+      const result = await openEventDialog(event);
       if (result !== "closed") showToast({ message: RESULT_MESSAGES[result] });
     } catch {
       showToast({ message: "Couldn't open a calendar app. Check that one is installed." });

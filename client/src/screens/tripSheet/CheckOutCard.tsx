@@ -1,0 +1,32 @@
+import { buildBlankSafety } from "@trailmuster/contract/safetyRules";
+import type { PropsWithChildren, ReactNode } from "react";
+import { Button } from "@/components/controls/Button";
+import { HighlightCard } from "@/components/layout/HighlightCard";
+import { Text } from "@/components/text/Text";
+import { useCheckOut } from "@/hooks/useCheckOut";
+import { useTripField } from "@/hooks/useTrips";
+import { getCheckOutHighlight } from "./checkOutHighlight";
+
+/** Offers "We're out", and says whether the server has it. `children` follow its button. */
+export function CheckOutCard({
+  tripId,
+  children,
+}: PropsWithChildren<{ tripId: string }>): ReactNode {
+  const { state, checkOut, withdraw } = useCheckOut(tripId);
+  const safety = useTripField(tripId, "safety")?.[0] ?? buildBlankSafety(tripId);
+  const { message, ...highlight } = getCheckOutHighlight(state, safety);
+  const isOut = state.status === "sent" || state.status === "unsent";
+  return (
+    <HighlightCard {...highlight}>
+      <Text variant="small" aria-live="polite">
+        {message}
+      </Text>
+      <Button
+        variant={isOut ? "outlined" : "primary"}
+        label={isOut ? "Take it back" : "We're out"}
+        onPress={isOut ? withdraw : checkOut}
+      />
+      {children}
+    </HighlightCard>
+  );
+}

@@ -1,0 +1,23 @@
+import { and, eq, not } from "drizzle-orm";
+import { defineServerKind } from "../tripCore/kind";
+import { memberships } from "../tripCore/models";
+import { files, toTripFile } from "./models";
+import { findTripFiles } from "./repository";
+import { eraseFile } from "./service";
+
+export const fileKind = defineServerKind({
+  name: "files",
+  table: files,
+  toRecord: toTripFile,
+  firstFetchFilter: not(files.deleted),
+  onDeparture: "keep",
+  async onAccountDeletion(trip, member) {
+    for (const file of await findTripFiles(trip.tx, trip.tripId)) {
+      if (file.uploadedBy === member.id) await eraseFile(trip, file, member.id);
+    }
+  },
+  dataExport: {
+    key: "files",
+    filter: and(eq(files.uploadedBy, memberships.id), not(files.deleted)),
+  },
+});
