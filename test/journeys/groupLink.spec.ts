@@ -114,10 +114,7 @@ test("a used code says so before sign-in", async ({ server, openSignedOut }) => 
   await expect(page.getByText("This invite has already been used")).toBeVisible();
 });
 
-test("removing a member replaces the group link unless that is unticked", async ({
-  server,
-  openApp,
-}) => {
+test("removing a member replaces the group link by default", async ({ server, openApp }) => {
   const { organizer, tripPath } = await createCrew(server);
   const { token } = (await organizer.put(`${tripPath}/link`)).body;
   const page = await openApp(organizer, { path: `/app${tripPath}` });

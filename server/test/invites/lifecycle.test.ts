@@ -1,6 +1,6 @@
 import { DAY_MS } from "@trailmuster/contract/durations";
 import { describe, expect, test } from "vitest";
-import { createInvite, postOrFail } from "../support/crew";
+import { createInvite, joinTrip, postOrFail } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
 import { createCrew, fetchMemberStatuses } from "../support/tripScenario";
 
@@ -122,6 +122,19 @@ test("a code that someone opened stops naming them once they answer a second one
   );
 
   expect(await fetchOpenInvites()).toEqual([{ ...invite, label: "" }]);
+});
+
+test("clearing a declined row does not remove someone who has since joined", async () => {
+  const { organizer, trip, tripPath, invitee, invite } = await createInvitingCrew();
+  await postOrFail(invitee, `/invites/${invite.code}/decline`);
+  await joinTrip(organizer, trip.id, invitee);
+
+  const response = await organizer.delete(
+    `${tripPath}/members/${invitee.id}?expectedStatus=declined`,
+  );
+
+  expect(response.body.code).toBe("status_changed");
+  expect((await invitee.get(tripPath)).status).toBe(200);
 });
 
 test("a code for another person of the same name keeps its label", async () => {

@@ -97,5 +97,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   stack: { flexDirection: "row" },
   ring: { padding: 2, borderRadius: radii.round, backgroundColor: colors.card },
-  overlap: { marginLeft: -10 },
+  overlap: { marginLeft: -6 },
 }));

@@ -11,6 +11,7 @@ import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { useApi } from "@/hooks/useApi";
 import { useSync } from "@/hooks/useSync";
 import { removeMember } from "@/services/api/members";
+import { useMemberBalanceWarning } from "../costs/useBalanceWarnings";
 import { RevokeInviteDialog } from "../invites/RevokeInviteDialog";
 import { GuestInviteDialog, ResendInviteDialog } from "../invites/SendInviteDialog";
 import { TripActionDialog } from "../trips/TripActionDialog";
@@ -24,10 +25,11 @@ function RemoveGuestDialog({
   onDismiss,
 }: MemberDialogProps): ReactNode {
   const { submit } = useSync();
+  const balanceWarning = useMemberBalanceWarning(tripId, id);
   return (
     <ConfirmDialog
       title={`Remove ${name}?`}
-      message="Their gear becomes unclaimed, and their details are erased. Costs that they already share stay as they are."
+      message={`Their gear becomes unclaimed, and their details are erased. Costs that they already share stay as they are.${balanceWarning}`}
       confirmLabel="Remove"
       destructive
       onConfirm={() => {

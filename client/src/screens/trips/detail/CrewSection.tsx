@@ -10,12 +10,18 @@ import { ListRow } from "@/components/lists/ListRow";
 import { useSync } from "@/hooks/useSync";
 import { useActor, useTripField } from "@/hooks/useTrips";
 import { CrewListRow } from "@/screens/crew/CrewListRow";
-import { formatCrewHeadcount } from "@/screens/crew/crewList";
+import { type CrewRow, formatCrewHeadcount } from "@/screens/crew/crewList";
 import { useCrewActions } from "@/screens/crew/useCrewActions";
 import { useCrewList } from "@/screens/crew/useCrewList";
 import { GroupLinkOffer } from "@/screens/invites/GroupLinkCard";
 
 const MAX_ROW_COUNT = 4;
+
+/** The user's own row is always among them, so that a newcomer sees that they are in. */
+function selectFirstRows(rows: CrewRow[], ownMemberId: string): CrewRow[] {
+  const otherRows = rows.filter(row => row.key !== ownMemberId).slice(0, MAX_ROW_COUNT - 1);
+  return rows.filter(row => row.key === ownMemberId || otherRows.includes(row));
+}
 
 function MaybeBanner({ tripId, memberId }: { tripId: string; memberId: string }): ReactNode {
   const { submit } = useSync();
@@ -35,7 +41,7 @@ function CrewSummary({ trip, actor }: { trip: Trip; actor: Actor }): ReactNode {
   const { listActions, dialog } = useCrewActions(trip, actor);
   const members = useTripField(trip.id, "members") ?? [];
   const rows = useCrewList(trip.id).filter(row => row.status !== "left");
-  const displayedRows = rows.slice(0, MAX_ROW_COUNT);
+  const displayedRows = selectFirstRows(rows, actor.memberId);
   const hasMenuColumn = displayedRows.some(row => listActions(row).length > 0);
   const isMaybe = members.some(({ id, rsvp }) => id === actor.memberId && rsvp === "maybe");
   const isOrganizerAlone = !rows.some(
