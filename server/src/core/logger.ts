@@ -11,7 +11,7 @@ interface LoggedError {
 
 // Drizzle appends a failed query's parameters to its error message.
 const QUERY_PARAMETERS = /\nparams: .*/s;
-const SECRET_PATH_SEGMENT = /(\/(?:invites|join|unsubscribe|s)\/)[^\s/"]+/g;
+const SECRET_PATH_SEGMENT = /(\/(?:invites|join|unsubscribe(?:\/trips)?|s)\/)[^\s/"]+/g;
 // SMTP replies quote the recipient.
 const EMAIL_ADDRESS = /[^\s<>"/]{1,64}@[\w.-]+/g;
 // Messages of this SQLSTATE class quote the rejected value.

@@ -65,6 +65,7 @@ test("a value that PostgreSQL quotes in its message is not logged", async () => 
 
 test.each([
   ["550 <maya@example.com> unknown", "550 <[redacted]> unknown"],
+  ["POST /unsubscribe/trips/3f2a failed", "POST /unsubscribe/trips/[redacted] failed"],
   [
     'Reply was already sent in "/invites/ABCD2345/accept"',
     'Reply was already sent in "/invites/[redacted]/accept"',
