@@ -118,6 +118,7 @@ test.describe("deleting and leaving", () => {
 
     await expect(page.getByRole("menuitem")).toHaveText([
       "Invite",
+      "Files",
       "Trip sheet",
       "Add to calendar",
       "Leave Trip",

@@ -87,7 +87,8 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
     const url = axios.getUri({ baseURL: getServerUrl(), url: config.url, params: config.params });
     const request = sendHttpRequest(url, { method: config.method, headers, agent });
     const { data } = defect === "noIdempotency" ? mapBatchRequests(config, removeKeys) : config;
-    const [message] = await once(request.end(data), "response");
+    const payload = data instanceof ArrayBuffer ? Buffer.from(data) : data;
+    const [message] = await once(request.end(payload), "response");
     const response = {
       status: message.statusCode,
       headers: message.headers,

@@ -4,6 +4,7 @@ import calendarIcon from "@iconify-icons/mdi/calendar-plus";
 import sheetIcon from "@iconify-icons/mdi/file-document-outline";
 import activityIcon from "@iconify-icons/mdi/history";
 import leaveIcon from "@iconify-icons/mdi/logout";
+import filesIcon from "@iconify-icons/mdi/paperclip";
 import editIcon from "@iconify-icons/mdi/pencil-outline";
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import { useNavigation } from "@react-navigation/native";
@@ -58,6 +59,7 @@ export const TripHeader = memo(function TripHeader({
             icon: activityIcon,
             onPress: () => navigation.navigate("Activity", params),
           },
+          { label: "Files", icon: filesIcon, onPress: () => navigation.navigate("Files", params) },
           {
             label: "Trip sheet",
             icon: sheetIcon,
