@@ -1,6 +1,7 @@
 import type { LotteryEntry } from "@trailmuster/contract/lotteryEntries";
 import type { Actor } from "@trailmuster/contract/members";
 import { atom, useAtomValue } from "jotai";
+import { selectAtom } from "jotai/vanilla/utils";
 import { useEffect, useMemo } from "react";
 import { useEngine } from "@/contexts/SessionContext";
 import type { TripListItem, TripStatus, TripView } from "@/sync/views";
@@ -29,6 +30,25 @@ export function useTripField<Field extends keyof TripView>(
   useOpenTrip(tripId);
   const viewAtom = useEngine().selectors.getTripView(tripId);
   return useAtomValue(useMemo(() => atom(get => get(viewAtom)?.[field]), [viewAtom, field]));
+}
+
+/** Like `useTripField`, for several fields. `fields` must keep its identity between renders. */
+export function useTripFields<Field extends keyof TripView>(
+  tripId: string,
+  fields: readonly Field[],
+): Pick<TripView, Field> | undefined {
+  useOpenTrip(tripId);
+  const viewAtom = useEngine().selectors.getTripView(tripId);
+  const fieldsAtom = useMemo(
+    () =>
+      selectAtom(
+        viewAtom,
+        view => view,
+        (first, second) => fields.every(field => first?.[field] === second?.[field]),
+      ),
+    [viewAtom, fields],
+  );
+  return useAtomValue(fieldsAtom);
 }
 
 export function useUnreadCount(tripId: string): number {

@@ -1,18 +1,17 @@
 import copyIcon from "@iconify-icons/mdi/content-copy";
 import markerIcon from "@iconify-icons/mdi/map-marker";
-import mapIcon from "@iconify-icons/mdi/map-outline";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { type Coordinates, formatCoordinates } from "@/core/coordinates";
-import { spacing } from "@/core/theme";
 import { useCopyText } from "@/hooks/useCopyText";
 import { useIsMapAvailable } from "@/hooks/useIsMapAvailable";
 import { useToast } from "@/hooks/useToast";
 import { openInMapsApp } from "@/services/device/maps";
-import { Button } from "../controls/Button";
+import { IconButton } from "../controls/IconButton";
 import { IconTile } from "../images/IconTile";
 import { Card } from "../layout/Card";
 import { ListRow } from "../lists/ListRow";
+import { Text } from "../text/Text";
 import { PinMap } from "./PinMap";
 
 interface LocationProps extends Coordinates {
@@ -37,27 +36,24 @@ export function LocationDetails({ label, ...pin }: LocationProps): ReactNode {
   return (
     <View>
       {/* The key recenters the map when the pin moves. */}
-      {isMapAvailable && <PinMap key={coordinatesText} pin={pin} height={180} />}
-      <ListRow leading={<IconTile icon={markerIcon} />} title={label} subtitle={coordinatesText} />
-      <View style={styles.actions}>
-        <Button
-          variant="outlined"
-          compact
-          icon={copyIcon}
-          label="Copy"
-          aria-label="Copy coordinates"
-          onPress={() => copyText(coordinatesText, "Coordinates copied")}
-          style={styles.action}
-        />
-        <Button
-          variant="outlined"
-          compact
-          icon={mapIcon}
-          label="Open in Maps"
-          onPress={openMapsApp}
-          style={styles.action}
-        />
-      </View>
+      {isMapAvailable && <PinMap key={coordinatesText} pin={pin} height={140} />}
+      <ListRow
+        leading={<IconTile icon={markerIcon} />}
+        title={label}
+        subtitle={coordinatesText}
+        onPress={openMapsApp}
+        control={
+          <IconButton
+            icon={copyIcon}
+            label="Copy coordinates"
+            onPress={() => copyText(coordinatesText, "Coordinates copied")}
+          />
+        }
+      >
+        <Text variant="caption" weight="semibold" color="accent">
+          Open in Maps
+        </Text>
+      </ListRow>
     </View>
   );
 }
@@ -70,14 +66,3 @@ export function LocationMap(props: LocationProps): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-  },
-  action: { flexGrow: 1, flexShrink: 1 },
-});

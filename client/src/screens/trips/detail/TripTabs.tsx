@@ -8,7 +8,7 @@ import type { TripTabParams } from "@/core/routes";
 import { ActivityBanner } from "@/screens/activity/ActivityBanner";
 import { CostsTab } from "@/screens/costs/CostsTab";
 import { GearTab } from "@/screens/gear/GearTab";
-import { OverviewTab } from "./OverviewTab";
+import { OverviewTab } from "@/screens/overview/OverviewTab";
 import { TripChat } from "./TripChat";
 import { TripTabBar } from "./TripTabBar";
 

@@ -11,7 +11,7 @@ import { formatCount } from "@/core/pluralize";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
 import { useNow } from "@/hooks/useNow";
 import { useTripField } from "@/hooks/useTrips";
-import { countTripDays, formatWeekdayRange } from "../tripDates";
+import { countTripDays, formatWeekdayRange } from "../trips/tripDates";
 
 // Separate from PlanCard, so that a pending gear change does not re-render the map.
 function TripPendingMark({ tripId }: { tripId: string }): ReactNode {
