@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { radii, sizes, spacing } from "@/core/theme";
+import { radii, sizes } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import { Text } from "../text/Text";
 import { Touchable } from "./Touchable";
@@ -56,7 +56,7 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderWidth: 3,
     borderColor: colors.track,
     borderRadius: radii.control,
