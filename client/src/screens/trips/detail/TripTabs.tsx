@@ -9,6 +9,7 @@ import { ActivityBanner } from "@/screens/activity/ActivityBanner";
 import { CostsTab } from "@/screens/costs/CostsTab";
 import { GearTab } from "@/screens/gear/GearTab";
 import { OverviewTab } from "@/screens/overview/OverviewTab";
+import { PlanTab } from "@/screens/plan/PlanTab";
 import { TripChat } from "./TripChat";
 import { TripTabBar } from "./TripTabBar";
 
@@ -50,6 +51,15 @@ export const TripTabs = memo(function TripTabs({
     >
       <Tabs.Screen name="Overview" options={OVERVIEW_OPTIONS}>
         {() => <OverviewTab tripId={tripId} onExit={onExit} />}
+      </Tabs.Screen>
+      <Tabs.Screen name="Plan">
+        {({ route, navigation }) => (
+          <PlanTab
+            tripId={tripId}
+            section={route.params?.section}
+            onChangeSection={section => navigation.setParams({ section })}
+          />
+        )}
       </Tabs.Screen>
       <Tabs.Screen name="Gear">{() => <GearTab tripId={tripId} />}</Tabs.Screen>
       <Tabs.Screen name="Costs">{() => <CostsTab tripId={tripId} />}</Tabs.Screen>
