@@ -1,7 +1,7 @@
 import type { Page } from "./page";
 
 const DELETED_DATA =
-  "Deleting your account immediately erases your e-mail address, name, photo, password, messages, text of yours that was kept in a trip's activity, lottery entries, watchlist and alerts. You leave every trip, which releases your gear, meals, tasks and seats and deletes the vehicles you drive.";
+  "Deleting your account immediately erases your e-mail address, name, photo, password, messages, files, text of yours that was kept in a trip's activity, lottery entries, watchlist and alerts. You leave every trip, which releases your gear, meals, tasks and seats and deletes the vehicles you drive.";
 const RETAINED_DATA =
   "Each trip you organize passes to its longest-standing member, or is deleted if nobody else has joined. Trip details, plans and gear items you added stay with the crew, without your name. So do guests who pay their own way; your other guests' names are erased. Backups, and reports already mailed to support, keep their copies until they are discarded.";
 
@@ -17,6 +17,8 @@ export function buildPrivacyPage(supportEmail: string): Page {
           "Your name and photo. Your crews see them, and anyone with an invite code sees the trip's name and its organizer's name. Anyone with a group link, and the chat app that previews it, also sees the trip's type, dates, place and headcount. Someone who opens it under your guest's name is told your name, so that they can ask you for an invite. Photos are shrunk and lose their location tags.",
           "Your trips with their map pins, invites, day plans, tasks, vehicles with their plates and riders, gear, chat messages, answers about dates and lottery entries. The members of each trip see them. They are not end-to-end encrypted.",
           "Your answer to a trip, the guests you add, and the optional phone number, food needs, emergency contact and way to be paid that you enter for yourself or a guest. Only that trip's members see them. Those four details are erased when you or the guest leave it, and are never copied to another trip unless you ask.",
+          "The files you add to a trip. Only its members can get them, and their devices keep copies. A file is stored as it is, so a photo keeps any location tag.",
+          "Your link to a trip's sheet, if you make one. Anyone who has a member's link sees the trip's name, dates, place and pin, members' names, the number of guests, camps, vehicles with their plates, the permit and its holder, when the crew is due out, when and whom to call, and whether the crew is out.",
           "Your watchlist, alerts, settings, how far you have read each trip and when you last opened it, the people you block, which messages you reported and why, when you accepted the terms of use, and whether your account is suspended.",
           "An account id, when each sign-in was last used, and a notification id if your phone registers for push. Passwords and sign-in codes, links and tokens are kept only as hashes.",
         ],
@@ -30,7 +32,7 @@ export function buildPrivacyPage(supportEmail: string): Page {
         ],
       },
       { heading: "On your device" },
-      "Trips, permits and unsent changes are saved on your device so that they work with no signal. Signing out removes them. We set no cookies.",
+      "Trips, files, permits and unsent changes are saved on your device so that they work with no signal. Signing out removes them. We set no cookies.",
       { heading: "Who else receives data" },
       {
         items: [
