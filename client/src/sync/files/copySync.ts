@@ -1,5 +1,6 @@
 import { getLocalDate, isUpcoming } from "@trailmuster/contract/dates";
 import type { TripFile } from "@trailmuster/contract/files";
+import { atom } from "jotai/vanilla";
 import { sleep } from "@/services/device/clock";
 import type { SyncContext } from "../context";
 import type { EngineParts } from "../parts";
@@ -69,7 +70,11 @@ export function startCopySync(context: SyncContext, parts: EngineParts): void {
     }
   });
 
-  for (const trigger of [state.connection, state.tripIndex, copies.requestCount, uploads.items]) {
-    signal.addEventListener("abort", store.sub(trigger, task.run));
-  }
+  const inputs = atom(get => [
+    get(state.connection),
+    get(state.tripIndex),
+    get(copies.requestCount),
+    get(uploads.items),
+  ]);
+  signal.addEventListener("abort", store.sub(inputs, task.run));
 }

@@ -34,7 +34,7 @@ async function requireOwnLink(
 ): Promise<SafetyLink> {
   if (areLinksExpired(await requireTrip(tx, tripId), nowMs)) {
     const message = `Links to the page end ${SAFETY_LINK_VALIDITY_DAYS} days after the trip.`;
-    throw new ApiError(410, "link_expired", message);
+    throw new ApiError(410, "link_ended", message);
   }
   const token = await findLinkToken(tx, { tripId, memberId: actor.memberId });
   if (!token) throw createNotFoundError("Your link to this trip's page is off.");
