@@ -41,6 +41,12 @@ function findMember({ members }: CostRuleContext, memberId: string): Member | un
   return members.find(({ id }) => id === memberId);
 }
 
+/** Returns the id of the member whose balance includes the costs of `memberId`. */
+export function getPartyId(context: CostRuleContext, memberId: string): string {
+  const member = findMember(context, memberId);
+  return member ? getSettlingMemberId(member) : memberId;
+}
+
 /** Reads `hostId` and not `Actor.guestIds`, because a guest's costs outlive their membership. */
 function canActForAny(context: CostRuleContext, memberIds: string[]): boolean {
   const { role, memberId: actorId } = context.actor;
@@ -154,17 +160,12 @@ export function findDuplicatePayment(
   context: PaymentRuleContext,
   payment: Pick<Payment, "fromId" | "toId" | "amount" | "date" | "createdBy">,
 ): Payment | undefined {
-  function getPartyId(memberId: string): string {
-    const member = findMember(context, memberId);
-    return member ? getSettlingMemberId(member) : memberId;
-  }
-
   return context.payments.find(
     other =>
       other.amount === payment.amount &&
       other.createdBy !== payment.createdBy &&
-      getPartyId(other.fromId) === getPartyId(payment.fromId) &&
-      getPartyId(other.toId) === getPartyId(payment.toId) &&
+      getPartyId(context, other.fromId) === getPartyId(context, payment.fromId) &&
+      getPartyId(context, other.toId) === getPartyId(context, payment.toId) &&
       Math.abs(Date.parse(other.date) - Date.parse(payment.date)) <= DUPLICATE_WINDOW_MS,
   );
 }

@@ -1,6 +1,6 @@
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import { useNavigation } from "@react-navigation/native";
-import { canChangeCost, describeCostPermission } from "@trailmuster/contract/costRules";
+import { canChangeCost, describeCostPermission, getPartyId } from "@trailmuster/contract/costRules";
 import { type Cost, type Expense, isEqualSplit, isExpense } from "@trailmuster/contract/costs";
 import { describeSplitMode, formatPeopleCount, toSubject } from "@trailmuster/contract/costText";
 import { computePartsById } from "@trailmuster/contract/expenseParts";
@@ -31,8 +31,17 @@ import { MemberAvatar } from "./MemberAvatar";
 
 function PartsSection({ scope, expense }: { scope: CostScope; expense: Expense }): ReactNode {
   const { split } = expense;
+  const navigation = useNavigation();
   const partsById = computePartsById(expense);
   const hasShares = split.mode === "shares" && !isEqualSplit(split);
+
+  function openBalance(memberId: string): void {
+    navigation.navigate("Balance", {
+      tripId: expense.tripId,
+      memberId: getPartyId(scope, memberId),
+    });
+  }
+
   return (
     <Section title={`Split ${describeSplitMode(split)} · ${formatPeopleCount(split)}`}>
       <CardList>
@@ -44,6 +53,7 @@ function PartsSection({ scope, expense }: { scope: CostScope; expense: Expense }
               hasShares ? `${formatShares(value)} ${value > 1 ? "shares" : "share"}` : "",
               describeMembership(scope, memberId),
             ])}
+            onPress={() => openBalance(memberId)}
             leading={<MemberAvatar scope={scope} memberId={memberId} />}
             trailing={
               <Text weight="medium">

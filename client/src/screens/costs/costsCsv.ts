@@ -22,7 +22,7 @@ export function buildCostsCsv(
   const columns = buildLedger(sumCosts(costs), members)
     .balances.map(party => ({
       party,
-      header: [party.memberId, ...party.guestIds].map(getName).join(" + "),
+      header: [getName(party.memberId), ...party.guestIds.map(getName).sort()].join(" + "),
     }))
     .sort((first, second) => first.header.localeCompare(second.header));
 

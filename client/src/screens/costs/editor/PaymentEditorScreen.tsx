@@ -109,7 +109,7 @@ function PaymentForm({ view, original, transfer }: PaymentFormProps): ReactNode 
       <FieldPair>
         <AmountField
           label="Amount"
-          hint="Trailmuster moves no money."
+          hint={transfer && "Change it if only part was paid."}
           ref={amount.ref}
           currency={trip.currency}
           value={amount.value}

@@ -1,7 +1,7 @@
 import { MAX_SHARES, SHARE_STEP } from "@trailmuster/contract/costs";
 import { memo, type ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Checkbox } from "@/components/controls/Checkbox";
 import { Stepper } from "@/components/controls/Stepper";
 import { Text } from "@/components/text/Text";
@@ -10,6 +10,9 @@ import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { formatShares } from "../costRowText";
 import { AmountField } from "./AmountField";
 import type { ExpenseFormControl, SplitFormValues } from "./expenseForm";
+
+// In a narrower window, a stepper and an amount leave no room for the name.
+const MIN_WIDTH_FOR_ONE_LINE = 375;
 
 interface SplitRowProps {
   control: ExpenseFormControl;
@@ -39,6 +42,12 @@ export const SplitRow = memo(function SplitRow({
   });
   const person = field.value;
   const isByAmounts = mode === "amounts";
+  const isPartBelowName = useWindowDimensions().width < MIN_WIDTH_FOR_ONE_LINE && mode === "shares";
+  const part = !isByAmounts && person.isIncluded && (
+    <Text weight="medium" style={!isPartBelowName && styles.part}>
+      {partText}
+    </Text>
+  );
   return (
     <View
       style={[styles.row, isStacked && styles.stackedRow, isByAmounts && styles.withoutCheckbox]}
@@ -59,6 +68,7 @@ export const SplitRow = memo(function SplitRow({
             {caption}
           </Text>
         )}
+        {isPartBelowName && part}
       </View>
       {isByAmounts && (
         <AmountField
@@ -84,11 +94,7 @@ export const SplitRow = memo(function SplitRow({
           onChange={shares => field.onChange({ ...person, shares })}
         />
       )}
-      {!isByAmounts && person.isIncluded && (
-        <Text weight="medium" style={styles.part}>
-          {partText}
-        </Text>
-      )}
+      {!isPartBelowName && part}
     </View>
   );
 });
