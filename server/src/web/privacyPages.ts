@@ -3,7 +3,7 @@ import type { Page } from "./page";
 const DELETED_DATA =
   "Deleting your account immediately erases your e-mail address, name, photo, password, messages, files, text of yours that was kept in a trip's activity, lottery entries, watchlist and alerts. You leave every trip, which releases your gear, meals, tasks and seats and deletes the vehicles you drive.";
 const RETAINED_DATA =
-  "Each trip you organize passes to its longest-standing member, or is deleted if nobody else has joined. Trip details, plans and gear items you added stay with the crew, without your name. So do guests who pay their own way; your other guests' names are erased. Backups, and reports already mailed to support, keep their copies until they are discarded.";
+  "Each trip you organize passes to its longest-standing member, or is deleted if nobody else has joined. Trip details, plans and gear items you added stay with the crew, without your name. So do your expenses, payments and balance, except that a statement already sent to someone keeps your name. So do guests who pay their own way; your other guests' names are erased. Backups, and reports already mailed to support, keep their copies until they are discarded.";
 
 export function buildPrivacyPage(supportEmail: string): Page {
   return {
