@@ -29,7 +29,8 @@ export function buildHelmetOptions(settings: Settings): FastifyHelmetOptions {
         workerSrc: ["'self'", "blob:"],
         frameSrc: ["https://*.google.com"],
         frameAncestors: ["'none'"],
-        objectSrc: ["'none'"],
+        // A saved PDF's tab inherits this policy, and Safari draws it with a plug-in.
+        objectSrc: ["blob:"],
         baseUri: ["'none'"],
         formAction: ["'self'"],
       },
