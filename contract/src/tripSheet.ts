@@ -54,7 +54,7 @@ export function listTripWins(sources: HeldPermitSources): HeldPermit[] {
 }
 
 function describeHolder({ holderName, isAccepted, hasHolderLeft }: HeldPermit): string {
-  if (hasHolderLeft) return `won by ${holderName}, holder left`;
+  if (hasHolderLeft) return "holder left the trip";
   return isAccepted ? `held by ${holderName}` : `won by ${holderName}, not yet accepted`;
 }
 
@@ -85,9 +85,9 @@ export function listVehicleLines(vehicles: readonly Vehicle[], kind: VehicleKind
     .sort();
 }
 
-/** Says when to call for help and whom. It is "" if neither is set. */
+/** Says when to call for help and, on a new line, whom. It is "" if neither is set. */
 export function describeAlarm({ callForHelpAt, timeZone, whoToCall }: Safety): string {
-  if (!callForHelpAt) return whoToCall && `For help, call: ${whoToCall}`;
+  if (!callForHelpAt) return whoToCall && `For help, call:\n${whoToCall}`;
   const condition = `If you have heard nothing by ${formatZonedTime(callForHelpAt, timeZone)}`;
-  return whoToCall ? `${condition}, call: ${whoToCall}` : `${condition}, call for help.`;
+  return whoToCall ? `${condition}, call:\n${whoToCall}` : `${condition}, call for help.`;
 }

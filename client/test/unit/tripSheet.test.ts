@@ -146,7 +146,13 @@ test("the times are in the trip's zone, with whom to call", () => {
   };
   expect(getSheetText({ safety: [safety] })).toContain(`IF WE'RE LATE
 Due out: Wed, Aug 4, 3 PM MDT
-If you have heard nothing by Thu, Aug 5, noon MDT, call: The sheriff
+If you have heard nothing by Thu, Aug 5, noon MDT, call:
+The sheriff
 
 `);
+});
+
+test("a holder who left is not named", () => {
+  const entries = [buildEntry("Lena", { status: "accepted" })];
+  expect(getSheetText({ entries })).toContain("Granite Basin (holder left the trip)");
 });

@@ -12,7 +12,7 @@ import { createStyles } from "@/hooks/useTheme";
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, "0")}:00`);
 
-interface HourFieldProps extends Pick<PickerFieldProps, "label" | "containerStyle"> {
+interface HourFieldProps extends Pick<PickerFieldProps, "label"> {
   /** `HH:mm`. */
   value: string;
   onChange(time: string): void;

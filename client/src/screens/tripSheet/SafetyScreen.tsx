@@ -4,21 +4,16 @@ import { SAFETY_TEXT_LABELS } from "@trailmuster/contract/safety";
 import { areTimesOutdated, buildBlankSafety } from "@trailmuster/contract/safetyRules";
 import { addSeenText } from "@trailmuster/contract/seenText";
 import { NO_CALLS_TEXT, OUTDATED_TIMES_TEXT } from "@trailmuster/contract/tripSheet";
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/controls/Button";
 import { Banner } from "@/components/feedback/Banner";
+import { FormScreen } from "@/components/forms/FormScreen";
 import { FormTextField } from "@/components/forms/FormTextField";
-import { UnsavedChangesGuard } from "@/components/forms/UnsavedChangesGuard";
-import { ActionBar } from "@/components/layout/ActionBar";
-import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TripGate } from "@/components/layout/TripGate";
 import { Text } from "@/components/text/Text";
 import type { ScreenProps } from "@/core/routes";
 import { getDeviceTimeZone } from "@/core/timeZones";
-import { useGoBack } from "@/hooks/useGoBack";
 import { useSync } from "@/hooks/useSync";
 import { useTripPermits } from "@/hooks/useTripPermits";
 import { useUndoableSubmit } from "@/hooks/useUndoableSubmit";
@@ -56,14 +51,13 @@ function SafetyEditor({ view }: { view: TripView }): ReactNode {
   const isBusy = formState.isSubmitting || isSaved;
   const change = { type: "safety.save", tripId: trip.id } as const;
 
-  const goBack = useEffectEvent(useGoBack());
-  useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved]);
-
   async function saveForm(values: SafetyFormValues): Promise<void> {
     const fields = buildSafetyFields(trip, original, values, new Date().toISOString());
     setIsSaved(Object.keys(fields).length === 0 || (await submit({ ...change, fields })) !== null);
+  }
+
+  function submitForm(): void {
+    if (!isBusy) handleSubmit(saveForm)();
   }
 
   async function removeAll(): Promise<void> {
@@ -72,45 +66,44 @@ function SafetyEditor({ view }: { view: TripView }): ReactNode {
   }
 
   return (
-    <Screen>
-      <ScreenHeader title={TITLE} subtitle={trip.name} />
-      <ScrollContent>
-        {areTimesOutdated(trip, original) && (
-          <Banner icon={alertIcon} message={OUTDATED_TIMES_TEXT} />
-        )}
-        <SafetyTimeFields control={control} />
-        <FormTextField
-          control={control}
-          name="whoToCall"
-          label="Whom to call"
-          hint="A name and number, such as the county sheriff or the ranger station."
-          multiline
+    <FormScreen
+      title={TITLE}
+      isDirty={formState.isDirty}
+      isSaved={isSaved}
+      error={undefined}
+      onSave={submitForm}
+    >
+      {areTimesOutdated(trip, original) && (
+        <Banner icon={alertIcon} message={OUTDATED_TIMES_TEXT} />
+      )}
+      <SafetyTimeFields control={control} />
+      <FormTextField
+        control={control}
+        name="whoToCall"
+        label="Whom to call"
+        hint="A name and number, such as the county sheriff or the ranger station."
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="contactName"
+        label="Who at home has the plan (optional)"
+        hint="Only the crew sees this name."
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <Text variant="caption" color="quiet">
+        Anyone in the crew can change this. {NO_CALLS_TEXT}
+      </Text>
+      {original.dueOutAt && (
+        <Button
+          variant="text"
+          label="Remove from the trip sheet"
+          disabled={isBusy}
+          onPress={removeAll}
         />
-        <FormTextField
-          control={control}
-          name="contactName"
-          label="Who at home has the plan (optional)"
-          hint="Only the crew sees this name."
-          autoCapitalize="words"
-          returnKeyType="done"
-        />
-        <Text variant="caption" color="quiet">
-          Anyone in the crew can change this. {NO_CALLS_TEXT}
-        </Text>
-        {original.dueOutAt && (
-          <Button
-            variant="text"
-            label="Remove from the trip sheet"
-            disabled={isBusy}
-            onPress={removeAll}
-          />
-        )}
-      </ScrollContent>
-      <ActionBar>
-        <Button label="Save" disabled={isBusy} onPress={handleSubmit(saveForm)} />
-      </ActionBar>
-      <UnsavedChangesGuard isDirty={formState.isDirty && !isSaved} />
-    </Screen>
+      )}
+    </FormScreen>
   );
 }
 

@@ -3,14 +3,12 @@ import { addCalendarDays, countDaysBetween } from "@trailmuster/contract/calenda
 import type { ClockTime } from "@trailmuster/contract/zonedTime";
 import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 import { ChoiceDialog } from "@/components/dialogs/ChoiceDialog";
 import { DateField } from "@/components/forms/DateField";
 import { FieldError } from "@/components/forms/FieldError";
+import { FieldPair } from "@/components/forms/FormScreen";
 import { PickerField } from "@/components/forms/PickerField";
-import { spacing } from "@/core/theme";
 import { formatTimeZone, listTimeZones } from "@/core/timeZones";
-import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { HourField } from "./HourField";
 import type { SafetyFormValues } from "./safetyForm";
 
@@ -29,22 +27,19 @@ function ClockTimeFields({
   value,
   onChange,
 }: ClockTimeFieldsProps): ReactNode {
-  const isStacked = useIsTextLarge();
   return (
-    <View style={[styles.pair, !isStacked && styles.row]}>
+    <FieldPair>
       <DateField
         label={dateLabel}
         value={value.date}
         onChange={date => onChange({ ...value, date })}
-        containerStyle={!isStacked && styles.half}
       />
       <HourField
         label={timeLabel}
         value={value.time}
         onChange={time => onChange({ ...value, time })}
-        containerStyle={!isStacked && styles.half}
       />
-    </View>
+    </FieldPair>
   );
 }
 
@@ -98,9 +93,3 @@ export function SafetyTimeFields({ control }: { control: Control<SafetyFormValue
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { gap: spacing.md },
-  row: { flexDirection: "row" },
-  half: { flex: 1 },
-});

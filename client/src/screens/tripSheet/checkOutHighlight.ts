@@ -17,7 +17,7 @@ export function getCheckOutHighlight(
     }))
     .with({ status: "unsent" }, () => ({
       tint: "amber",
-      overline: "Waiting for signal",
+      overline: "Only on this device",
       title: "“We're out” is not sent yet",
       message:
         "Nobody at home can see it. Open Trailmuster when you have signal, and check that it was sent.",
@@ -36,7 +36,7 @@ export function getCheckOutHighlight(
     }))
     .with({ status: "withdrawalUnsent" }, () => ({
       tint: "amber",
-      overline: "Waiting for signal",
+      overline: "Only on this device",
       title: "“We're out” is not taken back yet",
       message: "Until this is sent, the page for someone at home may still say that you're out.",
     }))

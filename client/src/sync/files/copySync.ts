@@ -76,5 +76,9 @@ export function startCopySync(context: SyncContext, parts: EngineParts): void {
     get(copies.requestCount),
     get(uploads.items),
   ]);
-  signal.addEventListener("abort", store.sub(inputs, task.run));
+  const unsubscribe = store.sub(inputs, task.run);
+  signal.addEventListener("abort", () => {
+    unsubscribe();
+    uploads.cancelAll();
+  });
 }

@@ -28,6 +28,7 @@ export interface Uploads {
   start(tripId: string, file: PickedFile): Promise<boolean>;
   retry(upload: Upload): Promise<boolean>;
   cancel(uploadId: string): void;
+  cancelAll(): void;
 }
 
 interface UploadParts {
@@ -86,8 +87,6 @@ export function createUploads(
     }
   }
 
-  context.signal.addEventListener("abort", () => [...controllers.keys()].forEach(removeUpload));
-
   return {
     items,
     start(tripId, file) {
@@ -97,5 +96,6 @@ export function createUploads(
     },
     retry: runUpload,
     cancel: removeUpload,
+    cancelAll: () => [...controllers.keys()].forEach(removeUpload),
   };
 }
