@@ -147,6 +147,21 @@ describe("the results alert", () => {
     await expectAlerts(["results"]);
   });
 
+  test("is for the daily run that an outage hid, not for the next one", async () => {
+    const nextRun = { opensInMs: DAY_MS, closesInMs: DAY_MS + HOUR_MS };
+    await saveWindows([nextRun]);
+    server.provider.setOutage(true);
+    server.clock.advance(HOUR_MS);
+    await saveEntry({ status: "applied" });
+    server.provider.setOutage(false);
+    await saveWindows([
+      { opensInMs: -HOUR_MS / 2, closesInMs: HOUR_MS, resultsInMs: HOUR_MS },
+      nextRun,
+    ]);
+    await runJobTwiceAfter(HOUR_MS);
+    await expectAlerts(["results"]);
+  });
+
   test("is not sent before the results are out", async () => {
     await saveEntry({ status: "applied" });
     await runJobTwiceAfter(14 * DAY_MS);

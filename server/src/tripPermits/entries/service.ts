@@ -1,3 +1,4 @@
+import { isShortWindow } from "@trailmuster/contract/dailyLottery";
 import { findWindow } from "@trailmuster/contract/entryWindows";
 import { createInvalidInputError, createNotFoundError } from "@trailmuster/contract/errors";
 import {
@@ -11,6 +12,7 @@ import type { Caller } from "../../core/caller";
 import type { AppContext } from "../../core/context";
 import { toPastInstant } from "../../database/columns";
 import { getFeedResource } from "../../permits/lotteryFeed";
+import type { WindowRow } from "../../permits/models";
 import { ensureFresh } from "../../permits/refetch";
 import { findPermitWindows } from "../../permits/windowRepository";
 import { requireTripAccess } from "../../tripCore/access";
@@ -38,14 +40,20 @@ async function writeEntry(
   write: TripWrite,
   key: EntryKey,
   fields: LotteryEntryFields,
-  recordedAt: string,
+  { recordedAt, isFeedFresh }: { recordedAt: string; isFeedFresh: boolean },
 ): Promise<LotteryEntryRow> {
   const { memberId } = write.actor;
   const permit = await requirePermitLink(write, key.permitId);
   const [previous] = await findEntries(write.tx, key.tripId, { permitId: key.permitId, memberId });
+  // During an outage, tomorrow's daily run must not stand in for one that the feed has yet to list.
+  const isInferable = (window: WindowRow): boolean =>
+    window.listed &&
+    (isFeedFresh ||
+      window.opensAt <= recordedAt ||
+      !isShortWindow(window.opensAt, window.closesAt));
   // An author can choose a window that the feed drops before the entry is sent.
   const windows = (await findPermitWindows(write.tx, key.permitId)).filter(
-    window => window.listed || window.id === fields.windowId,
+    window => isInferable(window) || window.id === fields.windowId,
   );
   const content = applyEntryFields(previous, fields, windows, Date.parse(recordedAt));
   if (content === previous) return previous;
@@ -78,10 +86,15 @@ export async function saveEntry(
 ): Promise<Stamped<LotteryEntry>> {
   const recordedAt = toPastInstant(fields.recordedAt, context.clock.now());
   // A lottery can be published as it opens. If the provider fails, the saved windows decide.
-  await ensureFresh(context, getFeedResource(context), AbortSignal.timeout(FEED_TIMEOUT_MS));
+  const isFeedFresh = await ensureFresh(
+    context,
+    getFeedResource(context),
+    AbortSignal.timeout(FEED_TIMEOUT_MS),
+  );
   const key = { tripId, permitId, userId: caller.userId };
   return writeTrip(context, caller, tripId, {
-    apply: async write => toLotteryEntry(await writeEntry(write, key, fields, recordedAt)),
+    apply: async write =>
+      toLotteryEntry(await writeEntry(write, key, fields, { recordedAt, isFeedFresh })),
     async replay({ tx }) {
       const row = await findEntry(tx, key);
       if (!row) throw createNotFoundError("That entry couldn't be found.");

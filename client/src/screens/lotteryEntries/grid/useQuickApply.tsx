@@ -16,7 +16,7 @@ interface WindowQuestion {
 }
 
 interface QuickApply {
-  /** Records an application at once, unless the permit has several lotteries to ask about. */
+  /** Records an application at once, unless it is unclear which lottery is meant. */
   recordApplication(permitId: string): void;
   windowDialog: ReactNode;
 }
@@ -44,7 +44,8 @@ export function useQuickApply(tripId: string, lotteries: readonly CrewLottery[])
     // Someone who records late may mean the crew's run, although its results are out.
     const crewWindow = findCrewWindow(lottery?.applicants ?? []);
     const windows = [...new Set(crewWindow ? [...choices, crewWindow] : choices)];
-    const isAmbiguous = windows.length > 1 || windows.length > choices.length;
+    const hasUnopenedChoice = choices.some(window => Date.parse(window.opensAt) > Date.now());
+    const isAmbiguous = windows.length > 1 || windows.length > choices.length || hasUnopenedChoice;
     if (isAmbiguous) setQuestion({ permitId, windows, windowId: windows[0]?.id ?? null });
     else saveApplication(permitId, windows[0]?.id);
   }
