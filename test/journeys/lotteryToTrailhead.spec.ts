@@ -10,7 +10,7 @@ import {
   selectMenuItem,
 } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
-import { chooseTripOption, getCrewRow, pressDialogButton } from "./support/tripPages";
+import { addToTrip, chooseTripOption, getCrewRow, pressDialogButton } from "./support/tripPages";
 
 const FACILITY_ID = "233273";
 const PERMIT_NAME = "Enchantment Permit Area";
@@ -44,7 +44,7 @@ test("three people go from a lottery to the trailhead", async ({ server, openApp
   const theoPage = await openApp(theo, { path });
 
   await test.step("Maya links a permit, and Theo takes the offer to watch it", async () => {
-    await getButton(mayaPage, "Link Permit").click();
+    await addToTrip(mayaPage, "Link Permit");
     await mayaPage.getByLabel("Search permits").fill("enchantments");
     await mayaPage.getByRole("button", { name: PERMIT_NAME }).click();
     await getButton(mayaPage, "Link 1 permit").click();

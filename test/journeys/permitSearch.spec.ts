@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
 import { createTrip } from "@trailmuster/server/test/support/crew";
 import { expect, test } from "./support/fixtures";
 import { waitForServiceWorker } from "./support/offline";
+import { addToTrip } from "./support/tripPages";
 
 const SEARCH_PAGE = { path: "/app/permits" };
 
@@ -78,7 +79,7 @@ test("Link Permit links the chosen permit and offers to watch it", async ({ serv
   const user = await server.createUser();
   const trip = await createTrip(user);
   const page = await openApp(user, { path: `/app/trips/${trip.id}` });
-  await page.getByRole("button", { name: "Link Permit" }).click();
+  await addToTrip(page, "Link Permit");
   await getSearchField(page).fill("mt whitney");
   await getResult(page, "Mt. Whitney").click();
   await page.getByRole("button", { name: "Link 1 permit" }).click();

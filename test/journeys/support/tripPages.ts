@@ -12,3 +12,8 @@ export async function pressDialogButton(page: Page, name: string): Promise<void>
 export function getCrewRow(page: Page, name: string): Locator {
   return page.getByRole("listitem").filter({ hasText: name });
 }
+
+export async function addToTrip(page: Page, featureLabel: string): Promise<void> {
+  await page.getByRole("button", { name: "Add to this trip" }).click();
+  await pressDialogButton(page, featureLabel);
+}

@@ -3,9 +3,6 @@ import { StyleSheet } from "react-native";
 import { spacing } from "@/core/theme";
 import { Button, type ButtonProps } from "./Button";
 
-/** Bottom padding that lets a list scroll clear of the button. */
-export const FLOATING_BUTTON_INSET = 96;
-
 export function FloatingButton(props: Pick<ButtonProps, "label" | "icon" | "onPress">): ReactNode {
   return <Button {...props} style={styles.button} />;
 }

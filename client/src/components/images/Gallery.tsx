@@ -58,7 +58,13 @@ function PageControl({ label, onMove }: PageControlProps): ReactNode {
   );
 }
 
-function Carousel({ photos }: { photos: GalleryPhoto[] }): ReactNode {
+function Carousel({
+  photos,
+  aspectRatio,
+}: {
+  photos: GalleryPhoto[];
+  aspectRatio: number;
+}): ReactNode {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const { pageIndex, movePage, gesture, trackStyle } = useSwipePager(photos.length, width);
@@ -72,7 +78,7 @@ function Carousel({ photos }: { photos: GalleryPhoto[] }): ReactNode {
       role="group"
       aria-label="Photos"
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={styles.frame}
+      style={[styles.frame, { aspectRatio }]}
     >
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={StyleSheet.absoluteFill}>
@@ -107,21 +113,27 @@ function Carousel({ photos }: { photos: GalleryPhoto[] }): ReactNode {
   );
 }
 
+interface GalleryProps {
+  permits: readonly (Permit | PermitDetail)[];
+  /** A strip, for a screen that is not about the photos. */
+  compact?: boolean;
+}
+
 /** A swipeable gallery of the photos of `permits`. It renders nothing if they have none. */
-export function Gallery({ permits }: { permits: readonly (Permit | PermitDetail)[] }): ReactNode {
+export function Gallery({ permits, compact }: GalleryProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const photos = collectGalleryPhotos(permits);
   if (photos.length === 0) return null;
   return (
     <View style={isWide && styles.wideFrame}>
-      <Carousel photos={photos} />
+      <Carousel photos={photos} aspectRatio={compact ? 3.4 : 2.1} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  frame: { width: "100%", aspectRatio: 2.1, overflow: "hidden", backgroundColor: colors.track },
+  frame: { width: "100%", overflow: "hidden", backgroundColor: colors.track },
   wideFrame: { overflow: "hidden", margin: spacing.lg, marginBottom: 0, borderRadius: radii.card },
   slide: { position: "absolute", width: "100%", height: "100%" },
   credit: {

@@ -1,15 +1,14 @@
-import ticketIcon from "@iconify-icons/mdi/ticket-confirmation-outline";
 import { useNavigation } from "@react-navigation/native";
 import { getLocalDate } from "@trailmuster/contract/dates";
 import { type ReactNode, useState } from "react";
 import { PendingMark } from "@/components/feedback/PendingMark";
-import { IconTile } from "@/components/images/IconTile";
 import { CardList } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { ListRow } from "@/components/lists/ListRow";
 import { getLotteryBadge, ScheduleAge } from "@/components/permits/LotteryBadge";
 import { Text } from "@/components/text/Text";
 import { findCrewWindow } from "@/core/applicants";
+import { hasTripStarted } from "@/core/tripPhase";
 import { useLotteryStatus } from "@/hooks/useLotteryStatus";
 import { useNow } from "@/hooks/useNow";
 import { useSavedPermits } from "@/hooks/useSavedPermits";
@@ -62,13 +61,17 @@ export function LinkedPermitsSection({ tripId }: { tripId: string }): ReactNode 
   const savedPermits = useSavedPermits();
   const nowMs = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
-  const lotteries = sources ? listCrewLotteries(sources, savedPermits, nowMs) : [];
+  if (!sources || sources.permits.length === 0) return null;
+
+  const lotteries = listCrewLotteries(sources, savedPermits, nowMs);
   const active = lotteries.filter(lottery => !lottery.isFolded);
   const folded = lotteries.filter(lottery => lottery.isFolded);
   const hasLottery = lotteries.some(
     ({ windows, applicants }) => windows.length > 0 || applicants.some(({ entry }) => entry),
   );
   const hasWin = active.some(lottery => lottery.wins.length > 0);
+  const isPermitChosen = active.some(({ link }) => link.permitId === sources.trip.chosenPermitId);
+  const offersAlerts = !hasWin && !hasTripStarted(sources.trip, getLocalDate(nowMs));
   const renderRow = (lottery: CrewLottery): ReactNode => (
     <LinkedPermitRow key={lottery.link.permitId} lottery={lottery} />
   );
@@ -81,19 +84,12 @@ export function LinkedPermitsSection({ tripId }: { tripId: string }): ReactNode 
       }}
     >
       <CardList>
-        {lotteries.length === 0 && (
-          <ListRow
-            leading={<IconTile icon={ticketIcon} />}
-            title="No permits linked"
-            subtitle="Link one to follow its lottery as a crew."
-          />
-        )}
         {active.map(renderRow)}
         {folded.length > 0 && (
           <FoldRow foldedCount={folded.length} isExpanded={isExpanded} onChange={setIsExpanded} />
         )}
         {isExpanded && folded.map(renderRow)}
-        {hasLottery && (folded.length === 0 || isExpanded) && (
+        {hasLottery && (!isPermitChosen || isExpanded) && (
           <ListRow
             title="Who applied for what"
             titleColor="accent"
@@ -101,7 +97,7 @@ export function LinkedPermitsSection({ tripId }: { tripId: string }): ReactNode 
           />
         )}
       </CardList>
-      {!hasWin && <WatchOffer permits={active.flatMap(lottery => lottery.permit ?? [])} />}
+      {offersAlerts && <WatchOffer permits={active.flatMap(lottery => lottery.permit ?? [])} />}
     </Section>
   );
 }

@@ -4,24 +4,17 @@ import type { Actor } from "@trailmuster/contract/members";
 import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
 import { Banner } from "@/components/feedback/Banner";
-import { Card, CardList } from "@/components/layout/Card";
+import { CardList } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { ListRow } from "@/components/lists/ListRow";
 import { useSync } from "@/hooks/useSync";
 import { useActor, useTripField } from "@/hooks/useTrips";
 import { CrewListRow } from "@/screens/crew/CrewListRow";
-import { type CrewRow, formatCrewHeadcount } from "@/screens/crew/crewList";
+import { formatCrewHeadcount } from "@/screens/crew/crewList";
 import { useCrewActions } from "@/screens/crew/useCrewActions";
 import { useCrewList } from "@/screens/crew/useCrewList";
-import { GroupLinkOffer } from "@/screens/invites/GroupLinkCard";
 
 const MAX_ROW_COUNT = 4;
-
-/** The user's own row is always among them, so that a newcomer sees that they are in. */
-function selectFirstRows(rows: CrewRow[], ownMemberId: string): CrewRow[] {
-  const otherRows = rows.filter(row => row.key !== ownMemberId).slice(0, MAX_ROW_COUNT - 1);
-  return rows.filter(row => row.key === ownMemberId || otherRows.includes(row));
-}
 
 function MaybeBanner({ tripId, memberId }: { tripId: string; memberId: string }): ReactNode {
   const { submit } = useSync();
@@ -41,20 +34,12 @@ function CrewSummary({ trip, actor }: { trip: Trip; actor: Actor }): ReactNode {
   const { listActions, dialog } = useCrewActions(trip, actor);
   const members = useTripField(trip.id, "members") ?? [];
   const rows = useCrewList(trip.id).filter(row => row.status !== "left");
-  const displayedRows = selectFirstRows(rows, actor.memberId);
+  const displayedRows = rows.slice(0, MAX_ROW_COUNT);
   const hasMenuColumn = displayedRows.some(row => listActions(row).length > 0);
   const isMaybe = members.some(({ id, rsvp }) => id === actor.memberId && rsvp === "maybe");
-  const isOrganizerAlone = !rows.some(
-    ({ status, member }) => status === "joined" && member?.userId,
-  );
   return (
     <>
       {isMaybe && <MaybeBanner tripId={trip.id} memberId={actor.memberId} />}
-      {isOrganizerAlone && (
-        <Card padded>
-          <GroupLinkOffer trip={trip} />
-        </Card>
-      )}
       <CardList>
         {displayedRows.map(row => (
           <CrewListRow

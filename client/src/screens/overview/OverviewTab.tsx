@@ -3,22 +3,41 @@ import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { Gallery } from "@/components/images/Gallery";
-import { Card } from "@/components/layout/Card";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { Section } from "@/components/layout/Section";
-import { LinkedText } from "@/components/text/LinkedText";
-import { Text } from "@/components/text/Text";
+import { useNow } from "@/hooks/useNow";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
-import { useTripPermits } from "@/hooks/useTripPermits";
 import { useActor, useTripField } from "@/hooks/useTrips";
-import { OwnBalanceRow } from "@/screens/costs/OwnBalanceRow";
-import { DatePollRow } from "@/screens/datePoll/DatePollRow";
-import { LinkedPermitsSection } from "@/screens/lotteryEntries/LinkedPermitsSection";
+import { LinkedPermitsSection } from "../lotteryEntries/LinkedPermitsSection";
+import { AddToTripRow } from "./AddToTripRow";
 import { CrewSection } from "./CrewSection";
-import { PlanCard } from "./PlanCard";
+import { DetailsCard } from "./DetailsCard";
+import { pickHighlight } from "./highlight/pickHighlight";
+import { NotesSection } from "./NotesSection";
+import { ReminderSection } from "./ReminderSection";
+import { listReminders } from "./reminders";
+import { StageCard } from "./StageCard";
+import { useGalleryPermits } from "./useGalleryPermits";
+import { useOverviewSources } from "./useOverviewSources";
 
 function TripGallery({ tripId }: { tripId: string }): ReactNode {
-  return <Gallery permits={useTripPermits(tripId)} />;
+  return <Gallery permits={useGalleryPermits(tripId)} compact />;
+}
+
+// Separate from OverviewTab, so that a gear or plan change re-renders only these two.
+function CurrentStage({ tripId }: { tripId: string }): ReactNode {
+  const sources = useOverviewSources(tripId);
+  const nowMs = useNow();
+  if (!sources) return null;
+  const highlight = pickHighlight(sources, nowMs);
+  return (
+    <>
+      {highlight && <StageCard highlight={highlight} sources={sources} />}
+      <ReminderSection
+        tripId={tripId}
+        reminders={listReminders(sources, highlight?.stage, nowMs)}
+      />
+    </>
+  );
 }
 
 interface OverviewTabProps {
@@ -33,27 +52,14 @@ export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
   if (!trip) return null;
   return (
     <ScrollContent hero={<TripGallery tripId={tripId} />} refreshControl={refreshControl}>
-      <PlanCard trip={trip} />
-      <DatePollRow trip={trip} />
-      <OwnBalanceRow trip={trip} />
+      <CurrentStage tripId={tripId} />
+      <DetailsCard trip={trip} />
       <LinkedPermitsSection tripId={tripId} />
       <CrewSection trip={trip} />
-      {trip.notes !== "" && (
-        <Section title="Notes">
-          <Card padded>
-            <Text selectable>
-              <LinkedText text={trip.notes} />
-            </Text>
-          </Card>
-        </Section>
-      )}
+      {trip.notes !== "" && <NotesSection notes={trip.notes} />}
+      <AddToTripRow tripId={tripId} />
       {actor?.role === "member" && (
-        <Button
-          variant="outlined"
-          icon={leaveIcon}
-          label="Leave Trip"
-          onPress={() => onExit(trip)}
-        />
+        <Button variant="text" icon={leaveIcon} label="Leave Trip" onPress={() => onExit(trip)} />
       )}
     </ScrollContent>
   );

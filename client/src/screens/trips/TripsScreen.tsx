@@ -2,10 +2,10 @@ import plusIcon from "@iconify-icons/mdi/plus";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
-import { FloatingButton } from "@/components/controls/FloatingButton";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { SkeletonList } from "@/components/feedback/Skeleton";
 import { SyncBanner } from "@/components/feedback/SyncBanner";
+import { ActionBar } from "@/components/layout/ActionBar";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TabHeader } from "@/components/layout/TabHeader";
@@ -33,7 +33,9 @@ export function TripsScreen(): ReactNode {
       {hasTrips ? (
         <>
           <TripList items={items} />
-          <FloatingButton icon={plusIcon} label="Create" onPress={openNewTrip} />
+          <ActionBar>
+            <Button icon={plusIcon} label="Create" onPress={openNewTrip} />
+          </ActionBar>
         </>
       ) : (
         <ScrollContent refreshControl={refreshControl}>

@@ -65,6 +65,7 @@ test("Watchlist mutes a permit", async () => {
 test("Link Permit links a permit, whose photos then show in Overview", async () => {
   const { maya, tripPath } = await createCrew();
   await launchAppAs(maya, `/app${tripPath}`);
+  await pressButton(/Add to this trip/);
   await pressButton("Link Permit");
   await fillField("Search permits", "whitney");
   await expectText(/^1 permit ·/);

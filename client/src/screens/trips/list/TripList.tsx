@@ -1,7 +1,6 @@
 import { getLocalDate } from "@trailmuster/contract/dates";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { SectionList, type SectionListRenderItemInfo, StyleSheet, View } from "react-native";
-import { FLOATING_BUTTON_INSET } from "@/components/controls/FloatingButton";
 import { CardSegment } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { sizes, spacing } from "@/core/theme";
@@ -67,7 +66,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.contentWidth,
     alignSelf: "center",
     paddingHorizontal: spacing.lg,
-    paddingBottom: FLOATING_BUTTON_INSET,
+    paddingBottom: spacing.lg,
   },
   sectionHeader: { paddingTop: spacing.md },
 });

@@ -1,4 +1,4 @@
-import markerIcon from "@iconify-icons/mdi/map-marker";
+import { countTripDays, formatWeekdayRange } from "@trailmuster/contract/dates";
 import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
 import { PendingMark } from "@/components/feedback/PendingMark";
@@ -6,21 +6,25 @@ import { IconTile } from "@/components/images/IconTile";
 import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
 import { LocationDetails } from "@/components/map/LocationMap";
+import { Text } from "@/components/text/Text";
 import { getCoordinates } from "@/core/coordinates";
 import { formatCount } from "@/core/pluralize";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
 import { useNow } from "@/hooks/useNow";
 import { useTripField } from "@/hooks/useTrips";
-import { countTripDays, formatWeekdayRange } from "../trips/tripDates";
+import { FilesRow } from "../files/FilesRow";
+import { SafetyRow } from "../tripSheet/SafetyRow";
 
-// Separate from PlanCard, so that a pending gear change does not re-render the map.
+// Separate from DetailsCard, so that a pending gear change does not re-render the map.
 function TripPendingMark({ tripId }: { tripId: string }): ReactNode {
   return useTripField(tripId, "pendingIds")?.has(tripId) ? <PendingMark /> : null;
 }
 
-/** The trip's type, dates and location. */
-export function PlanCard({ trip }: { trip: Trip }): ReactNode {
+/** The trip's type, dates and location, then its plan for home and its files if it has them. */
+export function DetailsCard({ trip }: { trip: Trip }): ReactNode {
   const nowMs = useNow();
+  const safety = useTripField(trip.id, "safety")?.[0];
+  const fileCount = useTripField(trip.id, "files")?.length ?? 0;
   const { label, icon, tint } = TRIP_TYPE_DETAILS[trip.type];
   const pin = getCoordinates(trip);
   return (
@@ -32,12 +36,16 @@ export function PlanCard({ trip }: { trip: Trip }): ReactNode {
         }
         subtitle={formatWeekdayRange(trip, nowMs)}
       >
+        {!pin && trip.locationText !== "" && (
+          <Text variant="caption" color="quiet">
+            {trip.locationText}
+          </Text>
+        )}
         <TripPendingMark tripId={trip.id} />
       </ListRow>
       {pin && <LocationDetails {...pin} label={trip.locationText || "Map pin"} />}
-      {!pin && trip.locationText !== "" && (
-        <ListRow leading={<IconTile icon={markerIcon} />} title={trip.locationText} />
-      )}
+      {safety && <SafetyRow trip={trip} safety={safety} screen="TripSheet" />}
+      {fileCount > 0 && <FilesRow tripId={trip.id} />}
     </CardList>
   );
 }

@@ -1,0 +1,113 @@
+import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
+import { getHoldState, type HeldPermit } from "@trailmuster/contract/heldPermits";
+import type { Trip } from "@trailmuster/contract/trips";
+import { findCrewWindow } from "@/core/applicants";
+import { summarizeDatePoll } from "@/core/datePoll";
+import { formatCount } from "@/core/pluralize";
+import { getTripPhase } from "@/core/tripPhase";
+import { type CrewLottery, listCrewLotteries } from "@/screens/lotteryEntries/crewLotteries";
+import { buildClosingHighlight, buildWinHighlight } from "@/screens/lotteryEntries/highlights";
+import type { OverviewSources } from "../overviewSources";
+import type { HighlightAction, TripHighlight } from "./types";
+
+const SEE_ENTRIES: HighlightAction = {
+  label: "See who applied",
+  destination: { screen: "LotteryEntries" },
+};
+
+export function buildInviteCard({ members }: OverviewSources): TripHighlight | null {
+  if (members.filter(member => member.status === "joined").length > 1) return null;
+  return {
+    stage: "invite",
+    tint: "blue",
+    overline: "Just you so far",
+    title: "Invite your crew",
+    actions: [],
+  };
+}
+
+export function buildDatesCard(sources: OverviewSources): TripHighlight | null {
+  const poll = summarizeDatePoll(sources);
+  if (!poll) return null;
+
+  function getActionLabel(): string {
+    if (sources.dateOptions.length === 0) return "Suggest dates";
+    if (poll?.needsOwnAnswer) return "Answer";
+    return sources.actor.role === "organizer" ? "Pick the dates" : "See the answers";
+  }
+
+  return {
+    stage: "dates",
+    tint: "blue",
+    overline: "Choosing dates",
+    title: "Which dates work?",
+    details: [poll.statusText],
+    actions: [{ label: getActionLabel(), destination: { screen: "DatePoll" } }],
+  };
+}
+
+function listActiveLotteries(sources: OverviewSources, nowMs: number): CrewLottery[] {
+  const lotteries = listCrewLotteries(sources, sources.savedPermits, nowMs);
+  return lotteries.filter(lottery => !lottery.isFolded);
+}
+
+/** Leaves out wins for a past date, and those of permits that the organizer did not choose. */
+export function listCurrentWins(sources: OverviewSources, nowMs: number): HeldPermit[] {
+  return listActiveLotteries(sources, nowMs)
+    .flatMap(lottery => lottery.wins)
+    .filter(win => getHoldState(win, getLocalDate(nowMs)) !== "past");
+}
+
+/** True if the trip can go on `win` with nothing more to decide or accept. */
+function isWinSettled(win: HeldPermit, trip: Trip, today: string): boolean {
+  const wonDate = win.wonDate ?? trip.startDate;
+  const fitsTrip = !trip.datesTentative && trip.startDate <= wonDate && wonDate <= trip.endDate;
+  if (!fitsTrip || win.hasHolderLeft) return false;
+  // Many holders never mark a win as accepted, which must not hide the last week's countdown.
+  const hasDeadline = win.acceptBy !== null && win.acceptBy >= today;
+  return win.isAccepted || (getTripPhase(trip, today) === "packing" && !hasDeadline);
+}
+
+export function buildWinCard(sources: OverviewSources, nowMs: number): TripHighlight | null {
+  const wins = listCurrentWins(sources, nowMs);
+  if (wins.some(win => isWinSettled(win, sources.trip, getLocalDate(nowMs)))) return null;
+  const win = wins.find(({ hasHolderLeft }) => !hasHolderLeft) ?? wins[0];
+  if (!win) return null;
+  const { tint, overline, title } = buildWinHighlight(win, sources, nowMs);
+  return { stage: "win", win, tint, overline, title, actions: [] };
+}
+
+function buildResultsCard(lotteries: readonly CrewLottery[], nowMs: number): TripHighlight | null {
+  const resultTimes = lotteries.flatMap(({ applicants }) => {
+    const resultsAt = findCrewWindow(applicants)?.resultsAt;
+    if (!resultsAt || Date.parse(resultsAt) <= nowMs) return [];
+    return applicants.filter(({ entry }) => entry?.status === "applied").map(() => resultsAt);
+  });
+  const [firstResultsAt] = resultTimes.sort();
+  if (!firstResultsAt) return null;
+  return {
+    stage: "lottery",
+    tint: "blue",
+    overline: `Results on ${formatDay(firstResultsAt, nowMs)}`,
+    title: `${formatCount(resultTimes.length, "application")} in the draw`,
+    actions: [SEE_ENTRIES],
+  };
+}
+
+/** An open lottery, or else one that awaits its results. Returns null once the crew has a permit. */
+export function buildLotteryCard(sources: OverviewSources, nowMs: number): TripHighlight | null {
+  if (listCurrentWins(sources, nowMs).some(win => !win.hasHolderLeft)) return null;
+  const lotteries = listActiveLotteries(sources, nowMs);
+  const { memberId } = sources.actor;
+  const closing = buildClosingHighlight(lotteries, memberId, nowMs);
+  if (!closing) return buildResultsCard(lotteries, nowMs);
+
+  const permitId = lotteries.find(
+    lottery => buildClosingHighlight([lottery], memberId, nowMs)?.needsOwnEntry,
+  )?.link.permitId;
+  const { tint, overline, title } = closing;
+  const actions = permitId
+    ? [{ label: "Record mine", destination: { permitId } }, SEE_ENTRIES]
+    : [SEE_ENTRIES];
+  return { stage: "lottery", tint, overline, title, actions };
+}
