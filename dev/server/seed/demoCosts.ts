@@ -1,64 +1,41 @@
-import { randomUUID } from "node:crypto";
-import { getLocalDate } from "@trailmuster/contract/dates";
-import { DAY_MS } from "@trailmuster/contract/durations";
-import type { Member } from "@trailmuster/contract/members";
-import type { DemoCrew, DemoName } from "./demoUsers";
+import { DEMO_NAMES, type DemoName } from "./demoUsers";
+import type { SeededTrip } from "./seededTrip";
 
-interface DemoExpense {
-  title: string;
-  amount: number;
-  payer: DemoName;
-  daysAgo: number;
-  shares?: Partial<Record<DemoName, number>>;
+type Shares = Partial<Record<DemoName, number>>;
+
+export interface DemoCosts {
+  /** Applies to each expense that has no `shares` of its own. */
+  shares: Shares;
+  payTo?: [name: DemoName, payTo: string][];
+  expenses: { title: string; amount: number; payer: DemoName; day: number; shares?: Shares }[];
+  payments?: { from: DemoName; to: DemoName; amount: number; day: number; note?: string }[];
 }
 
-const EQUAL_SHARES = { Maya: 1, Jonas: 1, Priya: 1, Theo: 1 };
-
-const EXPENSES: DemoExpense[] = [
-  { title: "Cabin in Leavenworth", amount: 38600, payer: "Priya", daysAgo: 21 },
-  { title: "Trailhead shuttle", amount: 12400, payer: "Maya", daysAgo: 9 },
-  {
-    title: "Trail food",
-    amount: 21285,
-    payer: "Jonas",
-    daysAgo: 4,
-    shares: { ...EQUAL_SHARES, Theo: 1.5 },
-  },
-  {
-    title: "Coffee",
-    amount: 1999,
-    payer: "Theo",
-    daysAgo: 3,
-    shares: { Maya: 1, Priya: 1, Theo: 1 },
-  },
-];
-
-function getDateDaysAgo(dayCount: number): string {
-  return getLocalDate(Date.now() - dayCount * DAY_MS);
-}
-
-/** The whole demo crew must have joined the trip. */
-export async function addDemoCosts(crew: DemoCrew, tripPath: string): Promise<void> {
-  const { members } = (await crew.Maya.get<{ members: Member[] }>(tripPath)).data;
-  const ids = Object.fromEntries(members.map(({ displayName, id }) => [displayName, id]));
-  await crew.Priya.patch(`${tripPath}/members/${ids.Priya}`, { payTo: "Venmo @priya-hikes" });
-  for (const { title, amount, payer, daysAgo, shares = EQUAL_SHARES } of EXPENSES) {
-    const parts = Object.entries(shares).map(([name, value]) => ({ memberId: ids[name], value }));
-    await crew[payer].post(`${tripPath}/expenses`, {
-      id: randomUUID(),
-      title,
-      amount,
-      paidBy: ids[payer],
-      date: getDateDaysAgo(daysAgo),
+export async function addCosts(
+  { crew, path, getDate, getMemberId, addRecord }: SeededTrip,
+  { shares: defaultShares, payTo: payToEntries = [], expenses, payments = [] }: DemoCosts,
+): Promise<void> {
+  for (const [name, payTo] of payToEntries) {
+    await crew[name].patch(`${path}/members/${getMemberId(name)}`, { payTo });
+  }
+  for (const { payer, day, shares = defaultShares, ...fields } of expenses) {
+    const parts = DEMO_NAMES.filter(name => name in shares).map(name => ({
+      memberId: getMemberId(name),
+      value: shares[name],
+    }));
+    await addRecord(payer, "expenses", {
+      ...fields,
+      paidBy: getMemberId(payer),
+      date: getDate(day),
       split: { mode: "shares", parts },
     });
   }
-  await crew.Theo.post(`${tripPath}/payments`, {
-    id: randomUUID(),
-    fromId: ids.Theo,
-    toId: ids.Priya,
-    amount: 10000,
-    date: getDateDaysAgo(22),
-    note: "Deposit",
-  });
+  for (const { from, to, day, ...fields } of payments) {
+    await addRecord(from, "payments", {
+      ...fields,
+      fromId: getMemberId(from),
+      toId: getMemberId(to),
+      date: getDate(day),
+    });
+  }
 }

@@ -1,63 +1,40 @@
 import { DAY_MS, MINUTE_MS } from "@trailmuster/contract/durations";
-import type { GearItem } from "@trailmuster/contract/gear";
-import type { Invite } from "@trailmuster/contract/invites";
-import type { Trip } from "@trailmuster/contract/trips";
 import type { ServerServices } from "@trailmuster/server/core/context";
+import { sendDueNews } from "@trailmuster/server/news/delivery";
 import { profiles } from "@trailmuster/server/profiles/models";
 import { startServer } from "@trailmuster/server/server";
-import { format } from "date-fns/format";
 import { createMailbox } from "../mailbox";
-import { addDemoCosts } from "./demoCosts";
-import { addDemoPlan, MAIN_TRIP_PLAN } from "./demoPlan";
+import { addDemoTrip } from "./demoTrip";
+import { createDemoCrew, type DemoName } from "./demoUsers";
+import { ENCHANTMENTS_TRIP } from "./trips/enchantments";
+import { BALANCE_STAGE_TRIP, CHECK_OUT_STAGE_TRIP } from "./trips/endingTrips";
+import { GRAND_CANYON_TRIP } from "./trips/grandCanyon";
 import {
-  type DemoGearItem,
-  type DemoTrip,
-  MAIN_TRIP,
-  MAIN_TRIP_GEAR,
-  MAIN_TRIP_MESSAGES,
-  MAIN_TRIP_PERMIT,
-  OTHER_TRIPS,
-  WATCHED_PERMITS,
-} from "./demoTrips";
-import { createDemoCrew, type DemoCrew } from "./demoUsers";
+  DATES_STAGE_TRIP,
+  INVITE_STAGE_TRIP,
+  LOTTERY_STAGE_TRIP,
+  WIN_STAGE_TRIP,
+} from "./trips/planningTrips";
 
-function getDateInDays(dayCount: number): string {
-  return format(Date.now() + dayCount * DAY_MS, "yyyy-MM-dd");
-}
+/** One for each stage of Overview's top card. Maya is in all of them. */
+const DEMO_TRIPS = [
+  INVITE_STAGE_TRIP,
+  DATES_STAGE_TRIP,
+  LOTTERY_STAGE_TRIP,
+  WIN_STAGE_TRIP,
+  ENCHANTMENTS_TRIP,
+  GRAND_CANYON_TRIP,
+  CHECK_OUT_STAGE_TRIP,
+  BALANCE_STAGE_TRIP,
+];
 
-/** Returns the trip's API path. */
-async function createTrip(
-  crew: DemoCrew,
-  { organizer, members, startsInDays, endsInDays, ...fields }: DemoTrip,
-): Promise<string> {
-  const dates = { startDate: getDateInDays(startsInDays), endDate: getDateInDays(endsInDays) };
-  const { data: trip } = await crew[organizer].post<Trip>("/trips", { ...fields, ...dates });
-  for (const member of members) {
-    const { data: invite } = await crew[organizer].post<Invite>(`/trips/${trip.id}/invites`, {});
-    await crew[member].post(`/invites/${invite.code}/accept`, {});
-  }
-  return `/trips/${trip.id}`;
-}
+const WATCHED_PERMIT_IDS = ["234623", "233273", "445860", "234652", "233261"];
 
-async function addGearItem(
-  crew: DemoCrew,
-  tripPath: string,
-  { assignee, packedBy = [], ...fields }: DemoGearItem,
-): Promise<void> {
-  const { data: item } = await crew.Maya.post<GearItem>(`${tripPath}/gear`, fields);
-  const itemPath = `${tripPath}/gear/${item.id}`;
-  if (assignee) await crew[assignee].post(`${itemPath}/claim`, { claimedAt: item.createdAt });
-  for (const name of packedBy) await crew[name].patch(itemPath, { packed: true });
-}
-
-async function addPermits(crew: DemoCrew, tripPath: string): Promise<void> {
-  const permitPath = `${tripPath}/permits/${MAIN_TRIP_PERMIT}`;
-  await crew.Maya.put(permitPath, {});
-  await crew.Maya.put(`${permitPath}/entry`, {
-    status: "applied",
-    note: "Core zone, then Colchuck",
-  });
-  for (const permitId of WATCHED_PERMITS) await crew.Maya.post("/watch", { permitId });
+interface DemoMessage {
+  tripPath: string;
+  minutesAgo: number;
+  sender: DemoName;
+  text: string;
 }
 
 /** Creates the demo crew through the API of a temporary server, whose clock dates the chat. */
@@ -76,19 +53,24 @@ export async function seedEmptyDatabase(
   try {
     if ((await server.context.db.$count(profiles)) > 0) return;
     const crew = await createDemoCrew(server.url, mailbox);
-    for (const trip of OTHER_TRIPS) await createTrip(crew, trip);
-    const tripPath = await createTrip(crew, MAIN_TRIP);
-    for (const [category, items] of Object.entries(MAIN_TRIP_GEAR)) {
-      for (const item of items) await addGearItem(crew, tripPath, { ...item, category });
+    const messages: DemoMessage[] = [];
+    for (const trip of DEMO_TRIPS) {
+      const tripPath = await addDemoTrip(crew, hasSamplePermits ? trip : { ...trip, permits: [] });
+      for (const [minutesAgo, sender, text] of trip.messages ?? []) {
+        messages.push({ tripPath, minutesAgo, sender, text });
+      }
     }
-    await addDemoCosts(crew, tripPath);
-    await addDemoPlan(crew, tripPath, MAIN_TRIP_PLAN);
-    for (const [minutesAgo, sender, text] of MAIN_TRIP_MESSAGES) {
+    // Oldest first across all trips, so that the clock never goes back.
+    messages.sort((first, second) => second.minutesAgo - first.minutesAgo);
+    for (const { tripPath, minutesAgo, sender, text } of messages) {
       clockLagMs = minutesAgo * MINUTE_MS;
       await crew[sender].post(`${tripPath}/messages`, { text });
     }
-    await crew.Maya.post(`${tripPath}/invites`, { label: "Sam" });
-    if (hasSamplePermits) await addPermits(crew, tripPath);
+    // Sent to the temporary mailbox, so that the first start does not print the demo's own mail.
+    clockLagMs = 0;
+    await sendDueNews(server.context);
+    if (!hasSamplePermits) return;
+    for (const permitId of WATCHED_PERMIT_IDS) await crew.Maya.post("/watch", { permitId });
   } finally {
     await server.close();
   }
