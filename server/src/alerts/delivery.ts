@@ -14,6 +14,7 @@ async function sendAlert(
   { pushGateway, mailer, settings }: AppContext,
   delivery: Delivery,
 ): Promise<void> {
+  if (delivery.suspendedAt !== null) return;
   if (pushGateway && delivery.pushInstallationId !== null) {
     await pushGateway.send(delivery.userId, delivery.title, delivery.body, getAlertPath(delivery));
   } else if (delivery.emailAlerts) {

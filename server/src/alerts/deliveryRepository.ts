@@ -8,7 +8,10 @@ export type Delivery = Pick<
   AlertRow,
   "id" | "userId" | "permitId" | "tripId" | "kind" | "expiresAt" | "title" | "body" | "attemptCount"
 > &
-  Pick<typeof profiles.$inferSelect, "email" | "emailAlerts" | "pushInstallationId">;
+  Pick<
+    typeof profiles.$inferSelect,
+    "email" | "emailAlerts" | "pushInstallationId" | "suspendedAt"
+  >;
 
 export function claimDeliveries(
   executor: Executor,
@@ -23,14 +26,14 @@ export function claimDeliveries(
     .for("update", { skipLocked: true });
   const { id, userId, permitId, tripId, kind, expiresAt, title, body, attemptCount } = alerts;
   const alertColumns = { id, userId, permitId, tripId, kind, expiresAt, title, body, attemptCount };
-  const { email, emailAlerts, pushInstallationId } = profiles;
+  const { email, emailAlerts, pushInstallationId, suspendedAt } = profiles;
   // array() evaluates the locking subquery once. Under `in`, the planner may repeat it per row.
   return executor
     .update(alerts)
     .set({ nextAttemptAt: leaseEndsAt, attemptCount: sql`${attemptCount} + 1` })
     .from(profiles)
     .where(sql`${id} = any(array${dueIds}) and ${profiles.id} = ${userId}`)
-    .returning({ ...alertColumns, email, emailAlerts, pushInstallationId });
+    .returning({ ...alertColumns, email, emailAlerts, pushInstallationId, suspendedAt });
 }
 
 export async function rescheduleDelivery(

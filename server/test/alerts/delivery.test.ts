@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from "@trailmuster/contract/durations";
 import { beforeEach, describe, expect, test, vi } from "vitest";
 import { deliverDueAlerts } from "../../src/alerts/delivery";
 import { checkLotteries, runAlertJob } from "../../src/alerts/job";
+import { suspendAccount } from "../../src/moderation/operatorService";
 import {
   createWhitneyWatcher,
   listAlertKinds,
@@ -55,6 +56,14 @@ describe("channel", () => {
       { subject: "Mt. Whitney: applications are open", text: permitUrl, html: permitUrl },
     ]);
     expect(sendPush).not.toHaveBeenCalled();
+  });
+
+  test("a suspended user gets no e-mail", async () => {
+    await suspendAccount(server.context, watcher.id);
+
+    await runAlertJob(server.context);
+
+    expect(getMailsTo(server, watcher.email)).toEqual([]);
   });
 
   test("a registered user gets an e-mail from a server that has no gateway", async () => {
