@@ -1,7 +1,8 @@
 import { createInvalidInputError, createLimitError } from "@trailmuster/contract/errors";
 import type { FastifyInstance } from "fastify";
 
-const MAX_VALUE_COUNT = 20_000;
+// The largest valid body is a gear batch: 2,000 items of 10 values each, and its guests.
+const MAX_VALUE_COUNT = 25_000;
 
 /** Parsing and validating cost time and memory for each value, and megabytes of `{}` are millions. */
 function hasTooManyValues(json: string): boolean {

@@ -1,6 +1,7 @@
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { request } from "node:http";
-import { BYTE_LIMITS } from "@trailmuster/contract/limits";
+import { BYTE_LIMITS, COUNT_LIMITS } from "@trailmuster/contract/limits";
 import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
 import { MAX_REQUESTS_PER_USER } from "../../src/core/admission";
@@ -113,4 +114,20 @@ test("punctuation inside text does not count as values", async () => {
   const items = Array(200).fill({ name: "Rope", note: '\\",{['.repeat(200) });
 
   expect((await member.post(`${tripPath}/gear/batch`, { items })).status).toBe(201);
+});
+
+test("the largest gear batch, with every field, is within the limit on JSON values", async () => {
+  const { organizer, tripPath } = await createCrew(server);
+  const fields = { category: "Camp", quantity: 1, weightGrams: 5, note: "", everyoneBrings: false };
+  const items = Array.from({ length: COUNT_LIMITS.gearItemsPerTrip }, (_, index) => ({
+    ...fields,
+    id: randomUUID(),
+    name: `Item ${index}`,
+    assigneeId: null,
+    isRepeat: false,
+  }));
+
+  const response = await organizer.post(`${tripPath}/gear/batch`, { items });
+
+  expect(response.status).toBe(201);
 });
