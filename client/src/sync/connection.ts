@@ -2,11 +2,12 @@ import { SECOND_MS } from "@trailmuster/contract/durations";
 import { ApiError, UPDATE_REQUIRED_CODE } from "@trailmuster/contract/errors";
 import type { ApiClient } from "@/services/api/client";
 import { checkHealth } from "@/services/api/health";
+import { startStallTimer } from "@/services/api/stallTimer";
 import { NetworkError, type Transport } from "@/services/api/transport";
 import type { SyncContext } from "./context";
 import { createTask } from "./task";
 
-/** A request that takes longer shows the saved-data banner. */
+/** A request that makes no progress for this long shows the saved-data banner. */
 const SLOW_REQUEST_MS = 4 * SECOND_MS;
 
 /**
@@ -61,14 +62,14 @@ export function createConnection(context: SyncContext, transport: Transport): Co
 
   const send: Transport = async request => {
     let isSlow = false;
-    const cancelTimer = clock.setTimer(() => {
+    const stallTimer = startStallTimer(clock, request, SLOW_REQUEST_MS, () => {
       isSlow = true;
       store.set(state.slowRequestCount, count => count + 1);
-    }, SLOW_REQUEST_MS);
+    });
     try {
-      return await sendUntimed(request);
+      return await sendUntimed({ ...request, ...stallTimer.listeners });
     } finally {
-      cancelTimer();
+      stallTimer.stop();
       if (isSlow) store.set(state.slowRequestCount, count => count - 1);
     }
   };

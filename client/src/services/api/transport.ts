@@ -10,13 +10,14 @@ import type { Clock } from "@/core/device";
 import { systemClock } from "../device/clock";
 import { addProgressTimeout } from "./progressTimeout";
 import { parseResponseBody } from "./responseBody";
+import type { ProgressListeners } from "./stallTimer";
 
 /** No reply in our contract arrived. A proxy's or a captive portal's page is one of these too. */
 export class NetworkError extends Error {
   override name = "NetworkError";
 }
 
-export interface HttpRequest<Body> {
+export interface HttpRequest<Body> extends ProgressListeners {
   method?: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
   url: string;
   params?: object;
@@ -25,7 +26,6 @@ export interface HttpRequest<Body> {
   /** Validates the response's body. */
   schema?: z.ZodType<Body>;
   responseType?: "json" | "text" | "arraybuffer";
-  onUploadProgress?(event: { loaded: number }): void;
   signal?: AbortSignal;
 }
 
