@@ -345,3 +345,19 @@ test("after a 401, the outbox is sent when the same user signs in again", async 
 
   await expectLive(device, () => fetchItems(jonas, `${tripUrl}/messages`)).toHaveLength(1);
 });
+
+test("discarding a failing change sends the next one without waiting for the backoff", async ({
+  crew: { maya, device, tripId, tripUrl, itemId },
+}) => {
+  device.setConnected(false);
+  const { changeId } = await device.engine.submit({ type: "gear.delete", tripId, itemId });
+  await device.engine.submit({ type: "gear.claim", tripId, itemId, claim: CLAIM });
+  device.network.writeFaults.push("unknownRoute");
+  device.setConnected(true);
+  await waitForIdle(device);
+
+  await device.engine.cancel(changeId);
+  await waitForIdle(device);
+
+  expect(await fetchItems(maya, `${tripUrl}/gear`)).toMatchObject([{ assigneeId: maya.id }]);
+});

@@ -1,3 +1,4 @@
+import { postOrFail } from "@trailmuster/server/test/support/crew";
 import { expect, vi } from "vitest";
 import { CLAIM, fetchItems, listTexts, submitMessage, test } from "./support/fixtures";
 import { advanceTime, waitForIdle } from "./support/simulatedDevice";
@@ -42,4 +43,41 @@ test("a change that cannot be read at launch is counted as waiting, then sent in
   read.mockRestore();
   await advanceTime(3000, device);
   expect(listTexts(await fetchItems(maya, `${tripUrl}/messages`))).toEqual(["First", "Second"]);
+});
+
+test("a change is listed as refused only once a restart would not send it again", async ({
+  crew: { jonas, device, tripId, tripUrl, itemId },
+}) => {
+  device.setConnected(false);
+  await device.engine.submit({ type: "gear.claim", tripId, itemId, claim: CLAIM });
+  await postOrFail(jonas, `${tripUrl}/gear/${itemId}/claim`, CLAIM);
+  const write = vi.spyOn(device.disk, "beforeWrite").mockImplementation(key => {
+    if (key.includes("/outbox/")) throw new Error("I/O error");
+  });
+
+  device.setConnected(true);
+  await waitForIdle(device);
+  expect(device.status.refusedCount).toBe(0);
+
+  write.mockRestore();
+  await advanceTime(5000, device);
+  expect(device.status).toMatchObject({ pendingCount: 0, refusedCount: 1 });
+});
+
+test("a trip is saved after storage once fails to list its keys", async ({
+  crew: { jonas, device, tripId, tripUrl },
+}) => {
+  device.network.makeSocketsHalfOpen();
+  await postOrFail(jonas, `${tripUrl}/messages`, { text: "Road closed" });
+  vi.spyOn(device.disk.values, "keys").mockImplementationOnce(() => {
+    throw new Error("I/O error");
+  });
+  await device.engine.refreshTrip(tripId);
+  await advanceTime(2000, device);
+
+  device.setConnected(false);
+  await device.restart();
+
+  expect(device.reportedErrors.splice(0)).toMatchObject([{ message: "I/O error" }]);
+  expect(listTexts((await device.openTrip(tripId)).messages)).toEqual(["Road closed"]);
 });

@@ -9,6 +9,7 @@ const NOTICE_DURATION_MS = 8000;
 
 const STORAGE_MESSAGES = {
   changeNotSaved: "Couldn't save that change on this device. Free up some space and try again.",
+  changeTooLarge: "That's too much at once, so nothing was changed. Try again with fewer items.",
   changeNotDiscarded: "Couldn't discard that change, so it will still be sent.",
   changeUnreadable: "A waiting change was damaged on this device and couldn't be sent.",
   cacheNotSaved: "Storage is full, so some trips or permits may not open without signal.",

@@ -15,6 +15,7 @@ export type Store = ReturnType<typeof createStore>;
 export type SyncNotice =
   | { kind: "refused"; reason: string }
   | { kind: "tripRestored"; tripName: string }
+  | { kind: "changeTooLarge" }
   | { kind: "changeNotSaved" | "changeNotDiscarded" | "changeUnreadable" | "cacheNotSaved" };
 
 type ByTripId<Value> = PrimitiveAtom<Readonly<Record<string, Value>>>;

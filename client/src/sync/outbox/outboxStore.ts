@@ -1,7 +1,7 @@
 import { createSerialQueue } from "@/core/serialQueue";
 import type { SyncContext } from "../context";
 import { writeUserInput } from "../storage/budget";
-import { decodeValue, KEYS } from "../storage/format";
+import { countBytes, decodeValue, encodeValue, KEYS, MAX_VALUE_BYTES } from "../storage/format";
 import { createTask } from "../task";
 import {
   compareSubmissions,
@@ -17,8 +17,10 @@ import {
 } from "./unreadable";
 
 const READ_RETRY_DELAY_MS = 2000;
+/** Leaves room for the reason of a refusal. */
+const MAX_SUBMISSION_BYTES = MAX_VALUE_BYTES - 10_000;
 
-/** The outbox in memory and in storage. Each method changes memory synchronously. */
+/** The outbox in memory and in storage. `add`, `setStates` and `remove` change memory at once. */
 export interface OutboxStore {
   /** Reads submissions at launch, or after another browser tab has changed them. */
   load(ids: readonly string[]): Promise<void>;
@@ -28,6 +30,12 @@ export interface OutboxStore {
   setState(id: string, state: SubmissionState): Promise<void>;
   /** `setState` for several submissions, by id. The views are derived once. */
   setStates(states: ReadonlyMap<string, SubmissionState>): Promise<void>;
+  /**
+   * Changes memory only after the writes, because the next launch would send a submission whose
+   * refusal is not stored, perhaps after the user has entered it again. Resolves to false if a
+   * write fails.
+   */
+  refuse(ids: readonly string[], reason: string): Promise<boolean>;
   remove(predicate: (submission: Submission) => boolean): Promise<void>;
   discardUnreadable(id: string): Promise<void>;
 }
@@ -51,6 +59,10 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
     if (current.length + unreadables.length === 0) return;
     const others = current.filter(({ id }) => !ids.includes(id));
     store.set(state.unreadableSubmissions, [...others, ...unreadables]);
+  }
+
+  function writeSubmission(submission: Submission): Promise<boolean> {
+    return writeUserInput(context, KEYS.outbox + submission.id, submission);
   }
 
   async function readSubmission(id: string): Promise<Submission | UnreadableSubmission | []> {
@@ -103,11 +115,25 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
     replaceSubmissions([...states.keys()], updates);
     // If a write fails, the next launch repeats the request, which is idempotent.
     await enqueueOperation(async () => {
-      for (const updated of updates) {
-        if (findSubmission(updated.id))
-          await writeUserInput(context, KEYS.outbox + updated.id, updated);
+      for (const { id } of updates) {
+        const current = findSubmission(id);
+        if (current) await writeSubmission(current);
       }
     });
+  }
+
+  async function refuseSubmissions(ids: readonly string[], reason: string): Promise<boolean> {
+    const refusals = ids
+      .flatMap(id => findSubmission(id) ?? [])
+      .map((submission): Submission => ({ ...submission, state: { status: "refused", reason } }));
+    for (const refusal of refusals) {
+      if (!(await writeSubmission(refusal))) return false;
+    }
+    if (refusals.length === 0) return true;
+    store.set(state.outbox, submissions =>
+      submissions.map(submission => refusals.find(({ id }) => id === submission.id) ?? submission),
+    );
+    return true;
   }
 
   return {
@@ -115,10 +141,14 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
 
     load: ids => enqueueOperation(() => loadSubmissions(ids)),
 
-    add(submission) {
+    async add(submission) {
+      if (countBytes(encodeValue(submission)) > MAX_SUBMISSION_BYTES) {
+        store.set(state.notice, { kind: "changeTooLarge" });
+        return false;
+      }
       replaceSubmissions([submission.id], [submission]);
       return enqueueOperation(async () => {
-        if (await writeUserInput(context, KEYS.outbox + submission.id, submission)) return true;
+        if (await writeSubmission(submission)) return true;
         replaceSubmissions([submission.id], []);
         store.set(state.notice, { kind: "changeNotSaved" });
         return false;
@@ -128,6 +158,8 @@ export function createOutboxStore(context: SyncContext): OutboxStore {
     setState: (id, submissionState) => setStates(new Map([[id, submissionState]])),
 
     setStates,
+
+    refuse: (ids, reason) => enqueueOperation(() => refuseSubmissions(ids, reason)),
 
     async remove(predicate) {
       const removed = store.get(state.outbox).filter(predicate);

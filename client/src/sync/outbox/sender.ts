@@ -85,17 +85,18 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
   /** Refuses `submission`. The rest of the batch, `unsent`, was not run. */
   async function refuseSubmission(
     [submission, ...unsent]: Submission[],
-    { code, message: reason }: ApiError,
+    error: ApiError,
   ): Promise<void> {
     if (!submission) return;
+    const { code, message: reason } = error;
     // The server would refuse a dependent for a misleading reason.
     const others = [
       ...listDependents(store.get(state.outbox), submission),
       ...(isTripAccessCode(code) ? unsent : []),
     ];
     // `submission` is stored last, so that after a kill no dependent is sent without it.
-    await outbox.setStates(new Map(others.map(({ id }) => [id, { status: "refused", reason }])));
-    await outbox.setState(submission.id, { status: "refused", reason });
+    const refusedIds = [...others, submission].map(({ id }) => id);
+    if (!(await outbox.refuse(refusedIds, reason))) throw error;
     if (outbox.find(submission.id)) store.set(state.notice, { kind: "refused", reason });
     const queueId = getQueueId(submission.change);
     if (submission.change.type === "trip.create") catchUp.dropTrip(queueId, reason);

@@ -93,6 +93,7 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
       catchUp.dropTrip(change.tripId, "You discarded this trip.");
     }
     await outbox.remove(({ id }) => discardedIds.has(id));
+    sender.drainQueue(getQueueId(change));
   }
 
   function buildReceipt(changeId: string): Receipt {

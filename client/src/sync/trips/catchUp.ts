@@ -80,9 +80,7 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
   ): Promise<void> {
     const stamp = trips.get(tripId)?.stamp ?? Number.POSITIVE_INFINITY;
     const unconfirmed = submissions.filter(submission => isOptimistic(submission, stamp));
-    for (const id of listAcceptedSubmissionIds(unconfirmed, tripId)) {
-      await outbox.setState(id, { status: "refused", reason: LOST_CHANGE_REASON });
-    }
+    await outbox.refuse(listAcceptedSubmissionIds(unconfirmed, tripId), LOST_CHANGE_REASON);
   }
 
   function dropTrip(tripId: string, reason: string): void {

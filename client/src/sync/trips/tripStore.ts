@@ -94,7 +94,12 @@ export function createTripStore(context: SyncContext, outbox: OutboxStore): Trip
     const savedStamps = new Map<string, number>();
     for (const tripId of [...changedTripIds]) {
       changedTripIds.delete(tripId);
-      savedStamps.set(tripId, await saveTrip(tripId));
+      try {
+        savedStamps.set(tripId, await saveTrip(tripId));
+      } catch (error) {
+        changedTripIds.add(tripId);
+        throw error;
+      }
     }
     if (!(await writeCache(context, KEYS.tripIndex, store.get(state.tripIndex)))) return;
     // Last, so that after a kill at any step a change is in the outbox or in the snapshot.

@@ -97,6 +97,7 @@ test("a change too large to read back is refused without evicting a trip", async
 
   expect(await device.engine.submit({ type: "gear.add", tripId: "trip", items })).toBeNull();
 
+  expect(device.read(device.engine.notice)).toEqual({ kind: "changeTooLarge" });
   expect(listStoredTripIds(device)).toEqual(["trip"]);
 });
 
