@@ -2,6 +2,7 @@ import * as z from "zod";
 import { tripEventSchema } from "./events";
 import { newMessageSchema } from "./messages";
 import { idSchema, stampSchema } from "./primitives";
+import { readMarkSchema } from "./readMarks";
 
 /** A client that cannot set headers offers the subprotocols `bearer, <token>`. */
 export const BEARER_SUBPROTOCOL = "bearer";
@@ -45,6 +46,7 @@ const controlFrameSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("skipped"), stamp: stampSchema }),
   z.object({ type: z.literal("pong") }),
   z.object({ type: z.literal("account.changed") }),
+  z.object({ type: z.literal("readMark.changed"), tripId: z.string(), readMark: readMarkSchema }),
 ]);
 
 export const serverFrameSchema = z.union([tripEventSchema, controlFrameSchema]);

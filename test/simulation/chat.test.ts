@@ -1,6 +1,6 @@
 import { joinTrip, postOrFail } from "@trailmuster/server/test/support/crew";
 import { expect } from "vitest";
-import { fetchItems, submitMessage, test } from "./support/fixtures";
+import { expectLive, fetchItems, submitMessage, test } from "./support/fixtures";
 import { advanceTime } from "./support/simulatedDevice";
 
 /** Returns the stamp of a message from Jonas that Maya's device has saved. */
@@ -34,6 +34,23 @@ test("reading elsewhere clears the count of a trip that is not loaded", async ({
   await advanceTime(1000, crew.device);
 
   expect(crew.device.tripList[0].unreadCount).toBe(0);
+});
+
+test("reading on a second device clears the count without a request", async ({
+  crew,
+  cluster,
+  openDevice,
+}) => {
+  const { device, tripId, maya } = crew;
+  const stamp = await receiveMessage(crew);
+  const secondDevice = await openDevice({ ...maya, token: await cluster.createToken(maya.id) });
+  device.network.requests.length = 0;
+
+  secondDevice.engine.markRead(tripId, { stamp });
+  await advanceTime(1000, secondDevice);
+
+  await expectLive(device, () => device.tripList[0].unreadCount).toBe(0);
+  expect(device.network.requests).toEqual([]);
 });
 
 test("a mark made offline is no waiting change, and is sent after a restart", async ({ crew }) => {

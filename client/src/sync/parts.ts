@@ -44,7 +44,7 @@ export function createEngineParts(context: SyncContext, transport: Transport): E
   const trips = createTripStore(context, outbox);
   const readMarks = createReadMarks(context, { connection, trips });
   const catchUp = createCatchUp(context, { connection, outbox, trips });
-  const sockets = createSocketPool(context, { connection, catchUp });
+  const sockets = createSocketPool(context, { connection, catchUp, readMarks });
   const permits = createPermitStore(context);
   const watchlist = createWatchlistSync(context, { connection, outbox, permits });
   const profile = createProfileSync(context, { connection, outbox });

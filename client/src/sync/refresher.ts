@@ -49,10 +49,15 @@ export function createRefresher(context: SyncContext, parts: EngineParts): Refre
   return {
     refreshAll,
     start() {
-      signal.addEventListener("abort", store.sub(state.connection, handleConnectionChange));
-      signal.addEventListener("abort", store.sub(state.tripIndex, linkedPermitsTask.run));
-      signal.addEventListener("abort", store.sub(state.watchlist, linkedPermitsTask.run));
-      signal.addEventListener("abort", store.sub(state.accountChangeCount, refreshAll));
+      const unsubscribeFunctions = [
+        store.sub(state.connection, handleConnectionChange),
+        store.sub(state.tripIndex, linkedPermitsTask.run),
+        store.sub(state.watchlist, linkedPermitsTask.run),
+        store.sub(state.accountChangeCount, refreshAll),
+      ];
+      signal.addEventListener("abort", () => {
+        for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      });
       startPolling(syncTrips, TRIP_POLL_INTERVAL_MS);
       startPolling(refreshAccount, ACCOUNT_POLL_INTERVAL_MS);
       connection.check();

@@ -4,6 +4,10 @@ import { NetworkError } from "@/services/api/transport";
 import type { SyncContext } from "./context";
 
 const MAX_BACKOFF_MS = 30 * SECOND_MS;
+/** The number of consecutive ApiErrors that indicates a defect. */
+const REPORTED_API_ERROR_COUNT = 5;
+/** A healthy server can repeat these. */
+const EXPECTED_STATUSES = [401, 426, 429, 503];
 
 /** Doubles from 1 s to 30 s. The jitter spreads out the devices that one outage disconnected. */
 export function getBackoffMs(failureCount: number, random: number): number {
@@ -23,6 +27,17 @@ export function createTask(context: SyncContext, work: () => Promise<void>): Tas
   let nextRun: Promise<boolean> | undefined;
   let cancelTimer: (() => void) | undefined;
   let failureCount = 0;
+  let apiErrorCount = 0;
+
+  function reportDefect(error: unknown): void {
+    if (error instanceof NetworkError) return;
+    if (error instanceof ApiError) {
+      if (EXPECTED_STATUSES.includes(error.status)) return;
+      apiErrorCount += 1;
+      if (apiErrorCount !== REPORTED_API_ERROR_COUNT) return;
+    }
+    context.reportError(error);
+  }
 
   async function attemptWork(): Promise<boolean> {
     cancelTimer?.();
@@ -31,9 +46,10 @@ export function createTask(context: SyncContext, work: () => Promise<void>): Tas
     try {
       await work();
       failureCount = 0;
+      apiErrorCount = 0;
       return true;
     } catch (error) {
-      if (!(error instanceof ApiError || error instanceof NetworkError)) context.reportError(error);
+      reportDefect(error);
       failureCount += 1;
       const retryAfterSeconds = (error instanceof ApiError && error.retryAfterSeconds) || 0;
       scheduleTask(retryAfterSeconds * SECOND_MS + getBackoffMs(failureCount, context.getRandom()));

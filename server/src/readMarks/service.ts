@@ -30,7 +30,15 @@ export async function saveReadMark(
   // Opening the trip ends the pause after a catch-up.
   await advanceNewsCheck(db, tripId, toInstant(clock.now() + NEWS_DELAYS.catchUpMs));
   if (row.chatStamp > previous.stamp || row.activityStamp > previous.activityStamp) {
-    await announceAccountChange(db, [userId], caller);
+    const readMark = {
+      stamp: Math.max(row.chatStamp, previous.stamp),
+      activityStamp: Math.max(row.activityStamp, previous.activityStamp),
+    };
+    await announceAccountChange(db, [userId], caller, {
+      type: "readMark.changed",
+      tripId,
+      readMark,
+    });
   }
   return { result: undefined, stamp: latestStamp };
 }

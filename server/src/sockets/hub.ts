@@ -1,10 +1,15 @@
 import { ApiError, createSignedOutError } from "@trailmuster/contract/errors";
+import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { SESSION_CHANNEL } from "../auth/sessionChannel";
 import { TRIP_CHANNEL } from "../core/announcer";
 import type { AppContext } from "../core/context";
 import { startListener } from "../database/listener";
-import { ACCOUNT_CHANNEL } from "../profiles/accountChannel";
+import {
+  ACCOUNT_CHANGED_FRAME,
+  ACCOUNT_CHANNEL,
+  type AccountAnnouncement,
+} from "../profiles/accountChannel";
 import { type Connection, serializeFrame } from "./connection";
 import { findLatestStamps, findValidTokenHashes } from "./repository";
 import { createRefreshQueue, createRoom, type Room } from "./room";
@@ -12,7 +17,6 @@ import { createRefreshQueue, createRoom, type Room } from "./room";
 // Bounds the delay of an event whose process stopped between its COMMIT and its NOTIFY.
 const STAMP_CHECK_INTERVAL_MS = 2500;
 const HEARTBEAT_INTERVAL_MS = 30_000;
-const ACCOUNT_CHANGED_FRAME = serializeFrame({ type: "account.changed" });
 
 interface Hub {
   /** Subscribes `connection` to its account, or to its trip, whose next read checks the membership. */
@@ -22,11 +26,12 @@ interface Hub {
   stop(): Promise<void>;
 }
 
-function sendAccountChange(connections: Connection[]): void {
-  for (const connection of connections) {
-    if (connection.tripId === null && connection.isReady) {
-      connection.sendFrames([ACCOUNT_CHANGED_FRAME]);
-    }
+function sendAnnouncement(connection: Connection, announcement: AccountAnnouncement): void {
+  const { caller, tripId, isReady } = connection;
+  const isRecipient =
+    caller.userId === announcement.userId && caller.tokenHash !== announcement.skippedTokenHash;
+  if (isRecipient && tripId === null && isReady) {
+    connection.sendFrames([serializeFrame(announcement.frame)]);
   }
 }
 
@@ -34,6 +39,7 @@ function sendAccountChange(connections: Connection[]): void {
 export function startHub(context: AppContext): Hub {
   const roomsByTripId = new Map<string, Room>();
   const connectionsByUserId = new Map<string, Connection[]>();
+  const recentAnnouncements = new Set<AccountAnnouncement & { receivedAtMs: number }>();
   const refreshQueue = createRefreshQueue(context);
 
   const getConnections = (): Connection[] => [...connectionsByUserId.values()].flat();
@@ -66,10 +72,28 @@ export function startHub(context: AppContext): Hub {
     }
   }
 
+  /** A device fetches while its socket connects, which it allows REQUEST_TIMEOUT_MS. */
+  function dropOldAnnouncements(): void {
+    const cutoffMs = context.clock.now() - REQUEST_TIMEOUT_MS;
+    for (const announcement of recentAnnouncements) {
+      if (announcement.receivedAtMs > cutoffMs) return;
+      recentAnnouncements.delete(announcement);
+    }
+  }
+
   function handleAccountChange(payload: string): void {
-    const [userId = "", skippedTokenHash] = payload.split(" ");
-    const connections = getUserConnections(userId);
-    sendAccountChange(connections.filter(({ caller }) => caller.tokenHash !== skippedTokenHash));
+    const announcement: AccountAnnouncement = JSON.parse(payload);
+    dropOldAnnouncements();
+    recentAnnouncements.add({ ...announcement, receivedAtMs: context.clock.now() });
+    for (const connection of getUserConnections(announcement.userId)) {
+      sendAnnouncement(connection, announcement);
+    }
+  }
+
+  function addAccountConnection(connection: Connection): void {
+    connection.markReady(0);
+    dropOldAnnouncements();
+    for (const announcement of recentAnnouncements) sendAnnouncement(connection, announcement);
   }
 
   const checkStamps = (): void => void refreshOutdatedRooms().catch(logCheckFailure);
@@ -87,7 +111,10 @@ export function startHub(context: AppContext): Hub {
     onListening() {
       checkSessions(getConnections());
       checkStamps();
-      sendAccountChange(getConnections());
+      for (const connection of getConnections()) {
+        const { userId } = connection.caller;
+        sendAnnouncement(connection, { userId, frame: ACCOUNT_CHANGED_FRAME });
+      }
     },
   });
   const stampTimer = setInterval(checkStamps, STAMP_CHECK_INTERVAL_MS);
@@ -108,7 +135,7 @@ export function startHub(context: AppContext): Hub {
       // A sign-out that was announced during the handshake found no connection to close.
       await closeSignedOut([connection]);
       if (!connection.isOpen) return;
-      if (tripId === null) return connection.markReady(0);
+      if (tripId === null) return addAccountConnection(connection);
       const room = roomsByTripId.get(tripId) ?? createRoom(tripId);
       roomsByTripId.set(tripId, room);
       room.connections.add(connection);

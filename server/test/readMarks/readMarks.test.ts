@@ -56,16 +56,20 @@ test("a mark changes nothing that another member can read", async () => {
 });
 
 test("a mark is announced to the reader's other device and to no other member", async () => {
-  const { organizer, member, seenPath, stamp } = await createChat();
+  const { organizer, member, trip, seenPath, stamp } = await createChat();
   const organizerDevice = await connectSocket(server.url, organizer.token, null);
   const token = await createSession(server.context, member.id);
   const secondDevice = await connectSocket(server.url, token, null);
 
   await member.put(seenPath, { stamp });
 
-  await secondDevice.waitForFrame("account.changed");
+  expect(await secondDevice.waitForFrame("readMark.changed")).toEqual({
+    type: "readMark.changed",
+    tripId: trip.id,
+    readMark: { stamp, activityStamp: stamp },
+  });
   await organizerDevice.sendFrame({ type: "ping" });
-  expect(organizerDevice.getFrames("account.changed")).toEqual([]);
+  expect(organizerDevice.getFrames("readMark.changed")).toEqual([]);
 });
 
 test("a new member has seen the history, and not what follows", async () => {

@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
 import { expect, test } from "vitest";
 import { createSession } from "../../src/auth/sessions";
 import { createTrip, joinTrip } from "../support/crew";
@@ -7,7 +8,9 @@ import type { TestUser } from "../support/testServer";
 
 const server = useSharedServer();
 
+/** Connects too late to be sent the announcements made so far. */
 async function connectSecondDevice(user: TestUser, tripId: string | null = null) {
+  server.clock.advance(REQUEST_TIMEOUT_MS);
   return connectSocket(server.url, await createSession(server.context, user.id), tripId);
 }
 
@@ -52,6 +55,19 @@ test("the author's session, trip sockets and other users get no announcement", a
     await client.sendFrame({ type: "ping" });
     expect(client.getFrames("account.changed")).toEqual([]);
   }
+});
+
+test("a change made while a device was connecting is announced after `ready`", async () => {
+  const user = await server.createUser();
+  const connectedDevice = await connectSecondDevice(user);
+  await user.patch("/me", { unitSystem: "metric" });
+  await connectedDevice.waitForFrame("account.changed");
+
+  const token = await createSession(server.context, user.id);
+  const connectingDevice = await connectSocket(server.url, token, null);
+
+  await connectingDevice.sendFrame({ type: "ping" });
+  expect(connectingDevice.getFrames("account.changed")).toHaveLength(1);
 });
 
 test("the account socket refuses a message", async () => {

@@ -14,6 +14,7 @@ export async function startCluster() {
     createUser: server.createUser,
     createToken: (userId: string) => createSession(server.context, userId),
     settings,
+    clock: server.clock,
     /** Returns a function that restores the dump, while the servers keep running. */
     async dumpDatabase() {
       const restoreDump = await dumpDatabase(server.context.db.$client);

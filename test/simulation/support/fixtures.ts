@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
 import { createTrip, joinTrip, postOrFail } from "@trailmuster/server/test/support/crew";
 import { test as base, expect } from "vitest";
 import { startCluster } from "./cluster";
@@ -36,6 +37,8 @@ export const test = base.extend({
     const tripUrl = `/trips/${tripId}`;
     await joinTrip(jonas, tripId, maya);
     const { id: itemId } = await postOrFail(jonas, `${tripUrl}/gear`, { name: "Stove" });
+    // Otherwise each new account socket would be told that Maya has just joined.
+    cluster.clock.advance(REQUEST_TIMEOUT_MS);
     await use({ maya, jonas, tripId, tripUrl, itemId, device: await openDevice(maya) });
   },
 });

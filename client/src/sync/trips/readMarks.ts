@@ -30,6 +30,7 @@ export interface ReadMarks {
   markRead(tripId: string, mark: Partial<ReadMark>): void;
   /** Sends the mark even if it has not moved, which lets the trip's catch-up mail resume. */
   markOpened(tripId: string): void;
+  receiveMark(tripId: string, serverMark: ReadMark): void;
   /** Takes the server's marks, and sends those that are ahead on this device. */
   reconcile(summaries: readonly TripSummary[]): void;
   sendNow(): Promise<boolean>;
@@ -86,6 +87,11 @@ export function createReadMarks(
     sendTask.schedule(SEND_DELAY_MS);
   }
 
+  function receiveMark(tripId: string, serverMark: ReadMark): void {
+    const remoteStamp = serverMark.stamp > getMark(tripId).stamp ? serverMark.stamp : 0;
+    if (advanceMark(tripId, { ...serverMark, remoteStamp })) saveTask.run();
+  }
+
   function reconcileTrip(summary: TripSummary): void {
     const { id, stamp: latestStamp, readMark: serverMark = EMPTY_READ_MARK } = summary;
     const mark = getMark(id);
@@ -94,8 +100,7 @@ export function createReadMarks(
       Math.min(mark.stamp, latestStamp) > serverMark.stamp ||
       Math.min(mark.activityStamp, latestStamp) > serverMark.activityStamp;
     if (isAhead || unsentTripIds.has(id)) scheduleSend(id);
-    const remoteStamp = serverMark.stamp > mark.stamp ? serverMark.stamp : 0;
-    if (advanceMark(id, { ...serverMark, remoteStamp })) saveTask.run();
+    receiveMark(id, serverMark);
   }
 
   return {
@@ -109,6 +114,7 @@ export function createReadMarks(
       scheduleSend(tripId);
     },
     markOpened: scheduleSend,
+    receiveMark,
     reconcile(summaries) {
       for (const summary of summaries) reconcileTrip(summary);
     },

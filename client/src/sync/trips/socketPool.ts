@@ -5,6 +5,7 @@ import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { type SocketSubscription, subscribeToSocket } from "../socketSubscription";
 import type { CatchUp } from "./catchUp";
+import type { ReadMarks } from "./readMarks";
 import { sortByRelevance } from "./tripIndex";
 import type { TripSocket } from "./tripSocket";
 
@@ -21,6 +22,7 @@ export interface SocketPool {
 interface SocketPoolParts {
   connection: Connection;
   catchUp: CatchUp;
+  readMarks: ReadMarks;
 }
 
 function subscribeToTrip(
@@ -43,7 +45,10 @@ function subscribeToTrip(
   );
 }
 
-function subscribeToAccount(context: SyncContext, connection: Connection): SocketSubscription {
+function subscribeToAccount(
+  context: SyncContext,
+  { connection, readMarks }: SocketPoolParts,
+): SocketSubscription {
   let hasMissedFrames = false;
   const recordChange = (): void =>
     context.store.set(context.state.accountChangeCount, count => count + 1);
@@ -55,6 +60,7 @@ function subscribeToAccount(context: SyncContext, connection: Connection): Socke
         if (hasMissedFrames) recordChange();
       },
       onAccountChange: recordChange,
+      onReadMark: readMarks.receiveMark,
       onLost() {
         hasMissedFrames = true;
         connection.check();
@@ -105,7 +111,7 @@ export function createSocketPool(context: SyncContext, parts: SocketPoolParts): 
     for (const tripId of tripIds.filter(id => !subscriptions.has(id))) {
       subscriptions.set(tripId, subscribeToTrip(context, parts, tripId));
     }
-    accountSubscription ??= subscribeToAccount(context, parts.connection);
+    accountSubscription ??= subscribeToAccount(context, parts);
   }
 
   signal.addEventListener("abort", store.sub(liveTripIdsAtom, reconcileSockets));

@@ -2,6 +2,7 @@ import { SECOND_MS } from "@trailmuster/contract/durations";
 import { ApiError } from "@trailmuster/contract/errors";
 import type { TripEvent } from "@trailmuster/contract/events";
 import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
+import type { ReadMark } from "@trailmuster/contract/readMarks";
 import {
   type ClientFrame,
   type ServerFrame,
@@ -31,6 +32,7 @@ export interface TripSocketListener {
   /** The server left out a burst of events that ends at `stamp`. */
   onSkipped?(stamp: number): void;
   onAccountChange?(): void;
+  onReadMark?(tripId: string, readMark: ReadMark): void;
   /** `closeCode` is undefined after a timeout. */
   onLost(closeCode?: number): void;
 }
@@ -41,9 +43,8 @@ interface PendingMessage {
   reject(error: Error): void;
 }
 
-/** Returns undefined for an unreadable frame. If it was an event, a catch-up will report it. */
-function parseFrame(data: unknown): ServerFrame | undefined {
-  return serverFrameSchema.safeParse(parseJson(String(data))).data;
+class FrameParseError extends Error {
+  override name = "FrameParseError";
 }
 
 export function connectTripSocket(
@@ -111,6 +112,9 @@ export function connectTripSocket(
       case "account.changed":
         listener.onAccountChange?.();
         break;
+      case "readMark.changed":
+        listener.onReadMark?.(frame.tripId, frame.readMark);
+        break;
       case "pong":
         break;
       default:
@@ -121,8 +125,9 @@ export function connectTripSocket(
   socket.addEventListener("close", ({ code }) => handleLoss(code));
   socket.addEventListener("message", ({ data }) => {
     if (status === "closed") return;
-    const frame = parseFrame(data);
+    const { data: frame, error: cause } = serverFrameSchema.safeParse(parseJson(String(data)));
     if (frame) handleFrame(frame);
+    else context.reportError(new FrameParseError("A frame does not match its schema", { cause }));
     // On a slow link an `ack` waits behind events, so any frame counts as progress.
     if (pendingMessage) startTimeout();
     else restartHeartbeat();
