@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 // Too short to notice in a chat, and long enough for a busy server to collect dozens of items.
 const BATCH_INTERVAL_MS = 10;
+const BUSY_BATCH_SIZE = 16;
 
 export interface BatchQueue<Item> {
   /** An item that is already waiting is not added again. */
@@ -24,7 +25,7 @@ export function createBatchQueue<Item>(
     const items = [...pendingItems];
     pendingItems.clear();
     await processBatch(items);
-    await sleep(BATCH_INTERVAL_MS);
+    if (items.length >= BUSY_BATCH_SIZE) await sleep(BATCH_INTERVAL_MS);
   }
 
   return {

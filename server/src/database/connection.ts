@@ -10,9 +10,11 @@ const QUERY_TIMEOUT_MS = 8000;
 
 // Statements, because PgBouncer refuses these as start-up parameters. Dates are parsed from text, so
 // their format is fixed. The idle timeout releases the locks of a server that froze in a transaction.
+// Compiling the feed's statement would take far longer than running it.
 const SESSION_SETTINGS = `
   set timezone = 'UTC';
   set datestyle = 'ISO';
+  set jit = off;
   set lock_timeout = '2s';
   set statement_timeout = '7s';
   set idle_in_transaction_session_timeout = '5s'`;

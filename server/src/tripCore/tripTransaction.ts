@@ -32,18 +32,15 @@ export interface TripTransaction {
 /**
  * The only source of stamps. They are taken under the trip's row lock, so stamp order is commit
  * order and a reader's cursor cannot pass an uncommitted change. Members' writes use `writeTrip`.
- *
- * `lockId` is the trip or account that `work` locks. Transactions with the same one wait here, so
- * that one contended lock takes only one of the pool's connections.
  */
-export async function runTripTransaction<Result>(
+export async function runStampedTransaction<Result>(
   context: AppContext,
-  lockId: string,
   work: (transaction: TripTransaction) => Promise<Result>,
 ): Promise<Result> {
   const rangesByTripId = new Map<string, StampRange>();
 
   function createLockedTrip(tx: Executor, tripId: string, previousStamp: number): LockedTrip {
+    const earlierRange = rangesByTripId.get(tripId);
     const getLatestStamp = (): number => rangesByTripId.get(tripId)?.lastStamp ?? previousStamp;
     const takeStamp = (): number => {
       const lastStamp = Math.max(context.clock.now(), getLatestStamp() + 1);
@@ -52,7 +49,8 @@ export async function runTripTransaction<Result>(
       return lastStamp;
     };
     const discardStamps = (): void => {
-      rangesByTripId.delete(tripId);
+      if (earlierRange) rangesByTripId.set(tripId, earlierRange);
+      else rangesByTripId.delete(tripId);
     };
     return { tx, tripId, nowMs: context.clock.now(), takeStamp, discardStamps, getLatestStamp };
   }
@@ -78,9 +76,19 @@ export async function runTripTransaction<Result>(
     return workResult;
   }
 
-  const result = await context.workQueues.run(lockId, () =>
-    runTransaction(context.db, runStampedWork),
-  );
+  const result = await runTransaction(context.db, runStampedWork);
   for (const tripId of rangesByTripId.keys()) context.announcer.announce(tripId);
   return result;
+}
+
+/**
+ * `lockId` is the trip or account that `work` locks. Transactions with the same one wait here, so
+ * that one contended lock takes only one of the pool's connections.
+ */
+export function runTripTransaction<Result>(
+  context: AppContext,
+  lockId: string,
+  work: (transaction: TripTransaction) => Promise<Result>,
+): Promise<Result> {
+  return context.workQueues.run(lockId, () => runStampedTransaction(context, work));
 }

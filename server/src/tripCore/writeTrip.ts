@@ -2,7 +2,8 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { registerRequest } from "../idempotency/service";
 import { buildAccessError } from "./access";
-import { runTripTransaction, type TripWrite } from "./tripTransaction";
+import { runWithGroupCommit } from "./groupCommit";
+import type { TripWrite } from "./tripTransaction";
 
 export interface Stamped<Result> {
   result: Result;
@@ -25,7 +26,7 @@ export function writeTrip<Result>(
   tripId: string,
   operation: TripOperation<Result>,
 ): Promise<Stamped<Result>> {
-  return runTripTransaction(context, tripId, async ({ tx, lockTripAsMember }) => {
+  return runWithGroupCommit(context, tripId, async ({ tx, lockTripAsMember }) => {
     const write = await lockTripAsMember(tripId, caller.userId);
     if (!write) throw await buildAccessError(tx, tripId);
     const { isRepeat, recordIds } = await registerRequest(context, tx, caller, operation.recordIds);
@@ -46,7 +47,7 @@ export function writeTripWithoutResult(
   tripId: string,
   apply: (write: TripWrite) => Promise<void>,
 ): Promise<Stamped<undefined>> {
-  return runTripTransaction(context, tripId, async ({ tx, lockTripAsMember }) => {
+  return runWithGroupCommit(context, tripId, async ({ tx, lockTripAsMember }) => {
     const write = await lockTripAsMember(tripId, caller.userId);
     const { isRepeat } = await registerRequest(context, tx, caller);
     if (!isRepeat) {
