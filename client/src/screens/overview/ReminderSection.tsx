@@ -16,6 +16,7 @@ import { useOpenDestination } from "./useOpenDestination";
 
 const ICONS: Record<Reminder["kind"], IconData> = {
   permit: ticketIcon,
+  result: ticketIcon,
   datePoll: pollIcon,
   task: taskIcon,
   car: carIcon,

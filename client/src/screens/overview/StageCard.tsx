@@ -25,7 +25,7 @@ export function StageCard({ highlight, sources }: StageCardProps): ReactNode {
   if (highlight.stage === "win") return <WinCard win={highlight.win} sources={sources} />;
   if (highlight.stage === "checkOut") {
     return (
-      <CheckOutCard tripId={trip.id}>
+      <CheckOutCard tripId={trip.id} details={highlight.details}>
         {permitButton && <Button {...permitButton} variant="outlined" />}
       </CheckOutCard>
     );

@@ -2,6 +2,7 @@
 import { countDaysBetween } from "@trailmuster/contract/calendarDays";
 import { describeBalance } from "@trailmuster/contract/costText";
 import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
+import { getWindowStage } from "@trailmuster/contract/entryWindows";
 import { getHoldState } from "@trailmuster/contract/heldPermits";
 import { getBalance } from "@trailmuster/contract/ledger";
 import { isOverdue, listOpenTasks, type Task } from "@trailmuster/contract/tasks";
@@ -14,7 +15,7 @@ import { formatCount } from "@/core/pluralize";
 import { getTripPhase, hasTripStarted } from "@/core/tripPhase";
 import { filterGear } from "../gear/checklistRows";
 import { formatDueDate } from "../plan/tasks/taskText";
-import { listCurrentWins } from "./highlight/planningCards";
+import { listActiveLotteries, listCurrentWins } from "./highlight/planningCards";
 import type { TripStage } from "./highlight/types";
 import type { OverviewSources } from "./overviewSources";
 import type { Destination } from "./useOpenDestination";
@@ -23,7 +24,7 @@ const MAX_REMINDER_COUNT = 3;
 const DUE_SOON_DAYS = 7;
 
 export interface Reminder {
-  kind: "permit" | "datePoll" | "task" | "car" | "boat" | "packing" | "balance";
+  kind: "permit" | "result" | "datePoll" | "task" | "car" | "boat" | "packing" | "balance";
   /** Tells reminders of one kind apart. */
   id?: string;
   title: string;
@@ -46,6 +47,25 @@ function listPermitReminders(sources: OverviewSources, nowMs: number): Reminder[
   const title = `Accept your permit${acceptBy ? ` by ${formatDay(acceptBy, nowMs)}` : ""}`;
   return [
     { kind: "permit", title, subtitle: permitName, isUrgent: true, destination: { permitId } },
+  ];
+}
+
+function listResultReminders(sources: OverviewSources, nowMs: number): Reminder[] {
+  const lottery = listActiveLotteries(sources, nowMs).find(({ applicants }) =>
+    applicants.some(
+      ({ member, entry, window, isEarlier }) =>
+        member.id === sources.actor.memberId &&
+        entry?.status === "applied" &&
+        !isEarlier &&
+        window &&
+        getWindowStage(window, nowMs) === "decided",
+    ),
+  );
+  if (!lottery) return [];
+  const { permitId, permitName } = lottery.link;
+  const title = "Record your lottery result";
+  return [
+    { kind: "result", title, subtitle: permitName, isUrgent: true, destination: { permitId } },
   ];
 }
 
@@ -134,7 +154,8 @@ export function listReminders(
       ]
     : [
         ...listPermitReminders(sources, nowMs),
-        // Second, so that it is never cut off: it is Overview's only link to an open poll.
+        ...listResultReminders(sources, nowMs),
+        // Third at most, so that it is never cut off: it is Overview's only link to an open poll.
         ...listPollReminders(sources, stage),
         ...listTaskReminders(isDueSoon),
         ...listSeatReminders(sources),

@@ -209,6 +209,15 @@ describe("check-out", () => {
     expect(stages).toEqual(["today", "checkOut", "checkOut", "balance"]);
   });
 
+  test("the last day's cook is still named", () => {
+    const planItems = [
+      buildPlanItem("breakfast", "Pancakes", { date: "2027-07-11", memberIds: ["Theo"] }),
+    ];
+    expect(pickAt("2027-07-11T07:00", { safety: SAFETY, planItems }).details).toEqual([
+      "Breakfast: Pancakes, by Theo",
+    ]);
+  });
+
   test("a trip that left no plan at home is not asked to check out", () => {
     expect(pickAt("2027-07-11T12:00").stage).toBe("today");
   });

@@ -52,6 +52,12 @@ test("only the holder is reminded to accept a win", () => {
   expect(listForHolder("Jonas")).toEqual([]);
 });
 
+test("an applicant is asked for the result once the results are out", () => {
+  const fields = { permits: PERMITS, entries: [buildWindowEntry("Maya")] };
+  expect(listTitles("2027-02-19", fields)).toEqual([]);
+  expect(listTitles("2027-02-20", fields)).toEqual(["Record your lottery result"]);
+});
+
 test("the date poll is a reminder only while another card is on top", () => {
   expect(listTitles("2027-02-13", { trip: TENTATIVE, permits: PERMITS })).toEqual([
     "Which dates work?",

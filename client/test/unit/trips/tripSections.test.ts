@@ -93,3 +93,25 @@ describe("properties", () => {
     );
   });
 });
+
+test("a trip underway comes before a tentative one whose range began earlier", () => {
+  const items = [
+    {
+      trip: {
+        id: "tentative",
+        startDate: "2027-06-15",
+        endDate: "2027-08-15",
+        datesTentative: true,
+      },
+    },
+    {
+      trip: {
+        id: "underway",
+        startDate: "2027-07-06",
+        endDate: "2027-07-11",
+        datesTentative: false,
+      },
+    },
+  ];
+  expect(buildTripSections(items, "2027-07-08")[0].data[0].trip.id).toBe("underway");
+});

@@ -46,7 +46,7 @@ export function buildDatesCard(sources: OverviewSources): TripHighlight | null {
   };
 }
 
-function listActiveLotteries(sources: OverviewSources, nowMs: number): CrewLottery[] {
+export function listActiveLotteries(sources: OverviewSources, nowMs: number): CrewLottery[] {
   const lotteries = listCrewLotteries(sources, sources.savedPermits, nowMs);
   return lotteries.filter(lottery => !lottery.isFolded);
 }

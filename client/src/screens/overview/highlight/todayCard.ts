@@ -29,17 +29,22 @@ function getDayTitle(items: readonly PlanItem[]): string {
   return items.find(item => item.kind === "other")?.title ?? "Have a good trip";
 }
 
-export function buildTodayCard(sources: OverviewSources, nowMs: number): TripHighlight {
-  const { items, meals } = getDayPlan(sources.planItems, getLocalDate(nowMs));
+export function describeRemainingMeals(sources: OverviewSources, nowMs: number): string[] {
+  const { meals } = getDayPlan(sources.planItems, getLocalDate(nowMs));
   const hour = new Date(nowMs).getHours();
+  return meals
+    .filter(meal => hour < (MEAL_END_HOURS[meal.kind] ?? 24))
+    .map(meal => describeMeal(meal, sources));
+}
+
+export function buildTodayCard(sources: OverviewSources, nowMs: number): TripHighlight {
+  const { items } = getDayPlan(sources.planItems, getLocalDate(nowMs));
   return {
     stage: "today",
     tint: "blue",
     overline: formatCountdown(sources.trip, nowMs),
     title: getDayTitle(items),
-    details: meals
-      .filter(meal => hour < (MEAL_END_HOURS[meal.kind] ?? 24))
-      .map(meal => describeMeal(meal, sources)),
+    details: describeRemainingMeals(sources, nowMs),
     actions: items.length > 0 ? [{ label: "Today's plan", destination: { section: "days" } }] : [],
   };
 }

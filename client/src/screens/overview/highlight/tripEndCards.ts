@@ -9,6 +9,7 @@ import { getMemberNames } from "@/core/members";
 import { getTripPhase } from "@/core/tripPhase";
 import { getCheckOutHighlight } from "@/screens/tripSheet/checkOutHighlight";
 import type { OverviewSources } from "../overviewSources";
+import { describeRemainingMeals } from "./todayCard";
 import type { TripHighlight } from "./types";
 
 /** How many days after the trip's last day a late crew is still offered "We're out". */
@@ -32,7 +33,8 @@ export function buildCheckOutCard(sources: OverviewSources, nowMs: number): Trip
   if (!isCheckOutCurrent(sources, nowMs)) return null;
   const [safety = buildBlankSafety(sources.trip.id)] = sources.safety;
   const { tint, overline, title } = getCheckOutHighlight(sources.checkOut, safety);
-  return { stage: "checkOut", tint, overline, title, actions: [] };
+  const details = sources.checkOut.status === "none" ? describeRemainingMeals(sources, nowMs) : [];
+  return { stage: "checkOut", tint, overline, title, details, actions: [] };
 }
 
 export function buildBalanceCard(

@@ -7,11 +7,10 @@ export interface TripSection {
   data: TripListItem[];
 }
 
-function compareByDates({ trip: first }: TripListItem, { trip: second }: TripListItem): number {
-  // Plain comparison, because the first localeCompare call loads a collator before first paint.
-  const firstKey = `${first.startDate} ${first.endDate} ${first.id}`;
-  const secondKey = `${second.startDate} ${second.endDate} ${second.id}`;
-  return firstKey < secondKey ? -1 : 1;
+function getSortKey({ trip }: TripListItem, today: string): string {
+  // A tentative range that has begun sorts by its end, so that it cannot displace a trip underway.
+  const hasRangeBegun = trip.datesTentative && trip.startDate <= today;
+  return `${hasRangeBegun ? trip.endDate : trip.startDate} ${trip.endDate} ${trip.id}`;
 }
 
 /**
@@ -19,7 +18,10 @@ function compareByDates({ trip: first }: TripListItem, { trip: second }: TripLis
  * `today` is the device's local `YYYY-MM-DD`.
  */
 export function buildTripSections(items: readonly TripListItem[], today: string): TripSection[] {
-  const sortedItems = [...items].sort(compareByDates);
+  // Plain comparison, because the first localeCompare call loads a collator before first paint.
+  const sortedItems = [...items].sort((first, second) =>
+    getSortKey(first, today) < getSortKey(second, today) ? -1 : 1,
+  );
   const upcomingItems = sortedItems.filter(({ trip }) => isUpcoming(trip, today));
   const pastItems = sortedItems.filter(({ trip }) => !isUpcoming(trip, today)).reverse();
   const sections: TripSection[] = [
