@@ -10,14 +10,15 @@ import { getCheckOutHighlight } from "./checkOutHighlight";
 /** Offers "We're out", and says whether the server has it. `children` follow its button. */
 export function CheckOutCard({
   tripId,
+  details,
   children,
-}: PropsWithChildren<{ tripId: string }>): ReactNode {
+}: PropsWithChildren<{ tripId: string; details?: readonly string[] }>): ReactNode {
   const { state, checkOut, withdraw } = useCheckOut(tripId);
   const safety = useTripField(tripId, "safety")?.[0] ?? buildBlankSafety(tripId);
   const { message, ...highlight } = getCheckOutHighlight(state, safety);
   const isOut = state.status === "sent" || state.status === "unsent";
   return (
-    <HighlightCard {...highlight}>
+    <HighlightCard {...highlight} details={details}>
       <Text variant="small" aria-live="polite">
         {message}
       </Text>
