@@ -45,6 +45,13 @@ const planItemActions = [
     listAffectedIds,
   }),
   defineAction({
+    type: "planItem.timeChanged",
+    fields: itemFields,
+    describe: ({ title, date }, { actorName, nowMs }) =>
+      `${actorName} changed the time of ${title} on ${formatDay(date, nowMs)}`,
+    listAffectedIds,
+  }),
+  defineAction({
     type: "planItem.deleted",
     fields: itemFields,
     describe: ({ title, date }, { actorName, nowMs }) =>
@@ -100,6 +107,12 @@ const vehicleActions = [
     fields: { ...vehicleFields, driverId: z.string() },
     describe: ({ name, driverId }, { actorName, getName }) =>
       `${actorName} made ${getName(driverId)} the driver of ${name}`,
+    listAffectedIds,
+  }),
+  defineAction({
+    type: "vehicle.noteChanged",
+    fields: vehicleFields,
+    describe: ({ name }, { actorName }) => `${actorName} changed the note on ${name}`,
     listAffectedIds,
   }),
   defineAction({

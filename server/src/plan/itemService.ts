@@ -41,6 +41,8 @@ export async function editPlanItem(
   await recordTextEdit(write, { labels: PLAN_ITEM_TEXT_LABELS, stored, patch, recordName: title });
   if (date !== stored.date) {
     await notifyMembers(write, { type: "planItem.rescheduled", title, date, memberIds });
+  } else if (edited.time !== stored.time) {
+    await notifyMembers(write, { type: "planItem.timeChanged", title, date, memberIds });
   }
 }
 

@@ -62,8 +62,12 @@ export async function editVehicle(
   const edited = applyVehicleFields(stored, patch);
   const { name, driverId } = edited;
   await recordTextEdit(write, { labels: VEHICLE_TEXT_LABELS, stored, patch, recordName: name });
+  const memberIds = listOccupantIds(edited);
+  // The note says where and when the vehicle leaves.
+  if (edited.note !== stored.note) {
+    await notifyMembers(write, { type: "vehicle.noteChanged", name, memberIds });
+  }
   if (driverId !== stored.driverId) {
-    const memberIds = listOccupantIds(edited);
     await notifyMembers(write, { type: "vehicle.driverSet", name, driverId, memberIds });
   }
   const displacedIds = listDisplacedIds(stored, edited);

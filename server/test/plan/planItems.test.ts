@@ -30,11 +30,13 @@ test("a cook is told what others do to their meal", async () => {
 
   await maya.put(`${dinner.path}/members/${sam.id}`);
   await maya.patch(dinner.path, { date: "2099-08-03" });
+  await maya.patch(dinner.path, { time: "17:00" });
   await maya.delete(dinner.path);
 
   expect(await fetchAddressedActivity(sam, tripPath)).toEqual([
     "Maya gave Green curry on Aug 2 to you",
     "Maya moved Green curry to Aug 3",
+    "Maya changed the time of Green curry on Aug 3",
     "Maya deleted Green curry from the plan for Aug 3",
   ]);
 });

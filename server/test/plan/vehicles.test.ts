@@ -79,6 +79,15 @@ test("a rider who becomes the driver swaps seats with the previous one", async (
   expect(await fetchVehicles()).toMatchObject([{ driverId: sam.id, riderIds: [priya.id] }]);
 });
 
+test("riders are told when their vehicle's note changes", async () => {
+  const { sam, priya, tacoma, tripPath } = await createRides(2);
+  await takeSeat(sam, tacoma);
+
+  await priya.patch(tacoma.path, { note: "Leaves at 6, not 7" });
+
+  expect(await fetchAddressedActivity(sam, tripPath)).toEqual(["Priya changed the note on Tacoma"]);
+});
+
 test("riders are told when their vehicle is deleted", async () => {
   const { maya, sam, tacoma, tripPath } = await createRides(2);
   await takeSeat(sam, tacoma);
