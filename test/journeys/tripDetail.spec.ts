@@ -208,7 +208,9 @@ test.describe("the wide layout", () => {
     await expect(page.getByRole("region", { name: "Chat" })).toContainText("Who has the stove?");
     await expect(page.getByRole("tablist", { name: "Trip" }).getByRole("tab")).toHaveText([
       "Overview",
+      "Plan",
       "Gear",
+      "Costs",
     ]);
   });
 
