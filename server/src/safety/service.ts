@@ -14,13 +14,10 @@ import {
 } from "@trailmuster/contract/safetyRules";
 import { getClockTime } from "@trailmuster/contract/zonedTime";
 import { appendActivity } from "../activity/repository";
-import type { Caller } from "../core/caller";
-import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import { recordTextEdit } from "../textEdits/service";
 import { requireTrip } from "../tripCore/access";
 import type { TripWrite } from "../tripCore/tripTransaction";
-import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { findSafety, upsertSafety } from "./repository";
 
 async function loadSafetyContext({ tx, tripId, actor, nowMs }: TripWrite): Promise<SafetyContext> {
@@ -51,56 +48,38 @@ async function recordSafetyEdit(write: TripWrite, previous: Safety, next: Safety
   if (previous.checkedOutAt && !next.checkedOutAt) await recordSupersededCheckOut(write, previous);
 }
 
-export function saveSafety(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-  fields: SafetyFields,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const blank = { ...buildBlankSafety(tripId), createdBy: write.actor.memberId };
-    const previous = (await findSafety(write.tx, tripId)) ?? blank;
-    const next = applySafetyFields(previous, fields, await loadSafetyContext(write));
-    await upsertSafety(write, next);
-    await recordSafetyEdit(write, previous, next);
-    await recordTextEdit(write, {
-      labels: SAFETY_TEXT_LABELS,
-      stored: { ...previous, id: tripId },
-      patch: fields,
-      recordName: "the trip sheet",
-    });
+export async function saveSafety(write: TripWrite, fields: SafetyFields): Promise<void> {
+  const { tx, tripId } = write;
+  const blank = { ...buildBlankSafety(tripId), createdBy: write.actor.memberId };
+  const previous = (await findSafety(tx, tripId)) ?? blank;
+  const next = applySafetyFields(previous, fields, await loadSafetyContext(write));
+  await upsertSafety(write, next);
+  await recordSafetyEdit(write, previous, next);
+  await recordTextEdit(write, {
+    labels: SAFETY_TEXT_LABELS,
+    stored: { ...previous, id: tripId },
+    patch: fields,
+    recordName: "the trip sheet",
   });
 }
 
-export function saveCheckOut(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-  checkOut: CheckOut,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const previous =
-      (await findSafety(write.tx, tripId)) ?? buildBlankSafety(tripId, checkOut.timeZone);
-    const next = applyCheckOut(previous, checkOut, await loadSafetyContext(write));
-    if (next === previous) return;
-    await upsertSafety(write, next);
-    await appendActivity(write, write.actor.memberId, { type: "safety.checkedOut" });
-  });
+export async function saveCheckOut(write: TripWrite, checkOut: CheckOut): Promise<void> {
+  const { tx, tripId } = write;
+  const previous = (await findSafety(tx, tripId)) ?? buildBlankSafety(tripId, checkOut.timeZone);
+  const next = applyCheckOut(previous, checkOut, await loadSafetyContext(write));
+  if (next === previous) return;
+  await upsertSafety(write, next);
+  await appendActivity(write, write.actor.memberId, { type: "safety.checkedOut" });
 }
 
-export function withdrawCheckOut(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const safety = await findSafety(write.tx, tripId);
-    if (!safety?.checkedOutBy) return;
-    await upsertSafety(write, { ...safety, ...NO_CHECK_OUT });
-    await appendActivity(write, write.actor.memberId, {
-      type: "safety.checkOutWithdrawn",
-      affectedIds: [safety.checkedOutBy],
-    });
+export async function withdrawCheckOut(write: TripWrite): Promise<void> {
+  const { tx, tripId } = write;
+  const safety = await findSafety(tx, tripId);
+  if (!safety?.checkedOutBy) return;
+  await upsertSafety(write, { ...safety, ...NO_CHECK_OUT });
+  await appendActivity(write, write.actor.memberId, {
+    type: "safety.checkOutWithdrawn",
+    affectedIds: [safety.checkedOutBy],
   });
 }
 
