@@ -60,6 +60,7 @@ export async function saveCursors(tx: Executor, cursors: NewsCursor[]): Promise<
         catchUpStamp: sql`excluded.catch_up_stamp`,
         catchUpAt: sql`excluded.catch_up_at`,
         remindedStartDate: sql`excluded.reminded_start_date`,
+        packingRecheckAt: sql`excluded.packing_recheck_at`,
       },
     });
 }

@@ -108,6 +108,7 @@ export async function findRecipients(executor: Executor, tripId: string): Promis
       catchUpStamp: 0,
       catchUpAt: null,
       remindedStartDate: null,
+      packingRecheckAt: null,
     },
   }));
 }

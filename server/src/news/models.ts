@@ -19,6 +19,8 @@ export const newsCursors = pgTable(
     catchUpAt: instant(),
     /** The start date for which the packing reminder was last considered. */
     remindedStartDate: date(),
+    /** When to consider it again, if the member had nothing to pack or do. */
+    packingRecheckAt: instant(),
   },
   table => [
     primaryKey({ columns: [table.tripId, table.userId] }),

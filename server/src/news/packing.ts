@@ -1,7 +1,8 @@
 // Three days before leaving: what each person still has to pack or do.
 import { formatDay } from "@trailmuster/contract/dates";
-import { DAY_MS } from "@trailmuster/contract/durations";
+import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
 import { getGoingMembers } from "@trailmuster/contract/members";
+import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
 import { SERVER_KINDS } from "../feed/kinds";
 import { getMorningMs } from "../notices/reminderTime";
@@ -18,6 +19,8 @@ import {
 } from "./newsText";
 
 const LEAD_TIME_MS = 3 * DAY_MS;
+/** For a member who had nothing to pack or do: the next two mornings, then the last evening. */
+const RECHECK_LEAD_TIMES_MS = [2 * DAY_MS, DAY_MS, 15 * HOUR_MS];
 const MAX_INBOX_ITEMS = 8;
 
 export function getPackingKey({ id, startDate }: TripRow): string {
@@ -87,17 +90,32 @@ function summarizeItems({ sections }: NoticeText): string {
   return `${texts.slice(0, MAX_INBOX_ITEMS).join(", ")}${suffix}`;
 }
 
-/** Considered once per start date, so that a member is not reminded of what they claim later. */
+function planRecheck(startDate: string, startMs: number, nowMs: number): NewsPlan {
+  const recheckTimesMs = RECHECK_LEAD_TIMES_MS.map(leadTimeMs => startMs - leadTimeMs);
+  const dueAtMs = recheckTimesMs.find(timeMs => timeMs > nowMs);
+  const packingRecheckAt = dueAtMs === undefined ? null : toInstant(dueAtMs);
+  return { cursor: { remindedStartDate: startDate, packingRecheckAt }, dueAtMs };
+}
+
+/** Sent once per start date and only at set times, so that it does not follow a member's own claim. */
 export function planPackingReminder(
   { history: { trip, members }, recipient, nowMs }: PlanInput,
   lists: readonly OpenItemList[],
 ): NewsPlan {
   const period = getPackingPeriod(trip, nowMs);
-  if (!period || recipient.cursor.remindedStartDate === trip.startDate) return {};
+  if (!period) return {};
   if (nowMs < period.dueAtMs) return { dueAtMs: period.dueAtMs };
-  const cursor = { remindedStartDate: trip.startDate };
+  const { remindedStartDate, packingRecheckAt } = recipient.cursor;
+  if (remindedStartDate === trip.startDate) {
+    if (packingRecheckAt === null) return {};
+    const dueAtMs = Date.parse(packingRecheckAt);
+    if (nowMs < dueAtMs) return { dueAtMs };
+  }
+
   const text = composePackingText(trip, lists, { memberId: recipient.memberId, members, nowMs });
-  if (!text || recipient.level === "off") return { cursor };
+  if (!text) return planRecheck(trip.startDate, period.expiresAtMs, nowMs);
+  const cursor = { remindedStartDate: trip.startDate, packingRecheckAt: null };
+  if (recipient.level === "off") return { cursor };
   return {
     cursor,
     notice: {

@@ -56,6 +56,24 @@ describe("three days before leaving", () => {
     expect([sam, priya].flatMap(getMails)).toEqual([]);
   });
 
+  test.each([
+    { description: "the next morning", assignedAfterHours: 1, sentAfterHours: 24 },
+    { description: "the evening before", assignedAfterHours: 50, sentAfterHours: 57 },
+  ])("a member whose first item comes later gets it $description, once", async testCase => {
+    const { priya, assignItem, getDelayMs } = await createPackingCrew();
+    await sendNewsAfter(getDelayMs() + testCase.assignedAfterHours * HOUR_MS);
+    await assignItem("Tent", priya.id);
+
+    await sendNewsAfter(getDelayMs() + testCase.sentAfterHours * HOUR_MS - MINUTE_MS);
+    expect(getMails(priya)).toEqual([]);
+
+    await sendNewsAfter(MINUTE_MS);
+    expect(getMails(priya)[0].text).toContain("To pack\n- Tent");
+
+    await sendNewsAfter(DAY_MS);
+    expect(getMails(priya)).toHaveLength(1);
+  });
+
   test("an everyone-brings item goes to those who are going and have not ticked it", async () => {
     const { maya, sam, priya, tripPath, getDelayMs } = await createPackingCrew();
     const bag = await postOrFail(maya, `${tripPath}/gear`, { name: "Bag", everyoneBrings: true });

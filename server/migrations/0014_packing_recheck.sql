@@ -1,0 +1,1 @@
+ALTER TABLE "news_cursors" ADD COLUMN "packing_recheck_at" timestamp(3) with time zone;
