@@ -9,7 +9,7 @@ import {
 } from "../costs";
 import { describeSplitMode, formatPeopleCount } from "../costText";
 import { formatDay } from "../dates";
-import { isSameSplit, listPartChanges } from "../expenseParts";
+import { computePartsById, isSameSplit, listPartChanges } from "../expenseParts";
 import { formatMoney } from "../money";
 import { type ActionTextContext, defineAction } from "./definition";
 
@@ -69,15 +69,41 @@ function describePayment(
   return `${getName(fromId)} paid ${getName(toId)} ${formatMoney(amount, currency)}`;
 }
 
+/** A new expense has no `before`, and a deleted one no `after`. */
+interface ExpenseChange {
+  costId: string;
+  currency: string;
+  before?: ExpenseValues;
+  after?: ExpenseValues;
+}
+
+function describePartChange(
+  { costId, currency, before, after }: ExpenseChange,
+  memberId: string,
+  { getName }: ActionTextContext,
+): string | undefined {
+  const [beforeText, afterText] = [before, after].map(values => {
+    const amount = values && computePartsById({ ...values, id: costId }).get(memberId);
+    return formatMoney(amount ?? 0, currency);
+  });
+  if (beforeText === afterText) return undefined;
+  const name = getName(memberId);
+  const subject = name === "you" ? "your part" : `${name}'s part`;
+  return before
+    ? `${subject} went from ${beforeText} to ${afterText}`
+    : `${subject} is ${afterText}`;
+}
+
 export const costActions = [
   defineAction({
     type: "expense.added",
-    fields: { ...costFields, title: z.string(), amount: z.int(), memberIds: z.array(z.string()) },
-    describe({ title, amount, currency }, { actorName }) {
+    fields: { ...costFields, after: expenseValuesSchema },
+    describe({ after: { title, amount }, currency }, { actorName }) {
       const amountText = formatMoney(Math.abs(amount), currency);
       return `${actorName} added ${title}, ${amount < 0 ? `a refund of ${amountText}` : amountText}`;
     },
-    listAffectedIds: ({ memberIds }) => memberIds,
+    describeEffect: describePartChange,
+    listAffectedIds: ({ after }) => [...new Set(listCostMemberIds(after))],
   }),
 
   defineAction({
@@ -93,6 +119,7 @@ export const costActions = [
       }
       return `${context.actorName} changed ${after.title}: ${changes.join(", ")}`;
     },
+    describeEffect: describePartChange,
     listAffectedIds({ costId, authorId, before, after }) {
       const chargedIds = listPartChanges(costId, before, after).map(change => change.memberId);
       return [...new Set([authorId, before.paidBy, after.paidBy, ...chargedIds])];
@@ -106,6 +133,7 @@ export const costActions = [
       const { amount, payer, date } = formatExpenseValues(before, currency, context);
       return `${context.actorName} deleted ${before.title}, ${amount}, paid by ${payer} on ${date} for ${describeSplit(before.split)}`;
     },
+    describeEffect: describePartChange,
     listAffectedIds: ({ authorId, before }) => [
       ...new Set([authorId, ...listCostMemberIds(before)]),
     ],

@@ -12,6 +12,8 @@ export interface ActionTextContext {
 export interface ActionDefinition<Action> {
   /** Returns a sentence without its full stop, such as "Dana removed Ben". */
   describe(action: Action, context: ActionTextContext): string;
+  /** Returns what it did to one member, such as "your part is $30.00". Trip news appends it. */
+  describeEffect?(action: Action, memberId: string, context: ActionTextContext): string | undefined;
   /** The members who are told, because it gave them something or changed something of theirs. */
   listAffectedIds(action: Action): string[];
   /** True if it changes the trip for the whole crew, so that Chat shows it between the messages. */

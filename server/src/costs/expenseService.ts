@@ -9,7 +9,6 @@ import {
   type Expense,
   type ExpensePatch,
   expenseValuesSchema,
-  listCostMemberIds,
   type NewExpense,
 } from "@trailmuster/contract/costs";
 import { createNotFoundError } from "@trailmuster/contract/errors";
@@ -44,9 +43,7 @@ export async function addExpense(write: TripWrite, fields: NewExpense): Promise<
   await appendActivity(write, write.actor.memberId, {
     type: "expense.added",
     ...buildActionFields(context, expense),
-    title: expense.title,
-    amount: expense.amount,
-    memberIds: [...new Set(listCostMemberIds(expense))],
+    after: expenseValuesSchema.parse(expense),
   });
 }
 

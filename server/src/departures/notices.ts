@@ -28,7 +28,11 @@ async function storeStatements(
   const notices = members.flatMap((member): ComposedNotice[] => {
     const lines = statements.flatMap(statement => statement.get(member.id) ?? []);
     if (member.userId === null || (lines.length === 0 && !isAlwaysTold(member))) return [];
-    return [{ userId: member.userId, kind: "departure", title: buildTitle(member, name), lines }];
+    const keepsAccess =
+      departure && member.status === "joined" && member.id !== departure.member.id;
+    const path = keepsAccess ? `/app/trips/${trip.tripId}/costs` : undefined;
+    const title = buildTitle(member, name);
+    return [{ userId: member.userId, kind: "departure", title, lines, path }];
   });
   await storeNotices(trip, notices);
 }

@@ -1,3 +1,4 @@
+import type { ActionTextContext } from "@trailmuster/contract/actions/definition";
 import { getActionDefinition } from "@trailmuster/contract/activity";
 import { formatTripDates } from "@trailmuster/contract/dates";
 import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members";
@@ -22,6 +23,8 @@ export interface NoticeText {
   caption?: string;
   sections: MailSection[];
   path: string | null;
+  /** Set if the notice reports a cost. The mail links to it as well as to `path`. */
+  costsPath?: string;
 }
 
 /** The member that a text is written for. */
@@ -40,11 +43,15 @@ function getDisplayName({ members }: Reader, memberId: string): string {
 }
 
 function describeActivity({ action, actorId }: ActivityRow, reader: Reader): string {
-  return getActionDefinition(action).describe(action, {
+  const { describe, describeEffect } = getActionDefinition(action);
+  const context: ActionTextContext = {
     actorName: actorId === reader.memberId ? "You" : getDisplayName(reader, actorId),
     getName: memberId => (memberId === reader.memberId ? "you" : getDisplayName(reader, memberId)),
     nowMs: reader.nowMs,
-  });
+  };
+  const ownIds = listOwnIds(reader.members, reader.memberId);
+  const effects = ownIds.flatMap(memberId => describeEffect?.(action, memberId, context) ?? []);
+  return describe(action, context) + (effects.length > 0 ? ` (${effects.join("; ")})` : "");
 }
 
 function describeMention({ senderId, mentionIds, quote }: MessageRow, reader: Reader): string {
@@ -87,10 +94,17 @@ export function buildNewsSections({ messages, activities }: News, reader: Reader
   ];
 }
 
-/** Opens the screen whose read mark covers the news. */
-export function getNewsPath(kind: NewsKind, tripId: string, { messages }: News): string {
-  const isInChat = kind === "important" || messages.length > 0;
-  return `/app/trips/${tripId}/${isInChat ? "chat" : "activity"}`;
+function isCostActivity({ action }: ActivityRow): boolean {
+  return "costId" in action;
+}
+
+export function getNewsPath(
+  kind: NewsKind,
+  tripId: string,
+  { messages, activities }: News,
+): string {
+  if (kind === "important" || messages.length > 0) return `/app/trips/${tripId}/chat`;
+  return `/app/trips/${tripId}/${activities.every(isCostActivity) ? "costs" : "activity"}`;
 }
 
 /** Names nobody, so that it can be stored. */
@@ -130,5 +144,6 @@ export function composeNewsText(
     caption: buildTripCaption(trip, reader.nowMs),
     sections: buildNewsSections(news, reader),
     path: getNewsPath(kind, trip.id, news),
+    costsPath: news.activities.some(isCostActivity) ? `/app/trips/${trip.id}/costs` : undefined,
   };
 }

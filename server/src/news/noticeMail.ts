@@ -11,7 +11,7 @@ function describeReason({ kind }: NoticeDelivery): string {
 export function composeNoticeMail(
   publicUrl: string,
   delivery: NoticeDelivery,
-  { title, heading = title, caption, sections, path }: NoticeText,
+  { title, heading = title, caption, sections, path, costsPath }: NoticeText,
 ): Mail {
   const { id, kind, tripId, email, unsubscribeToken } = delivery;
   const unsubscribeUrl = `${publicUrl}/unsubscribe/trips/${unsubscribeToken}`;
@@ -27,6 +27,10 @@ export function composeNoticeMail(
       caption,
       sections,
       action: path === null ? undefined : { label: actionLabel, url: `${publicUrl}${path}` },
+      secondaryAction:
+        costsPath && costsPath !== path
+          ? { label: "See your balance", url: `${publicUrl}${costsPath}` }
+          : undefined,
       footer: `You are getting this because ${describeReason(delivery)} in Trailmuster.`,
       settingsLink: tripId === null ? undefined : { label: "Choose what you get", url: levelUrl },
       footerLink: { label: "Unsubscribe from trip e-mail", url: unsubscribeUrl },
