@@ -14,8 +14,14 @@ import {
   listMemberTransfers,
   sumCosts,
 } from "@trailmuster/contract/ledger";
-import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members";
+import {
+  DELETED_ACCOUNT_NAME,
+  getSettlingMemberId,
+  type Member,
+} from "@trailmuster/contract/members";
 import { formatSignedMoney } from "@trailmuster/contract/money";
+import { joinTerms } from "@trailmuster/contract/text";
+import { markUserText } from "../notices/namedUsers";
 
 /** Earlier costs are summed in one line. */
 export const MAX_COST_LINE_COUNT = 100;
@@ -36,16 +42,32 @@ export function composeStatement(
 ): string[] {
   const findMember = (memberId: string): Member | undefined =>
     members.find(({ id }) => id === memberId);
-  const getName = (memberId: string): string =>
-    memberId === readerId ? "you" : (findMember(memberId)?.displayName ?? DELETED_ACCOUNT_NAME);
 
-  const guestNames = new Intl.ListFormat("en").format(balance.guestIds.map(getName));
+  /** A guest's text is erased with the account of the host who settles for them. */
+  function markMemberText(member: Member, text: string, replacement: string): string {
+    const userId = findMember(getSettlingMemberId(member))?.userId;
+    return userId ? markUserText({ userId, text, replacement }) : text;
+  }
+
+  function getName(memberId: string): string {
+    if (memberId === readerId) return "you";
+    const member = findMember(memberId);
+    if (!member) return DELETED_ACCOUNT_NAME;
+    return markMemberText(member, member.displayName, DELETED_ACCOUNT_NAME);
+  }
+
+  function formatPayTo(memberId: string): string {
+    const member = findMember(memberId);
+    if (memberId === readerId || !member?.payTo) return "";
+    return markMemberText(member, ` (${member.payTo})`, "");
+  }
+
+  const guestNames = joinTerms(balance.guestIds.map(getName));
   const balanceText = describeBalance(getName(balance.memberId), balance.amount, currency);
   const lines = [guestNames ? `${balanceText}, with ${guestNames}` : balanceText];
 
   for (const transfer of listMemberTransfers(ledger, balance.memberId)) {
-    const payTo = transfer.toId !== readerId && findMember(transfer.toId)?.payTo;
-    lines.push(describeTransfer(transfer, currency, getName) + (payTo ? ` (${payTo})` : ""));
+    lines.push(describeTransfer(transfer, currency, getName) + formatPayTo(transfer.toId));
   }
 
   const partyCosts = filterPartyCosts(costs, balance).sort(compareCosts).reverse();

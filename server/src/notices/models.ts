@@ -26,11 +26,13 @@ interface NewsSource extends NewsRange {
   activityIds: string[];
 }
 
-/** Someone whom a notice's `lines` name, with their details as they were then. */
+/** A range of a notice's `lines` that becomes `replacement` when the account `userId` is deleted. */
 export interface NamedUser {
   userId: string;
-  name: string;
-  payTo: string;
+  lineIndex: number;
+  offset: number;
+  length: number;
+  replacement: string;
 }
 
 /** These kinds come in large numbers and are delivered after the others. */

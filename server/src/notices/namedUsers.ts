@@ -1,33 +1,53 @@
 // A statement names the people to pay. Their account's deletion must reach that copy too.
-import { DELETED_ACCOUNT_NAME } from "@trailmuster/contract/members";
 import { eq, or, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
-import { profiles } from "../profiles/models";
-import { memberships } from "../tripCore/models";
-import { type NamedUser, notices } from "./models";
+import { type NamedUser, type NoticeRow, notices } from "./models";
 
-export function findTripUsers(executor: Executor, tripId: string): Promise<NamedUser[]> {
-  return executor
-    .select({ userId: profiles.id, name: profiles.displayName, payTo: memberships.payTo })
-    .from(memberships)
-    .innerJoin(profiles, eq(profiles.id, memberships.userId))
-    .where(eq(memberships.tripId, tripId));
+// No text that a user enters contains NUL.
+const MARK_DELIMITER = "\0";
+
+interface MarkedText extends Pick<NamedUser, "userId" | "replacement"> {
+  text: string;
 }
 
-/** Returns those of `users` whose name is in `lines`, or null if there is none. */
-export function filterNamedUsers(users: NamedUser[], lines: string[]): NamedUser[] | null {
-  const namedUsers = users.filter(({ name }) => lines.some(line => line.includes(name)));
-  return namedUsers.length > 0 ? namedUsers : null;
+type NoticeLines = Pick<NoticeRow, "lines" | "namedUsers">;
+
+/** Returns a mark for a line of a `ComposedNotice`. It is stored as `text`, with its position. */
+export function markUserText(markedText: MarkedText): string {
+  return MARK_DELIMITER + JSON.stringify(markedText) + MARK_DELIMITER;
 }
 
-function replaceWholeWords(line: string, text: string, replacement: string): string {
-  if (text === "") return line;
-  const escapedText = text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
-  const pattern = new RegExp(`(?<![\\p{L}\\p{N}])${escapedText}(?![\\p{L}\\p{N}])`, "gu");
-  return line.replace(pattern, replacement);
+/** Returns the lines as plain text, and the ranges of their marks in reading order. */
+export function parseMarkedLines(markedLines: readonly string[]): NoticeLines {
+  const namedUsers: NamedUser[] = [];
+  const lines = markedLines.map((markedLine, lineIndex) =>
+    markedLine.split(MARK_DELIMITER).reduce((line, segment, segmentIndex) => {
+      const isMark = segmentIndex % 2 === 1;
+      if (!isMark) return line + segment;
+      const { text, ...fields }: MarkedText = JSON.parse(segment);
+      namedUsers.push({ ...fields, lineIndex, offset: line.length, length: text.length });
+      return line + text;
+    }),
+  );
+  return { lines, namedUsers: namedUsers.length > 0 ? namedUsers : null };
 }
 
-/** Removes the name and payment details of `userId` from other people's notices. */
+/** Restores the other users' marks and parses them again, because a replacement moves them. */
+function replaceUserText({ lines, namedUsers }: NoticeLines, erasedUserId: string): NoticeLines {
+  const markedLines = lines.map((plainLine, lineIndex) =>
+    (namedUsers ?? [])
+      .filter(range => range.lineIndex === lineIndex)
+      .reduceRight((line, { userId, offset, length, replacement }) => {
+        const text = line.slice(offset, offset + length);
+        const newText =
+          userId === erasedUserId ? replacement : markUserText({ userId, text, replacement });
+        return line.slice(0, offset) + newText + line.slice(offset + length);
+      }, plainLine),
+  );
+  return parseMarkedLines(markedLines);
+}
+
+/** Replaces the text that is marked with `userId` in other people's notices. */
 export async function eraseNamedUser(tx: Executor, userId: string): Promise<void> {
   const isNamed = sql`${notices.namedUsers} @> ${JSON.stringify([{ userId }])}`;
   // The user's own notices are locked in the same order, or two such deletions could deadlock.
@@ -38,11 +58,6 @@ export async function eraseNamedUser(tx: Executor, userId: string): Promise<void
     .orderBy(notices.id)
     .for("update");
   for (const row of rows.filter(notice => notice.userId !== userId)) {
-    const { name = "", payTo = "" } = row.namedUsers?.find(user => user.userId === userId) ?? {};
-    const lines = row.lines
-      .map(line => replaceWholeWords(line, payTo, "erased"))
-      .map(line => replaceWholeWords(line, name, DELETED_ACCOUNT_NAME));
-    const namedUsers = row.namedUsers?.filter(user => user.userId !== userId);
-    await tx.update(notices).set({ lines, namedUsers }).where(eq(notices.id, row.id));
+    await tx.update(notices).set(replaceUserText(row, userId)).where(eq(notices.id, row.id));
   }
 }

@@ -7,12 +7,12 @@ import { announceAccountChange } from "../profiles/accountChannel";
 import { findMutingUserIds } from "../profiles/notificationLevels/repository";
 import type { LockedTrip } from "../tripCore/tripTransaction";
 import { notices } from "./models";
-import { filterNamedUsers, findTripUsers } from "./namedUsers";
+import { parseMarkedLines } from "./namedUsers";
 import { insertNotices, lockExistingUserIds } from "./repository";
 
 const RETENTION_MS = 365 * DAY_MS;
 
-/** Its text is final. It outlives the trip and other people's accounts: only a statement has names. */
+/** It outlives the trip and other people's accounts, so a name in `lines` needs `markUserText`. */
 export interface ComposedNotice {
   userId: string;
   kind: "departure" | "invitation";
@@ -38,10 +38,9 @@ export async function storeNotices(
   const userIds = composedNotices.map(notice => notice.userId);
   const existingIds = await lockExistingUserIds(tx, userIds);
   const mutingIds = await findMutingUserIds(tx, tripId);
-  const tripUsers = await findTripUsers(tx, tripId);
   const newNotices = composedNotices
     .filter(({ userId }) => existingIds.includes(userId))
-    .map(notice => ({ ...notice, namedUsers: filterNamedUsers(tripUsers, notice.lines) }))
+    .map(notice => ({ ...notice, ...parseMarkedLines(notice.lines) }))
     .map(notice =>
       mutingIds.includes(notice.userId) ? { ...notice, expiresAtMs: nowMs } : notice,
     );

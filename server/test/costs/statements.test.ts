@@ -1,5 +1,5 @@
 import { HOUR_MS } from "@trailmuster/contract/durations";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { MAX_COST_LINE_COUNT } from "../../src/costs/statementText";
 import { addGuest } from "../members/guests";
 import { createNewsCrew, createNewsHelpers, fetchNotices } from "../news/support";
@@ -114,4 +114,55 @@ test("a long statement sums its earliest costs in one line", async () => {
 
   const [lines] = await fetchStatements(sam);
   expect(lines.at(-1)).toBe("Earlier costs: -$45.00");
+});
+
+test("a statement opens Costs only for those who are still on the trip", async () => {
+  const { maya, sam, tripPath, samPath } = await createIndebtedCrew();
+
+  await sam.delete(samPath);
+
+  expect(await fetchNotices(maya)).toMatchObject([{ path: `/app${tripPath}/costs` }]);
+  expect(await fetchNotices(sam)).toMatchObject([{ path: null }]);
+});
+
+describe("deleting an account", () => {
+  test("erases its name and payment details from a statement, and no other text", async () => {
+    const { maya, sam, samPath, expensePath } = await createIndebtedCrew();
+    await maya.patch("/me", { displayName: "May" });
+    await maya.patch(expensePath, { date: "2099-05-02" });
+    await sam.delete(samPath);
+
+    await maya.delete("/me");
+
+    expect(await fetchStatements(sam)).toEqual([
+      [
+        "You owe $45.00",
+        "Pay Former member $45.00",
+        "Groceries (May 2, 2099, share $45.00): -$45.00",
+      ],
+    ]);
+  });
+
+  test("keeps the name of another member who has the same one", async () => {
+    const { maya, sam, priya, tripPath, samPath } = await createIndebtedCrew();
+    await priya.patch("/me", { displayName: "Maya" });
+    await addCost(priya, tripPath, buildExpense([priya.id, sam.id], { amount: 2000 }));
+    await sam.delete(samPath);
+
+    await maya.delete("/me");
+
+    const [lines] = await fetchStatements(sam);
+    expect(lines.slice(1, 3).sort()).toEqual(["Pay Former member $45.00", "Pay Maya $10.00"]);
+  });
+
+  test("erases the names of its guests", async () => {
+    const { maya, sam, trip, tripPath, samPath } = await createIndebtedCrew();
+    await addCost(maya, tripPath, buildPayment(await addGuest(maya, trip.id), sam.id));
+    await sam.delete(samPath);
+
+    await maya.delete("/me");
+
+    const [lines] = await fetchStatements(sam);
+    expect(lines).toContain("Former member paid you (Aug 2, 2099, received $30.00): -$30.00");
+  });
 });
