@@ -20,7 +20,8 @@ async function createReplica(user: TestUser, tripId: string) {
     expect(eventStamp).toBeGreaterThan(stamp);
     stamp = eventStamp;
     const [[kind, record]] = Object.entries(payload);
-    const key = `${kind} ${record.id ?? `${record.permitId} ${record.userId}`}`;
+    const { id, permitId, userId, optionId, memberId } = record;
+    const key = `${type.split(".")[0]} ${id ?? [permitId, userId, optionId, memberId]}`;
     const isEndedInvite = kind === "invite" && record.status !== "active";
     if (record.deleted || isEndedInvite) records.delete(key);
     else records.set(key, record);
@@ -52,29 +53,32 @@ const stepArbitrary = fc.record({
   shouldCatchUp: fc.boolean(),
 });
 
-test("an old state plus its events equals a fresh fetch, after any writes", async () => {
-  const property = fc.asyncProperty(
-    fc.array(stepArbitrary, { minLength: 15, maxLength: 30 }),
-    async steps => {
-      const scenario = {
-        ...(await createRouteScenario(server)),
-        guest: await server.createUser("Jonas"),
-      };
-      const replica = await createReplica(scenario.member, scenario.trip.id);
+// Sampled, because `fc.assert` runs its cases one at a time.
+const SCHEDULES = fc.sample(
+  fc.record({ steps: fc.array(stepArbitrary, { minLength: 15, maxLength: 30 }) }),
+  { seed: 1, numRuns: 15 },
+);
 
-      for (const { actor, tripRoute, shouldCatchUp } of steps) {
-        const response = await sendTripRequest(scenario[actor], tripRoute, scenario);
-        expect(response.status).toBeLessThan(500);
-        if (shouldCatchUp) await replica.fetchNextPage();
-      }
-      await replica.fetchNextPage();
+test.concurrent.each(SCHEDULES)(
+  "an old state plus its events equals a fresh fetch, after schedule %#",
+  async ({ steps }) => {
+    const scenario = {
+      ...(await createRouteScenario(server)),
+      guest: await server.createUser("Jonas"),
+    };
+    const replica = await createReplica(scenario.member, scenario.trip.id);
 
-      const freshReplica = await createReplica(scenario.member, scenario.trip.id);
-      expect(replica.records).toEqual(freshReplica.records);
-    },
-  );
-  await fc.assert(property, { seed: 1, numRuns: 15 });
-});
+    for (const { actor, tripRoute, shouldCatchUp } of steps) {
+      const response = await sendTripRequest(scenario[actor], tripRoute, scenario);
+      expect(response.status).toBeLessThan(500);
+      if (shouldCatchUp) await replica.fetchNextPage();
+    }
+    await replica.fetchNextPage();
+
+    const freshReplica = await createReplica(scenario.member, scenario.trip.id);
+    expect(replica.records).toEqual(freshReplica.records);
+  },
+);
 
 test.each(STEP_ROUTES.filter(({ route }) => !route.endsWith("/report")))(
   "the Trip-Stamp of $route is the stamp of an event, also when it is sent twice",
