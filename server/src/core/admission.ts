@@ -12,6 +12,8 @@ declare module "fastify" {
   interface FastifyContextConfig {
     /** Marks a costly route: this many of its handlers run at once, and one per trip or user. */
     concurrency?: number;
+    /** A request whose body has at most this many bytes is exempt from `concurrency`. */
+    cheapBodyBytes?: number;
   }
 }
 
@@ -61,6 +63,8 @@ export function limitRequestsInFlight(app: FastifyInstance, { workQueues }: AppC
     const { url, handler, config } = route;
     if (!config?.concurrency) return;
     route.handler = function queueHandler(request, reply) {
+      const isCheap = Number(request.headers["content-length"]) <= (config.cheapBodyBytes ?? -1);
+      if (isCheap) return handler.call(this, request, reply);
       const { tripId = request.caller.userId } = request.params as { tripId?: string };
       const runHandler = async (): Promise<unknown> => {
         if (reply.raw.destroyed) throw createBusyError();

@@ -19,6 +19,8 @@ import { deleteGearItem, deleteGearItems, editGearItem, listGear } from "./servi
 const MAX_ITEM_BYTES = 7 * 1024;
 const BATCH_BODY_LIMIT = COUNT_LIMITS.gearListRows * MAX_ITEM_BYTES;
 const BATCH_CLAIM_BODY_LIMIT = COUNT_LIMITS.gearItemsPerTrip * 256;
+// The app also adds and deletes a single item through the batch routes.
+const BATCH_CONFIG = { concurrency: 1, cheapBodyBytes: 1024 };
 
 const itemParamsSchema = tripParamsSchema.extend({ itemId: idSchema });
 
@@ -45,7 +47,7 @@ export const gearRouter: Router = async (app, { context }) => {
   app.post(
     "/trips/:tripId/gear/batch",
     {
-      config: { concurrency: 1 },
+      config: BATCH_CONFIG,
       bodyLimit: BATCH_BODY_LIMIT,
       schema: { params: tripParamsSchema, body: newGearBatchSchema },
     },
@@ -58,7 +60,7 @@ export const gearRouter: Router = async (app, { context }) => {
   app.post(
     "/trips/:tripId/gear/batch-claim",
     {
-      config: { concurrency: 1 },
+      config: BATCH_CONFIG,
       bodyLimit: BATCH_CLAIM_BODY_LIMIT,
       schema: { params: tripParamsSchema, body: gearBatchClaimSchema },
     },
@@ -69,7 +71,7 @@ export const gearRouter: Router = async (app, { context }) => {
   app.post(
     "/trips/:tripId/gear/batch-delete",
     {
-      config: { concurrency: 1 },
+      config: BATCH_CONFIG,
       bodyLimit: BATCH_BODY_LIMIT,
       schema: { params: tripParamsSchema, body: gearBatchDeletionSchema },
     },

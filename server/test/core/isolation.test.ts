@@ -51,6 +51,22 @@ test("writes that wait for one trip's lock do not hold up another trip", async (
   await Promise.all(waitingWrites);
 });
 
+test("a gear item that waits for one trip's lock does not hold up another trip's", async () => {
+  const [locked, other] = await Promise.all([createCrew(server), createCrew(server)]);
+  const addItem = ({ member, tripPath }) =>
+    member.post(`${tripPath}/gear/batch`, { items: [{ name: "Stove" }] });
+  await addItem(other);
+  const releaseLock = await holdTripLock(locked.trip.id);
+  const waitingWrite = addItem(locked);
+  await other.member.get("/me");
+
+  const firstResponse = await Promise.race([waitingWrite, addItem(other)]);
+
+  expect(firstResponse.status).toBe(201);
+  await releaseLock();
+  await waitingWrite;
+});
+
 test("a write that cannot get its lock is told to retry", async () => {
   const { member, trip, tripPath } = await createCrew(server);
   await holdTripLock(trip.id);
