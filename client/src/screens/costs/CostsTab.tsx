@@ -2,11 +2,11 @@ import plusIcon from "@iconify-icons/mdi/plus";
 import { useNavigation } from "@react-navigation/native";
 import { formatMoney } from "@trailmuster/contract/money";
 import { memo, type ReactNode, useMemo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { Section } from "@/components/layout/Section";
-import { breakpoints } from "@/core/theme";
+import { useListLayout } from "@/hooks/useListLayout";
 import { useShareFile } from "@/hooks/useShareFile";
 import { useTripField } from "@/hooks/useTrips";
 import { CostList } from "./CostList";
@@ -21,7 +21,7 @@ import { useCostScope } from "./useCostScope";
 export const CostsTab = memo(function CostsTab({ tripId }: { tripId: string }): ReactNode {
   const navigation = useNavigation();
   const shareFile = useShareFile();
-  const { width, fontScale } = useWindowDimensions();
+  const [layout, measureLayout] = useListLayout();
   const scope = useCostScope(tripId);
   const expenses = useTripField(tripId, "expenses");
   const payments = useTripField(tripId, "payments");
@@ -37,12 +37,11 @@ export const CostsTab = memo(function CostsTab({ tripId }: { tripId: string }): 
     shareFile({ name: `${trip.name} costs.csv`, mimeType: "text/csv", text });
   }
 
-  // In a narrower window, Chat leaves this pane a phone's width.
-  const isTable = width / fontScale >= breakpoints.extraWide;
+  const isTable = layout === "table";
   const Row = isTable ? CostTableRow : CostRow;
   const totalAmount = expenses.reduce((sum, { amount }) => sum + amount, 0);
   return (
-    <View style={styles.tab}>
+    <View style={styles.tab} onLayout={measureLayout}>
       {costs.length === 0 ? (
         <CostsEmptyState scope={scope} />
       ) : (

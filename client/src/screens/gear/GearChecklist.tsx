@@ -6,6 +6,7 @@ import { LIST_PROPS } from "@/components/lists/listProps";
 import { Text } from "@/components/text/Text";
 import { countPacked } from "@/core/gearProgress";
 import { spacing } from "@/core/theme";
+import type { ListLayout } from "@/hooks/useListLayout";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useTripField } from "@/hooks/useTrips";
 import {
@@ -21,7 +22,6 @@ import { GearToolbar } from "./GearToolbar";
 import type { ItemTask } from "./ItemDetailsDialog";
 import { SectionToggle } from "./SectionToggle";
 import { SelectionBar } from "./SelectionBar";
-import type { GearLayout } from "./useGearLayout";
 import type { GearScope } from "./useGearScope";
 import { useKeySet } from "./useKeySet";
 
@@ -35,7 +35,7 @@ interface GearChecklistProps {
   gear: GearItem[];
   /** The item that this user added last, which the list reveals. */
   addedItem: AddedItem | undefined;
-  layout: GearLayout;
+  layout: ListLayout;
   mode: GearMode;
   onChangeMode(mode: GearMode): void;
   onOpenItem(item: GearItem, task?: ItemTask): void;

@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { Avatar, type AvatarPerson } from "@/components/images/Avatar";
 import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
+import type { ListLayout } from "@/hooks/useListLayout";
 import { listUnweighed, sumWeightByAssignee } from "./gearWeight";
 import { formatUnweighed, joinDetails } from "./itemLabels";
-import type { GearLayout } from "./useGearLayout";
 import type { GearScope } from "./useGearScope";
 
 interface MemberLoadProps {
@@ -15,7 +15,7 @@ interface MemberLoadProps {
   name: string;
   weight: string;
   unweighedCount: number;
-  layout: GearLayout;
+  layout: ListLayout;
 }
 
 const MemberLoad = memo(function MemberLoad({
@@ -49,7 +49,7 @@ const MemberLoad = memo(function MemberLoad({
 interface GearLoadsProps {
   scope: GearScope;
   gear: GearItem[];
-  layout: GearLayout;
+  layout: ListLayout;
 }
 
 /** Takes no room on a trip whose shared gear has no weights. */

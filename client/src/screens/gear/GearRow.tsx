@@ -10,17 +10,17 @@ import { Icon } from "@/components/images/Icon";
 import { CardSegment } from "@/components/layout/Card";
 import { isPacked } from "@/core/gearProgress";
 import { sizes, spacing } from "@/core/theme";
+import type { ListLayout } from "@/hooks/useListLayout";
 import { useTheme } from "@/hooks/useTheme";
 import { GearListCells } from "./GearListCells";
 import { ACTION_COLUMN_WIDTH, GearTableCells } from "./GearTableCells";
 import type { ItemTask } from "./ItemDetailsDialog";
-import type { GearLayout } from "./useGearLayout";
 import type { GearScope } from "./useGearScope";
 
 interface RowProps {
   scope: GearScope;
   item: GearItem;
-  layout: GearLayout;
+  layout: ListLayout;
   isFirst: boolean;
   isLast: boolean;
   isPending: boolean;

@@ -7,14 +7,14 @@ import { Card } from "@/components/layout/Card";
 import { Text } from "@/components/text/Text";
 import type { GearProgress } from "@/core/gearProgress";
 import { spacing } from "@/core/theme";
+import type { ListLayout } from "@/hooks/useListLayout";
 import { GearLoads } from "./GearLoads";
-import type { GearLayout } from "./useGearLayout";
 import type { GearScope } from "./useGearScope";
 
 interface GearSummaryProps {
   scope: GearScope;
   gear: GearItem[];
-  layout: GearLayout;
+  layout: ListLayout;
   /** Of the items in the current filter. */
   progress: GearProgress;
 }

@@ -6,13 +6,13 @@ import { Button } from "@/components/controls/Button";
 import { SkeletonList } from "@/components/feedback/Skeleton";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { ScrollContent } from "@/components/layout/ScrollContent";
+import { useListLayout } from "@/hooks/useListLayout";
 import { useTripField } from "@/hooks/useTrips";
 import { type AddedItem, GearChecklist, type GearMode } from "./GearChecklist";
 import { GearEmptyState } from "./GearEmptyState";
 import { GearItemDialogs } from "./GearItemDialogs";
 import type { ItemTask } from "./ItemDetailsDialog";
 import { QuickAdd } from "./QuickAdd";
-import { useGearLayout } from "./useGearLayout";
 import { useGearScope } from "./useGearScope";
 
 export const GearTab = memo(function GearTab({ tripId }: { tripId: string }): ReactNode {
@@ -21,7 +21,7 @@ export const GearTab = memo(function GearTab({ tripId }: { tripId: string }): Re
   const [opened, setOpened] = useState<{ item: GearItem; task?: ItemTask }>();
   const [addedItem, setAddedItem] = useState<AddedItem>();
   const [mode, setMode] = useState<GearMode>("viewing");
-  const [layout, measureLayout] = useGearLayout();
+  const [layout, measureLayout] = useListLayout();
   const openItem = useCallback((item: GearItem, task?: ItemTask) => setOpened({ item, task }), []);
   const closeQuickAdd = useCallback(() => setMode("viewing"), []);
   if (!gear) {

@@ -7,7 +7,6 @@ import { sizes, spacing } from "@/core/theme";
 import type { GearCellsProps } from "./GearListCells";
 import { formatBringer, formatGuestReminder, formatItemWeight } from "./itemLabels";
 
-export const MIN_TABLE_WIDTH = 620;
 export const ACTION_COLUMN_WIDTH = 52;
 
 export function GearTableHeader(): ReactNode {

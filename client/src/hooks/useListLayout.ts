@@ -1,14 +1,15 @@
 import { useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
-import { useIsTextLarge } from "@/hooks/useIsTextLarge";
-import { useIsWide } from "@/hooks/useIsWide";
-import { MIN_TABLE_WIDTH } from "./GearTableCells";
+import { useIsTextLarge } from "./useIsTextLarge";
+import { useIsWide } from "./useIsWide";
 
-/** "stacked" is the list at large text sizes, with the Claim button on a line of its own. */
-export type GearLayout = "list" | "stacked" | "table";
+const MIN_TABLE_WIDTH = 620;
+
+/** "stacked" is the list at large text sizes, with a row's button on a line of its own. */
+export type ListLayout = "list" | "stacked" | "table";
 
 /** Also returns the list's `onLayout`, because Chat and the side rail take part of the window. */
-export function useGearLayout(): [GearLayout, (event: LayoutChangeEvent) => void] {
+export function useListLayout(): [ListLayout, (event: LayoutChangeEvent) => void] {
   const isTextLarge = useIsTextLarge();
   const [fitsTable, setFitsTable] = useState(useIsWide());
 
