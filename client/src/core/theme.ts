@@ -78,8 +78,6 @@ export const avatarColors = [
   "#A21CAF",
 ] as const;
 
-export type { LandscapeName } from "@trailmuster/contract/tripTypeStyles";
-
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { control: 8, card: 12, round: 999 } as const;
 export const sizes = { touchTarget: 44, control: 48, contentWidth: 720, formWidth: 440 } as const;

@@ -4,8 +4,8 @@ import hikingIcon from "@iconify-icons/mdi/hiking";
 import kayakingIcon from "@iconify-icons/mdi/kayaking";
 import tentIcon from "@iconify-icons/mdi/tent";
 import type { TripType } from "@trailmuster/contract/trips";
-import { TRIP_TYPE_STYLES } from "@trailmuster/contract/tripTypeStyles";
-import type { LandscapeName, TintName } from "./theme";
+import { type LandscapeName, TRIP_TYPE_STYLES } from "@trailmuster/contract/tripTypeStyles";
+import type { TintName } from "./theme";
 
 interface TripTypeDetails {
   label: string;

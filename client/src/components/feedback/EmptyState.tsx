@@ -1,6 +1,7 @@
+import type { LandscapeName } from "@trailmuster/contract/tripTypeStyles";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { type LandscapeName, radii, spacing } from "@/core/theme";
+import { radii, spacing } from "@/core/theme";
 import { Landscape } from "../images/Landscape";
 import { Text } from "../text/Text";
 

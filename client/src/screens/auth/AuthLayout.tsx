@@ -1,10 +1,11 @@
+import type { LandscapeName } from "@trailmuster/contract/tripTypeStyles";
 import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Landscape } from "@/components/images/Landscape";
 import { KeyboardAvoider } from "@/components/layout/KeyboardAvoider";
-import { type LandscapeName, sizes, spacing } from "@/core/theme";
+import { sizes, spacing } from "@/core/theme";
 import { useIsWide } from "@/hooks/useIsWide";
 import { createStyles } from "@/hooks/useTheme";
 

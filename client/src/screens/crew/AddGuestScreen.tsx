@@ -3,10 +3,9 @@ import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { guestFieldsSchema } from "@trailmuster/contract/members";
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
-import { Controller, useForm, useWatch } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod";
 import { Button } from "@/components/controls/Button";
-import { CheckboxRow } from "@/components/controls/CheckboxRow";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Card } from "@/components/layout/Card";
 import { Screen } from "@/components/layout/Screen";
@@ -22,6 +21,7 @@ import { useToast } from "@/hooks/useToast";
 import type { TripView } from "@/sync/views";
 import { NAMES_INPUT_PROPS, splitNames } from "../invites/inviteForms";
 import { FormExit } from "./FormExit";
+import { PaysOwnWayField } from "./PaysOwnWayField";
 
 interface GuestForm {
   names: string;
@@ -99,17 +99,10 @@ function AddGuestForm({ view: { trip, members } }: { view: TripView }): ReactNod
         autoFocus
         onSubmitEditing={submitForm}
       />
-      <Controller
+      <PaysOwnWayField
         control={control}
         name="paysOwnWay"
-        render={({ field }) => (
-          <CheckboxRow
-            label="Pays their own way"
-            hint="Otherwise you settle their share of the costs."
-            checked={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        hint="Otherwise you settle their share of the costs."
       />
       <Button
         label={nameCount > 1 ? `Add ${nameCount} guests` : "Add guest"}

@@ -14,10 +14,9 @@ import {
   memberDetailsSchema,
 } from "@trailmuster/contract/members";
 import { type ReactNode, useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import type * as z from "zod";
 import { Button } from "@/components/controls/Button";
-import { CheckboxRow } from "@/components/controls/CheckboxRow";
 import { Banner } from "@/components/feedback/Banner";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { FormTextField } from "@/components/forms/FormTextField";
@@ -28,6 +27,7 @@ import { fetchLatestDetails } from "@/services/api/members";
 import { FormExit } from "./FormExit";
 import { MemberGate } from "./MemberGate";
 import { DETAIL_DISPLAYS } from "./memberDetails";
+import { PaysOwnWayField } from "./PaysOwnWayField";
 
 const memberFormSchema = memberDetailsSchema.extend(guestFieldsSchema.shape);
 type MemberFormValues = z.infer<typeof memberFormSchema>;
@@ -98,17 +98,10 @@ function MemberForm({ member, actor }: { member: Member; actor: Actor }): ReactN
         />
       )}
       {isHost && (
-        <Controller
+        <PaysOwnWayField
           control={control}
           name="paysOwnWay"
-          render={({ field }) => (
-            <CheckboxRow
-              label="Pays their own way"
-              hint="Otherwise you settle their share. This covers earlier costs too."
-              checked={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          hint="Otherwise you settle their share. This covers earlier costs too."
         />
       )}
       {(isSelf || isHost) && (

@@ -1,6 +1,6 @@
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import { DATE_ANSWERS } from "@trailmuster/contract/datePolls";
-import { formatDateRange } from "@trailmuster/contract/dates";
+import { countTripDays, formatDateRange, formatWeekdayRange } from "@trailmuster/contract/dates";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -21,7 +21,6 @@ import { useSync } from "@/hooks/useSync";
 import { useUndoableSubmit } from "@/hooks/useUndoableSubmit";
 import { useTripEdit } from "@/screens/plan/useTripEdit";
 import type { TripView } from "@/sync/views";
-import { countTripDays, formatWeekdayRange } from "../trips/tripDates";
 import { VoteBreakdown } from "./VoteBreakdown";
 
 const ANSWER_OPTIONS = DATE_ANSWERS.map(value => ({ value, label: DATE_ANSWER_LABELS[value] }));

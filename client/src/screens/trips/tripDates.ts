@@ -8,8 +8,6 @@ import type { TripDates } from "@trailmuster/contract/trips";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 
-export { countTripDays, formatWeekday, formatWeekdayRange } from "@trailmuster/contract/dates";
-
 /** "In 9 days", "Tomorrow", "Today" or "Day 2 of 5", for a trip with set dates that has not ended. */
 export function formatCountdown(trip: TripDates, nowMs: number): string {
   const daysUntilStart = differenceInCalendarDays(parseISO(trip.startDate), nowMs);

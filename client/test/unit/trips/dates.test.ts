@@ -1,19 +1,16 @@
 import {
+  countTripDays,
   formatAge,
   formatDateRange,
   formatDay,
   formatTimestamp,
+  formatWeekday,
   getLocalDate,
 } from "@trailmuster/contract/dates";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import fc from "fast-check";
 import { afterEach, describe, expect, test, vi } from "vitest";
-import {
-  countTripDays,
-  formatCountdown,
-  formatTripSubtitle,
-  formatWeekday,
-} from "@/screens/trips/tripDates";
+import { formatCountdown, formatTripSubtitle } from "@/screens/trips/tripDates";
 
 const NOW_MS = Date.parse("2027-07-04T00:31Z");
 const SEED = { seed: 20270704 };
