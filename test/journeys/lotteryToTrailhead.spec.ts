@@ -2,13 +2,7 @@ import type { Page } from "@playwright/test";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import { runAlertJob } from "@trailmuster/server/alerts/job";
 import { createTrip, joinTrip } from "@trailmuster/server/test/support/crew";
-import {
-  getButton,
-  getListItem,
-  readClipboard,
-  recordSharedTexts,
-  selectMenuItem,
-} from "./support/crewActions";
+import { getButton, readClipboard, recordSharedTexts, selectMenuItem } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
 import { addToTrip, chooseTripOption, getCrewRow, pressDialogButton } from "./support/tripPages";
 
@@ -17,7 +11,7 @@ const PERMIT_NAME = "Enchantment Permit Area";
 
 /** Starts and ends on Overview. */
 async function saveEntry(page: Page, status: string, fillFields?: () => Promise<void>) {
-  await getListItem(page, PERMIT_NAME).getByText(PERMIT_NAME).click();
+  await page.getByRole("button", { name: new RegExp(`^${PERMIT_NAME}`) }).click();
   await page.getByRole("button", { name: "my entry" }).click();
   await page.getByRole("radio", { name: status }).click();
   await fillFields?.();
