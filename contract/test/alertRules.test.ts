@@ -69,6 +69,15 @@ test("an acceptance recorded on another trip stops the accept reminder", () => {
   expect(events).toEqual([]);
 });
 
+test("an earlier year's acceptance does not stop the reminder of a win with no window", () => {
+  const win = { status: "won", acceptBy: "2027-03-20", windowId: null, windowOpensAt: null };
+  const entries = [win, { ...win, status: "accepted", acceptBy: "2026-03-20" }];
+
+  const events = selectAlertEvents(listEvents([], [win]), { entries, pastAlerts: [] }, NOW_MS);
+
+  expect(events).toMatchObject([{ kind: "accept" }]);
+});
+
 describe("alert text", () => {
   test.each([
     ["America/Los_Angeles", /Mon, Mar 1, 11:59\sPM PST/],
