@@ -49,4 +49,6 @@ UPDATE "alerts" SET "key" = "key" || '/' || "id" WHERE "kind" = 'accept' AND EXI
 	WHERE "other"."user_id" = "alerts"."user_id" AND "other"."key" = "alerts"."key" AND "other"."id" < "alerts"."id");--> statement-breakpoint
 ALTER TABLE "alerts" ALTER COLUMN "key" SET NOT NULL;--> statement-breakpoint
 ALTER TABLE "lottery_windows" ADD CONSTRAINT "lottery_windows_permit_id_id_pk" PRIMARY KEY("permit_id","id");--> statement-breakpoint
-CREATE UNIQUE INDEX "alerts_key" ON "alerts" USING btree ("permit_id","user_id","key");
+CREATE UNIQUE INDEX "alerts_key" ON "alerts" USING btree ("permit_id","user_id","key");--> statement-breakpoint
+-- Expires the catalogue, because only a refetch adds common names and state codes to "search_text".
+UPDATE "permit_source_events" SET "occurred_at" = "occurred_at" - interval '24 hours' WHERE "name" = 'catalogueFetched';

@@ -69,7 +69,8 @@ export function findPermitWindows(executor: Executor, permitId: string): Promise
 
 /**
  * A window that was saved without the provider's id keeps its own, because entries, alerts and
- * devices hold it. It stands for the run that opens at its time, or the last of those to close.
+ * devices hold it. It stands for the last to close of the runs that open at its time or, if the
+ * opening has moved, for a run that closes at its time.
  */
 async function assignSavedIds(
   tx: Executor,
@@ -79,17 +80,26 @@ async function assignSavedIds(
     .select()
     .from(lotteryWindows)
     .where(sql`${lotteryWindows.providerId} is distinct from ${lotteryWindows.id}`);
-  const savedIds = new Map(
-    savedRows.map(row => [`${row.permitId} ${row.providerId ?? row.opensAt}`, row.id]),
-  );
-  return [...windows]
-    .sort((a, b) => Date.parse(b.closesAt) - Date.parse(a.closesAt))
-    .map(window => {
-      const openingKey = `${window.permitId} ${window.opensAt}`;
-      const savedId = savedIds.get(`${window.permitId} ${window.id}`) ?? savedIds.get(openingKey);
-      savedIds.delete(openingKey);
-      return { ...window, id: savedId ?? window.id, providerId: window.id };
-    });
+  const savedIds = new Map(savedRows.map(row => [`${row.permitId} ${row.providerId}`, row.id]));
+  const unmatchedRows = new Set(savedRows.filter(row => row.providerId === null));
+  const sortedWindows = windows.toSorted((a, b) => Date.parse(b.closesAt) - Date.parse(a.closesAt));
+  const getRunKey = ({ permitId, id }: FeedWindow): string => `${permitId} ${id}`;
+  for (const field of ["opensAt", "closesAt"] as const) {
+    const rowsByTime = new Map(
+      [...unmatchedRows].map(row => [`${row.permitId} ${row[field]}`, row]),
+    );
+    for (const window of sortedWindows) {
+      const row = rowsByTime.get(`${window.permitId} ${window[field]}`);
+      if (!row || !unmatchedRows.has(row) || savedIds.has(getRunKey(window))) continue;
+      unmatchedRows.delete(row);
+      savedIds.set(getRunKey(window), row.id);
+    }
+  }
+  return sortedWindows.map(window => ({
+    ...window,
+    id: savedIds.get(getRunKey(window)) ?? window.id,
+    providerId: window.id,
+  }));
 }
 
 /** Replaces the open and future windows. Closed ones stay listed even if the feed has dropped them. */

@@ -61,6 +61,24 @@ test("a stored entry stays in its run and gets its results alert", async () => {
   expect(await listAlertKinds(user)).toEqual(["opens", "results"]);
 });
 
+test("a stored run whose opening moves before the first check is still the same run", async () => {
+  const { user, runJobAt } = await startUpgradedServer();
+  const movedRun = { ...RUN, opensAt: RUN.opensAt + HOUR_MS };
+
+  await runJobAt(movedRun.opensAt, movedRun);
+  await runJobAt(movedRun.resultsAt, movedRun);
+
+  expect(await listAlertKinds(user)).toEqual(["opens", "results"]);
+});
+
+test("a permit is found by its common name right after the upgrade", async () => {
+  const { user } = await startUpgradedServer();
+
+  const { items } = (await user.get("/permits?q=main+salmon")).body;
+
+  expect(items.map(permit => permit.name)).toContain("Salmon River (4 Rivers)");
+});
+
 test("a stored alert of each kind gets the key that the rules give it", async () => {
   const { db } = await startUpgradedServer(`
     insert into public.alerts (user_id, permit_id, kind, opens_at, expires_at, title, body, created_at)
