@@ -79,6 +79,10 @@ function listCalendarWindows(permit: Permit, entries: readonly LotteryEntry[]): 
   });
 }
 
+function formatRunName(permit: Permit, { name }: LotteryWindow): string {
+  return name && name !== permit.name ? `${permit.name} · ${name}` : permit.name;
+}
+
 function buildLotteryEvents(
   permit: Permit,
   entries: readonly LotteryEntry[],
@@ -92,7 +96,7 @@ function buildLotteryEvents(
         // Independent of the trip, so that two trips with one permit add its dates once.
         id: `${permit.id}-${getWindowUid(window)}-${field}@trailmuster`,
         start: instant,
-        summary: `${title}: ${toCalendarText([permit.name, window.name].filter(Boolean).join(" · "))}`,
+        summary: `${title}: ${toCalendarText(formatRunName(permit, window))}`,
         url: permit.bookingUrl,
       };
     }),

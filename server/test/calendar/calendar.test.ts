@@ -145,6 +145,15 @@ test("drops a lottery's times that have passed", () => {
   ]);
 });
 
+test.each([
+  ["Week of June 6", "Lottery results: Whitney · Week of June 6"],
+  ["Whitney", "Lottery results: Whitney"],
+])("a run named %j is listed as %j", (name, expected) => {
+  expect(listLotterySummaries([{ ...WINDOW, name }], `${YEAR}-03-10T00:00:00Z`)).toEqual([
+    expected,
+  ]);
+});
+
 test("drops a daily lottery, and keeps the permit's season", () => {
   const dailyWindows = Array.from({ length: 10 }, (_, index) => {
     const opensAtMs = Date.parse(WINDOW.opensAt) + index * DAY_MS;
