@@ -7,7 +7,10 @@ import { defineAction } from "./definition";
 const affectedFields = { memberIds: z.array(z.string()) };
 const itemFields = { title: z.string(), date: z.string(), ...affectedFields };
 const taskFields = { title: z.string(), ...affectedFields };
-const vehicleFields = { name: z.string(), ...affectedFields };
+const vehicleFields = { name: z.string(), driverId: z.string(), ...affectedFields };
+
+/** Replaces `name`, which is "Dana's car" by default, when the driver's account is deleted. */
+export const ERASED_VEHICLE_NAME = "a vehicle";
 
 const listAffectedIds = (action: { memberIds: string[] }): string[] => action.memberIds;
 
@@ -104,7 +107,7 @@ const taskActions = [
 const vehicleActions = [
   defineAction({
     type: "vehicle.driverSet",
-    fields: { ...vehicleFields, driverId: z.string() },
+    fields: vehicleFields,
     describe: ({ name, driverId }, { actorName, getName }) =>
       `${actorName} made ${getName(driverId)} the driver of ${name}`,
     listAffectedIds,
@@ -147,7 +150,7 @@ const vehicleActions = [
     type: "vehicle.departed",
     fields: vehicleFields,
     describe: ({ name, memberIds }, { getName }) =>
-      `${name} went with its driver, which leaves ${formatNames(memberIds, getName)} without a seat`,
+      `${name === ERASED_VEHICLE_NAME ? "A vehicle" : name} went with its driver, which leaves ${formatNames(memberIds, getName)} without a seat`,
     listAffectedIds,
     isActorTold: true,
   }),

@@ -1,10 +1,13 @@
 import { PAGE_SIZES } from "@trailmuster/contract/kinds";
-import { eq, or } from "drizzle-orm";
+import { eq, or, sql } from "drizzle-orm";
 import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
 import { matchNewestPage } from "../tripCore/paging";
+import { eraseActionText } from "./erasure";
 import { activities, toActivity } from "./models";
-import { eraseReplacedText, matchReplacedText } from "./replacedText";
+
+const isOwnReplacedText = sql`(${activities.action} ->> 'type' = 'text.replaced'
+  and ${activities.action} ->> 'authorId' = ${memberships.id}::text)`;
 
 export const activityKind = defineServerKind({
   name: "activity",
@@ -12,9 +15,10 @@ export const activityKind = defineServerKind({
   toRecord: toActivity,
   firstFetchFilter: matchNewestPage(activities, PAGE_SIZES.activity),
   onDeparture: "keep",
-  onAccountDeletion: (trip, member) => eraseReplacedText(trip, member.id),
+  onAccountDeletion: (trip, member) =>
+    eraseActionText(trip, { type: "text.replaced", authorId: member.id }, { text: "" }),
   dataExport: {
     key: "activity",
-    filter: or(eq(activities.actorId, memberships.id), matchReplacedText(memberships.id)),
+    filter: or(eq(activities.actorId, memberships.id), isOwnReplacedText),
   },
 });

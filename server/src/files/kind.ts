@@ -1,4 +1,5 @@
 import { and, eq, not } from "drizzle-orm";
+import { eraseActionText } from "../activity/erasure";
 import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
 import { files, toTripFile } from "./models";
@@ -15,6 +16,11 @@ export const fileKind = defineServerKind({
     for (const file of await findTripFiles(trip.tx, trip.tripId)) {
       if (file.uploadedBy === member.id) await eraseFile(trip, file, member.id);
     }
+    await eraseActionText(
+      trip,
+      { type: "file.deleted", uploaderId: member.id },
+      { name: "a file" },
+    );
   },
   dataExport: {
     key: "files",

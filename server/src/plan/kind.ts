@@ -5,7 +5,7 @@ import { releasePlanItems } from "./itemService";
 import { planItems, tasks, toPlanRecord, vehicles } from "./models";
 import { listTaskReminders, listUnfinishedTasks } from "./taskReminders";
 import { releaseTasks } from "./taskService";
-import { releaseSeats } from "./vehicleService";
+import { eraseVehicleNames, releaseSeats } from "./vehicleService";
 
 export const planItemKind = defineServerKind({
   name: "planItems",
@@ -54,7 +54,7 @@ export const vehicleKind = defineServerKind({
   toRecord: toPlanRecord,
   firstFetchFilter: not(vehicles.deleted),
   onDeparture: releaseSeats,
-  onAccountDeletion: "keep",
+  onAccountDeletion: (trip, member) => eraseVehicleNames(trip, member.id),
   dataExport: {
     key: "vehicles",
     filter: and(

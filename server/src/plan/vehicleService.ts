@@ -1,3 +1,4 @@
+import { ERASED_VEHICLE_NAME } from "@trailmuster/contract/actions/plan";
 import {
   applyRiderAddition,
   applyRiderRemoval,
@@ -14,6 +15,7 @@ import {
   type Vehicle,
   type VehiclePatch,
 } from "@trailmuster/contract/vehicles";
+import { eraseActionText } from "../activity/erasure";
 import { appendActivity } from "../activity/repository";
 import { findCurrentMembers } from "../members/repository";
 import { recordTextEdit } from "../textEdits/service";
@@ -65,21 +67,27 @@ export async function editVehicle(
   const memberIds = listOccupantIds(edited);
   // The note says where and when the vehicle leaves.
   if (edited.note !== stored.note) {
-    await notifyMembers(write, { type: "vehicle.noteChanged", name, memberIds });
+    await notifyMembers(write, { type: "vehicle.noteChanged", name, driverId, memberIds });
   }
   if (driverId !== stored.driverId) {
     await notifyMembers(write, { type: "vehicle.driverSet", name, driverId, memberIds });
   }
   const displacedIds = listDisplacedIds(stored, edited);
-  await notifyMembers(write, { type: "vehicle.displaced", name, memberIds: displacedIds });
+  await notifyMembers(write, {
+    type: "vehicle.displaced",
+    name,
+    driverId,
+    memberIds: displacedIds,
+  });
 }
 
 export async function deleteVehicle(write: TripWrite, vehicleId: string): Promise<void> {
   const vehicle = await findUndeletedRecord(write, "vehicles", vehicleId);
   if (!vehicle) return;
   await savePlanRecords(write, "vehicles", [buildTombstone(vehicle)]);
+  const { name, driverId } = vehicle;
   const memberIds = listOccupantIds(vehicle);
-  await notifyMembers(write, { type: "vehicle.deleted", name: vehicle.name, memberIds });
+  await notifyMembers(write, { type: "vehicle.deleted", name, driverId, memberIds });
 }
 
 export async function addRider(
@@ -92,7 +100,8 @@ export async function addRider(
   const changed = applyRiderAddition(await loadRuleContext(write), vehicle, memberId);
   if (changed.length === 0) return;
   await savePlanRecords(write, "vehicles", changed);
-  await notifyMembers(write, { type: "vehicle.seated", name: vehicle.name, memberIds: [memberId] });
+  const { name, driverId } = vehicle;
+  await notifyMembers(write, { type: "vehicle.seated", name, driverId, memberIds: [memberId] });
 }
 
 export async function removeRider(
@@ -105,14 +114,18 @@ export async function removeRider(
   const changed = applyRiderRemoval(await loadRuleContext(write), vehicle, memberId);
   if (changed.length === 0) return;
   await savePlanRecords(write, "vehicles", changed);
-  const { name } = vehicle;
-  await notifyMembers(write, { type: "vehicle.unseated", name, memberIds: [memberId] });
+  const { name, driverId } = vehicle;
+  await notifyMembers(write, { type: "vehicle.unseated", name, driverId, memberIds: [memberId] });
+}
+
+export function eraseVehicleNames(trip: LockedTrip, driverId: string): Promise<void> {
+  return eraseActionText(trip, { driverId }, { name: ERASED_VEHICLE_NAME });
 }
 
 /** Frees the member's seats, and deletes the vehicles that they drive. */
 export async function releaseSeats(
   trip: LockedTrip,
-  { member, actorId }: Departure,
+  { member, actorId, cause }: Departure,
 ): Promise<void> {
   const context = await loadRuleContext(trip);
   for (const vehicle of context.vehicles) {
@@ -121,9 +134,10 @@ export async function releaseSeats(
       continue;
     }
     await savePlanRecords(trip, "vehicles", [buildTombstone(vehicle)]);
-    const { name, riderIds: memberIds } = vehicle;
+    const { name, driverId, riderIds: memberIds } = vehicle;
     if (memberIds.length > 0) {
-      await appendActivity(trip, actorId, { type: "vehicle.departed", name, memberIds });
+      await appendActivity(trip, actorId, { type: "vehicle.departed", name, driverId, memberIds });
     }
   }
+  if (cause === "accountDeleted") await eraseVehicleNames(trip, member.id);
 }

@@ -225,6 +225,17 @@ describe("a file", () => {
     expect(await countStoredContents(id)).toBe(0);
   });
 
+  test("loses its name in the activity with its uploader's account", async () => {
+    const { organizer, member, tripPath } = await createCrew(server);
+    const { id } = await addFile(member, tripPath);
+    await organizer.delete(`${tripPath}/files/${id}`);
+
+    await member.delete("/me");
+
+    const { items } = (await organizer.get(`${tripPath}/activity`)).body;
+    expect(items.find(({ action }) => action.type === "file.deleted").action.name).toBe("a file");
+  });
+
   test("goes with its trip", async () => {
     const { organizer, tripPath } = await createCrew(server);
     const { id } = await addFile(organizer, tripPath);

@@ -119,3 +119,19 @@ test("a rider who leaves frees their seat", async () => {
 
   expect(await fetchVehicles()).toMatchObject([{ riderIds: [] }]);
 });
+
+test.each([false, true])(
+  "a vehicle's name leaves the activity with its driver's account (left first: %s)",
+  async hasLeft => {
+    const { maya, sam, priya, tacoma, tripPath } = await createRides(2);
+    await maya.put(`${tacoma.path}/riders/${sam.id}`);
+    if (hasLeft) await priya.delete(`${tripPath}/members/${priya.id}`);
+
+    await priya.delete("/me");
+
+    expect(await fetchAddressedActivity(sam, tripPath)).toEqual([
+      "Maya gave you a seat in a vehicle",
+      "A vehicle went with its driver, which leaves you without a seat",
+    ]);
+  },
+);
