@@ -1,7 +1,7 @@
 // Finds the rows of a table that are not items: the titles of its sections, and its totals.
 import { type Column, findColumn, readCell } from "./columns";
 import { parseInformalHeading } from "./markdown";
-import { hasSeveralValues, type TableRecord } from "./records";
+import { hasSeveralValues, isAmount, type TableRecord } from "./records";
 import { EMPTY_VALUE, isTrueForMost } from "./rows";
 
 const TOTAL_WORD = /^(grand |sub[- ]?)?totals?\b|\s(sub-?)?totals?( weight)?( \(\w+\))?:?$/i;
@@ -41,6 +41,16 @@ function formatTitle(text: string): string {
   return text.toLowerCase().replace(/\p{L}/u, letter => letter.toUpperCase());
 }
 
+/** Ignores the cells that a spreadsheet fills down a whole column, such as checkboxes. */
+function hasItemValues(record: TableRecord, next: TableRecord, columns: Column[]): boolean {
+  return columns.some(({ index, field }) => {
+    const cell = record.cells[index];
+    if (!cell || field === "name") return false;
+    if (field === null) return isAmount(cell);
+    return field !== "note" || cell !== next.cells[index];
+  });
+}
+
 /** Returns the rows that have only a name, and stand out from the items by style or position. */
 function findNameTitles(records: TableRecord[], columns: Column[]): TableRecord[] {
   const nameIndex = findColumn(columns, "name")?.index ?? 0;
@@ -56,14 +66,15 @@ function findNameTitles(records: TableRecord[], columns: Column[]): TableRecord[
   const titles = records.filter((record, index) => {
     const previous = records[index - 1];
     const next = records[index + 1];
-    if (!next || hasSeveralValues(record) || !record.cells[nameIndex]) return false;
+    if (!next || !record.cells[nameIndex]) return false;
+    if (hasTitleStyle(record)) return !hasItemValues(record, next, columns);
     const followsBreak =
       !previous || previous.line < record.line - 1 || isTotalRow(previous, columns);
-    return hasTitleStyle(record) || (followsBreak && next.line === record.line + 1);
+    return !hasSeveralValues(record) && followsBreak && next.line === record.line + 1;
   });
   // A table that has sections starts with one.
   const [firstTitle] = titles;
-  if (!firstTitle || firstTitle !== records[0]) return [];
+  if (!firstTitle || firstTitle !== records.find(({ cells }) => cells[nameIndex])) return [];
   if (hasTitleStyle(firstTitle)) return titles.filter(hasTitleStyle);
   return titles.length > 1 ? titles : [];
 }
@@ -85,9 +96,10 @@ export function findSectionTitles(
   records: TableRecord[],
   columns: Column[],
 ): Map<TableRecord, SectionTitle> {
+  const nameIndex = findColumn(columns, "name")?.index ?? 0;
   const titles = new Map<TableRecord, SectionTitle>();
   for (const record of findNameTitles(records, columns)) {
-    titles.set(record, { text: formatTitle(record.cells.join("")), isGuess: true });
+    titles.set(record, { text: formatTitle(record.cells[nameIndex] ?? ""), isGuess: true });
   }
   for (const record of records) {
     const text = readExplicitTitle(record, columns);

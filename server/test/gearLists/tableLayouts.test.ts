@@ -111,3 +111,17 @@ test("a row with more cells than the header is reported", () => {
     { line: 2, reason: expect.stringContaining("more cells than the header") },
   ]);
 });
+
+test.each([
+  ["under a row of units", ["Item,Weight (g)", ",g", "SHELTER,", "Tent,900"]],
+  ["beside a filled-down note", ["Item,Qty,Remarks", "SHELTER,,checked", "Tent,1,checked"]],
+  ["beside a checkbox", ["Item,Qty,Packed", "SHELTER,,FALSE", "Tent,1,TRUE"]],
+])("a heading %s is a category", (_label, lines) => {
+  expect(previewLines(...lines).items).toMatchObject([{ name: "Tent", category: "Shelter" }]);
+});
+
+test("a name in capitals with a note of its own is an item", () => {
+  const { items } = previewLines("Item,Note", "GOPRO,Borrowed", "Tent,Green", "Pot,Large");
+
+  expect(items.map(item => item.name)).toEqual(["GOPRO", "Tent", "Pot"]);
+});
