@@ -1,7 +1,12 @@
-import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import { memo, type ReactNode } from "react";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+  type TextStyle,
+} from "react-native";
 import { type ColorName, fontFamilies, typography } from "@/core/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { createStyles } from "@/hooks/useTheme";
 
 // The app's name fits one line of a 320-point screen up to this scale.
 const MAX_DISPLAY_SCALE = 1.6;
@@ -12,22 +17,33 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   weight,
   color = "text",
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
-  const fontFamily = weight ? fontFamilies[weight] : typography[variant].fontFamily;
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={variant === "display" ? MAX_DISPLAY_SCALE : undefined}
       {...props}
-      style={[styles[variant], { color: colors[color], fontFamily }, style]}
+      style={[variantStyles[variant], weight && weightStyles[weight], colorStyles[color], style]}
     />
+  );
+});
+
+/** Returns a style for each of `values`. An inline style would be processed on every render. */
+function buildStyles(
+  property: keyof TextStyle,
+  values: Record<string, string>,
+): Record<string, TextStyle> {
+  return Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [name, { [property]: value }]),
   );
 }
 
-const styles = StyleSheet.create({ ...typography });
+const variantStyles = StyleSheet.create({ ...typography });
+const weightStyles = StyleSheet.create(buildStyles("fontFamily", fontFamilies));
+const useColorStyles = createStyles(({ colors }) => buildStyles("color", colors));
