@@ -48,10 +48,7 @@ async function releaseGuests(
 
 export async function endMembership(trip: LockedTrip, departure: Departure): Promise<void> {
   const { member, cause, actorId } = departure;
-  // A statement would keep the name of a deleted account.
-  if (member.status === "joined" && cause !== "accountDeleted") {
-    await storeDepartureNotices(trip, departure);
-  }
+  if (member.status === "joined") await storeDepartureNotices(trip, departure);
   await applyDeparture(trip, departure);
   if (member.status !== "joined") return;
   const type = cause === "removed" ? "member.removed" : "member.left";

@@ -126,11 +126,20 @@ test("a statement opens Costs only for those who are still on the trip", async (
 });
 
 describe("deleting an account", () => {
+  test("mails a statement without its name to those it owes", async () => {
+    const { maya, sam } = await createIndebtedCrew();
+
+    await sam.delete("/me");
+    await sendNewsAfter(0);
+
+    expect(getMails(maya).at(-1).text).toContain("Former member pays you $45.00");
+  });
+
   test("erases its name and payment details from a statement, and no other text", async () => {
-    const { maya, sam, samPath, expensePath } = await createIndebtedCrew();
+    const { maya, sam, tripPath, expensePath } = await createIndebtedCrew();
     await maya.patch("/me", { displayName: "May" });
     await maya.patch(expensePath, { date: "2099-05-02" });
-    await sam.delete(samPath);
+    await maya.delete(tripPath);
 
     await maya.delete("/me");
 
@@ -144,10 +153,10 @@ describe("deleting an account", () => {
   });
 
   test("keeps the name of another member who has the same one", async () => {
-    const { maya, sam, priya, tripPath, samPath } = await createIndebtedCrew();
+    const { maya, sam, priya, tripPath } = await createIndebtedCrew();
     await priya.patch("/me", { displayName: "Maya" });
     await addCost(priya, tripPath, buildExpense([priya.id, sam.id], { amount: 2000 }));
-    await sam.delete(samPath);
+    await maya.delete(tripPath);
 
     await maya.delete("/me");
 
@@ -156,9 +165,9 @@ describe("deleting an account", () => {
   });
 
   test("erases the names of its guests", async () => {
-    const { maya, sam, trip, tripPath, samPath } = await createIndebtedCrew();
+    const { maya, sam, trip, tripPath } = await createIndebtedCrew();
     await addCost(maya, tripPath, buildPayment(await addGuest(maya, trip.id), sam.id));
-    await sam.delete(samPath);
+    await maya.delete(tripPath);
 
     await maya.delete("/me");
 

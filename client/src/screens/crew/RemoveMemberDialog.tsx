@@ -31,7 +31,7 @@ export function RemoveMemberDialog({ member, name, onDismiss }: MemberDialogProp
   return (
     <TripActionDialog
       tripId={tripId}
-      departingMemberId={id}
+      departingMemberId={status === "joined" ? id : undefined}
       title={`Remove ${name}?`}
       message={`${status === "joined" ? LOST_ACCESS_TEXT : ""}${NO_RETURN_TEXT}${describeGuestDeparture(members, id)}`}
       confirmLabel="Remove"
