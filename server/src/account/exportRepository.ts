@@ -22,30 +22,30 @@ function matchChangeAfterDeparture(table: RecordTable): SQL<boolean> {
       and ${departures.action} ->> 'memberId' = ${memberships.id}::text)`;
 }
 
-/**
- * Returns the records of `kind` that its `dataExport` selects for the user, in all their trips.
- * One that changed after they left loses its `note`, which the crew may have rewritten since.
- */
+/** Returns the records of `kind` that its `dataExport` selects for the user, in all their trips. */
 export async function findExportedRecords(
   executor: Executor,
   { table, lookups, toRecord, dataExport }: ServerKind<KindName>,
   userId: string,
 ): Promise<ExportedRecord[]> {
   const isOwnRow = table === memberships;
-  const isNoteHidden = isOwnRow ? sql<boolean>`false` : matchChangeAfterDeparture(table);
+  const isChangedLater = isOwnRow ? sql<boolean>`false` : matchChangeAfterDeparture(table);
   const query = executor
-    .select({ ...getTableColumns(table), ...lookups, isNoteHidden })
+    .select({ ...getTableColumns(table), ...lookups, isChangedLater })
     .from(table)
     .where(and(eq(memberships.userId, userId), dataExport.filter))
     .orderBy(table.tripId, table.stamp)
     .$dynamic();
   if (!isOwnRow) query.innerJoin(memberships, eq(memberships.tripId, table.tripId));
   const rows = await query;
-  return rows.map(row => ({
-    ...toRecord(row),
-    ...dataExport.redactedFields,
-    ...(row.isNoteHidden && { note: undefined }),
-  }));
+  return rows.map(row => {
+    const record: ExportedRecord = { ...toRecord(row), ...dataExport.redactedFields };
+    if (!row.isChangedLater) return record;
+    const { id, tripId, createdBy } = record;
+    return dataExport.includesLaterChanges
+      ? { ...record, note: undefined }
+      : { id, tripId, createdBy };
+  });
 }
 
 export function findAccountRows(

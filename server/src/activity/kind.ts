@@ -19,6 +19,7 @@ export const activityKind = defineServerKind({
     eraseActionText(trip, { type: "text.replaced", authorId: member.id }, { text: "" }),
   dataExport: {
     key: "activity",
+    includesLaterChanges: true,
     filter: or(eq(activities.actorId, memberships.id), isOwnReplacedText),
   },
 });

@@ -19,6 +19,7 @@ export const messageKind = defineServerKind({
   },
   dataExport: {
     key: "messages",
+    includesLaterChanges: true,
     filter: eq(messages.senderId, memberships.id),
     redactedFields: { quote: null, reactions: undefined },
   },

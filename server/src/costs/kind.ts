@@ -17,6 +17,7 @@ export const expenseKind = defineServerKind({
   listStatementLines,
   dataExport: {
     key: "expenses",
+    includesLaterChanges: true,
     filter: and(
       not(expenses.deleted),
       or(
@@ -37,6 +38,7 @@ export const paymentKind = defineServerKind({
   onAccountDeletion: "keep",
   dataExport: {
     key: "payments",
+    includesLaterChanges: true,
     filter: and(
       not(payments.deleted),
       or(

@@ -15,6 +15,7 @@ export const gearKind = defineServerKind({
   listOpenItems: listUnpackedItems,
   dataExport: {
     key: "gear",
+    includesLaterChanges: true,
     filter: and(
       not(gearItems.deleted),
       or(

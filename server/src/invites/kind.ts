@@ -23,6 +23,7 @@ export const inviteKind = defineServerKind({
   onAccountDeletion: eraseInviteLabels,
   dataExport: {
     key: "invites",
+    includesLaterChanges: true,
     filter: or(eq(invites.createdBy, memberships.id), eq(invites.firstCreatedBy, memberships.id)),
   },
 });

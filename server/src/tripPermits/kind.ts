@@ -17,6 +17,7 @@ export const tripPermitKind = defineServerKind({
   onAccountDeletion: "keep",
   dataExport: {
     key: "linkedPermits",
+    includesLaterChanges: true,
     filter: and(
       or(eq(memberships.status, "joined"), eq(tripPermits.addedBy, memberships.id)),
       not(tripPermits.deleted),

@@ -13,6 +13,7 @@ export const pinnedMessageKind = defineServerKind({
   onAccountDeletion: "keep",
   dataExport: {
     key: "pinnedMessages",
+    includesLaterChanges: true,
     filter: sql`${pinnedMessages.message} ->> 'senderId' = ${memberships.id}::text`,
   },
 });

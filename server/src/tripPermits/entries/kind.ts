@@ -18,6 +18,7 @@ export const lotteryEntryKind = defineServerKind({
   onAccountDeletion: (trip, member) => markEntriesDeleted(trip, { memberId: member.id }),
   dataExport: {
     key: "lotteryEntries",
+    includesLaterChanges: true,
     filter: and(eq(entries.memberId, memberships.id), not(entries.deleted)),
   },
 });
