@@ -37,7 +37,7 @@ function getTitleLabel(kind: PlanItemKind): string {
 type PlanItemFormProps = RootStackParams["PlanItemEditor"] & { view: TripView };
 
 function PlanItemForm({ view, tripId, itemId, date }: PlanItemFormProps): ReactNode {
-  const editor = useRecordEditor(view.planItems, itemId);
+  const editor = useRecordEditor(view, view.planItems, itemId);
   const { original, current } = editor;
   const [openedTrip] = useState(view.trip);
   const { control, handleSubmit, formState } = useForm({

@@ -23,7 +23,7 @@ const NEW_TASK_FIELDS: TaskFields = { title: "", assigneeId: null, everyone: fal
 type TaskFormProps = RootStackParams["TaskEditor"] & { view: TripView };
 
 function TaskForm({ view, tripId, taskId }: TaskFormProps): ReactNode {
-  const editor = useRecordEditor(view.tasks, taskId);
+  const editor = useRecordEditor(view, view.tasks, taskId);
   const { original, current } = editor;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(taskFieldsSchema),

@@ -34,7 +34,7 @@ const KIND_OPTIONS = VEHICLE_KINDS.map(value => ({
 type VehicleFormProps = RootStackParams["VehicleEditor"] & { view: TripView };
 
 function VehicleForm({ view, tripId, vehicleId, kind: initialKind }: VehicleFormProps): ReactNode {
-  const editor = useRecordEditor(view.vehicles, vehicleId);
+  const editor = useRecordEditor(view, view.vehicles, vehicleId);
   const { original, current } = editor;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(vehicleFormSchema),

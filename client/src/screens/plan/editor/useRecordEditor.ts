@@ -4,6 +4,8 @@ import { useState } from "react";
 import { useSync } from "@/hooks/useSync";
 import { useUndoableSubmit } from "@/hooks/useUndoableSubmit";
 import type { Change } from "@/sync/changes";
+import type { TripView } from "@/sync/views";
+import { useUndoableEdit } from "./useUndoableEdit";
 
 export interface RecordEditor<Stored> {
   /** The record when the form opened, so later edits are neither reverted nor counted as seen. */
@@ -23,11 +25,13 @@ export interface RecordEditor<Stored> {
 
 /** The state of a form that edits the one of `records` with `recordId`, or else adds one. */
 export function useRecordEditor<Stored extends { id: string }>(
+  view: TripView,
   records: readonly Stored[],
   recordId: string | undefined,
 ): RecordEditor<Stored> {
   const { submit } = useSync();
   const submitWithUndo = useUndoableSubmit();
+  const submitEdit = useUndoableEdit(view);
   const listed = records.find(({ id }) => id === recordId);
   const [original] = useState(listed);
   const [newId] = useState(randomUUID);
@@ -35,6 +39,11 @@ export function useRecordEditor<Stored extends { id: string }>(
   const [refusal, setRefusal] = useState<string>();
   // The user's own deletion leaves the form as it was while the screen closes.
   const current = status === "editing" ? listed : original;
+
+  async function submitAddition(changes: Change[]): Promise<boolean> {
+    const receipts = await Promise.all(changes.map(change => submit(change)));
+    return !receipts.includes(null);
+  }
 
   return {
     original,
@@ -45,8 +54,8 @@ export function useRecordEditor<Stored extends { id: string }>(
     refusal,
     async saveChanges(buildChanges) {
       try {
-        const receipts = await Promise.all(buildChanges().map(change => submit(change)));
-        if (!receipts.includes(null)) setStatus("finished");
+        const submitChanges = original && current ? submitEdit : submitAddition;
+        if (await submitChanges(buildChanges())) setStatus("finished");
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
         setRefusal(error.message);
