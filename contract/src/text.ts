@@ -10,6 +10,15 @@ export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
 }
 
+/** Shortens `text` to `maxLength` code points, the last of which is then an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const codePoints = Array.from(text.slice(0, 2 * maxLength + 1));
+  if (codePoints.length <= maxLength) return text;
+  const start = codePoints.slice(0, maxLength - 1).join("");
+  return `${start.trimEnd()}…`;
+}
+
 /** Formats 2000 as "2,000". `toLocaleString` would initialize Intl while the app is starting. */
 export function formatInteger(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ",");

@@ -5,6 +5,7 @@ import {
 } from "@trailmuster/contract/gear";
 import type { GearListItem } from "@trailmuster/contract/gearLists";
 import { COUNT_LIMITS, TEXT_LIMITS } from "@trailmuster/contract/limits";
+import { truncateText } from "@trailmuster/contract/text";
 import {
   AMBIGUOUS_NUMBER,
   formatWeight,
@@ -13,7 +14,7 @@ import {
   type WeightUnit,
 } from "@trailmuster/contract/weight";
 import { parseQuantity } from "./quantities";
-import { EMPTY_VALUE, type ItemRow, quoteExcerpt, truncateText } from "./rows";
+import { EMPTY_VALUE, type ItemRow, quoteExcerpt } from "./rows";
 import { findNumbers } from "./weightCells";
 
 const MAX_BRINGER_LENGTH = 100;

@@ -1,6 +1,7 @@
 // What the table reader and the checklist reader produce, before any value is interpreted.
 import { type ApiError, createLimitError } from "@trailmuster/contract/errors";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
+import { truncateText } from "@trailmuster/contract/text";
 import type { DecimalMark, WeightUnit } from "@trailmuster/contract/weight";
 
 export interface WeightCell {
@@ -52,15 +53,6 @@ export const MAX_MARKDOWN_CELL_COUNT = 60_000;
 export const MAX_LINE_LENGTH = 10_000;
 
 const EXCERPT_LENGTH = 40;
-
-/** Shortens `text` to `maxLength` code points, the last of which is then an ellipsis. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const codePoints = Array.from(text.slice(0, 2 * maxLength + 1));
-  if (codePoints.length <= maxLength) return text;
-  const start = codePoints.slice(0, maxLength - 1).join("");
-  return `${start.trimEnd()}…`;
-}
 
 export function quoteExcerpt(text: string): string {
   return `“${truncateText(text, EXCERPT_LENGTH).replace(/\s+/g, " ")}”`;

@@ -4,16 +4,11 @@ import {
   formatColumnName,
   type GearListColumn,
 } from "@trailmuster/contract/gearLists";
+import { truncateText } from "@trailmuster/contract/text";
 import { type Column, createColumns, proposeFields } from "./columns";
 import { matchHeaderKinds } from "./headers";
 import type { Table } from "./records";
-import {
-  appendRows,
-  createColumnLimitError,
-  type ListRow,
-  MAX_COLUMN_COUNT,
-  truncateText,
-} from "./rows";
+import { appendRows, createColumnLimitError, type ListRow, MAX_COLUMN_COUNT } from "./rows";
 import { readTableRows } from "./tableRows";
 import { inspectWeights, type NumberSource } from "./weightCells";
 

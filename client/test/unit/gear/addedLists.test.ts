@@ -2,7 +2,11 @@ import { newGearItemSchema } from "@trailmuster/contract/gear";
 import { buildGearItem } from "@trailmuster/contract/gearRules";
 import type { Member } from "@trailmuster/contract/members";
 import { expect, test } from "vitest";
-import { buildGearList, listBringers } from "@/screens/gear/importing/bringers";
+import {
+  buildGearList,
+  extractInlineBringers,
+  listBringers,
+} from "@/screens/gear/importing/bringers";
 import { buildEntries } from "@/screens/gear/importing/previewEntries";
 import { buildCopiedItems } from "@/screens/gear/importing/tripCopy";
 
@@ -55,6 +59,25 @@ test("a note with no room for the name is a row to check", () => {
   const items = [{ ...stove, note: "x".repeat(1000), broughtBy: "Ivy" }];
 
   expect(buildEntries({ items }, [], new Map())[0]?.warning).toContain("too long");
+});
+
+test("a full note is shortened to keep the name", () => {
+  const items = [{ ...stove, note: "x".repeat(1000), broughtBy: "Ivy" }];
+
+  const list = buildGearList(buildEntries({ items }, [], new Map()), [], () => "id");
+
+  expect(list.items[0]?.note).toBe(`${"Brought by Ivy\n".padEnd(999, "x")}…`);
+});
+
+test.each([
+  ["Towels (maya)", { name: "Towels", broughtBy: "maya" }],
+  ["Tent (2P) (Sam Lee)", { name: "Tent (2P)", broughtBy: "Sam Lee" }],
+  ["Tent (green)", { name: "Tent (green)", broughtBy: null }],
+  ["Tent (Ben has one)", { name: "Tent (Ben has one)", broughtBy: null }],
+])("the file's item %j is read as %j", (name, expected) => {
+  const list = { items: [{ ...stove, name, broughtBy: null }] };
+
+  expect(extractInlineBringers(list, crew).items).toMatchObject([expected]);
 });
 
 test.each([false, true])(

@@ -3,7 +3,13 @@ import { GEAR_LIMIT_MESSAGE, type GearFields } from "@trailmuster/contract/gear"
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { formatTotalWeight } from "@trailmuster/contract/weight";
 import { randomUUID } from "expo-crypto";
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useMemo,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { FieldError } from "@/components/forms/FieldError";
@@ -20,7 +26,13 @@ import { SectionToggle } from "../SectionToggle";
 import { useGearScope } from "../useGearScope";
 import { useKeySet } from "../useKeySet";
 import { BringersSection } from "./BringersSection";
-import { type BringerChoice, buildGearList, type GearList, listBringers } from "./bringers";
+import {
+  type BringerChoice,
+  buildGearList,
+  extractInlineBringers,
+  type GearList,
+  listBringers,
+} from "./bringers";
 import { FixItemDialog } from "./FixItemDialog";
 import { PreviewItem } from "./PreviewItem";
 import type { PreviewEntry, PreviewList } from "./previewEntries";
@@ -50,8 +62,9 @@ export function ImportPreview({
   children,
 }: ImportPreviewProps): ReactNode {
   const scope = useGearScope(target.tripId);
-  const { unitSystem } = scope;
-  const { entries, selectEntries, fixEntry } = usePreviewEntries(list, target.gear);
+  const { unitSystem, crew } = scope;
+  const listWithBringers = useMemo(() => extractInlineBringers(list, crew), [list, crew]);
+  const { entries, selectEntries, fixEntry } = usePreviewEntries(listWithBringers, target.gear);
   const [bringerChoices, setBringerChoices] = useState(new Map<string, BringerChoice>());
   const [collapsedKeys, setCollapsed] = useKeySet(listInitiallyCollapsedKeys(list));
   const [openEntry, setOpenEntry] = useState<PreviewEntry>();

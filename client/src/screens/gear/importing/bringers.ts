@@ -1,7 +1,11 @@
 import type { GearFields } from "@trailmuster/contract/gear";
+import { TEXT_LIMITS } from "@trailmuster/contract/limits";
 import { type Member, type NewGuest, normalizeName } from "@trailmuster/contract/members";
+import { truncateText } from "@trailmuster/contract/text";
 import type { GearScope } from "../useGearScope";
-import { addBringerToNote, type PreviewEntry } from "./previewEntries";
+import { addBringerToNote, type PreviewEntry, type PreviewList } from "./previewEntries";
+
+const TRAILING_PARENTHESES = /^(.+) \(([^()]+)\)$/;
 
 export type BringerChoice = { type: "member"; memberId: string } | { type: "guest" | "nobody" };
 
@@ -32,6 +36,21 @@ function matchMember(key: string, crew: readonly Member[]): Member | undefined {
   });
   const matches = exactMatches.length > 0 ? exactMatches : partialMatches;
   return matches.length === 1 ? matches[0] : undefined;
+}
+
+/** Reads "Towels (Ana)" in a file. Only the crew's names tell it apart from "Tent (green)". */
+export function extractInlineBringers(list: PreviewList, crew: readonly Member[]): PreviewList {
+  const crewNames = new Set(
+    crew
+      .map(member => normalizeName(member.displayName))
+      .flatMap(name => [name, name.split(" ")[0]]),
+  );
+  const items = list.items.map(item => {
+    if (item.broughtBy !== null || item.everyoneBrings) return item;
+    const [, name, broughtBy = ""] = TRAILING_PARENTHESES.exec(item.name) ?? [];
+    return name && crewNames.has(normalizeName(broughtBy)) ? { ...item, name, broughtBy } : item;
+  });
+  return { ...list, items };
 }
 
 export function listBringers(
@@ -72,7 +91,9 @@ export function buildGearList(
   }
   const items = entries.map(({ item, broughtBy, isDuplicate }) => {
     const assigneeId = assigneeIds.get(normalizeName(broughtBy ?? ""));
-    const note = assigneeId ? item.note : (addBringerToNote(item.note, broughtBy) ?? item.note);
+    const note = assigneeId
+      ? item.note
+      : truncateText(addBringerToNote(item.note, broughtBy), TEXT_LIMITS.gearNote);
     return { ...item, id: createId(), note, assigneeId, isRepeat: isDuplicate || undefined };
   });
   return { items, guests };

@@ -3,7 +3,8 @@ import type { GearListItem, GearListPreview } from "@trailmuster/contract/gearLi
 import { TEXT_LIMITS } from "@trailmuster/contract/limits";
 import { countCharacters } from "@trailmuster/contract/text";
 
-const FULL_NOTE_WARNING = "The note is too long to also hold the name of who brings it.";
+const FULL_NOTE_WARNING =
+  "The note is too long to also hold a name. If this item is not assigned, the note's end is cut off.";
 
 /** Only a list that was read from a file has lines, bringers, and skipped and altered rows. */
 export interface PreviewList extends Partial<Pick<GearListPreview, "skipped" | "altered">> {
@@ -33,11 +34,9 @@ export interface PreviewEntry {
   isSelected: boolean;
 }
 
-/** Returns undefined if the result would be too long. */
-export function addBringerToNote(note: string, name: string | null): string | undefined {
-  if (name === null) return note;
-  const extendedNote = `Brought by ${name}\n${note}`.trim();
-  return countCharacters(extendedNote) > TEXT_LIMITS.gearNote ? undefined : extendedNote;
+/** The result can exceed `TEXT_LIMITS.gearNote`. */
+export function addBringerToNote(note: string, name: string | null): string {
+  return name === null ? note : `Brought by ${name}\n${note}`.trim();
 }
 
 export function buildEntries(
@@ -55,12 +54,14 @@ export function buildEntries(
     const { isSelected = true, wasDuplicate = false, fixedFields } = choices.get(key) ?? {};
     const item = { ...fields, ...fixedFields };
     const isDuplicate = existingKeys.has(getDuplicateKey(item));
-    const isNoteFull = addBringerToNote(item.note, broughtBy) === undefined;
+    const isNoteFull =
+      countCharacters(addBringerToNote(item.note, broughtBy)) > TEXT_LIMITS.gearNote;
+    const entryWarnings = [warnings.get(itemIndex), isNoteFull && FULL_NOTE_WARNING];
     return {
       key,
       item,
       broughtBy: item.everyoneBrings ? null : broughtBy,
-      warning: warnings.get(itemIndex) ?? (isNoteFull ? FULL_NOTE_WARNING : undefined),
+      warning: entryWarnings.filter(Boolean).join(" ") || undefined,
       isFixed: fixedFields !== undefined,
       isDuplicate,
       isSelected: isSelected && (wasDuplicate || !isDuplicate),
