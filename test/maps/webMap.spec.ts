@@ -40,7 +40,7 @@ async function getCenterPoint(locator: Locator) {
 
 test("Overview shows a map that is centered on the trip's pin", async ({ openTrip }) => {
   const map = getMap(await openTrip());
-  await expect(map).toHaveCSS("height", "180px");
+  await expect(map).toHaveCSS("height", "140px");
   expect(await getCenterPoint(map.getByRole("img"))).toEqual(await getCenterPoint(map));
 });
 
