@@ -1,14 +1,39 @@
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
-// These need the built server, mock a module, or take more than a few seconds.
-const SLOW_TESTS = [
+// client/test/phone needs React Native's presets, so jest runs it.
+const ALL_TESTS = [
+  "{contract,server}/test/**/*.test.ts",
+  "client/test/unit/**/*.test.ts",
+  "test/**/*.test.ts",
+];
+
+// These start processes, need the built server or mock a module.
+const ISOLATED_TESTS = [
   "dev/test/**/*.test.ts",
-  "server/test/production/main.test.ts",
-  "server/test/alerts/runner.test.ts",
+  "server/test/{production/main,alerts/runner,permits/checkCommand}.test.ts",
   "server/test/mail/*.test.ts",
   "test/failures/*.test.ts",
+];
+
+// These try every route, many random inputs, or a new database for each test.
+const EXHAUSTIVE_TESTS = [
+  "server/test/trips/{roles,repeats,badInput}.test.ts",
+  "server/test/alerts/{opening,reminders,schedules}.test.ts",
+  "server/test/{gearLists/arbitraryInput,news/properties}.test.ts",
   "test/simulation/simulation.test.ts",
+];
+
+// Importing the server takes longer than most files' tests, so without `isolate` a worker does it once.
+const PROJECTS = [
+  {
+    name: "quick",
+    include: ALL_TESTS,
+    exclude: [...ISOLATED_TESTS, ...EXHAUSTIVE_TESTS],
+    isolate: false,
+  },
+  { name: "exhaustive", include: EXHAUSTIVE_TESTS, isolate: false },
+  { name: "isolated", include: ISOLATED_TESTS },
 ];
 
 export default defineConfig({
@@ -19,23 +44,6 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     unstubEnvs: true,
-    projects: [
-      {
-        extends: true,
-        test: {
-          name: "quick",
-          // client/test/phone needs React Native's presets, so jest runs it.
-          include: [
-            "{contract,server}/test/**/*.test.ts",
-            "client/test/unit/**/*.test.ts",
-            "test/**/*.test.ts",
-          ],
-          exclude: SLOW_TESTS,
-          // Importing the server takes longer than most files' tests, so a worker does it once.
-          isolate: false,
-        },
-      },
-      { extends: true, test: { name: "slow", include: SLOW_TESTS } },
-    ],
+    projects: PROJECTS.map(test => ({ extends: true, test })),
   },
 });

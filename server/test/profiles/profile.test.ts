@@ -28,7 +28,13 @@ test.each([{}, { displayName: "🌲".repeat(40) }, { emailAlerts: false }, { uni
   "the edit %j changes only its own fields",
   async patch => {
     const { body: previousProfile } = await user.get("/me");
-    expect((await user.patch("/me", patch)).body).toEqual({ ...previousProfile, ...patch });
+    // Trip mail follows `emailAlerts` until the user sets it.
+    const emailTripNews = patch.emailAlerts ?? true;
+    expect((await user.patch("/me", patch)).body).toEqual({
+      ...previousProfile,
+      emailTripNews,
+      ...patch,
+    });
   },
 );
 
