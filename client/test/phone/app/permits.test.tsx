@@ -1,5 +1,5 @@
 import "../support/nativeModules";
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import {
   expectOnServer,
   expectText,
@@ -54,11 +54,7 @@ test("Watchlist mutes a permit", async () => {
   const maya = await createWhitneyWatcher();
   await launchAppAs(maya);
   await pressControl("tab", "Watchlist");
-  await fireEventAsync(
-    await screen.findByLabelText("Alerts for Mt. Whitney"),
-    "valueChange",
-    false,
-  );
+  await pressControl("switch", "Alerts for Mt. Whitney");
   await expectOnServer(maya, "/watch", { items: [{ notify: false }] });
 });
 
