@@ -5,6 +5,10 @@ const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 // U+2800 is the blank Braille pattern.
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
+export function hasVisibleCharacter(text: string): boolean {
+  return VISIBLE_CHARACTER.test(text);
+}
+
 /** Counts the code points of the trimmed `text`. */
 export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
@@ -41,10 +45,7 @@ export function createTextSchema(label: string, maxLength: number): z.ZodString 
 }
 
 export function createRequiredTextSchema(label: string, maxLength: number): z.ZodString {
-  return createTextSchema(label, maxLength).refine(
-    text => VISIBLE_CHARACTER.test(text),
-    `${label} is required.`,
-  );
+  return createTextSchema(label, maxLength).refine(hasVisibleCharacter, `${label} is required.`);
 }
 
 /** "Ben", "Ben and Cass" or "Ben, Cass and Gus". Hermes has no `Intl.ListFormat`. */

@@ -5,7 +5,7 @@ import {
 } from "@trailmuster/contract/gear";
 import type { GearListItem } from "@trailmuster/contract/gearLists";
 import { COUNT_LIMITS, TEXT_LIMITS } from "@trailmuster/contract/limits";
-import { truncateText } from "@trailmuster/contract/text";
+import { hasVisibleCharacter, truncateText } from "@trailmuster/contract/text";
 import {
   AMBIGUOUS_NUMBER,
   formatWeight,
@@ -91,16 +91,17 @@ export function buildItem(
   const weight = readWeight(row, quantity.value, defaultUnit);
   const noteParts = [name.original, quantity.original, weight.original, row.note];
   const note = readText("note", noteParts.filter(Boolean).join("\n"), TEXT_LIMITS.gearNote);
+  const broughtBy = truncateText(row.broughtBy ?? "", MAX_BRINGER_LENGTH);
   const fieldAlterations = [name, category, quantity, weight, note].map(field => field.alteration);
   return {
     item: {
       name: name.value,
-      category: category.value || DEFAULT_GEAR_CATEGORY,
+      category: hasVisibleCharacter(category.value) ? category.value : DEFAULT_GEAR_CATEGORY,
       quantity: quantity.value,
       weightGrams: weight.value,
       note: note.value,
       everyoneBrings: row.everyoneBrings ?? false,
-      broughtBy: row.broughtBy ? truncateText(row.broughtBy, MAX_BRINGER_LENGTH) : null,
+      broughtBy: hasVisibleCharacter(broughtBy) ? broughtBy : null,
       line: row.line,
     },
     alterations: [...row.warnings, ...fieldAlterations].filter(text => text !== undefined),

@@ -6,6 +6,7 @@ import {
 } from "@trailmuster/contract/errors";
 import type { GearListOptions, GearListPreview } from "@trailmuster/contract/gearLists";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
+import { hasVisibleCharacter } from "@trailmuster/contract/text";
 import type { WeightUnit } from "@trailmuster/contract/weight";
 import { readChecklist } from "./checklist";
 import { detectDelimitedLayout, readDelimitedRecords } from "./delimitedText";
@@ -89,7 +90,7 @@ function readText(lines: string[], options: GearListOptions): ParsedList {
 
 function addItemRow(preview: GearListPreview, row: ItemRow, unit: WeightUnit | undefined): void {
   const { line } = row;
-  if (row.name === "") {
+  if (!hasVisibleCharacter(row.name)) {
     preview.skipped.push({ line, reason: "This line has no item name." });
   } else if (parseQuantity(row).count === 0) {
     preview.skipped.push({ line, reason: `${quoteExcerpt(row.name)} has quantity 0.` });

@@ -125,3 +125,9 @@ test("a name in capitals with a note of its own is an item", () => {
 
   expect(items.map(item => item.name)).toEqual(["GOPRO", "Tent", "Pot"]);
 });
+
+test("a cell of invisible characters counts as empty", () => {
+  const { items } = previewLines("Item,Category,Who", "\u200B,Kitchen,Ada", "Pot,\u200B,\u200B");
+
+  expect(items).toMatchObject([{ name: "Pot", category: "Other", broughtBy: null }]);
+});
