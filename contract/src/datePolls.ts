@@ -11,6 +11,8 @@ export const dateOptionSchema = z.object({
   startDate: z.string(),
   endDate: z.string(),
   createdBy: z.string(),
+  /** Null until the server has the option. */
+  updatedAt: z.string().nullable().default(null),
   deleted: z.boolean(),
 });
 export type DateOption = z.infer<typeof dateOptionSchema>;

@@ -69,11 +69,23 @@ export interface DatePollSummary {
   statusText: string;
 }
 
+/** True if the trip overlaps an option, and the organizer edited it after the last proposal. */
+function hasAdjustedPick({ trip, dateOptions }: DatePollSources): boolean {
+  return (
+    dateOptions.some(
+      option => option.startDate <= trip.endDate && trip.startDate <= option.endDate,
+    ) && dateOptions.every(({ updatedAt }) => updatedAt !== null && updatedAt < trip.updatedAt)
+  );
+}
+
 /** Returns null if the trip has no dates left to choose. */
 export function summarizeDatePoll(sources: DatePollSources): DatePollSummary | null {
   const { trip, members } = sources;
   const tallies = tallyDateOptions(sources);
-  const isSettled = trip.chosenPermitId !== null || tallies.some(tally => tally.isChosen);
+  const isSettled =
+    trip.chosenPermitId !== null ||
+    tallies.some(tally => tally.isChosen) ||
+    hasAdjustedPick(sources);
   if (!trip.datesTentative && (tallies.length === 0 || isSettled)) return null;
 
   const crew = getAccountMembers(members);

@@ -2,8 +2,9 @@ import { expect, test } from "vitest";
 import { findLeadingTally, summarizeDatePoll, tallyDateOptions } from "@/core/datePoll";
 import { MEMBERS, TRIP } from "./permits/crewLottery";
 
-const JULY = { id: "july", startDate: "2027-07-06", endDate: "2027-07-11" };
-const AUGUST = { id: "august", startDate: "2027-08-03", endDate: "2027-08-08" };
+const updatedAt = "2027-01-02T00:00:00.000Z";
+const JULY = { id: "july", startDate: "2027-07-06", endDate: "2027-07-11", updatedAt };
+const AUGUST = { id: "august", startDate: "2027-08-03", endDate: "2027-08-08", updatedAt };
 
 /** `answers` holds each member's answers for July and August. */
 function buildPoll(answers: Record<string, string[]>, trip = {}) {
@@ -34,6 +35,20 @@ test("the poll waits on everyone with an account who has skipped an option", () 
 
 test("the poll ends when an option becomes the trip's dates", () => {
   expect(summarizeDatePoll(buildPoll({}, { ...JULY, datesTentative: false }))).toBeNull();
+});
+
+const LONGER_TRIP = { startDate: "2027-07-06", endDate: "2027-07-12", datesTentative: false };
+
+test("the poll stays ended when the organizer adds a day to the picked dates", () => {
+  const trip = { ...LONGER_TRIP, updatedAt: "2027-01-03T00:00:00.000Z" };
+
+  expect(summarizeDatePoll(buildPoll({}, trip))).toBeNull();
+});
+
+test("a proposal that overlaps dates set earlier opens the poll", () => {
+  const trip = { ...LONGER_TRIP, updatedAt: "2027-01-01T00:00:00.000Z" };
+
+  expect(summarizeDatePoll(buildPoll({}, trip))).toMatchObject({ needsOwnAnswer: true });
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { DATE_ANSWERS, type DateOption, type DateVote } from "@trailmuster/contract/datePolls";
 import { boolean, date, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { toInstant } from "../database/columns";
 import { tripRecordColumns } from "../tripCore/models";
 
 export const dateOptions = pgTable(
@@ -29,7 +30,8 @@ export const dateVotes = pgTable(
 );
 export type DateVoteRow = typeof dateVotes.$inferSelect;
 
-export function toDateOption({ stamp, ...option }: DateOptionRow): DateOption {
+export function toDateOption({ stamp, ...fields }: DateOptionRow): DateOption {
+  const option = { ...fields, updatedAt: toInstant(stamp) };
   return option.deleted ? { ...option, startDate: "", endDate: "" } : option;
 }
 

@@ -14,10 +14,7 @@ import {
   createNotFoundError,
 } from "@trailmuster/contract/errors";
 import { appendActivity } from "../activity/repository";
-import type { Caller } from "../core/caller";
-import type { AppContext } from "../core/context";
 import type { TripWrite } from "../tripCore/tripTransaction";
-import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
 import type { DateOptionRow } from "./models";
 import {
   countDateOptions,
@@ -29,11 +26,6 @@ import {
 } from "./repository";
 
 const NOT_FOUND_MESSAGE = "Those dates are no longer proposed.";
-
-interface OptionKey {
-  tripId: string;
-  optionId: string;
-}
 
 async function requireDateOption(write: TripWrite, optionId: string): Promise<DateOptionRow> {
   const row = await findDateOption(write, optionId);
@@ -52,65 +44,49 @@ async function withdrawRange(write: TripWrite, option: DateOptionRow): Promise<v
   });
 }
 
-export function proposeDates(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
+export async function proposeDates(
+  write: TripWrite,
   { id = randomUUID(), ...range }: NewDateOption,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const { memberId } = write.actor;
-    if ((await findDateOption(write, id))?.createdBy === memberId) return;
-    assertBelowOptionLimit(await countDateOptions(write));
-    const isInserted = await insertDateOption(write, { ...range, id, createdBy: memberId });
-    if (!isInserted) throw createIdConflictError();
-    await appendActivity(write, memberId, { type: "dateOption.proposed", ...range });
-  });
+): Promise<void> {
+  const { memberId } = write.actor;
+  if ((await findDateOption(write, id))?.createdBy === memberId) return;
+  assertBelowOptionLimit(await countDateOptions(write));
+  const isInserted = await insertDateOption(write, { ...range, id, createdBy: memberId });
+  if (!isInserted) throw createIdConflictError();
+  await appendActivity(write, memberId, { type: "dateOption.proposed", ...range });
 }
 
 /** The option's votes were for its old dates, so they are deleted. */
-export function editDateOption(
-  context: AppContext,
-  caller: Caller,
-  { tripId, optionId }: OptionKey,
+export async function editDateOption(
+  write: TripWrite,
+  optionId: string,
   patch: Partial<DateRange>,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const option = await requireDateOption(write, optionId);
-    assertCanChangeOption(write.actor, option);
-    const { data: range, error } = dateRangeSchema.safeParse({ ...option, ...patch });
-    if (error) throw createInvalidInputError(error.issues.map(issue => issue.message).join(" "));
-    if (isSameRange(option, range)) return;
-    await withdrawRange(write, option);
-    await updateDateOption(write, optionId, range);
-    await appendActivity(write, write.actor.memberId, { type: "dateOption.proposed", ...range });
-  });
+): Promise<void> {
+  const option = await requireDateOption(write, optionId);
+  assertCanChangeOption(write.actor, option);
+  const { data: range, error } = dateRangeSchema.safeParse({ ...option, ...patch });
+  if (error) throw createInvalidInputError(error.issues.map(issue => issue.message).join(" "));
+  if (isSameRange(option, range)) return;
+  await withdrawRange(write, option);
+  await updateDateOption(write, optionId, range);
+  await appendActivity(write, write.actor.memberId, { type: "dateOption.proposed", ...range });
 }
 
-export function removeDateOption(
-  context: AppContext,
-  caller: Caller,
-  { tripId, optionId }: OptionKey,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const option = await findDateOption(write, optionId);
-    if (!option) throw createNotFoundError(NOT_FOUND_MESSAGE);
-    assertCanChangeOption(write.actor, option);
-    if (option.deleted) return;
-    await withdrawRange(write, option);
-    await updateDateOption(write, optionId, { deleted: true });
-  });
+export async function removeDateOption(write: TripWrite, optionId: string): Promise<void> {
+  const option = await findDateOption(write, optionId);
+  if (!option) throw createNotFoundError(NOT_FOUND_MESSAGE);
+  assertCanChangeOption(write.actor, option);
+  if (option.deleted) return;
+  await withdrawRange(write, option);
+  await updateDateOption(write, optionId, { deleted: true });
 }
 
-export function saveDateVote(
-  context: AppContext,
-  caller: Caller,
-  { tripId, optionId }: OptionKey,
+export async function saveDateVote(
+  write: TripWrite,
+  optionId: string,
   answer: DateAnswer,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    await requireDateOption(write, optionId);
-    const { memberId } = write.actor;
-    await upsertDateVote(write, { optionId, memberId, answer, deleted: false });
-  });
+): Promise<void> {
+  await requireDateOption(write, optionId);
+  const { memberId } = write.actor;
+  await upsertDateVote(write, { optionId, memberId, answer, deleted: false });
 }

@@ -51,7 +51,7 @@ export const changes = [
       if (snapshot.dateOptions.some(option => option.id === id)) return snapshot;
       assertBelowOptionLimit(snapshot.dateOptions.length);
       const option = { id, tripId, startDate, endDate, createdBy: actor.memberId, deleted: false };
-      return putRecord(snapshot, collection, option);
+      return putRecord(snapshot, collection, { ...option, updatedAt: null });
     },
     getCreatedIds: ({ optionId }) => [optionId],
     describe: change => `Propose ${formatOption(change)}`,
