@@ -1,4 +1,5 @@
 import { TEXT_LIMITS } from "@trailmuster/contract/limits";
+import { isGuest } from "@trailmuster/contract/members";
 import { addSeenText } from "@trailmuster/contract/seenText";
 import { createTextSchema } from "@trailmuster/contract/text";
 import {
@@ -46,7 +47,9 @@ export function getDefaultName(
   { kind, driverId }: Pick<Vehicle, "kind" | "driverId">,
 ): string {
   const driver = members.find(({ id }) => id === driverId);
-  return driver ? `${driver.displayName}'s ${kind}` : "";
+  if (!driver) return "";
+  // The trip's public page lists vehicles, and must not name a guest.
+  return `${isGuest(driver) ? "Guest" : driver.displayName}'s ${kind}`;
 }
 
 export function describeSeatLoss(
