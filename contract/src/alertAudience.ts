@@ -27,11 +27,6 @@ export function isMuted(kind: AlertKind, watch: Subscription["watch"]): boolean 
   return watch?.notify === false && kind !== "accept";
 }
 
-/** Entries with no window can be years apart, so only their deadline shows that they share a run. */
-function isSameRun(a: SubscribedEntry, b: SubscribedEntry): boolean {
-  return a.windowId === b.windowId && (a.windowId !== null || a.acceptBy === b.acceptBy);
-}
-
 /** Returns the entry that a `results` or `accept` event concerns, if the user has one. */
 export function findAlertedEntry(
   event: AlertEvent,
@@ -42,8 +37,10 @@ export function findAlertedEntry(
   }
   if (event.kind !== "accept") return undefined;
   // The user may have recorded the acceptance on another trip that links the same permit.
-  const isAcceptedElsewhere = (win: SubscribedEntry): boolean =>
-    entries.some(other => other.status === "accepted" && isSameRun(win, other));
+  // Entries with no window can be years apart.
+  const isAcceptedElsewhere = ({ windowId }: SubscribedEntry): boolean =>
+    windowId !== null &&
+    entries.some(other => other.status === "accepted" && other.windowId === windowId);
   return entries.find(
     entry =>
       entry.status === "won" && entry.acceptBy === event.deadline && !isAcceptedElsewhere(entry),
