@@ -30,6 +30,16 @@ test("a member plans a meal, the tasks and a car", async ({ server, openApp }) =
     await expect(page.getByRole("note", { name: "Food needs" })).toHaveText("Maya: no peanuts");
   });
 
+  await test.step("he names the dish, and undoes that after the server has it", async () => {
+    const fetchItems = () => fetchRecords(maya, tripPath, "planItem");
+    await getRow(page, "Dinner").getByRole("button").click();
+    await page.getByLabel("Dish (optional)").fill("Chili");
+    await getButton(page, "Save").click();
+    await expect.poll(fetchItems).toMatchObject([{ title: "Chili" }]);
+    await getButton(page, "Undo").click();
+    await expect.poll(fetchItems).toMatchObject([{ title: "Dinner" }]);
+  });
+
   await test.step("he deletes it, and undoes that", async () => {
     await getRow(page, "Dinner").getByRole("button").click();
     await getButton(page, "Delete").click();
