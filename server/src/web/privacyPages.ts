@@ -1,9 +1,9 @@
 import type { Page } from "./page";
 
 const DELETED_DATA =
-  "Deleting your account immediately erases your e-mail address, name, photo, password, messages, files, text of yours that was kept in a trip's activity, lottery entries, watchlist and alerts. You leave every trip, which releases your gear, meals, tasks and seats and deletes the vehicles you drive.";
+  "Deleting your account immediately erases your e-mail address, name, photo, password, messages, reactions, files, lottery entries, answers about dates, watchlist and alerts, and text of yours that a trip's activity kept. You leave every trip, which releases your gear, meals, tasks and seats and deletes the vehicles you drive.";
 const RETAINED_DATA =
-  "Each trip you organize passes to its longest-standing member, or is deleted if nobody else has joined. Trip details, plans and gear items you added stay with the crew, without your name. So do your expenses, payments and balance, also in other people's statements in the app. So do guests who pay their own way; your other guests' names are erased. Backups, and mail that was already sent to members or to support, keep their copies until they are discarded.";
+  "Each trip you organize passes to its longest-standing member, or is deleted if nobody else has joined. The trip details, plans, gear, expenses and payments you added stay with the crew, as does your balance, without your name. Guests who pay their own way stay, and your other guests' names are erased. Backups, and mail that was already sent, keep their copies until they are discarded.";
 
 export function buildPrivacyPage(supportEmail: string): Page {
   return {
@@ -14,11 +14,10 @@ export function buildPrivacyPage(supportEmail: string): Page {
       {
         items: [
           "Your e-mail address, to sign you in and send news of your trips and the permit alerts you ask for. Other people in the app never see it.",
-          "Your name and photo. Your crews see them, and anyone with an invite code sees the trip's name and its organizer's name. Anyone with a group link, and the chat app that previews it, also sees the trip's type, dates, place and headcount. Someone who opens it under your guest's name is told your name, so that they can ask you for an invite. Photos are shrunk and lose their location tags.",
-          "Your trips with their map pins, invites, day plans, tasks, vehicles with their plates and riders, gear, expenses, payments, chat messages, answers about dates and lottery entries. The members of each trip see them. They are not end-to-end encrypted.",
-          "Your answer to a trip, the guests you add, and the optional phone number, food needs, emergency contact and way to be paid that you enter for yourself or a guest. Only that trip's members see them. Those four details are erased when you or the guest leave it, and are never copied to another trip unless you ask. One copy outlasts that: a cost statement gives your way to be paid to someone who owes you, even if they have left, and keeps it until your account is deleted or for a year.",
+          "Your name and photo. Your crews see them, and can invite you to another trip. Photos are shrunk and lose their location tags.",
+          "Your trips with their map pins, invites, guests, answers, lottery entries, day plans, tasks, vehicles and plates, gear, expenses, payments, chat messages, the plan for someone at home, and who changed what. The members of each trip see them. They are not end-to-end encrypted.",
+          "The optional phone number, food needs, emergency contact and way to be paid that you enter for yourself or a guest. Only that trip's members see them. They are never copied to another trip unless you ask, and are erased when you or the guest leave. One copy outlasts that: a cost statement gives your way to be paid to someone who owes you, even if they have left, and keeps it for a year or until your account is deleted.",
           "The files you add to a trip. Only its members can get them, and their devices keep copies. A file is stored as it is, so a photo keeps any location tag.",
-          "Your link to a trip's sheet, if you make one. Anyone who has a member's link sees the trip's name, dates, place and pin, members' names, the number of guests, camps, vehicles with their plates, the permit and its holder, when the crew is due out, when and whom to call, and whether the crew is out.",
           "Your watchlist, alerts, settings, how far you have read each trip and when you last opened it, the people you block, which messages you reported and why, when you accepted the terms of use, and whether your account is suspended.",
           "An account id, when each sign-in was last used, and a notification id if your phone registers for push. Passwords and sign-in codes, links and tokens are kept only as hashes.",
         ],
@@ -28,18 +27,26 @@ export function buildPrivacyPage(supportEmail: string): Page {
         items: [
           "Your device's location is read only when you tap to center a map. It is not sent to us, unless you then save that spot as a trip's pin.",
           "Crash reports hold the kind of error, where in the code it happened, the app's version and the platform. They carry no account id and nothing you wrote. You can turn them off in Settings.",
-          "To limit abuse we count sign-in attempts and crash reports under a hash of the network or e-mail address, for two days at most. The app's server logs hold no addresses, searches or messages.",
+          "To limit abuse we count sign-in attempts, wrong invite codes and links, and crash reports under a hash of the network or e-mail address, for two days at most. The app's server logs hold no addresses, searches or messages.",
+        ],
+      },
+      { heading: "What a link shows to anyone who has it" },
+      {
+        items: [
+          "An invite: the names of the trip and its organizer, and of the guest if it is for one.",
+          "A group link: the trip's name, type, dates, place, headcount and organizer, also to a chat app that previews it. Someone who opens it under your guest's name is told your name, so that they can ask you for an invite.",
+          "A member's link to the trip sheet: the trip's name, dates, place and pin, members' names, the number of guests, camps, vehicles and plates, the permit and its holder, when the crew is due out, when and whom to call, and whether the crew is out.",
         ],
       },
       { heading: "On your device" },
-      "Trips, files, permits and unsent changes are saved on your device so that they work with no signal. Signing out removes them. We set no cookies.",
+      "Trips, files, permits and unsent changes are saved on your device so that they work with no signal. Signing out removes them, but an iPhone's backup may keep the files. We set no cookies.",
       { heading: "Who else receives data" },
       {
         items: [
-          "Our mail provider delivers your sign-in codes, alerts and trip news. Trip news quotes the messages that a member has missed, yours included, and a mail that was sent cannot be recalled.",
+          "Our mail provider delivers your sign-in codes, alerts, trip news and cost statements. Trip news quotes the messages that a member has missed, yours included, and a mail that was sent cannot be recalled.",
           "Google receives your network address and the area shown when a map is on screen. Its map software may collect device identifiers and usage data under Google's own privacy policy.",
           "Permit photos load from Recreation.gov and its agencies, which see your network address. Your searches are not passed on to them.",
-          "When someone reports a message, our support staff receive its text, its sender's name and id, and the reporter's name, address and reason. They can remove it and suspend its sender.",
+          "When someone reports a message, our support staff receive its text, its sender's name and id, and the reporter's name, address and reason. They can remove messages and files, and suspend accounts.",
         ],
       },
       { heading: "Your choices" },
