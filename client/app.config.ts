@@ -56,6 +56,9 @@ const LINKED_DATA_TYPES = [
   "PhotosorVideos",
   "EmailsOrTextMessages",
   "OtherUserContent",
+  "PhoneNumber",
+  "OtherFinancialInfo",
+  "ProductInteraction",
 ];
 
 // The union of the PrivacyInfo.xcprivacy files of the native dependencies.

@@ -18,6 +18,9 @@ const COLLECTED_DATA = [
   { type: "PhotosorVideos", isLinked: true, disclosure: "photo" },
   { type: "EmailsOrTextMessages", isLinked: true, disclosure: "chat messages" },
   { type: "OtherUserContent", isLinked: true, disclosure: "Your trips" },
+  { type: "PhoneNumber", isLinked: true, disclosure: "phone number" },
+  { type: "OtherFinancialInfo", isLinked: true, disclosure: "expenses, payments" },
+  { type: "ProductInteraction", isLinked: true, disclosure: "when you last opened it" },
   { type: "CrashData", isLinked: false, disclosure: "Crash reports" },
 ];
 
