@@ -30,6 +30,7 @@ export function MemberField({
         {...props}
         valueText={chosenMember && getName(chosenMember)}
         leading={chosenMember && <Avatar person={chosenMember} size={24} />}
+        numberOfLines={1}
         icon={chevronDownIcon}
         onPress={() => setIsOpen(true)}
       />

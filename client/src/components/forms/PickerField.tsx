@@ -16,6 +16,8 @@ export interface PickerFieldProps {
   valueText: string | undefined;
   icon: IconData;
   leading?: ReactNode;
+  /** Truncates `valueText`, which otherwise wraps. */
+  numberOfLines?: number;
   error?: string;
   /** For an error that is displayed elsewhere. */
   isInvalid?: boolean;
@@ -29,6 +31,7 @@ export function PickerField({
   valueText,
   icon,
   leading,
+  numberOfLines,
   error,
   isInvalid = Boolean(error),
   containerStyle,
@@ -49,7 +52,11 @@ export function PickerField({
         style={[styles.button, isInvalid && styles.invalid]}
       >
         {leading && <View style={styles.leading}>{leading}</View>}
-        <Text color={valueText ? "text" : "quiet"} style={styles.value}>
+        <Text
+          color={valueText ? "text" : "quiet"}
+          numberOfLines={numberOfLines}
+          style={styles.value}
+        >
           {valueText ?? PLACEHOLDER}
         </Text>
         <Icon icon={icon} size={18} />

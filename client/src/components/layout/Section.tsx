@@ -31,8 +31,14 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 32, flexDirection: "row", alignItems: "center" },
-  title: { flex: 1 },
-  action: { marginRight: -spacing.md },
+  header: {
+    minHeight: 32,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+  },
+  title: { flexGrow: 1, maxWidth: "100%" },
+  action: { marginHorizontal: -spacing.md },
   content: { gap: spacing.md },
 });

@@ -14,9 +14,12 @@ interface ListRowProps extends PropsWithChildren {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** Decoration, left out at large text sizes. */
   leading?: ReactNode;
   /** Static content at the end of the row. A pressable row defaults to a chevron. */
   trailing?: ReactNode;
+  /** Replaces `trailing`, or goes under the subtitle at large text sizes. */
+  value?: ReactNode;
   /** Replaces `trailing`, or goes under the subtitle where it would squeeze the title. */
   badge?: BadgeProps;
   /** An interactive element, placed outside the row's own press target. */
@@ -31,6 +34,7 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  value,
   badge,
   control,
   onPress,
@@ -40,6 +44,7 @@ export function ListRow({
   const isBadgeStacked = badge && (isTextLarge || badge.label.length > MAX_TRAILING_BADGE_LENGTH);
 
   function renderTrailing(): ReactNode {
+    if (value) return !isTextLarge && value;
     if (badge && !isBadgeStacked) return <Badge {...badge} />;
     if (trailing === undefined && onPress && !control) return <Icon icon={chevronRightIcon} />;
     return trailing;
@@ -48,7 +53,7 @@ export function ListRow({
   const contentStyle = [styles.content, Boolean(control) && styles.beforeControl];
   const content = (
     <>
-      {leading}
+      {!isTextLarge && leading}
       <View style={styles.texts}>
         <Text weight="medium" color={titleColor}>
           {title}
@@ -63,6 +68,7 @@ export function ListRow({
             <Badge {...badge} />
           </View>
         )}
+        {isTextLarge && value}
         {children}
       </View>
       {renderTrailing()}

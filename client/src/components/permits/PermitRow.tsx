@@ -2,7 +2,6 @@ import type { Permit } from "@trailmuster/contract/permits";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { radii } from "@/core/theme";
-import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { Photo } from "../images/Photo";
 import { ListRow } from "../lists/ListRow";
 import { LotteryBadge } from "./LotteryBadge";
@@ -26,17 +25,14 @@ export function PermitRow({
   onPress,
   children,
 }: PermitRowProps): ReactNode {
-  const hasThumbnail = !useIsTextLarge();
   return (
     <ListRow
       title={permit.name}
       subtitle={[permit.facilityName, permit.state].filter(Boolean).join(NON_BREAKING_SEPARATOR)}
       leading={
-        hasThumbnail && (
-          <View style={styles.thumbnail}>
-            <Photo url={permit.photoUrls[0]} />
-          </View>
-        )
+        <View style={styles.thumbnail}>
+          <Photo url={permit.photoUrls[0]} />
+        </View>
       }
       trailing={null}
       control={control}

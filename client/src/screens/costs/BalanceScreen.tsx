@@ -45,7 +45,7 @@ function BalanceLines({ view, memberId }: { view: TripView; memberId: string }):
           formatDay(cost.date, Date.now()),
           ...listTotalTexts(line, trip.currency),
         ])}
-        trailing={
+        value={
           <Text weight="semibold" color={line.amount > 0 ? "success" : "text"}>
             {formatSignedMoney(line.amount, trip.currency)}
           </Text>

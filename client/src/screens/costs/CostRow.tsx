@@ -51,7 +51,7 @@ export const CostRow = memo(function CostRow({ scope, cost, isPending }: CostRow
       onPress={() => navigation.navigate("Cost", { tripId: cost.tripId, costId: cost.id })}
       style={styles.row}
     >
-      <CostIcon scope={scope} cost={cost} />
+      {!isStacked && <CostIcon scope={scope} cost={cost} />}
       <View style={styles.texts}>
         <Text weight="medium">{text.title}</Text>
         <Text variant="caption" color="quiet">

@@ -55,7 +55,7 @@ function PartsSection({ scope, expense }: { scope: CostScope; expense: Expense }
             ])}
             onPress={() => openBalance(memberId)}
             leading={<MemberAvatar scope={scope} memberId={memberId} />}
-            trailing={
+            value={
               <Text weight="medium">
                 {formatMoney(partsById.get(memberId) ?? 0, scope.trip.currency)}
               </Text>

@@ -59,7 +59,7 @@ export const CostTableRow = memo(function CostTableRow({
         </Text>
         {isPending && <PendingMark />}
       </View>
-      <Text variant="small" style={styles.narrow}>
+      <Text variant="small" numberOfLines={1} style={styles.narrow}>
         {text.payerName}
       </Text>
       <Text variant="small" color="quiet" numberOfLines={2} style={styles.detail}>
@@ -86,7 +86,7 @@ const useStyles = createStyles(({ colors }) => ({
   headings: { borderBottomWidth: 1, borderColor: colors.line },
   row: { minHeight: sizes.control, outlineOffset: -2 },
   narrow: { flex: 4 },
-  title: { flex: 8 },
-  detail: { flex: 6 },
+  title: { flex: 10 },
+  detail: { flex: 5 },
   amount: { flex: 5, textAlign: "right" },
 }));

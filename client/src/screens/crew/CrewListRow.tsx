@@ -7,7 +7,6 @@ import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
 import { getInitial } from "@/core/initials";
 import { radii, sizes, type TintName } from "@/core/theme";
-import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useProfile } from "@/hooks/useSession";
 import { createStyles } from "@/hooks/useTheme";
 import type { CrewRow, CrewStatus } from "./crewList";
@@ -44,7 +43,6 @@ export function CrewListRow({ row, actions, hasMenuColumn }: CrewListRowProps): 
   const styles = useStyles();
   const navigation = useNavigation();
   const profile = useProfile();
-  const hasAvatar = !useIsTextLarge();
   const { name, subtitle, status, member } = row;
   const menu = actions.length > 0 && (
     <OverflowMenu label={`Options for ${name}`} actions={actions} />
@@ -58,11 +56,9 @@ export function CrewListRow({ row, actions, hasMenuColumn }: CrewListRowProps): 
       title={member?.userId === profile.id ? `${name} (you)` : name}
       subtitle={subtitle}
       leading={
-        hasAvatar && (
-          <View aria-hidden>
-            {member ? <Avatar person={member} /> : <InviteeAvatar name={name} />}
-          </View>
-        )
+        <View aria-hidden>
+          {member ? <Avatar person={member} /> : <InviteeAvatar name={name} />}
+        </View>
       }
       badge={{ label: status, tint: STATUS_TINTS[status] }}
       control={hasMenuColumn && <View style={styles.menuColumn}>{menu}</View>}

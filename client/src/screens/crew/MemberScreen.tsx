@@ -126,5 +126,5 @@ export function MemberScreen({ route }: ScreenProps<"Member">): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { alignItems: "center", gap: spacing.xs, paddingVertical: spacing.sm },
-  centered: { textAlign: "center" },
+  centered: { maxWidth: "100%", textAlign: "center" },
 });

@@ -6,8 +6,10 @@ import { Touchable, type TouchableProps } from "@/components/controls/Touchable"
 import { Avatar } from "@/components/images/Avatar";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
-import { radii, sizes, spacing } from "@/core/theme";
+import { sizes, spacing } from "@/core/theme";
 import { createStyles, useTheme } from "@/hooks/useTheme";
+
+const CHIP_HEIGHT = 32;
 
 interface MemberChipProps extends Pick<TouchableProps, "role" | "aria-label" | "aria-checked"> {
   label: string;
@@ -43,13 +45,14 @@ const useStyles = createStyles(({ colors, tints }) => ({
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
   target: { maxWidth: "100%", minHeight: sizes.touchTarget, justifyContent: "center" },
   chip: {
-    minHeight: 32,
+    minHeight: CHIP_HEIGHT,
+    marginVertical: 2,
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
     paddingRight: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.round,
+    borderRadius: CHIP_HEIGHT / 2,
   },
   filled: { paddingLeft: spacing.xs, backgroundColor: tints.neutral.background },
   vacant: { paddingLeft: 10, borderWidth: 1, borderStyle: "dashed", borderColor: colors.outline },

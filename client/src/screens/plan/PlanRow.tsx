@@ -68,7 +68,10 @@ export function PlanRow({
             if (Platform.OS === "web") contentRef.current?.focus();
             offer.onPress();
           }}
-          style={isStacked ? styles.stackedOffer : styles.offer}
+          style={[
+            isStacked && styles.stackedOffer,
+            (!isStacked || Boolean(control)) && styles.offer,
+          ]}
         />
       )}
     </View>
@@ -85,6 +88,8 @@ const styles = StyleSheet.create({
   withControl: { paddingLeft: spacing.xs },
   content: {
     flex: 1,
+    // Without a minimum, a full-width offer would fit beside it instead of wrapping.
+    minWidth: "40%",
     minHeight: 56,
     flexDirection: "row",
     alignItems: "center",
@@ -95,5 +100,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   done: { textDecorationLine: "line-through" },
   offer: { marginLeft: spacing.sm },
-  stackedOffer: { width: "100%", marginBottom: spacing.md },
+  stackedOffer: { flexGrow: 1, width: "90%", marginBottom: spacing.md },
 });

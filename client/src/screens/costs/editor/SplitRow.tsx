@@ -13,6 +13,8 @@ import type { ExpenseFormControl, SplitFormValues } from "./expenseForm";
 
 // In a narrower window, a stepper and an amount leave no room for the name.
 const MIN_WIDTH_FOR_ONE_LINE = 375;
+// Beside a stepper or an amount field, a longer word would break in the middle.
+const MAX_WORD_LENGTH_FOR_ONE_LINE = 10;
 
 interface SplitRowProps {
   control: ExpenseFormControl;
@@ -25,6 +27,16 @@ interface SplitRowProps {
   partText: string;
 }
 
+function useRowLayout(
+  mode: SplitFormValues["mode"],
+  name: string,
+): { isStacked: boolean; isPartBelowName: boolean } {
+  const hasLongWord = name.split(" ").some(word => word.length > MAX_WORD_LENGTH_FOR_ONE_LINE);
+  const isStacked = useIsTextLarge() || (hasLongWord && mode !== "equally");
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ONE_LINE;
+  return { isStacked, isPartBelowName: isNarrow && mode === "shares" && !isStacked };
+}
+
 export const SplitRow = memo(function SplitRow({
   control,
   index,
@@ -34,7 +46,7 @@ export const SplitRow = memo(function SplitRow({
   caption,
   partText,
 }: SplitRowProps): ReactNode {
-  const isStacked = useIsTextLarge();
+  const { isStacked, isPartBelowName } = useRowLayout(mode, name);
   const { field, fieldState } = useController({
     control,
     name: `people.${index}`,
@@ -42,7 +54,6 @@ export const SplitRow = memo(function SplitRow({
   });
   const person = field.value;
   const isByAmounts = mode === "amounts";
-  const isPartBelowName = useWindowDimensions().width < MIN_WIDTH_FOR_ONE_LINE && mode === "shares";
   const part = !isByAmounts && person.isIncluded && (
     <Text weight="medium" style={!isPartBelowName && styles.part}>
       {partText}

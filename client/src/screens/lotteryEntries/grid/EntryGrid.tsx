@@ -84,7 +84,8 @@ export function EntryGrid({
             variant="caption"
             weight="semibold"
             color="quiet"
-            numberOfLines={2}
+            // On two lines, a long word would break in the middle.
+            numberOfLines={heading.includes(" ") ? 2 : 1}
             style={styles.centered}
           >
             {heading}
@@ -106,7 +107,7 @@ export function EntryGrid({
         {people.map(member => (
           <View key={member.id} aria-hidden style={[rowStyle, styles.person]}>
             {width >= MIN_WIDTH_FOR_AVATARS * scale && <Avatar person={member} size={24} />}
-            <Text variant="small" weight="medium" numberOfLines={2} style={styles.name}>
+            <Text variant="small" weight="medium" numberOfLines={1} style={styles.name}>
               {getName(member)}
             </Text>
           </View>

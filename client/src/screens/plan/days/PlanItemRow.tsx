@@ -62,7 +62,7 @@ export const PlanItemRow = memo(function PlanItemRow({
         ]}
         isPending={isPending}
         leading={<IconTile icon={ICONS[kind]} tint={isMeal(item) ? "amber" : "neutral"} />}
-        trailing={people.length > 0 && <AvatarStack people={people} maxCount={3} />}
+        trailing={people.length > 0 && <AvatarStack people={people} maxCount={2} />}
         offer={needsCook && { label: "I'll cook", onPress: offerToCook }}
         onOpen={() => navigation.navigate("PlanItemEditor", { tripId, itemId })}
       />

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { AvatarStack } from "@/components/images/Avatar";
 import { Text } from "@/components/text/Text";
 import { radii, spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { createStyles } from "@/hooks/useTheme";
 import { formatCrew } from "../planMembers";
 import type { PlanScope } from "../usePlanScope";
@@ -18,12 +19,15 @@ interface UnseatedCardProps {
 
 export function UnseatedCard({ scope, kind, people }: UnseatedCardProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const verb = people.length === 1 && people[0]?.id !== scope.actor.memberId ? "needs" : "need";
   return (
     <View style={styles.card}>
-      <View aria-hidden>
-        <AvatarStack people={people} maxCount={3} />
-      </View>
+      {!isTextLarge && (
+        <View aria-hidden>
+          <AvatarStack people={people} maxCount={3} />
+        </View>
+      )}
       <Text variant="small" weight="medium" style={styles.text}>
         {`${formatCrew(people, scope)} ${verb} ${VEHICLE_KIND_DETAILS[kind].neededSeat}`}
       </Text>
