@@ -69,6 +69,11 @@ const ACCESSED_API_REASONS = {
   DiskSpace: ["85F4.1", "E174.1"],
 };
 
+// Embedded, so that the first screen does not wait for them to load.
+const FONT_FILES = ["Regular", "Medium", "SemiBold", "Bold"].map(
+  weight => `pretendard-std/dist/public/static/PretendardStd-${weight}.otf`,
+);
+
 const config: ExpoConfig = {
   name,
   slug: "trailmuster",
@@ -130,7 +135,7 @@ const config: ExpoConfig = {
     // Without the scene life cycle, an Xcode 27 build crashes at launch on iOS 27.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-background-task",
-    "expo-font",
+    ["expo-font", { fonts: FONT_FILES }],
     "expo-web-browser",
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#2563EB" }],

@@ -7,19 +7,21 @@ import { generateSW } from "workbox-build";
 
 const OUTPUT_DIRECTORY = "dist";
 const BUNDLE_DIRECTORY = join(OUTPUT_DIRECTORY, "_expo/static/js/web");
+// Cyrillic, Greek and Vietnamese download on demand. Until then the system's font draws them.
+const UNCOMMON_FONT_SUBSETS = "**/*.subset.[0-4].*";
 
 execFileSync("expo", ["export", "--platform", "web", "--output-dir", OUTPUT_DIRECTORY], {
   stdio: "inherit",
   env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
 });
 
-// Every chunk and font is precached, so that a screen that was never opened works offline too.
+// Every chunk is precached, so that a screen that was never opened works offline too.
 const { warnings } = await generateSW({
   swDest: `${OUTPUT_DIRECTORY}/sw.js`,
   globDirectory: OUTPUT_DIRECTORY,
   globPatterns: ["**/*"],
   // This replaces the default, which would skip the fonts: their paths contain "node_modules".
-  globIgnores: ["metadata.json", "**/*.map"],
+  globIgnores: ["metadata.json", "**/*.map", UNCOMMON_FONT_SUBSETS],
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   // The API and the server's own pages share the origin, and must reach the network.

@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { buildPrivacyPage } from "@trailmuster/server/web/privacyPages";
 import { beforeAll, describe, expect, test } from "vitest";
+import { fontFamilies } from "../../client/src/core/fonts";
 import { CLIENT_DIRECTORY, RELEASE_SETTINGS, ROOT_DIRECTORY, runExpoCommand } from "./support/expo";
 import {
   generateNativeProjects,
@@ -207,6 +208,12 @@ describe("the Android project", () => {
   test("is excluded from backups", () => {
     expect(release.android.application.$["android:allowBackup"]).toBe("false");
   });
+});
+
+test("both projects embed a file for each of the theme's font families", () => {
+  const expected = new Set(Object.values(fontFamilies).map(family => `${family}.otf`));
+  expect(new Set(release.ios.info.UIAppFonts)).toEqual(expected);
+  expect(new Set(release.android.fontFiles)).toEqual(expected);
 });
 
 describe("a preview build without Google Maps keys", () => {

@@ -1,9 +1,10 @@
-import type { FontSource } from "expo-font";
-import { fontFamilies } from "./theme";
-
-export const fontSources: Record<string, FontSource> = {
-  [fontFamilies.regular]: require("pretendard-std/dist/public/static/PretendardStd-Regular.otf"),
-  [fontFamilies.medium]: require("pretendard-std/dist/public/static/PretendardStd-Medium.otf"),
-  [fontFamilies.semibold]: require("pretendard-std/dist/public/static/PretendardStd-SemiBold.otf"),
-  [fontFamilies.bold]: require("pretendard-std/dist/public/static/PretendardStd-Bold.otf"),
+// app.config.ts embeds the files. Android finds each by file name, and iOS by PostScript name.
+export const fontFamilies = {
+  regular: "PretendardStd-Regular",
+  medium: "PretendardStd-Medium",
+  semibold: "PretendardStd-SemiBold",
+  bold: "PretendardStd-Bold",
 };
+
+/** The system registers embedded fonts before the app starts. */
+export function registerFonts(): void {}

@@ -1,3 +1,5 @@
+import { fontFamilies } from "./fonts";
+
 const lightColors = {
   page: "#F8FAFC",
   card: "#FFFFFF",
@@ -83,12 +85,7 @@ export const radii = { control: 8, card: 12, round: 999 } as const;
 export const sizes = { touchTarget: 44, control: 48, contentWidth: 720, formWidth: 440 } as const;
 export const breakpoints = { wide: 768, extraWide: 1080 } as const;
 
-export const fontFamilies = {
-  regular: "Pretendard-Regular",
-  medium: "Pretendard-Medium",
-  semibold: "Pretendard-SemiBold",
-  bold: "Pretendard-Bold",
-} as const;
+export { fontFamilies };
 
 export const typography = {
   display: { fontSize: 28, lineHeight: 36, fontFamily: fontFamilies.bold, letterSpacing: -0.5 },

@@ -33,6 +33,7 @@ async function readNativeProjects(projectDirectory: string) {
       gradleProperties: await readText("android/gradle.properties"),
       debugManifest: await readText("android/app/src/debug/AndroidManifest.xml"),
       buildScript: await readText("android/app/build.gradle"),
+      fontFiles: await readdir(join(projectDirectory, "android/app/src/main/assets/fonts")),
     },
   };
 }

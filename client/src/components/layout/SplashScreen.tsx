@@ -2,10 +2,10 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
 import { useSession } from "@/hooks/useSession";
 
-// By default it hides at the first native view, while the fonts and the session are still loading.
+// By default it hides at the first native view, while the session is still loading.
 preventAutoHideAsync();
 
-/** Shows the native splash screen until the session has loaded. Mount it once the fonts have. */
+/** Shows the native splash screen until the session has loaded. */
 export function SplashScreen(): null {
   const isLoading = useSession().status === "loading";
   useEffect(() => {
