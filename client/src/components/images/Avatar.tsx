@@ -1,13 +1,13 @@
 import type { Member } from "@trailmuster/contract/members";
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useServices } from "@/contexts/ServicesContext";
 import { getInitial } from "@/core/initials";
 import { avatarColors, radii } from "@/core/theme";
 import { useMemberInitials } from "@/hooks/useMemberInitials";
 import { createStyles } from "@/hooks/useTheme";
 import { Text } from "../text/Text";
+import { CoverImage } from "./CoverImage";
 
 /** With `tripId`, the person is a member, whose initials differ from the rest of that crew's. */
 export type AvatarPerson = Pick<Member, "id" | "displayName" | "avatarUrl"> & { tripId?: string };
@@ -47,15 +47,7 @@ function AvatarCircle({
       >
         {initials}
       </Text>
-      {person.avatarUrl && (
-        <Image
-          source={`${apiUrl}${person.avatarUrl}`}
-          recyclingKey={person.avatarUrl}
-          alt=""
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {person.avatarUrl && <CoverImage url={`${apiUrl}${person.avatarUrl}`} />}
     </View>
   );
 }

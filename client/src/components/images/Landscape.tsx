@@ -5,7 +5,7 @@ import {
 } from "@trailmuster/contract/tripTypeStyles";
 import { type ReactNode, useId } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
+import { Circle, Defs, LinearGradient, Path, Rect, Stop, Svg } from "./svgElements";
 
 /** The app's illustration. It covers its parent. */
 export function Landscape({ name = "alpine" }: { name?: LandscapeName }): ReactNode {

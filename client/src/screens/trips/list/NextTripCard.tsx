@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatTripDates, getLocalDate } from "@trailmuster/contract/dates";
 import { getGoingMembers } from "@trailmuster/contract/members";
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Touchable } from "@/components/controls/Touchable";
 import { PendingMark } from "@/components/feedback/PendingMark";
 import { AvatarStack } from "@/components/images/Avatar";
+import { CoverImage } from "@/components/images/CoverImage";
 import { Icon } from "@/components/images/Icon";
 import { Landscape } from "@/components/images/Landscape";
 import { Card } from "@/components/layout/Card";
@@ -32,7 +32,7 @@ import { UnreadMessages } from "./UnreadMessages";
 function PermitPhoto({ tripId }: { tripId: string }): ReactNode {
   const [url] = useGalleryPermits(tripId).flatMap(permit => permit.photoUrls);
   if (!url) return null;
-  return <Image source={url} alt="" accessibilityLabel="" style={StyleSheet.absoluteFill} />;
+  return <CoverImage url={url} />;
 }
 
 function CrewLine({ item }: { item: TripListItem }): ReactNode {
