@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { DoubleTapGuard } from "@/components/controls/DoubleTapGuard";
 import { DialogHost } from "@/components/dialogs/DialogLayer";
 import { ErrorBoundary } from "@/components/feedback/ErrorBoundary";
@@ -15,7 +15,7 @@ import { RootNavigator } from "@/navigation/RootNavigator";
 export function App({ services }: { services: AppServices }): ReactNode {
   return (
     <ServicesContext value={services}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DoubleTapGuard>
           <QueryProvider>
             <SessionProvider>

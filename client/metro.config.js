@@ -4,11 +4,13 @@ const { assertApiUrlIsSet } = require("./plugins/withRequiredApiUrl");
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("woff2");
 
-// Xcode and Gradle bundle in their own environment. Metro calls this for each bundle, uncached.
 const { getTransformOptions } = config.transformer;
-config.transformer.getTransformOptions = (entryFiles, options, getDependencies) => {
+config.transformer.getTransformOptions = async (entryFiles, options, getDependencies) => {
+  // Xcode and Gradle bundle in their own environment. Metro calls this for each bundle, uncached.
   if (["ios", "android"].includes(options.platform)) assertApiUrlIsSet();
-  return getTransformOptions(entryFiles, options, getDependencies);
+  const { transform } = await getTransformOptions(entryFiles, options, getDependencies);
+  // A module runs when one of its exports is first used, so a start runs only what it needs.
+  return { transform: { ...transform, inlineRequires: true } };
 };
 
 module.exports = config;

@@ -11,14 +11,17 @@ async function loadRefreshedAt({ store, state, storage }: SyncContext): Promise<
   store.set(state.refreshedAt, (await storage.read(KEYS.refreshedAt, z.number())) ?? null);
 }
 
+async function loadIndex({ store, state, storage }: SyncContext): Promise<void> {
+  store.set(state.tripIndex, (await storage.read(KEYS.tripIndex, tripIndexSchema)) ?? {});
+}
+
 /** The index and the snapshots are separate values, so a kill or damage can leave them at odds. */
-async function loadIndex(
+async function reconcileIndex(
   context: SyncContext,
   { trips }: EngineParts,
   storedTripIds: string[],
 ): Promise<void> {
-  const index = (await context.storage.read(KEYS.tripIndex, tripIndexSchema)) ?? {};
-  context.store.set(context.state.tripIndex, index);
+  const index = context.store.get(context.state.tripIndex);
   for (const { trip, stored } of Object.values(index)) {
     if (stored && !storedTripIds.includes(trip.id)) setStoredInfo(context, trip.id, null);
   }
@@ -50,10 +53,11 @@ export async function restoreState(context: SyncContext, parts: EngineParts): Pr
     parts.readMarks.load(),
     parts.watchlist.load(),
     loadRefreshedAt(context),
+    loadIndex(context),
     ...selectIds(keys, KEYS.draft).map(tripId => loadDraft(context, tripId)),
     ...selectIds(keys, KEYS.lostTrip).map(tripId => loadLostTrip(context, tripId)),
   ]);
-  await loadIndex(context, parts, selectIds(keys, KEYS.trip));
+  await reconcileIndex(context, parts, selectIds(keys, KEYS.trip));
   await removeOrphanedChunks(context, keys);
   // Last, because the values above decide which permits are pinned.
   await parts.permits.load();

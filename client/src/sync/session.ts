@@ -11,8 +11,8 @@ import { sleep } from "@/services/device/clock";
 import { bindClock, type SyncContext } from "./context";
 import { type SyncEngine, startEngine } from "./engine";
 import { createSyncState } from "./state";
+import { moveVersion1AlertValues } from "./storage/keyUpgrades";
 import { ACCOUNT_KEY, readSession, removeSession, writeSession } from "./storage/sessionStorage";
-import { moveVersion1AlertValues } from "./storage/upgrades";
 import { clearUserCaches, clearUserData, createUserStorage } from "./storage/userStorage";
 
 /** Everything outside the sync layer that it uses. */

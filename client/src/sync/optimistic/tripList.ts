@@ -4,12 +4,17 @@ import { type Change, getQueueId } from "../changes";
 import type { Submission } from "../outbox/submission";
 import type { SyncState } from "../state";
 import { buildEmptySnapshot, type TripSnapshot } from "../trips/snapshot";
+import type { IndexedTrip } from "../trips/tripIndex";
 import type { TripListItem } from "../views";
 import { applyOutbox } from "./applyOutbox";
 import { createSharedAtom, shareRecords } from "./sharing";
 
 /** What the index knows of a trip, with the outbox applied. */
 type TripOutline = Pick<TripSnapshot, "trip" | "permits" | "entries">;
+
+function getOutline({ trip, permits, ownEntries }: IndexedTrip): TripOutline {
+  return { trip, permits, entries: ownEntries };
+}
 
 function altersOutline({ type }: Change): boolean {
   return type.startsWith("trip.") || type.startsWith("entry.") || type.startsWith("permit.");
@@ -22,6 +27,8 @@ export function createOutlinesAtom(state: SyncState): Atom<TripOutline[]> {
   return atom(get => {
     const index = get(state.tripIndex);
     const outbox = get(relevantSubmissions);
+    // The usual case, which spares a start the modules of every kind of record.
+    if (outbox.length === 0) return Object.values(index).map(getOutline);
     const inputs = { profile: get(state.profile), permits: get(state.permits) };
     const tripIds = new Set([
       ...Object.keys(index),
@@ -31,10 +38,9 @@ export function createOutlinesAtom(state: SyncState): Atom<TripOutline[]> {
       const indexed = index[tripId];
       const confirmed = indexed && {
         ...buildEmptySnapshot(indexed.trip),
+        ...getOutline(indexed),
         stamp: indexed.stamp,
         members: indexed.ownMember ? [indexed.ownMember] : [],
-        permits: indexed.permits,
-        entries: indexed.ownEntries,
       };
       return applyOutbox(tripId, confirmed, outbox, inputs) ?? [];
     });

@@ -8,8 +8,8 @@ import {
   isUnanswered,
   type Submission,
   type SubmissionState,
-  submissionSchema,
 } from "./submission";
+import { submissionSchema } from "./submissionSchema";
 import {
   classifyUnreadable,
   decodeInvalidSubmission,

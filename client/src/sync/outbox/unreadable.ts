@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { hasNewerVersion, parseJson } from "../storage/format";
-import { isUnanswered, type Submission, submissionSchema } from "./submission";
+import { isUnanswered, type Submission } from "./submission";
+import { submissionSchema } from "./submissionSchema";
 
 /** A stored submission that cannot be sent now. Only the user may discard it. */
 export type UnreadableSubmission = { id: string } & (

@@ -1,4 +1,4 @@
-// What format version 1 stored in another shape or under another key.
+// What format version 1 stored in another shape.
 import { gearItemSchema } from "@trailmuster/contract/gear";
 import { inviteSummarySchema } from "@trailmuster/contract/invites";
 import { lotteryEntrySchema } from "@trailmuster/contract/lotteryEntries";
@@ -8,13 +8,7 @@ import { stampSchema } from "@trailmuster/contract/primitives";
 import { tripPermitSchema } from "@trailmuster/contract/tripPermits";
 import { tripSchema } from "@trailmuster/contract/trips";
 import * as z from "zod";
-import type { KeyValueStorage } from "@/core/device";
 import { buildEmptySnapshot, type TripSnapshot } from "../trips/snapshot";
-import { encodeValue, KEYS, parseJson, selectIds } from "./format";
-import { getUserPrefix } from "./userStorage";
-
-const VERSION_1_ALERTS_PREFIX = "alerts/v1/";
-
 /** A whole trip in one value, whose records name people by user id. */
 export const version1TripSchema = z
   .object({
@@ -36,21 +30,3 @@ export const version1TripSchema = z
       hasOlder: { messages: hasOlderMessages },
     }),
   );
-
-/** Moves the signed-in user's alert values under their prefix, and removes anyone else's. */
-export async function moveVersion1AlertValues(
-  device: KeyValueStorage,
-  userId: string | undefined,
-): Promise<void> {
-  for (const path of selectIds(await device.getAllKeys(), VERSION_1_ALERTS_PREFIX)) {
-    const [ownerId, name] = path.split("/");
-    const text = await device.getItem(VERSION_1_ALERTS_PREFIX + path);
-    if (text && userId && ownerId === userId) {
-      await device.setItem(
-        getUserPrefix(userId) + KEYS.alerts + name,
-        encodeValue(parseJson(text)),
-      );
-    }
-    await device.removeItem(VERSION_1_ALERTS_PREFIX + path);
-  }
-}

@@ -15,6 +15,8 @@ import { buildTripSections, type TripSection } from "./tripSections";
 
 // The next trip and four rows, about one phone screen. Section headers and footers count too.
 const INITIAL_CELL_COUNT = 8;
+// The default of 21 would keep a start busy with rows that are far out of sight.
+const RENDERED_SCREEN_COUNT = 5;
 
 // SectionList, because FlashList would add to the web's first bundle.
 export function TripList({ items }: { items: readonly TripListItem[] }): ReactNode {
@@ -53,6 +55,7 @@ export function TripList({ items }: { items: readonly TripListItem[] }): ReactNo
         </View>
       )}
       initialNumToRender={INITIAL_CELL_COUNT}
+      windowSize={RENDERED_SCREEN_COUNT}
       stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
