@@ -22,8 +22,7 @@ test("someone at home follows a trip from its due-out time to “We're out”", 
 
   await test.step("Sam, in Auckland, sets the times in Mountain time", async () => {
     await page.getByRole("button", { name: "Say when you're due out" }).click();
-    await getButton(page, "Due out at, 3 PM").click();
-    await page.getByRole("radio", { name: "5 PM" }).click();
+    await page.getByRole("textbox", { name: "Due out at" }).fill("5pm");
     await page.getByRole("button", { name: "Auckland time" }).click();
     await page.getByRole("radio", { name: "Mountain time" }).click();
     await page.getByRole("textbox", { name: "Whom to call" }).fill("The sheriff, 208-555-0142");

@@ -1,45 +1,22 @@
 import closeIcon from "@iconify-icons/mdi/close";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/core/theme";
 import { IconButton } from "../controls/IconButton";
+import { DateField, type DateFieldProps } from "../forms/DateField";
 import { Text } from "../text/Text";
-import { DateButton } from "./DateButton";
-import { DatePickerDialog } from "./DatePickerDialog";
 
-interface OptionalDateFieldProps {
-  label: string;
+interface OptionalDateFieldProps extends DateFieldProps {
   hint?: string;
-  value: string | null;
-  /** Without a `value`, the calendar opens on this date's month. */
-  initialDate?: string;
-  minDate?: string;
   onChange(date: string | null): void;
 }
 
-export function OptionalDateField({
-  label,
-  hint,
-  value,
-  onChange,
-  ...pickerProps
-}: OptionalDateFieldProps): ReactNode {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function selectDate(date: string): void {
-    onChange(date);
-    setIsPickerOpen(false);
-  }
-
+export function OptionalDateField({ hint, ...props }: OptionalDateFieldProps): ReactNode {
+  const { label, value, onChange } = props;
   return (
     <View style={styles.field}>
       <View style={styles.controls}>
-        <DateButton
-          label={label}
-          date={value}
-          onPress={() => setIsPickerOpen(true)}
-          style={styles.date}
-        />
+        <DateField {...props} style={styles.date} />
         {value && (
           <IconButton icon={closeIcon} label={`Clear “${label}”`} onPress={() => onChange(null)} />
         )}
@@ -49,15 +26,6 @@ export function OptionalDateField({
           {hint}
         </Text>
       ) : null}
-      {isPickerOpen && (
-        <DatePickerDialog
-          {...pickerProps}
-          title={label}
-          value={value}
-          onSelect={selectDate}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
-      )}
     </View>
   );
 }

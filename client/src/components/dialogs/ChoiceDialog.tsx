@@ -9,9 +9,15 @@ import { Icon } from "../images/Icon";
 import { Text } from "../text/Text";
 import { Dialog } from "./Dialog";
 
+export interface Choice {
+  value: string;
+  label: string;
+  leading?: ReactNode;
+}
+
 interface ChoiceDialogProps {
   title: string;
-  options: readonly { value: string; label: string; leading?: ReactNode }[];
+  options: readonly Choice[];
   value: string | undefined;
   /** Called as soon as an option is pressed, after `onDismiss`. */
   onSelect(value: string): void;

@@ -1,31 +1,33 @@
-import calendarIcon from "@iconify-icons/mdi/calendar-blank-outline";
-import { formatDay } from "@trailmuster/contract/dates";
 import { type ReactNode, useState } from "react";
-import { useNow } from "@/hooks/useNow";
+import { DateButton, type DateButtonProps } from "../calendar/DateButton";
 import { DatePickerDialog } from "../calendar/DatePickerDialog";
-import { PickerField, type PickerFieldProps } from "./PickerField";
 
-interface DateFieldProps extends Pick<PickerFieldProps, "label" | "error" | "containerStyle"> {
-  /** `YYYY-MM-DD`. */
-  value: string;
+/** Every date is `YYYY-MM-DD`. */
+export interface DateFieldProps extends Omit<DateButtonProps, "date" | "onPress"> {
+  value: string | null;
+  /** Without a `value`, the calendar opens on this date's month. */
+  initialDate?: string;
+  minDate?: string;
   onChange(date: string): void;
 }
 
-export function DateField({ value, onChange, ...props }: DateFieldProps): ReactNode {
+export function DateField({
+  value,
+  initialDate,
+  minDate,
+  onChange,
+  ...props
+}: DateFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const dateText = formatDay(value, useNow());
   return (
     <>
-      <PickerField
-        {...props}
-        valueText={dateText}
-        icon={calendarIcon}
-        onPress={() => setIsOpen(true)}
-      />
+      <DateButton {...props} date={value} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <DatePickerDialog
           title={props.label}
           value={value}
+          initialDate={initialDate}
+          minDate={minDate}
           onSelect={date => {
             setIsOpen(false);
             onChange(date);

@@ -13,36 +13,46 @@ import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 
 interface FormScreenProps extends PropsWithChildren {
   title: string;
+  subtitle?: string;
   headerAction?: ReactNode;
   isDirty: boolean;
-  /** Closes the screen. */
+  /** Turns the unsaved-changes guard off, then calls `onSaved`. */
   isSaved: boolean;
   /** An error that belongs to no single field. */
-  error: string | undefined;
+  error?: string;
+  saveLabel?: string;
   onSave(): void;
+  /** Defaults to closing the screen. */
+  onSaved?(): void;
 }
 
 export function FormScreen({
   title,
+  subtitle,
   headerAction,
   isDirty,
   isSaved,
   error,
+  saveLabel = "Save",
   onSave,
+  onSaved,
   children,
 }: FormScreenProps): ReactNode {
-  const closeScreen = useEffectEvent(useGoBack());
+  const goBack = useGoBack();
+  const closeScreen = useEffectEvent(onSaved ?? goBack);
   useEffect(() => {
     if (isSaved) closeScreen();
   }, [isSaved]);
 
   return (
     <Screen>
-      <ScreenHeader title={title}>{headerAction}</ScreenHeader>
+      <ScreenHeader title={title} subtitle={subtitle}>
+        {headerAction}
+      </ScreenHeader>
       <ScrollContent>{children}</ScrollContent>
       <ActionBar>
         <FieldError message={error} />
-        <Button label="Save" onPress={onSave} />
+        <Button label={saveLabel} onPress={onSave} />
       </ActionBar>
       <UnsavedChangesGuard isDirty={isDirty && !isSaved} />
     </Screen>

@@ -1,7 +1,7 @@
 import chevronDownIcon from "@iconify-icons/mdi/chevron-down";
 import type { Member } from "@trailmuster/contract/members";
 import { type ReactNode, useState } from "react";
-import { ChoiceDialog } from "../dialogs/ChoiceDialog";
+import { type Choice, ChoiceDialog } from "../dialogs/ChoiceDialog";
 import { Avatar } from "../images/Avatar";
 import { PickerField, type PickerFieldProps } from "./PickerField";
 
@@ -10,25 +10,36 @@ interface MemberFieldProps extends Pick<PickerFieldProps, "label" | "error" | "c
   members: readonly Member[];
   /** From `getMemberNames`. */
   names: ReadonlyMap<string, string>;
+  /** Listed before the members. */
+  otherChoices?: readonly Choice[];
+  /** A member id, or the value of one of `otherChoices`. */
   value: string | undefined;
-  onChange(memberId: string): void;
+  onChange(value: string): void;
 }
 
 export function MemberField({
   members,
   names,
+  otherChoices = [],
   value,
   onChange,
   ...props
 }: MemberFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const chosenMember = members.find(({ id }) => id === value);
-  const getName = ({ id, displayName }: Member): string => names.get(id) ?? displayName;
+  const choices = [
+    ...otherChoices,
+    ...members.map(member => ({
+      value: member.id,
+      label: names.get(member.id) ?? member.displayName,
+      leading: <Avatar person={member} />,
+    })),
+  ];
   return (
     <>
       <PickerField
         {...props}
-        valueText={chosenMember && getName(chosenMember)}
+        valueText={choices.find(choice => choice.value === value)?.label}
         leading={chosenMember && <Avatar person={chosenMember} size={24} />}
         numberOfLines={1}
         icon={chevronDownIcon}
@@ -37,11 +48,7 @@ export function MemberField({
       {isOpen && (
         <ChoiceDialog
           title={props.label}
-          options={members.map(member => ({
-            value: member.id,
-            label: getName(member),
-            leading: <Avatar person={member} />,
-          }))}
+          options={choices}
           value={value}
           onSelect={onChange}
           onDismiss={() => setIsOpen(false)}

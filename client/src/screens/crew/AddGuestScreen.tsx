@@ -5,12 +5,8 @@ import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod";
-import { Button } from "@/components/controls/Button";
+import { FormScreen } from "@/components/forms/FormScreen";
 import { FormTextField } from "@/components/forms/FormTextField";
-import { Card } from "@/components/layout/Card";
-import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TripGate } from "@/components/layout/TripGate";
 import { Text } from "@/components/text/Text";
 import { getJoinedMembers } from "@/core/members";
@@ -20,8 +16,9 @@ import { useSync } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
 import type { TripView } from "@/sync/views";
 import { NAMES_INPUT_PROPS, splitNames } from "../invites/inviteForms";
-import { FormExit } from "./FormExit";
 import { PaysOwnWayField } from "./PaysOwnWayField";
+
+const TITLE = "Add a guest";
 
 interface GuestForm {
   names: string;
@@ -85,7 +82,14 @@ function AddGuestForm({ view: { trip, members } }: { view: TripView }): ReactNod
   }
 
   return (
-    <Card padded>
+    <FormScreen
+      title={TITLE}
+      subtitle={trip.name}
+      isDirty={nameCount > 0}
+      isSaved={isSaved}
+      saveLabel={nameCount > 1 ? `Add ${nameCount} guests` : "Add guest"}
+      onSave={submitForm}
+    >
       <Text variant="small" color="quiet">
         A guest needs no account. They are counted, bring gear and share costs, and you act for
         them.
@@ -104,26 +108,14 @@ function AddGuestForm({ view: { trip, members } }: { view: TripView }): ReactNod
         name="paysOwnWay"
         hint="Otherwise you settle their share of the costs."
       />
-      <Button
-        label={nameCount > 1 ? `Add ${nameCount} guests` : "Add guest"}
-        onPress={submitForm}
-      />
-      <FormExit isDirty={nameCount > 0} isSaved={isSaved} />
-    </Card>
+    </FormScreen>
   );
 }
 
 export function AddGuestScreen({ route }: ScreenProps<"AddGuest">): ReactNode {
   return (
-    <TripGate tripId={route.params.tripId} title="Add a guest">
-      {view => (
-        <Screen>
-          <ScreenHeader title="Add a guest" subtitle={view.trip.name} />
-          <ScrollContent>
-            <AddGuestForm view={view} />
-          </ScrollContent>
-        </Screen>
-      )}
+    <TripGate tripId={route.params.tripId} title={TITLE}>
+      {view => <AddGuestForm view={view} />}
     </TripGate>
   );
 }

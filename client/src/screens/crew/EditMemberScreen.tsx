@@ -3,7 +3,6 @@ import eyeIcon from "@iconify-icons/mdi/eye-outline";
 import historyIcon from "@iconify-icons/mdi/history";
 import { useQuery } from "@tanstack/react-query";
 import {
-  type Actor,
   canActFor,
   guestFieldsSchema,
   isGuest,
@@ -19,13 +18,14 @@ import type * as z from "zod";
 import { Button } from "@/components/controls/Button";
 import { Banner } from "@/components/feedback/Banner";
 import { EmptyState } from "@/components/feedback/EmptyState";
+import { FormScreen } from "@/components/forms/FormScreen";
 import { FormTextField } from "@/components/forms/FormTextField";
 import type { ScreenProps } from "@/core/routes";
 import { useApi } from "@/hooks/useApi";
 import { useSync } from "@/hooks/useSync";
 import { fetchLatestDetails } from "@/services/api/members";
-import { FormExit } from "./FormExit";
-import { MemberGate } from "./MemberGate";
+import type { TripView } from "@/sync/views";
+import { MemberFrame, MemberGate } from "./MemberGate";
 import { DETAIL_DISPLAYS } from "./memberDetails";
 import { PaysOwnWayField } from "./PaysOwnWayField";
 
@@ -57,7 +57,13 @@ function LatestDetailsButton({ onFill }: { onFill(details: MemberDetails): void 
   );
 }
 
-function MemberForm({ member, actor }: { member: Member; actor: Actor }): ReactNode {
+function MemberForm({
+  member,
+  view: { trip, actor },
+}: {
+  member: Member;
+  view: TripView;
+}): ReactNode {
   const { submit } = useSync();
   const [initialValues] = useState<MemberFormValues>(member);
   const [isSaved, setIsSaved] = useState(false);
@@ -87,7 +93,13 @@ function MemberForm({ member, actor }: { member: Member; actor: Actor }): ReactN
   }
 
   return (
-    <>
+    <FormScreen
+      title={`About ${isSelf ? "me" : member.displayName}`}
+      subtitle={trip.name}
+      isDirty={formState.isDirty}
+      isSaved={isSaved}
+      onSave={handleSubmit(saveChanges)}
+    >
       {isGuest(member) && (
         <FormTextField
           control={control}
@@ -126,28 +138,23 @@ function MemberForm({ member, actor }: { member: Member; actor: Actor }): ReactN
           ))}
         </>
       )}
-      <Button label="Save" onPress={handleSubmit(saveChanges)} />
-      <FormExit isDirty={formState.isDirty} isSaved={isSaved} />
-    </>
+    </FormScreen>
   );
 }
 
 export function EditMemberScreen({ route }: ScreenProps<"EditMember">): ReactNode {
   return (
-    <MemberGate
-      {...route.params}
-      getTitle={({ id, displayName }, { actor }) =>
-        `About ${id === actor.memberId ? "me" : displayName}`
-      }
-    >
-      {(member, { actor }) =>
-        canActFor(actor, member.id) ? (
-          <MemberForm key={member.id} member={member} actor={actor} />
+    <MemberGate {...route.params}>
+      {(member, view) =>
+        canActFor(view.actor, member.id) ? (
+          <MemberForm key={member.id} member={member} view={view} />
         ) : (
-          <EmptyState
-            title="You can't edit this"
-            message="Each person edits their own details, and a host their guests'."
-          />
+          <MemberFrame title={`About ${member.displayName}`} view={view}>
+            <EmptyState
+              title="You can't edit this"
+              message="Each person edits their own details, and a host their guests'."
+            />
+          </MemberFrame>
         )
       }
     </MemberGate>

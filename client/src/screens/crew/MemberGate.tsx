@@ -1,5 +1,5 @@
 import type { Member } from "@trailmuster/contract/members";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -7,32 +7,38 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TripGate } from "@/components/layout/TripGate";
 import type { TripView } from "@/sync/views";
 
+export function MemberFrame({
+  title,
+  view,
+  children,
+}: PropsWithChildren<{ title: string; view: TripView }>): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title={title} subtitle={view.trip.name} />
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}
+
 interface MemberGateProps {
   tripId: string;
   memberId: string;
-  getTitle(member: Member, view: TripView): string;
-  /** Renders the screen's content. It must not call hooks. */
+  /** Renders the screen. It must not call hooks. */
   children(member: Member, view: TripView): ReactNode;
 }
 
-/** The frame of a screen about one joined member, who can leave while it is open. */
-export function MemberGate({ tripId, memberId, getTitle, children }: MemberGateProps): ReactNode {
+/** Guards a screen about one joined member, who can leave while it is open. */
+export function MemberGate({ tripId, memberId, children }: MemberGateProps): ReactNode {
   function renderScreen(view: TripView): ReactNode {
     const member = view.members.find(({ id }) => id === memberId);
+    if (member?.status === "joined") return children(member, view);
     return (
-      <Screen>
-        <ScreenHeader title={member ? getTitle(member, view) : "Crew"} subtitle={view.trip.name} />
-        <ScrollContent>
-          {member?.status === "joined" ? (
-            children(member, view)
-          ) : (
-            <EmptyState
-              landscape="canyon"
-              title={`${member?.displayName ?? "That person"} isn't on this trip`}
-            />
-          )}
-        </ScrollContent>
-      </Screen>
+      <MemberFrame title="Crew" view={view}>
+        <EmptyState
+          landscape="canyon"
+          title={`${member?.displayName ?? "That person"} isn't on this trip`}
+        />
+      </MemberFrame>
     );
   }
 

@@ -22,7 +22,7 @@ import type { ScreenProps } from "@/core/routes";
 import { spacing } from "@/core/theme";
 import { useCopyText } from "@/hooks/useCopyText";
 import type { TripView } from "@/sync/views";
-import { MemberGate } from "./MemberGate";
+import { MemberFrame, MemberGate } from "./MemberGate";
 import { MemberPendingMark } from "./MemberPendingMark";
 import { DETAIL_DISPLAYS } from "./memberDetails";
 import { RsvpControl } from "./RsvpControl";
@@ -118,8 +118,12 @@ function MemberProfile({
 
 export function MemberScreen({ route }: ScreenProps<"Member">): ReactNode {
   return (
-    <MemberGate {...route.params} getTitle={member => (isGuest(member) ? "Guest" : "Crew member")}>
-      {(member, view) => <MemberProfile member={member} view={view} />}
+    <MemberGate {...route.params}>
+      {(member, view) => (
+        <MemberFrame title={isGuest(member) ? "Guest" : "Crew member"} view={view}>
+          <MemberProfile member={member} view={view} />
+        </MemberFrame>
+      )}
     </MemberGate>
   );
 }

@@ -1,12 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import alertIcon from "@iconify-icons/mdi/alert-outline";
+import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import { SAFETY_TEXT_LABELS } from "@trailmuster/contract/safety";
 import { areTimesOutdated, buildBlankSafety } from "@trailmuster/contract/safetyRules";
 import { addSeenText } from "@trailmuster/contract/seenText";
 import { NO_CALLS_TEXT, OUTDATED_TIMES_TEXT } from "@trailmuster/contract/tripSheet";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
-import { Button } from "@/components/controls/Button";
+import { IconButton } from "@/components/controls/IconButton";
 import { Banner } from "@/components/feedback/Banner";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { FormTextField } from "@/components/forms/FormTextField";
@@ -68,9 +69,18 @@ function SafetyEditor({ view }: { view: TripView }): ReactNode {
   return (
     <FormScreen
       title={TITLE}
+      headerAction={
+        original.dueOutAt && (
+          <IconButton
+            icon={deleteIcon}
+            label="Remove from the trip sheet"
+            disabled={isBusy}
+            onPress={removeAll}
+          />
+        )
+      }
       isDirty={formState.isDirty}
       isSaved={isSaved}
-      error={undefined}
       onSave={submitForm}
     >
       {areTimesOutdated(trip, original) && (
@@ -95,14 +105,6 @@ function SafetyEditor({ view }: { view: TripView }): ReactNode {
       <Text variant="caption" color="quiet">
         Anyone in the crew can change this. {NO_CALLS_TEXT}
       </Text>
-      {original.dueOutAt && (
-        <Button
-          variant="text"
-          label="Remove from the trip sheet"
-          disabled={isBusy}
-          onPress={removeAll}
-        />
-      )}
     </FormScreen>
   );
 }

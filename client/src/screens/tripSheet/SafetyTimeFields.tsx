@@ -1,77 +1,44 @@
 import zoneIcon from "@iconify-icons/mdi/earth";
 import { addCalendarDays, countDaysBetween } from "@trailmuster/contract/calendarDays";
-import type { ClockTime } from "@trailmuster/contract/zonedTime";
 import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 import { ChoiceDialog } from "@/components/dialogs/ChoiceDialog";
 import { DateField } from "@/components/forms/DateField";
-import { FieldError } from "@/components/forms/FieldError";
 import { FieldPair } from "@/components/forms/FormScreen";
 import { PickerField } from "@/components/forms/PickerField";
+import { TimeField } from "@/components/forms/TimeField";
 import { formatTimeZone, listTimeZones } from "@/core/timeZones";
-import { HourField } from "./HourField";
 import type { SafetyFormValues } from "./safetyForm";
 
 const ZONE_LABEL = "Time zone where you come out";
 
-interface ClockTimeFieldsProps {
-  dateLabel: string;
-  timeLabel: string;
-  value: ClockTime;
-  onChange(value: ClockTime): void;
-}
-
-function ClockTimeFields({
-  dateLabel,
-  timeLabel,
-  value,
-  onChange,
-}: ClockTimeFieldsProps): ReactNode {
-  return (
-    <FieldPair>
-      <DateField
-        label={dateLabel}
-        value={value.date}
-        onChange={date => onChange({ ...value, date })}
-      />
-      <HourField
-        label={timeLabel}
-        value={value.time}
-        onChange={time => onChange({ ...value, time })}
-      />
-    </FieldPair>
-  );
-}
-
 export function SafetyTimeFields({ control }: { control: Control<SafetyFormValues> }): ReactNode {
-  const { field: dueOut } = useController({ control, name: "dueOut" });
-  const { field: callForHelp, fieldState } = useController({ control, name: "callForHelp" });
+  const { field: dueOutDate } = useController({ control, name: "dueOut.date" });
+  const { field: callDate } = useController({
+    control,
+    name: "callForHelp.date",
+    rules: { deps: "callForHelp.time" },
+  });
   const { field: timeZone } = useController({ control, name: "timeZone" });
   const [isZoneOpen, setIsZoneOpen] = useState(false);
 
   /** The day to call for help keeps its distance from the day due out. */
-  function changeDueOut(value: ClockTime): void {
-    const dayCount = countDaysBetween(dueOut.value.date, value.date);
-    const date = addCalendarDays(callForHelp.value.date, dayCount);
-    dueOut.onChange(value);
-    callForHelp.onChange({ ...callForHelp.value, date });
+  function changeDueOutDate(date: string): void {
+    const dayCount = countDaysBetween(dueOutDate.value, date);
+    dueOutDate.onChange(date);
+    callDate.onChange(addCalendarDays(callDate.value, dayCount));
   }
 
   return (
     <>
-      <ClockTimeFields
-        dateLabel="Due out on"
-        timeLabel="Due out at"
-        value={dueOut.value}
-        onChange={changeDueOut}
-      />
-      <ClockTimeFields
-        dateLabel="Call for help on"
-        timeLabel="Call for help at"
-        value={callForHelp.value}
-        onChange={callForHelp.onChange}
-      />
-      <FieldError message={fieldState.error?.message} />
+      <FieldPair>
+        <DateField label="Due out on" value={dueOutDate.value} onChange={changeDueOutDate} />
+        <TimeField control={control} name="dueOut.time" label="Due out at" />
+      </FieldPair>
+      <FieldPair>
+        <DateField label="Call for help on" value={callDate.value} onChange={callDate.onChange} />
+        <TimeField control={control} name="callForHelp.time" label="Call for help at" />
+      </FieldPair>
       <PickerField
         label={ZONE_LABEL}
         valueText={formatTimeZone(timeZone.value)}

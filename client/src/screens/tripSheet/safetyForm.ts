@@ -15,11 +15,18 @@ import {
   toZonedInstant,
 } from "@trailmuster/contract/zonedTime";
 import * as z from "zod";
+import { formatClockTime, parseClockTime } from "@/core/clockTime";
 
 const DEFAULT_DUE_OUT_TIME = "15:00";
 const DEFAULT_CALL_TIME = "12:00";
 
-const clockTimeSchema = z.object({ date: z.string(), time: z.string() });
+const timeTextSchema = z.string().transform((text, context) => {
+  const parsed = parseClockTime(text);
+  if ("time" in parsed) return parsed.time;
+  context.addIssue({ code: "custom", message: parsed.error });
+  return z.NEVER;
+});
+const clockTimeSchema = z.object({ date: z.string(), time: timeTextSchema });
 
 export const safetyFormSchema = safetyFieldsSchema
   .pick({ contactName: true, whoToCall: true, timeZone: true })
@@ -28,9 +35,14 @@ export const safetyFormSchema = safetyFieldsSchema
   .refine(
     ({ dueOut, callForHelp, timeZone }) =>
       toZonedInstant(dueOut, timeZone) <= toZonedInstant(callForHelp, timeZone),
-    { path: ["callForHelp"], error: TIME_ORDER_MESSAGE },
+    { path: ["callForHelp", "time"], error: TIME_ORDER_MESSAGE },
   );
+/** A time is typed text in the form, and `HH:mm` once the schema has parsed it. */
 export type SafetyFormValues = z.infer<typeof safetyFormSchema>;
+
+function toFormTime({ date, time }: ClockTime): ClockTime {
+  return { date, time: formatClockTime(time) };
+}
 
 /** `likelyZone` is used until times are saved, and in place of a zone that this device lacks. */
 export function buildFormValues(trip: Trip, safety: Safety, likelyZone: string): SafetyFormValues {
@@ -42,7 +54,13 @@ export function buildFormValues(trip: Trip, safety: Safety, likelyZone: string):
   const dueOut = toClockTime(dueOutAt, { date: trip.endDate, time: DEFAULT_DUE_OUT_TIME });
   const nextDay = addCalendarDays(dueOut.date, 1);
   const callForHelp = toClockTime(callForHelpAt, { date: nextDay, time: DEFAULT_CALL_TIME });
-  return { contactName, whoToCall, timeZone, dueOut, callForHelp };
+  return {
+    contactName,
+    whoToCall,
+    timeZone,
+    dueOut: toFormTime(dueOut),
+    callForHelp: toFormTime(callForHelp),
+  };
 }
 
 /** Returns only what differs from `original`, so that a friend's edit of another field stays. */

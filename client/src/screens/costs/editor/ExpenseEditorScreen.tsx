@@ -17,6 +17,7 @@ import type { TripView } from "@/sync/views";
 import { buildCostScope, listFormMembers } from "../costScope";
 import { DeletedCostScreen } from "../DeletedCostScreen";
 import { AmountField } from "./AmountField";
+import { CurrencyChangeBanner } from "./CurrencyChangeBanner";
 import {
   buildExpenseAddition,
   buildExpenseEdit,
@@ -85,6 +86,7 @@ function ExpenseForm({
       error={errors.mode?.message ?? refusal?.message}
       onSave={saveExpense}
     >
+      <CurrencyChangeBanner currency={currency} />
       <FieldPair>
         <FormTextField
           control={control}
@@ -121,6 +123,7 @@ function ExpenseForm({
         />
         <DateField
           label="Date"
+          hideWeekday
           value={date.field.value}
           onChange={date.field.onChange}
           error={date.fieldState.error?.message}

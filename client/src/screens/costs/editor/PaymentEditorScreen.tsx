@@ -25,6 +25,7 @@ import { buildCostScope, listFormMembers } from "../costScope";
 import { DeletedCostScreen } from "../DeletedCostScreen";
 import { useLedger } from "../useLedger";
 import { AmountField } from "./AmountField";
+import { CurrencyChangeBanner } from "./CurrencyChangeBanner";
 import {
   buildPaymentAddition,
   buildPaymentEdit,
@@ -82,6 +83,7 @@ function PaymentForm({ view, original, transfer }: PaymentFormProps): ReactNode 
       error={isDuplicate ? undefined : refusal?.message}
       onSave={() => savePayment(false)}
     >
+      <CurrencyChangeBanner currency={trip.currency} />
       <MemberField
         label="From"
         members={members}
@@ -118,6 +120,7 @@ function PaymentForm({ view, original, transfer }: PaymentFormProps): ReactNode 
         />
         <DateField
           label="Date"
+          hideWeekday
           value={date.value}
           onChange={date.onChange}
           error={errors.date?.message}

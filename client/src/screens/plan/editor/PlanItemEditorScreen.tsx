@@ -12,6 +12,7 @@ import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { DateField } from "@/components/forms/DateField";
 import { FieldPair } from "@/components/forms/FormScreen";
 import { FormTextField } from "@/components/forms/FormTextField";
+import { TimeField } from "@/components/forms/TimeField";
 import { TripGate } from "@/components/layout/TripGate";
 import type { RootStackParams, ScreenProps } from "@/core/routes";
 import type { TripView } from "@/sync/views";
@@ -92,14 +93,7 @@ function PlanItemForm({ view, tripId, itemId, date }: PlanItemFormProps): ReactN
           error={formState.errors.date?.message}
           onChange={dateField.onChange}
         />
-        <FormTextField
-          control={control}
-          name="time"
-          label="Time (optional)"
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
+        <TimeField control={control} name="time" label="Time (optional)" />
       </FieldPair>
       <FormTextField control={control} name="note" label="Note (optional)" multiline />
       {foodNeeds !== "" && <FoodNeeds text={foodNeeds} isStandalone />}

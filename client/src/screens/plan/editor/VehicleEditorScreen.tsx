@@ -90,7 +90,7 @@ function VehicleForm({ view, tripId, vehicleId, kind: initialKind }: VehicleForm
       <Card>
         <ListRow
           title="Seats"
-          subtitle={`With the ${driverLabel.toLowerCase()}'s`}
+          subtitle={`Including the ${driverLabel.toLowerCase()}'s`}
           control={
             <Stepper
               label="seats"

@@ -1,15 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { TripFields } from "@trailmuster/contract/trips";
-import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
-import { Platform, StyleSheet, View } from "react-native";
-import { Button } from "@/components/controls/Button";
+import { Platform, StyleSheet } from "react-native";
+import { FormScreen } from "@/components/forms/FormScreen";
 import { FormTextField } from "@/components/forms/FormTextField";
-import { UnsavedChangesGuard } from "@/components/forms/UnsavedChangesGuard";
-import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { ScrollContent } from "@/components/layout/ScrollContent";
-import { spacing } from "@/core/theme";
 import { DateRangeField } from "./DateRangeField";
 import { PinField } from "./PinField";
 import { TripTypeField } from "./TripTypeField";
@@ -46,11 +41,6 @@ export function TripEditor({
   const [isSaved, setIsSaved] = useState(false);
   const isBusy = formState.isSubmitting || isSaved;
 
-  const notifySaved = useEffectEvent(onSaved);
-  useEffect(() => {
-    if (isSaved) notifySaved();
-  }, [isSaved]);
-
   async function submitForm(): Promise<void> {
     if (isBusy) return;
     await handleSubmit(async fields => setIsSaved(await onSave(fields)))();
@@ -60,48 +50,42 @@ export function TripEditor({
   const submitOnEnter = Platform.select({ web: submitForm });
 
   return (
-    <Screen>
-      <ScreenHeader title={title}>
-        <Button label="Save" compact disabled={isBusy} onPress={submitForm} style={styles.save} />
-      </ScreenHeader>
-      <ScrollContent>
-        <View style={styles.form}>
-          <FormTextField
-            control={control}
-            name="name"
-            label="Trip name"
-            returnKeyType="done"
-            onSubmitEditing={submitOnEnter}
-          />
-          <TripTypeField control={control} />
-          <DateRangeField control={control} onChange={() => trigger(["startDate", "endDate"])} />
-          <FormTextField
-            control={control}
-            name="locationText"
-            label="Location (optional)"
-            placeholder="Trailhead, campground or put-in"
-            returnKeyType="done"
-            onSubmitEditing={submitOnEnter}
-          />
-          <PinField control={control} onSubmitEditing={submitOnEnter} />
-          <FormTextField
-            control={control}
-            name="notes"
-            label="Notes (optional)"
-            placeholder="Meeting time, route, who is driving"
-            multiline
-            style={styles.notes}
-          />
-          {children}
-        </View>
-      </ScrollContent>
-      <UnsavedChangesGuard isDirty={formState.isDirty && !isSaved && !isDeleting} />
-    </Screen>
+    <FormScreen
+      title={title}
+      isDirty={formState.isDirty && !isDeleting}
+      isSaved={isSaved}
+      onSave={submitForm}
+      onSaved={onSaved}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Trip name"
+        returnKeyType="done"
+        onSubmitEditing={submitOnEnter}
+      />
+      <TripTypeField control={control} />
+      <DateRangeField control={control} onChange={() => trigger(["startDate", "endDate"])} />
+      <FormTextField
+        control={control}
+        name="locationText"
+        label="Location (optional)"
+        placeholder="Trailhead, campground or put-in"
+        returnKeyType="done"
+        onSubmitEditing={submitOnEnter}
+      />
+      <PinField control={control} onSubmitEditing={submitOnEnter} />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes (optional)"
+        placeholder="Meeting time, route, useful links"
+        multiline
+        style={styles.notes}
+      />
+      {children}
+    </FormScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  save: { marginRight: spacing.md, paddingHorizontal: spacing.lg },
-  form: { gap: spacing.lg },
-  notes: { minHeight: 140 },
-});
+const styles = StyleSheet.create({ notes: { minHeight: 140 } });
