@@ -18,13 +18,14 @@ export function BalanceCard({ scope, balance, onPress }: BalanceCardProps): Reac
   const name = scope.getName(memberId);
   const guestNames = formatNameList(guestIds.map(scope.getName));
   const subject = guestNames ? `With ${guestNames}, ${name}` : toSubject(name);
-  const shareLabel = memberId === scope.actor.memberId ? "Your share" : "Their share";
+  const [shareLabel, pronoun] =
+    memberId === scope.actor.memberId ? ["Your share", "you"] : ["Their share", "they"];
   const receivedText = received === 0 ? "" : ` · received ${formatAmount(received)}`;
   return (
     <AmountCard
       overline={`${subject} ${describeBalanceDirection(name, amount)}`}
       amountText={amount === 0 ? "Settled up" : formatAmount(Math.abs(amount))}
-      caption={`${shareLabel} ${formatAmount(share)} · ${name} paid ${formatAmount(paid + sent)}${receivedText}`}
+      caption={`${shareLabel} ${formatAmount(share)} · ${pronoun} paid ${formatAmount(paid + sent)}${receivedText}`}
       onPress={onPress}
     />
   );

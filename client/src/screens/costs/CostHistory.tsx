@@ -91,7 +91,7 @@ export function CostHistory({ scope, cost, activity }: CostHistoryProps): ReactN
             subtitle={request.error ? getErrorMessage(request.error) : "Loading…"}
             control={
               request.error && (
-                <Button variant="text" compact label="Try again" onPress={request.refetch} />
+                <Button variant="text" compact label="Retry" onPress={request.refetch} />
               )
             }
           />

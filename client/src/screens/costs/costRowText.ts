@@ -54,7 +54,7 @@ export function buildRowText({ trip, ownParty, getName }: CostScope, cost: Cost)
   };
 }
 
-/** Returns "Left the trip", "Dana's guest", or "" for any other member. */
+/** Returns "Left the trip", "Guest of Dana", or "" for any other member. */
 export function describeMembership(
   { members, actor, getName }: CostScope,
   memberId: string,
@@ -62,7 +62,7 @@ export function describeMembership(
   const member = members.find(({ id }) => id === memberId);
   if (member?.status !== "joined") return "Left the trip";
   if (member.hostId === null) return "";
-  return member.hostId === actor.memberId ? "Your guest" : `${getName(member.hostId)}'s guest`;
+  return member.hostId === actor.memberId ? "Your guest" : `Guest of ${getName(member.hostId)}`;
 }
 
 /** Formats 0.5 as "½" and 2.5 as "2½". */

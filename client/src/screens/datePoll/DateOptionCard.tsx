@@ -1,7 +1,8 @@
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import { DATE_ANSWERS } from "@trailmuster/contract/datePolls";
-import { countTripDays, formatDateRange, formatWeekdayRange } from "@trailmuster/contract/dates";
+import { countTripDays, formatDateRange } from "@trailmuster/contract/dates";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
+import { format, parseISO } from "date-fns";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
@@ -50,6 +51,7 @@ export function DateOptionCard({ tally, isLeading, view, nowMs }: DateOptionCard
   const [isPicking, setIsPicking] = useState(false);
   const dates = { startDate, endDate, datesTentative: false };
   const rangeText = formatDateRange(startDate, endDate, nowMs);
+  const weekdays = [...new Set([startDate, endDate])].map(date => format(parseISO(date), "EEEE"));
 
   function pickDates(): void {
     setIsPicking(false);
@@ -72,7 +74,7 @@ export function DateOptionCard({ tally, isLeading, view, nowMs }: DateOptionCard
             {isLeading && <Badge label="Best so far" tint="blue" />}
           </View>
           <Text variant="caption" color="quiet">
-            {formatWeekdayRange(dates, nowMs)} · {formatCount(countTripDays(dates), "day")}
+            {weekdays.join(" – ")} · {formatCount(countTripDays(dates), "day")}
           </Text>
         </View>
         {isOwnerOrOrganizer(view.actor, createdBy) && (

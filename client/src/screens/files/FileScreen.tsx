@@ -68,7 +68,7 @@ function FileContent({ file }: { file: TripFile }): ReactNode {
           message={getFileErrorMessage(query.error)}
           landscape="canyon"
         >
-          <Button label="Try again" onPress={query.refetch} />
+          <Button label="Retry" onPress={query.refetch} />
         </EmptyState>
       ) : (
         <Card padded>

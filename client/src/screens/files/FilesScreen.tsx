@@ -103,8 +103,8 @@ function TripFiles({ view }: { view: TripView }): ReactNode {
   const { trip, files } = view;
   const emptyState = files.length === 0 && (
     <EmptyState
-      title="The permit, maps and routes"
-      message={`Add them once, and they open on everyone's phone with no signal. ${TYPES_TEXT} and ${TOTAL_TEXT} in all.`}
+      title="No files yet"
+      message={`Add the permit, maps and routes, and they open on everyone's phone with no signal. ${TYPES_TEXT} and ${TOTAL_TEXT} in all.`}
     />
   );
   return (

@@ -25,7 +25,8 @@ export function DetailsCard({ trip }: { trip: Trip }): ReactNode {
   const nowMs = useNow();
   const safety = useTripField(trip.id, "safety")?.[0];
   const fileCount = useTripField(trip.id, "files")?.length ?? 0;
-  const { label, icon, tint } = TRIP_TYPE_DETAILS[trip.type];
+  const { label: typeLabel, icon, tint } = TRIP_TYPE_DETAILS[trip.type];
+  const label = trip.type === "other" ? "Trip" : typeLabel;
   const pin = getCoordinates(trip);
   return (
     <CardList>

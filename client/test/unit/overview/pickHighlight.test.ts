@@ -143,7 +143,7 @@ describe("countdown", () => {
     expect(highlight).toMatchObject({
       overline: "In 30 days",
       title: "2 items are unclaimed",
-      details: ["1 meal has no cook", "1 person has no seat", "1 to-do has no owner"],
+      details: ["1 meal has no cook", "1 person has no seat", "1 task has no owner"],
     });
   });
 

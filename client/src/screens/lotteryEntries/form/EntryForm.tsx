@@ -110,8 +110,8 @@ export function EntryForm({
       <FormTextField
         control={control}
         name="note"
-        label="Note"
-        hint="Optional. The crew can see it."
+        label="Note (optional)"
+        hint="The crew can see it."
         placeholder="Confirmation number"
         enterKeyHint="done"
         onSubmitEditing={() => saveEntry()}

@@ -39,8 +39,8 @@ function listUnclaimed({ gear, planItems, tasks, vehicles, members }: OverviewSo
       action: { label: "See the rides", destination: { section: "rides" } },
     },
     taskCount > 0 && {
-      text: `${formatCount(taskCount, "to-do has", "to-dos have")} no owner`,
-      action: { label: "See the to-dos", destination: { section: "tasks" } },
+      text: `${formatCount(taskCount, "task has", "tasks have")} no owner`,
+      action: { label: "See the tasks", destination: { section: "tasks" } },
     },
   ];
   return summaries.filter(summary => summary !== false);

@@ -1,3 +1,4 @@
+import { countDaysBetween } from "@trailmuster/contract/calendarDays";
 import { getLocalDate } from "@trailmuster/contract/dates";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { SectionList, type SectionListRenderItemInfo, StyleSheet, View } from "react-native";
@@ -15,6 +16,9 @@ import { buildTripSections, type TripSection } from "./tripSections";
 
 // The next trip and four rows, about one phone screen. Section headers and footers count too.
 const INITIAL_CELL_COUNT = 8;
+// A balance needs its trip loaded, so only the latest past trips show one.
+const MAX_BALANCE_COUNT = 3;
+const MAX_BALANCE_AGE_DAYS = 90;
 // The default of 21 would keep a start busy with rows that are far out of sight.
 const RENDERED_SCREEN_COUNT = 5;
 
@@ -31,9 +35,13 @@ export function TripList({ items }: { items: readonly TripListItem[] }): ReactNo
     section,
   }: SectionListRenderItemInfo<TripListItem, TripSection>): ReactElement {
     if (section.key === "next") return <NextTripCard item={item} nowMs={nowMs} />;
+    const showsBalance =
+      section.key === "past" &&
+      index < MAX_BALANCE_COUNT &&
+      countDaysBetween(item.trip.endDate, today) <= MAX_BALANCE_AGE_DAYS;
     return (
       <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-        <TripRow item={item} nowMs={nowMs} />
+        <TripRow item={item} nowMs={nowMs} showsBalance={showsBalance} />
       </CardSegment>
     );
   }

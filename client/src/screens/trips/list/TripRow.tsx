@@ -7,6 +7,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
 import type { TripListItem } from "@/sync/views";
 import { formatTripSubtitle } from "../tripDates";
+import { OpenBalance } from "./OpenBalance";
 import { UnreadMessages } from "./UnreadMessages";
 
 export interface TripRowProps {
@@ -14,7 +15,11 @@ export interface TripRowProps {
   nowMs: number;
 }
 
-export const TripRow = memo(function TripRow({ item, nowMs }: TripRowProps): ReactNode {
+export const TripRow = memo(function TripRow({
+  item,
+  nowMs,
+  showsBalance,
+}: TripRowProps & { showsBalance: boolean }): ReactNode {
   const navigation = useNavigation();
   const { trip, memberCount, unreadCount, isPending } = item;
   const { label, icon, tint } = TRIP_TYPE_DETAILS[trip.type];
@@ -30,6 +35,7 @@ export const TripRow = memo(function TripRow({ item, nowMs }: TripRowProps): Rea
       trailing={unreadCount > 0 ? <UnreadMessages count={unreadCount} /> : undefined}
       onPress={() => navigation.navigate("Trip", { tripId: trip.id, screen: "Overview" })}
     >
+      {showsBalance && <OpenBalance trip={trip} />}
       {isPending && <PendingMark />}
     </ListRow>
   );
