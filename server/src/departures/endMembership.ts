@@ -3,7 +3,8 @@
 import { DEPARTED_FIELDS } from "@trailmuster/contract/memberRules";
 import { appendActivity } from "../activity/repository";
 import { SERVER_KINDS } from "../feed/kinds";
-import { findHostedGuests, refreshGuestIds, updateMembership } from "../members/repository";
+import { findHostedGuests, refreshGuestIds } from "../members/guestRepository";
+import { updateMembership } from "../members/repository";
 import { announceAccountChange } from "../profiles/accountChannel";
 import { requireTrip } from "../tripCore/access";
 import type { Departure } from "../tripCore/kind";

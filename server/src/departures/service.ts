@@ -7,12 +7,12 @@ import type { AppContext } from "../core/context";
 import { SERVER_KINDS } from "../feed/kinds";
 import { replaceActiveLink } from "../groupLinks/service";
 import { revokeInvitesCreatedBy } from "../invites/ending";
+import { refreshGuestIds } from "../members/guestRepository";
 import {
   findCurrentMembers,
   findMembership,
   findPersonMembership,
   findSuccessorId,
-  refreshGuestIds,
   updateMembership,
 } from "../members/repository";
 import { requireMember } from "../members/service";

@@ -4,12 +4,8 @@ import { isGuest, normalizeName, type Rsvp } from "@trailmuster/contract/members
 import { appendActivity } from "../activity/repository";
 import { toInstant } from "../database/columns";
 import { assertBelowMemberLimit, assertBelowTripLimit } from "../members/admission";
-import {
-  findMembership,
-  refreshGuestIds,
-  saveMembership,
-  updateMembership,
-} from "../members/repository";
+import { refreshGuestIds } from "../members/guestRepository";
+import { findMembership, saveMembership, updateMembership } from "../members/repository";
 import { announceAccountChange } from "../profiles/accountChannel";
 import type { ProfileRow } from "../profiles/models";
 import type { MembershipRow } from "../tripCore/models";

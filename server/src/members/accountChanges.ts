@@ -1,11 +1,7 @@
 import type { MembershipRow } from "../tripCore/models";
 import type { LockedTrip, TripTransaction } from "../tripCore/tripTransaction";
-import {
-  findHostedGuests,
-  findMembershipTripIds,
-  findPersonMembership,
-  updateMembership,
-} from "./repository";
+import { findHostedGuests } from "./guestRepository";
+import { findMembershipTripIds, findPersonMembership, updateMembership } from "./repository";
 
 /** Requires `lockAccount`. Includes trips that the user has left, whose chat shows their name. */
 export async function forEachMembership(

@@ -2,7 +2,8 @@ import { createLimitError } from "@trailmuster/contract/errors";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import type { Executor } from "../database/connection";
 import type { LockedTrip } from "../tripCore/tripTransaction";
-import { countGuests, countJoinedTrips, countMembers } from "./repository";
+import { countGuests } from "./guestRepository";
+import { countJoinedTrips, countMembers } from "./repository";
 
 /** Requires `lockAccount`, which keeps the count exact. */
 export async function assertBelowTripLimit(tx: Executor, userId: string): Promise<void> {

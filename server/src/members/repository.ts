@@ -1,7 +1,5 @@
-import type { Member, MemberDetails, NewGuest } from "@trailmuster/contract/members";
+import type { Member, MemberDetails } from "@trailmuster/contract/members";
 import { and, desc, eq, getTableColumns, isNotNull, ne, or, type SQL, sql } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
-import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
 import { type MembershipRow, memberships } from "../tripCore/models";
@@ -54,7 +52,7 @@ export async function findAllMembers(executor: Executor, tripId: string): Promis
 }
 
 /** Returns the trip's memberships that match `condition`, in the order of joining. */
-function findMemberships(
+export function findMemberships(
   executor: Executor,
   tripId: string,
   condition: SQL | undefined,
@@ -125,15 +123,6 @@ export async function findLatestDetails(
   return details;
 }
 
-/** Includes the guests who have left. */
-export function findHostedGuests(
-  executor: Executor,
-  tripId: string,
-  hostId: string,
-): Promise<MembershipRow[]> {
-  return findMemberships(executor, tripId, eq(memberships.hostId, hostId));
-}
-
 /** Returns the longest-joined member with an account, other than the organizer. */
 export async function findSuccessorId(
   executor: Executor,
@@ -162,14 +151,6 @@ export async function countMembers(
 export async function countGoingMembers(executor: Executor, tripId: string): Promise<number> {
   const isGoing = and(eq(memberships.status, "joined"), eq(memberships.rsvp, "going"));
   return executor.$count(memberships, and(eq(memberships.tripId, tripId), isGoing));
-}
-
-/** Includes the guests who have left. */
-export async function countGuests(executor: Executor, tripId: string): Promise<number> {
-  return executor.$count(
-    memberships,
-    and(eq(memberships.tripId, tripId), isNotNull(memberships.hostId)),
-  );
 }
 
 export async function countJoinedTrips(executor: Executor, userId: string): Promise<number> {
@@ -201,50 +182,4 @@ export async function updateMembership(
     .update(memberships)
     .set({ ...fields, stamp: trip.takeStamp() })
     .where(and(eq(memberships.tripId, trip.tripId), eq(memberships.id, memberId)));
-}
-
-/** Returns false if `guest.id` is a guest's id in another trip. */
-export async function insertGuest(
-  trip: LockedTrip,
-  hostId: string,
-  { id, displayName, paysOwnWay }: NewGuest,
-): Promise<boolean> {
-  const stamp = trip.takeStamp();
-  const { rowCount } = await trip.tx
-    .insert(memberships)
-    .values({
-      id,
-      tripId: trip.tripId,
-      stamp,
-      role: "member",
-      status: "joined",
-      joinedAt: toInstant(stamp),
-      hostId,
-      guestName: displayName,
-      paysOwnWay,
-    })
-    .onConflictDoNothing();
-  return rowCount === 1;
-}
-
-/** Recomputes the `guestIds` column. Call it after a guest or the organizer changes. */
-export async function refreshGuestIds({ tx, tripId }: LockedTrip): Promise<void> {
-  const guests = alias(memberships, "guests");
-  const guestsQuery = tx
-    .select({ id: guests.id })
-    .from(guests)
-    .where(
-      and(
-        eq(guests.tripId, tripId),
-        eq(guests.status, "joined"),
-        isNotNull(guests.hostId),
-        or(eq(guests.hostId, memberships.id), eq(memberships.role, "organizer")),
-      ),
-    )
-    .orderBy(guests.id);
-  const guestIds = sql`array${guestsQuery}`;
-  await tx
-    .update(memberships)
-    .set({ guestIds })
-    .where(and(eq(memberships.tripId, tripId), ne(memberships.guestIds, guestIds)));
 }

@@ -14,7 +14,8 @@ import { findProfile } from "../profiles/repository";
 import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
 import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { assertBelowGuestLimit, assertBelowMemberLimit } from "./admission";
-import { findMember, insertGuest, refreshGuestIds, updateMembership } from "./repository";
+import { insertGuest, refreshGuestIds } from "./guestRepository";
+import { findMember, updateMembership } from "./repository";
 
 /** Also loads a member who is not joined. */
 export async function requireMember({ tx, tripId }: LockedTrip, memberId: string): Promise<Member> {
