@@ -42,7 +42,8 @@ export function tallyDateOptions({
     dateVotes.map(vote => [`${vote.optionId}/${vote.memberId}`, vote.answer]),
   );
   return dateOptions.map(option => {
-    const getAnswer = (memberId: string) => answers.get(`${option.id}/${memberId}`);
+    const getAnswer = (memberId: string): DateAnswer | undefined =>
+      answers.get(`${option.id}/${memberId}`);
     const voters: OptionTally["voters"] = { yes: [], ifNeeded: [], no: [], unanswered: [] };
     for (const member of crew) voters[getAnswer(member.id) ?? "unanswered"].push(member);
     const isChosen = !trip.datesTentative && isSameRange(option, trip);

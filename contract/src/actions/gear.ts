@@ -15,6 +15,8 @@ const shareSchema = z.object({
 });
 type GearShare = z.infer<typeof shareSchema>;
 
+const gearActionFields = { shares: z.array(shareSchema) };
+
 function formatItems({ itemNames, itemCount }: GearShare): string {
   const unnamedCount = itemCount - itemNames.length;
   const terms = unnamedCount > 0 ? [...itemNames, `${unnamedCount} more`] : itemNames;
@@ -24,10 +26,10 @@ function formatItems({ itemNames, itemCount }: GearShare): string {
 function defineGearAction<Type extends string>(
   type: Type,
   describeShare: (items: string, memberName: string) => string,
-) {
+): ReturnType<typeof defineAction<Type, typeof gearActionFields>> {
   return defineAction({
     type,
-    fields: { shares: z.array(shareSchema) },
+    fields: gearActionFields,
     describe({ shares }, { actorName, getName }) {
       const clauses = shares.map(share =>
         describeShare(formatItems(share), getName(share.memberId)),

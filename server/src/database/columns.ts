@@ -1,4 +1,5 @@
-import { bigint, customType } from "drizzle-orm/pg-core";
+import type { NotNull } from "drizzle-orm";
+import { bigint, customType, type PgBigInt53BuilderInitial } from "drizzle-orm/pg-core";
 
 /** A timestamptz that is read and written as the contract's ISO 8601 string. */
 export const instant = customType<{ data: string; driverData: string }>({
@@ -9,7 +10,9 @@ export const instant = customType<{ data: string; driverData: string }>({
 export const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
 
 /** A value of a trip's logical clock. Named like Drizzle's own column builders. */
-export const stamp = () => bigint({ mode: "number" }).notNull();
+export function stamp(): NotNull<PgBigInt53BuilderInitial<"">> {
+  return bigint({ mode: "number" }).notNull();
+}
 
 export function toInstant(epochMs: number): string {
   return new Date(epochMs).toISOString();

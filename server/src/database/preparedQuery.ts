@@ -1,5 +1,9 @@
 import type { Executor } from "./connection";
 
+export type PreparedQuery<Result> = (executor: Executor) => {
+  execute(placeholderValues: Record<string, unknown>): Promise<Result>;
+};
+
 /** Drizzle binds a prepared query to one executor, so `build` runs once for each executor. */
 export function definePreparedQuery<Query extends object>(
   build: (executor: Executor) => Query,

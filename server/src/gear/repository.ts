@@ -11,7 +11,7 @@ import {
   sql,
 } from "drizzle-orm";
 import type { Executor } from "../database/connection";
-import { definePreparedQuery } from "../database/preparedQuery";
+import { definePreparedQuery, type PreparedQuery } from "../database/preparedQuery";
 import { buildExcludedValues } from "../database/upsert";
 import { type GearItemRow, gearItems } from "./models";
 
@@ -54,7 +54,7 @@ const updateItemsQuery = definePreparedQuery(executor =>
     .prepare("update_gear_items"),
 );
 
-function defineItemsQuery(name: string, condition: SQL | undefined) {
+function defineItemsQuery(name: string, condition: SQL | undefined): PreparedQuery<GearItemRow[]> {
   return definePreparedQuery(executor =>
     executor
       .select()

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, ne, notExists, or } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, ne, notExists, or, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Executor } from "../database/connection";
 import { invites } from "../invites/models";
@@ -19,7 +19,7 @@ interface CompanionFilter {
   excludedTripId: string;
 }
 
-function matchOtherJoinedTrips({ userId, excludedTripId }: CompanionFilter) {
+function matchOtherJoinedTrips({ userId, excludedTripId }: CompanionFilter): SQL | undefined {
   return and(
     eq(memberships.userId, userId),
     eq(memberships.status, "joined"),

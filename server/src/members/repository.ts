@@ -1,14 +1,14 @@
 import type { Member, MemberDetails } from "@trailmuster/contract/members";
 import { and, desc, eq, getTableColumns, isNotNull, ne, or, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
-import { definePreparedQuery } from "../database/preparedQuery";
+import { definePreparedQuery, type PreparedQuery } from "../database/preparedQuery";
 import { type MembershipRow, memberships } from "../tripCore/models";
 import type { LockedTrip } from "../tripCore/tripTransaction";
-import { memberLookups, toMember } from "./models";
+import { type MemberRow, memberLookups, toMember } from "./models";
 
 type MembershipFields = Partial<Omit<MembershipRow, "id" | "tripId" | "stamp">>;
 
-function defineMembersQuery(name: string, condition?: SQL) {
+function defineMembersQuery(name: string, condition?: SQL): PreparedQuery<MemberRow[]> {
   return definePreparedQuery(executor =>
     executor
       .select({ ...getTableColumns(memberships), ...memberLookups })

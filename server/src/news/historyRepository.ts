@@ -1,7 +1,7 @@
 import type { Member } from "@trailmuster/contract/members";
 import type { NotificationLevel } from "@trailmuster/contract/notices";
 import type { ReadMark } from "@trailmuster/contract/readMarks";
-import { and, desc, eq, gt, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, gt, isNull, type SQL, sql } from "drizzle-orm";
 import { type ActivityRow, activities } from "../activity/models";
 import { type MessageRow, messages } from "../chat/models";
 import type { Executor } from "../database/connection";
@@ -42,7 +42,9 @@ export interface TripHistory extends News {
 }
 
 const findRecipientsQuery = definePreparedQuery(executor => {
-  const matchMembership = (table: typeof newsCursors | typeof notificationLevels) =>
+  const matchMembership = (
+    table: typeof newsCursors | typeof notificationLevels,
+  ): SQL | undefined =>
     and(eq(table.tripId, memberships.tripId), eq(table.userId, memberships.userId));
   const blockedUserIds = executor
     .select({ id: blocks.blockedUserId })
@@ -67,7 +69,7 @@ const findRecipientsQuery = definePreparedQuery(executor => {
     .prepare("find_news_recipients");
 });
 
-function matchRecentRows(table: typeof messages | typeof activities) {
+function matchRecentRows(table: typeof messages | typeof activities): SQL | undefined {
   return and(
     eq(table.tripId, sql.placeholder("tripId")),
     gt(table.createdStamp, sql.placeholder("afterStamp")),
