@@ -60,7 +60,7 @@ export function createConnection(context: SyncContext, transport: Transport): Co
     }
   };
 
-  const send: Transport = async request => {
+  const sendTimedRequest: Transport = async request => {
     let isSlow = false;
     const stallTimer = startStallTimer(clock, request, SLOW_REQUEST_MS, () => {
       isSlow = true;
@@ -74,7 +74,7 @@ export function createConnection(context: SyncContext, transport: Transport): Co
     }
   };
 
-  const api: ApiClient = { request: async request => (await send(request)).body };
+  const api: ApiClient = { request: async request => (await sendTimedRequest(request)).body };
 
   const healthCheck = createTask(context, async () => {
     try {
@@ -92,7 +92,7 @@ export function createConnection(context: SyncContext, transport: Transport): Co
 
   return {
     api,
-    send,
+    send: sendTimedRequest,
     sendUntimed,
     isOnline,
     check: healthCheck.run,

@@ -68,7 +68,7 @@ async function rejectOnAbort({ key }: CachedResource, signal: AbortSignal): Prom
 }
 
 /** Refetches an expired or missing copy. Returns false if the provider failed to supply one. */
-export async function ensureFresh(
+export async function refetchExpiredResource(
   context: AppContext,
   resource: CachedResource,
   signal: AbortSignal,

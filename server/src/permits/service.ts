@@ -16,7 +16,7 @@ import type { AppContext } from "../core/context";
 import type { Executor } from "../database/connection";
 import { getFeedResource } from "./lotteryFeed";
 import { toPermitDetail } from "./models";
-import { createUnavailableError, ensureFresh } from "./refetch";
+import { createUnavailableError, refetchExpiredResource } from "./refetch";
 import { findPermitRow, findPermits, findSearchMatches } from "./repository";
 import { getCatalogueResource, getContentResource, getPhotosResource } from "./resources";
 
@@ -38,7 +38,11 @@ async function ensurePermitSaved(
   signal: AbortSignal,
 ): Promise<void> {
   if (await findPermitRow(context.db, id)) return;
-  const isCatalogueFresh = await ensureFresh(context, getCatalogueResource(context), signal);
+  const isCatalogueFresh = await refetchExpiredResource(
+    context,
+    getCatalogueResource(context),
+    signal,
+  );
   if (!isCatalogueFresh) throw createUnavailableError();
   await requireSavedPermit(context.db, id);
 }
@@ -48,7 +52,7 @@ export async function requirePermit(context: AppContext, id: string): Promise<vo
   if (await findPermitRow(context.db, id)) return;
   const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
   await ensurePermitSaved(context, id, signal);
-  await ensureFresh(context, getFeedResource(context), signal);
+  await refetchExpiredResource(context, getFeedResource(context), signal);
 }
 
 async function findMatchingPermits(
@@ -74,8 +78,8 @@ export async function searchPermits(
   const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
   const catalogue = getCatalogueResource(context);
   const isFresh =
-    (await ensureFresh(context, catalogue, signal)) &&
-    (await ensureFresh(context, getFeedResource(context), signal));
+    (await refetchExpiredResource(context, catalogue, signal)) &&
+    (await refetchExpiredResource(context, getFeedResource(context), signal));
   const fetchedAt = await catalogue.findFetchedAt();
   if (!fetchedAt) throw createUnavailableError();
 
@@ -87,11 +91,11 @@ export async function searchPermits(
 export async function getPermitDetail(context: AppContext, id: string): Promise<PermitDetail> {
   const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
   await ensurePermitSaved(context, id, signal);
-  const isFresh = await ensureFresh(context, getContentResource(context, id), signal);
+  const isFresh = await refetchExpiredResource(context, getContentResource(context, id), signal);
   if (isFresh) {
     // A failure of these does not make the detail stale. The next view requests them again.
     const extras = [getPhotosResource(context, id), getCatalogueResource(context)];
-    await Promise.all(extras.map(resource => ensureFresh(context, resource, signal)));
+    await Promise.all(extras.map(resource => refetchExpiredResource(context, resource, signal)));
   }
   const row = await findPermitRow(context.db, id);
   if (!row) throw createNotFoundError(NOT_FOUND_MESSAGE);
@@ -104,7 +108,7 @@ export async function getLotterySchedule(
 ): Promise<LotterySchedule> {
   const signal = AbortSignal.timeout(PROVIDER_DEADLINE_MS);
   await ensurePermitSaved(context, id, signal);
-  const isFresh = await ensureFresh(context, getFeedResource(context), signal);
+  const isFresh = await refetchExpiredResource(context, getFeedResource(context), signal);
   const { windows, windowsFetchedAt } = await requireSavedPermit(context.db, id);
   if (!windows || !windowsFetchedAt) throw createUnavailableError();
   return { windows, fetchedAt: windowsFetchedAt, stale: !isFresh };

@@ -2,7 +2,7 @@ import { EventEmitter, once } from "node:events";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
 import { describe, expect, test, vi } from "vitest";
 import { checkLotteries } from "../../src/alerts/job";
-import { ensureFresh } from "../../src/permits/refetch";
+import { refetchExpiredResource } from "../../src/permits/refetch";
 import { getCatalogueResource } from "../../src/permits/resources";
 import { PREVIEW_URL, startStubbedServer } from "./stubbedServer";
 import {
@@ -76,7 +76,7 @@ describe("catalogue", () => {
     const job = checkLotteries(context);
     await vi.waitUntil(() => provider.countRequests(SEARCH_PATH) === 1, { timeout: 10_000 });
 
-    const isFresh = await ensureFresh(
+    const isFresh = await refetchExpiredResource(
       context,
       getCatalogueResource(context),
       AbortSignal.timeout(20),

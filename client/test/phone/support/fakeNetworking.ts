@@ -14,7 +14,7 @@ export function setSignal(isAvailable: boolean) {
 }
 
 function sendRequest(requestId, { method, url, headers, data, responseType }) {
-  const complete = (error?: Error) =>
+  const completeRequest = (error?: Error) =>
     DeviceEventEmitter.emit("didCompleteNetworkResponse", [requestId, error?.message, false]);
   const request = createHttpRequest(url, { method, headers, agent: false }, response => {
     const metadata = [requestId, response.statusCode, response.headers, url];
@@ -22,11 +22,11 @@ function sendRequest(requestId, { method, url, headers, data, responseType }) {
     readBytes(response).then(bytes => {
       const body = bytes.toString(responseType === "base64" ? "base64" : "utf8");
       DeviceEventEmitter.emit("didReceiveNetworkData", [requestId, body]);
-      complete();
-    }, complete);
+      completeRequest();
+    }, completeRequest);
   });
   requests.set(requestId, request);
-  request.on("error", complete);
+  request.on("error", completeRequest);
   if (hasSignal) request.end(data.base64 ? Buffer.from(data.base64, "base64") : data.string);
   else request.destroy(new Error("Network is unreachable"));
 }

@@ -13,7 +13,7 @@ import type { AppContext } from "../../core/context";
 import { toPastInstant } from "../../database/columns";
 import { getFeedResource } from "../../permits/lotteryFeed";
 import type { WindowRow } from "../../permits/models";
-import { ensureFresh } from "../../permits/refetch";
+import { refetchExpiredResource } from "../../permits/refetch";
 import { findPermitWindows } from "../../permits/windowRepository";
 import { requireTripAccess } from "../../tripCore/access";
 import type { TripWrite } from "../../tripCore/tripTransaction";
@@ -86,7 +86,7 @@ export async function saveEntry(
 ): Promise<Stamped<LotteryEntry>> {
   const recordedAt = toPastInstant(fields.recordedAt, context.clock.now());
   // A lottery can be published as it opens. If the provider fails, the saved windows decide.
-  const isFeedFresh = await ensureFresh(
+  const isFeedFresh = await refetchExpiredResource(
     context,
     getFeedResource(context),
     AbortSignal.timeout(FEED_TIMEOUT_MS),
