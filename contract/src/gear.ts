@@ -71,7 +71,6 @@ export const newGearItemSchema = z.object({
   note: fields.note.default(""),
   everyoneBrings: fields.everyoneBrings.default(false),
 });
-export type NewGearItem = z.infer<typeof newGearItemSchema>;
 
 function hasUniqueIds(items: { id?: string }[]): boolean {
   const ids = items.flatMap(item => item.id ?? []);

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { postOrFail } from "../support/crew";
 
-export const DATE = "2099-08-02";
+const DATE = "2099-08-02";
 
 export function buildSplit(mode: "shares" | "amounts", valuesById: Record<string, number>) {
   const parts = Object.entries(valuesById).map(([memberId, value]) => ({ memberId, value }));

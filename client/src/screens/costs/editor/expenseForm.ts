@@ -130,7 +130,7 @@ export function buildExpenseFormValues(
 }
 
 /** An amount and a split by amounts are sent together, so that neither merges with a friend's. */
-export function buildExpensePatch(
+function buildExpensePatch(
   original: Expense,
   { split, ...fields }: ExpenseValues,
 ): Partial<ExpenseValues> {
