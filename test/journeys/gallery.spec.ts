@@ -28,9 +28,7 @@ async function getCenterY(gallery: Locator) {
   return y + height / 2;
 }
 
-test("acceptance check 11: a trip shows its permit's photos in a swipeable gallery", async ({
-  gallery,
-}) => {
+test("a trip shows its permit's photos in a swipeable gallery", async ({ gallery }) => {
   const y = await getCenterY(gallery);
   const session = await gallery.page().context().newCDPSession(gallery.page());
   for (const [index, x] of SWIPE_X_POSITIONS.entries()) {

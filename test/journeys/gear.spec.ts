@@ -12,9 +12,7 @@ test.beforeEach(async ({ server }) => {
   path = `/app${trip.gearPath}`;
 });
 
-test("acceptance check 5: a claim reaches the other member within 3 seconds", async ({
-  openApp,
-}) => {
+test("a claim reaches the other member within 3 seconds", async ({ openApp }) => {
   await trip.addItem({ name: "Stove" });
   const maya = await openApp(trip.maya, { path });
   const jonas = await openApp(trip.jonas, { path });

@@ -24,7 +24,7 @@ async function createOrganizerWithTrip(server: TestServer) {
   return { organizer, trip, invitePath: `/app/trips/${trip.id}/invite` };
 }
 
-test("acceptance check 3: a user who enters an invite code is joined in both member lists", async ({
+test("a user who enters an invite code is joined in both member lists", async ({
   server,
   openApp,
 }) => {
@@ -45,7 +45,7 @@ test("acceptance check 3: a user who enters an invite code is joined in both mem
   await expect(getListItem(organizerPage, "Jonas")).toContainText("joined");
 });
 
-test("acceptance check 4: a used invite code is refused", async ({ server, openApp }) => {
+test("a used invite code is refused", async ({ server, openApp }) => {
   const { organizer, trip } = await createOrganizerWithTrip(server);
   const { code } = await createInvite(organizer, trip.id);
   await postOrFail(await server.createUser("Jonas"), `/invites/${code}/accept`);

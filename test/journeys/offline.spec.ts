@@ -19,9 +19,7 @@ async function fetchMessageTexts() {
   return (await chat.jonas.get(`${tripUrl}/messages`)).body.items.map(({ text }) => text);
 }
 
-test("acceptance check 6: an offline message shows sending, then reaches the others", async ({
-  openApp,
-}) => {
+test("an offline message shows sending, then reaches the others", async ({ openApp }) => {
   const maya = await openApp(chat.maya, { path: chat.path });
   const jonas = await openApp(chat.jonas, { path: chat.path });
   await goOffline(maya, SAVED_MESSAGE);

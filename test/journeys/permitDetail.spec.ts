@@ -13,7 +13,7 @@ const DAILY_LOTTERY_PAGE = { path: "/app/permits/4251909" };
 
 const getLotteryCard = (page: Page) => page.getByRole("region", { name: "Lottery" });
 
-test("acceptance check 7: a permit with no lottery data shows No lottery info and Open Booking Site", async ({
+test("a permit with no lottery data shows No lottery info and Open Booking Site", async ({
   server,
   openApp,
 }) => {

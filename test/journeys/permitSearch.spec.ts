@@ -28,7 +28,7 @@ test("a search with no match in one state can be widened to all", async ({ serve
   await expect(getResult(page, "Half Dome")).toBeVisible();
 });
 
-test("acceptance check 9: an unreachable provider is retried three times, then Retry appears", async ({
+test("an unreachable provider is retried three times, then Retry appears", async ({
   server,
   openApp,
 }) => {
@@ -56,10 +56,7 @@ test("a stale answer is retried three times over the saved rows", async ({ serve
   expect(server.provider.requests).toHaveLength(previousRequestCount + 4);
 });
 
-test("acceptance check 10: offline, saved results show with an Updated time", async ({
-  server,
-  openApp,
-}) => {
+test("offline, saved results show with an Updated time", async ({ server, openApp }) => {
   const page = await openApp(await server.createUser(), SEARCH_PAGE);
   await expect(page.getByText("25 permits")).toBeVisible();
 

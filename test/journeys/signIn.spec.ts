@@ -25,9 +25,7 @@ async function choosePhoto(page: Page, buffer: Buffer) {
   await (await fileChooser).setFiles({ name: "photo.png", mimeType: "image/png", buffer });
 }
 
-test("acceptance check 1: a new account sees No trips yet and a Create button", async ({
-  openApp,
-}) => {
+test("a new account sees No trips yet and a Create button", async ({ openApp }) => {
   const page = await openApp({ email: EMAIL });
   await page.getByLabel("Your name").fill("Maya");
   await getButton(page, "Continue").click();

@@ -15,10 +15,7 @@ function getSaveButton(page: Page) {
   return page.getByRole("button", { name: "Save" });
 }
 
-test("acceptance check 2: an end date before the start date blocks saving", async ({
-  server,
-  openApp,
-}) => {
+test("an end date before the start date blocks saving", async ({ server, openApp }) => {
   const maya = await server.createUser("Maya");
   const page = await openApp(maya);
   await startNewTrip(page, "Granite Basin");

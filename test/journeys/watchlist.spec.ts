@@ -27,10 +27,7 @@ function recordNotifications(page: Page) {
 
 const listTitles = (notifications: Notification[]) => notifications.map(({ title }) => title);
 
-test("acceptance check 8: the permit with a window is listed first", async ({
-  server,
-  openApp,
-}) => {
+test("the permit with a window is listed first", async ({ server, openApp }) => {
   const user = await server.createUser();
   server.provider.setWindows("233273", []);
   for (const permitId of ["233261", "445860", "233273"]) await user.post("/watch", { permitId });
@@ -44,7 +41,7 @@ test("acceptance check 8: the permit with a window is listed first", async ({
   ]);
 });
 
-test("acceptance check 12: a window opens, the job runs twice, and one notification arrives", async ({
+test("a window opens, the job runs twice, and one notification arrives", async ({
   server,
   openApp,
 }) => {

@@ -15,7 +15,7 @@ const LOOPBACK_HOST = "127.0.0.1";
 
 interface PermitProviderOptions {
   port?: number;
-  /** The host in photo URLs, such as this machine's LAN address. If set, all interfaces listen. */
+  /** The host in photo URLs, such as a LAN address. If set, all interfaces listen. */
   advertisedHost?: string;
 }
 

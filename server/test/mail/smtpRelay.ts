@@ -6,7 +6,7 @@ import { SMTPServer } from "smtp-server";
 import { onTestFinished } from "vitest";
 import { createSmtpMailer } from "../../src/mail/smtpMailer";
 
-/** Connects to this machine whatever the host, so that a local relay can have a remote name. */
+/** Connects to loopback whatever the host, so that a local relay can have a remote name. */
 function connectToLoopback({ port }, callback) {
   const connection = connect(port, "127.0.0.1");
   once(connection, "connect").then(() => callback(null, { connection }), callback);
