@@ -38,15 +38,17 @@ function listItemActions({
   const canAssign = canClaim && assignees.length > 1;
   const canUnclaim = item.assigneeId !== null && isOwnerOrOrganizer(actor, item.assigneeId);
   const canManage = canManageItem(actor, item);
-  const dismissAfter = (action: (item: GearItem) => void) => (): void => {
-    action(item);
-    onDismiss();
-  };
+  function createPressHandler(action: (item: GearItem) => void): () => void {
+    return () => {
+      action(item);
+      onDismiss();
+    };
+  }
   return [
     canClaim && {
       label: canSplit ? `Claim all ${item.quantity}` : "Claim",
       icon: claimIcon,
-      onPress: dismissAfter(actions.claimItem),
+      onPress: createPressHandler(actions.claimItem),
     },
     canSplit && { label: "Bring some", icon: splitIcon, onPress: () => onSelectTask("bringSome") },
     canAssign && {
@@ -57,7 +59,7 @@ function listItemActions({
     canUnclaim && {
       label: "Unclaim",
       icon: unclaimIcon,
-      onPress: dismissAfter(actions.unclaimItem),
+      onPress: createPressHandler(actions.unclaimItem),
     },
     (canManage || isBringer(actor, item)) && {
       label: canManage ? "Edit" : "Edit weight and note",
@@ -68,7 +70,7 @@ function listItemActions({
       label: "Delete",
       icon: deleteIcon,
       destructive: true,
-      onPress: dismissAfter(() => actions.deleteItems([item])),
+      onPress: createPressHandler(() => actions.deleteItems([item])),
     },
   ];
 }

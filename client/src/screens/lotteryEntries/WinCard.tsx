@@ -30,7 +30,7 @@ function MakeTripDialog({
   const dateOptions = useTripField(trip.id, "dateOptions") ?? [];
   const capacityWarning = getCapacityWarning(win, members);
 
-  async function makeTrip({ startDate, endDate }: DateRange): Promise<void> {
+  async function applyWinToTrip({ startDate, endDate }: DateRange): Promise<void> {
     onDismiss();
     const patch = { startDate, endDate, datesTentative: false, chosenPermitId: win.permitId };
     if (await editTrip(patch)) {
@@ -46,7 +46,7 @@ function MakeTripDialog({
       confirmLabel="Set the trip"
       initialRange={suggestTripDates(win, trip, dateOptions)}
       initialDate={trip.startDate}
-      onConfirm={makeTrip}
+      onConfirm={applyWinToTrip}
       onDismiss={onDismiss}
     >
       {permits.length > 1 && (

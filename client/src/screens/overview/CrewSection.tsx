@@ -18,13 +18,15 @@ const MAX_ROW_COUNT = 4;
 
 function MaybeBanner({ tripId, memberId }: { tripId: string; memberId: string }): ReactNode {
   const { submit } = useSync();
-  const onPress = () => submit({ type: "member.edit", tripId, memberId, patch: { rsvp: "going" } });
+  function submitGoingAnswer(): void {
+    submit({ type: "member.edit", tripId, memberId, patch: { rsvp: "going" } });
+  }
   return (
     <Banner
       icon={maybeIcon}
       tint="blue"
       message="You're a maybe, so you aren't counted yet."
-      action={{ label: "I'm going", onPress }}
+      action={{ label: "I'm going", onPress: submitGoingAnswer }}
     />
   );
 }

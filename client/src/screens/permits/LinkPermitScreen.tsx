@@ -32,7 +32,7 @@ function PermitChooser({ view }: { view: TripView }): ReactNode {
     view.permits.length + selected.filter(permit => !isLinked(permit)).length >
     COUNT_LIMITS.permitsPerTrip;
 
-  async function linkSelected(): Promise<void> {
+  async function linkSelectedPermits(): Promise<void> {
     if (await linkPermits(view.trip.id, selected)) goBack();
   }
 
@@ -84,7 +84,7 @@ function PermitChooser({ view }: { view: TripView }): ReactNode {
           <Button
             label={`Link ${formatCount(selected.length, "permit")}`}
             disabled={isOverLimit}
-            onPress={linkSelected}
+            onPress={linkSelectedPermits}
           />
         </ActionBar>
       )}

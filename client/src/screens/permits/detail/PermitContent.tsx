@@ -35,9 +35,9 @@ export function PermitContent({ permit, detailRequest }: PermitContentProps): Re
     saveData: schedule => saveLotterySchedule(permit.id, schedule),
   });
   // When both requests fail there is one error, in the lottery card, and its Retry repeats both.
-  const refetch = (): Promise<unknown> =>
+  const refetchPermit = (): Promise<unknown> =>
     Promise.all([scheduleRequest.refetch(), detailRequest.refetch()]);
-  const refreshControl = useRefreshControl(refetch);
+  const refreshControl = useRefreshControl(refetchPermit);
   const detail = isPermitDetail(permit) ? permit : undefined;
   const coordinates = getCoordinates(permit);
   return (
@@ -60,7 +60,7 @@ export function PermitContent({ permit, detailRequest }: PermitContentProps): Re
         />
       )}
       <PermitActions permit={permit} />
-      <LotteryCard permit={permit} request={{ ...scheduleRequest, refetch }} />
+      <LotteryCard permit={permit} request={{ ...scheduleRequest, refetch: refetchPermit }} />
       <WatchedWindows permit={permit} />
       <BookingActions bookingUrl={permit.bookingUrl} />
       {!isFailing(scheduleRequest) && <RequestBanner request={detailRequest} />}
