@@ -1,15 +1,10 @@
-import icon from "@iconify-icons/mdi/bag-personal-outline";
 import {
   type GearItem,
   gearBatchClaimSchema,
   gearBatchDeletionSchema,
   gearClaimSchema,
-  gearFieldsSchema,
-  gearListOptions,
   gearPatchSchema,
   gearUnclaimSchema,
-  getDuplicateKey,
-  listedItemOptions,
 } from "@trailmuster/contract/gear";
 import {
   applyGearClaim,
@@ -17,55 +12,21 @@ import {
   applyGearPatch,
   applyGearReassignment,
   applyGearUnclaim,
-  buildGearItem,
   type GearRuleContext,
   joinUnclaimedPart,
 } from "@trailmuster/contract/gearRules";
-import { buildGuest } from "@trailmuster/contract/memberRules";
 import * as z from "zod";
-import { formatCount } from "@/core/pluralize";
-import { type ChangeContext, type ChangeDefinition, defineTripChange } from "../changeDefinition";
+import { type ChangeContext, defineTripChange } from "../changeDefinition";
 import { type Collection, putRecord } from "../trips/collections";
 import type { TripSnapshot } from "../trips/snapshot";
-import type { TripView } from "../views";
-import { collection as memberCollection } from "./members";
+import { gearAddition } from "./gearAddition";
+import { batchSubject, getClaimId, type ItemChange, itemSubject, listIds } from "./gearSubjects";
 
 export const collection: Collection<"gear"> = {
   name: "gear",
   getKey: item => item.id,
   getSortKey: item => `${item.createdAt}/${item.id}`,
 };
-
-interface ItemChange {
-  tripId: string;
-  itemId: string;
-}
-
-function listIds(records: readonly { id: string }[]): string[] {
-  return records.map(({ id }) => id);
-}
-
-function getItemName(view: TripView | undefined, itemId: string | undefined): string {
-  return view?.gear.find(({ id }) => id === itemId)?.name ?? "a deleted item";
-}
-
-/** Identifies the claim on an item, so that a tick or an unclaim can depend on it. */
-function getClaimId(itemId: string): string {
-  return `claim/${itemId}`;
-}
-
-const itemSubject = {
-  icon,
-  getSubjectIds: ({ itemId }) => [itemId],
-  getSubjectName: ({ itemId }, { view }) => getItemName(view, itemId),
-} satisfies Partial<ChangeDefinition<ItemChange>>;
-
-const batchSubject = {
-  icon,
-  getSubjectIds: ({ items }) => listIds(items),
-  getSubjectName: ({ items }, { view }) =>
-    items.length === 1 ? getItemName(view, items[0]?.id) : formatCount(items.length, "gear item"),
-} satisfies Partial<ChangeDefinition<{ items: { id: string }[] }>>;
 
 function getItemUrl({ tripId, itemId }: ItemChange): string {
   return `/trips/${tripId}/gear/${itemId}`;
@@ -110,53 +71,7 @@ function applyBatchRule<Reference extends { id: string }>(
 }
 
 export const changes = [
-  defineTripChange({
-    type: "gear.add",
-    fields: {
-      items: z.array(gearFieldsSchema.extend({ id: z.string(), ...listedItemOptions })),
-      ...gearListOptions,
-    },
-    icon,
-    buildRequest: ({ tripId, items, guests, rejectDuplicates }) => ({
-      method: "POST",
-      url: `/trips/${tripId}/gear/batch`,
-      data: { items, guests, rejectDuplicates },
-    }),
-    apply(snapshot, { tripId, items, guests = [] }, { actor, changedAt }) {
-      const existingIds = new Set(listIds([...snapshot.gear, ...snapshot.members]));
-      // The server will place the items last, whatever the device's clock says.
-      const lastCreatedAtMs = Date.parse((snapshot.gear.at(-1) ?? snapshot.trip).createdAt);
-      const added = items
-        .filter(({ id }) => !existingIds.has(id))
-        .map(({ isRepeat, ...fields }, index) => {
-          const createdAt = new Date(lastCreatedAtMs + index + 1).toISOString();
-          return buildGearItem({ ...fields, tripId, createdBy: actor.memberId, createdAt });
-        });
-      return guests
-        .filter(({ id }) => !existingIds.has(id))
-        .map(guest => buildGuest({ ...guest, tripId, hostId: actor.memberId, joinedAt: changedAt }))
-        .reduce((result, guest) => putRecord(result, memberCollection, guest), {
-          ...snapshot,
-          gear: [...snapshot.gear, ...added],
-        });
-    },
-    getSubjectIds: ({ items }) => listIds(items),
-    getCreatedIds: ({ items, guests = [] }) => listIds([...items, ...guests]),
-    getRequiredIds: ({ items }) => items.map(item => item.assigneeId),
-    describe: ({ items }) =>
-      `Add ${items.length === 1 ? items[0]?.name : formatCount(items.length, "gear item")}`,
-    listTypedText: ({ items }) => items.flatMap(item => [item.name, item.note]),
-    buildRetry(change, { gear }) {
-      const existingKeys = new Set(gear.map(getDuplicateKey));
-      const items = change.items.filter(
-        item => item.isRepeat || !existingKeys.has(getDuplicateKey(item)),
-      );
-      if (!change.rejectDuplicates || items.length === 0) return undefined;
-      const guests = change.guests?.filter(({ id }) => items.some(item => item.assigneeId === id));
-      const label = `Add the ${formatCount(items.length, "missing item")}`;
-      return { label, change: { ...change, items, guests } };
-    },
-  }),
+  gearAddition,
 
   defineTripChange({
     type: "gear.edit",
