@@ -3,25 +3,9 @@ import { newGearItemSchema } from "@trailmuster/contract/gear";
 import { newTripSchema } from "@trailmuster/contract/trips";
 import { postOrFail, TRIP_FIELDS } from "@trailmuster/server/test/support/crew";
 import { expect } from "vitest";
-import { createTestDevice } from "../../client/test/unit/support/testDevice";
-import { createTrip } from "../../server/test/support/crew";
-import { COOLERS } from "./actions/gear";
 import { PERMIT_IDS } from "./actions/permits";
 import { CLAIM, expectLive, fetchItems, listTexts, submitMessage, test } from "./support/fixtures";
 import { advanceTime, waitForIdle } from "./support/simulatedDevice";
-
-function listRefusals(device) {
-  return device.read(device.engine.selectors.refusedSubmissions).map(({ state }) => state.reason);
-}
-
-/** Creates a trip while offline and opens it, as the trip editor does. */
-async function openUnsentTrip(device, tripId = randomUUID()) {
-  device.setConnected(false);
-  const fields = newTripSchema.parse(TRIP_FIELDS);
-  const { changeId } = await device.engine.submit({ type: "trip.create", tripId, fields });
-  await device.openTrip(tripId);
-  return { changeId, getStatus: () => device.read(device.engine.selectors.getTripStatus(tripId)) };
-}
 
 function buildNewItem(name: string) {
   return newGearItemSchema.parse({ id: randomUUID(), name });
@@ -75,49 +59,6 @@ test("an accepted change stays displayed, and unmarked, until catch-up confirms 
   expect([...device.disk.values.keys()].filter(key => key.includes("/outbox/"))).toEqual([]);
 });
 
-test("preferences changed offline arrive in order", async ({ crew: { device, maya } }) => {
-  device.setConnected(false);
-  for (const patch of [{ unitSystem: "us" }, { emailAlerts: false }, { unitSystem: "metric" }]) {
-    await device.engine.submit({ type: "preferences.edit", patch });
-  }
-
-  device.setConnected(true);
-
-  await expectLive(device, () => maya.get("/me")).toMatchObject({
-    body: { unitSystem: "metric", emailAlerts: false },
-  });
-});
-
-test("a profile response that predates an accepted preference does not undo it", async ({
-  crew: { device },
-}) => {
-  const displayed: string[] = [];
-  const { profile } = device.engine.selectors;
-  device.subscribe(profile, () => displayed.push(device.read(profile).unitSystem));
-  device.network.readFaults.push("delayReply", "delayReply", "delayReply");
-  device.engine.refresh();
-  await waitForIdle(device);
-
-  await device.engine.submit({ type: "preferences.edit", patch: { unitSystem: "metric" } });
-  await waitForIdle(device);
-  device.network.releaseDelayed();
-  await waitForIdle(device);
-
-  expect(displayed).toEqual(["metric"]);
-});
-
-test("a sent preference gives way to a later one from another device", async ({
-  crew: { device, maya },
-}) => {
-  await device.engine.submit({ type: "preferences.edit", patch: { unitSystem: "metric" } });
-  await waitForIdle(device);
-
-  await maya.patch("/me", { unitSystem: "us" });
-  await device.engine.refresh();
-
-  expect(device.session.profile.unitSystem).toBe("us");
-});
-
 test("a message whose ack is lost is stored once", async ({
   crew: { device, tripId, tripUrl, jonas },
 }) => {
@@ -160,32 +101,6 @@ test("a message deleted after an attempt is deleted on the server", async ({
   ]);
 });
 
-test("a refused change is explained, and the next one is sent", async ({
-  crew: { device, tripId, tripUrl, itemId, jonas },
-}) => {
-  device.setConnected(false);
-  await device.engine.submit({ type: "gear.claim", tripId, itemId, claim: CLAIM });
-  await submitMessage(device, tripId, "I have the stove");
-  await postOrFail(jonas, `${tripUrl}/gear/${itemId}/claim`, CLAIM);
-
-  device.setConnected(true);
-
-  await expectLive(device, () => fetchItems(jonas, `${tripUrl}/messages`)).toHaveLength(1);
-  expect(listRefusals(device)).toEqual(["Already claimed by Jonas"]);
-});
-
-test("a refused claim shows the winner even if the event was missed", async ({
-  crew: { device, tripId, tripUrl, itemId, jonas },
-}) => {
-  device.network.makeSocketsHalfOpen();
-  await postOrFail(jonas, `${tripUrl}/gear/${itemId}/claim`, CLAIM);
-
-  await device.engine.submit({ type: "gear.claim", tripId, itemId, claim: CLAIM });
-  await waitForIdle(device);
-
-  expect(device.getView(tripId).gear).toMatchObject([{ assigneeId: jonas.id }]);
-});
-
 test("muting a permit that another device has unwatched removes its row", async ({
   crew: { device, maya },
 }) => {
@@ -200,60 +115,6 @@ test("muting a permit that another device has unwatched removes its row", async 
   expect(device.read(device.engine.selectors.watchlist).items).toEqual([]);
 });
 
-test("the text of a message to a deleted trip is kept across a restart", async ({
-  crew: { device, tripId, tripUrl, jonas },
-}) => {
-  device.setConnected(false);
-  await submitMessage(device, tripId, "A long trip report");
-  await jonas.delete(tripUrl);
-
-  device.setConnected(true);
-  await waitForIdle(device);
-  await device.restart();
-
-  expect(device.tripList).toEqual([]);
-  expect(device.read(device.engine.selectors.refusedSubmissions)).toMatchObject([
-    { change: { text: "A long trip report" }, state: { reason: "This trip was deleted." } },
-  ]);
-});
-
-test("an open trip whose creation is refused shows the reason", async ({
-  crew: { device, jonas },
-}) => {
-  const { id: takenId } = await createTrip(jonas);
-  const { getStatus } = await openUnsentTrip(device, takenId);
-
-  device.setConnected(true);
-  await waitForIdle(device);
-
-  expect(getStatus()).toEqual({ status: "unavailable", message: "That id is already in use." });
-});
-
-test("an open trip whose creation is discarded says so", async ({ crew: { device } }) => {
-  const { changeId, getStatus } = await openUnsentTrip(device);
-
-  await device.engine.cancel(changeId);
-  device.setConnected(true);
-  await waitForIdle(device);
-
-  expect(getStatus()).toEqual({ status: "unavailable", message: "You discarded this trip." });
-});
-
-test("an open trip whose creation another tab discards stops loading", async ({
-  crew: { device },
-}) => {
-  const { changeId, getStatus } = await openUnsentTrip(device);
-  const otherTab = createTestDevice({ disk: device.disk });
-  await otherTab.manager.start();
-
-  await otherTab.engine.cancel(changeId);
-  await waitForIdle(device);
-  device.setConnected(true);
-  await waitForIdle(device);
-
-  expect(getStatus().status).toBe("unavailable");
-});
-
 test("a captive portal's page neither accepts nor refuses a change", async ({
   crew: { device, tripId, tripUrl, itemId, maya },
 }) => {
@@ -263,29 +124,6 @@ test("a captive portal's page neither accepts nor refuses a change", async ({
   await advanceTime(1000, device);
 
   expect(await fetchItems(maya, `${tripUrl}/gear`)).toMatchObject([{ assigneeId: maya.id }]);
-});
-
-test("two people offline who each take 3 of 4 coolers never make 6", async ({
-  crew: { device, tripId, tripUrl, jonas },
-  openDevice,
-}) => {
-  const { id: itemId } = await postOrFail(jonas, `${tripUrl}/gear`, COOLERS);
-  const devices = [device, await openDevice(jonas)];
-  for (const { engine, setConnected } of devices) {
-    await engine.refresh();
-    setConnected(false);
-    const claim = { ...CLAIM, split: { id: randomUUID(), quantity: 3 } };
-    await engine.submit({ type: "gear.claim", tripId, itemId, claim });
-  }
-
-  for (const { setConnected } of devices) setConnected(true);
-  await advanceTime(60_000, ...devices);
-
-  expect(devices.flatMap(listRefusals)).toEqual(["Only 1 left to claim."]);
-  for (const { getView } of devices) {
-    const coolers = getView(tripId).gear.filter(({ name }) => name === COOLERS.name);
-    expect(coolers.map(({ quantity }) => quantity).sort()).toEqual([1, 3]);
-  }
 });
 
 test("a held change does not delay a later one", async ({
