@@ -6,7 +6,7 @@ import { deleteAccount } from "@/services/api/account";
 import { useSignOut } from "./useSignOut";
 
 const MESSAGE = [
-  "Your profile, messages and watchlist are erased, and gear you claimed becomes unclaimed. This can't be undone.",
+  "Your profile, messages, files, lottery entries and watchlist are erased, and you leave every trip. Your costs stay with the crew. This can't be undone.",
   "Each trip you organize passes to its longest-standing member, or is deleted if nobody else has joined.",
 ].join("\n\n");
 
