@@ -133,11 +133,10 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
   );
 
   function drainLanes(predicate: (change: Change) => boolean): Promise<unknown> {
-    const changes = store
+    const submissions = store
       .get(state.outbox)
-      .filter(isUnanswered)
-      .map(({ change }) => change);
-    const laneIds = new Set(changes.filter(predicate).map(getLaneId));
+      .filter(submission => isUnanswered(submission) && predicate(submission.change));
+    const laneIds = new Set(submissions.map(({ change }) => getLaneId(change)));
     return Promise.all([...laneIds].map(laneId => getLaneTask(laneId).run()));
   }
 
