@@ -42,7 +42,7 @@ for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(`WCAG 2.2 AA in a ${viewportName} window`, () => {
     test.slow();
 
-    for (const [area, visitScreens] of Object.entries(SCREEN_VISITS)) {
+    for (const [area, visitScreens] of Object.entries(SCREEN_VISITS[viewportName])) {
       test(`the ${area} screens have no violation`, async ({ server, openApp }) => {
         const account = await createPopulatedAccount(server);
         const page = await openApp(account.organizer, { viewport });

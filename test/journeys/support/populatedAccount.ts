@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { runAlertJob } from "@trailmuster/server/alerts/job";
 import { setWhitneyWindows, WHITNEY_ID } from "@trailmuster/server/test/support/alerts";
 import {
@@ -48,5 +49,13 @@ export async function createPopulatedAccount(server: TestServer) {
   await runAlertJob(server.context);
 
   const invite = await createInvite(member, (await createTrip(member)).id);
-  return { organizer, tripPath: `/app${tripPath}`, inviteCode: invite.code };
+  return {
+    organizer,
+    member,
+    apiPath: tripPath,
+    tripPath: `/app${tripPath}`,
+    inviteCode: invite.code,
+    addRecord: (collection: string, fields: object) =>
+      postOrFail(member, `${tripPath}/${collection}`, { id: randomUUID(), ...fields }),
+  };
 }
