@@ -8,6 +8,7 @@ import { PendingMark } from "@/components/feedback/PendingMark";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
 import { radii, spacing } from "@/core/theme";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { createStyles, useTheme } from "@/hooks/useTheme";
 import { buildRowText, joinTexts } from "./costRowText";
@@ -35,6 +36,7 @@ export const CostRow = memo(function CostRow({ scope, cost, isPending }: CostRow
   const styles = useStyles();
   const navigation = useNavigation();
   const isStacked = useIsTextLarge();
+  const isNarrow = useIsNarrow();
   const text = buildRowText(scope, cost);
   const amounts = (
     <View style={!isStacked && styles.amounts}>
@@ -51,7 +53,7 @@ export const CostRow = memo(function CostRow({ scope, cost, isPending }: CostRow
       onPress={() => navigation.navigate("Cost", { tripId: cost.tripId, costId: cost.id })}
       style={styles.row}
     >
-      {!isStacked && <CostIcon scope={scope} cost={cost} />}
+      {!isStacked && !isNarrow && <CostIcon scope={scope} cost={cost} />}
       <View style={styles.texts}>
         <Text weight="medium">{text.title}</Text>
         <Text variant="caption" color="quiet">

@@ -10,6 +10,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
 import { useCopyText } from "@/hooks/useCopyText";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import type { CostScope } from "./costScope";
 import { MemberAvatar } from "./MemberAvatar";
@@ -23,6 +24,7 @@ const TransferRow = memo(function TransferRow({
   const navigation = useNavigation();
   const copyText = useCopyText();
   const isStacked = useIsTextLarge();
+  const isNarrow = useIsNarrow();
   const title = describeTransfer(transfer, trip.currency, getName);
   const payTo = toId === actor.memberId ? "" : members.find(({ id }) => id === toId)?.payTo;
   const button = canRecordPayment(scope, transfer) && (
@@ -40,7 +42,9 @@ const TransferRow = memo(function TransferRow({
       <ListRow
         title={title}
         leading={
-          <MemberAvatar scope={scope} memberId={fromId === actor.memberId ? toId : fromId} />
+          !isNarrow && (
+            <MemberAvatar scope={scope} memberId={fromId === actor.memberId ? toId : fromId} />
+          )
         }
         trailing={null}
         control={!isStacked && button}

@@ -1,20 +1,19 @@
 import { MAX_SHARES, SHARE_STEP } from "@trailmuster/contract/costs";
 import { memo, type ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Checkbox } from "@/components/controls/Checkbox";
 import { Stepper } from "@/components/controls/Stepper";
 import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { formatShares } from "../costRowText";
 import { AmountField } from "./AmountField";
 import type { ExpenseFormControl, SplitFormValues } from "./expenseForm";
 
-// In a narrower window, a stepper and an amount leave no room for the name.
-const MIN_WIDTH_FOR_ONE_LINE = 375;
 // Beside a stepper or an amount field, a longer word would break in the middle.
-const MAX_WORD_LENGTH_FOR_ONE_LINE = 10;
+const MAX_WORD_LENGTH_FOR_ONE_LINE = 11;
 
 interface SplitRowProps {
   control: ExpenseFormControl;
@@ -33,7 +32,7 @@ function useRowLayout(
 ): { isStacked: boolean; isPartBelowName: boolean } {
   const hasLongWord = name.split(" ").some(word => word.length > MAX_WORD_LENGTH_FOR_ONE_LINE);
   const isStacked = useIsTextLarge() || (hasLongWord && mode !== "equally");
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ONE_LINE;
+  const isNarrow = useIsNarrow();
   return { isStacked, isPartBelowName: isNarrow && mode === "shares" && !isStacked };
 }
 

@@ -31,7 +31,7 @@ export function buildDatesCard(sources: OverviewSources): TripHighlight | null {
   if (!poll) return null;
 
   function getActionLabel(): string {
-    if (sources.dateOptions.length === 0) return "Suggest dates";
+    if (sources.dateOptions.length === 0) return "Propose dates";
     if (poll?.needsOwnAnswer) return "Answer";
     return sources.actor.role === "organizer" ? "Pick the dates" : "See the answers";
   }
