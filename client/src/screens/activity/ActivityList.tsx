@@ -1,11 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { ListCell } from "@/components/lists/ListCell";
 import { OlderPageButton } from "@/components/lists/OlderPageButton";
+import { VirtualList } from "@/components/lists/VirtualList";
 import { useIsAppActive } from "@/hooks/useIsAppActive";
 import { useNow } from "@/hooks/useNow";
 import { useReadMarkField } from "@/hooks/useReadMark";
@@ -15,8 +14,7 @@ import { ActivityRow } from "./ActivityRow";
 import { type ActivityItem, getSectionTitle, orderActivity } from "./activitySections";
 import { useUnseenActivity } from "./useUnseenActivity";
 
-// Otherwise a row that arrives while the list is at its top would be inserted out of view.
-const CONTENT_POSITION = { disabled: true };
+const getRowKey = (item: ActivityItem): string => item.activity.id;
 
 /** Showing the list marks it as seen. Its new rows stay marked until the screen closes. */
 export function ActivityList({ view }: { view: TripView }): ReactNode {
@@ -39,7 +37,7 @@ export function ActivityList({ view }: { view: TripView }): ReactNode {
     if (hasOlder && !pageRequest.isPending) pageRequest.mutate();
   }
 
-  function renderItem({ item, index }: ListRenderItemInfo<ActivityItem>): ReactElement {
+  function renderRow(item: ActivityItem, index: number): ReactElement {
     const title = getSectionTitle(item, nowMs);
     return (
       <ActivityRow
@@ -64,12 +62,10 @@ export function ActivityList({ view }: { view: TripView }): ReactNode {
     );
   }
   return (
-    <FlashList
-      data={items}
-      keyExtractor={item => item.activity.id}
-      renderItem={renderItem}
-      CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={CONTENT_POSITION}
+    <VirtualList
+      rows={items}
+      getRowKey={getRowKey}
+      renderRow={renderRow}
       // Most rows have no control, so the list itself takes the keyboard's focus.
       tabIndex={0}
       onEndReached={loadOlderActivity}

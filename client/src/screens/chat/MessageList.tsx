@@ -1,13 +1,20 @@
-import { FlashList, type ListRenderItemInfo, type ViewToken } from "@shopify/flash-list";
+import type { ViewToken } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import type { Member } from "@trailmuster/contract/members";
 import type { Message } from "@trailmuster/contract/messages";
-import { type ReactElement, type ReactNode, type Ref, useEffect, useImperativeHandle } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+} from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { match } from "ts-pattern";
 import { EmptyState } from "@/components/feedback/EmptyState";
-import { ListCell } from "@/components/lists/ListCell";
 import { OlderPageButton } from "@/components/lists/OlderPageButton";
+import { VirtualList } from "@/components/lists/VirtualList";
 import { describeActivity } from "@/core/activityText";
 import { useNow } from "@/hooks/useNow";
 import { useSync } from "@/hooks/useSync";
@@ -21,6 +28,11 @@ import { useFollowBottom } from "./useFollowBottom";
 import { useShowMessage } from "./useShowMessage";
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
+// At 250, a jump to a message on a page that has just loaded ends at the wrong offset.
+const DRAW_DISTANCE = 500;
+
+const getRowKey = (row: ChatRow): string => row.key;
+const getRowType = (row: ChatRow): string => row.type;
 
 export interface MessageListHandle {
   scrollToBottom(): void;
@@ -51,7 +63,7 @@ export function MessageList(props: MessageListProps): ReactNode {
   // A row's layout depends on its predecessor. The oldest row stays hidden until that is loaded,
   // or it would resize and shift the list when the older page arrives.
   const hiddenCount = hasOlderMessages && rows.length > 1 ? 1 : 0;
-  const listedRows = rows.slice(hiddenCount);
+  const listedRows = useMemo(() => rows.slice(hiddenCount), [rows, hiddenCount]);
   const unreadIndex = listedRows.findIndex(row => row.type === "unread");
   const { listRef, listProps, position, scrollToBottom, scrollToRow } = useFollowBottom(
     unreadIndex === -1 ? undefined : unreadIndex,
@@ -71,8 +83,10 @@ export function MessageList(props: MessageListProps): ReactNode {
   const seenStamp = isActive && position === "bottom" ? getNewestStamp(rows) : 0;
   useEffect(() => sync.markRead(tripId, { stamp: seenStamp }), [sync, tripId, seenStamp]);
 
-  function markViewedRows({ viewableItems }: { viewableItems: ViewToken<ChatRow>[] }): void {
-    const stamp = getNewestStamp(viewableItems.flatMap(({ item }) => item ?? []));
+  function markViewedRows({ viewableItems }: { viewableItems: ViewToken<string>[] }): void {
+    const stamp = getNewestStamp(
+      viewableItems.flatMap(({ index }) => listedRows[index ?? -1] ?? []),
+    );
     if (isActive) sync.markRead(tripId, { stamp });
   }
 
@@ -80,7 +94,7 @@ export function MessageList(props: MessageListProps): ReactNode {
     if (hasOlderMessages && !pageRequest.isPending) pageRequest.mutate();
   }
 
-  function renderRow({ item: row, index: listIndex }: ListRenderItemInfo<ChatRow>): ReactElement {
+  function renderRow(row: ChatRow, listIndex: number): ReactElement {
     const index = listIndex + hiddenCount;
     const layout = getMessageLayout(rows[index - 1], row, rows[index + 1]);
     if (row.type === "message") {
@@ -121,15 +135,15 @@ export function MessageList(props: MessageListProps): ReactNode {
 
   return (
     <View role="region" aria-label="Messages" style={styles.container}>
-      <FlashList
+      <VirtualList
         {...listProps}
         ref={listRef}
-        data={listedRows}
-        keyExtractor={row => row.key}
-        getItemType={row => row.type}
-        renderItem={renderRow}
-        CellRendererComponent={ListCell}
+        rows={listedRows}
+        getRowKey={getRowKey}
+        getRowType={getRowType}
+        renderRow={renderRow}
         maintainVisibleContentPosition={CONTENT_POSITION}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         onStartReached={loadOlderMessages}

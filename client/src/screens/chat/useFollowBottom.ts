@@ -1,16 +1,16 @@
-import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
 import { type RefObject, useCallback, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import type { VirtualListHandle } from "@/components/lists/VirtualList";
 import { spacing } from "@/core/theme";
-import type { ChatRow } from "./chatRows";
 
 /** Absorbs the rounding of fractional offsets and heights. */
 const BOTTOM_TOLERANCE = 4;
 
 interface BottomFollower {
-  listRef: RefObject<FlashListRef<ChatRow> | null>;
+  listRef: RefObject<VirtualListHandle | null>;
   listProps: Pick<
-    FlashListProps<ChatRow>,
+    FlashListProps<string>,
     "initialScrollIndex" | "onLoad" | "onScroll" | "onLayout" | "onContentSizeChange"
   >;
   /** `unknown` lasts until a list that opens at `initialIndex` has measured its rows. */
@@ -20,7 +20,7 @@ interface BottomFollower {
 }
 
 /** True if the rows from `index` on fit in the list, so that scrolling there reaches the bottom. */
-function fitsFromIndex(list: FlashListRef<ChatRow>, index: number): boolean {
+function fitsFromIndex(list: VirtualListHandle, index: number): boolean {
   const height = list.getChildContainerDimensions().height - (list.getLayout(index)?.y ?? 0);
   return height <= list.getWindowSize().height + BOTTOM_TOLERANCE;
 }
@@ -30,7 +30,7 @@ function fitsFromIndex(list: FlashListRef<ChatRow>, index: number): boolean {
  * `autoscrollToBottomThreshold` loses the bottom when the keyboard or the composer shrinks the list.
  */
 export function useFollowBottom(initialIndex: number | undefined): BottomFollower {
-  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const listRef = useRef<VirtualListHandle>(null);
   const lastOffsetRef = useRef(0);
   const [position, setPosition] = useState<BottomFollower["position"]>(
     initialIndex === undefined ? "bottom" : "unknown",

@@ -1,11 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import type { Cost } from "@trailmuster/contract/costs";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CardSegment } from "@/components/layout/Card";
-import { LIST_PROPS } from "@/components/lists/listProps";
+import { VirtualList } from "@/components/lists/VirtualList";
 import { sizes, spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
+
+const getRowKey = (cost: Cost): string => cost.id;
 
 interface CostListProps {
   costs: readonly Cost[];
@@ -18,22 +19,21 @@ interface CostListProps {
 export function CostList({ costs, header, columnHeadings, renderCost }: CostListProps): ReactNode {
   const refreshControl = useRefreshControl();
 
-  function renderItem({ item, index }: { item: Cost; index: number }): ReactElement {
+  function renderRow(cost: Cost, index: number): ReactElement {
     return (
       <CardSegment isFirst={index === 0} isLast={index === costs.length - 1}>
         {index === 0 && columnHeadings}
-        {renderCost(item)}
+        {renderCost(cost)}
       </CardSegment>
     );
   }
 
   return (
     <View style={styles.column}>
-      <FlashList
-        data={costs}
-        renderItem={renderItem}
-        {...LIST_PROPS}
-        keyExtractor={cost => cost.id}
+      <VirtualList
+        rows={costs}
+        renderRow={renderRow}
+        getRowKey={getRowKey}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}

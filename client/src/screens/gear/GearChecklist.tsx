@@ -1,8 +1,7 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type GearItem, getCategoryKey } from "@trailmuster/contract/gear";
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { LIST_PROPS } from "@/components/lists/listProps";
+import { VirtualList, type VirtualListHandle } from "@/components/lists/VirtualList";
 import { Text } from "@/components/text/Text";
 import { countPacked } from "@/core/gearProgress";
 import { spacing } from "@/core/theme";
@@ -55,7 +54,7 @@ export function GearChecklist({
 }: GearChecklistProps): ReactNode {
   const { actor, ownIds, goingIds } = scope;
   const isSelecting = mode === "selecting";
-  const listRef = useRef<FlashListRef<ChecklistRow>>(null);
+  const listRef = useRef<VirtualListHandle>(null);
   const revealedItemRef = useRef<AddedItem>(undefined);
   const gearRef = useRef(gear);
   const pendingIds = useTripField(scope.tripId, "pendingIds");
@@ -92,7 +91,7 @@ export function GearChecklist({
     onChangeMode("viewing");
   }
 
-  function renderRow({ item: row }: { item: ChecklistRow }): ReactElement {
+  function renderRow(row: ChecklistRow): ReactElement {
     if (row.type === "category") {
       return (
         <SectionToggle
@@ -123,13 +122,12 @@ export function GearChecklist({
   return (
     <>
       <View style={styles.column}>
-        <FlashList
+        <VirtualList
           ref={listRef}
-          data={rows}
-          renderItem={renderRow}
-          {...LIST_PROPS}
-          keyExtractor={getRowKey}
-          getItemType={getRowType}
+          rows={rows}
+          renderRow={renderRow}
+          getRowKey={getRowKey}
+          getRowType={getRowType}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={styles.content}

@@ -1,17 +1,15 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { LIST_PROPS } from "@/components/lists/listProps";
+import { VirtualList, type VirtualListProps } from "@/components/lists/VirtualList";
 import { sizes, spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 
 /** The virtualized list of one section of the Plan tab. */
-export function PlanList<Row>(props: FlashListProps<Row>): ReactNode {
+export function PlanList<Row extends object>(props: VirtualListProps<Row>): ReactNode {
   const refreshControl = useRefreshControl();
   return (
     <View style={styles.column}>
-      <FlashList
-        {...LIST_PROPS}
+      <VirtualList
         {...props}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}

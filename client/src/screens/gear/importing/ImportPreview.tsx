@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { GEAR_LIMIT_MESSAGE, type GearFields } from "@trailmuster/contract/gear";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { formatTotalWeight } from "@trailmuster/contract/weight";
@@ -15,8 +14,8 @@ import { Button } from "@/components/controls/Button";
 import { FieldError } from "@/components/forms/FieldError";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { CardSegment } from "@/components/layout/Card";
-import { ListCell } from "@/components/lists/ListCell";
 import { ListRow } from "@/components/lists/ListRow";
+import { VirtualList } from "@/components/lists/VirtualList";
 import { Text } from "@/components/text/Text";
 import { formatCount } from "@/core/pluralize";
 import { sizes, spacing } from "@/core/theme";
@@ -46,6 +45,9 @@ export interface ImportTarget {
   isAdding: boolean;
   addList(list: GearList): void;
 }
+
+const getRowKey = (row: PreviewRow): string => row.key;
+const getRowType = (row: PreviewRow): string => row.type;
 
 interface ImportPreviewProps extends PropsWithChildren {
   list: PreviewList;
@@ -78,7 +80,7 @@ export function ImportPreview({
   const isAllSelected = selectedEntries.length === entries.length;
   const isOverLimit = target.gear.length + selectedEntries.length > COUNT_LIMITS.gearItemsPerTrip;
 
-  function renderRow({ item: row }: { item: PreviewRow }): ReactElement {
+  function renderRow(row: PreviewRow): ReactElement {
     if (row.type === "section") {
       const { key, title, count, isCollapsed } = row;
       return (
@@ -110,15 +112,12 @@ export function ImportPreview({
   return (
     <>
       <View style={[styles.column, styles.fill]}>
-        <FlashList
-          data={buildPreviewRows(entries, list.skipped, collapsedKeys)}
-          renderItem={renderRow}
-          CellRendererComponent={ListCell}
-          keyExtractor={row => row.key}
-          getItemType={row => row.type}
+        <VirtualList
+          rows={buildPreviewRows(entries, list.skipped, collapsedKeys)}
+          renderRow={renderRow}
+          getRowKey={getRowKey}
+          getRowType={getRowType}
           contentContainerStyle={styles.content}
-          // A change of columns moves the rows, and the header must stay where it was tapped.
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <View style={styles.header}>
               {children}

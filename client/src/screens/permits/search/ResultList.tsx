@@ -1,20 +1,18 @@
 import offlineIcon from "@iconify-icons/mdi/cloud-off-outline";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { MAX_SEARCH_RESULTS } from "@trailmuster/contract/permitSearch";
 import type { Permit } from "@trailmuster/contract/permits";
 import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Banner } from "@/components/feedback/Banner";
 import { CardSegment } from "@/components/layout/Card";
-import { ListCell } from "@/components/lists/ListCell";
+import { VirtualList, type VirtualListHandle } from "@/components/lists/VirtualList";
 import { Text } from "@/components/text/Text";
 import { sizes, spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { RequestBanner } from "../RequestStatus";
 import type { PermitRequest } from "../usePermitRequest";
 
-// By default the list would keep a visible row in place and hide new results above it.
-const SCROLL_ANCHORING = { disabled: true };
+const getRowKey = (permit: Permit): string => permit.id;
 
 interface ResultListProps {
   permits: Permit[];
@@ -25,21 +23,20 @@ interface ResultListProps {
 }
 
 export function ResultList({ permits, searchKey, renderRow, request }: ResultListProps): ReactNode {
-  const listRef = useRef<FlashListRef<Permit>>(null);
+  const listRef = useRef<VirtualListHandle>(null);
   const refreshControl = useRefreshControl(request.refetch);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchKey]);
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
-      data={permits}
-      CellRendererComponent={ListCell}
-      keyExtractor={permit => permit.id}
-      renderItem={({ item, index }) => (
+      rows={permits}
+      getRowKey={getRowKey}
+      renderRow={(permit, index) => (
         <View style={styles.column}>
           <CardSegment isFirst={index === 0} isLast={index === permits.length - 1}>
-            {renderRow(item)}
+            {renderRow(permit)}
           </CardSegment>
         </View>
       )}
@@ -57,7 +54,6 @@ export function ResultList({ permits, searchKey, renderRow, request }: ResultLis
           Data source: Recreation.gov
         </Text>
       }
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       refreshControl={refreshControl}

@@ -71,7 +71,7 @@ export const DayList = memo(function DayList({ scope }: { scope: PlanScope }): R
     return <DaysEmptyState tripId={trip.id} date={todayIndex < 0 ? trip.startDate : today} />;
   }
 
-  function renderRow({ item: row }: { item: DayRow }): ReactElement {
+  function renderRow(row: DayRow): ReactElement {
     if (row.type === "heading") return <DayHeading trip={trip} date={row.date} today={today} />;
     if (row.type === "foodNeeds") return <FoodNeeds text={foodNeeds} />;
     return (
@@ -89,10 +89,10 @@ export const DayList = memo(function DayList({ scope }: { scope: PlanScope }): R
     <PlanList
       // An app that stayed open overnight scrolls to the new day.
       key={today}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      getItemType={getRowType}
+      rows={rows}
+      renderRow={renderRow}
+      getRowKey={getRowKey}
+      getRowType={getRowType}
       initialScrollIndex={todayIndex > 0 ? todayIndex : undefined}
     />
   );

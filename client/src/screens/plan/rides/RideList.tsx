@@ -29,7 +29,7 @@ export const RideList = memo(function RideList({ scope }: { scope: PlanScope }):
     return { label: `Add a ${kind}`, onPress };
   }
 
-  function renderRow({ item: row }: { item: RideRow }): ReactElement {
+  function renderRow(row: RideRow): ReactElement {
     if (row.type === "unseated")
       return <UnseatedCard scope={scope} kind={row.kind} people={row.people} />;
     if (row.type === "heading") {
@@ -75,10 +75,10 @@ export const RideList = memo(function RideList({ scope }: { scope: PlanScope }):
   return (
     <>
       <PlanList
-        data={buildRideRows(vehicles, scope)}
-        renderItem={renderRow}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
+        rows={buildRideRows(vehicles, scope)}
+        renderRow={renderRow}
+        getRowKey={getRowKey}
+        getRowType={getRowType}
       />
       {selection && renderDialog(selection)}
     </>

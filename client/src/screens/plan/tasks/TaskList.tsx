@@ -26,9 +26,9 @@ export const TaskList = memo(function TaskList({ scope }: { scope: PlanScope }):
   return (
     <>
       <PlanList
-        data={tasks}
-        keyExtractor={getTaskKey}
-        renderItem={({ item: task, index }) => (
+        rows={tasks}
+        getRowKey={getTaskKey}
+        renderRow={(task, index) => (
           <TaskRow
             scope={scope}
             task={task}
