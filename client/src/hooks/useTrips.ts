@@ -5,6 +5,7 @@ import { selectAtom } from "jotai/vanilla/utils";
 import { useEffect, useMemo } from "react";
 import { useEngine } from "@/contexts/SessionContext";
 import type { TripListItem, TripStatus, TripView } from "@/sync/views";
+import { useScreenAtomValue } from "./useScreenAtomValue";
 
 /** The items are in no particular order. */
 export function useTripList(): { items: TripListItem[]; isLoading: boolean } {
@@ -48,7 +49,7 @@ export function useTripFields<Field extends keyof TripView>(
       ),
     [viewAtom, fields],
   );
-  return useAtomValue(fieldsAtom);
+  return useScreenAtomValue(fieldsAtom);
 }
 
 export function useUnreadCount(tripId: string): number {

@@ -4,7 +4,7 @@ import {
   StackActions,
   useNavigation,
 } from "@react-navigation/native";
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
+import { memo, type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAlertNotifications } from "@/hooks/useAlertNotifications";
 import { useIsWide } from "@/hooks/useIsWide";
@@ -13,12 +13,12 @@ import { useUploadWarning } from "@/hooks/useUploadWarning";
 import { TermsDialog } from "@/screens/auth/TermsDialog";
 import { SideRail } from "./SideRail";
 
-function AppListeners(): null {
+const AppListeners = memo(function AppListeners(): null {
   useAlertNotifications();
   useSyncToasts();
   useUploadWarning();
   return null;
-}
+});
 
 /** Surrounds the signed-in stack: the side rail, and the listeners that outlive any one screen. */
 export function AppFrame({

@@ -4,7 +4,7 @@ import uploadIcon from "@iconify-icons/mdi/cloud-upload-outline";
 import updateIcon from "@iconify-icons/mdi/update";
 import { useNavigation } from "@react-navigation/native";
 import { formatTimestamp } from "@trailmuster/contract/dates";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { formatCount } from "@/core/pluralize";
 import { useNow } from "@/hooks/useNow";
 import { useOutbox, useSyncStatus, useUnreadableSubmissions } from "@/hooks/useSync";
@@ -18,7 +18,7 @@ function countSubmissions(submissions: readonly Submission[], tripId: string | u
 }
 
 /** Shows that the device is offline or has unsent changes: those of `tripId`, if it is given. */
-export function SyncBanner({ tripId }: { tripId?: string }): ReactNode {
+export const SyncBanner = memo(function SyncBanner({ tripId }: { tripId?: string }): ReactNode {
   const navigation = useNavigation();
   const nowMs = useNow();
   const { isOnline, isUpdateRequired, savedAt } = useSyncStatus();
@@ -65,4 +65,4 @@ export function SyncBanner({ tripId }: { tripId?: string }): ReactNode {
       )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Message } from "@trailmuster/contract/messages";
-import { memo, type ReactNode, useRef, useState } from "react";
+import { memo, type ReactNode, useCallback, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useActor, useTripField } from "@/hooks/useTrips";
 import { ChatTimeline } from "./ChatTimeline";
@@ -21,6 +21,7 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
   const listRef = useRef<MessageListHandle>(null);
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const [replyToId, setReplyToId] = useState<string | null>(null);
+  const scrollToBottom = useCallback(() => listRef.current?.scrollToBottom(), []);
   if (!members || !actor) return null;
 
   return (
@@ -44,7 +45,7 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
         actor={actor}
         replyToId={replyToId}
         onChangeReplyTo={setReplyToId}
-        onSend={() => listRef.current?.scrollToBottom()}
+        onSend={scrollToBottom}
       />
       {selectedMessage && (
         <MessageActions

@@ -5,7 +5,7 @@ import type { Actor, Member } from "@trailmuster/contract/members";
 import { messageTextSchema } from "@trailmuster/contract/messages";
 import { countCharacters } from "@trailmuster/contract/text";
 import { randomUUID } from "expo-crypto";
-import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
+import { memo, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 import { IconButton } from "@/components/controls/IconButton";
 import { FieldError } from "@/components/forms/FieldError";
@@ -47,7 +47,7 @@ interface ComposerProps {
   onSend(): void;
 }
 
-export function Composer(props: ComposerProps): ReactNode {
+export const Composer = memo(function Composer(props: ComposerProps): ReactNode {
   const { tripId, members, actor, replyToId, onChangeReplyTo, onSend } = props;
   const styles = useStyles();
   const sync = useSync();
@@ -146,7 +146,7 @@ export function Composer(props: ComposerProps): ReactNode {
       </View>
     </>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   composer: {

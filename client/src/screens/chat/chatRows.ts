@@ -58,9 +58,10 @@ function mergeRows({ messages, activity, hasOlderMessages }: ChatContent): ChatR
     const laterIndex = remainingLines.findIndex(line => line.sentAt > message.sentAt);
     const isAfterAllLines = laterIndex === -1 || message.state === "queued";
     const earlierCount = isAfterAllLines ? remainingLines.length : laterIndex;
-    rows.push(...remainingLines.splice(0, earlierCount), toMessageRow(message));
+    if (earlierCount > 0) rows.push(...remainingLines.splice(0, earlierCount));
+    rows.push(toMessageRow(message));
   }
-  return [...rows, ...remainingLines];
+  return rows.concat(remainingLines);
 }
 
 export function isOwnRow(row: ChatRow, ownMemberId: string): boolean {

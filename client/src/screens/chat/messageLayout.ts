@@ -3,6 +3,7 @@ import { MINUTE_MS } from "@trailmuster/contract/durations";
 import type { Message } from "@trailmuster/contract/messages";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
+import { startOfDay } from "date-fns/startOfDay";
 import type { ChatRow } from "./chatRows";
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
@@ -19,7 +20,7 @@ type Row = Pick<ChatRow, "senderId" | "sentAt">;
 
 // Not `!isSameDay`: a queued message follows newer ones, and separators must not go back in time.
 function isOnLaterDay(message: Row, previous: Row): boolean {
-  return differenceInCalendarDays(message.sentAt, previous.sentAt) > 0;
+  return startOfDay(message.sentAt).getTime() > Date.parse(previous.sentAt);
 }
 
 function continuesGroup(message: Row, previous: Row): boolean {

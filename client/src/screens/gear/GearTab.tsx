@@ -15,6 +15,14 @@ import type { ItemTask } from "./ItemDetailsDialog";
 import { QuickAdd } from "./QuickAdd";
 import { useGearScope } from "./useGearScope";
 
+const AddItemBar = memo(function AddItemBar({ onPress }: { onPress(): void }): ReactNode {
+  return (
+    <ActionBar>
+      <Button label="Add item" icon={plusIcon} onPress={onPress} />
+    </ActionBar>
+  );
+});
+
 export const GearTab = memo(function GearTab({ tripId }: { tripId: string }): ReactNode {
   const scope = useGearScope(tripId);
   const gear = useTripField(tripId, "gear");
@@ -23,7 +31,11 @@ export const GearTab = memo(function GearTab({ tripId }: { tripId: string }): Re
   const [mode, setMode] = useState<GearMode>("viewing");
   const [layout, measureLayout] = useListLayout();
   const openItem = useCallback((item: GearItem, task?: ItemTask) => setOpened({ item, task }), []);
+  const openQuickAdd = useCallback(() => setMode("adding"), []);
   const closeQuickAdd = useCallback(() => setMode("viewing"), []);
+  // Its form is slow to build, and most visits add nothing.
+  const [isQuickAddMounted, setIsQuickAddMounted] = useState(false);
+  if (mode === "adding" && !isQuickAddMounted) setIsQuickAddMounted(true);
   if (!gear) {
     return (
       <ScrollContent>
@@ -50,17 +62,15 @@ export const GearTab = memo(function GearTab({ tripId }: { tripId: string }): Re
           onOpenItem={openItem}
         />
       )}
-      {hasAddBar && (
-        <ActionBar>
-          <Button label="Add item" icon={plusIcon} onPress={() => setMode("adding")} />
-        </ActionBar>
+      {hasAddBar && <AddItemBar onPress={openQuickAdd} />}
+      {isQuickAddMounted && (
+        <QuickAdd
+          scope={scope}
+          isOpen={mode === "adding"}
+          onAdded={setAddedItem}
+          onClose={closeQuickAdd}
+        />
       )}
-      <QuickAdd
-        scope={scope}
-        isOpen={mode === "adding"}
-        onAdded={setAddedItem}
-        onClose={closeQuickAdd}
-      />
       {opened && (
         <GearItemDialogs
           scope={scope}

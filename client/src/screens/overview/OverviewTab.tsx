@@ -1,6 +1,6 @@
 import leaveIcon from "@iconify-icons/mdi/logout";
 import type { Trip } from "@trailmuster/contract/trips";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { Button } from "@/components/controls/Button";
 import { Gallery } from "@/components/images/Gallery";
 import { ScrollContent } from "@/components/layout/ScrollContent";
@@ -45,8 +45,24 @@ interface OverviewTabProps {
   onExit(trip: Trip): void;
 }
 
+/** Most of these start below the screen's edge, so they mount after the first paint. */
+function LowerSections({ trip, onExit }: { trip: Trip; onExit(trip: Trip): void }): ReactNode {
+  const actor = useActor(trip.id);
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) return null;
+  return (
+    <>
+      <CrewSection trip={trip} />
+      {trip.notes !== "" && <NotesSection notes={trip.notes} />}
+      <AddToTripRow tripId={trip.id} />
+      {actor?.role === "member" && (
+        <Button variant="text" icon={leaveIcon} label="Leave Trip" onPress={() => onExit(trip)} />
+      )}
+    </>
+  );
+}
+
 export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
-  const actor = useActor(tripId);
   const trip = useTripField(tripId, "trip");
   const refreshControl = useRefreshControl();
   if (!trip) return null;
@@ -55,12 +71,7 @@ export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
       <CurrentStage tripId={tripId} />
       <DetailsCard trip={trip} />
       <LinkedPermitsSection tripId={tripId} />
-      <CrewSection trip={trip} />
-      {trip.notes !== "" && <NotesSection notes={trip.notes} />}
-      <AddToTripRow tripId={tripId} />
-      {actor?.role === "member" && (
-        <Button variant="text" icon={leaveIcon} label="Leave Trip" onPress={() => onExit(trip)} />
-      )}
+      <LowerSections trip={trip} onExit={onExit} />
     </ScrollContent>
   );
 }

@@ -1,5 +1,5 @@
 import type { Trip } from "@trailmuster/contract/trips";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Screen } from "@/components/layout/Screen";
 import { TripGate } from "@/components/layout/TripGate";
@@ -7,30 +7,35 @@ import type { ScreenProps } from "@/core/routes";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useMarkOpened } from "@/hooks/useReadMark";
 import { TripChatPane } from "./detail/TripChat";
-import { TripHeader } from "./detail/TripHeader";
+import { TripHeader, type TripHeaderProps } from "./detail/TripHeader";
 import { TripTabs } from "./detail/TripTabs";
 import { ExitTripDialog } from "./ExitTripDialog";
 
+// Memoized, because TripGate renders on every change to the trip.
+const TripPanes = memo(function TripPanes({ trip, members, onExit }: TripHeaderProps): ReactNode {
+  const isWide = useIsWide();
+  return (
+    <Screen>
+      <View style={styles.panes}>
+        <View style={styles.mainPane}>
+          <TripHeader trip={trip} members={members} onExit={onExit} />
+          <TripTabs tripId={trip.id} hasChatTab={!isWide} onExit={onExit} />
+        </View>
+        {isWide && <TripChatPane tripId={trip.id} />}
+      </View>
+    </Screen>
+  );
+});
+
 export function TripScreen({ route }: ScreenProps<"Trip">): ReactNode {
   const { tripId } = route.params;
-  const isWide = useIsWide();
   const [tripToExit, setTripToExit] = useState<Trip | null>(null);
   useMarkOpened(tripId);
   return (
     <>
       {/* A link to another trip reuses this route. The key discards the previous trip's state. */}
       <TripGate key={tripId} tripId={tripId} title="Trip">
-        {({ trip, members }) => (
-          <Screen>
-            <View style={styles.panes}>
-              <View style={styles.mainPane}>
-                <TripHeader trip={trip} members={members} onExit={setTripToExit} />
-                <TripTabs tripId={tripId} hasChatTab={!isWide} onExit={setTripToExit} />
-              </View>
-              {isWide && <TripChatPane tripId={tripId} />}
-            </View>
-          </Screen>
-        )}
+        {({ trip, members }) => <TripPanes trip={trip} members={members} onExit={setTripToExit} />}
       </TripGate>
       {tripToExit && <ExitTripDialog trip={tripToExit} onDismiss={() => setTripToExit(null)} />}
     </>

@@ -20,7 +20,7 @@ import type { TripView } from "@/sync/views";
 import { formatTripSubtitle } from "../tripDates";
 import { useAddToCalendar } from "./useAddToCalendar";
 
-interface TripHeaderProps extends Pick<TripView, "trip" | "members"> {
+export interface TripHeaderProps extends Pick<TripView, "trip" | "members"> {
   onExit(trip: Trip): void;
 }
 

@@ -1,0 +1,71 @@
+import { act, render, screen } from "@testing-library/react-native";
+import { atom, getDefaultStore, useAtomValue } from "jotai";
+import { Text, View } from "react-native";
+import { VirtualList } from "@/components/lists/VirtualList";
+import { useScreenAtomValue } from "@/hooks/useScreenAtomValue";
+
+const mockNavigation = { isFocused: jest.fn() };
+
+jest.useFakeTimers();
+jest.mock("@react-navigation/native", () => ({ useNavigation: () => mockNavigation }));
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () =>
+  require("./support/fakeListLayout"),
+);
+
+describe("a virtual list", () => {
+  const Cell = jest.fn(props => <View {...props} />);
+  const getRowKey = row => row.key;
+
+  function buildList(labelsByKey: Record<string, string>) {
+    return (
+      <VirtualList
+        rows={Object.entries(labelsByKey).map(([key, label]) => ({ key, label }))}
+        getRowKey={getRowKey}
+        renderRow={(row, index) => <Text testID="row">{`${index} ${row.label}`}</Text>}
+        CellRendererComponent={Cell}
+      />
+    );
+  }
+
+  beforeEach(async () => {
+    render(buildList({ stove: "Stove", tent: "Tent" }));
+    await act(() => jest.runAllTimersAsync());
+    Cell.mockClear();
+  });
+
+  test("displays a changed row without rendering any cell", () => {
+    screen.rerender(buildList({ stove: "Gas stove", tent: "Tent" }));
+
+    expect(screen.getByText("0 Gas stove")).toBeOnTheScreen();
+    expect(Cell).not.toHaveBeenCalled();
+  });
+
+  test("gives each row its new index after an insertion", () => {
+    screen.rerender(buildList({ map: "Map", stove: "Stove", tent: "Tent" }));
+
+    const texts = screen.getAllByTestId("row").map(row => row.props.children);
+    expect(texts.sort()).toEqual(["0 Map", "1 Stove", "2 Tent"]);
+  });
+});
+
+test.each([
+  ["a focused screen renders a change in the first pass", true, ["screen 1", "sibling 1"]],
+  ["a covered screen renders a change in a later pass", false, ["sibling 1", "screen 1"]],
+])("%s", async (_name, isFocused, expectedRenders) => {
+  mockNavigation.isFocused.mockReturnValue(isFocused);
+  const countAtom = atom(0);
+  const logRender = jest.fn((_description: string) => null);
+  const Screen = () => logRender(`screen ${useScreenAtomValue(countAtom)}`);
+  const Sibling = () => logRender(`sibling ${useAtomValue(countAtom)}`);
+  render(
+    <View>
+      <Screen />
+      <Sibling />
+    </View>,
+  );
+  logRender.mockClear();
+
+  await act(async () => getDefaultStore().set(countAtom, 1));
+
+  expect([...new Set(logRender.mock.calls.flat())]).toEqual(expectedRenders);
+});
