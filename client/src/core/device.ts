@@ -8,6 +8,8 @@ export interface Clock {
   now(): number;
   /** Returns a function that cancels the timer. */
   setTimer(callback: () => void, delayMs: number): () => void;
+  /** Resolves in a later task, so that a pending render can be painted first. */
+  waitForNextTask(): Promise<void>;
 }
 
 export interface KeyValueStorage {

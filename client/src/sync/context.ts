@@ -31,6 +31,7 @@ export function bindClock(clock: Clock, signal: AbortSignal): Clock {
   });
   return {
     now: () => clock.now(),
+    waitForNextTask: () => clock.waitForNextTask(),
     setTimer(callback, delayMs) {
       const cancelTimer = clock.setTimer(() => {
         cancelFunctions.delete(cancelAndUntrackTimer);

@@ -6,6 +6,7 @@ export const systemClock: Clock = {
     const timer = setTimeout(callback, delayMs);
     return () => clearTimeout(timer);
   },
+  waitForNextTask: () => new Promise(resolve => setTimeout(resolve, 0)),
 };
 
 export function sleep(clock: Clock, durationMs: number): Promise<void> {

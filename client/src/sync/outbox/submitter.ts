@@ -128,7 +128,8 @@ export function createSubmitter(context: SyncContext, parts: SubmitterParts): Su
     markRecent(submission.id);
     if (!(await outbox.add(submission))) return null;
     resumeHold(submission);
-    sender.drainQueue(getQueueId(change));
+    // The change is stored, so its request can wait for the tap's paint.
+    clock.waitForNextTask().then(() => sender.drainQueue(getQueueId(change)));
     return buildReceipt(submission.id);
   };
 

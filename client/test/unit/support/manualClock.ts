@@ -17,6 +17,7 @@ export function createManualClock(startMs = Date.now()) {
       timers.add(timer);
       return () => void timers.delete(timer);
     },
+    async waitForNextTask() {},
     setSkew(durationMs: number) {
       skewMs = durationMs;
     },
