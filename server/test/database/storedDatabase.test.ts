@@ -1,40 +1,24 @@
 // Every release must open this dump. Never regenerate it: add a new version beside it.
 
-import { readFile } from "node:fs/promises";
 import { DAY_MS } from "@trailmuster/contract/durations";
-import pg from "pg";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { sendDueNews } from "../../src/news/delivery";
 import recorded from "../fixtures/database.v1.json";
 import { createApiClient } from "../support/apiClient";
-import { createTestDatabase } from "../support/testDatabase";
-import { startTestServer, type TestServer } from "../support/testServer";
+import { startDumpedServer } from "../support/dumpedServer";
+import type { TestServer } from "../support/testServer";
 
 const profile = recorded.responses["/me"];
 
-let database: Awaited<ReturnType<typeof createTestDatabase>>;
 let server: TestServer;
 let api: ReturnType<typeof createApiClient>;
 
 beforeAll(async () => {
-  database = await createTestDatabase();
-  const client = new pg.Client(database.url);
-  await client.connect();
-  await client.query(
-    await readFile(new URL("../fixtures/database.v1.sql", import.meta.url), "utf8"),
-  );
-  await client.end();
-  server = await startTestServer({
-    environment: { DATABASE_URL: database.url },
-    services: { clock: { now: () => Date.parse(recorded.dumpedAt) } },
-  });
+  server = await startDumpedServer("database.v1.sql", recorded.dumpedAt);
   api = createApiClient(server.url, recorded.token);
 });
 
-afterAll(async () => {
-  await server.close();
-  await database.drop();
-});
+afterAll(() => server.close());
 
 /** The one intended change to a stored record: a member's id becomes their user id. */
 function migrateMemberIds(body: object) {

@@ -58,3 +58,12 @@ export function createMemoryDisk(initialValues: Record<string, string> = {}) {
   };
   return disk;
 }
+
+/** In a fixture, each JSON value is written out as an object. */
+export function loadFixtureDisk(fixture: Record<string, unknown>) {
+  const entries = Object.entries(fixture).map(([key, value]) => [
+    key,
+    typeof value === "string" ? value : JSON.stringify(value),
+  ]);
+  return createMemoryDisk(Object.fromEntries(entries));
+}

@@ -4,17 +4,10 @@ import { beforeAll, expect, test } from "vitest";
 import { getTypedText } from "@/sync/changes";
 import { describeSubmission } from "@/sync/outbox/submission";
 import storedValues from "../../fixtures/deviceStorage.v1.json";
-import { createMemoryDisk } from "../support/memoryDisk";
+import { loadFixtureDisk } from "../support/memoryDisk";
 import { createTestDevice } from "../support/testDevice";
 
-const disk = createMemoryDisk(
-  Object.fromEntries(
-    Object.entries(storedValues).map(([key, value]) => [
-      key,
-      typeof value === "string" ? value : JSON.stringify(value),
-    ]),
-  ),
-);
+const disk = loadFixtureDisk(storedValues);
 const device = createTestDevice({ disk });
 let tripId: string;
 
