@@ -1,8 +1,11 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
+import { getLocalDate } from "@trailmuster/contract/dates";
+import { DAY_MS } from "@trailmuster/contract/durations";
 import { addCost, buildExpense, buildPayment } from "@trailmuster/server/test/costs/costs";
 import { addGuest } from "@trailmuster/server/test/members/guests";
 import { createTrip, joinTrip } from "@trailmuster/server/test/support/crew";
+import { createCrew } from "@trailmuster/server/test/support/tripScenario";
 import Papa from "papaparse";
 import { getButton, readClipboard } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
@@ -65,6 +68,30 @@ async function sumExportedColumns(page: Page) {
   ]);
   return Object.fromEntries(sums.slice(headers.indexOf("Currency") + 1));
 }
+
+test("an open expense form says that the currency changed", async ({ server, openApp }) => {
+  const { organizer, member, tripPath } = await createCrew(server);
+  const page = await openApp(member, { path: `/app${tripPath}/expense` });
+  await page.getByRole("textbox", { name: "Amount" }).fill("100");
+
+  await organizer.patch(tripPath, { currency: "CAD" });
+
+  await expect(page.getByText("now in CAD, not USD")).toBeVisible();
+});
+
+test("a recent trip's row on Trips shows the open balance", async ({ server, openApp }) => {
+  const date = getLocalDate(Date.now() - 7 * DAY_MS);
+  const { organizer, member, tripPath } = await createCrew(server, {
+    startDate: date,
+    endDate: date,
+  });
+  const expense = buildExpense([organizer.id, member.id], { amount: 9000, paidBy: organizer.id });
+  await addCost(organizer, tripPath, expense);
+
+  const page = await openApp(member);
+
+  await expect(page.getByRole("button", { name: "2 went" })).toContainText("You owe $45.00");
+});
 
 test("a crew of fourteen splits the costs of a river trip", async ({ server, openApp }) => {
   const { dana, gus, tripPath } = await createRiverTrip(server);
