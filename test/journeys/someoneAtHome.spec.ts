@@ -39,14 +39,14 @@ test("someone at home follows a trip from its due-out time to “We're out”", 
   await test.step("with no signal, the app says that the check-out is not sent", async () => {
     await goOffline(page, "208-555-0142");
     await getButton(page, "We're out").dblclick();
-    await expect(page.getByText("“We're out” is not sent yet")).toBeVisible();
+    await expect(page.getByRole("heading", { name: "“We're out” is not sent yet" })).toBeVisible();
     await page.reload();
-    await expect(page.getByText("“We're out” is not sent yet")).toBeVisible();
+    await expect(page.getByRole("heading", { name: "“We're out” is not sent yet" })).toBeVisible();
   });
 
   await test.step("with signal, it reaches the page", async () => {
     await page.context().setOffline(false);
-    await expect(page.getByText("“We're out” was sent")).toBeVisible();
+    await expect(page.getByRole("heading", { name: "“We're out” was sent" })).toBeVisible();
     await homePage.reload();
     await expect(homePage.getByRole("heading", { name: "We're out" })).toBeVisible();
   });

@@ -17,6 +17,7 @@ import { TripGate } from "@/components/layout/TripGate";
 import { Text } from "@/components/text/Text";
 import type { ScreenProps } from "@/core/routes";
 import { sizes, spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import type { TripView } from "@/sync/views";
 import { groupByCategory } from "./categories";
 import { filterGear } from "./checklistRows";
@@ -48,6 +49,7 @@ function WeightsForm({ view, onSaved }: { view: TripView; onSaved(): void }): Re
     mode: "onBlur",
   });
   // The form's `setFocus` is deferred, so the next digit typed could go to the previous field.
+  const isRow = !useIsTextLarge();
   const inputsRef = useRef<(TextInput | null)[]>([]);
   const [isSaved, setIsSaved] = useState(false);
   const invalidItem = items.find((_item, index) => formState.errors.weights?.[index]);
@@ -72,8 +74,8 @@ function WeightsForm({ view, onSaved }: { view: TripView; onSaved(): void }): Re
   function renderRow({ item, index }: { item: GearItem; index: number }): ReactElement {
     const isLast = index === items.length - 1;
     return (
-      <CardSegment isFirst={index === 0} isLast={isLast} style={styles.row}>
-        <View style={styles.texts}>
+      <CardSegment isFirst={index === 0} isLast={isLast} style={[styles.item, isRow && styles.row]}>
+        <View style={isRow && styles.texts}>
           <Text weight="medium">{formatItemTitle(item)}</Text>
           <Text variant="caption" color="quiet">
             {joinDetails([
@@ -106,7 +108,7 @@ function WeightsForm({ view, onSaved }: { view: TripView; onSaved(): void }): Re
               onSubmitEditing={() =>
                 isLast ? saveWeights() : inputsRef.current[index + 1]?.focus()
               }
-              containerStyle={styles.field}
+              containerStyle={isRow && styles.field}
             />
           )}
         />
@@ -171,7 +173,8 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   hint: { marginBottom: spacing.md },
-  row: { flexDirection: "row", gap: spacing.md, padding: spacing.sm, paddingLeft: spacing.lg },
+  row: { flexDirection: "row" },
+  item: { gap: spacing.md, padding: spacing.sm, paddingLeft: spacing.lg },
   texts: { flex: 3, justifyContent: "center" },
   field: { flex: 2 },
 });
