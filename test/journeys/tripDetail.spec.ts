@@ -118,9 +118,11 @@ test.describe("deleting and leaving", () => {
 
     await expect(page.getByRole("menuitem")).toHaveText([
       "Invite",
+      "Activity",
       "Files",
       "Trip sheet",
       "Add to calendar",
+      "Notifications",
       "Leave Trip",
     ]);
   });
