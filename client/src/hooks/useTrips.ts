@@ -33,7 +33,10 @@ export function useTripField<Field extends keyof TripView>(
   return useAtomValue(useMemo(() => atom(get => get(viewAtom)?.[field]), [viewAtom, field]));
 }
 
-/** Like `useTripField`, for several fields. `fields` must keep its identity between renders. */
+/**
+ * Like `useTripField`, for several fields. `fields` must keep its identity between renders. It
+ * reads the screen's focus, so a dialog's content cannot call it.
+ */
 export function useTripFields<Field extends keyof TripView>(
   tripId: string,
   fields: readonly Field[],
