@@ -15,7 +15,6 @@ export const gearKind = defineServerKind({
   listOpenItems: listUnpackedItems,
   dataExport: {
     key: "gear",
-    includesLaterChanges: true,
     filter: and(
       not(gearItems.deleted),
       or(

@@ -100,18 +100,21 @@ test("it lists sessions without their token hashes", async () => {
   expect(JSON.stringify(body)).not.toContain(hashText(user.token));
 });
 
-test("a removed member gets their own gear notes, and none written since", async () => {
+test("a removed member gets their gear as they left it, and no later edit", async () => {
   const { organizer, member, tripPath } = await createCrew(server);
   await postOrFail(member, `${tripPath}/gear`, { name: "Stove", note: "Needs fuel" });
   const lockbox = await postOrFail(member, `${tripPath}/gear`, { name: "Lockbox" });
   await organizer.delete(`${tripPath}/members/${member.id}`);
-  await organizer.patch(`${tripPath}/gear/${lockbox.id}`, { note: "Code 4711" });
+  await organizer.patch(`${tripPath}/gear/${lockbox.id}`, {
+    name: "Lockbox 4711",
+    note: "North post",
+  });
 
   const { body } = await member.get("/me/export");
 
   expect(body.gear.map(({ name, note }) => [name, note])).toEqual([
     ["Stove", "Needs fuel"],
-    ["Lockbox", undefined],
+    [undefined, undefined],
   ]);
 });
 
