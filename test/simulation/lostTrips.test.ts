@@ -1,6 +1,6 @@
 import { joinTrip } from "@trailmuster/server/test/support/crew";
 import { expect } from "vitest";
-import { expectLive, test } from "./support/fixtures";
+import { CLAIM, expectLive, test } from "./support/fixtures";
 import { type SimulatedDevice, waitForIdle } from "./support/simulatedDevice";
 
 function readNotices(device: SimulatedDevice) {
@@ -87,4 +87,21 @@ test("a draft whose trip was deleted while the user was signed out gets a notice
   await waitForIdle(device);
 
   expect(readNotices(device)).toMatchObject([{ draft: "Half a thought" }]);
+});
+
+test("after a lost reply and a removal, the change is said to have maybe gone through", async ({
+  crew: { device, tripId, tripUrl, itemId, maya, jonas },
+}) => {
+  device.network.writeFaults = ["loseReply"];
+  await device.engine.submit({ type: "gear.claim", tripId, itemId, claim: CLAIM });
+  await waitForIdle(device);
+  device.setConnected(false);
+  await jonas.delete(`${tripUrl}/members/${maya.id}`);
+
+  device.setConnected(true);
+  await waitForIdle(device);
+
+  expect(device.read(device.engine.selectors.refusedSubmissions)).toMatchObject([
+    { state: { reason: expect.stringContaining("may have gone through") } },
+  ]);
 });

@@ -44,6 +44,13 @@ function buildKeyedRequest({ id, change }: Submission): KeyedRequest {
   return { ...getDefinition(change).buildRequest(change), key: id };
 }
 
+/** The server tells a former member nothing, so an earlier attempt's outcome stays unknown. */
+function describeRefusal({ state }: Submission, { code, message }: ApiError): string {
+  return code === "not_a_member" && state.status === "attempted"
+    ? `${message} An earlier try may have gone through, so ask the crew.`
+    : message;
+}
+
 export function createSender(context: SyncContext, parts: SenderParts): Sender {
   const { store, state } = context;
   const { connection, outbox, sockets, catchUp, watchlist, profile } = parts;
@@ -88,11 +95,11 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
     error: ApiError,
   ): Promise<void> {
     if (!submission) return;
-    const { code, message: reason } = error;
+    const reason = describeRefusal(submission, error);
     // The server would refuse a dependent for a misleading reason.
     const others = [
       ...listDependents(store.get(state.outbox), submission),
-      ...(isTripAccessCode(code) ? unsent : []),
+      ...(isTripAccessCode(error.code) ? unsent : []),
     ];
     // `submission` is stored last, so that after a kill no dependent is sent without it.
     const refusedIds = [...others, submission].map(({ id }) => id);
