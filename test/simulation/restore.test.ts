@@ -47,17 +47,32 @@ test("a device whose socket stays open through a restore does too", async ({ clu
   await expectLive(device, () => device.getView(tripId)).toMatchObject(RESTORED_VIEW);
 });
 
-test("an accepted change that the restore lost is listed as refused", async ({ cluster, crew }) => {
-  const { device, tripId, itemId } = crew;
+/** The server accepts the device's claim, and is restored before the device gets its event. */
+async function loseAcceptedClaim({ cluster, crew: { device, tripId, itemId } }) {
   const restoreDump = await cluster.dumpDatabase();
   device.network.makeSocketsHalfOpen();
   await device.engine.submit({ type: "gear.claim", tripId, itemId, claim: CLAIM });
   await waitForIdle(device);
-
   await restoreDump();
+}
+
+const LOST_SUBMISSIONS = [{ state: { reason: expect.stringContaining("restored from a backup") } }];
+
+test("an accepted change that the restore lost is listed as refused", async ({ cluster, crew }) => {
+  const { device } = crew;
+  await loseAcceptedClaim({ cluster, crew });
+
   await advanceTime(1000, device);
 
-  expect(device.read(device.engine.selectors.refusedSubmissions)).toMatchObject([
-    { state: { reason: expect.stringContaining("restored from a backup") } },
-  ]);
+  expect(device.read(device.engine.selectors.refusedSubmissions)).toMatchObject(LOST_SUBMISSIONS);
+});
+
+test("it is listed also when someone has written since the restore", async ({ cluster, crew }) => {
+  const { jonas, device, tripUrl } = crew;
+  await loseAcceptedClaim({ cluster, crew });
+  await postOrFail(jonas, `${tripUrl}/messages`, { text: "After" });
+
+  await advanceTime(1000, device);
+
+  expect(device.read(device.engine.selectors.refusedSubmissions)).toMatchObject(LOST_SUBMISSIONS);
 });

@@ -38,14 +38,21 @@ export function listSubjectIds(submissions: readonly Submission[], queueId: stri
     .flatMap(({ change }) => getSubjectIds(change));
 }
 
+export function listAcceptedStamps(
+  submissions: readonly Submission[],
+  queueId: string,
+): { id: string; stamp: number }[] {
+  return submissions.flatMap(({ id, change, state }) =>
+    getQueueId(change) === queueId && state.status === "accepted" ? { id, stamp: state.stamp } : [],
+  );
+}
+
 /** The watchlist and the profile have no stamp. A later response includes these submissions' changes. */
 export function listAcceptedSubmissionIds(
   submissions: readonly Submission[],
   queueId: string,
 ): string[] {
-  return submissions
-    .filter(({ change, state }) => getQueueId(change) === queueId && state.status === "accepted")
-    .map(submission => submission.id);
+  return listAcceptedStamps(submissions, queueId).map(({ id }) => id);
 }
 
 /** Two browser tabs can take the same `sequence`, and the id gives both the same order. */

@@ -1,17 +1,12 @@
 import { type ApiError, isTripAccessCode } from "@trailmuster/contract/errors";
-import type { TripEvent } from "@trailmuster/contract/events";
+import type { TripChanges, TripEvent } from "@trailmuster/contract/events";
 import { isRefusal } from "@/services/api/transport";
 import { fetchTripChanges } from "@/services/api/trips";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { memoizeByKey, omitKey } from "../keyed";
 import type { OutboxStore } from "../outbox/outboxStore";
-import {
-  isAwaitingCreation,
-  isOptimistic,
-  listAcceptedSubmissionIds,
-  type Submission,
-} from "../outbox/submission";
+import { isAwaitingCreation, listAcceptedStamps, type Submission } from "../outbox/submission";
 import { createTask } from "../task";
 import { recordLostTrip, removeLostTrip } from "./lostTrips";
 import { reduceChanges, reduceEvents } from "./reducer";
@@ -60,6 +55,22 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
     if (isOvertaken) await fetchChanges(tripId);
   }
 
+  /** An accepted stamp that `changes` skips was replaced by a later change, or lost in a restore. */
+  async function refuseSkippedSubmissions(
+    tripId: string,
+    since: number,
+    changes: TripChanges,
+  ): Promise<void> {
+    const accepted = listAcceptedStamps(store.get(state.outbox), tripId).filter(
+      ({ stamp }) => stamp > since && stamp <= changes.stamp,
+    );
+    for (const { id, stamp } of accepted.reverse()) {
+      if (changes.events.some(event => event.stamp === stamp)) return;
+      if (!(await fetchTripChanges(connection.api, tripId, stamp)).diverged) return;
+      await outbox.refuse([id], LOST_CHANGE_REASON);
+    }
+  }
+
   async function fetchChanges(tripId: string): Promise<void> {
     const initial = trips.get(tripId);
     if (initial?.appVersion !== appVersion) return fetchWholeTrip(tripId);
@@ -69,6 +80,7 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
       store.set(state.notice, { kind: "tripRestored", tripName: initial.trip.name });
       return;
     }
+    await refuseSkippedSubmissions(tripId, initial.stamp, changes);
     trips.put(reduceChanges(trips.get(tripId) ?? initial, changes));
     if (changes.more) await fetchChanges(tripId);
   }
@@ -79,8 +91,10 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
     submissions: readonly Submission[],
   ): Promise<void> {
     const stamp = trips.get(tripId)?.stamp ?? Number.POSITIVE_INFINITY;
-    const unconfirmed = submissions.filter(submission => isOptimistic(submission, stamp));
-    await outbox.refuse(listAcceptedSubmissionIds(unconfirmed, tripId), LOST_CHANGE_REASON);
+    const lostIds = listAcceptedStamps(submissions, tripId)
+      .filter(accepted => accepted.stamp > stamp)
+      .map(({ id }) => id);
+    await outbox.refuse(lostIds, LOST_CHANGE_REASON);
   }
 
   function dropTrip(tripId: string, reason: string): void {
