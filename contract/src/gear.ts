@@ -3,7 +3,12 @@ import { COUNT_LIMITS, TEXT_LIMITS } from "./limits";
 import { newGuestSchema } from "./members";
 import { idSchema, instantSchema } from "./primitives";
 import { seenSchema } from "./seenText";
-import { createRequiredTextSchema, createTextSchema, formatInteger } from "./text";
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  formatInteger,
+  hasVisibleCharacter,
+} from "./text";
 
 export const DEFAULT_GEAR_CATEGORY = "Other";
 export const MAX_WEIGHT_GRAMS = 1_000_000;
@@ -45,9 +50,7 @@ export function normalizeWeight(grams: number | null): number | null {
 
 export const gearFieldsSchema = z.object({
   name: createRequiredTextSchema("Item name", TEXT_LIMITS.gearName),
-  category: createTextSchema("Category", TEXT_LIMITS.gearCategory).overwrite(
-    category => category || DEFAULT_GEAR_CATEGORY,
-  ),
+  category: createTextSchema("Category", TEXT_LIMITS.gearCategory).overwrite(replaceBlankCategory),
   quantity: quantitySchema,
   weightGrams: z
     .number("Weight must be between 0 and 1,000 kg.")
@@ -153,6 +156,10 @@ export const gearBatchDeletionSchema = z.object({
   items: createBatchSchema(z.object({ id: idSchema, seen: seenSchema })),
 });
 export type GearBatchDeletion = z.infer<typeof gearBatchDeletionSchema>;
+
+export function replaceBlankCategory(category: string): string {
+  return hasVisibleCharacter(category) ? category : DEFAULT_GEAR_CATEGORY;
+}
 
 export function getCategoryKey(category: string): string {
   return (category.trim() || DEFAULT_GEAR_CATEGORY).toLowerCase();

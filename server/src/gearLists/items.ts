@@ -1,7 +1,7 @@
 import {
-  DEFAULT_GEAR_CATEGORY,
   MAX_WEIGHT_GRAMS,
   normalizeWeight,
+  replaceBlankCategory,
 } from "@trailmuster/contract/gear";
 import type { GearListItem } from "@trailmuster/contract/gearLists";
 import { COUNT_LIMITS, TEXT_LIMITS } from "@trailmuster/contract/limits";
@@ -96,7 +96,7 @@ export function buildItem(
   return {
     item: {
       name: name.value,
-      category: hasVisibleCharacter(category.value) ? category.value : DEFAULT_GEAR_CATEGORY,
+      category: replaceBlankCategory(category.value),
       quantity: quantity.value,
       weightGrams: weight.value,
       note: note.value,
