@@ -38,8 +38,7 @@ export function createTextSchema(label: string, maxLength: number): z.ZodString 
       `${label} has a character that can't be saved.`,
     )
     .refine(
-      // A code point takes at most two units, so a very long text needs no counting.
-      text => text.length <= 2 * maxLength && countCharacters(text) <= maxLength,
+      text => truncateText(text, maxLength) === text,
       `${label} can be at most ${formatInteger(maxLength)} characters.`,
     );
 }
