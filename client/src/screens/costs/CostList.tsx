@@ -7,6 +7,8 @@ import { sizes, spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 
 const getRowKey = (cost: Cost): string => cost.id;
+// The header fills much of the first screen, so half of the usual rows are enough.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 interface CostListProps {
   costs: readonly Cost[];
@@ -34,6 +36,7 @@ export function CostList({ costs, header, columnHeadings, renderCost }: CostList
         rows={costs}
         renderRow={renderRow}
         getRowKey={getRowKey}
+        overrideProps={FIRST_DRAW}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
