@@ -24,11 +24,9 @@ export function assignInitials(members: readonly Member[]): Map<string, string> 
   for (const [index, { id, displayName }] of joinedMembers.entries()) {
     const initial = getInitial(displayName);
     const isShared = initials.indexOf(initial) !== initials.lastIndexOf(initial);
-    const candidates = (isShared ? listSuffixes(displayName) : [""]).map(
-      suffix => initial + suffix,
-    );
-    const mark =
-      candidates.find(candidate => !takenMarks.has(candidate)) ?? `${initial}${index + 1}`;
+    const numbers = joinedMembers.map((_, offset) => index + 1 + offset);
+    const suffixes = isShared ? [...listSuffixes(displayName), ...numbers] : [];
+    const mark = initial + (suffixes.find(suffix => !takenMarks.has(initial + suffix)) ?? "");
     takenMarks.add(mark);
     marks.set(id, mark);
   }

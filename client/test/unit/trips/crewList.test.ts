@@ -139,6 +139,12 @@ test("an initial gains a letter only when it is shared", () => {
   expect([...assignInitials(members).values()]).toEqual(["M", "Da", "Dv", "DP"]);
 });
 
+test("a numbered initial skips a number that a name already gives", () => {
+  const members = ["Sam 2", "S"].map(name => buildMember(name));
+
+  expect([...assignInitials(members).values()]).toEqual(["S2", "S3"]);
+});
+
 test("in any crew, names and initials are distinct and every open named invite has a row", () => {
   const nameArbitrary = fc.constantFrom("Sam", "sam", "Sam 2", "S", "Sue Ann", "🙂");
   const personArbitrary = fc.tuple(nameArbitrary, fc.constantFrom(...MEMBER_STATUSES), fc.nat(5));
