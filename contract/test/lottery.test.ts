@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { getLotteryStatus } from "../src/lottery";
 
-fc.configureGlobal({ seed: 1, numRuns: 500 });
+const RUN_PARAMETERS = { seed: 1, numRuns: 500 };
 
 function buildWindow(opensAtMs: number, closesAtMs: number, resultsAtMs: number | null) {
   return {
@@ -48,6 +48,7 @@ test("the status is open exactly when some window has opensAt <= now < closesAt"
       );
       expect(getLotteryStatus(windows, nowMs).kind === "open").toBe(isOpen);
     }),
+    RUN_PARAMETERS,
   );
 });
 
@@ -62,6 +63,7 @@ test("with no open window, the status names the next one to open", () => {
       fc.pre(status.kind !== "open" && nextOpensAt !== undefined);
       expect(status).toMatchObject({ kind: "upcoming", window: { opensAt: nextOpensAt } });
     }),
+    RUN_PARAMETERS,
   );
 });
 
@@ -72,6 +74,7 @@ test("the status does not depend on the order of the windows", () => {
         getLotteryStatus(windows, nowMs).kind,
       );
     }),
+    RUN_PARAMETERS,
   );
 });
 

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { findProviderPermitId, getFacilityId, normalizePermitId } from "../src/permitId";
 
-fc.configureGlobal({ seed: 1, numRuns: 300 });
+const RUN_PARAMETERS = { seed: 1, numRuns: 300 };
 
 const digits = fc.stringMatching(/^\d{1,9}$/);
 const idLikeText = fc.oneof(
@@ -26,6 +26,7 @@ test("every spelling of one permit gives the same id", () => {
         new Set([`FAC-${number}-${number}`]),
       );
     }),
+    RUN_PARAMETERS,
   );
 });
 
@@ -34,6 +35,7 @@ test("any text gives null or the standard format", () => {
     fc.property(idLikeText, text => {
       expect(String(normalizePermitId(text))).toMatch(/^(null|FAC-[0-9A-Z]+-[0-9A-Z]+)$/);
     }),
+    RUN_PARAMETERS,
   );
 });
 
@@ -44,6 +46,7 @@ test("normalization is idempotent", () => {
       fc.pre(id !== null);
       expect(normalizePermitId(id)).toBe(id);
     }),
+    RUN_PARAMETERS,
   );
 });
 
@@ -55,6 +58,7 @@ test("an id with two numbers keeps both, and the provider is given the first", (
       expect(getFacilityId(id)).toBe(first);
       expect(findProviderPermitId(id)).toBe(`FAC-${first}-${first}`);
     }),
+    RUN_PARAMETERS,
   );
 });
 
