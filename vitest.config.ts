@@ -16,12 +16,15 @@ const ISOLATED_TESTS = [
   "test/failures/*.test.ts",
 ];
 
-// These try every route, many random inputs, or a new database for each test.
+// These try every route, many random inputs, a limit or a timeout, or a new database for each test.
 const EXHAUSTIVE_TESTS = [
   "server/test/trips/{roles,repeats,badInput}.test.ts",
-  "server/test/alerts/{opening,reminders,schedules}.test.ts",
-  "server/test/{gearLists/arbitraryInput,news/properties}.test.ts",
-  "test/simulation/simulation.test.ts",
+  "server/test/alerts/{delivery,opening,reminders,schedules,upgrade}.test.ts",
+  "server/test/news/{delivery,properties}.test.ts",
+  "server/test/permits/{cache,lotteryFeed}.test.ts",
+  "server/test/{auth,sockets}/limits.test.ts",
+  "server/test/{core/isolation,feed/changes,gearLists/arbitraryInput}.test.ts",
+  "test/simulation/*.test.ts",
 ];
 
 // Importing the server takes longer than most files' tests, so without `isolate` a worker does it once.
