@@ -13,6 +13,8 @@ const test = base.extend<{ gallery: Locator }>({
     const page = await openApp(user, { path: `/app/trips/${trip.id}`, hasTouch: true });
     const gallery = page.getByRole("group", { name: "Photos" });
     await expectPhotoShown(gallery, 1);
+    // Gesture handlers are configured in tasks that follow the render.
+    await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
     await use(gallery);
   },
 });

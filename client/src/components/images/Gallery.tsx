@@ -2,7 +2,7 @@ import chevronLeftIcon from "@iconify-icons/mdi/chevron-left";
 import chevronRightIcon from "@iconify-icons/mdi/chevron-right";
 import type { Permit, PermitDetail } from "@trailmuster/contract/permits";
 import { type ReactNode, useState } from "react";
-import { type NativeSyntheticEvent, StyleSheet, View } from "react-native";
+import { Dimensions, type NativeSyntheticEvent, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { collectGalleryPhotos, type GalleryPhoto } from "@/core/galleryPhotos";
@@ -66,7 +66,8 @@ function Carousel({
   aspectRatio: number;
 }): ReactNode {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  // An estimate, so that a swipe works before the first layout event.
+  const [width, setWidth] = useState(Dimensions.get("window").width);
   const { pageIndex, movePage, gesture, trackStyle } = useSwipePager(photos.length, width);
   const credit = photos[pageIndex]?.credit;
   // Only the visible photo and its neighbors are downloaded.
