@@ -1,8 +1,11 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Locator } from "@playwright/test";
 import { createTrip } from "@trailmuster/server/test/support/crew";
 import { test as base, expect } from "./support/fixtures";
 
-const SWIPE_X_POSITIONS = [320, 280, 220, 160, 100];
+const [START_X, FIRST_MOVE_X, ...LATER_MOVE_XS] = [320, 280, 220, 160, 100];
+// Moves this far apart have no velocity. From quick moves at uneven times, its estimate can reverse.
+const MOVE_INTERVAL_MS = 120;
 
 /** `gallery` is on the Overview of a trip that is linked to Mt. Whitney, which has five photos. */
 const test = base.extend<{ gallery: Locator }>({
@@ -13,8 +16,6 @@ const test = base.extend<{ gallery: Locator }>({
     const page = await openApp(user, { path: `/app/trips/${trip.id}`, hasTouch: true });
     const gallery = page.getByRole("group", { name: "Photos" });
     await expectPhotoShown(gallery, 1);
-    // Gesture handlers are configured in tasks that follow the render.
-    await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
     await use(gallery);
   },
 });
@@ -30,13 +31,21 @@ async function getCenterY(gallery: Locator) {
   return y + height / 2;
 }
 
+async function sendLaterMoves(sendMove: (x: number) => Promise<unknown>) {
+  for (const x of LATER_MOVE_XS) {
+    await sleep(MOVE_INTERVAL_MS);
+    await sendMove(x);
+  }
+}
+
 test("a trip shows its permit's photos in a swipeable gallery", async ({ gallery }) => {
   const y = await getCenterY(gallery);
   const session = await gallery.page().context().newCDPSession(gallery.page());
-  for (const [index, x] of SWIPE_X_POSITIONS.entries()) {
-    const type = index === 0 ? "touchStart" : "touchMove";
-    await session.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y }] });
-  }
+  const sendTouch = (type, x) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y }] });
+  // Together, so that a busy page cannot turn the touch into a long press.
+  await Promise.all([sendTouch("touchStart", START_X), sendTouch("touchMove", FIRST_MOVE_X)]);
+  await sendLaterMoves(x => sendTouch("touchMove", x));
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   await expectPhotoShown(gallery, 2);
 });
@@ -44,9 +53,10 @@ test("a trip shows its permit's photos in a swipeable gallery", async ({ gallery
 test("the gallery follows a mouse drag", async ({ gallery }) => {
   const y = await getCenterY(gallery);
   const { mouse } = gallery.page();
-  await mouse.move(SWIPE_X_POSITIONS[0], y);
+  await mouse.move(START_X, y);
   await mouse.down();
-  for (const x of SWIPE_X_POSITIONS) await mouse.move(x, y);
+  await mouse.move(FIRST_MOVE_X, y);
+  await sendLaterMoves(x => mouse.move(x, y));
   await mouse.up();
   await expectPhotoShown(gallery, 2);
 });
