@@ -19,11 +19,8 @@ const ISOLATED_TESTS = [
 // These try every route, many random inputs, a limit or a timeout, or a new database for each test.
 const EXHAUSTIVE_TESTS = [
   "server/test/trips/{roles,repeats,badInput}.test.ts",
-  "server/test/alerts/{delivery,opening,reminders,schedules,upgrade}.test.ts",
-  "server/test/news/{delivery,properties}.test.ts",
-  "server/test/permits/{cache,lotteryFeed}.test.ts",
-  "server/test/{auth,sockets}/limits.test.ts",
-  "server/test/{core/isolation,feed/changes,gearLists/arbitraryInput}.test.ts",
+  "server/test/{alerts,news,permits,sockets}/*.test.ts",
+  "server/test/{auth/limits,core/isolation,feed/changes,gearLists/arbitraryInput}.test.ts",
   "test/simulation/*.test.ts",
 ];
 
@@ -35,7 +32,7 @@ const PROJECTS = [
     exclude: [...ISOLATED_TESTS, ...EXHAUSTIVE_TESTS],
     isolate: false,
   },
-  { name: "exhaustive", include: EXHAUSTIVE_TESTS, isolate: false },
+  { name: "exhaustive", include: EXHAUSTIVE_TESTS, exclude: ISOLATED_TESTS, isolate: false },
   { name: "isolated", include: ISOLATED_TESTS },
 ];
 
