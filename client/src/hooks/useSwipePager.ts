@@ -41,7 +41,7 @@ export function useSwipePager(pageCount: number, pageWidth: number): SwipePager 
   }, [position, pageIndex]);
 
   const gesture = Gesture.Pan()
-    .enabled(pageCount > 1)
+    .enabled(pageCount > 1 && pageWidth > 0)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE])
     .onUpdate(({ translationX }) => {
