@@ -6,18 +6,22 @@ import { startTransition, useEffect, useState } from "react";
 export function useScreenAtomValue<Value>(valueAtom: Atom<Value>): Value {
   const store = useStore();
   const navigation = useNavigation();
-  const value = store.get(valueAtom);
-  const [, setNotifiedValue] = useState(value);
+  const [snapshot, setSnapshot] = useState(() => ({ valueAtom, value: store.get(valueAtom) }));
+  if (snapshot.valueAtom !== valueAtom) setSnapshot({ valueAtom, value: store.get(valueAtom) });
 
   useEffect(() => {
-    const requestRender = (): void => setNotifiedValue(store.get(valueAtom));
+    function updateSnapshot(): void {
+      const value = store.get(valueAtom);
+      setSnapshot(previous => (previous.value === value ? previous : { valueAtom, value }));
+    }
+
     // The value may have changed between the render and this effect.
-    requestRender();
+    updateSnapshot();
     return store.sub(valueAtom, () => {
-      if (navigation.isFocused()) requestRender();
-      else startTransition(requestRender);
+      if (navigation.isFocused()) updateSnapshot();
+      else startTransition(updateSnapshot);
     });
   }, [store, navigation, valueAtom]);
 
-  return value;
+  return snapshot.value;
 }

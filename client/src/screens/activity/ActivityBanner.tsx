@@ -4,6 +4,7 @@ import { PAGE_SIZES } from "@trailmuster/contract/kinds";
 import { memo, type ReactNode, useEffect } from "react";
 import { Banner } from "@/components/feedback/Banner";
 import { describeActivity } from "@/core/activityText";
+import { useNow } from "@/hooks/useNow";
 import { useReadMarkField } from "@/hooks/useReadMark";
 import { useSync } from "@/hooks/useSync";
 import { useActor, useTripField } from "@/hooks/useTrips";
@@ -20,6 +21,7 @@ export const ActivityBanner = memo(function ActivityBanner({
 }): ReactNode {
   const navigation = useNavigation();
   const sync = useSync();
+  const nowMs = useNow();
   const members = useTripField(tripId, "members");
   const memberId = useActor(tripId)?.memberId;
   const seenStamp = useReadMarkField(tripId, "activityStamp");
@@ -33,7 +35,7 @@ export const ActivityBanner = memo(function ActivityBanner({
   }, [canSkipRows, coveredStamp, sync, tripId]);
 
   if (!newestRow || !members || !memberId) return null;
-  const sentence = describeActivity(newestRow, { members, memberId, nowMs: Date.now() });
+  const sentence = describeActivity(newestRow, { members, memberId, nowMs });
   const summary = sentence.length > MAX_SENTENCE_LENGTH ? "Something of yours changed" : sentence;
   return (
     <Banner

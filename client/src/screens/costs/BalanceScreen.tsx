@@ -17,6 +17,7 @@ import { TripGate } from "@/components/layout/TripGate";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
 import type { ScreenProps } from "@/core/routes";
+import { useNow } from "@/hooks/useNow";
 import type { TripView } from "@/sync/views";
 import { BalanceCard } from "./BalanceCard";
 import { CostList } from "./CostList";
@@ -29,6 +30,7 @@ const TITLE = "Balance";
 function BalanceLines({ view, memberId }: { view: TripView; memberId: string }): ReactNode {
   const { trip, expenses, payments } = view;
   const navigation = useNavigation();
+  const nowMs = useNow();
   const scope = buildCostScope(view);
   const balance = getBalance(useLedger(trip.id), memberId);
   const costs = useMemo(
@@ -41,10 +43,7 @@ function BalanceLines({ view, memberId }: { view: TripView; memberId: string }):
     return (
       <ListRow
         title={getCostTitle(cost, scope.getName)}
-        subtitle={joinTexts([
-          formatDay(cost.date, Date.now()),
-          ...listTotalTexts(line, trip.currency),
-        ])}
+        subtitle={joinTexts([formatDay(cost.date, nowMs), ...listTotalTexts(line, trip.currency)])}
         value={
           <Text weight="semibold" color={line.amount > 0 ? "success" : "text"}>
             {formatSignedMoney(line.amount, trip.currency)}

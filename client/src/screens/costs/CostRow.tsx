@@ -19,9 +19,10 @@ export interface CostRowProps {
   scope: CostScope;
   cost: Cost;
   isPending: boolean;
+  nowMs: number;
 }
 
-function CostIcon({ scope, cost }: Omit<CostRowProps, "isPending">): ReactNode {
+function CostIcon({ scope, cost }: Pick<CostRowProps, "scope" | "cost">): ReactNode {
   const styles = useStyles();
   const { tints } = useTheme();
   if (isExpense(cost)) return <MemberAvatar scope={scope} memberId={cost.paidBy} />;
@@ -32,12 +33,17 @@ function CostIcon({ scope, cost }: Omit<CostRowProps, "isPending">): ReactNode {
   );
 }
 
-export const CostRow = memo(function CostRow({ scope, cost, isPending }: CostRowProps): ReactNode {
+export const CostRow = memo(function CostRow({
+  scope,
+  cost,
+  isPending,
+  nowMs,
+}: CostRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const isStacked = useIsTextLarge();
   const isNarrow = useIsNarrow();
-  const text = buildRowText(scope, cost);
+  const text = buildRowText(scope, cost, nowMs);
   const amounts = (
     <View style={!isStacked && styles.amounts}>
       <Text weight="semibold">{text.amount}</Text>

@@ -20,6 +20,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
 import type { ScreenProps } from "@/core/routes";
 import { useGoBack } from "@/hooks/useGoBack";
+import { useNow } from "@/hooks/useNow";
 import { useUndoableSubmit } from "@/hooks/useUndoableSubmit";
 import type { TripView } from "@/sync/views";
 import { AmountCard } from "./AmountCard";
@@ -71,6 +72,7 @@ function CostDetails({ view, costId }: { view: TripView; costId: string }): Reac
   const tripId = view.trip.id;
   const navigation = useNavigation();
   const goBack = useGoBack();
+  const nowMs = useNow();
   const submitWithUndo = useUndoableSubmit();
   // The cost that the user deleted stays displayed while the screen slides away.
   const [deletedCost, setDeletedCost] = useState<Cost>();
@@ -78,7 +80,7 @@ function CostDetails({ view, costId }: { view: TripView; costId: string }): Reac
   if (!cost) return <DeletedCostScreen tripId={tripId} />;
 
   const scope = buildCostScope(view);
-  const text = buildRowText(scope, cost);
+  const text = buildRowText(scope, cost, nowMs);
   const canChange = canChangeCost(scope, cost);
 
   const openEditor = (): void => {

@@ -41,10 +41,11 @@ export const CostTableRow = memo(function CostTableRow({
   scope,
   cost,
   isPending,
+  nowMs,
 }: CostRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const text = buildRowText(scope, cost);
+  const text = buildRowText(scope, cost, nowMs);
   return (
     <Touchable
       onPress={() => navigation.navigate("Cost", { tripId: cost.tripId, costId: cost.id })}

@@ -7,6 +7,7 @@ import { Button } from "@/components/controls/Button";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { Section } from "@/components/layout/Section";
 import { useListLayout } from "@/hooks/useListLayout";
+import { useNow } from "@/hooks/useNow";
 import { useShareFile } from "@/hooks/useShareFile";
 import { useTripField } from "@/hooks/useTrips";
 import { CostList } from "./CostList";
@@ -21,6 +22,7 @@ import { useCostScope } from "./useCostScope";
 export const CostsTab = memo(function CostsTab({ tripId }: { tripId: string }): ReactNode {
   const navigation = useNavigation();
   const shareFile = useShareFile();
+  const nowMs = useNow();
   const [layout, measureLayout] = useListLayout();
   const scope = useCostScope(tripId);
   const expenses = useTripField(tripId, "expenses");
@@ -58,7 +60,12 @@ export const CostsTab = memo(function CostsTab({ tripId }: { tripId: string }): 
           }
           columnHeadings={isTable && <CostTableHeadings />}
           renderCost={cost => (
-            <Row scope={scope} cost={cost} isPending={pendingIds?.has(cost.id) ?? false} />
+            <Row
+              scope={scope}
+              cost={cost}
+              isPending={pendingIds?.has(cost.id) ?? false}
+              nowMs={nowMs}
+            />
           )}
         />
       )}

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { HighlightCard } from "@/components/layout/HighlightCard";
 import { Text } from "@/components/text/Text";
+import { useNow } from "@/hooks/useNow";
 import { useOutbox, useSync } from "@/hooks/useSync";
 import { useTripField } from "@/hooks/useTrips";
 import { RetryButton } from "../outbox/RetryButton";
@@ -14,6 +15,7 @@ import type { CostScope } from "./costScope";
 export function DuplicatePayments({ scope }: { scope: CostScope }): ReactNode {
   const { trip, actor, getName } = scope;
   const { cancel } = useSync();
+  const nowMs = useNow();
   const payments = useTripField(trip.id, "payments") ?? [];
 
   return useOutbox().refused.map(({ id, change }) => {
@@ -32,7 +34,7 @@ export function DuplicatePayments({ scope }: { scope: CostScope }): ReactNode {
         title="Is this the same payment?"
       >
         <Text variant="small">
-          {`${getName(createdBy)} had already recorded that ${getName(fromId)} paid ${getName(toId)} ${formatMoney(amount, trip.currency)} on ${formatDay(date, Date.now())}.`}
+          {`${getName(createdBy)} had already recorded that ${getName(fromId)} paid ${getName(toId)} ${formatMoney(amount, trip.currency)} on ${formatDay(date, nowMs)}.`}
         </Text>
         <Button compact label="Yes, count it once" onPress={() => cancel(id)} />
         <RetryButton changeId={id} change={change} />

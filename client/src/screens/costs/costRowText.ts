@@ -33,11 +33,15 @@ export function joinTexts(texts: readonly string[]): string {
   return texts.filter(Boolean).join(" · ");
 }
 
-export function buildRowText({ trip, ownParty, getName }: CostScope, cost: Cost): CostRowText {
+export function buildRowText(
+  { trip, ownParty, getName }: CostScope,
+  cost: Cost,
+  nowMs: number,
+): CostRowText {
   const payerName = getName(getPayerId(cost));
   const common = {
     title: getCostTitle(cost, getName),
-    date: formatDay(cost.date, Date.now()),
+    date: formatDay(cost.date, nowMs),
     amount: formatMoney(cost.amount, trip.currency),
     payerName: toSubject(payerName),
     editMark: cost.editCount > 0 ? "edited" : "",

@@ -2,7 +2,7 @@ import type { GearFields } from "@trailmuster/contract/gear";
 import { memo, type ReactNode, useState } from "react";
 import type { AddedItem } from "./GearChecklist";
 import { GearFormDialog } from "./GearFormDialog";
-import { EMPTY_GEAR_FORM } from "./gearForm";
+import { EMPTY_GEAR_FORM, type GearFormValues } from "./gearForm";
 import { QuickAddBar } from "./QuickAddBar";
 import { useGearForm } from "./useGearForm";
 import type { GearScope } from "./useGearScope";
@@ -21,7 +21,7 @@ export const QuickAdd = memo(function QuickAdd({
   onAdded,
   onClose,
 }: QuickAddProps): ReactNode {
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [dialogValues, setDialogValues] = useState<GearFormValues>();
   const form = useGearForm(EMPTY_GEAR_FORM, scope.unitSystem);
 
   async function addItem(fields: GearFields): Promise<boolean> {
@@ -40,17 +40,17 @@ export const QuickAdd = memo(function QuickAdd({
         tripId={scope.tripId}
         form={form}
         onSubmit={form.handleSubmit(addItem)}
-        onShowDetails={() => setIsDialogOpen(true)}
+        onShowDetails={() => setDialogValues(form.getValues())}
         onClose={onClose}
       />
-      {isDialogOpen && (
+      {dialogValues && (
         <GearFormDialog
           scope={scope}
           title="New item"
           submitLabel="Add"
-          initialValues={form.getValues()}
+          initialValues={dialogValues}
           onSubmit={addItem}
-          onDismiss={() => setIsDialogOpen(false)}
+          onDismiss={() => setDialogValues(undefined)}
         />
       )}
     </>

@@ -2,13 +2,15 @@ import { getLocalDate } from "@trailmuster/contract/dates";
 import { getHoldState, listHeldPermits } from "@trailmuster/contract/heldPermits";
 import { getShortPermitName } from "@trailmuster/contract/permitNames";
 import { formatNameList } from "@/core/nameList";
+import { useNow } from "@/hooks/useNow";
 import { useLotterySources } from "./useLotterySources";
 
 /** Returns a paragraph to append to the question before `memberId` leaves, or "" if they won nothing. */
 export function useHolderWarning(tripId: string, memberId: string | undefined): string {
   const sources = useLotterySources(tripId);
+  const nowMs = useNow();
   if (!sources) return "";
-  const today = getLocalDate(Date.now());
+  const today = getLocalDate(nowMs);
   const wins = listHeldPermits(sources).filter(
     win => win.holderId === memberId && getHoldState(win, today) !== "past",
   );

@@ -47,9 +47,12 @@ function PaymentForm({ view, original, transfer }: PaymentFormProps): ReactNode 
   const { balances } = useLedger(trip.id);
   const copyText = useCopyText();
   const [paymentId] = useState(randomUUID);
+  const [defaultValues] = useState(() =>
+    buildPaymentFormValues(view, original ?? transfer, getLocalDate(Date.now())),
+  );
   const { control, handleSubmit, formState } = useForm<PaymentFormValues, unknown, PaymentValues>({
     resolver: zodResolver(createPaymentFormSchema(trip.currency)),
-    defaultValues: buildPaymentFormValues(view, original ?? transfer, getLocalDate(Date.now())),
+    defaultValues,
   });
   const fromId = useController({ control, name: "fromId" }).field;
   const toId = useController({ control, name: "toId" }).field;

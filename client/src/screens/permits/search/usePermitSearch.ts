@@ -1,6 +1,7 @@
 import type { Permit, PermitSearchQuery } from "@trailmuster/contract/permits";
 import { useEffect, useMemo, useState } from "react";
 import { useApi } from "@/hooks/useApi";
+import { useNow } from "@/hooks/useNow";
 import { useSavedPermits } from "@/hooks/useSavedPermits";
 import { useSync } from "@/hooks/useSync";
 import { searchPermits } from "@/services/api/permits";
@@ -17,6 +18,7 @@ export function usePermitSearch({ q, state }: PermitSearchQuery): {
   const api = useApi();
   const { saveSearchResults } = useSync();
   const savedPermits = useSavedPermits();
+  const nowMs = useNow();
   const [debouncedText, setDebouncedText] = useState(q);
   useEffect(() => {
     const timer = setTimeout(() => setDebouncedText(q), DEBOUNCE_MS);
@@ -31,8 +33,8 @@ export function usePermitSearch({ q, state }: PermitSearchQuery): {
   });
   const serverPermits = request.state === "offline" ? undefined : request.data?.items;
   const permits = useMemo(
-    () => serverPermits ?? searchSavedPermits(savedPermits, { q, state }, Date.now()),
-    [serverPermits, savedPermits, q, state],
+    () => serverPermits ?? searchSavedPermits(savedPermits, { q, state }, nowMs),
+    [serverPermits, savedPermits, q, state, nowMs],
   );
   return { permits, request };
 }
