@@ -16,6 +16,18 @@ export class ApiError extends Error {
   }
 }
 
+const TRANSIENT_STATUSES = [401, 408, 426, 429];
+
+/** True if the server declined the request itself, so that repeating it cannot help. */
+export function isRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    error.status < 500 &&
+    !TRANSIENT_STATUSES.includes(error.status) &&
+    error.retryAfterSeconds === undefined
+  );
+}
+
 const TRIP_ACCESS_MESSAGES = {
   trip_deleted: "This trip was deleted.",
   not_a_member: "You are not a member of this trip.",

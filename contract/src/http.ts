@@ -5,6 +5,8 @@ export const TRIP_STAMP_HEADER = "trip-stamp";
 export const APP_VERSION_HEADER = "trailmuster-version";
 /** In a `Prefer` header (RFC 7240), it asks for a trip write's answer without the record. */
 export const MINIMAL_REPLY_PREFERENCE = "return=minimal";
+/** In a `Prefer` header, it asks that a refusal be stored with the Idempotency-Key. */
+export const FINAL_REFUSAL_PREFERENCE = "refusal=final";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const RETRY_DELAYS_MS = [1000, 2000, 4000] as const;

@@ -20,6 +20,7 @@ import { filesRouter } from "./files/router";
 import { gearRouter } from "./gear/router";
 import { gearListsRouter } from "./gearLists/router";
 import { groupLinksRouter, publicGroupLinksRouter } from "./groupLinks/router";
+import { storeFinalRefusals } from "./idempotency/refusals";
 import { invitationsRouter } from "./invitations/router";
 import { invitesRouter, publicInvitesRouter } from "./invites/router";
 import { membersRouter } from "./members/router";
@@ -89,6 +90,7 @@ const SIGNED_IN_ROUTERS = [
 const signedInRouter: Router = async (app, { context }) => {
   app.decorateRequest("caller");
   app.addHook("onRequest", request => authenticateRequest(context, request));
+  storeFinalRefusals(app, context);
   limitRequestsInFlight(app, context);
   for (const router of SIGNED_IN_ROUTERS) app.register(router, { context });
 };

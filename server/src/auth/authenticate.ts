@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from "node:http";
 import { createInvalidInputError } from "@trailmuster/contract/errors";
-import { IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
+import { FINAL_REFUSAL_PREFERENCE, IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
 import type { FastifyRequest } from "fastify";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
@@ -20,7 +20,11 @@ function getIdempotency(request: FastifyRequest): Caller["idempotency"] {
   if (typeof key !== "string" || !IDEMPOTENCY_KEY_FORMAT.test(key)) {
     throw createInvalidInputError("Idempotency-Key must be 1 to 255 ASCII characters.");
   }
-  return { key, requestHash: hashText(`${request.method} ${request.url}`) };
+  return {
+    key,
+    requestHash: hashText(`${request.method} ${request.url}`),
+    isRefusalFinal: request.headers.prefer?.includes(FINAL_REFUSAL_PREFERENCE) ?? false,
+  };
 }
 
 export async function authenticateRequest(

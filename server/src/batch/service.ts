@@ -1,6 +1,7 @@
 import type { BatchAnswer, BatchRequest } from "@trailmuster/contract/batch";
 import { createInvalidInputError, errorBodySchema } from "@trailmuster/contract/errors";
 import {
+  FINAL_REFUSAL_PREFERENCE,
   IDEMPOTENCY_KEY_HEADER,
   MINIMAL_REPLY_PREFERENCE,
   TRIP_STAMP_HEADER,
@@ -24,7 +25,7 @@ async function runRequest(
     headers: {
       authorization,
       "content-type": "application/json",
-      prefer: MINIMAL_REPLY_PREFERENCE,
+      prefer: `${MINIMAL_REPLY_PREFERENCE}, ${FINAL_REFUSAL_PREFERENCE}`,
       [BATCHED_HEADER]: "1",
       ...(key !== undefined && { [IDEMPOTENCY_KEY_HEADER]: key }),
     },
@@ -42,10 +43,7 @@ function answerShutdown(error: unknown): BatchAnswer {
   return { status: 503, code: "server_error", message: "The server is restarting." };
 }
 
-/**
- * Runs `requests` in order, up to the first error. A refusal stores no key, so if later requests
- * ran and the reply were lost, the repeat could apply the refused request after them.
- */
+/** Runs `requests` in order, up to the first error, because a later one may depend on it. */
 export async function runBatch(
   { clock }: AppContext,
   batch: FastifyRequest,

@@ -3,7 +3,7 @@ export interface Caller {
   userId: string;
   /** Identifies the session. */
   tokenHash: string;
-  idempotency?: { key: string; requestHash: string };
+  idempotency?: { key: string; requestHash: string; isRefusalFinal: boolean };
 }
 
 declare module "fastify" {

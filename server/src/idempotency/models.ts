@@ -1,4 +1,6 @@
-import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import type { ErrorBody } from "@trailmuster/contract/errors";
+import { isNotNull } from "drizzle-orm";
+import { index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns";
 
 export const idempotencyKeys = pgTable(
@@ -11,11 +13,14 @@ export const idempotencyKeys = pgTable(
     requestHash: text().notNull(),
     /** Ids of the records to answer a repeat with. */
     recordIds: uuid().array().notNull(),
+    /** Set if the request was refused and changed nothing. A repeat gets the same error. */
+    refusal: jsonb().$type<ErrorBody & { status: number }>(),
     createdAt: instant().notNull(),
   },
   table => [
     primaryKey({ columns: [table.userId, table.key] }),
     index("idempotency_keys_created_at").on(table.createdAt),
+    index("idempotency_keys_refused_at").on(table.createdAt).where(isNotNull(table.refusal)),
   ],
 );
 export type IdempotencyKeyRow = typeof idempotencyKeys.$inferSelect;

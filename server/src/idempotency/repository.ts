@@ -1,4 +1,4 @@
-import { and, eq, lt, sql } from "drizzle-orm";
+import { and, eq, isNotNull, lt, sql } from "drizzle-orm";
 import type { Database, Executor } from "../database/connection";
 import { deleteInBatches } from "../database/deleteInBatches";
 import { definePreparedQuery } from "../database/preparedQuery";
@@ -12,6 +12,8 @@ const insertKeyQuery = definePreparedQuery(executor =>
       key: sql.placeholder("key"),
       requestHash: sql.placeholder("requestHash"),
       recordIds: sql.placeholder("recordIds"),
+      // The column's encoder would turn a null placeholder into JSON null.
+      refusal: sql`${sql.placeholder("refusal")}`,
       createdAt: sql.placeholder("createdAt"),
     })
     .onConflictDoNothing()
@@ -34,6 +36,15 @@ export async function insertOrFindKey(
 
 export function deleteKeysCreatedBefore(db: Database, cutoff: string): Promise<void> {
   return deleteInBatches(db, idempotencyKeys, lt(idempotencyKeys.createdAt, cutoff));
+}
+
+export function deleteRefusalsCreatedBefore(db: Database, cutoff: string): Promise<void> {
+  const { refusal, createdAt } = idempotencyKeys;
+  return deleteInBatches(
+    db,
+    idempotencyKeys,
+    sql`${isNotNull(refusal)} and ${lt(createdAt, cutoff)}`,
+  );
 }
 
 export async function deleteUserKeys(tx: Executor, userId: string): Promise<void> {

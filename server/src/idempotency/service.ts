@@ -4,14 +4,20 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
-import { deleteKeysCreatedBefore, insertOrFindKey } from "./repository";
+import {
+  deleteKeysCreatedBefore,
+  deleteRefusalsCreatedBefore,
+  insertOrFindKey,
+} from "./repository";
 
 // Twice the session timeout: a device may replay its outbox after months without a connection.
 const KEY_RETENTION_MS = 360 * DAY_MS;
+// Longer than a network delays a request. It is short because a message can name a member.
+const REFUSAL_RETENTION_MS = DAY_MS;
 
 /**
  * Stores the caller's idempotency key, if it sent one, in the transaction that makes the change.
- * Returns the first request's `recordIds` if this request is a repeat.
+ * Returns the first request's `recordIds` if this request is a repeat, or throws its refusal.
  */
 export async function registerRequest(
   context: AppContext,
@@ -21,7 +27,8 @@ export async function registerRequest(
 ): Promise<{ isRepeat: boolean; recordIds: string[] }> {
   if (!idempotency) return { isRepeat: false, recordIds };
   const createdAt = toInstant(context.clock.now());
-  const firstRequest = await insertOrFindKey(tx, { userId, ...idempotency, recordIds, createdAt });
+  const row = { userId, ...idempotency, recordIds, refusal: null, createdAt };
+  const firstRequest = await insertOrFindKey(tx, row);
   if (!firstRequest) return { isRepeat: false, recordIds };
   if (firstRequest.requestHash !== idempotency.requestHash) {
     throw new ApiError(
@@ -30,9 +37,12 @@ export async function registerRequest(
       "That Idempotency-Key was used for another request.",
     );
   }
+  const { refusal } = firstRequest;
+  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message);
   return { isRepeat: true, recordIds: firstRequest.recordIds };
 }
 
-export function deleteExpiredIdempotencyKeys({ db, clock }: AppContext): Promise<void> {
-  return deleteKeysCreatedBefore(db, toInstant(clock.now() - KEY_RETENTION_MS));
+export async function deleteExpiredIdempotencyKeys({ db, clock }: AppContext): Promise<void> {
+  await deleteKeysCreatedBefore(db, toInstant(clock.now() - KEY_RETENTION_MS));
+  await deleteRefusalsCreatedBefore(db, toInstant(clock.now() - REFUSAL_RETENTION_MS));
 }

@@ -118,11 +118,7 @@ export function createFaultyNetwork(getServerUrl: () => string, defect?: Defect)
     if (fault === "loseReplyHalfway")
       return sendWithFault(mapBatchRequests(config, keepFirstHalf), "loseReply");
     const response = await trackOperation(deliverRequest(config));
-    if (
-      fault === "repeatLater" &&
-      listAnswers(config, response).every(({ status }) => status < 300)
-    )
-      delayed.push(() => trackOperation(deliverRequest(config)));
+    if (fault === "repeatLater") delayed.push(() => trackOperation(deliverRequest(config)));
     await replyDelay;
     if (fault === "loseReply" || !network.isConnected) throw new Error("The reply was lost");
     return response;

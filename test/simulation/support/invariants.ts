@@ -166,11 +166,16 @@ function assertAppliedOnce(world, knownStamps: Set<number>, serverTrips) {
 }
 
 function assertAppliedOrRefused({ id, device, change }, firstStamps, cancelledIds) {
-  const isRefused = device
+  const refusal = device
     .read(device.engine.selectors.refusedSubmissions)
-    .some(submission => submission.id === id);
-  if (cancelledIds.has(id)) assert(!firstStamps.has(id), `A cancelled ${change.type} was applied`);
-  else assert(firstStamps.has(id) || isRefused, `A ${change.type} was neither applied nor refused`);
+    .find(submission => submission.id === id);
+  const isApplied = firstStamps.has(id);
+  if (cancelledIds.has(id)) assert(!isApplied, `A cancelled ${change.type} was applied`);
+  else assert(isApplied || refusal, `A ${change.type} was neither applied nor refused`);
+  if (isApplied && refusal) {
+    const { reason } = refusal.state;
+    assert.match(reason, /may have gone through/, `A refused change was applied: ${reason}`);
+  }
 }
 
 function assertAuthorOrder(submissions, firstStamps: Map<string, number>) {

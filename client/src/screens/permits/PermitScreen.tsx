@@ -1,4 +1,5 @@
 import shareIcon from "@iconify-icons/mdi/share-variant-outline";
+import { isRefusal } from "@trailmuster/contract/errors";
 import { findProviderPermitId } from "@trailmuster/contract/permitId";
 import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
@@ -14,7 +15,6 @@ import { useSavedPermits } from "@/hooks/useSavedPermits";
 import { useShareText } from "@/hooks/useShareText";
 import { useSync } from "@/hooks/useSync";
 import { fetchPermit } from "@/services/api/permits";
-import { isRefusal } from "@/services/api/transport";
 import { PermitContent } from "./detail/PermitContent";
 import { RequestPlaceholder } from "./RequestStatus";
 import { usePermitRequest } from "./usePermitRequest";

@@ -1,8 +1,12 @@
 import { BATCH_PATH, type BatchAnswer, batchResultSchema } from "@trailmuster/contract/batch";
-import { ApiError } from "@trailmuster/contract/errors";
-import { IDEMPOTENCY_KEY_HEADER, MINIMAL_REPLY_PREFERENCE } from "@trailmuster/contract/http";
+import { ApiError, isRefusal } from "@trailmuster/contract/errors";
+import {
+  FINAL_REFUSAL_PREFERENCE,
+  IDEMPOTENCY_KEY_HEADER,
+  MINIMAL_REPLY_PREFERENCE,
+} from "@trailmuster/contract/http";
 import axios from "axios";
-import { type HttpRequest, isRefusal, type Transport } from "./transport";
+import type { HttpRequest, Transport } from "./transport";
 
 export interface KeyedRequest extends HttpRequest<unknown> {
   /** The request's Idempotency-Key. */
@@ -18,7 +22,7 @@ function toOutcome(answer: BatchAnswer): WriteOutcome {
 }
 
 /** Returns `error` if it is a refusal, and rethrows it otherwise. */
-export function catchRefusal(error: unknown): ApiError {
+function catchRefusal(error: unknown): ApiError {
   if (isRefusal(error)) return error;
   throw error;
 }
@@ -27,7 +31,8 @@ export function sendWrite(
   send: Transport,
   { key, ...request }: KeyedRequest,
 ): Promise<WriteOutcome> {
-  const headers = { [IDEMPOTENCY_KEY_HEADER]: key, prefer: MINIMAL_REPLY_PREFERENCE };
+  const prefer = `${MINIMAL_REPLY_PREFERENCE}, ${FINAL_REFUSAL_PREFERENCE}`;
+  const headers = { [IDEMPOTENCY_KEY_HEADER]: key, prefer };
   return send({ ...request, headers }).then(({ tripStamp }) => tripStamp, catchRefusal);
 }
 

@@ -1,4 +1,4 @@
-import { IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
+import { FINAL_REFUSAL_PREFERENCE, IDEMPOTENCY_KEY_HEADER } from "@trailmuster/contract/http";
 import { runWithRetries } from "@trailmuster/contract/retry";
 import type { Clock } from "@/core/device";
 import { sleep } from "../device/clock";
@@ -24,7 +24,7 @@ export function createApiClient(
     async request({ retry = true, onRetry, ...request }) {
       const isWrite = (request.method ?? "GET") !== "GET";
       const headers = {
-        ...(isWrite && { [IDEMPOTENCY_KEY_HEADER]: createId() }),
+        ...(isWrite && { [IDEMPOTENCY_KEY_HEADER]: createId(), prefer: FINAL_REFUSAL_PREFERENCE }),
         ...request.headers,
       };
       const { body } = await runWithRetries(() => transport({ ...request, headers }), {

@@ -34,20 +34,9 @@ export type Transport = <Body>(
   request: HttpRequest<Body>,
 ) => Promise<{ body: Body; tripStamp: number }>;
 
-const TRANSIENT_STATUSES = [401, 408, 426, 429];
-
 /** True for a 4xx response in our contract. */
 export function isClientError(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status < 500;
-}
-
-/** True if the server declined the request itself, so that repeating it cannot help. */
-export function isRefusal(error: unknown): error is ApiError {
-  return (
-    isClientError(error) &&
-    !TRANSIENT_STATUSES.includes(error.status) &&
-    error.retryAfterSeconds === undefined
-  );
 }
 
 export function createHttpClient(apiUrl: string, clock: Clock = systemClock): AxiosInstance {

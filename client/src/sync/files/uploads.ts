@@ -1,4 +1,4 @@
-import { createInvalidInputError } from "@trailmuster/contract/errors";
+import { createInvalidInputError, isRefusal } from "@trailmuster/contract/errors";
 import { assertFileFits } from "@trailmuster/contract/files";
 import { requireFileType } from "@trailmuster/contract/fileTypes";
 import { type Atom, atom } from "jotai/vanilla";
@@ -7,7 +7,6 @@ import { getErrorMessage } from "@/core/errorMessage";
 import { createSerialQueue } from "@/core/serialQueue";
 import type { ApiClient } from "@/services/api/client";
 import { uploadFile } from "@/services/api/files";
-import { isRefusal } from "@/services/api/transport";
 import type { SyncContext } from "../context";
 import type { CatchUp } from "../trips/catchUp";
 import type { FileCopies } from "./copies";

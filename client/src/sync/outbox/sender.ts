@@ -1,12 +1,5 @@
-import { ApiError, isTripAccessCode } from "@trailmuster/contract/errors";
-import {
-  catchRefusal,
-  type KeyedRequest,
-  sendBatch,
-  sendWrite,
-  type WriteOutcome,
-} from "@/services/api/batch";
-import { isRefusal } from "@/services/api/transport";
+import { ApiError, isRefusal, isTripAccessCode } from "@trailmuster/contract/errors";
+import { type KeyedRequest, sendBatch, sendWrite, type WriteOutcome } from "@/services/api/batch";
 import { type Change, getDefinition, getLaneId, getQueueId } from "../changes";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
@@ -45,8 +38,9 @@ function buildKeyedRequest({ id, change }: Submission): KeyedRequest {
 }
 
 /** The server tells a former member nothing, so an earlier attempt's outcome stays unknown. */
-function describeRefusal({ state }: Submission, { code, message }: ApiError): string {
-  return code === "not_a_member" && state.status === "attempted"
+function describeRefusal(submissions: Submission[], { code, message }: ApiError): string {
+  const wasAttempted = submissions.some(({ state }) => state.status === "attempted");
+  return code === "not_a_member" && wasAttempted
     ? `${message} An earlier try may have gone through, so ask the crew.`
     : message;
 }
@@ -60,7 +54,11 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
     const type = getDefinition(submission.change).socketFrameType;
     const socket = type && sockets.findReady(getQueueId(submission.change));
     if (!socket) return sendWrite(connection.send, request);
-    return socket.sendMessage({ ...(request.data as MessageFrame), type }).catch(catchRefusal);
+    return socket.sendMessage({ ...(request.data as MessageFrame), type }).catch(error => {
+      // A frame has no Idempotency-Key, so only a request makes the refusal final.
+      if (isRefusal(error)) return sendWrite(connection.send, request);
+      throw error;
+    });
   }
 
   function transmitBatch(batch: Submission[]): Promise<WriteOutcome[]> {
@@ -95,7 +93,7 @@ export function createSender(context: SyncContext, parts: SenderParts): Sender {
     error: ApiError,
   ): Promise<void> {
     if (!submission) return;
-    const reason = describeRefusal(submission, error);
+    const reason = describeRefusal([submission, ...unsent], error);
     // The server would refuse a dependent for a misleading reason.
     const others = [
       ...listDependents(store.get(state.outbox), submission),

@@ -1,6 +1,5 @@
-import { type ApiError, isTripAccessCode } from "@trailmuster/contract/errors";
+import { type ApiError, isRefusal, isTripAccessCode } from "@trailmuster/contract/errors";
 import type { TripChanges, TripEvent } from "@trailmuster/contract/events";
-import { isRefusal } from "@/services/api/transport";
 import { fetchTripChanges } from "@/services/api/trips";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";

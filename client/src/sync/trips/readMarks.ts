@@ -1,9 +1,9 @@
 import { SECOND_MS } from "@trailmuster/contract/durations";
+import { isRefusal } from "@trailmuster/contract/errors";
 import type { ReadMark } from "@trailmuster/contract/readMarks";
 import type { TripSummary } from "@trailmuster/contract/trips";
 import isEqual from "fast-deep-equal";
 import { sendReadMark } from "@/services/api/readMarks";
-import { isRefusal } from "@/services/api/transport";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { writeCache } from "../storage/budget";

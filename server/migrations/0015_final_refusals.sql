@@ -1,0 +1,2 @@
+ALTER TABLE "idempotency_keys" ADD COLUMN "refusal" jsonb;--> statement-breakpoint
+CREATE INDEX "idempotency_keys_refused_at" ON "idempotency_keys" USING btree ("created_at") WHERE "idempotency_keys"."refusal" is not null;
