@@ -30,8 +30,9 @@ export async function findExportedRecords(
 ): Promise<ExportedRecord[]> {
   const isOwnRow = table === memberships;
   const isChangedLater = isOwnRow ? sql<boolean>`false` : matchChangeAfterDeparture(table);
+  const includesLaterChanges = sql<boolean>`(${dataExport.includesLaterChanges ?? false})::boolean`;
   const query = executor
-    .select({ ...getTableColumns(table), ...lookups, isChangedLater })
+    .select({ ...getTableColumns(table), ...lookups, isChangedLater, includesLaterChanges })
     .from(table)
     .where(and(eq(memberships.userId, userId), dataExport.filter))
     .orderBy(table.tripId, table.stamp)
@@ -42,9 +43,7 @@ export async function findExportedRecords(
     const record: ExportedRecord = { ...toRecord(row), ...dataExport.redactedFields };
     if (!row.isChangedLater) return record;
     const { id, tripId, createdBy } = record;
-    return dataExport.includesLaterChanges
-      ? { ...record, note: undefined }
-      : { id, tripId, createdBy };
+    return row.includesLaterChanges ? { ...record, note: undefined } : { id, tripId, createdBy };
   });
 }
 

@@ -7,6 +7,10 @@ import { listStatementLines } from "./statements";
 const isSharedByMember = sql`${expenses.split} -> 'parts'
   @> jsonb_build_array(jsonb_build_object('memberId', ${memberships.id}))`;
 
+// A former member still sees changes to these costs, because their balance depends on them.
+const isMemberExpense = or(eq(expenses.paidBy, memberships.id), isSharedByMember);
+const isMemberPayment = or(eq(payments.fromId, memberships.id), eq(payments.toId, memberships.id));
+
 export const expenseKind = defineServerKind({
   name: "expenses",
   table: expenses,
@@ -17,15 +21,8 @@ export const expenseKind = defineServerKind({
   listStatementLines,
   dataExport: {
     key: "expenses",
-    includesLaterChanges: true,
-    filter: and(
-      not(expenses.deleted),
-      or(
-        eq(expenses.createdBy, memberships.id),
-        eq(expenses.paidBy, memberships.id),
-        isSharedByMember,
-      ),
-    ),
+    includesLaterChanges: isMemberExpense,
+    filter: and(not(expenses.deleted), or(eq(expenses.createdBy, memberships.id), isMemberExpense)),
   },
 });
 
@@ -38,14 +35,7 @@ export const paymentKind = defineServerKind({
   onAccountDeletion: "keep",
   dataExport: {
     key: "payments",
-    includesLaterChanges: true,
-    filter: and(
-      not(payments.deleted),
-      or(
-        eq(payments.createdBy, memberships.id),
-        eq(payments.fromId, memberships.id),
-        eq(payments.toId, memberships.id),
-      ),
-    ),
+    includesLaterChanges: isMemberPayment,
+    filter: and(not(payments.deleted), or(eq(payments.createdBy, memberships.id), isMemberPayment)),
   },
 });

@@ -70,8 +70,8 @@ export interface ServerKind<
   /** The rows of "Download my data". In `filter`, `memberships` is the person's row in that trip. */
   dataExport: {
     key: string;
-    /** A record that changed after the person left loses only its `note`. By default, all but its ids. */
-    includesLaterChanges?: boolean;
+    /** These rows lose only their `note` if they changed after the person left. Others keep only ids. */
+    includesLaterChanges?: true | SQL;
     filter: SQL | undefined;
     /** Replaces the fields that hold other people's content. */
     redactedFields?: Partial<RecordOf<Name>>;

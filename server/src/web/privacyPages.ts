@@ -15,11 +15,11 @@ export function buildPrivacyPage(supportEmail: string): Page {
         items: [
           "Your e-mail address, to sign you in and send news of your trips and the permit alerts you ask for. Other people in the app never see it.",
           "Your name and photo. Your crews see them, and can invite you to another trip. Photos are shrunk and lose their location tags.",
-          "Your trips with their map pins, invites, guests, answers, lottery entries, day plans, tasks, vehicles and plates, gear, expenses, payments, chat messages, the plan for someone at home, and who changed what. The members of each trip see them. They are not end-to-end encrypted.",
+          "Your trips with their map pins, invites, guests, answers, lottery entries, day plans, tasks, vehicles and plates, gear, expenses, payments, chat messages, the plan for someone at home, and who changed what. The members of each trip see them, and someone who has left still sees the costs they are in. They are not end-to-end encrypted.",
           "The optional phone number, food needs, emergency contact and way to be paid that you enter for yourself or a guest. Only that trip's members see them. They are never copied to another trip unless you ask, and are erased when you or the guest leave. One copy outlasts that: a cost statement gives your way to be paid to someone who owes you, even if they have left, and keeps it for a year or until your account is deleted.",
           "The files you add to a trip. Only its members can get them, and their devices keep copies. A file is stored as it is, so a photo keeps any location tag.",
           "Your watchlist, alerts, settings, how far you have read each trip and when you last opened it, the people you block, which messages you reported and why, when you accepted the terms of use, and whether your account is suspended.",
-          "An account id, when each sign-in was last used, and a notification id if your phone registers for push. Passwords and sign-in codes, links and tokens are kept only as hashes.",
+          "An account id, when each sign-in was last used, why a change in the last two days didn't go through, and a notification id if your phone registers for push. Passwords and sign-in codes, links and tokens are kept only as hashes.",
         ],
       },
       { heading: "Not linked to you" },
