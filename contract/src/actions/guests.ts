@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { formatMoney } from "../money";
 import { defineAction } from "./definition";
 
 /** `memberId` is the guest. */
@@ -59,9 +60,19 @@ export const guestActions = [
 
   defineAction({
     type: "guest.takenOver",
-    fields: guestFields,
+    fields: {
+      ...guestFields,
+      /** The part of the host's balance that became the new member's own. */
+      balance: z.object({ amount: z.int(), currency: z.string() }).optional(),
+    },
     isQuietLine: true,
-    describe: (_action, { actorName }) => `${actorName} joined, no longer as a guest`,
+    describe({ hostId, balance }, { actorName, getName }) {
+      const sentence = `${actorName} joined, no longer as a guest`;
+      if (!balance) return sentence;
+      const amountText = formatMoney(Math.abs(balance.amount), balance.currency);
+      const noun = balance.amount < 0 ? "costs" : "credit";
+      return `${sentence}, and took over ${amountText} of ${noun} from ${getName(hostId)}`;
+    },
     listAffectedIds: ({ hostId }) => [hostId],
   }),
 ];

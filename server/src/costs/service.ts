@@ -1,6 +1,12 @@
 import type { Activity } from "@trailmuster/contract/activity";
 import { ApiError, createNotFoundError } from "@trailmuster/contract/errors";
-import { type Balance, buildLedger, sumCosts, type Transfer } from "@trailmuster/contract/ledger";
+import {
+  type Balance,
+  buildLedger,
+  computeBalance,
+  sumCosts,
+  type Transfer,
+} from "@trailmuster/contract/ledger";
 import { findCostActivity } from "../activity/costActivity";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
@@ -31,6 +37,16 @@ export async function getBalances(
     balances: balances.map(({ memberId, amount }) => ({ memberId, amount })),
     transfers,
   };
+}
+
+/** Returns the balance of a guest's own costs, or undefined if it is zero. */
+export async function findGuestBalance(
+  { tx, tripId }: LockedTrip,
+  memberId: string,
+): Promise<{ amount: number; currency: string } | undefined> {
+  const totals = sumCosts(await findCosts(tx, tripId));
+  const { amount } = computeBalance(totals, { memberId, guestIds: [] });
+  return amount === 0 ? undefined : { amount, currency: (await requireTrip(tx, tripId)).currency };
 }
 
 export async function listCostHistory(

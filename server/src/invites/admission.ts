@@ -1,7 +1,9 @@
 // The effects of an answer to an invite or to the group link.
+
 import { createForbiddenError } from "@trailmuster/contract/errors";
 import { isGuest, normalizeName, type Rsvp } from "@trailmuster/contract/members";
 import { appendActivity } from "../activity/repository";
+import { findGuestBalance } from "../costs/service";
 import { toInstant } from "../database/columns";
 import { assertBelowMemberLimit, assertBelowTripLimit } from "../members/admission";
 import { refreshGuestIds } from "../members/guestRepository";
@@ -133,5 +135,6 @@ export async function takeOverGuest(
     type: "guest.takenOver",
     memberId: guestId,
     hostId: guest.hostId,
+    balance: guest.paysOwnWay ? undefined : await findGuestBalance(trip, guestId),
   });
 }

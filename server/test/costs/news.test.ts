@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { addGuest } from "../members/guests";
 import { CATCH_UP_MS, createNewsCrew, createNewsHelpers, fetchNotices } from "../news/support";
+import { postOrFail } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
 import { addCost, buildEqualSplit, buildExpense } from "./costs";
 
@@ -46,4 +47,19 @@ test("a mail about messages and costs links to Chat and to Costs", async () => {
   await sendNewsAfter(CATCH_UP_MS);
 
   expect(getMails(sam)[0].text.match(/\/(chat|costs)$/gm)).toEqual(["/chat", "/costs"]);
+});
+
+test.each([
+  [false, "- Ivy joined, no longer as a guest, and took over $45.00 of costs from you"],
+  [true, "- Ivy joined, no longer as a guest"],
+])("with paysOwnWay %s, a takeover tells the host what moved", async (paysOwnWay, expectedLine) => {
+  const { maya, sam, trip, tripPath } = await createNewsCrew(server);
+  const guestId = await addGuest(sam, trip.id, { paysOwnWay });
+  await addCost(sam, tripPath, buildExpense([maya.id, guestId]));
+  const { code } = await postOrFail(sam, `${tripPath}/invites`, { guestId });
+  await postOrFail(await server.createUser("Ivy"), `/invites/${code}/accept`);
+
+  await sendNewsAfter(CATCH_UP_MS);
+
+  expect(getMails(sam)[0].text.split("\n")).toContain(expectedLine);
 });
