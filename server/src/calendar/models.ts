@@ -4,5 +4,9 @@ import { integer, pgTable, text } from "drizzle-orm/pg-core";
 export const calendarSequences = pgTable("calendar_sequences", {
   uidHash: text().primaryKey(),
   contentHash: text().notNull(),
+  /**
+   * The day of the last change, counted from 1970, or the previous sequence plus one if that is
+   * higher. So an event whose row was deleted starts again above any sequence that it had.
+   */
   sequence: integer().notNull(),
 });

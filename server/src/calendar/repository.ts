@@ -1,5 +1,6 @@
-import { inArray, sql } from "drizzle-orm";
-import type { Executor } from "../database/connection";
+import { inArray, lt, sql } from "drizzle-orm";
+import type { Database, Executor } from "../database/connection";
+import { deleteInBatches } from "../database/deleteInBatches";
 import { calendarSequences } from "./models";
 
 type SequenceRow = typeof calendarSequences.$inferSelect;
@@ -20,11 +21,12 @@ export function findSequences(
 export function upsertSequences(
   executor: Executor,
   versions: EventVersion[],
+  epochDay: number,
 ): Promise<SequenceRow[]> {
   const { uidHash, contentHash, sequence } = calendarSequences;
-  // Calendars may hold an event from 1.0.0, with sequence 0. The order prevents deadlocks.
+  // The order prevents deadlocks.
   const rows = versions
-    .map(version => ({ ...version, sequence: 1 }))
+    .map(version => ({ ...version, sequence: epochDay }))
     .sort((a, b) => (a.uidHash < b.uidHash ? -1 : 1));
   return executor
     .insert(calendarSequences)
@@ -33,8 +35,13 @@ export function upsertSequences(
       target: uidHash,
       set: {
         contentHash: sql`excluded.content_hash`,
-        sequence: sql`${sequence} + (${contentHash} <> excluded.content_hash)::int`,
+        sequence: sql`case when ${contentHash} = excluded.content_hash then ${sequence}
+          else greatest(${sequence} + 1, excluded.sequence) end`,
       },
     })
     .returning();
+}
+
+export function deleteSequencesBelow(db: Database, epochDay: number): Promise<void> {
+  return deleteInBatches(db, calendarSequences, lt(calendarSequences.sequence, epochDay));
 }

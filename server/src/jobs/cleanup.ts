@@ -2,6 +2,7 @@ import { deleteOldAlerts } from "../alerts/service";
 import { deleteExpiredCodes } from "../auth/codes";
 import { deleteExpiredLinks } from "../auth/links";
 import { deleteExpiredSessions } from "../auth/sessions";
+import { deleteOldSequences } from "../calendar/service";
 import type { AppContext } from "../core/context";
 import { deleteExpiredRateLimits } from "../core/rateLimit";
 import { deleteOldGroupLinks } from "../groupLinks/service";
@@ -21,4 +22,5 @@ export async function deleteExpiredRows(context: AppContext): Promise<void> {
   await deleteOldGroupLinks(context);
   await deleteOldAlerts(context);
   await deleteOldNotices(context);
+  await deleteOldSequences(context);
 }

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
 import ICAL from "ical.js";
 import { beforeAll, expect, test } from "vitest";
+import { deleteOldSequences, getTripCalendar } from "../../src/calendar/service";
 import { listCalendarEvents } from "../../src/calendar/tripCalendar";
 import { toInstant } from "../../src/database/columns";
 import { TRIP_FIELDS } from "../support/crew";
@@ -182,5 +183,17 @@ test("SEQUENCE rises with each change of the event, and with nothing else", asyn
   await organizer.post(`${tripPath}/messages`, { text: "Hello" });
   sequences.push(await readSequence());
 
-  expect(sequences).toEqual([1, 2, 3, 3]);
+  expect(sequences.map(sequence => sequence - sequences[0])).toEqual([0, 1, 2, 2]);
+});
+
+test("SEQUENCE still rises after a cleanup has deleted the event's row", async () => {
+  const crew = await createCrew(server);
+  const [{ sequence }] = (await readCalendar(crew)).events;
+  const context = { ...server.context, clock: { now: () => server.clock.now() + 400 * DAY_MS } };
+
+  await deleteOldSequences(context);
+
+  const caller = { userId: crew.member.id, tokenHash: "" };
+  const calendar = await getTripCalendar(context, caller, crew.trip.id);
+  expect(Number(/^SEQUENCE:(\d+)/m.exec(calendar)[1])).toBeGreaterThan(sequence);
 });
