@@ -16,12 +16,12 @@ import { Section } from "@/components/layout/Section";
 import { TripGate } from "@/components/layout/TripGate";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import type { ScreenProps } from "@/core/routes";
 import { useNow } from "@/hooks/useNow";
 import type { TripView } from "@/sync/views";
 import { BalanceCard } from "./BalanceCard";
 import { CostList } from "./CostList";
-import { joinTexts } from "./costRowText";
 import { buildCostScope, listCostsNewestFirst } from "./costScope";
 import { useLedger } from "./useLedger";
 
@@ -43,7 +43,10 @@ function BalanceLines({ view, memberId }: { view: TripView; memberId: string }):
     return (
       <ListRow
         title={getCostTitle(cost, scope.getName)}
-        subtitle={joinTexts([formatDay(cost.date, nowMs), ...listTotalTexts(line, trip.currency)])}
+        subtitle={joinDetails([
+          formatDay(cost.date, nowMs),
+          ...listTotalTexts(line, trip.currency),
+        ])}
         value={
           <Text weight="semibold" color={line.amount > 0 ? "success" : "text"}>
             {formatSignedMoney(line.amount, trip.currency)}

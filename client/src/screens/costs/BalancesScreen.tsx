@@ -12,9 +12,10 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Section } from "@/components/layout/Section";
 import { TripGate } from "@/components/layout/TripGate";
 import { ListRow } from "@/components/lists/ListRow";
+import { joinDetails } from "@/core/joinDetails";
 import { formatNameList } from "@/core/nameList";
 import type { ScreenProps } from "@/core/routes";
-import { describeMembership, joinTexts } from "./costRowText";
+import { describeMembership } from "./costRowText";
 import { buildCostScope, type CostScope } from "./costScope";
 import { MemberAvatar } from "./MemberAvatar";
 import { TransferList } from "./TransferList";
@@ -33,7 +34,7 @@ function Balances({ scope }: { scope: CostScope }): ReactNode {
       <ListRow
         key={memberId}
         title={describeBalance(getName(memberId), amount, trip.currency)}
-        subtitle={joinTexts([
+        subtitle={joinDetails([
           guestNames && `With ${guestNames}`,
           describeMembership(scope, memberId),
         ])}

@@ -7,11 +7,12 @@ import { Touchable } from "@/components/controls/Touchable";
 import { PendingMark } from "@/components/feedback/PendingMark";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import { radii, spacing } from "@/core/theme";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { createStyles, useTheme } from "@/hooks/useTheme";
-import { buildRowText, joinTexts } from "./costRowText";
+import { buildRowText } from "./costRowText";
 import type { CostScope } from "./costScope";
 import { MemberAvatar } from "./MemberAvatar";
 
@@ -63,7 +64,7 @@ export const CostRow = memo(function CostRow({
       <View style={styles.texts}>
         <Text weight="medium">{text.title}</Text>
         <Text variant="caption" color="quiet">
-          {joinTexts([text.payerPhrase, text.date, text.detail, text.editMark])}
+          {joinDetails([text.payerPhrase, text.date, text.detail, text.editMark])}
         </Text>
         {isPending && <PendingMark />}
         {isStacked && amounts}

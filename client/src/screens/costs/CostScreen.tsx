@@ -18,6 +18,7 @@ import { Section } from "@/components/layout/Section";
 import { TripGate } from "@/components/layout/TripGate";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import type { ScreenProps } from "@/core/routes";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useNow } from "@/hooks/useNow";
@@ -25,7 +26,7 @@ import { useUndoableSubmit } from "@/hooks/useUndoableSubmit";
 import type { TripView } from "@/sync/views";
 import { AmountCard } from "./AmountCard";
 import { CostHistory } from "./CostHistory";
-import { buildRowText, describeMembership, formatShares, joinTexts } from "./costRowText";
+import { buildRowText, describeMembership, formatShares } from "./costRowText";
 import { buildCostScope, type CostScope } from "./costScope";
 import { DeletedCostScreen } from "./DeletedCostScreen";
 import { MemberAvatar } from "./MemberAvatar";
@@ -50,7 +51,7 @@ function PartsSection({ scope, expense }: { scope: CostScope; expense: Expense }
           <ListRow
             key={memberId}
             title={toSubject(scope.getName(memberId))}
-            subtitle={joinTexts([
+            subtitle={joinDetails([
               hasShares ? `${formatShares(value)} ${value > 1 ? "shares" : "share"}` : "",
               describeMembership(scope, memberId),
             ])}
@@ -112,7 +113,7 @@ function CostDetails({ view, costId }: { view: TripView; costId: string }): Reac
         <AmountCard
           overline={text.title}
           amountText={text.amount}
-          caption={joinTexts([text.payerPhrase, text.date, isExpense(cost) ? "" : cost.note])}
+          caption={joinDetails([text.payerPhrase, text.date, isExpense(cost) ? "" : cost.note])}
         >
           {view.pendingIds.has(costId) && <PendingMark />}
         </AmountCard>

@@ -4,10 +4,11 @@ import { View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
 import { PendingMark } from "@/components/feedback/PendingMark";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import { sizes, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import type { CostRowProps } from "./CostRow";
-import { buildRowText, joinTexts } from "./costRowText";
+import { buildRowText } from "./costRowText";
 
 const COLUMNS = [
   { heading: "Date", styleName: "narrow" },
@@ -64,7 +65,7 @@ export const CostTableRow = memo(function CostTableRow({
         {text.payerName}
       </Text>
       <Text variant="small" color="quiet" numberOfLines={2} style={styles.detail}>
-        {joinTexts([text.detail, text.editMark])}
+        {joinDetails([text.detail, text.editMark])}
       </Text>
       <Text variant="small" weight="semibold" style={styles.amount}>
         {text.amount}

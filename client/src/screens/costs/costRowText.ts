@@ -29,10 +29,6 @@ export function getPayerId(cost: Cost): string {
   return isExpense(cost) ? cost.paidBy : cost.fromId;
 }
 
-export function joinTexts(texts: readonly string[]): string {
-  return texts.filter(Boolean).join(" · ");
-}
-
 export function buildRowText(
   { trip, ownParty, getName }: CostScope,
   cost: Cost,

@@ -18,6 +18,7 @@ import { Section } from "@/components/layout/Section";
 import { ActionList } from "@/components/lists/ActionList";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import type { ScreenProps } from "@/core/routes";
 import { spacing } from "@/core/theme";
 import { useCopyText } from "@/hooks/useCopyText";
@@ -88,7 +89,7 @@ function MemberProfile({
           {row.name}
         </Text>
         <Text variant="small" color="quiet" style={styles.centered}>
-          {notes.filter(Boolean).join(" · ")}
+          {joinDetails(notes)}
         </Text>
         <MemberPendingMark member={member} />
       </View>

@@ -6,6 +6,7 @@ import {
   type Member,
 } from "@trailmuster/contract/members";
 import { formatHeadcount } from "@trailmuster/contract/tripPreview";
+import { joinDetails } from "@/core/joinDetails";
 import {
   createNameAllocator,
   getHostedGuests,
@@ -93,7 +94,7 @@ export function buildCrewList(
       member.role === "organizer" ? "organizer" : "joined",
       invite ?? null,
     );
-    return { ...row, subtitle: notes.filter(Boolean).join(" · ") };
+    return { ...row, subtitle: joinDetails(notes) };
   }
 
   function buildOutsiderRows(member: Member): CrewRow[] {

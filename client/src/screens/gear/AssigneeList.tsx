@@ -3,10 +3,11 @@ import type { ReactNode } from "react";
 import { Avatar } from "@/components/images/Avatar";
 import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
+import { joinDetails } from "@/core/joinDetails";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useTripField } from "@/hooks/useTrips";
 import { listUnweighed, sumWeightByAssignee } from "./gearWeight";
-import { formatUnweighed, joinDetails } from "./itemLabels";
+import { formatUnweighed } from "./itemLabels";
 import type { GearScope } from "./useGearScope";
 
 interface AssigneeListProps {

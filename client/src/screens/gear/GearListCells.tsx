@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { PendingMark } from "@/components/feedback/PendingMark";
 import { Avatar, AvatarStack } from "@/components/images/Avatar";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import { spacing } from "@/core/theme";
-import { formatBringer, formatGuestReminder, formatItemWeight, joinDetails } from "./itemLabels";
+import { formatBringer, formatGuestReminder, formatItemWeight } from "./itemLabels";
 import type { GearScope } from "./useGearScope";
 
 const MAX_PACKER_AVATARS = 2;

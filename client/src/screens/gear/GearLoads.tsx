@@ -4,10 +4,11 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar, type AvatarPerson } from "@/components/images/Avatar";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import { spacing } from "@/core/theme";
 import type { ListLayout } from "@/hooks/useListLayout";
 import { listUnweighed, sumWeightByAssignee } from "./gearWeight";
-import { formatUnweighed, joinDetails } from "./itemLabels";
+import { formatUnweighed } from "./itemLabels";
 import type { GearScope } from "./useGearScope";
 
 interface MemberLoadProps {

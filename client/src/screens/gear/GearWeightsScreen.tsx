@@ -15,6 +15,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { TripGate } from "@/components/layout/TripGate";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import type { ScreenProps } from "@/core/routes";
 import { sizes, spacing } from "@/core/theme";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
@@ -28,7 +29,7 @@ import {
   WEIGHT_HINTS,
   WEIGHT_INPUT_PROPS,
 } from "./gearForm";
-import { formatBringer, joinDetails } from "./itemLabels";
+import { formatBringer } from "./itemLabels";
 import { useGearScope } from "./useGearScope";
 
 const TITLE = "My weights";

@@ -13,7 +13,8 @@ import type { MenuAction } from "@/components/controls/OverflowMenu";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { ActionList } from "@/components/lists/ActionList";
 import { Text } from "@/components/text/Text";
-import { formatItemWeight, joinDetails } from "./itemLabels";
+import { joinDetails } from "@/core/joinDetails";
+import { formatItemWeight } from "./itemLabels";
 import { PackerList } from "./PackerList";
 import type { GearScope } from "./useGearScope";
 

@@ -7,8 +7,8 @@ import { Badge } from "@/components/feedback/Badge";
 import { Avatar } from "@/components/images/Avatar";
 import { Text } from "@/components/text/Text";
 import { isPacked } from "@/core/gearProgress";
+import { joinDetails } from "@/core/joinDetails";
 import { sizes, spacing } from "@/core/theme";
-import { joinDetails } from "./itemLabels";
 import type { GearScope } from "./useGearScope";
 
 /** Lists the members who bring `item`, and whether each has packed it. A host ticks for guests. */

@@ -45,7 +45,3 @@ export function formatGuestReminder(
 export function formatUnweighed(itemCount: number): string {
   return itemCount > 0 ? `${formatCount(itemCount, "item")} with no weight` : "";
 }
-
-export function joinDetails(details: (string | false)[]): string {
-  return details.filter(Boolean).join(" · ");
-}

@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Card } from "@/components/layout/Card";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import { spacing } from "@/core/theme";
 import { useApi } from "@/hooks/useApi";
 import { useNow } from "@/hooks/useNow";
@@ -43,7 +44,7 @@ function InvitationCard({
           {invitation.tripName}
         </Text>
         <Text variant="small" color="quiet">
-          {facts.filter(Boolean).join(" · ")}
+          {joinDetails(facts)}
         </Text>
       </View>
       <InviteAnswer code={invitation.code} onJoin={openTrip} onDecline={onAnswer} />

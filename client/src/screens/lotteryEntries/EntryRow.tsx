@@ -6,6 +6,7 @@ import { Avatar } from "@/components/images/Avatar";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
 import type { Applicant } from "@/core/applicants";
+import { joinDetails } from "@/core/joinDetails";
 import { getWindowName } from "@/core/lotteryText";
 import { formatCount } from "@/core/pluralize";
 import type { CrewLottery } from "./crewLotteries";
@@ -14,11 +15,10 @@ import { ENTRY_STATUS_DETAILS, HOLD_STATE_DETAILS } from "./entryStatuses";
 function describeDates(entry: LotteryEntry, nowMs: number): string {
   const { requestedDates, wonDate, groupSize } = entry;
   if (isWin(entry)) {
-    const details = [
+    return joinDetails([
       wonDate && `Starts ${formatDay(wonDate, nowMs)}`,
-      groupSize && formatCount(groupSize, "person", "people"),
-    ];
-    return details.filter(Boolean).join(" · ");
+      groupSize !== null && formatCount(groupSize, "person", "people"),
+    ]);
   }
   const days = requestedDates.map(date => formatDay(date, nowMs));
   return days.length > 0 ? `Asked for ${days.join(" · ")}` : "";

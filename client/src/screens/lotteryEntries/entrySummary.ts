@@ -3,6 +3,7 @@ import { getHoldState, type HeldPermit } from "@trailmuster/contract/heldPermits
 import { match } from "ts-pattern";
 import type { BadgeProps } from "@/components/feedback/Badge";
 import { type Applicant, findCrewWindow, listCurrentApplicants } from "@/core/applicants";
+import { joinDetails } from "@/core/joinDetails";
 import { describeWindowStage } from "@/core/lotteryText";
 import { formatCount } from "@/core/pluralize";
 import type { CrewLottery } from "./crewLotteries";
@@ -46,7 +47,7 @@ export function summarizeEntries(
   const appliedCount = listCurrentApplicants(crew).length;
   if (appliedCount === 0) return win ? describeHold(win, nowMs) : null;
   const stage = win ? describeHold(win, nowMs) : describeDraw(crew, nowMs);
-  return [`${appliedCount} of ${crew.length} applied`, stage].filter(Boolean).join(" · ");
+  return joinDetails([`${appliedCount} of ${crew.length} applied`, stage]);
 }
 
 /** For example "Priya won". It is green only for a permit that the crew is known to have. */

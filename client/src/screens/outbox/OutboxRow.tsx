@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { IconTile } from "@/components/images/IconTile";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import { spacing } from "@/core/theme";
 import { useCopyText } from "@/hooks/useCopyText";
 import { getDefinition, getTypedText } from "@/sync/changes";
@@ -22,7 +23,7 @@ export function OutboxRow({ submission, nowMs, onDiscard }: OutboxRowProps): Rea
   const copyText = useCopyText();
   const { change, labels, state, createdAt } = submission;
   const title = describeSubmission(submission);
-  const subtitle = [formatTimestamp(createdAt, nowMs), labels.tripName].filter(Boolean).join(" · ");
+  const subtitle = joinDetails([formatTimestamp(createdAt, nowMs), labels.tripName]);
   const typedText = getTypedText(change);
   const isTextRepeated = title === `Add ${typedText}` || typedText === labels.tripName;
   return (

@@ -4,6 +4,7 @@ import { Button, type ButtonProps } from "@/components/controls/Button";
 import { Touchable } from "@/components/controls/Touchable";
 import { PendingMark } from "@/components/feedback/PendingMark";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import { spacing } from "@/core/theme";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 
@@ -37,7 +38,7 @@ export function PlanRow({
 }: PlanRowProps): ReactNode {
   const contentRef = useRef<View>(null);
   const isStacked = useIsTextLarge();
-  const subtitle = details.filter(Boolean).join(" · ");
+  const subtitle = joinDetails(details);
   return (
     <View style={[styles.row, Boolean(control) && styles.withControl]}>
       {control}

@@ -9,9 +9,9 @@ import { Section } from "@/components/layout/Section";
 import { ActionList } from "@/components/lists/ActionList";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import { formatCount } from "@/core/pluralize";
 import { AssigneeList } from "../AssigneeList";
-import { joinDetails } from "../itemLabels";
 import type { GearScope } from "../useGearScope";
 import type { Bringer, BringerChoice } from "./bringers";
 

@@ -5,10 +5,10 @@ import { View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import { radii, spacing, type TintName } from "@/core/theme";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { createStyles, useTheme } from "@/hooks/useTheme";
-import { joinDetails } from "../itemLabels";
 import { ColumnDialog } from "./ColumnDialog";
 import { type ColumnChoice, findChoice } from "./columnChoices";
 

@@ -5,7 +5,7 @@ import { Dialog } from "@/components/dialogs/Dialog";
 import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
-import { joinDetails } from "../itemLabels";
+import { joinDetails } from "@/core/joinDetails";
 import { COLUMN_CHOICES, type ColumnChoice, findChoice } from "./columnChoices";
 
 interface ColumnDialogProps {

@@ -7,8 +7,9 @@ import { Checkbox } from "@/components/controls/Checkbox";
 import { Touchable } from "@/components/controls/Touchable";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import { sizes, spacing } from "@/core/theme";
-import { formatItemWeight, joinDetails } from "../itemLabels";
+import { formatItemWeight } from "../itemLabels";
 import type { PreviewEntry } from "./previewEntries";
 
 interface PreviewItemProps {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/layout/Card";
 import { LotteryBadge } from "@/components/permits/LotteryBadge";
 import { Text } from "@/components/text/Text";
+import { joinDetails } from "@/core/joinDetails";
 import { describeScheduleAge, formatZonedTime } from "@/core/lotteryText";
 import { spacing } from "@/core/theme";
 import { useLotteryStatus } from "@/hooks/useLotteryStatus";
@@ -103,7 +104,7 @@ export function LotteryCard({
       )}
       {hasNoLottery && <EmptySchedule windows={windows} nowMs={nowMs} />}
       <Text variant="caption" color="quiet">
-        {[...freshnessTexts, "Data source: Recreation.gov"].filter(Boolean).join(" · ")}
+        {joinDetails([...freshnessTexts, "Data source: Recreation.gov"])}
       </Text>
     </Card>
   );

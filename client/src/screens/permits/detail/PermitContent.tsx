@@ -8,6 +8,7 @@ import { Section } from "@/components/layout/Section";
 import { LocationMap } from "@/components/map/LocationMap";
 import { Text } from "@/components/text/Text";
 import { getCoordinates } from "@/core/coordinates";
+import { joinDetails } from "@/core/joinDetails";
 import { useApi } from "@/hooks/useApi";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useSync } from "@/hooks/useSync";
@@ -47,7 +48,7 @@ export function PermitContent({ permit, detailRequest }: PermitContentProps): Re
           {permit.name}
         </Text>
         <Text variant="small" color="quiet">
-          {[permit.facilityName, permit.state].filter(Boolean).join(" · ")}
+          {joinDetails([permit.facilityName, permit.state])}
         </Text>
         <Text selectable variant="caption" color="quiet">
           {permit.id}
