@@ -1,6 +1,6 @@
 import { type Activity, getActionDefinition } from "@trailmuster/contract/activity";
-import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members";
-import { getMemberNames } from "./members";
+import type { Member } from "@trailmuster/contract/members";
+import { createNameGetter } from "./members";
 
 interface Reader {
   members: readonly Member[];
@@ -14,9 +14,7 @@ export function describeActivity(
   { members, memberId, nowMs }: Reader,
 ): string {
   if (!action) return "";
-  const names = getMemberNames(members);
-  const getName = (id: string): string =>
-    id === memberId ? "you" : (names.get(id) ?? DELETED_ACCOUNT_NAME);
+  const getName = createNameGetter(members, memberId);
   const actorName = actorId === memberId ? "You" : getName(actorId);
   return getActionDefinition(action).describe(action, { actorName, getName, nowMs });
 }

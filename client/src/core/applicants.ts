@@ -2,7 +2,8 @@ import { findWindow, getWindowStage } from "@trailmuster/contract/entryWindows";
 import type { LotteryWindow } from "@trailmuster/contract/lottery";
 import { isWin, type LotteryEntry } from "@trailmuster/contract/lotteryEntries";
 import type { Member } from "@trailmuster/contract/members";
-import { getJoinedMembers, getMemberNames } from "@/core/members";
+import { getMemberNames } from "@/core/members";
+import { getAccountMembers } from "./members";
 
 export interface Applicant {
   member: Member;
@@ -13,11 +14,6 @@ export interface Applicant {
   window: LotteryWindow | undefined;
   /** True if the crew has moved on from the entry's window to a later one. */
   isEarlier: boolean;
-}
-
-/** Returns the joined members who apply and vote, which guests do not. */
-export function getAccountMembers(members: readonly Member[]): Member[] {
-  return getJoinedMembers(members).filter(member => member.userId !== null);
 }
 
 /** Returns those who can apply, and then those who left with a win among `entries`. */

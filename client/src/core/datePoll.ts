@@ -6,7 +6,7 @@ import {
 } from "@trailmuster/contract/datePolls";
 import type { Actor, Member } from "@trailmuster/contract/members";
 import type { Trip } from "@trailmuster/contract/trips";
-import { getAccountMembers } from "./applicants";
+import { getAccountMembers } from "./members";
 
 export const DATE_ANSWER_LABELS: Record<DateAnswer, string> = {
   yes: "Yes",

@@ -1,4 +1,10 @@
-import { type Actor, isGuest, type Member, normalizeName } from "@trailmuster/contract/members";
+import {
+  type Actor,
+  DELETED_ACCOUNT_NAME,
+  isGuest,
+  type Member,
+  normalizeName,
+} from "@trailmuster/contract/members";
 
 export function compareJoiningOrder(first: Member, second: Member): number {
   return (
@@ -22,6 +28,21 @@ export function getJoinedMembers(members: readonly Member[]): Member[] {
 /** Returns the joined guests of `hostId`. For the organizer, that is fewer than `Actor.guestIds`. */
 export function getHostedGuests(members: readonly Member[], hostId: string): Member[] {
   return members.filter(member => member.status === "joined" && member.hostId === hostId);
+}
+
+/** Returns the joined members who are not guests. */
+export function getAccountMembers(members: readonly Member[]): Member[] {
+  return getJoinedMembers(members).filter(member => !isGuest(member));
+}
+
+/** Returns the joined members, each guest after their host. */
+export function listHostsWithGuests(members: readonly Member[]): Member[] {
+  return getAccountMembers(members).flatMap(host => [host, ...getHostedGuests(members, host.id)]);
+}
+
+/** Returns `memberId`, then the ids of the guests that this member hosts. */
+export function listOwnIds(members: readonly Member[], memberId: string): string[] {
+  return [memberId, ...getHostedGuests(members, memberId).map(guest => guest.id)];
 }
 
 /** A `userId` that is absent from `members` gets the role with the fewest rights. */
@@ -75,4 +96,16 @@ export function getMemberNames(members: readonly Member[]): ReadonlyMap<string, 
   const names = memberNamesCache.get(members) ?? buildMemberNames(members);
   memberNamesCache.set(members, names);
   return names;
+}
+
+export function getMemberName(members: readonly Member[], memberId: string): string {
+  return getMemberNames(members).get(memberId) ?? DELETED_ACCOUNT_NAME;
+}
+
+/** Returns a `getMemberName` that gives "you" for `ownMemberId`. */
+export function createNameGetter(
+  members: readonly Member[],
+  ownMemberId: string,
+): (memberId: string) => string {
+  return memberId => (memberId === ownMemberId ? "you" : getMemberName(members, memberId));
 }

@@ -1,13 +1,13 @@
 import type { Message } from "@trailmuster/contract/messages";
 import { memo, type ReactNode, useCallback, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { getMemberName } from "@/core/members";
 import { useActor, useTripField } from "@/hooks/useTrips";
 import { ChatTimeline } from "./ChatTimeline";
 import { Composer } from "./Composer";
 import { MessageActions } from "./MessageActions";
 import type { MessageListHandle } from "./MessageList";
 import { PinnedBar } from "./PinnedBar";
-import { getSenderName } from "./senders";
 
 interface ChatTabProps {
   tripId: string;
@@ -50,7 +50,7 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
       {selectedMessage && (
         <MessageActions
           message={selectedMessage}
-          senderName={getSenderName(members, selectedMessage.senderId)}
+          senderName={getMemberName(members, selectedMessage.senderId)}
           members={members}
           ownMemberId={actor.memberId}
           onReply={() => setReplyToId(selectedMessage.id)}

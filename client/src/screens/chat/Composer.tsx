@@ -9,6 +9,7 @@ import { memo, type ReactNode, useEffect, useMemo, useRef, useState } from "reac
 import { type TextInput, View } from "react-native";
 import { IconButton } from "@/components/controls/IconButton";
 import { FieldError } from "@/components/forms/FieldError";
+import { getMemberName } from "@/core/members";
 import { spacing } from "@/core/theme";
 import { useDraft } from "@/hooks/useDraft";
 import { useSync } from "@/hooks/useSync";
@@ -24,7 +25,6 @@ import {
   suggestTargets,
 } from "./mentions";
 import { QuoteBlock } from "./QuoteBlock";
-import { getSenderName } from "./senders";
 import { useMessage } from "./useMessage";
 
 const MAX_INPUT_HEIGHT = 140;
@@ -109,7 +109,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
         {replyTo && (
           <View style={styles.reply}>
             <QuoteBlock
-              title={`Replying to ${getSenderName(members, replyTo.senderId)}`}
+              title={`Replying to ${getMemberName(members, replyTo.senderId)}`}
               text={replyTo.text}
             />
             <IconButton

@@ -5,12 +5,12 @@ import { View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
 import { LinkedText } from "@/components/text/LinkedText";
 import { Text } from "@/components/text/Text";
+import { getMemberName } from "@/core/members";
 import { radii, sizes, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import { listMentionedTargets, splitAtMentions } from "./mentions";
 import { formatWrittenTime } from "./messageLayout";
 import { QuoteBlock } from "./QuoteBlock";
-import { getSenderName } from "./senders";
 
 interface MessageBubbleProps {
   message: Message;
@@ -54,13 +54,13 @@ export function MessageBubble({
     >
       {replyToId && quote && (
         <Touchable
-          aria-label={`In reply to ${getSenderName(members, quote.senderId)}: ${quote.text}`}
+          aria-label={`In reply to ${getMemberName(members, quote.senderId)}: ${quote.text}`}
           onPress={() => onShowMessage(replyToId)}
           onLongPress={onPress}
           style={styles.quoteButton}
         >
           <QuoteBlock
-            title={getSenderName(members, quote.senderId)}
+            title={getMemberName(members, quote.senderId)}
             text={quote.text}
             isOnAccent={isOwn}
           />

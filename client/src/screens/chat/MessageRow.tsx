@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { PendingMark } from "@/components/feedback/PendingMark";
 import { Avatar } from "@/components/images/Avatar";
 import { Text } from "@/components/text/Text";
+import { getMemberName } from "@/core/members";
 import { spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import { DaySeparator } from "./DaySeparator";
@@ -14,7 +15,7 @@ import { MessageOptionsButton } from "./MessageOptionsButton";
 import type { MessageLayout } from "./messageLayout";
 import { ReactionChips } from "./ReactionChips";
 import { listUsedReactions } from "./reactions";
-import { findSender, getSenderName } from "./senders";
+import { findSender } from "./senders";
 
 const AVATAR_SIZE = 28;
 
@@ -34,7 +35,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
   const isOwn = message.senderId === ownMemberId;
-  const senderName = getSenderName(members, message.senderId);
+  const senderName = getMemberName(members, message.senderId);
   const time = formatTime(Date.parse(message.sentAt));
   const selectMessage = (): void => props.onSelect(message);
 

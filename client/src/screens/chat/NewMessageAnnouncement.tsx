@@ -2,8 +2,8 @@ import type { Member } from "@trailmuster/contract/members";
 import type { Message } from "@trailmuster/contract/messages";
 import { type ReactNode, useState } from "react";
 import { Announcement } from "@/components/feedback/Announcement";
+import { getMemberName } from "@/core/members";
 import { useActor } from "@/hooks/useTrips";
-import { getSenderName } from "./senders";
 
 interface NewMessageAnnouncementProps {
   tripId: string;
@@ -25,7 +25,7 @@ export function NewMessageAnnouncement({
     message.senderId !== actor?.memberId;
   return (
     <Announcement
-      message={isIncoming ? `${getSenderName(members, message.senderId)}: ${message.text}` : null}
+      message={isIncoming ? `${getMemberName(members, message.senderId)}: ${message.text}` : null}
     />
   );
 }

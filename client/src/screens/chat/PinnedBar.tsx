@@ -10,12 +10,13 @@ import { Icon } from "@/components/images/Icon";
 import { ActionList } from "@/components/lists/ActionList";
 import { LinkedText } from "@/components/text/LinkedText";
 import { Text } from "@/components/text/Text";
+import { getMemberName } from "@/core/members";
 import { sizes, spacing } from "@/core/theme";
 import { useProfile } from "@/hooks/useSession";
 import { useSync } from "@/hooks/useSync";
 import { createStyles, useTheme } from "@/hooks/useTheme";
 import { useTripField } from "@/hooks/useTrips";
-import { getSenderName, listBlockedMemberIds } from "./senders";
+import { listBlockedMemberIds } from "./senders";
 
 // The bar does not scroll away, so it must leave room for the messages.
 const MAX_TEXT_SCALE = 1.5;
@@ -74,7 +75,7 @@ export function PinnedBar({ tripId, members, onShowMessage }: PinnedBarProps): R
           actions={<Button variant="text" label="Close" onPress={closeDialog} />}
         >
           <Text variant="small" color="quiet">
-            From {getSenderName(members, senderId)}
+            From {getMemberName(members, senderId)}
           </Text>
           <Text selectable>
             <LinkedText text={text} />

@@ -4,11 +4,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
 import { Text } from "@/components/text/Text";
+import { getMemberName } from "@/core/members";
 import { radii, sizes, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import { ReactionIcon } from "./ReactionIcon";
 import { hasReacted, listUsedReactions, REACTION_STYLES } from "./reactions";
-import { getSenderName } from "./senders";
 
 interface ReactionPickerProps {
   message: Message;
@@ -25,7 +25,7 @@ export function ReactionPicker({
   onToggle,
 }: ReactionPickerProps): ReactNode {
   const styles = useStyles();
-  const getName = (id: string): string => (id === ownMemberId ? "You" : getSenderName(members, id));
+  const getName = (id: string): string => (id === ownMemberId ? "You" : getMemberName(members, id));
   return (
     <>
       <View role="group" aria-label="Reactions" style={styles.choices}>

@@ -1,7 +1,8 @@
 // A mention is plain text, "@" and a name, so a draft keeps it and it can be typed by hand.
+
 import type { Actor, Member } from "@trailmuster/contract/members";
 import type { Message } from "@trailmuster/contract/messages";
-import { getJoinedMembers, getMemberNames } from "@/core/members";
+import { getAccountMembers, getMemberNames } from "@/core/members";
 
 const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
 /** An "@" within an e-mail address or a link starts no mention. */
@@ -34,9 +35,7 @@ function toTargets(selected: readonly Member[], members: readonly Member[]): Men
 
 /** Returns whom `actor` can mention. A guest has no account to be told. */
 export function listMentionTargets(members: readonly Member[], actor: Actor): MentionTarget[] {
-  const others = getJoinedMembers(members).filter(
-    ({ id, userId }) => userId !== null && id !== actor.memberId,
-  );
+  const others = getAccountMembers(members).filter(({ id }) => id !== actor.memberId);
   const targets = toTargets(others, members);
   return actor.role === "organizer" && others.length > 0 ? [...targets, EVERYONE] : targets;
 }

@@ -2,7 +2,6 @@ import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members
 import type { Message } from "@trailmuster/contract/messages";
 import type { Profile } from "@trailmuster/contract/profiles";
 import type { AvatarPerson } from "@/components/images/Avatar";
-import { getMemberNames } from "@/core/members";
 
 export function findSender(
   members: readonly Member[],
@@ -10,10 +9,6 @@ export function findSender(
 ): AvatarPerson {
   const member = members.find(({ id }) => id === senderId);
   return member ?? { id: senderId, displayName: DELETED_ACCOUNT_NAME, avatarUrl: null };
-}
-
-export function getSenderName(members: readonly Member[], senderId: string): string {
-  return getMemberNames(members).get(senderId) ?? DELETED_ACCOUNT_NAME;
 }
 
 export function listBlockedMemberIds(

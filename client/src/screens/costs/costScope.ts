@@ -1,14 +1,9 @@
 import type { CostRuleContext } from "@trailmuster/contract/costRules";
 import { type Cost, compareCosts } from "@trailmuster/contract/costs";
 import type { Party } from "@trailmuster/contract/ledger";
-import {
-  DELETED_ACCOUNT_NAME,
-  getSettlingMemberId,
-  isGuest,
-  type Member,
-} from "@trailmuster/contract/members";
+import { getSettlingMemberId, isGuest, type Member } from "@trailmuster/contract/members";
 import type { Trip } from "@trailmuster/contract/trips";
-import { getHostedGuests, getJoinedMembers, getMemberNames } from "@/core/members";
+import { createNameGetter, getMemberNames, listHostsWithGuests } from "@/core/members";
 import type { TripView } from "@/sync/views";
 
 /** What the parts of the cost screens share. */
@@ -37,19 +32,16 @@ export function buildCostScope({
     members,
     names,
     ownParty: { memberId, guestIds: guests.map(guest => guest.id) },
-    getName: id => (id === memberId ? "you" : (names.get(id) ?? DELETED_ACCOUNT_NAME)),
+    getName: createNameGetter(members, memberId),
   };
 }
 
 /** Returns the joined members, each guest after their host, then those of `keptIds` who have left. */
 export function listFormMembers(members: readonly Member[], keptIds: readonly string[]): Member[] {
-  const joinedMembers = getJoinedMembers(members)
-    .filter(member => !isGuest(member))
-    .flatMap(host => [host, ...getHostedGuests(members, host.id)]);
   const departedMembers = members.filter(
     ({ id, status }) => status !== "joined" && keptIds.includes(id),
   );
-  return [...joinedMembers, ...departedMembers];
+  return [...listHostsWithGuests(members), ...departedMembers];
 }
 
 export function listCostsNewestFirst({

@@ -1,10 +1,10 @@
 import { type Cost, compareCosts, isExpense } from "@trailmuster/contract/costs";
 import { getCostTitle } from "@trailmuster/contract/costText";
 import { buildLedger, computeBalance, sumCosts } from "@trailmuster/contract/ledger";
-import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members";
+import type { Member } from "@trailmuster/contract/members";
 import { formatDecimal } from "@trailmuster/contract/money";
 import Papa from "papaparse";
-import { getMemberNames } from "@/core/members";
+import { getMemberName } from "@/core/members";
 import { getPayerId } from "./costRowText";
 
 const HEADERS = ["Date", "Type", "Title", "Note", "Paid by", "Amount", "Currency"];
@@ -17,8 +17,7 @@ export function buildCostsCsv(
   members: readonly Member[],
   currency: string,
 ): string {
-  const names = getMemberNames(members);
-  const getName = (memberId: string): string => names.get(memberId) ?? DELETED_ACCOUNT_NAME;
+  const getName = (memberId: string): string => getMemberName(members, memberId);
   const columns = buildLedger(sumCosts(costs), members)
     .balances.map(party => ({
       party,

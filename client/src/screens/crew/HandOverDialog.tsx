@@ -1,4 +1,4 @@
-import { isGuest, type Member } from "@trailmuster/contract/members";
+import type { Member } from "@trailmuster/contract/members";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
@@ -7,7 +7,7 @@ import { Avatar } from "@/components/images/Avatar";
 import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
-import { getJoinedMembers, getMemberNames } from "@/core/members";
+import { getAccountMembers, getMemberName } from "@/core/members";
 import { useApi } from "@/hooks/useApi";
 import { transferOrganizer } from "@/services/api/members";
 import { TripActionDialog } from "../trips/TripActionDialog";
@@ -40,16 +40,13 @@ interface HandOverDialogProps {
 /** Tells the organizer how to leave, and lets them choose a successor. */
 export function HandOverDialog({ members, onDismiss }: HandOverDialogProps): ReactNode {
   const [successor, setSuccessor] = useState<Member | null>(null);
-  const getName = (member: Member): string =>
-    getMemberNames(members).get(member.id) ?? member.displayName;
+  const getName = (member: Member): string => getMemberName(members, member.id);
   if (successor)
     return (
       <MakeOrganizerDialog member={successor} name={getName(successor)} onDismiss={onDismiss} />
     );
 
-  const candidates = getJoinedMembers(members).filter(
-    member => member.role === "member" && !isGuest(member),
-  );
+  const candidates = getAccountMembers(members).filter(member => member.role === "member");
   return (
     <Dialog
       title="Hand over, then leave"

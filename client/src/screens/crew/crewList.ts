@@ -9,9 +9,9 @@ import { formatHeadcount } from "@trailmuster/contract/tripPreview";
 import { joinDetails } from "@/core/joinDetails";
 import {
   createNameAllocator,
-  getHostedGuests,
   getJoinedMembers,
   getMemberNames,
+  listHostsWithGuests,
 } from "@/core/members";
 
 export type CrewStatus = "organizer" | "joined" | "invited" | "expired" | "declined" | "left";
@@ -105,10 +105,7 @@ export function buildCrewList(
     return member.status === "left" && canReturn(member) ? [buildRow(member, "left", null)] : [];
   }
 
-  const joinedRows = getJoinedMembers(members)
-    .filter(member => !isGuest(member))
-    .flatMap(host => [host, ...getHostedGuests(members, host.id)])
-    .map(buildJoinedRow);
+  const joinedRows = listHostsWithGuests(members).map(buildJoinedRow);
   const outsiderRows = members.flatMap(buildOutsiderRows);
   const allocateName = createNameAllocator([...joinedRows, ...outsiderRows].map(row => row.name));
   const unopenedRows = invites

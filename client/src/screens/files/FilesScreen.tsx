@@ -2,7 +2,7 @@ import photoIcon from "@iconify-icons/mdi/image-outline";
 import plusIcon from "@iconify-icons/mdi/plus";
 import { formatFileSize, sumFileSizes, type TripFile } from "@trailmuster/contract/files";
 import { BYTE_LIMITS } from "@trailmuster/contract/limits";
-import { DELETED_ACCOUNT_NAME, isOwnerOrOrganizer } from "@trailmuster/contract/members";
+import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { Button } from "@/components/controls/Button";
@@ -16,7 +16,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Section } from "@/components/layout/Section";
 import { TripGate } from "@/components/layout/TripGate";
 import { Text } from "@/components/text/Text";
-import { getMemberNames } from "@/core/members";
+import { getMemberName } from "@/core/members";
 import type { ScreenProps } from "@/core/routes";
 import { useSyncStatus } from "@/hooks/useSync";
 import { pickDocuments, pickPhotos } from "@/services/device/filePicker";
@@ -64,7 +64,7 @@ function FileSections({ view }: { view: TripView }): ReactNode {
   const otherFiles = files.filter(file => file !== permitFile).reverse();
 
   function renderRow(file: TripFile): ReactNode {
-    const name = getMemberNames(members).get(file.uploadedBy) ?? DELETED_ACCOUNT_NAME;
+    const name = getMemberName(members, file.uploadedBy);
     return (
       <FileRow
         key={file.id}

@@ -6,7 +6,7 @@ import {
 } from "@trailmuster/contract/members";
 import type { UnitSystem } from "@trailmuster/contract/profiles";
 import { useMemo } from "react";
-import { findActor, getHostedGuests, getJoinedMembers, getMemberNames } from "@/core/members";
+import { findActor, getJoinedMembers, getMemberNames, listOwnIds } from "@/core/members";
 import { useProfile } from "@/hooks/useSession";
 import { useTripField } from "@/hooks/useTrips";
 import { type GearActions, useGearActions } from "./useGearActions";
@@ -42,7 +42,7 @@ export function useGearScope(tripId: string): GearScope {
       actor,
       crew,
       assignees: crew.filter(({ id }) => isOwnerOrOrganizer(actor, id)),
-      ownIds: [actor.memberId, ...getHostedGuests(crew, actor.memberId).map(({ id }) => id)],
+      ownIds: listOwnIds(crew, actor.memberId),
       goingIds: getGoingMembers(crew).map(({ id }) => id),
       getName: memberId => names.get(memberId) ?? "",
       unitSystem,

@@ -1,4 +1,5 @@
 // The rows under "For you".
+
 import { countDaysBetween } from "@trailmuster/contract/calendarDays";
 import { describeBalance } from "@trailmuster/contract/costText";
 import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
@@ -9,7 +10,7 @@ import { isOverdue, listOpenTasks, type Task } from "@trailmuster/contract/tasks
 import { listUnseatedMembers, VEHICLE_KINDS } from "@trailmuster/contract/vehicles";
 import { summarizeDatePoll } from "@/core/datePoll";
 import { isPacked } from "@/core/gearProgress";
-import { getHostedGuests } from "@/core/members";
+import { listOwnIds } from "@/core/members";
 import { formatMemberList } from "@/core/nameList";
 import { formatCount } from "@/core/pluralize";
 import { getTripPhase, hasTripStarted } from "@/core/tripPhase";
@@ -31,10 +32,6 @@ export interface Reminder {
   subtitle?: string;
   isUrgent?: boolean;
   destination: Destination;
-}
-
-function listOwnIds({ actor, members }: OverviewSources): string[] {
-  return [actor.memberId, ...getHostedGuests(members, actor.memberId).map(guest => guest.id)];
 }
 
 function listPermitReminders(sources: OverviewSources, nowMs: number): Reminder[] {
@@ -98,7 +95,7 @@ function buildTaskReminder(task: Task, today: string): Reminder {
 
 function listSeatReminders(sources: OverviewSources): Reminder[] {
   const { vehicles, members } = sources;
-  const ownIds = listOwnIds(sources);
+  const ownIds = listOwnIds(sources.members, sources.actor.memberId);
   return VEHICLE_KINDS.flatMap(kind => {
     const unseated = listUnseatedMembers(vehicles, kind, members).filter(({ id }) =>
       ownIds.includes(id),
@@ -114,7 +111,7 @@ function listSeatReminders(sources: OverviewSources): Reminder[] {
 }
 
 function listPackingReminders(sources: OverviewSources): Reminder[] {
-  const ownIds = listOwnIds(sources);
+  const ownIds = listOwnIds(sources.members, sources.actor.memberId);
   const unpacked = filterGear(sources.gear, "mine", ownIds).filter(item => !isPacked(item, ownIds));
   if (unpacked.length === 0) return [];
   const title = `${formatCount(unpacked.length, "item")} left to pack`;
@@ -136,7 +133,7 @@ export function listReminders(
 ): Reminder[] {
   const { trip } = sources;
   const today = getLocalDate(nowMs);
-  const tasks = listOpenTasks(sources.tasks, listOwnIds(sources));
+  const tasks = listOpenTasks(sources.tasks, listOwnIds(sources.members, sources.actor.memberId));
   const listTaskReminders = (predicate: (task: Task) => boolean): Reminder[] =>
     tasks
       .filter(predicate)

@@ -1,6 +1,6 @@
 import { getGoingMembers } from "@trailmuster/contract/members";
 import { useMemo } from "react";
-import { getHostedGuests } from "@/core/members";
+import { listOwnIds } from "@/core/members";
 import { useTripField } from "@/hooks/useTrips";
 import type { TripView } from "@/sync/views";
 
@@ -18,10 +18,7 @@ export function usePlanScope(tripId: string): PlanScope | undefined {
   const members = useTripField(tripId, "members");
   return useMemo(() => {
     if (!trip || !actor || !members) return undefined;
-    const ownIds = [
-      actor.memberId,
-      ...getHostedGuests(members, actor.memberId).map(({ id }) => id),
-    ];
+    const ownIds = listOwnIds(members, actor.memberId);
     return { trip, actor, members, ownIds, goingIds: getGoingMembers(members).map(({ id }) => id) };
   }, [trip, actor, members]);
 }

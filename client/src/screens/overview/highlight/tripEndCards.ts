@@ -3,9 +3,8 @@ import { describeBalance, describeTransfer } from "@trailmuster/contract/costTex
 import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import { getBalance, listMemberTransfers } from "@trailmuster/contract/ledger";
-import { DELETED_ACCOUNT_NAME } from "@trailmuster/contract/members";
 import { buildBlankSafety } from "@trailmuster/contract/safetyRules";
-import { getMemberNames } from "@/core/members";
+import { createNameGetter } from "@/core/members";
 import { getTripPhase } from "@/core/tripPhase";
 import { getCheckOutHighlight } from "@/screens/tripSheet/checkOutHighlight";
 import type { OverviewSources } from "../overviewSources";
@@ -43,9 +42,7 @@ export function buildBalanceCard(
 ): TripHighlight | null {
   const { amount } = getBalance(ledger, actor.memberId);
   if (amount === 0 && expenses.length === 0) return null;
-  const names = getMemberNames(members);
-  const getName = (memberId: string): string =>
-    memberId === actor.memberId ? "you" : (names.get(memberId) ?? DELETED_ACCOUNT_NAME);
+  const getName = createNameGetter(members, actor.memberId);
   const transfers = listMemberTransfers(ledger, actor.memberId);
   return {
     stage: "balance",
