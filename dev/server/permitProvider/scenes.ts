@@ -1,10 +1,12 @@
+import { LANDSCAPE_PALETTES } from "@trailmuster/contract/tripTypeStyles";
+
 export const SCENE_NAMES = ["peaks", "lake", "forest", "river", "canyon", "desert"] as const;
 type SceneName = (typeof SCENE_NAMES)[number];
 
 export interface Palette {
-  sky: [top: string, horizon: string];
+  sky: readonly [top: string, horizon: string];
   /** From the farthest ridge to the nearest. */
-  ridges: [string, string, string, string];
+  ridges: readonly [string, string, string, string];
   isNight?: boolean;
 }
 
@@ -17,10 +19,7 @@ export interface Scene {
   palettes: Palette[];
 }
 
-const ALPINE: Palette = {
-  sky: ["#BFDBFE", "#FDE9CC"],
-  ridges: ["#93A8D0", "#607DB0", "#35517F", "#1B2E4F"],
-};
+const { alpine: ALPINE, forest: FOREST, canyon: SANDSTONE } = LANDSCAPE_PALETTES;
 const GLACIER: Palette = {
   sky: ["#93CDEB", "#EAF7FA"],
   ridges: ["#8FB4C9", "#5589A3", "#2C5F7A", "#12384D"],
@@ -29,17 +28,9 @@ const DAWN: Palette = {
   sky: ["#B9B8E8", "#FFD3B6"],
   ridges: ["#C79AB5", "#936F9E", "#5B4A7D", "#2D2850"],
 };
-const FOREST: Palette = {
-  sky: ["#CDE9E2", "#F7F2D8"],
-  ridges: ["#8DB9A8", "#57917C", "#2F6753", "#173F33"],
-};
 const AUTUMN: Palette = {
   sky: ["#C6E0E8", "#FDF0C8"],
   ridges: ["#A9B8A4", "#C2A24E", "#7C7638", "#37452B"],
-};
-const SANDSTONE: Palette = {
-  sky: ["#FED7AA", "#FFF1DC"],
-  ridges: ["#E8A577", "#CC7248", "#9C4628", "#5C2718"],
 };
 const NOON: Palette = {
   sky: ["#8CC8EE", "#FCEFD9"],

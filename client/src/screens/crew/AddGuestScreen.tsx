@@ -25,7 +25,7 @@ interface GuestForm {
   paysOwnWay: boolean;
 }
 
-function createGuestFormSchema(freePlaceCount: number): z.ZodType<GuestForm, GuestForm> {
+function createGuestFormSchema(remainingCapacity: number): z.ZodType<GuestForm, GuestForm> {
   return z.object({
     names: z.string().superRefine((input, context) => {
       const names = splitNames(input);
@@ -33,8 +33,8 @@ function createGuestFormSchema(freePlaceCount: number): z.ZodType<GuestForm, Gue
         .array(guestFieldsSchema.shape.displayName)
         .min(1, "Enter a name.")
         .max(
-          freePlaceCount,
-          `A trip holds ${COUNT_LIMITS.membersPerTrip} people, and this one has room for ${freePlaceCount} more.`,
+          remainingCapacity,
+          `A trip holds ${COUNT_LIMITS.membersPerTrip} people, and this one has room for ${remainingCapacity} more.`,
         );
       const issue = namesSchema.safeParse(names).error?.issues[0];
       if (issue) context.addIssue(issue.message);
@@ -47,12 +47,12 @@ function AddGuestForm({ view: { trip, members } }: { view: TripView }): ReactNod
   const { submit } = useSync();
   const showToast = useToast();
   const [isSaved, setIsSaved] = useState(false);
-  const freePlaceCount = Math.max(
+  const remainingCapacity = Math.max(
     COUNT_LIMITS.membersPerTrip - getJoinedMembers(members).length,
     0,
   );
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(createGuestFormSchema(freePlaceCount)),
+    resolver: zodResolver(createGuestFormSchema(remainingCapacity)),
     defaultValues: { names: "", paysOwnWay: false },
   });
   const { isSubmitting } = formState;

@@ -9,7 +9,6 @@ import {
   MEMBER_DETAIL_FIELDS,
   type Member,
   type MemberDetails,
-  type MemberPatch,
   memberDetailsSchema,
 } from "@trailmuster/contract/members";
 import { type ReactNode, useState } from "react";
@@ -20,6 +19,7 @@ import { Banner } from "@/components/feedback/Banner";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { FormTextField } from "@/components/forms/FormTextField";
+import { pickChangedFields } from "@/core/changedFields";
 import type { ScreenProps } from "@/core/routes";
 import { useApi } from "@/hooks/useApi";
 import { useSync } from "@/hooks/useSync";
@@ -31,8 +31,6 @@ import { PaysOwnWayField } from "./PaysOwnWayField";
 
 const memberFormSchema = memberDetailsSchema.extend(guestFieldsSchema.shape);
 type MemberFormValues = z.infer<typeof memberFormSchema>;
-
-const FORM_FIELDS = memberFormSchema.keyof().options;
 
 function hasDetails(details: MemberDetails): boolean {
   return MEMBER_DETAIL_FIELDS.some(field => details[field] !== "");
@@ -82,12 +80,9 @@ function MemberForm({
   }
 
   async function saveChanges(values: MemberFormValues): Promise<void> {
-    const changedFields = FORM_FIELDS.filter(field => values[field] !== initialValues[field]);
-    const patch: MemberPatch = Object.fromEntries(
-      changedFields.map(field => [field, values[field]]),
-    );
+    const patch = pickChangedFields(initialValues, values);
     setIsSaved(
-      changedFields.length === 0 ||
+      Object.keys(patch).length === 0 ||
         (await submit({ type: "member.edit", tripId, memberId, patch })) !== null,
     );
   }

@@ -4,7 +4,6 @@ import { Avatar } from "@/components/images/Avatar";
 import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
 import { joinDetails } from "@/core/joinDetails";
-import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useTripField } from "@/hooks/useTrips";
 import { listUnweighed, sumWeightByAssignee } from "./gearWeight";
 import { formatUnweighed } from "./itemLabels";
@@ -17,7 +16,6 @@ interface AssigneeListProps {
 
 /** Lists the members that the actor may assign gear to, with what each already carries. */
 export function AssigneeList({ scope, onChoose }: AssigneeListProps): ReactNode {
-  const hasAvatars = !useIsTextLarge();
   const gear = useTripField(scope.tripId, "gear") ?? [];
   const gramsByAssignee = sumWeightByAssignee(gear);
   const unweighed = listUnweighed(gear);
@@ -33,7 +31,7 @@ export function AssigneeList({ scope, onChoose }: AssigneeListProps): ReactNode 
               grams > 0 && `Carries ${formatTotalWeight(grams, scope.unitSystem)}`,
               formatUnweighed(unweighed.filter(item => item.assigneeId === member.id).length),
             ])}
-            leading={hasAvatars && <Avatar person={member} />}
+            leading={<Avatar person={member} />}
             onPress={() => onChoose(member.id)}
           />
         );

@@ -49,8 +49,8 @@ function WeightsForm({ view, onSaved }: { view: TripView; onSaved(): void }): Re
     resolver: zodResolver(z.object({ weights: z.array(createWeightTextSchema(unitSystem)) })),
     mode: "onBlur",
   });
-  // The form's `setFocus` is deferred, so the next digit typed could go to the previous field.
   const isRow = !useIsTextLarge();
+  // The form's `setFocus` is deferred, so the next digit typed could go to the previous field.
   const inputsRef = useRef<(TextInput | null)[]>([]);
   const [isSaved, setIsSaved] = useState(false);
   const invalidItem = items.find((_item, index) => formState.errors.weights?.[index]);

@@ -18,8 +18,6 @@ const LIGHTERPACK_HEADERS = [
   "consumable",
 ];
 const CREW_HEADERS = ["Everyone brings", "Brought by", "Packed"];
-// Without it, Excel does not read the file as UTF-8.
-const BYTE_ORDER_MARK = "\uFEFF";
 
 export function buildGearCsv(
   gear: readonly GearItem[],
@@ -39,5 +37,6 @@ export function buildGearCsv(
     Packed: isPacked(item, goingIds) ? "yes" : "",
   }));
   const fields = [...LIGHTERPACK_HEADERS, ...CREW_HEADERS];
-  return BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: FORMULA_CELL });
+  // Without the byte order mark, Excel does not read the file as UTF-8.
+  return Papa.BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: FORMULA_CELL });
 }

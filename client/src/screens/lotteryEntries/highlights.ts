@@ -1,14 +1,13 @@
 // What a trip's top card says about its lotteries.
+
 import { describeWin } from "@trailmuster/contract/actions/lottery";
+import { addCalendarDays, countDaysBetween } from "@trailmuster/contract/calendarDays";
 import type { DateOption, DateRange } from "@trailmuster/contract/datePolls";
 import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
 import { getWindowStage, listEntryWindows } from "@trailmuster/contract/entryWindows";
 import { getHoldState, type HeldPermit } from "@trailmuster/contract/heldPermits";
 import { getGoingMembers } from "@trailmuster/contract/members";
 import type { Trip } from "@trailmuster/contract/trips";
-import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { parseISO } from "date-fns/parseISO";
 import { match } from "ts-pattern";
 import type { Highlight } from "@/components/layout/HighlightCard";
 import { findCrewWindow, listCurrentApplicants } from "@/core/applicants";
@@ -110,16 +109,13 @@ export function suggestTripDates(
 ): Partial<DateRange> {
   if (!wonDate)
     return trip.datesTentative ? {} : { startDate: trip.startDate, endDate: trip.endDate };
-  const start = parseISO(wonDate);
+
   const getDistance = ({ startDate }: DateRange): number =>
-    Math.abs(differenceInCalendarDays(parseISO(startDate), start));
+    Math.abs(countDaysBetween(wonDate, startDate));
   const [template] = trip.datesTentative
     ? [...dateOptions].sort((a, b) => getDistance(a) - getDistance(b))
     : [trip];
   if (!template) return { startDate: wonDate };
-  const nightCount = differenceInCalendarDays(
-    parseISO(template.endDate),
-    parseISO(template.startDate),
-  );
-  return { startDate: wonDate, endDate: getLocalDate(addDays(start, nightCount).getTime()) };
+  const nightCount = countDaysBetween(template.startDate, template.endDate);
+  return { startDate: wonDate, endDate: addCalendarDays(wonDate, nightCount) };
 }

@@ -44,7 +44,7 @@ const FEATURE_DETAILS: Record<Feature, FeatureDetails> = {
     destination: { screen: "TripSheet" },
   },
   datePoll: { name: "Date poll", icon: pollIcon, destination: { screen: "DatePoll" } },
-  place: { name: "Location", icon: markerIcon, destination: { screen: "EditTrip" } },
+  location: { name: "Location", icon: markerIcon, destination: { screen: "EditTrip" } },
   notes: { name: "Notes", icon: notesIcon, destination: { screen: "EditTrip" } },
 };
 

@@ -10,7 +10,7 @@ export const FEATURE_FIELDS = [
   "safety",
 ] as const;
 
-export type Feature = "permit" | "files" | "safety" | "datePoll" | "place" | "notes";
+export type Feature = "permit" | "files" | "safety" | "datePoll" | "location" | "notes";
 
 /** Returns the sections that Overview leaves out and the user can add. `today` is the local date. */
 export function listUnusedFeatures(
@@ -26,7 +26,7 @@ export function listUnusedFeatures(
     files.length === 0 && "files",
     safety.length === 0 && getTripPhase(trip, today) !== "ended" && "safety",
     !hasPoll && !areDatesFixed && "datePoll",
-    isOrganizer && trip.locationText === "" && trip.lat === null && "place",
+    isOrganizer && trip.locationText === "" && trip.lat === null && "location",
     isOrganizer && trip.notes === "" && "notes",
   ];
   return features.filter(feature => feature !== false);

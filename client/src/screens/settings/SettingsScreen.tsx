@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Constants from "expo-constants";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Avatar } from "@/components/images/Avatar";
@@ -10,6 +9,7 @@ import { Section } from "@/components/layout/Section";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
+import { APP_VERSION } from "@/core/environment";
 import { spacing } from "@/core/theme";
 import { useProfile } from "@/hooks/useSession";
 import { AlertsSection } from "./AlertsSection";
@@ -55,7 +55,7 @@ export function SettingsScreen(): ReactNode {
           </CardList>
         </Section>
         <Text variant="caption" color="quiet" style={styles.version}>
-          Trailmuster {Constants.expoConfig?.version} · No ads. No subscriptions.
+          Trailmuster {APP_VERSION} · No ads. No subscriptions.
         </Text>
       </ScrollContent>
       {openDialog === "signOut" && <SignOutDialog onDismiss={closeDialog} />}

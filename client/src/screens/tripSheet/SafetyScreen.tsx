@@ -100,7 +100,7 @@ function SafetyEditor({ view }: { view: TripView }): ReactNode {
         label="Who at home has the plan (optional)"
         hint="Only the crew sees this name."
         autoCapitalize="words"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <Text variant="caption" color="quiet">
         Anyone in the crew can change this. {NO_CALLS_TEXT}

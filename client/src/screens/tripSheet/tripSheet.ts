@@ -1,4 +1,5 @@
 import type { GearItem } from "@trailmuster/contract/gear";
+import { isUnclaimed } from "@trailmuster/contract/gear";
 import type { Member, Rsvp } from "@trailmuster/contract/members";
 import { areTimesOutdated } from "@trailmuster/contract/safetyRules";
 import {
@@ -79,10 +80,7 @@ function listGear({ members, gear }: TripPlan): string[] {
       "Everyone",
       gear.filter(item => item.everyoneBrings),
     ),
-    describeGear(
-      "Unclaimed",
-      gear.filter(item => !item.everyoneBrings && !item.assigneeId),
-    ),
+    describeGear("Unclaimed", gear.filter(isUnclaimed)),
   ];
 }
 

@@ -8,7 +8,7 @@ test("a new trip offers its organizer every feature", () => {
     "files",
     "safety",
     "datePoll",
-    "place",
+    "location",
     "notes",
   ]);
 });
@@ -33,7 +33,7 @@ test("an ended trip is offered no date poll and no plan for home", () => {
   expect(listUnusedFeatures(buildSources(), "2027-07-12")).toEqual([
     "permit",
     "files",
-    "place",
+    "location",
     "notes",
   ]);
 });

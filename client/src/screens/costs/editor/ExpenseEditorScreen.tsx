@@ -94,7 +94,7 @@ function ExpenseForm({
           label="What for"
           placeholder="Groceries"
           autoFocus={!original}
-          returnKeyType="next"
+          enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus("amount")}
         />
@@ -106,7 +106,7 @@ function ExpenseForm({
           onChangeText={amount.field.onChange}
           error={amount.fieldState.error?.message}
           // On a phone, Done only closes the keypad, which covers the split.
-          returnKeyType="done"
+          enterKeyHint="done"
           onSubmitEditing={Platform.select({ web: () => saveExpense() })}
         />
       </FieldPair>

@@ -134,7 +134,7 @@ function PaymentForm({ view, original, transfer }: PaymentFormProps): ReactNode 
         name="note"
         label="Note (optional)"
         placeholder="Deposit"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       {isDuplicate && (
         <ConfirmDialog

@@ -40,7 +40,7 @@ export function PinField({ control, onSubmitEditing }: PinFieldProps): ReactNode
         maxLength={MAX_PIN_TEXT_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
         onChangeText={field.onChange}
         onSubmitEditing={onSubmitEditing}
       />

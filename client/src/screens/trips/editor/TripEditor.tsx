@@ -61,7 +61,7 @@ export function TripEditor({
         control={control}
         name="name"
         label="Trip name"
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitOnEnter}
       />
       <TripTypeField control={control} />
@@ -71,7 +71,7 @@ export function TripEditor({
         name="locationText"
         label="Location (optional)"
         placeholder="Trailhead, campground or put-in"
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitOnEnter}
       />
       <PinField control={control} onSubmitEditing={submitOnEnter} />

@@ -1,6 +1,7 @@
 import { type TripFields, type TripPatch, tripFieldsSchema } from "@trailmuster/contract/trips";
 import type { Control } from "react-hook-form";
 import * as z from "zod";
+import { pickChangedFields } from "@/core/changedFields";
 import { formatCoordinates, getCoordinates } from "@/core/coordinates";
 import { parsePin } from "./parsePin";
 
@@ -33,9 +34,7 @@ export function buildFormValues(fields: TripFields): TripFormValues {
 
 /** Returns only the changed fields, so that a concurrent edit to another field survives. */
 export function buildTripPatch(original: TripFields, edited: TripFields): TripPatch {
-  const patch: TripPatch = Object.fromEntries(
-    Object.entries(edited).filter(([name, value]) => value !== original[name as keyof TripFields]),
-  );
+  const patch: TripPatch = pickChangedFields(original, edited);
   // Half of a pin could merge with half of one that another device saved.
   const isPinChanged = "lat" in patch || "lon" in patch;
   return isPinChanged ? { ...patch, lat: edited.lat, lon: edited.lon } : patch;
