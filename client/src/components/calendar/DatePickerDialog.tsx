@@ -1,6 +1,5 @@
 import type { DateRange } from "@trailmuster/contract/datePolls";
 import type { ReactNode } from "react";
-import { Button } from "../controls/Button";
 import { Dialog } from "../dialogs/Dialog";
 import { MonthCalendar } from "./MonthCalendar";
 
@@ -28,11 +27,7 @@ export function DatePickerDialog({
   onDismiss,
 }: DatePickerDialogProps): ReactNode {
   return (
-    <Dialog
-      title={title}
-      onDismiss={onDismiss}
-      actions={<Button variant="text" label="Cancel" onPress={onDismiss} />}
-    >
+    <Dialog title={title} dismissLabel="Cancel" onDismiss={onDismiss}>
       <MonthCalendar
         initialDate={value || initialDate}
         range={range ?? (value ? { startDate: value, endDate: value } : undefined)}

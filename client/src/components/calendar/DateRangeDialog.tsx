@@ -49,16 +49,10 @@ export function DateRangeDialog({
   return (
     <Dialog
       title={title}
+      dismissLabel="Cancel"
       onDismiss={onDismiss}
       actions={
-        <>
-          <Button variant="text" label="Cancel" onPress={onDismiss} />
-          <Button
-            label={confirmLabel}
-            disabled={!range}
-            onPress={() => range && onConfirm(range)}
-          />
-        </>
+        <Button label={confirmLabel} disabled={!range} onPress={() => range && onConfirm(range)} />
       }
     >
       {children}

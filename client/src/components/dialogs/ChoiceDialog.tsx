@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "@/core/theme";
 import { useTheme } from "@/hooks/useTheme";
-import { Button } from "../controls/Button";
 import { Touchable } from "../controls/Touchable";
 import { Icon } from "../images/Icon";
 import { Text } from "../text/Text";
@@ -33,11 +32,7 @@ export function ChoiceDialog({
 }: ChoiceDialogProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Dialog
-      title={title}
-      onDismiss={onDismiss}
-      actions={<Button variant="text" label="Cancel" onPress={onDismiss} />}
-    >
+    <Dialog title={title} dismissLabel="Cancel" onDismiss={onDismiss}>
       <View role="radiogroup" aria-label={title}>
         {options.map(option => (
           <Touchable

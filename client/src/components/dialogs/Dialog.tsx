@@ -3,20 +3,29 @@ import { type ReactNode, useEffect } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Dialog as PaperDialog } from "react-native-paper";
 import { radii, sizes, spacing } from "@/core/theme";
+import { Button } from "../controls/Button";
 import { Text } from "../text/Text";
 import { DialogLayer, type DialogLayerProps } from "./DialogLayer";
 
 const WINDOW_WIDTH_RATIO = 0.92;
 
 interface DialogProps extends DialogLayerProps {
-  actions: ReactNode;
+  /** Adds a button that calls `onDismiss`, before `actions`. */
+  dismissLabel?: string;
+  actions?: ReactNode;
 }
 
 /**
  * Visible while mounted. `children` render in a portal: navigation hooks are unavailable there,
  * and text inputs must hold their state inside it (as `FormTextField` does) or the caret jumps.
  */
-export function Dialog({ title, onDismiss, actions, children }: DialogProps): ReactNode {
+export function Dialog({
+  title,
+  onDismiss,
+  dismissLabel,
+  actions,
+  children,
+}: DialogProps): ReactNode {
   const navigation = useNavigation();
   const width = Math.min(useWindowDimensions().width * WINDOW_WIDTH_RATIO, sizes.formWidth);
   // A link, a notification or the browser's Back can change the screen under the dialog.
@@ -34,7 +43,10 @@ export function Dialog({ title, onDismiss, actions, children }: DialogProps): Re
           </Text>
           {children}
         </ScrollView>
-        <View style={styles.actions}>{actions}</View>
+        <View style={styles.actions}>
+          {dismissLabel && <Button variant="text" label={dismissLabel} onPress={onDismiss} />}
+          {actions}
+        </View>
       </PaperDialog>
     </DialogLayer>
   );

@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useUnloadWarning } from "@/hooks/useUnloadWarning";
-import { ConfirmDialog } from "../dialogs/ConfirmDialog";
+import { DiscardChangesDialog } from "../dialogs/DiscardChangesDialog";
 
 /**
  * Asks for confirmation before the screen closes while `isDirty`. To close after a save, render
@@ -14,12 +14,7 @@ export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }): ReactNod
   useUnloadWarning(isDirty);
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      title="Discard changes?"
-      message="What you entered hasn't been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      destructive
+    <DiscardChangesDialog
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);

@@ -19,15 +19,13 @@ export function TermsDialog({ onDecline }: { onDecline(): void }): ReactNode {
   return (
     <Dialog
       title="Terms of use"
+      dismissLabel="Open Settings"
       onDismiss={onDecline}
       actions={
-        <>
-          <Button variant="text" label="Open Settings" onPress={onDecline} />
-          <Button
-            label="Accept"
-            onPress={() => submit({ type: "preferences.edit", patch: { hasAcceptedTerms: true } })}
-          />
-        </>
+        <Button
+          label="Accept"
+          onPress={() => submit({ type: "preferences.edit", patch: { hasAcceptedTerms: true } })}
+        />
       }
     >
       <Text color="quiet">

@@ -7,7 +7,6 @@ import replyIcon from "@iconify-icons/mdi/reply-outline";
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import type { Member } from "@trailmuster/contract/members";
 import { type ReactNode, useState } from "react";
-import { Button } from "@/components/controls/Button";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { ActionList } from "@/components/lists/ActionList";
 import { Text } from "@/components/text/Text";
@@ -64,8 +63,8 @@ export function MessageActions(props: MessageActionsProps): ReactNode {
   return (
     <Dialog
       title={isOwn ? "Your message" : `${senderName}'s message`}
+      dismissLabel="Close"
       onDismiss={onDismiss}
-      actions={<Button variant="text" label="Close" onPress={onDismiss} />}
     >
       <Text color="quiet" numberOfLines={3}>
         {text}

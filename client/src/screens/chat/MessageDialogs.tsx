@@ -4,13 +4,8 @@ import type { Message } from "@trailmuster/contract/messages";
 import { type MessageReport, messageReportSchema } from "@trailmuster/contract/moderation";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
-import { Button } from "@/components/controls/Button";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
-import { Dialog } from "@/components/dialogs/Dialog";
-import { FieldError } from "@/components/forms/FieldError";
 import { FormTextField } from "@/components/forms/FormTextField";
-import { Text } from "@/components/text/Text";
-import { getErrorMessage } from "@/core/errorMessage";
 import { useApi } from "@/hooks/useApi";
 import { useProfileMutation } from "@/hooks/useProfileMutation";
 import { useSync } from "@/hooks/useSync";
@@ -62,11 +57,6 @@ export function ReportMessageDialog({
     defaultValues: { reason: "" },
   });
 
-  // Closing would read as a cancellation, but a retry could still deliver the report.
-  function dismissUnlessPending(): void {
-    if (!request.isPending) onDismiss();
-  }
-
   const sendReport = handleSubmit(({ reason }) => {
     if (request.isPending) return;
     const report = { tripId: message.tripId, messageId: message.id, reason, seenText };
@@ -74,19 +64,14 @@ export function ReportMessageDialog({
   });
 
   return (
-    <Dialog
+    <ConfirmDialog
       title="Report this message?"
-      onDismiss={dismissUnlessPending}
-      actions={
-        <>
-          <Button variant="text" label="Cancel" disabled={request.isPending} onPress={onDismiss} />
-          <Button label="Send report" loading={request.isPending} onPress={sendReport} />
-        </>
-      }
+      message={`The message goes to Trailmuster support for review. ${senderName} won't be told.`}
+      confirmLabel="Send report"
+      request={request}
+      onConfirm={sendReport}
+      onDismiss={onDismiss}
     >
-      <Text color="quiet">
-        The message goes to Trailmuster support for review. {senderName} won't be told.
-      </Text>
       <FormTextField
         control={control}
         name="reason"
@@ -94,8 +79,7 @@ export function ReportMessageDialog({
         enterKeyHint="send"
         onSubmitEditing={() => sendReport()}
       />
-      <FieldError message={request.error && getErrorMessage(request.error)} />
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 

@@ -3,7 +3,6 @@ import pinIcon from "@iconify-icons/mdi/pin";
 import unpinIcon from "@iconify-icons/mdi/pin-off-outline";
 import type { Member } from "@trailmuster/contract/members";
 import { type ReactNode, useState } from "react";
-import { Button } from "@/components/controls/Button";
 import { Touchable } from "@/components/controls/Touchable";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { Icon } from "@/components/images/Icon";
@@ -69,11 +68,7 @@ export function PinnedBar({ tripId, members, onShowMessage }: PinnedBarProps): R
         </Text>
       </Touchable>
       {openedId === messageId && (
-        <Dialog
-          title="Pinned message"
-          onDismiss={closeDialog}
-          actions={<Button variant="text" label="Close" onPress={closeDialog} />}
-        >
+        <Dialog title="Pinned message" dismissLabel="Close" onDismiss={closeDialog}>
           <Text variant="small" color="quiet">
             From {getMemberName(members, senderId)}
           </Text>

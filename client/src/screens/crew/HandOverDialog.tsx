@@ -1,7 +1,6 @@
 import type { Member } from "@trailmuster/contract/members";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/controls/Button";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { Avatar } from "@/components/images/Avatar";
 import { CardList } from "@/components/layout/Card";
@@ -48,11 +47,7 @@ export function HandOverDialog({ members, onDismiss }: HandOverDialogProps): Rea
 
   const candidates = getAccountMembers(members).filter(member => member.role === "member");
   return (
-    <Dialog
-      title="Hand over, then leave"
-      onDismiss={onDismiss}
-      actions={<Button variant="text" label="Cancel" onPress={onDismiss} />}
-    >
+    <Dialog title="Hand over, then leave" dismissLabel="Cancel" onDismiss={onDismiss}>
       <Text color="quiet">
         {candidates.length > 0
           ? "A trip needs an organizer. Choose who takes over, and Leave Trip appears in this menu."

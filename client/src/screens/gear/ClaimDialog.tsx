@@ -30,10 +30,10 @@ export function ClaimDialog({ scope, item, isAssigning, onDismiss }: ClaimDialog
   return (
     <Dialog
       title={isAssigning ? "Who is bringing it?" : "How many will you bring?"}
+      dismissLabel="Cancel"
       onDismiss={onDismiss}
       actions={
         <>
-          <Button variant="text" label="Cancel" onPress={onDismiss} />
           {!isAssigning && quantity < item.quantity && (
             <Button variant="outlined" label={`All ${item.quantity}`} onPress={claimPieces} />
           )}

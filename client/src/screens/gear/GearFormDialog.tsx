@@ -6,6 +6,7 @@ import { Button } from "@/components/controls/Button";
 import { Switch } from "@/components/controls/Switch";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { Dialog } from "@/components/dialogs/Dialog";
+import { DiscardChangesDialog } from "@/components/dialogs/DiscardChangesDialog";
 import { FieldError } from "@/components/forms/FieldError";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { Text } from "@/components/text/Text";
@@ -68,13 +69,9 @@ export function GearFormDialog({
     <>
       <Dialog
         title={title}
+        dismissLabel="Cancel"
         onDismiss={requestDismiss}
-        actions={
-          <>
-            <Button variant="text" label="Cancel" onPress={requestDismiss} />
-            <Button label={submitLabel} onPress={submitForm} />
-          </>
-        }
+        actions={<Button label={submitLabel} onPress={submitForm} />}
       >
         <FieldError message={notice} />
         {!isBringerForm && (
@@ -141,15 +138,7 @@ export function GearFormDialog({
         />
       )}
       {confirmation === "discard" && (
-        <ConfirmDialog
-          title="Discard changes?"
-          message="This item hasn't been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          destructive
-          onConfirm={onDismiss}
-          onDismiss={() => setConfirmation(undefined)}
-        />
+        <DiscardChangesDialog onConfirm={onDismiss} onDismiss={() => setConfirmation(undefined)} />
       )}
     </>
   );

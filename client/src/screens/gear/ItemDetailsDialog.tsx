@@ -8,7 +8,6 @@ import { formatItemTitle, type GearItem, isUnclaimed } from "@trailmuster/contra
 import { canManageItem, isBringer } from "@trailmuster/contract/gearRules";
 import { isOwnerOrOrganizer } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
-import { Button } from "@/components/controls/Button";
 import type { MenuAction } from "@/components/controls/OverflowMenu";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { ActionList } from "@/components/lists/ActionList";
@@ -79,11 +78,7 @@ function listItemActions({
 export function ItemDetailsDialog(props: ItemDetailsDialogProps): ReactNode {
   const { scope, item, onDismiss } = props;
   return (
-    <Dialog
-      title={formatItemTitle(item)}
-      onDismiss={onDismiss}
-      actions={<Button variant="text" label="Close" onPress={onDismiss} />}
-    >
+    <Dialog title={formatItemTitle(item)} dismissLabel="Close" onDismiss={onDismiss}>
       <Text variant="small" color="quiet">
         {joinDetails([
           item.category,

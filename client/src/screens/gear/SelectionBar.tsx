@@ -94,8 +94,8 @@ export function SelectionBar({
       {task === "assign" && assignable.length > 0 && (
         <Dialog
           title={`Who is bringing ${formatItems(assignable)}?`}
+          dismissLabel="Cancel"
           onDismiss={closeDialog}
-          actions={<Button variant="text" label="Cancel" onPress={closeDialog} />}
         >
           {assignable.length < selected.length && (
             <Text color="quiet">

@@ -17,8 +17,6 @@ import type { CrewLottery, LotterySources } from "./crewLotteries";
 import { HOLD_STATE_DETAILS } from "./entryStatuses";
 
 export interface ClosingHighlight extends Highlight {
-  /** The earliest deadline. */
-  closesAt: string;
   needsOwnEntry: boolean;
 }
 
@@ -50,7 +48,6 @@ export function buildClosingHighlight(
       applicationCount > 0
         ? `${formatCount(applicationCount, "application")}${scope}`
         : "No applications yet",
-    closesAt,
     needsOwnEntry: openLotteries.some(
       ({ applicants }) => !applicants.some(({ member }) => member.id === ownMemberId),
     ),

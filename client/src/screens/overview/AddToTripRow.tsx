@@ -7,7 +7,6 @@ import safetyIcon from "@iconify-icons/mdi/shield-home-outline";
 import ticketIcon from "@iconify-icons/mdi/ticket-confirmation-outline";
 import { getLocalDate } from "@trailmuster/contract/dates";
 import { type ReactNode, useState } from "react";
-import { Button } from "@/components/controls/Button";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { IconTile } from "@/components/images/IconTile";
 import { Card } from "@/components/layout/Card";
@@ -80,11 +79,7 @@ export function AddToTripRow({ tripId }: { tripId: string }): ReactNode {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <Dialog
-          title="Add to this trip"
-          onDismiss={closeDialog}
-          actions={<Button variant="text" label="Cancel" onPress={closeDialog} />}
-        >
+        <Dialog title="Add to this trip" dismissLabel="Cancel" onDismiss={closeDialog}>
           <ActionList actions={actions} />
         </Dialog>
       )}

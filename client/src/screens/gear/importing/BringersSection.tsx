@@ -2,7 +2,6 @@ import guestIcon from "@iconify-icons/mdi/account-plus-outline";
 import nobodyIcon from "@iconify-icons/mdi/note-text-outline";
 import { guestFieldsSchema } from "@trailmuster/contract/members";
 import { type ReactNode, useState } from "react";
-import { Button } from "@/components/controls/Button";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { CardList } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
@@ -74,8 +73,8 @@ export function BringersSection({ scope, bringers, onChoose }: BringersSectionPr
       {openBringer && (
         <Dialog
           title={`Who is “${openBringer.name}”?`}
+          dismissLabel="Cancel"
           onDismiss={closeDialog}
-          actions={<Button variant="text" label="Cancel" onPress={closeDialog} />}
         >
           <AssigneeList
             scope={scope}

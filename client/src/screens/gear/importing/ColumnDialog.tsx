@@ -1,6 +1,5 @@
 import type { GearListColumn } from "@trailmuster/contract/gearLists";
 import type { ReactNode } from "react";
-import { Button } from "@/components/controls/Button";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
@@ -17,11 +16,7 @@ interface ColumnDialogProps {
 
 export function ColumnDialog({ name, column, onChoose, onDismiss }: ColumnDialogProps): ReactNode {
   return (
-    <Dialog
-      title={`What is in “${name}”?`}
-      onDismiss={onDismiss}
-      actions={<Button variant="text" label="Cancel" onPress={onDismiss} />}
-    >
+    <Dialog title={`What is in “${name}”?`} dismissLabel="Cancel" onDismiss={onDismiss}>
       <Text variant="small" color="quiet" numberOfLines={3}>
         {joinDetails(column.samples)}
       </Text>

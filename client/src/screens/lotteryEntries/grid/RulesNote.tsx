@@ -35,11 +35,7 @@ export function RulesNote({ links }: { links: readonly TripPermit[] }): ReactNod
       </Text>
       <Button variant="text" compact label="Read the rules" onPress={choosePermit} />
       {isDialogOpen && (
-        <Dialog
-          title="Read the rules"
-          onDismiss={closeDialog}
-          actions={<Button variant="text" label="Close" onPress={closeDialog} />}
-        >
+        <Dialog title="Read the rules" dismissLabel="Close" onDismiss={closeDialog}>
           <CardList>
             {links.map(link => (
               <ListRow

@@ -53,15 +53,13 @@ export function useQuickApply(tripId: string, lotteries: readonly CrewLottery[])
   const windowDialog = question && (
     <Dialog
       title="Which lottery?"
+      dismissLabel="Cancel"
       onDismiss={closeDialog}
       actions={
-        <>
-          <Button variant="text" label="Cancel" onPress={closeDialog} />
-          <Button
-            label="I applied"
-            onPress={() => saveApplication(question.permitId, question.windowId)}
-          />
-        </>
+        <Button
+          label="I applied"
+          onPress={() => saveApplication(question.permitId, question.windowId)}
+        />
       }
     >
       <WindowOptions

@@ -53,16 +53,14 @@ export function LinkToTripDialog({ permit, onDismiss }: LinkToTripDialogProps): 
   return (
     <Dialog
       title="Link to Trip"
+      dismissLabel="Cancel"
       onDismiss={onDismiss}
       actions={
-        <>
-          <Button variant="text" label="Cancel" onPress={onDismiss} />
-          <Button
-            variant={hasNoTrips ? "primary" : "outlined"}
-            label="Create a trip"
-            onPress={createTrip}
-          />
-        </>
+        <Button
+          variant={hasNoTrips ? "primary" : "outlined"}
+          label="Create a trip"
+          onPress={createTrip}
+        />
       }
     >
       {isLoading && <SkeletonList />}

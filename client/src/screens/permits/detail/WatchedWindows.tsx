@@ -4,7 +4,7 @@ import type { Permit } from "@trailmuster/contract/permits";
 import type { WatchItem } from "@trailmuster/contract/watch";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/controls/Button";
-import { Checkbox } from "@/components/controls/Checkbox";
+import { CheckboxRow } from "@/components/controls/CheckboxRow";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
@@ -34,17 +34,16 @@ function WindowsDialog({ watch, windows, onDismiss }: WindowsDialogProps): React
   }
 
   function renderWindow(window: LotteryWindow): ReactNode {
-    const name = getWindowName(window, nowMs);
     const isChosen = chosenIds.includes(window.id);
     const toggleWindow = (): void =>
       setChosenIds(isChosen ? chosenIds.filter(id => id !== window.id) : [...chosenIds, window.id]);
     return (
-      <ListRow
+      <CheckboxRow
         key={window.id}
-        title={name}
-        subtitle={describeWindowDates(window, nowMs)}
-        onPress={toggleWindow}
-        control={<Checkbox label={name} checked={isChosen} onChange={toggleWindow} />}
+        label={getWindowName(window, nowMs)}
+        hint={describeWindowDates(window, nowMs)}
+        checked={isChosen}
+        onChange={toggleWindow}
       />
     );
   }
@@ -52,18 +51,14 @@ function WindowsDialog({ watch, windows, onDismiss }: WindowsDialogProps): React
   return (
     <Dialog
       title="Choose lotteries"
+      dismissLabel="Cancel"
       onDismiss={onDismiss}
-      actions={
-        <>
-          <Button variant="text" label="Cancel" onPress={onDismiss} />
-          <Button label={`Watch ${chosenIds.length || "all"}`} onPress={saveChoice} />
-        </>
-      }
+      actions={<Button label={`Watch ${chosenIds.length || "all"}`} onPress={saveChoice} />}
     >
       <Text variant="small" color="quiet">
         Tick the ones you want alerts for. With none ticked, you hear about every one.
       </Text>
-      {windows.length > 0 && <CardList>{windows.map(renderWindow)}</CardList>}
+      {windows.map(renderWindow)}
     </Dialog>
   );
 }

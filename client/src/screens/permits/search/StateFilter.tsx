@@ -1,17 +1,13 @@
-import checkIcon from "@iconify-icons/mdi/check";
 import filterIcon from "@iconify-icons/mdi/filter-variant";
 import { STATE_NAMES } from "@trailmuster/contract/states";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/controls/Button";
-import { Touchable } from "@/components/controls/Touchable";
-import { Dialog } from "@/components/dialogs/Dialog";
-import { Icon } from "@/components/images/Icon";
-import { Text } from "@/components/text/Text";
-import { sizes, spacing } from "@/core/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { ChoiceDialog } from "@/components/dialogs/ChoiceDialog";
+import { spacing } from "@/core/theme";
 
 const LABELS_BY_STATE: Record<string, string> = { "": "All states", ...STATE_NAMES };
+const STATE_OPTIONS = Object.entries(LABELS_BY_STATE).map(([value, label]) => ({ value, label }));
 
 interface StateFilterProps {
   /** A two-letter code, or "" for all states. */
@@ -20,14 +16,7 @@ interface StateFilterProps {
 }
 
 export function StateFilter({ state, onChange }: StateFilterProps): ReactNode {
-  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const closeDialog = (): void => setIsOpen(false);
-
-  function selectState(code: string): void {
-    onChange(code);
-    closeDialog();
-  }
 
   return (
     <>
@@ -41,28 +30,13 @@ export function StateFilter({ state, onChange }: StateFilterProps): ReactNode {
         style={styles.button}
       />
       {isOpen && (
-        <Dialog
+        <ChoiceDialog
           title="Filter by state"
-          onDismiss={closeDialog}
-          actions={<Button variant="text" label="Cancel" onPress={closeDialog} />}
-        >
-          <View role="radiogroup" aria-label="State">
-            {Object.entries(LABELS_BY_STATE).map(([code, label]) => (
-              <Touchable
-                key={code}
-                role="radio"
-                aria-checked={code === state}
-                onPress={() => selectState(code)}
-                style={styles.option}
-              >
-                <Text color={code === state ? "accent" : "text"} style={styles.optionLabel}>
-                  {label}
-                </Text>
-                {code === state && <Icon icon={checkIcon} color={colors.accent} />}
-              </Touchable>
-            ))}
-          </View>
-        </Dialog>
+          options={STATE_OPTIONS}
+          value={state}
+          onSelect={onChange}
+          onDismiss={() => setIsOpen(false)}
+        />
       )}
     </>
   );
@@ -70,6 +44,4 @@ export function StateFilter({ state, onChange }: StateFilterProps): ReactNode {
 
 const styles = StyleSheet.create({
   button: { maxWidth: "100%", marginRight: -spacing.md },
-  option: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center" },
-  optionLabel: { flex: 1 },
 });

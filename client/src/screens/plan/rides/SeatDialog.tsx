@@ -1,6 +1,5 @@
 import { countFreeSeats, findOccupiedVehicle, type Vehicle } from "@trailmuster/contract/vehicles";
 import type { ReactNode } from "react";
-import { Button } from "@/components/controls/Button";
 import { ChoiceDialog } from "@/components/dialogs/ChoiceDialog";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { Avatar } from "@/components/images/Avatar";
@@ -46,11 +45,7 @@ export function FreeSeatDialog({
 
   if (options.length === 0) {
     return (
-      <Dialog
-        title="Everyone has a seat"
-        onDismiss={onDismiss}
-        actions={<Button variant="text" label="Close" onPress={onDismiss} />}
-      >
+      <Dialog title="Everyone has a seat" dismissLabel="Close" onDismiss={onDismiss}>
         <Text color="quiet">Whoever joins the trip later can take this one.</Text>
       </Dialog>
     );

@@ -17,13 +17,9 @@ export function PinDialog({ initialPin, onSelect, onDismiss }: PinDialogProps): 
   return (
     <Dialog
       title="Map pin"
+      dismissLabel="Cancel"
       onDismiss={onDismiss}
-      actions={
-        <>
-          <Button variant="text" label="Cancel" onPress={onDismiss} />
-          <Button label="Use this pin" disabled={!pin} onPress={() => pin && onSelect(pin)} />
-        </>
-      }
+      actions={<Button label="Use this pin" disabled={!pin} onPress={() => pin && onSelect(pin)} />}
     >
       <Card>
         <PinMap pin={pin} height={320} onPress={setPin} />
