@@ -7,6 +7,7 @@ import { Touchable } from "../controls/Touchable";
 import { Icon } from "../images/Icon";
 import { Text } from "../text/Text";
 import { FieldError } from "./FieldError";
+import { FieldLabel } from "./FieldLabel";
 
 const PLACEHOLDER = "Choose";
 
@@ -40,9 +41,7 @@ export function PickerField({
   const styles = useStyles();
   return (
     <View style={[styles.field, containerStyle]}>
-      <Text variant="small" weight="medium" color="quiet" aria-hidden>
-        {label}
-      </Text>
+      <FieldLabel text={label} />
       <Touchable
         aria-label={`${label}, ${valueText ?? PLACEHOLDER}`}
         onPress={() => {

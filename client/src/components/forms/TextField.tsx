@@ -4,6 +4,7 @@ import { radii, sizes, spacing, typography } from "@/core/theme";
 import { createStyles, useTheme } from "@/hooks/useTheme";
 import { Text } from "../text/Text";
 import { FieldError } from "./FieldError";
+import { FieldLabel } from "./FieldLabel";
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -31,11 +32,7 @@ export function TextField({
   const hasDescription = Boolean(error || hint);
   return (
     <View style={[styles.field, containerStyle]}>
-      {!hideLabel && (
-        <Text variant="small" weight="medium" color="quiet" aria-hidden>
-          {label}
-        </Text>
-      )}
+      {!hideLabel && <FieldLabel text={label} />}
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}

@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Badge } from "@/components/feedback/Badge";
 import { Avatar } from "@/components/images/Avatar";
+import { CardSegment } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { Text } from "@/components/text/Text";
 import { describeActivity } from "@/core/activityText";
@@ -59,13 +60,11 @@ export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps): R
           <Section title={sectionTitle} />
         </View>
       )}
-      <View
+      <CardSegment
         role="article"
-        style={[
-          styles.row,
-          Boolean(sectionTitle) && styles.firstRow,
-          endsSection && styles.lastRow,
-        ]}
+        isFirst={sectionTitle !== undefined}
+        isLast={endsSection}
+        style={styles.row}
       >
         <View aria-hidden>
           <Avatar person={findSender(members, { senderId: actorId })} />
@@ -82,12 +81,12 @@ export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps): R
           </View>
           {copyableText ? <CopyableText text={copyableText} /> : null}
         </View>
-      </View>
+      </CardSegment>
     </View>
   );
 });
 
-const useStyles = createStyles(({ colors, tints }) => ({
+const useStyles = createStyles(({ tints }) => ({
   container: {
     width: "100%",
     maxWidth: sizes.contentWidth,
@@ -100,17 +99,7 @@ const useStyles = createStyles(({ colors, tints }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
   },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   texts: { flex: 1, gap: spacing.xs },
   footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
   copyableText: {

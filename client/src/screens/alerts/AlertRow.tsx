@@ -9,7 +9,7 @@ import catchUpIcon from "@iconify-icons/mdi/message-text-outline";
 import ticketIcon from "@iconify-icons/mdi/ticket-confirmation-outline";
 import timerIcon from "@iconify-icons/mdi/timer-sand";
 import { formatAge } from "@trailmuster/contract/dates";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Badge } from "@/components/feedback/Badge";
@@ -19,6 +19,7 @@ import { Text } from "@/components/text/Text";
 import type { IconData } from "@/core/iconData";
 import type { InboxEntry } from "@/core/inboxEntries";
 import { spacing, type TintName } from "@/core/theme";
+import { useExpansion } from "@/hooks/useExpansion";
 
 const TILES: Record<InboxEntry["kind"], { icon: IconData; tint: TintName }> = {
   opens: { icon: bellRingIcon, tint: "green" },
@@ -45,7 +46,7 @@ interface AlertRowProps {
 /** An entry without a screen, such as a statement, is read here, so a long one expands. */
 export function AlertRow({ entry, isNew, nowMs, onOpen }: AlertRowProps): ReactNode {
   const { kind, title, body, path, createdAt } = entry;
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { isExpanded, toggleAction } = useExpansion();
   const lines = body.split("\n");
   const isExpandable = path === null && lines.length > COLLAPSED_LINE_COUNT;
   return (
@@ -65,14 +66,7 @@ export function AlertRow({ entry, isNew, nowMs, onOpen }: AlertRowProps): ReactN
         <Text variant="caption" color="quiet">
           {formatAge(Date.parse(createdAt), nowMs)}
         </Text>
-        {isExpandable && (
-          <Button
-            variant="text"
-            compact
-            label={isExpanded ? "Show less" : "Show all"}
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
-        )}
+        {isExpandable && <Button variant="text" compact {...toggleAction} />}
       </View>
     </ListRow>
   );

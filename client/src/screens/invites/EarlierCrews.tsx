@@ -9,24 +9,16 @@ import { CardList } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { ListRow } from "@/components/lists/ListRow";
 import { createNameAllocator } from "@/core/members";
+import { formatNameList } from "@/core/nameList";
 import { formatCount } from "@/core/pluralize";
 import { useApi } from "@/hooks/useApi";
+import { useExpansion } from "@/hooks/useExpansion";
 import { useSyncStatus } from "@/hooks/useSync";
 import { fetchEarlierCrews, sendInvitations } from "@/services/api/invitations";
 import type { TripView } from "@/sync/views";
 import { TripActionDialog } from "../trips/TripActionDialog";
 
 const INITIAL_CREW_COUNT = 2;
-const MAX_LISTED_NAME_COUNT = 3;
-
-function summarizePeople({ people }: EarlierCrew): string {
-  const names = people
-    .slice(0, MAX_LISTED_NAME_COUNT)
-    .map(person => person.displayName)
-    .join(", ");
-  const otherCount = people.length - MAX_LISTED_NAME_COUNT;
-  return otherCount > 0 ? `${names} and ${formatCount(otherCount, "other")}` : names;
-}
 
 interface EarlierCrewDialogProps {
   tripId: string;
@@ -68,7 +60,7 @@ function EarlierCrewDialog({ tripId, crew, onDismiss }: EarlierCrewDialogProps):
 export function EarlierCrews({ view: { trip, members } }: { view: TripView }): ReactNode {
   const api = useApi();
   const { isOnline } = useSyncStatus();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { isExpanded, toggleAction } = useExpansion();
   const [chosenCrew, setChosenCrew] = useState<EarlierCrew | null>(null);
   const listedUserIds = members.flatMap(
     ({ status, userId }) => (status !== "left" && userId) || [],
@@ -81,13 +73,13 @@ export function EarlierCrews({ view: { trip, members } }: { view: TripView }): R
     gcTime: 0,
   });
   const displayedCrews = isExpanded ? crews : crews.slice(0, INITIAL_CREW_COUNT);
-  const expandAction = { label: "Show all", onPress: () => setIsExpanded(true) };
+
   return (
     <>
       {crews.length > 0 && (
         <Section
           title="The same crew again"
-          action={displayedCrews.length < crews.length ? expandAction : undefined}
+          action={crews.length > INITIAL_CREW_COUNT ? toggleAction : undefined}
         >
           <CardList>
             {displayedCrews.map(crew => (
@@ -95,7 +87,7 @@ export function EarlierCrews({ view: { trip, members } }: { view: TripView }): R
                 key={crew.tripId}
                 leading={<IconTile icon={crewIcon} tint="blue" />}
                 title={crew.tripName}
-                subtitle={summarizePeople(crew)}
+                subtitle={formatNameList(crew.people.map(person => person.displayName))}
                 onPress={() => setChosenCrew(crew)}
               />
             ))}

@@ -1,22 +1,20 @@
 import type { PermitDetail } from "@trailmuster/contract/permits";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { CardList } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { ListRow } from "@/components/lists/ListRow";
+import { useExpansion } from "@/hooks/useExpansion";
 
 const COLLAPSED_ROW_COUNT = 4;
 
 export function ImportantDates({ rows }: { rows: PermitDetail["importantDates"] }): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { isExpanded, toggleAction } = useExpansion();
   if (rows.length === 0) return null;
-  const toggle = {
-    label: isExpanded ? "Show fewer" : `Show all ${rows.length}`,
-    onPress: () => setIsExpanded(!isExpanded),
-  };
+
   return (
     <Section
       title="Important dates"
-      action={rows.length > COLLAPSED_ROW_COUNT ? toggle : undefined}
+      action={rows.length > COLLAPSED_ROW_COUNT ? toggleAction : undefined}
     >
       <CardList>
         {(isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)).map(({ description, dates }) => (

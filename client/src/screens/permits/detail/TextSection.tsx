@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Section } from "@/components/layout/Section";
 import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
+import { useExpansion } from "@/hooks/useExpansion";
 
 // Paragraphs that start after this many characters are hidden until "Read more".
 const COLLAPSED_LENGTH = 300;
@@ -11,7 +12,7 @@ const PARAGRAPH = /^(• )?(.+)$/gm;
 
 /** A section of the provider's prose. It renders nothing for an empty `text`. */
 export function TextSection({ title, text }: { title: string; text: string }): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { isExpanded, toggleAction } = useExpansion();
   if (text === "") return null;
   const paragraphs = Array.from(text.matchAll(PARAGRAPH), match => ({
     offset: match.index,
@@ -19,12 +20,12 @@ export function TextSection({ title, text }: { title: string; text: string }): R
     content: match[2],
   }));
   const firstParagraphs = paragraphs.filter(({ offset }) => offset < COLLAPSED_LENGTH);
-  const toggle = {
-    label: isExpanded ? "Show less" : "Read more",
-    onPress: () => setIsExpanded(!isExpanded),
-  };
+
   return (
-    <Section title={title} action={firstParagraphs.length < paragraphs.length ? toggle : undefined}>
+    <Section
+      title={title}
+      action={firstParagraphs.length < paragraphs.length ? toggleAction : undefined}
+    >
       <View style={styles.paragraphs}>
         {(isExpanded ? paragraphs : firstParagraphs).map(({ offset, isListItem, content }) => (
           <View key={offset} style={styles.paragraph}>

@@ -2,7 +2,7 @@ import type { Member } from "@trailmuster/contract/members";
 import { setMemberId } from "@trailmuster/contract/planRecords";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Text } from "@/components/text/Text";
+import { FieldLabel } from "@/components/forms/FieldLabel";
 import { getJoinedMembers, getMemberNames } from "@/core/members";
 import { ChipGroup, MemberChip } from "../MemberChip";
 
@@ -18,9 +18,7 @@ export function MembersField({ label, members, value, onChange }: MembersFieldPr
   const names = getMemberNames(members);
   return (
     <View>
-      <Text variant="small" weight="medium" color="quiet" aria-hidden>
-        {label}
-      </Text>
+      <FieldLabel text={label} />
       <ChipGroup role="group" aria-label={label}>
         {getJoinedMembers(members).map(member => (
           <MemberChip

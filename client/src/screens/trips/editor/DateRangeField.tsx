@@ -6,6 +6,7 @@ import { DateButton } from "@/components/calendar/DateButton";
 import { DatePickerDialog } from "@/components/calendar/DatePickerDialog";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { FieldError } from "@/components/forms/FieldError";
+import { FieldLabel } from "@/components/forms/FieldLabel";
 import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
@@ -63,9 +64,7 @@ export function DateRangeField({ control, onChange }: DateRangeFieldProps): Reac
 
   return (
     <View style={styles.field}>
-      <Text variant="small" weight="medium" color="quiet" aria-hidden>
-        When
-      </Text>
+      <FieldLabel text="When" />
       <SegmentedControl
         label="When"
         options={MODE_OPTIONS}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
+import { FieldLabel } from "@/components/forms/FieldLabel";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
 import { radii, sizes, spacing } from "@/core/theme";
@@ -16,9 +17,7 @@ export function TripTypeField({ control }: { control: TripFormControl }): ReactN
   const { field } = useController({ control, name: "type" });
   return (
     <View style={styles.field}>
-      <Text variant="small" weight="medium" color="quiet" aria-hidden>
-        Type
-      </Text>
+      <FieldLabel text="Type" />
       <View role="radiogroup" aria-label="Type" style={styles.options}>
         {TRIP_TYPES.map(type => {
           const { label, icon, tint } = TRIP_TYPE_DETAILS[type];
