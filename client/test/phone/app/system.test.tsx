@@ -18,6 +18,7 @@ import {
   openLink,
   PUBLIC_URL,
   pressButton,
+  pressControl,
   signInWithCode,
 } from "../support/app";
 import { createCrew, createUser } from "../support/server";
@@ -164,6 +165,19 @@ if (Platform.OS === "android") {
       await pressHardwareBack();
       expect(screen.queryByText("Trip sheet")).toBeNull();
       await expectText("Overview");
+    });
+
+    test("closes a screen that covers a gear selection", async () => {
+      const { maya, tripPath } = await createCrew();
+      await maya.request("POST", `${tripPath}/gear`, { name: "Stove" });
+      await launchAppAs(maya, `/app${tripPath}/gear`);
+      await pressButton("Gear list options");
+      await pressControl("menuitem", "Select items");
+      await pressButton("Trip options");
+      await pressControl("menuitem", "Files");
+      await expectText("No files yet");
+      await pressHardwareBack();
+      await expectText("0 selected");
     });
 
     test("returns from a later step of Sign In to the first", async () => {
