@@ -151,7 +151,7 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        photosPermission: "Trailmuster uses the photo that you choose as your profile picture.",
+        photosPermission: "Trailmuster uses the photo that you choose as your profile photo.",
         cameraPermission:
           "Trailmuster doesn't use the camera. It only opens photos that you choose.",
         microphonePermission: false,

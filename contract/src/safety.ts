@@ -10,7 +10,7 @@ export const SAFETY_LINK_VALIDITY_DAYS = 30;
 /** What someone at home needs in order to raise the alarm. A trip has at most one. */
 export const safetySchema = z.object({
   tripId: z.string(),
-  /** Who at home has the plan. It is not on the public page. */
+  /** Who at home has the trip sheet. It is not on the public page. */
   contactName: z.string(),
   whoToCall: z.string(),
   dueOutAt: z.string().nullable(),

@@ -7,7 +7,7 @@ const SETTINGS = { path: "/app/settings" };
 
 test("Space toggles a switch", async ({ server, openApp }) => {
   const page = await openApp(await server.createUser("Maya"), SETTINGS);
-  const emailSwitch = page.getByRole("switch", { name: "E-mail alerts" });
+  const emailSwitch = page.getByRole("switch", { name: "E-mail lottery alerts" });
   await expect(emailSwitch).toBeChecked();
 
   await tabAndPress(emailSwitch, "Space");

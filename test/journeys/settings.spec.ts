@@ -105,7 +105,7 @@ test.describe("a password", () => {
 test("e-mail alerts can be turned off", async ({ server, openApp }) => {
   const user = await server.createUser();
   const page = await openApp(user, SETTINGS);
-  await page.getByRole("switch", { name: "E-mail alerts" }).click();
+  await page.getByRole("switch", { name: "E-mail lottery alerts" }).click();
   await expect.poll(() => fetchProfile(user)).toMatchObject({ emailAlerts: false });
 });
 

@@ -29,7 +29,7 @@ export const fileActions = [
     type: "file.moderated",
     fields: { uploaderId: z.string() },
     describe: ({ uploaderId }, { getName }) =>
-      `Trailmuster's support removed a file that ${getName(uploaderId)} added`,
+      `Trailmuster support removed a file that ${getName(uploaderId)} added`,
     listAffectedIds: ({ uploaderId }) => [uploaderId],
     isActorTold: true,
   }),

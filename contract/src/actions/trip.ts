@@ -32,8 +32,8 @@ export const tripActions = [
       if (after.locationText === before.locationText) {
         return `${actorName} ${after.lat === null ? "removed" : "set"} the pin`;
       }
-      if (after.locationText === "") return `${actorName} removed the place`;
-      return `${actorName} set the place to ${after.locationText}`;
+      if (after.locationText === "") return `${actorName} removed the location`;
+      return `${actorName} set the location to ${after.locationText}`;
     },
     listAffectedIds: () => [],
     isQuietLine: true,

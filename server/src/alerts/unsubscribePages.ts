@@ -21,12 +21,12 @@ function buildUnsubscribePages(mailName: string, consequence: string): Unsubscri
 }
 
 export const ALERT_MAIL_PAGES = buildUnsubscribePages(
-  "Alert e-mails",
+  "Lottery alert e-mails",
   "You will no longer get e-mails about lotteries. Your watchlist stays as it is, and alerts still appear in the app.",
 );
 
 export const TRIP_MAIL_PAGES = buildUnsubscribePages(
-  "Trip e-mails",
+  "Trip news e-mails",
   "You will no longer get e-mails about any of your trips. Their news still appears in the app, and your lottery alerts stay as they are.",
 );
 

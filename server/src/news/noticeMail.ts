@@ -16,7 +16,7 @@ export function composeNoticeMail(
   const { id, kind, tripId, email, unsubscribeToken } = delivery;
   const unsubscribeUrl = `${publicUrl}/unsubscribe/trips/${unsubscribeToken}`;
   const levelUrl = `${publicUrl}/app/trips/${tripId}/notifications`;
-  const actionLabel = kind === "invitation" ? "See the invitation" : "Open the trip";
+  const actionLabel = kind === "invitation" ? "See the invite" : "Open the trip";
   return {
     to: email,
     subject: title.replace(/\s+/g, " "),
@@ -33,7 +33,7 @@ export function composeNoticeMail(
           : undefined,
       footer: `You are getting this because ${describeReason(delivery)} in Trailmuster.`,
       settingsLink: tripId === null ? undefined : { label: "Choose what you get", url: levelUrl },
-      footerLink: { label: "Unsubscribe from trip e-mail", url: unsubscribeUrl },
+      footerLink: { label: "Unsubscribe from trip news", url: unsubscribeUrl },
     }),
   };
 }

@@ -13,9 +13,9 @@ export function buildPrivacyPage(supportEmail: string): Page {
       { heading: "Linked to your account" },
       {
         items: [
-          "Your e-mail address, to sign you in and send news of your trips and the permit alerts you ask for. Other people in the app never see it.",
+          "Your e-mail address, to sign you in and send news of your trips and the lottery alerts you ask for. Other people in the app never see it.",
           "Your name and photo. Your crews see them, and can invite you to another trip. Photos are shrunk and lose their location tags.",
-          "Your trips with their map pins, invites, guests, answers, lottery entries, day plans, tasks, vehicles and plates, gear, expenses, payments, chat messages, the plan for someone at home, and who changed what. The members of each trip see them, and someone who has left still sees the costs they are in. They are not end-to-end encrypted.",
+          "Your trips with their map pins, invites, guests, answers, lottery entries, day plans, tasks, vehicles and plates, gear, expenses, payments, chat messages, the trip sheet, and who changed what. The members of each trip see them, and someone who has left still sees the costs they are in. They are not end-to-end encrypted.",
           "The optional phone number, food needs, emergency contact and way to be paid that you enter for yourself or a guest. Only that trip's members see them. They are never copied to another trip unless you ask, and are erased when you or the guest leave. One copy outlasts that: a cost statement gives your way to be paid to someone who owes you, even if they have left, and keeps it for a year or until your account is deleted.",
           "The files you add to a trip. Only its members can get them, and their devices keep copies. A file is stored as it is, so a photo keeps any location tag.",
           "Your watchlist, alerts, settings, how far you have read each trip and when you last opened it, the people you block, which messages you reported and why, when you accepted the terms of use, and whether your account is suspended.",
@@ -34,8 +34,8 @@ export function buildPrivacyPage(supportEmail: string): Page {
       {
         items: [
           "An invite: the names of the trip and its organizer, and of the guest if it is for one.",
-          "A group link: the trip's name, type, dates, place, headcount and organizer, also to a chat app that previews it. Someone who opens it under your guest's name is told your name, so that they can ask you for an invite.",
-          "A member's link to the trip sheet: the trip's name, dates, place and pin, members' names, the number of guests, camps, vehicles and plates, the permit and its holder, when the crew is due out, when and whom to call, and whether the crew is out.",
+          "A group link: the trip's name, type, dates, location, headcount and organizer, also to a chat app that previews it. Someone who opens it under your guest's name is told your name, so that they can ask you for an invite.",
+          "A member's link to the trip sheet: the trip's name, dates, location and pin, members' names, the number of guests, camps, vehicles and plates, the permit and its holder, when the crew is due out, when and whom to call, and whether the crew is out.",
         ],
       },
       { heading: "On your device" },
@@ -50,7 +50,7 @@ export function buildPrivacyPage(supportEmail: string): Page {
         ],
       },
       { heading: "Your choices" },
-      "In Settings you can download your data, turn off e-mail alerts, trip e-mail and crash reports, and delete your account.",
+      "In Settings you can download your data, turn off crash reports and e-mails of trip news and lottery alerts, and delete your account.",
       DELETED_DATA,
       RETAINED_DATA,
       { linkLabel: "How to delete your account", url: "/delete-account" },

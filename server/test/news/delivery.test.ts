@@ -18,7 +18,7 @@ const { sendNewsAfter, getSubjects } = createNewsHelpers(server);
 const EXPECTED_SUBJECTS = [
   expect.stringMatching(/^Granite Basin starts .+: 1 thing left for you$/),
   "Granite Basin: 1 new message and 1 update for you",
-  "Granite Basin: Maya set the place to Big Loon",
+  "Granite Basin: Maya set the location to Big Loon",
   "You were removed from Granite Basin",
 ];
 
@@ -123,7 +123,7 @@ describe("each notice goes once", () => {
 });
 
 test.each([
-  { finalPlace: "Otter Bar", expected: ["Granite Basin: Maya set the place to Otter Bar"] },
+  { finalPlace: "Otter Bar", expected: ["Granite Basin: Maya set the location to Otter Bar"] },
   { finalPlace: "", expected: [] },
 ])("changes during an outage are merged, ending at '$finalPlace'", async testCase => {
   const { maya, sam, tripPath } = await createNewsCrew(server);

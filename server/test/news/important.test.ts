@@ -32,7 +32,7 @@ describe("dates and place", () => {
 
     expect(getMails(sam)).toEqual(mailsWithinTwoMinutes);
     expect(getMails(sam).map(mail => mail.text.match(/^- .*/gm))).toEqual([
-      ["- Maya set the place to Big Loon", "- Maya set the dates to Jul 6 – 11, 2099"],
+      ["- Maya set the location to Big Loon", "- Maya set the dates to Jul 6 – 11, 2099"],
     ]);
   });
 

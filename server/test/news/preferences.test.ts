@@ -87,7 +87,7 @@ describe("the unsubscribe link of trip mail", () => {
 
     const { body } = await server.signedOut.get(getUnsubscribePath(crew.sam));
 
-    expect(body).toContain("Stop trip e-mails?");
+    expect(body).toContain("Stop trip news e-mails?");
     expect((await crew.sam.get("/me")).body.emailTripNews).toBe(true);
   });
 

@@ -25,7 +25,7 @@ function CrashScreen(): ReactNode {
           title="Something went wrong"
           message="Your trips and unsent changes are still saved on this device."
         >
-          <Button label="Try again" onPress={reloadAppAsync} />
+          <Button label="Reload" onPress={reloadAppAsync} />
           <Button variant="text" label="Go to Trips" onPress={restartOnTrips} />
         </EmptyState>
       </ScrollContent>

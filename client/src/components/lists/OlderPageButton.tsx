@@ -6,8 +6,8 @@ import { sizes } from "@/core/theme";
 import { Button } from "../controls/Button";
 
 const LABELS = {
-  messages: { idle: "Load older messages", error: "Older messages need signal. Retry" },
-  activity: { idle: "Load older activity", error: "Older activity needs signal. Retry" },
+  messages: { idle: "Load older messages", error: "Older messages need a connection. Retry" },
+  activity: { idle: "Load older activity", error: "Older activity needs a connection. Retry" },
 } as const;
 
 interface OlderPageButtonProps {

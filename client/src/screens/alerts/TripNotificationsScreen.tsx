@@ -27,7 +27,7 @@ const LEVEL_TEXTS: Record<NotificationLevel, { label: string; description: strin
   important: {
     label: "Important only",
     description:
-      "New dates or a new place, a lottery win, becoming the organizer, mentions, replies to you, and reminders of what you have to pack or do.",
+      "New dates or a new location, a lottery win, becoming the organizer, mentions, replies to you, and reminders of what you have to pack or do.",
   },
   off: {
     label: "Off",

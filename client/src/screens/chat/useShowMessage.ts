@@ -21,7 +21,7 @@ export function useShowMessage(
   useEffect(() => {
     if (targetId === null || isLoading) return;
     if (targetIndex === -1)
-      showToast({ message: "That message is older, and needs signal to load." });
+      showToast({ message: "That message is older, and needs a connection to load." });
     else scrollToRow(targetIndex);
     setHighlightedId(targetId);
     setTargetId(null);

@@ -11,7 +11,7 @@ import { describeGuestDeparture } from "./departureText";
 const LOST_ACCESS_TEXT =
   "They lose access to this trip, and the gear they claimed becomes unclaimed. ";
 const NO_RETURN_TEXT =
-  "Their open invites are revoked, and they'd need a new invite of their own to come back.";
+  "Their pending invites are revoked, and they'd need a new invite of their own to come back.";
 
 export interface MemberDialogProps {
   member: Member;

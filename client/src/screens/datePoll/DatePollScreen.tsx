@@ -45,7 +45,7 @@ function ProposeButton({ view: { trip, dateOptions } }: { view: TripView }): Rea
   if (dateOptions.length >= COUNT_LIMITS.dateOptionsPerTrip) {
     return (
       <Text variant="small" color="quiet">
-        A trip can have {COUNT_LIMITS.dateOptionsPerTrip} proposals. Remove one to add another.
+        A trip can have {COUNT_LIMITS.dateOptionsPerTrip} proposed dates. Remove one to add another.
       </Text>
     );
   }

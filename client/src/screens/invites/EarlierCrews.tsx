@@ -36,7 +36,7 @@ function EarlierCrewDialog({ tripId, crew, onDismiss }: EarlierCrewDialogProps):
       title={`Invite the crew of ${crew.tripName}?`}
       message="Each person is told once, and joins only if they accept."
       confirmLabel={`Invite ${formatCount(userIds.length, "person", "people")}`}
-      successMessage="Invitations sent"
+      successMessage="Invites sent"
       sendRequest={() => sendInvitations(api, tripId, userIds)}
       onDismiss={onDismiss}
     >

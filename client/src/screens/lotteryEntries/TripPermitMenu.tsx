@@ -70,7 +70,7 @@ export function TripPermitMenu({
       {dialog === "removeEntry" && (
         <ConfirmDialog
           title="Remove your entry?"
-          message="Its note and reminders go too. Your application on the booking site isn't affected."
+          message="Its note and reminders go too. Your application on Recreation.gov isn't affected."
           confirmLabel="Remove"
           destructive
           onConfirm={removeEntry}

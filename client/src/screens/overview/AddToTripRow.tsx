@@ -37,8 +37,8 @@ const FEATURE_DETAILS: Record<Feature, FeatureDetails> = {
   },
   files: { name: "Files", icon: filesIcon, destination: { screen: "Files" } },
   safety: {
-    name: "Plan for home",
-    label: "Plan for someone at home",
+    name: "Trip sheet",
+    label: "Trip sheet for someone at home",
     icon: safetyIcon,
     destination: { screen: "TripSheet" },
   },

@@ -23,9 +23,11 @@ export function AlertsSection(): ReactNode {
         <NotificationPermissionRow />
         <TripMailRow />
         <ListRow
-          title="E-mail alerts"
+          title="E-mail lottery alerts"
           subtitle="Lottery openings, deadlines and results"
-          control={<Switch label="E-mail alerts" checked={value} onChange={setEmailAlerts} />}
+          control={
+            <Switch label="E-mail lottery alerts" checked={value} onChange={setEmailAlerts} />
+          }
         >
           {isPending && <PendingMark />}
         </ListRow>

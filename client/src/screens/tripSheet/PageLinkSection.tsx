@@ -89,7 +89,10 @@ export function PageLinkSection({ trip }: { trip: Trip }): ReactNode {
   });
 
   function shareLink({ url }: SafetyLink): void {
-    shareText(`Our plan for "${trip.name}". This page stays current:\n${url}`, COPY_CONFIRMATION);
+    shareText(
+      `Our trip sheet for "${trip.name}". This page stays current:\n${url}`,
+      COPY_CONFIRMATION,
+    );
   }
 
   const creation = useMutation({

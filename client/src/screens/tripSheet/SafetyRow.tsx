@@ -23,7 +23,7 @@ function getRowTexts(safety: Safety | undefined): { title: string; subtitle: str
   }
   const { contactName, dueOutAt, timeZone } = safety;
   return {
-    title: contactName ? `Plan left with ${contactName}` : "Plan for someone at home",
+    title: contactName ? `Trip sheet left with ${contactName}` : "Trip sheet for someone at home",
     subtitle: `Due out ${formatZonedTime(dueOutAt, timeZone)}`,
   };
 }

@@ -97,7 +97,7 @@ function SafetyEditor({ view }: { view: TripView }): ReactNode {
       <FormTextField
         control={control}
         name="contactName"
-        label="Who at home has the plan (optional)"
+        label="Who at home has the trip sheet (optional)"
         hint="Only the crew sees this name."
         autoCapitalize="words"
         enterKeyHint="done"

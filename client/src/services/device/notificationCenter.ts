@@ -9,7 +9,7 @@ import type {
 
 const CHANNELS: Record<LocalNotification["channelId"], { name: string; description: string }> = {
   "permit-alerts": {
-    name: "Permit alerts",
+    name: "Lottery alerts",
     description: "Lottery openings, deadlines and results",
   },
   "trip-news": { name: "Trip news", description: "Changes, mentions and what you missed" },

@@ -26,8 +26,9 @@ export const changes = [
     describe({ patch: { unitSystem, emailAlerts, emailTripNews, hasAcceptedTerms } }) {
       if (hasAcceptedTerms) return "Accept the terms of use";
       if (unitSystem) return `Use ${unitSystem === "us" ? "US" : "metric"} units`;
-      if (emailAlerts === undefined) return `Turn ${emailTripNews ? "on" : "off"} trip e-mail`;
-      return `Turn ${emailAlerts ? "on" : "off"} e-mail alerts`;
+      if (emailAlerts === undefined)
+        return `Turn ${emailTripNews ? "on" : "off"} trip news e-mails`;
+      return `Turn ${emailAlerts ? "on" : "off"} lottery alert e-mails`;
     },
     listTypedText: () => [],
     applyToProfile: (profile, { patch }) => ({ ...profile, ...patch }),

@@ -54,6 +54,6 @@ export const changes = [
     fields: { permitId: z.string() },
     ...watchSubject,
     buildRequest: ({ permitId }) => ({ method: "DELETE", url: `/watch/${permitId}` }),
-    describe: (_change, name) => `Stop watching ${name}`,
+    describe: (_change, name) => `Unwatch ${name}`,
   }),
 ];

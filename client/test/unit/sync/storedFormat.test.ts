@@ -52,7 +52,7 @@ test("the waiting changes are described in order", () => {
     "Link Enchantment Permit Area",
     "Watch Enchantment Permit Area",
     "Turn off alerts for Mt. Whitney",
-    "Stop watching Desolation Wilderness Permit",
+    "Unwatch Desolation Wilderness Permit",
     "Delete Lantern",
     "Use metric units",
   ]);

@@ -48,7 +48,7 @@ export function WinFields({ control, initialDate }: WinFieldsProps): ReactNode {
       {status === "won" && (
         <OptionalDateField
           label="Accept by"
-          hint="A win lapses unless you accept it on the booking site. Add the date, and we'll remind you the day before."
+          hint="A win lapses unless you accept it on Recreation.gov. Add the date, and we'll remind you the day before."
           value={acceptBy.value ?? null}
           minDate={getLocalDate(nowMs)}
           onChange={acceptBy.onChange}
