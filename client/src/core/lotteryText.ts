@@ -89,7 +89,7 @@ export function describeChosenWindows(
 }
 
 /** "Mar 1, 11:59 PM PST". One formatter gives the date, time and zone, so they always agree. */
-export function formatZonedTime(instant: string, nowMs: number): string {
+export function formatDeviceTime(instant: string, nowMs: number): string {
   const epochMs = Date.parse(instant);
   return new Intl.DateTimeFormat("en-US", {
     year: isSameYear(epochMs, nowMs) ? undefined : "numeric",

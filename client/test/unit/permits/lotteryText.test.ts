@@ -2,8 +2,8 @@ import { getLotteryStatus } from "@trailmuster/contract/lottery";
 import { afterEach, expect, test, vi } from "vitest";
 import {
   describeScheduleAge,
+  formatDeviceTime,
   formatTimeLeft,
-  formatZonedTime,
   getLotteryLabel,
 } from "@/core/lotteryText";
 import { buildWindow } from "./permitRecords";
@@ -25,7 +25,7 @@ test.each([
 ])("in %s, %s reads %s", (timeZone, instant, expected) => {
   vi.stubEnv("TZ", timeZone);
   // Some ICU versions put a narrow no-break space before AM and PM.
-  expect(formatZonedTime(instant, NOW_MS).replace(/\s/g, " ")).toBe(expected);
+  expect(formatDeviceTime(instant, NOW_MS).replace(/\s/g, " ")).toBe(expected);
 });
 
 test.each([

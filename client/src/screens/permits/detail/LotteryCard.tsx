@@ -7,7 +7,7 @@ import { Card } from "@/components/layout/Card";
 import { LotteryBadge } from "@/components/permits/LotteryBadge";
 import { Text } from "@/components/text/Text";
 import { joinDetails } from "@/core/joinDetails";
-import { describeScheduleAge, formatZonedTime } from "@/core/lotteryText";
+import { describeScheduleAge, formatDeviceTime } from "@/core/lotteryText";
 import { spacing } from "@/core/theme";
 import { useLotteryStatus } from "@/hooks/useLotteryStatus";
 import { formatUpdatedTime } from "../formatUpdatedTime";
@@ -38,8 +38,8 @@ function CurrentSchedule({
       {following && (
         <Text variant="small" color="quiet">
           Another lottery{following.name && `, ${following.name},`} runs from{" "}
-          {formatZonedTime(following.opensAt, nowMs)} to{" "}
-          {formatZonedTime(following.closesAt, nowMs)}.
+          {formatDeviceTime(following.opensAt, nowMs)} to{" "}
+          {formatDeviceTime(following.closesAt, nowMs)}.
         </Text>
       )}
       {hasDailyLottery(windows) && (

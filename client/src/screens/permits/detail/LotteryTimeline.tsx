@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
-import { formatZonedTime } from "@/core/lotteryText";
+import { formatDeviceTime } from "@/core/lotteryText";
 import { spacing } from "@/core/theme";
 import { createStyles, useTheme } from "@/hooks/useTheme";
 import { buildTimelineSteps } from "./schedule";
@@ -43,7 +43,7 @@ export function LotteryTimeline({
               weight={progress === "next" ? "semibold" : "medium"}
               color={progress === "passed" || !time ? "quiet" : "text"}
             >
-              {time ? formatZonedTime(time, nowMs) : "No date given"}
+              {time ? formatDeviceTime(time, nowMs) : "No date given"}
             </Text>
           </View>
         </View>
