@@ -25,7 +25,7 @@ const DEFINITIONS = [
 ];
 type ActionSchema = (typeof DEFINITIONS)[number]["schema"];
 
-const actionSchema = z.discriminatedUnion(
+export const actionSchema = z.discriminatedUnion(
   "type",
   DEFINITIONS.map(({ schema }) => schema) as [ActionSchema, ...ActionSchema[]],
 );

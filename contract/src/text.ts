@@ -1,12 +1,16 @@
 import * as z from "zod";
 
 // PostgreSQL rejects NUL, and UTF-8 cannot encode an unpaired surrogate.
-const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
 // U+2800 is the blank Braille pattern.
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 export function hasVisibleCharacter(text: string): boolean {
   return VISIBLE_CHARACTER.test(text);
+}
+
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, "");
 }
 
 /** Counts the code points of the trimmed `text`. */
@@ -34,7 +38,7 @@ export function createTextSchema(label: string, maxLength: number): z.ZodString 
     .string(`${label} is required.`)
     .trim()
     .refine(
-      text => !UNSTORABLE_CHARACTER.test(text),
+      text => removeUnstorableCharacters(text) === text,
       `${label} has a character that can't be saved.`,
     )
     .refine(

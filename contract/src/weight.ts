@@ -9,7 +9,7 @@ export const GRAMS_PER_UNIT: Record<WeightUnit, number> = {
   oz: 28.349523125,
   lb: 453.59237,
 };
-const OUNCES_PER_POUND = 16;
+export const OUNCES_PER_POUND = 16;
 
 const UNIT_NAMES: Record<WeightUnit, RegExp> = {
   g: /^(g|gr|gms?|grams?|gramm(es?)?)\.?$/i,

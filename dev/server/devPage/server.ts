@@ -4,7 +4,7 @@ import { runAlertJob } from "@trailmuster/server/alerts/job";
 import type { AppContext } from "@trailmuster/server/core/context";
 import type { Settings } from "@trailmuster/server/core/settings";
 import type { Mail } from "@trailmuster/server/gateways/mailer";
-import { refetchLotteryFeedWithRetries } from "@trailmuster/server/permits/lotteryFeed";
+import { refetchLotteryFeedWithRetries } from "@trailmuster/server/permits/refreshJob";
 import { profiles } from "@trailmuster/server/profiles/models";
 import { eq } from "drizzle-orm";
 import { fastify } from "fastify";

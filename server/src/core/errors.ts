@@ -6,8 +6,15 @@ import {
   type ErrorBody,
 } from "@trailmuster/contract/errors";
 import { API_MARKER_HEADER } from "@trailmuster/contract/http";
-import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from "fastify";
+import {
+  errorCodes,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+import type { ZodType } from "zod";
 import { isContentionError } from "../database/errors";
 
 const UNREADABLE_REQUEST_MESSAGE = "That request couldn't be read.";
@@ -36,4 +43,20 @@ export function handleError(error: unknown, request: FastifyRequest, reply: Fast
     .code(status)
     .header(API_MARKER_HEADER, "1")
     .send({ code, message } satisfies ErrorBody);
+}
+
+/** Throws 400 unless `input` matches `schema`. For input that no route's schema has checked. */
+export function parseInput<Output>(schema: ZodType<Output>, input: unknown): Output {
+  const { data, error } = schema.safeParse(input);
+  if (error) throw createInvalidInputError(error.issues.map(issue => issue.message).join(" "));
+  return data;
+}
+
+/** Makes the routes of `app` answer a body over their `bodyLimit` with `message`. */
+export function setBodyLimitMessage(app: FastifyInstance, message: string): void {
+  app.setErrorHandler(error => {
+    throw error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE
+      ? createLimitError(message)
+      : error;
+  });
 }

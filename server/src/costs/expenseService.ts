@@ -8,24 +8,16 @@ import {
   EXPENSE_TEXT_LABELS,
   type Expense,
   type ExpensePatch,
-  expenseValuesSchema,
   type NewExpense,
 } from "@trailmuster/contract/costs";
 import { createNotFoundError } from "@trailmuster/contract/errors";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
-import { appendActivity } from "../activity/repository";
 import { toInstant } from "../database/columns";
 import { recordTextEdit } from "../textEdits/service";
 import type { TripWrite } from "../tripCore/tripTransaction";
 import { expenses } from "./models";
 import { findExpense } from "./repository";
-import {
-  assertBelowLimit,
-  buildActionFields,
-  isRepeatedCreation,
-  loadRuleContext,
-  storeCost,
-} from "./writes";
+import { assertBelowLimit, isRepeatedCreation, loadRuleContext, saveCostChange } from "./writes";
 
 async function requireExpense(write: TripWrite, expenseId: string): Promise<Expense> {
   const expense = await findExpense(write, expenseId);
@@ -39,12 +31,7 @@ export async function addExpense(write: TripWrite, fields: NewExpense): Promise<
   const context = await loadRuleContext(write);
   const stamp = write.takeStamp();
   const expense = buildExpense(context, fields, toInstant(stamp));
-  await storeCost(write, context, { after: expense }, stamp);
-  await appendActivity(write, write.actor.memberId, {
-    type: "expense.added",
-    ...buildActionFields(context, expense),
-    after: expenseValuesSchema.parse(expense),
-  });
+  await saveCostChange(write, context, { type: "expense.added", after: expense }, stamp);
 }
 
 export async function editExpense(
@@ -63,23 +50,13 @@ export async function editExpense(
     recordName: edited.title,
   });
   const after = { ...edited, editCount: stored.editCount + 1 };
-  await storeCost(write, context, { before: stored, after });
-  await appendActivity(write, write.actor.memberId, {
-    type: "expense.edited",
-    ...buildActionFields(context, stored),
-    before: expenseValuesSchema.parse(stored),
-    after: expenseValuesSchema.parse(edited),
-  });
+  await saveCostChange(write, context, { type: "expense.edited", before: stored, after });
 }
 
 export async function deleteExpense(write: TripWrite, expenseId: string): Promise<void> {
   const stored = await requireExpense(write, expenseId);
   if (stored.deleted) return;
   const context = await loadRuleContext(write);
-  await storeCost(write, context, { before: stored, after: applyExpenseDeletion(context, stored) });
-  await appendActivity(write, write.actor.memberId, {
-    type: "expense.deleted",
-    ...buildActionFields(context, stored),
-    before: expenseValuesSchema.parse(stored),
-  });
+  const after = applyExpenseDeletion(context, stored);
+  await saveCostChange(write, context, { type: "expense.deleted", before: stored, after });
 }

@@ -1,7 +1,8 @@
 import { and, eq, not, or, sql } from "drizzle-orm";
+import { omitStamp } from "../database/columns";
 import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
-import { expenses, payments, toCost } from "./models";
+import { expenses, payments } from "./models";
 import { listStatementLines } from "./statements";
 
 const isSharedByMember = sql`${expenses.split} -> 'parts'
@@ -14,7 +15,7 @@ const isMemberPayment = or(eq(payments.fromId, memberships.id), eq(payments.toId
 export const expenseKind = defineServerKind({
   name: "expenses",
   table: expenses,
-  toRecord: row => toCost(row),
+  toRecord: omitStamp,
   firstFetchFilter: not(expenses.deleted),
   onDeparture: "keep",
   onAccountDeletion: "keep",
@@ -29,7 +30,7 @@ export const expenseKind = defineServerKind({
 export const paymentKind = defineServerKind({
   name: "payments",
   table: payments,
-  toRecord: row => toCost(row),
+  toRecord: omitStamp,
   firstFetchFilter: not(payments.deleted),
   onDeparture: "keep",
   onAccountDeletion: "keep",

@@ -49,7 +49,3 @@ export const payments = pgTable(
 );
 
 export type CostTable = typeof expenses | typeof payments;
-
-export function toCost<Row extends { stamp: number }>({ stamp, ...cost }: Row): Omit<Row, "stamp"> {
-  return cost;
-}

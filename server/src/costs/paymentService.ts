@@ -9,23 +9,15 @@ import {
   PAYMENT_TEXT_LABELS,
   type Payment,
   type PaymentPatch,
-  paymentValuesSchema,
 } from "@trailmuster/contract/costs";
 import { createNotFoundError } from "@trailmuster/contract/errors";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
-import { appendActivity } from "../activity/repository";
 import { toInstant } from "../database/columns";
 import { recordTextEdit } from "../textEdits/service";
 import type { TripWrite } from "../tripCore/tripTransaction";
 import { payments } from "./models";
 import { findPayment, findPaymentsByAmount } from "./repository";
-import {
-  assertBelowLimit,
-  buildActionFields,
-  isRepeatedCreation,
-  loadRuleContext,
-  storeCost,
-} from "./writes";
+import { assertBelowLimit, isRepeatedCreation, loadRuleContext, saveCostChange } from "./writes";
 
 async function requirePayment(write: TripWrite, paymentId: string): Promise<Payment> {
   const payment = await findPayment(write, paymentId);
@@ -36,16 +28,11 @@ async function requirePayment(write: TripWrite, paymentId: string): Promise<Paym
 export async function addPayment(write: TripWrite, fields: NewPayment): Promise<void> {
   if (await isRepeatedCreation(write, payments, fields.id)) return;
   await assertBelowLimit(write, payments, COUNT_LIMITS.paymentsPerTrip);
-  const similarPayments = await findPaymentsByAmount(write, [fields.amount]);
+  const similarPayments = await findPaymentsByAmount(write, fields.amount);
   const context = { ...(await loadRuleContext(write)), payments: similarPayments };
   const stamp = write.takeStamp();
   const payment = buildPayment(context, fields, toInstant(stamp));
-  await storeCost(write, context, { after: payment }, stamp);
-  await appendActivity(write, write.actor.memberId, {
-    type: "payment.added",
-    ...buildActionFields(context, payment),
-    after: paymentValuesSchema.parse(payment),
-  });
+  await saveCostChange(write, context, { type: "payment.added", after: payment }, stamp);
 }
 
 export async function editPayment(
@@ -54,7 +41,7 @@ export async function editPayment(
   patch: PaymentPatch,
 ): Promise<void> {
   const stored = await requirePayment(write, paymentId);
-  const similarPayments = await findPaymentsByAmount(write, [patch.amount ?? stored.amount]);
+  const similarPayments = await findPaymentsByAmount(write, patch.amount ?? stored.amount);
   const context = { ...(await loadRuleContext(write)), payments: similarPayments };
   const edited = applyPaymentPatch(context, stored, patch);
   if (isDeepStrictEqual(edited, stored)) return;
@@ -65,23 +52,13 @@ export async function editPayment(
     recordName: "a payment",
   });
   const after = { ...edited, editCount: stored.editCount + 1 };
-  await storeCost(write, context, { before: stored, after });
-  await appendActivity(write, write.actor.memberId, {
-    type: "payment.edited",
-    ...buildActionFields(context, stored),
-    before: paymentValuesSchema.parse(stored),
-    after: paymentValuesSchema.parse(edited),
-  });
+  await saveCostChange(write, context, { type: "payment.edited", before: stored, after });
 }
 
 export async function deletePayment(write: TripWrite, paymentId: string): Promise<void> {
   const stored = await requirePayment(write, paymentId);
   if (stored.deleted) return;
   const context = await loadRuleContext(write);
-  await storeCost(write, context, { before: stored, after: applyPaymentDeletion(context, stored) });
-  await appendActivity(write, write.actor.memberId, {
-    type: "payment.deleted",
-    ...buildActionFields(context, stored),
-    before: paymentValuesSchema.parse(stored),
-  });
+  const after = applyPaymentDeletion(context, stored);
+  await saveCostChange(write, context, { type: "payment.deleted", before: stored, after });
 }

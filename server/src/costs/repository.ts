@@ -1,8 +1,9 @@
 import { type Cost, type Expense, isExpense, type Payment } from "@trailmuster/contract/costs";
-import { and, eq, inArray, not, type SQL } from "drizzle-orm";
+import { and, eq, not, type SQL } from "drizzle-orm";
+import { omitStamp } from "../database/columns";
 import type { Executor } from "../database/connection";
 import type { LockedTrip } from "../tripCore/tripTransaction";
-import { type CostTable, expenses, payments, toCost } from "./models";
+import { type CostTable, expenses, payments } from "./models";
 
 function matchRecord(table: CostTable, tripId: string, id: string): SQL | undefined {
   return and(eq(table.tripId, tripId), eq(table.id, id));
@@ -18,7 +19,7 @@ export async function findExpense(trip: LockedTrip, id: string): Promise<Expense
     .select()
     .from(expenses)
     .where(matchRecord(expenses, trip.tripId, id));
-  return row && toCost(row);
+  return row && omitStamp(row);
 }
 
 /** Also finds a tombstone. */
@@ -27,18 +28,15 @@ export async function findPayment(trip: LockedTrip, id: string): Promise<Payment
     .select()
     .from(payments)
     .where(matchRecord(payments, trip.tripId, id));
-  return row && toCost(row);
+  return row && omitStamp(row);
 }
 
-export async function findPaymentsByAmount(
-  trip: LockedTrip,
-  amounts: number[],
-): Promise<Payment[]> {
+export async function findPaymentsByAmount(trip: LockedTrip, amount: number): Promise<Payment[]> {
   const rows = await trip.tx
     .select()
     .from(payments)
-    .where(and(matchLiveRecords(payments, trip.tripId), inArray(payments.amount, amounts)));
-  return rows.map(toCost);
+    .where(and(matchLiveRecords(payments, trip.tripId), eq(payments.amount, amount)));
+  return rows.map(omitStamp);
 }
 
 export async function findCosts(executor: Executor, tripId: string): Promise<Cost[]> {
@@ -50,7 +48,7 @@ export async function findCosts(executor: Executor, tripId: string): Promise<Cos
     .select()
     .from(payments)
     .where(matchLiveRecords(payments, tripId));
-  return [...expenseRows.map(toCost), ...paymentRows.map(toCost)];
+  return [...expenseRows.map(omitStamp), ...paymentRows.map(omitStamp)];
 }
 
 export async function countCosts({ tx, tripId }: LockedTrip, table: CostTable): Promise<number> {

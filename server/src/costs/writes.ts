@@ -1,11 +1,13 @@
 // The steps that the writes of an expense and of a payment share.
 
+import { type ActivityAction, actionSchema } from "@trailmuster/contract/activity";
 import type { CostRuleContext } from "@trailmuster/contract/costRules";
 import type { Cost } from "@trailmuster/contract/costs";
 import { createIdConflictError, createLimitError } from "@trailmuster/contract/errors";
 import { updateTotals } from "@trailmuster/contract/ledger";
 import { formatInteger } from "@trailmuster/contract/text";
 import { getTableName } from "drizzle-orm";
+import { appendActivity } from "../activity/repository";
 import { findAllMembers } from "../members/repository";
 import { requireTrip } from "../tripCore/access";
 import type { TripWrite } from "../tripCore/tripTransaction";
@@ -42,25 +44,25 @@ export async function assertBelowLimit(
   );
 }
 
-/** `before` is undefined for a new cost. */
-export async function storeCost(
+interface CostChange {
+  type: Extract<ActivityAction, { costId: string }>["type"];
+  /** Undefined for a new cost. */
+  before?: Cost;
+  after: Cost;
+}
+
+/** Stores `after`, sends the statements that it changes, and appends `type` to the activity. */
+export async function saveCostChange(
   write: TripWrite,
-  { members }: CostRuleContext,
-  { before, after }: { before?: Cost; after: Cost },
+  { trip, members }: CostRuleContext,
+  { type, before, after }: CostChange,
   stamp = write.takeStamp(),
 ): Promise<void> {
   await saveCost(write, after, stamp);
-  await storeLateStatements(
-    write,
-    members,
-    updateTotals(new Map(), [after], before ? [before] : []),
-  );
-}
-
-/** Returns the fields that every activity action about `cost` has. */
-export function buildActionFields(
-  { trip }: CostRuleContext,
-  cost: Cost,
-): { costId: string; authorId: string; currency: string } {
-  return { costId: cost.id, authorId: cost.createdBy, currency: trip.currency };
+  const changedTotals = updateTotals(new Map(), [after], before ? [before] : []);
+  await storeLateStatements(write, members, changedTotals);
+  const fields = { costId: after.id, authorId: after.createdBy, currency: trip.currency };
+  // Parsing keeps only the parts of `before` and `after` that an action of this type has.
+  const action = actionSchema.parse({ type, ...fields, before, after });
+  await appendActivity(write, write.actor.memberId, action);
 }

@@ -14,6 +14,14 @@ export function stamp(): NotNull<PgBigInt53BuilderInitial<"">> {
   return bigint({ mode: "number" }).notNull();
 }
 
+/** Maps a row to its record, for a table that has no other column of its own. */
+export function omitStamp<Row extends { stamp: number }>({
+  stamp,
+  ...record
+}: Row): Omit<Row, "stamp"> {
+  return record;
+}
+
 export function toInstant(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }

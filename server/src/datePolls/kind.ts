@@ -1,7 +1,8 @@
 import { and, eq, not } from "drizzle-orm";
+import { omitStamp } from "../database/columns";
 import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
-import { dateOptions, dateVotes, toDateOption, toDateVote } from "./models";
+import { dateOptions, dateVotes, toDateOption } from "./models";
 import { markVotesDeleted } from "./repository";
 
 export const dateOptionKind = defineServerKind({
@@ -20,7 +21,7 @@ export const dateOptionKind = defineServerKind({
 export const dateVoteKind = defineServerKind({
   name: "dateVotes",
   table: dateVotes,
-  toRecord: toDateVote,
+  toRecord: omitStamp,
   firstFetchFilter: not(dateVotes.deleted),
   async onDeparture(trip, { member }) {
     await markVotesDeleted(trip, { memberId: member.id });

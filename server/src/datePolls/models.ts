@@ -1,4 +1,4 @@
-import { DATE_ANSWERS, type DateOption, type DateVote } from "@trailmuster/contract/datePolls";
+import { DATE_ANSWERS, type DateOption } from "@trailmuster/contract/datePolls";
 import { boolean, date, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { toInstant } from "../database/columns";
 import { tripRecordColumns } from "../tripCore/models";
@@ -33,8 +33,4 @@ export type DateVoteRow = typeof dateVotes.$inferSelect;
 export function toDateOption({ stamp, ...fields }: DateOptionRow): DateOption {
   const option = { ...fields, updatedAt: toInstant(stamp) };
   return option.deleted ? { ...option, startDate: "", endDate: "" } : option;
-}
-
-export function toDateVote({ stamp, ...vote }: DateVoteRow): DateVote {
-  return vote;
 }

@@ -8,12 +8,9 @@ import {
   isSameRange,
   type NewDateOption,
 } from "@trailmuster/contract/datePolls";
-import {
-  createIdConflictError,
-  createInvalidInputError,
-  createNotFoundError,
-} from "@trailmuster/contract/errors";
+import { createIdConflictError, createNotFoundError } from "@trailmuster/contract/errors";
 import { appendActivity } from "../activity/repository";
+import { parseInput } from "../core/errors";
 import type { TripWrite } from "../tripCore/tripTransaction";
 import type { DateOptionRow } from "./models";
 import {
@@ -64,8 +61,7 @@ export async function editDateOption(
 ): Promise<void> {
   const option = await requireDateOption(write, optionId);
   assertCanChangeOption(write.actor, option);
-  const { data: range, error } = dateRangeSchema.safeParse({ ...option, ...patch });
-  if (error) throw createInvalidInputError(error.issues.map(issue => issue.message).join(" "));
+  const range = parseInput(dateRangeSchema, { ...option, ...patch });
   if (isSameRange(option, range)) return;
   await withdrawRange(write, option);
   await updateDateOption(write, optionId, range);

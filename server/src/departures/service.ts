@@ -3,7 +3,6 @@ import { assertManagesGuest, createMemberNotFoundError } from "@trailmuster/cont
 import { isGuest, type RemovalOptions } from "@trailmuster/contract/members";
 import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
-import type { AppContext } from "../core/context";
 import { SERVER_KINDS } from "../feed/kinds";
 import { replaceActiveLink } from "../groupLinks/service";
 import { revokeInvitesCreatedBy } from "../invites/ending";
@@ -20,7 +19,6 @@ import { announceAccountChange } from "../profiles/accountChannel";
 import { assertOrganizer } from "../tripCore/access";
 import type { MembershipRow } from "../tripCore/models";
 import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
-import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { replaceTripWithTombstone, updateTrip } from "../trips/repository";
 import { endGuestMembership, endMembership } from "./endMembership";
 import { storeDeletionNotices } from "./notices";
@@ -57,7 +55,8 @@ async function removeOtherMember(
   await updateMembership(write, member.id, { removedStamp: write.getLatestStamp() });
 }
 
-async function removeManagedGuest(write: TripWrite, guestId: string): Promise<void> {
+/** Unlike `removeMember`, it refuses a guest whom an account has taken over since the request. */
+export async function removeGuest(write: TripWrite, guestId: string): Promise<void> {
   assertManagesGuest(write.actor, await requireMember(write, guestId));
   const guest = await findMembership(write.tx, write.tripId, guestId);
   if (guest?.status === "joined" && isGuest(guest)) {
@@ -65,68 +64,39 @@ async function removeManagedGuest(write: TripWrite, guestId: string): Promise<vo
   }
 }
 
-/** Unlike `removeMember`, it refuses a guest whom an account has taken over since the request. */
-export function removeGuest(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-  guestId: string,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, write =>
-    removeManagedGuest(write, guestId),
-  );
-}
-
-export function removeMember(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
+export async function removeMember(
+  write: TripWrite,
   personId: string,
   { replaceLink, expectedStatus }: RemovalOptions,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const member = await findPersonMembership(write.tx, tripId, personId);
-    if (member && expectedStatus && member.status !== expectedStatus) {
-      throw new ApiError(409, "status_changed", "Their answer has changed, so nothing was done.");
-    }
-    if (member?.id === write.actor.memberId) return leaveTrip(write, member);
-    if (member && isGuest(member)) return removeManagedGuest(write, member.id);
-    await removeOtherMember(write, member);
-    if (replaceLink) await replaceActiveLink(write, context.clock.now());
-  });
+): Promise<void> {
+  const member = await findPersonMembership(write.tx, write.tripId, personId);
+  if (member && expectedStatus && member.status !== expectedStatus) {
+    throw new ApiError(409, "status_changed", "Their answer has changed, so nothing was done.");
+  }
+  if (member?.id === write.actor.memberId) return leaveTrip(write, member);
+  if (member && isGuest(member)) return removeGuest(write, member.id);
+  await removeOtherMember(write, member);
+  if (replaceLink) await replaceActiveLink(write);
 }
 
-export function transferTrip(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-  personId: string,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    assertOrganizer(write.actor, "Only the organizer can hand this trip over.");
-    const successor = await findPersonMembership(write.tx, tripId, personId);
-    if (successor?.status !== "joined") throw createMemberNotFoundError();
-    if (successor.userId === null) {
-      throw createForbiddenError("Only someone with an account can organize a trip.");
-    }
-    if (successor.role === "member")
-      await replaceOrganizer(write, write.actor.memberId, successor.id);
-  });
+export async function transferTrip(write: TripWrite, personId: string): Promise<void> {
+  assertOrganizer(write.actor, "Only the organizer can hand this trip over.");
+  const successor = await findPersonMembership(write.tx, write.tripId, personId);
+  if (successor?.status !== "joined") throw createMemberNotFoundError();
+  if (successor.userId === null) {
+    throw createForbiddenError("Only someone with an account can organize a trip.");
+  }
+  if (successor.role === "member")
+    await replaceOrganizer(write, write.actor.memberId, successor.id);
 }
 
-export function deleteTrip(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    assertOrganizer(write.actor, "Only the organizer can delete this trip.");
-    const members = await findCurrentMembers(write.tx, tripId);
-    const userIds = members.flatMap(member => member.userId ?? []);
-    await announceAccountChange(write.tx, userIds, caller);
-    await storeDeletionNotices(write);
-    await replaceTripWithTombstone(write);
-  });
+export async function deleteTrip(write: TripWrite, caller: Caller): Promise<void> {
+  assertOrganizer(write.actor, "Only the organizer can delete this trip.");
+  const members = await findCurrentMembers(write.tx, write.tripId);
+  const userIds = members.flatMap(member => member.userId ?? []);
+  await announceAccountChange(write.tx, userIds, caller);
+  await storeDeletionNotices(write);
+  await replaceTripWithTombstone(write);
 }
 
 /** Applies the deletion of `member`'s account to one trip. Call it before deleting the profile. */

@@ -1,15 +1,16 @@
 import { and, eq, not } from "drizzle-orm";
 import { eraseActionText } from "../activity/erasure";
+import { omitStamp } from "../database/columns";
 import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
-import { files, toTripFile } from "./models";
+import { files } from "./models";
 import { findTripFiles } from "./repository";
 import { eraseFile } from "./service";
 
 export const fileKind = defineServerKind({
   name: "files",
   table: files,
-  toRecord: toTripFile,
+  toRecord: omitStamp,
   firstFetchFilter: not(files.deleted),
   onDeparture: "keep",
   async onAccountDeletion(trip, member) {

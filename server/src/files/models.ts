@@ -1,4 +1,3 @@
-import type { TripFile } from "@trailmuster/contract/files";
 import { FILE_TYPES } from "@trailmuster/contract/fileTypes";
 import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { bytea, instant } from "../database/columns";
@@ -28,7 +27,3 @@ export const fileContents = pgTable("file_contents", {
     .references(() => files.id, { onDelete: "cascade" }),
   bytes: bytea().notNull(),
 });
-
-export function toTripFile({ stamp, ...file }: FileRow): TripFile {
-  return file;
-}

@@ -1,4 +1,3 @@
-import { createLimitError } from "@trailmuster/contract/errors";
 import {
   FILE_SIZE_MESSAGE,
   filePatchSchema,
@@ -9,10 +8,10 @@ import { getDownloadName } from "@trailmuster/contract/fileTypes";
 import { BYTE_LIMITS } from "@trailmuster/contract/limits";
 import { idSchema } from "@trailmuster/contract/primitives";
 import { create as createContentDisposition } from "content-disposition";
-import { errorCodes } from "fastify";
 import * as z from "zod";
+import { setBodyLimitMessage } from "../core/errors";
 import { type Router, tripParamsSchema } from "../core/router";
-import { sendStamped } from "../tripCore/reply";
+import { createWriteRunner, sendStamped } from "../tripCore/reply";
 import { openDownload } from "./download";
 import { deleteFile, setPermitMark, uploadFile } from "./service";
 
@@ -23,13 +22,12 @@ const fileParamsSchema = tripParamsSchema.extend({ fileId: idSchema });
 const bytesSchema = z.instanceof(Buffer, { error: `Send the file's bytes as ${BYTES_TYPE}.` });
 
 export const filesRouter: Router = async (app, { context }) => {
+  const runWrite = createWriteRunner(context);
+
   app.addContentTypeParser(BYTES_TYPE, { parseAs: "buffer" }, (_request, bytes, done) =>
     done(null, bytes),
   );
-  app.setErrorHandler(error => {
-    const isTooLarge = error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE;
-    throw isTooLarge ? createLimitError(FILE_SIZE_MESSAGE) : error;
-  });
+  setBodyLimitMessage(app, FILE_SIZE_MESSAGE);
 
   app.put(
     FILE_PATH,
@@ -64,14 +62,11 @@ export const filesRouter: Router = async (app, { context }) => {
   app.patch(
     FILE_PATH,
     { schema: { params: fileParamsSchema, body: filePatchSchema } },
-    async ({ caller, params, body }, reply) =>
-      sendStamped(reply, 204, await setPermitMark(context, caller, params, body.isPermit)),
+    ({ params, body }, reply) =>
+      runWrite(reply, params.tripId, write => setPermitMark(write, params.fileId, body.isPermit)),
   );
 
-  app.delete(
-    FILE_PATH,
-    { schema: { params: fileParamsSchema } },
-    async ({ caller, params }, reply) =>
-      sendStamped(reply, 204, await deleteFile(context, caller, params)),
+  app.delete(FILE_PATH, { schema: { params: fileParamsSchema } }, ({ params }, reply) =>
+    runWrite(reply, params.tripId, write => deleteFile(write, params.fileId)),
   );
 };

@@ -77,21 +77,18 @@ export async function uploadFile(
   });
 }
 
-export function setPermitMark(
-  context: AppContext,
-  caller: Caller,
-  key: FileKey,
+export async function setPermitMark(
+  write: TripWrite,
+  fileId: string,
   isPermit: boolean,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, key.tripId, async write => {
-    const file = await requireFile(write.tx, key);
-    if (file.isPermit === isPermit) return;
-    const markedFile = (await findTripFiles(write.tx, key.tripId)).find(other => other.isPermit);
-    if (markedFile) await updateFile(write, markedFile.id, { isPermit: false });
-    if (isPermit) await updateFile(write, file.id, { isPermit });
-    const action = { type: "permitFile.changed", isMarked: isPermit } as const;
-    await appendActivity(write, write.actor.memberId, action);
-  });
+): Promise<void> {
+  const file = await requireFile(write.tx, { tripId: write.tripId, fileId });
+  if (file.isPermit === isPermit) return;
+  const markedFile = (await findTripFiles(write.tx, write.tripId)).find(other => other.isPermit);
+  if (markedFile) await updateFile(write, markedFile.id, { isPermit: false });
+  if (isPermit) await updateFile(write, file.id, { isPermit });
+  const action = { type: "permitFile.changed", isMarked: isPermit } as const;
+  await appendActivity(write, write.actor.memberId, action);
 }
 
 /** Erases the name and the bytes of `file`, and tells the crew if it was the permit. */
@@ -101,24 +98,18 @@ export async function eraseFile(trip: LockedTrip, file: FileRow, actorId: string
   await appendActivity(trip, actorId, { type: "permitFile.changed", isMarked: false });
 }
 
-export function deleteFile(
-  context: AppContext,
-  caller: Caller,
-  { tripId, fileId }: FileKey,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const file = await findFile(write.tx, fileId);
-    if (file?.tripId !== tripId) throw createNotFoundError(FILE_NOT_FOUND_MESSAGE);
-    assertCanDeleteFile(write.actor, file);
-    if (file.deleted) return;
-    const { memberId } = write.actor;
-    await appendActivity(
-      write,
-      memberId,
-      file.uploadedBy === memberId
-        ? { type: "file.withdrawn" }
-        : { type: "file.deleted", name: file.name, uploaderId: file.uploadedBy },
-    );
-    await eraseFile(write, file, memberId);
-  });
+export async function deleteFile(write: TripWrite, fileId: string): Promise<void> {
+  const file = await findFile(write.tx, fileId);
+  if (file?.tripId !== write.tripId) throw createNotFoundError(FILE_NOT_FOUND_MESSAGE);
+  assertCanDeleteFile(write.actor, file);
+  if (file.deleted) return;
+  const { memberId } = write.actor;
+  await appendActivity(
+    write,
+    memberId,
+    file.uploadedBy === memberId
+      ? { type: "file.withdrawn" }
+      : { type: "file.deleted", name: file.name, uploaderId: file.uploadedBy },
+  );
+  await eraseFile(write, file, memberId);
 }

@@ -11,7 +11,7 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { copyTextAuthors } from "../textEdits/service";
 import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
-import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
+import { type Stamped, writeTrip } from "../tripCore/writeTrip";
 import { appendGearActivity } from "./activity";
 import { toGearItem, toGearItemRow } from "./models";
 import { findGearItem, findGearParts, findMemberGear } from "./repository";
@@ -95,33 +95,29 @@ const applyNamedReassignment: typeof applyGearReassignment = (stored, claim) => 
   }
 };
 
-export function claimGearItems(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
+export async function claimGearItems(
+  write: TripWrite,
   { items, assigneeId, claimedAt }: GearBatchClaim,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const storedById = await loadItems(write, items);
-    const changes = items.flatMap(({ id, ...expectations }) => {
-      const stored = storedById.get(id);
-      if (!stored) throw createItemNotFoundError();
-      const after = applyNamedReassignment(stored, { assigneeId, ...expectations });
-      return after === stored.item ? [] : { before: stored.item, after };
-    });
-    await assertAssigneesJoined(write, [{ assigneeId }]);
-    const savedItems = await saveItems(
-      write,
-      changes.map(({ after }) => after),
-      claimedAt,
-    );
-    await appendGearActivity(
-      write,
-      "gear.unassigned",
-      changes.map(({ before }) => before),
-    );
-    await appendGearActivity(write, "gear.assigned", savedItems);
+): Promise<void> {
+  const storedById = await loadItems(write, items);
+  const changes = items.flatMap(({ id, ...expectations }) => {
+    const stored = storedById.get(id);
+    if (!stored) throw createItemNotFoundError();
+    const after = applyNamedReassignment(stored, { assigneeId, ...expectations });
+    return after === stored.item ? [] : { before: stored.item, after };
   });
+  await assertAssigneesJoined(write, [{ assigneeId }]);
+  const savedItems = await saveItems(
+    write,
+    changes.map(({ after }) => after),
+    claimedAt,
+  );
+  await appendGearActivity(
+    write,
+    "gear.unassigned",
+    changes.map(({ before }) => before),
+  );
+  await appendGearActivity(write, "gear.assigned", savedItems);
 }
 
 /** Returns the item that now holds the pieces of `part`. */

@@ -1,7 +1,8 @@
-import { and, eq, not } from "drizzle-orm";
+import { formatItemTitle } from "@trailmuster/contract/gear";
 import type { Executor } from "../database/connection";
 import type { OpenItemList } from "../tripCore/kind";
-import { type GearItemRow, gearItems } from "./models";
+import type { GearItemRow } from "./models";
+import { findGearList } from "./repository";
 
 function listUnpackedIds(item: GearItemRow, goingIds: string[]): string[] {
   if (item.everyoneBrings) return goingIds.filter(id => !item.packedBy.includes(id));
@@ -13,16 +14,12 @@ export async function listUnpackedItems(
   tripId: string,
   goingIds: string[],
 ): Promise<OpenItemList> {
-  const rows = await executor
-    .select()
-    .from(gearItems)
-    .where(and(eq(gearItems.tripId, tripId), not(gearItems.deleted)))
-    .orderBy(gearItems.createdStamp, gearItems.id);
+  const rows = await findGearList(executor, tripId);
   return {
     heading: "To pack",
     path: `/app/trips/${tripId}/gear`,
     items: rows.map(row => ({
-      text: row.quantity > 1 ? `${row.name} × ${row.quantity}` : row.name,
+      text: formatItemTitle(row),
       memberIds: listUnpackedIds(row, goingIds),
     })),
   };

@@ -10,7 +10,7 @@ import {
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { idSchema } from "@trailmuster/contract/primitives";
 import { type Router, tripParamsSchema } from "../core/router";
-import { sendStamped } from "../tripCore/reply";
+import { createWriteRunner, sendStamped } from "../tripCore/reply";
 import { addGearItems } from "./additionService";
 import { claimGearItem, claimGearItems, unclaimGearItem } from "./claimService";
 import { deleteGearItem, deleteGearItems, editGearItem, listGear } from "./service";
@@ -25,6 +25,8 @@ const BATCH_CONFIG = { concurrency: 1, cheapBodyBytes: 1024 };
 const itemParamsSchema = tripParamsSchema.extend({ itemId: idSchema });
 
 export const gearRouter: Router = async (app, { context }) => {
+  const runWrite = createWriteRunner(context);
+
   app.get(
     "/trips/:tripId/gear",
     { config: { concurrency: 3 }, schema: { params: tripParamsSchema } },
@@ -64,8 +66,8 @@ export const gearRouter: Router = async (app, { context }) => {
       bodyLimit: BATCH_CLAIM_BODY_LIMIT,
       schema: { params: tripParamsSchema, body: gearBatchClaimSchema },
     },
-    async ({ caller, params, body }, reply) =>
-      sendStamped(reply, 204, await claimGearItems(context, caller, params.tripId, body)),
+    ({ params, body }, reply) =>
+      runWrite(reply, params.tripId, write => claimGearItems(write, body)),
   );
 
   app.post(
@@ -75,8 +77,8 @@ export const gearRouter: Router = async (app, { context }) => {
       bodyLimit: BATCH_BODY_LIMIT,
       schema: { params: tripParamsSchema, body: gearBatchDeletionSchema },
     },
-    async ({ caller, params, body }, reply) =>
-      sendStamped(reply, 204, await deleteGearItems(context, caller, params.tripId, body)),
+    ({ params, body }, reply) =>
+      runWrite(reply, params.tripId, write => deleteGearItems(write, body)),
   );
 
   app.patch(
@@ -89,8 +91,8 @@ export const gearRouter: Router = async (app, { context }) => {
   app.delete(
     "/trips/:tripId/gear/:itemId",
     { schema: { params: itemParamsSchema } },
-    async ({ caller, params: { tripId, itemId } }, reply) =>
-      sendStamped(reply, 204, await deleteGearItem(context, caller, tripId, itemId)),
+    ({ params }, reply) =>
+      runWrite(reply, params.tripId, write => deleteGearItem(write, params.itemId)),
   );
 
   app.post(

@@ -14,7 +14,7 @@ import type { AppContext } from "../core/context";
 import { recordTextEdit } from "../textEdits/service";
 import { requireTripAccess } from "../tripCore/access";
 import type { TripWrite } from "../tripCore/tripTransaction";
-import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
+import { type Stamped, writeTrip } from "../tripCore/writeTrip";
 import { appendGearActivity } from "./activity";
 import { toGearItem } from "./models";
 import { findGearList } from "./repository";
@@ -70,31 +70,20 @@ async function saveDeletions(write: TripWrite, storedItems: GearRuleContext[]): 
   );
 }
 
-export function deleteGearItem(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-  itemId: string,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write =>
-    saveDeletions(write, [await loadItem(write, itemId)]),
-  );
+export async function deleteGearItem(write: TripWrite, itemId: string): Promise<void> {
+  await saveDeletions(write, [await loadItem(write, itemId)]);
 }
 
 /** Ignores the items that are not on the list. */
-export function deleteGearItems(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
+export async function deleteGearItems(
+  write: TripWrite,
   { items }: GearBatchDeletion,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const storedById = await loadItems(write, items);
-    await saveDeletions(write, [...storedById.values()]);
-    for (const { id, seen } of items) {
-      const item = storedById.get(id)?.item;
-      const hasUnseenNote = item && item.note !== (seen?.note ?? item.note);
-      if (hasUnseenNote) await recordItemTextEdit(write, item, { note: "", seen });
-    }
-  });
+): Promise<void> {
+  const storedById = await loadItems(write, items);
+  await saveDeletions(write, [...storedById.values()]);
+  for (const { id, seen } of items) {
+    const item = storedById.get(id)?.item;
+    const hasUnseenNote = item && item.note !== (seen?.note ?? item.note);
+    if (hasUnseenNote) await recordItemTextEdit(write, item, { note: "", seen });
+  }
 }

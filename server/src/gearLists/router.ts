@@ -1,8 +1,7 @@
 import { MINUTE_MS } from "@trailmuster/contract/durations";
-import { createLimitError } from "@trailmuster/contract/errors";
 import { GEAR_LIST_SIZE_MESSAGE, gearListQuerySchema } from "@trailmuster/contract/gearLists";
 import { BYTE_LIMITS } from "@trailmuster/contract/limits";
-import { errorCodes } from "fastify";
+import { setBodyLimitMessage } from "../core/errors";
 import { consumeLimit, type RateLimit } from "../core/rateLimit";
 import type { Router } from "../core/router";
 import { PreviewBudget } from "./previewBudget";
@@ -22,10 +21,7 @@ export const gearListsRouter: Router = async (app, { context }) => {
 
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
-  app.setErrorHandler(error => {
-    const isTooLarge = error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE;
-    throw isTooLarge ? createLimitError(GEAR_LIST_SIZE_MESSAGE) : error;
-  });
+  setBodyLimitMessage(app, GEAR_LIST_SIZE_MESSAGE);
 
   app.post(
     "/gear-lists/preview",

@@ -4,6 +4,7 @@ import {
   type DecimalMark,
   GRAMS_PER_UNIT,
   normalizeDigits,
+  OUNCES_PER_POUND,
   parseNumber,
   parseWeight,
 } from "@trailmuster/contract/weight";
@@ -11,7 +12,6 @@ import type { Column } from "./columns";
 import { isNumber, type TableRecord } from "./records";
 import { EMPTY_VALUE, isTrueForMost, quoteExcerpt, type WeightCell } from "./rows";
 
-const OUNCES_PER_POUND = 16;
 /** Two weights within this ratio of each other, beyond their rounding, are the same weight. */
 const WEIGHT_TOLERANCE = 0.05;
 

@@ -1,4 +1,5 @@
 import { ApiError, createInvalidInputError, createLimitError } from "@trailmuster/contract/errors";
+import { removeUnstorableCharacters } from "@trailmuster/contract/text";
 import { type Unzipped, unzipSync, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
 import type { TableRecord } from "./records";
@@ -67,9 +68,7 @@ function formatCell(value: unknown): string {
   if (typeof value === "number") return String(Number(value.toPrecision(NUMBER_PRECISION)));
   if (value instanceof Date) return value.toISOString().replace(/T.*/, "");
   // XML escapes can encode NUL and unpaired surrogates, which cannot be stored.
-  return String(value ?? "")
-    .replace(/[\0\uD800-\uDFFF]/gu, "")
-    .trim();
+  return removeUnstorableCharacters(String(value ?? "")).trim();
 }
 
 async function parseSheets(bytes: Uint8Array): Promise<Sheet[]> {

@@ -110,18 +110,17 @@ export async function joinByLink(
 ): Promise<Stamped<{ tripId: string }>> {
   const { token, tripId } = await loadActiveLink(context, caller.userId, tokenText);
   return runTripTransaction(context, tripId, async ({ tx, lockTrip }) => {
-    const nowMs = context.clock.now();
     const profile = await lockAccount(tx, caller.userId);
     const trip = await lockTrip(tripId);
     if (!trip) throw createDeletedTripError();
     const { isRepeat } = await registerRequest(context, tx, caller);
     if (!isRepeat) {
       // Read again, because the organizer may have ended the link before the lock was granted.
-      requireActiveLink(await findLinkByToken(tx, token), nowMs);
+      requireActiveLink(await findLinkByToken(tx, token), trip.nowMs);
       const membership = await findPersonMembership(tx, tripId, profile.id);
       assertNotRemoved(membership);
       if (membership?.status !== "joined") {
-        await admitUser({ trip, profile, membership, nowMs }, { rsvp, invite: null });
+        await admitUser({ trip, profile, membership }, { rsvp, invite: null });
       } else if (membership.rsvp !== rsvp) {
         const actor = { ...membership, memberId: membership.id };
         await saveMemberPatch({ ...trip, actor }, membership.id, { rsvp });

@@ -3,7 +3,7 @@ import * as z from "zod";
 import { getClientNetwork } from "../core/clientNetwork";
 import { toApiError } from "../core/errors";
 import { type Router, tripParamsSchema } from "../core/router";
-import { sendStamped } from "../tripCore/reply";
+import { createWriteRunner, sendStamped } from "../tripCore/reply";
 import { sendDocument } from "../web/page";
 import { buildDeclinedPage, buildLinkPage, buildUnavailablePage } from "./page";
 import { joinByLink, previewJoining, previewLink } from "./redemption";
@@ -38,6 +38,8 @@ export const publicGroupLinksRouter: Router = async (app, { context }) => {
 };
 
 export const groupLinksRouter: Router = async (app, { context }) => {
+  const runWrite = createWriteRunner(context);
+
   app.get("/trips/:tripId/link", tripOptions, ({ caller, params }) =>
     getGroupLink(context, caller, params.tripId),
   );
@@ -46,8 +48,8 @@ export const groupLinksRouter: Router = async (app, { context }) => {
     sendStamped(reply, 200, await putGroupLink(context, caller, params.tripId)),
   );
 
-  app.delete("/trips/:tripId/link", tripOptions, async ({ caller, params }, reply) =>
-    sendStamped(reply, 204, await revokeGroupLink(context, caller, params.tripId)),
+  app.delete("/trips/:tripId/link", tripOptions, ({ params }, reply) =>
+    runWrite(reply, params.tripId, revokeGroupLink),
   );
 
   app.get("/links/:token/join", tokenOptions, ({ caller, params }) =>

@@ -16,7 +16,7 @@ import { deleteInBatches } from "../database/deleteInBatches";
 import { ENDED_INVITE_RETENTION_MS } from "../invites/deletedTrips";
 import { assertOrganizer, requireTripAccess } from "../tripCore/access";
 import type { TripWrite } from "../tripCore/tripTransaction";
-import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
+import { type Stamped, writeTrip } from "../tripCore/writeTrip";
 import { type GroupLinkRow, groupLinks } from "./models";
 import { findActiveLink, findLinkById, insertLink, revokeActiveLink } from "./repository";
 
@@ -38,8 +38,8 @@ export async function getGroupLink(
   return requireGroupLink(context, await findActiveLink(db, tripId, toInstant(clock.now())));
 }
 
-async function createLink(write: TripWrite, id: string, nowMs: number): Promise<GroupLinkRow> {
-  const { tx, tripId, actor } = write;
+async function createLink(write: TripWrite, id: string): Promise<GroupLinkRow> {
+  const { tx, tripId, actor, nowMs } = write;
   const change = (await revokeActiveLink(tx, tripId, toInstant(nowMs))) ? "replaced" : "created";
   const token = randomBytes(GROUP_LINK_TOKEN_BYTES).toString("hex");
   const expiresAt = toInstant(nowMs + GROUP_LINK_VALIDITY_DAYS * DAY_MS);
@@ -59,7 +59,7 @@ export function putGroupLink(
     recordIds: [id],
     async apply(write) {
       assertOrganizer(write.actor, ORGANIZER_ONLY_MESSAGE);
-      return requireGroupLink(context, await createLink(write, id, context.clock.now()));
+      return requireGroupLink(context, await createLink(write, id));
     },
     replay: async ({ tx }, [firstId = id]) =>
       requireGroupLink(context, await findLinkById(tx, firstId)),
@@ -67,24 +67,18 @@ export function putGroupLink(
 }
 
 /** A link that is off stays off. */
-export async function replaceActiveLink(write: TripWrite, nowMs: number): Promise<void> {
-  if (await findActiveLink(write.tx, write.tripId, toInstant(nowMs))) {
-    await createLink(write, randomUUID(), nowMs);
+export async function replaceActiveLink(write: TripWrite): Promise<void> {
+  if (await findActiveLink(write.tx, write.tripId, toInstant(write.nowMs))) {
+    await createLink(write, randomUUID());
   }
 }
 
-export function revokeGroupLink(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const { tx, actor } = write;
-    assertOrganizer(actor, ORGANIZER_ONLY_MESSAGE);
-    if (await revokeActiveLink(tx, tripId, toInstant(context.clock.now()))) {
-      await appendActivity(write, actor.memberId, { type: "groupLink.changed", change: "revoked" });
-    }
-  });
+export async function revokeGroupLink(write: TripWrite): Promise<void> {
+  const { tx, actor } = write;
+  assertOrganizer(actor, ORGANIZER_ONLY_MESSAGE);
+  if (await revokeActiveLink(tx, write.tripId, toInstant(write.nowMs))) {
+    await appendActivity(write, actor.memberId, { type: "groupLink.changed", change: "revoked" });
+  }
 }
 
 export function deleteOldGroupLinks({ db, clock }: AppContext): Promise<void> {

@@ -56,20 +56,17 @@ export async function listEarlierCrews(
   return [...crewsByTripId.values()];
 }
 
-async function createInvitations(
-  write: TripWrite,
-  recipientIds: string[],
-  nowMs: number,
-): Promise<void> {
+async function createInvitations(write: TripWrite, recipientIds: string[]): Promise<void> {
   const { name: tripName } = await requireTrip(write.tx, write.tripId);
   const notices: ComposedNotice[] = [];
   for (const recipientId of recipientIds) {
     const inviteId = randomUUID();
-    const { code } = await insertInviteWithUniqueCode(
-      write,
-      { id: inviteId, label: "", guestId: null, recipientId },
-      nowMs,
-    );
+    const { code } = await insertInviteWithUniqueCode(write, {
+      id: inviteId,
+      label: "",
+      guestId: null,
+      recipientId,
+    });
     await saveMembership(write, recipientId, { role: "member", status: "invited", inviteId });
     notices.push({
       userId: recipientId,
@@ -81,7 +78,7 @@ async function createInvitations(
       path: `/join/${code}`,
     });
   }
-  await assertWithinOpenInviteLimit(write, nowMs);
+  await assertWithinOpenInviteLimit(write);
   await storeNotices(write, notices);
   await announceAccountChange(write.tx, recipientIds);
 }
@@ -115,7 +112,7 @@ export async function sendInvitations(
       const blockerIds = await findBlockerIds(tx, newIds, userId);
       const ineligibleIds = await findIneligibleUserIds(tx, tripId);
       const recipientIds = newIds.filter(id => !blockerIds.has(id) && !ineligibleIds.has(id));
-      await createInvitations(write, recipientIds, context.clock.now());
+      await createInvitations(write, recipientIds);
     }
     return { result: undefined, stamp: write.getLatestStamp() };
   });

@@ -27,12 +27,11 @@ export interface Applicant {
   trip: LockedTrip;
   profile: ProfileRow;
   membership: MembershipRow | undefined;
-  nowMs: number;
 }
 
 /** Chat counts what precedes `joinedAt` as read, and the trip's clock can run ahead of the time. */
-function getJoinedAt({ trip, nowMs }: Applicant): string {
-  return toInstant(Math.max(nowMs, trip.getLatestStamp()));
+function getJoinedAt(trip: LockedTrip): string {
+  return toInstant(Math.max(trip.nowMs, trip.getLatestStamp()));
 }
 
 /**
@@ -79,7 +78,7 @@ export async function admitUser(
     status: "joined",
     rsvp,
     inviteId: invite?.id ?? null,
-    joinedAt: getJoinedAt(applicant),
+    joinedAt: getJoinedAt(trip),
     removedStamp: 0,
   });
   await settleInvites(applicant, invite, memberId);
@@ -126,7 +125,7 @@ export async function takeOverGuest(
     guestName: null,
     paysOwnWay: false,
     inviteId: invite.id,
-    joinedAt: getJoinedAt(applicant),
+    joinedAt: getJoinedAt(trip),
   });
   await refreshGuestIds(trip);
   await settleInvites(applicant, invite, guestId);

@@ -70,7 +70,7 @@ async function runWithInvite<Result>(
     const invite = await findInviteByCode(tx, code);
     if (!trip || !invite) throw createTripAccessError("trip_deleted");
     const membership = await findPersonMembership(tx, tripId, userId);
-    return work({ trip, profile, membership, nowMs: context.clock.now() }, invite);
+    return work({ trip, profile, membership }, invite);
   });
 }
 
@@ -79,8 +79,8 @@ function assertInviteActive(invite: InviteRow, nowMs: number): void {
   if (status !== "active") throw createEndedInviteError(status);
 }
 
-function assertInviteUsable({ profile, membership, nowMs }: Applicant, invite: InviteRow): void {
-  assertInviteActive(invite, nowMs);
+function assertInviteUsable({ trip, profile, membership }: Applicant, invite: InviteRow): void {
+  assertInviteActive(invite, trip.nowMs);
   if (membership && invite.createdStamp < membership.removedStamp) {
     throw createEndedInviteError("revoked");
   }

@@ -7,7 +7,7 @@ import { idSchema } from "@trailmuster/contract/primitives";
 import * as z from "zod";
 import { getClientNetwork } from "../core/clientNetwork";
 import { type Router, tripParamsSchema } from "../core/router";
-import { sendStamped } from "../tripCore/reply";
+import { createWriteRunner, sendStamped } from "../tripCore/reply";
 import { answerInvite, checkInvite, openInvite } from "./redemption";
 import { createInvites, listInvites, resendInvite, revokeInvite } from "./service";
 
@@ -26,6 +26,8 @@ export const publicInvitesRouter: Router = async (app, { context }) => {
 };
 
 export const invitesRouter: Router = async (app, { context }) => {
+  const runWrite = createWriteRunner(context);
+
   app.get(
     "/trips/:tripId/invites",
     { schema: { params: tripParamsSchema } },
@@ -63,8 +65,8 @@ export const invitesRouter: Router = async (app, { context }) => {
   app.delete(
     "/trips/:tripId/invites/:inviteId",
     { schema: { params: inviteParamsSchema } },
-    async ({ caller, params }, reply) =>
-      sendStamped(reply, 204, await revokeInvite(context, caller, params.tripId, params.inviteId)),
+    ({ params }, reply) =>
+      runWrite(reply, params.tripId, write => revokeInvite(write, params.inviteId)),
   );
 
   app.get("/invites/:code", { schema: { params: codeParamsSchema } }, ({ caller, params }) =>

@@ -20,7 +20,7 @@ import { findInvitees, updateMembership } from "../members/repository";
 import { requireMember } from "../members/service";
 import { requireTripAccess } from "../tripCore/access";
 import type { TripWrite } from "../tripCore/tripTransaction";
-import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
+import { type Stamped, writeTrip } from "../tripCore/writeTrip";
 import { generateInviteCode } from "./codes";
 import { revokeInvites } from "./ending";
 import { createEndedInviteError } from "./errors";
@@ -51,7 +51,6 @@ export async function listInvites(
 export async function insertInviteWithUniqueCode(
   write: TripWrite,
   fields: InviteFields,
-  nowMs: number,
 ): Promise<InviteRow> {
   const stamp = write.takeStamp();
   const row: InviteRow = {
@@ -62,7 +61,7 @@ export async function insertInviteWithUniqueCode(
     firstCreatedBy: null,
     createdStamp: stamp,
     stamp,
-    expiresAt: toInstant(nowMs + INVITE_VALIDITY_DAYS * DAY_MS),
+    expiresAt: toInstant(write.nowMs + INVITE_VALIDITY_DAYS * DAY_MS),
     status: "active",
     usedBy: null,
   };
@@ -71,10 +70,7 @@ export async function insertInviteWithUniqueCode(
 }
 
 /** Call it after inserting: the refusal rolls the transaction back. */
-export async function assertWithinOpenInviteLimit(
-  { tx, tripId }: TripWrite,
-  nowMs: number,
-): Promise<void> {
+export async function assertWithinOpenInviteLimit({ tx, tripId, nowMs }: TripWrite): Promise<void> {
   if ((await countOpenInvites(tx, tripId, toInstant(nowMs))) > COUNT_LIMITS.openInvitesPerTrip) {
     throw createLimitError(
       `A trip can have at most ${COUNT_LIMITS.openInvitesPerTrip} open invites. Revoke some first.`,
@@ -88,17 +84,16 @@ function writeInvites(
   caller: Caller,
   tripId: string,
   inviteIds: string[],
-  insertRows: (write: TripWrite, nowMs: number) => Promise<void>,
+  insertRows: (write: TripWrite) => Promise<void>,
 ): Promise<Stamped<Invite[]>> {
-  const nowMs = context.clock.now();
-  async function loadInvites({ tx }: TripWrite, ids: string[]): Promise<Invite[]> {
+  async function loadInvites({ tx, nowMs }: TripWrite, ids: string[]): Promise<Invite[]> {
     return (await findInvitesByIds(tx, tripId, ids)).map(row => toInvite(row, nowMs));
   }
   return writeTrip(context, caller, tripId, {
     recordIds: inviteIds,
     async apply(write) {
-      await insertRows(write, nowMs);
-      await assertWithinOpenInviteLimit(write, nowMs);
+      await insertRows(write);
+      await assertWithinOpenInviteLimit(write);
       return loadInvites(write, inviteIds);
     },
     replay: loadInvites,
@@ -120,10 +115,10 @@ export function createInvites(
 ): Promise<Stamped<Invite[]>> {
   const invites = newInvites.map(invite => ({ ...invite, id: randomUUID(), recipientId: null }));
   const inviteIds = invites.map(invite => invite.id);
-  return writeInvites(context, caller, tripId, inviteIds, async (write, nowMs) => {
+  return writeInvites(context, caller, tripId, inviteIds, async write => {
     for (const fields of invites) {
       if (fields.guestId !== null) await assertCanInviteGuest(write, fields.guestId);
-      await insertInviteWithUniqueCode(write, fields, nowMs);
+      await insertInviteWithUniqueCode(write, fields);
     }
   });
 }
@@ -150,7 +145,7 @@ export function resendInvite(
   inviteId: string,
 ): Promise<Stamped<Invite[]>> {
   const id = randomUUID();
-  return writeInvites(context, caller, tripId, [id], async (write, nowMs) => {
+  return writeInvites(context, caller, tripId, [id], async write => {
     const invite = await requireManagedInvite(write, inviteId);
     if (invite.status === "revoked") throw createEndedInviteError("revoked");
     const isUsed = invite.status === "used";
@@ -165,7 +160,7 @@ export function resendInvite(
     const { label, guestId } = invite;
     // Whoever declined an invitation is not shown it again, so its replacement is a plain code.
     const recipientId = isUsed ? null : invite.recipientId;
-    await insertInviteWithUniqueCode(write, { id, label, guestId, recipientId }, nowMs);
+    await insertInviteWithUniqueCode(write, { id, label, guestId, recipientId });
     for (const invitee of invitees) {
       await updateMembership(write, invitee.id, { status: "invited", inviteId: id });
     }
@@ -173,15 +168,8 @@ export function resendInvite(
   });
 }
 
-export function revokeInvite(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-  inviteId: string,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const invite = await requireManagedInvite(write, inviteId);
-    if (invite.status === "used") throw createEndedInviteError("used");
-    if (invite.status === "active") await revokeInvites(write, [invite]);
-  });
+export async function revokeInvite(write: TripWrite, inviteId: string): Promise<void> {
+  const invite = await requireManagedInvite(write, inviteId);
+  if (invite.status === "used") throw createEndedInviteError("used");
+  if (invite.status === "active") await revokeInvites(write, [invite]);
 }

@@ -5,18 +5,19 @@ import {
 } from "@trailmuster/contract/members";
 import { idSchema } from "@trailmuster/contract/primitives";
 import { type Router, tripParamsSchema } from "../core/router";
-import { sendStamped } from "../tripCore/reply";
+import { createWriteRunner } from "../tripCore/reply";
 import { findLatestDetails } from "./repository";
-import { addGuest, editMember } from "./service";
+import { admitGuest, saveMemberPatch } from "./service";
 
 export const memberParamsSchema = tripParamsSchema.extend({ memberId: idSchema });
 
 export const membersRouter: Router = async (app, { context }) => {
+  const runWrite = createWriteRunner(context);
+
   app.post(
     "/trips/:tripId/guests",
     { schema: { params: tripParamsSchema, body: newGuestSchema } },
-    async ({ caller, params, body }, reply) =>
-      sendStamped(reply, 204, await addGuest(context, caller, params.tripId, body)),
+    ({ params, body }, reply) => runWrite(reply, params.tripId, write => admitGuest(write, body)),
   );
 
   app.get(
@@ -28,7 +29,7 @@ export const membersRouter: Router = async (app, { context }) => {
   app.patch(
     "/trips/:tripId/members/:memberId",
     { schema: { params: memberParamsSchema, body: memberPatchSchema } },
-    async ({ caller, params: { tripId, memberId }, body }, reply) =>
-      sendStamped(reply, 204, await editMember(context, caller, tripId, memberId, body)),
+    ({ params, body }, reply) =>
+      runWrite(reply, params.tripId, write => saveMemberPatch(write, params.memberId, body)),
   );
 };

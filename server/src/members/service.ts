@@ -8,11 +8,8 @@ import {
   type NewGuest,
 } from "@trailmuster/contract/members";
 import { appendActivity } from "../activity/repository";
-import type { Caller } from "../core/caller";
-import type { AppContext } from "../core/context";
 import { findProfile } from "../profiles/repository";
 import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
-import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { assertBelowGuestLimit, assertBelowMemberLimit } from "./admission";
 import { insertGuest, refreshGuestIds } from "./guestRepository";
 import { findMember, updateMembership } from "./repository";
@@ -35,15 +32,6 @@ export async function admitGuest(write: TripWrite, guest: NewGuest): Promise<voi
   if (!(await insertGuest(write, hostId, guest))) throw createIdConflictError();
   await refreshGuestIds(write);
   await appendActivity(write, hostId, { type: "guest.added", memberId: guest.id, hostId });
-}
-
-export function addGuest(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-  guest: NewGuest,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, write => admitGuest(write, guest));
 }
 
 /** A member's details are left out: they are erased on departure, and the activity is not. */
@@ -72,16 +60,4 @@ export async function saveMemberPatch(
   for (const action of listEditActions(member, editedMember)) {
     await appendActivity(write, write.actor.memberId, action);
   }
-}
-
-export function editMember(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-  memberId: string,
-  patch: MemberPatch,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, write =>
-    saveMemberPatch(write, memberId, patch),
-  );
 }

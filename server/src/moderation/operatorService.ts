@@ -4,9 +4,8 @@ import { appendActivity } from "../activity/repository";
 import { announceSessionsEnded } from "../auth/sessionChannel";
 import { eraseMessages } from "../chat/service";
 import type { AppContext } from "../core/context";
-import { toInstant } from "../database/columns";
+import { omitStamp, toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
-import { toTripFile } from "../files/models";
 import { findFile, findTripFiles } from "../files/repository";
 import { eraseFile } from "../files/service";
 import { findMembershipTripIds } from "../members/repository";
@@ -43,7 +42,7 @@ export async function listTripFiles({ db }: AppContext, idOrEmail: string): Prom
   const { id } = await requireAccount(db, idOrEmail);
   const tripFiles: TripFile[] = [];
   for (const tripId of await findMembershipTripIds(db, id)) {
-    tripFiles.push(...(await findTripFiles(db, tripId)).map(toTripFile));
+    tripFiles.push(...(await findTripFiles(db, tripId)).map(omitStamp));
   }
   return tripFiles;
 }

@@ -1,5 +1,6 @@
-import { and, eq, inArray, isNotNull, isNull, lte, not, or, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, lte, not, or } from "drizzle-orm";
 import type { Executor } from "../database/connection";
+import { buildExcludedValues } from "../database/upsert";
 import { type NoticeRow, notices } from "../notices/models";
 import { newsChecks } from "../tripCore/models";
 import { type NewsCursor, newsCursors } from "./models";
@@ -55,12 +56,6 @@ export async function saveCursors(tx: Executor, cursors: NewsCursor[]): Promise<
     .values(cursors)
     .onConflictDoUpdate({
       target: [newsCursors.tripId, newsCursors.userId],
-      set: {
-        importantStamp: sql`excluded.important_stamp`,
-        catchUpStamp: sql`excluded.catch_up_stamp`,
-        catchUpAt: sql`excluded.catch_up_at`,
-        remindedStartDate: sql`excluded.reminded_start_date`,
-        packingRecheckAt: sql`excluded.packing_recheck_at`,
-      },
+      set: buildExcludedValues(newsCursors),
     });
 }

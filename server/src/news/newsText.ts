@@ -2,6 +2,7 @@ import type { ActionTextContext } from "@trailmuster/contract/actions/definition
 import { getActionDefinition } from "@trailmuster/contract/activity";
 import { formatTripDates } from "@trailmuster/contract/dates";
 import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members";
+import { truncateText } from "@trailmuster/contract/text";
 import type { ActivityRow } from "../activity/models";
 import type { MessageRow } from "../chat/models";
 import type { MailItem, MailSection } from "../mail/content";
@@ -77,8 +78,7 @@ export function listPreviewLines(sections: readonly MailSection[]): string[] {
     .flatMap(section => section.items.slice(0, MAX_PREVIEW_ITEMS))
     .map(({ author, text }) => {
       const line = (author ? `${author}: ${text}` : text).replace(/\s+/g, " ");
-      const excerpt = [...line].slice(0, MAX_PREVIEW_ITEM_LENGTH).join("");
-      return excerpt === line ? line : `${excerpt.trimEnd()}…`;
+      return truncateText(line, MAX_PREVIEW_ITEM_LENGTH);
     });
 }
 

@@ -1,11 +1,12 @@
 // What the hourly job fetches. It allows the provider more time than a user's request can.
 import { setTimeout as sleep } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
+import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
 import { runWithRetries } from "@trailmuster/contract/retry";
 import type { AppContext } from "../core/context";
 import { PermitSourceError } from "../gateways/permitSource";
 import { type CachedResource, isWithin, refetchResource } from "./refetch";
-import { getCatalogueResource } from "./resources";
+import { getCatalogueResource, getFeedResource } from "./resources";
 
 // The catalogue is several pages of some megabytes each.
 const CATALOGUE_TIMEOUT_MS = MINUTE_MS;
@@ -17,7 +18,7 @@ function isRetryable(error: unknown): boolean {
 }
 
 /** If every attempt fails or `signal` aborts, it rejects and the saved copy does not change. */
-export function refetchWithRetries(
+function refetchWithRetries(
   context: AppContext,
   resource: CachedResource,
   timeoutMs: number,
@@ -37,6 +38,13 @@ export function refetchWithRetries(
     isRetryable,
     sleep: durationMs => sleep(durationMs, undefined, { signal }),
   });
+}
+
+export function refetchLotteryFeedWithRetries(
+  context: AppContext,
+  signal?: AbortSignal,
+): Promise<void> {
+  return refetchWithRetries(context, getFeedResource(context), REQUEST_TIMEOUT_MS, signal);
 }
 
 /** Refetches the catalogue if it is missing or about to expire. */

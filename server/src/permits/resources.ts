@@ -1,9 +1,12 @@
 import { DAY_MS } from "@trailmuster/contract/durations";
+import { FEED_MAX_AGE_MS } from "@trailmuster/contract/lottery";
 import { getFacilityId } from "@trailmuster/contract/permitId";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
+import type { Executor } from "../database/connection";
 import { runTransaction } from "../database/transaction";
 import { hasSourceStatus } from "../gateways/permitSource";
+import type { SourceEventName } from "./models";
 import type { CachedResource } from "./refetch";
 import {
   findPermitRow,
@@ -12,20 +15,42 @@ import {
   saveCatalogue,
   updatePermit,
 } from "./repository";
+import { saveWindows } from "./windowRepository";
 
-export function getCatalogueResource({ db, clock, permitSource }: AppContext): CachedResource {
+function saveList<Item>(
+  { db, clock }: AppContext,
+  eventName: SourceEventName,
+  items: Item[],
+  saveItems: (tx: Executor, items: Item[], fetchedAt: string) => Promise<void>,
+): Promise<void> {
+  const fetchedAt = toInstant(clock.now());
+  return runTransaction(db, async tx => {
+    // First, because its row lock serializes the processes that save at the same time.
+    await recordSourceEvent(tx, eventName, fetchedAt);
+    await saveItems(tx, items, fetchedAt);
+  });
+}
+
+export function getCatalogueResource(context: AppContext): CachedResource {
   return {
     key: "catalogue",
     maxAgeMs: DAY_MS,
-    findFetchedAt: () => findSourceEventTime(db, "catalogueFetched"),
+    findFetchedAt: () => findSourceEventTime(context.db, "catalogueFetched"),
     async refetch(signal) {
-      const { items } = await permitSource.fetchCatalogue(signal);
-      const fetchedAt = toInstant(clock.now());
-      await runTransaction(db, async tx => {
-        // First, because its row lock serializes the processes that save at the same time.
-        await recordSourceEvent(tx, "catalogueFetched", fetchedAt);
-        await saveCatalogue(tx, items, fetchedAt);
-      });
+      const { items } = await context.permitSource.fetchCatalogue(signal);
+      await saveList(context, "catalogueFetched", items, saveCatalogue);
+    },
+  };
+}
+
+export function getFeedResource(context: AppContext): CachedResource {
+  return {
+    key: "lotteryFeed",
+    maxAgeMs: FEED_MAX_AGE_MS,
+    findFetchedAt: () => findSourceEventTime(context.db, "feedFetched"),
+    async refetch(signal) {
+      const { items } = await context.permitSource.fetchLotteryFeed(signal);
+      await saveList(context, "feedFetched", items, saveWindows);
     },
   };
 }

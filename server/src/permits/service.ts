@@ -14,11 +14,15 @@ import type {
 } from "@trailmuster/contract/permits";
 import type { AppContext } from "../core/context";
 import type { Executor } from "../database/connection";
-import { getFeedResource } from "./lotteryFeed";
 import { toPermitDetail } from "./models";
 import { createUnavailableError, refetchExpiredResource } from "./refetch";
 import { findPermitRow, findPermits, findSearchMatches } from "./repository";
-import { getCatalogueResource, getContentResource, getPhotosResource } from "./resources";
+import {
+  getCatalogueResource,
+  getContentResource,
+  getFeedResource,
+  getPhotosResource,
+} from "./resources";
 
 // Covers all provider calls of one request, and ends before the app's 10 s timeout.
 const PROVIDER_DEADLINE_MS = 8000;

@@ -1,8 +1,9 @@
 import { and, eq, not, or, sql } from "drizzle-orm";
+import { omitStamp } from "../database/columns";
 import { defineServerKind } from "../tripCore/kind";
 import { memberships } from "../tripCore/models";
 import { releasePlanItems } from "./itemService";
-import { planItems, tasks, toPlanRecord, vehicles } from "./models";
+import { planItems, tasks, vehicles } from "./models";
 import { listTaskReminders, listUnfinishedTasks } from "./taskReminders";
 import { releaseTasks } from "./taskService";
 import { eraseVehicleNames, releaseSeats } from "./vehicleService";
@@ -10,7 +11,7 @@ import { eraseVehicleNames, releaseSeats } from "./vehicleService";
 export const planItemKind = defineServerKind({
   name: "planItems",
   table: planItems,
-  toRecord: toPlanRecord,
+  toRecord: omitStamp,
   firstFetchFilter: not(planItems.deleted),
   onDeparture: (trip, { member }) => releasePlanItems(trip, member.id),
   onAccountDeletion: "keep",
@@ -29,7 +30,7 @@ export const planItemKind = defineServerKind({
 export const taskKind = defineServerKind({
   name: "tasks",
   table: tasks,
-  toRecord: toPlanRecord,
+  toRecord: omitStamp,
   firstFetchFilter: not(tasks.deleted),
   onDeparture: (trip, { member }) => releaseTasks(trip, member.id),
   onAccountDeletion: "keep",
@@ -51,7 +52,7 @@ export const taskKind = defineServerKind({
 export const vehicleKind = defineServerKind({
   name: "vehicles",
   table: vehicles,
-  toRecord: toPlanRecord,
+  toRecord: omitStamp,
   firstFetchFilter: not(vehicles.deleted),
   onDeparture: releaseSeats,
   onAccountDeletion: (trip, member) => eraseVehicleNames(trip, member.id),

@@ -72,10 +72,3 @@ export const vehicles = pgTable(
     index("vehicles_trip_id_stamp").on(table.tripId, table.stamp),
   ],
 );
-
-export function toPlanRecord<Row extends { stamp: number }>({
-  stamp,
-  ...record
-}: Row): Omit<Row, "stamp"> {
-  return record;
-}

@@ -1,10 +1,11 @@
 import type { RecordOf } from "@trailmuster/contract/kinds";
 import type { PlanKindName } from "@trailmuster/contract/planRecords";
 import { and, eq, not, type SQL } from "drizzle-orm";
+import { omitStamp } from "../database/columns";
 import type { Executor } from "../database/connection";
 import { buildExcludedValues } from "../database/upsert";
 import type { LockedTrip } from "../tripCore/tripTransaction";
-import { planItems, tasks, toPlanRecord, vehicles } from "./models";
+import { planItems, tasks, vehicles } from "./models";
 
 const TABLES = { planItems, tasks, vehicles };
 type PlanTable = (typeof TABLES)[PlanKindName];
@@ -21,7 +22,7 @@ async function selectRecords<Name extends PlanKindName>(
     .from(table)
     .where(and(eq(table.tripId, tripId), filter))
     .orderBy(table.createdAt);
-  return rows.map(toPlanRecord) as RecordOf<Name>[];
+  return rows.map(omitStamp) as RecordOf<Name>[];
 }
 
 /** Returns the trip's records of one kind, oldest first and without tombstones. */

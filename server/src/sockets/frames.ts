@@ -4,7 +4,7 @@ import * as z from "zod";
 import { sendMessage } from "../chat/service";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
-import { toApiError } from "../core/errors";
+import { parseInput, toApiError } from "../core/errors";
 import { consumeUserRequest } from "../core/rateLimit";
 
 const frameIdSchema = z.object({ id: z.string() });
@@ -28,8 +28,7 @@ export async function handleFrame(
   const json = parseJson(text);
   try {
     await consumeUserRequest(context, caller.userId);
-    const { data: frame, error } = clientFrameSchema.safeParse(json);
-    if (error) throw createInvalidInputError(error.issues.map(issue => issue.message).join(" "));
+    const frame = parseInput(clientFrameSchema, json);
     if (frame.type === "ping") return { type: "pong" };
     if (tripId === null) throw createInvalidInputError("Send messages on the trip's own socket.");
     const { stamp } = await sendMessage(context, caller, tripId, frame);

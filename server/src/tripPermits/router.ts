@@ -1,8 +1,10 @@
 import { type Router, tripPermitParamsSchema } from "../core/router";
-import { sendStamped } from "../tripCore/reply";
+import { createWriteRunner, sendStamped } from "../tripCore/reply";
 import { linkPermit, unlinkPermit } from "./service";
 
 export const tripPermitsRouter: Router = async (app, { context }) => {
+  const runWrite = createWriteRunner(context);
+
   app.put(
     "/trips/:tripId/permits/:permitId",
     { schema: { params: tripPermitParamsSchema } },
@@ -13,7 +15,7 @@ export const tripPermitsRouter: Router = async (app, { context }) => {
   app.delete(
     "/trips/:tripId/permits/:permitId",
     { schema: { params: tripPermitParamsSchema } },
-    async ({ caller, params }, reply) =>
-      sendStamped(reply, 204, await unlinkPermit(context, caller, params.tripId, params.permitId)),
+    ({ params }, reply) =>
+      runWrite(reply, params.tripId, write => unlinkPermit(write, params.permitId)),
   );
 };

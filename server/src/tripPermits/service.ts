@@ -12,7 +12,7 @@ import type { AppContext } from "../core/context";
 import { findPermitRow } from "../permits/repository";
 import { requirePermit } from "../permits/service";
 import { requireTripAccess } from "../tripCore/access";
-import type { LockedTrip } from "../tripCore/tripTransaction";
+import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
 import { type Stamped, writeTripWithoutResult } from "../tripCore/writeTrip";
 import { findEntries, markEntriesDeleted } from "./entries/repository";
 import { clearChosenPermit, countPermitLinks, findPermitLink, savePermitLink } from "./repository";
@@ -48,33 +48,26 @@ export async function linkPermit(
 }
 
 /** Also deletes the permit's lottery entries, which stops their reminders. */
-export function unlinkPermit(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-  permitId: string,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const link = await findPermitLink(write.tx, tripId, permitId);
-    if (!link) return;
-    if (!isOwnerOrOrganizer(write.actor, link.addedBy)) {
-      throw createForbiddenError(
-        "Only the organizer or the person who linked this permit can unlink it.",
-      );
-    }
-    await clearChosenPermit(write, permitId);
-    const applicantIds = (await findEntries(write.tx, tripId, { permitId })).map(
-      entry => entry.memberId,
+export async function unlinkPermit(write: TripWrite, permitId: string): Promise<void> {
+  const link = await findPermitLink(write.tx, write.tripId, permitId);
+  if (!link) return;
+  if (!isOwnerOrOrganizer(write.actor, link.addedBy)) {
+    throw createForbiddenError(
+      "Only the organizer or the person who linked this permit can unlink it.",
     );
-    if (applicantIds.length > 0) {
-      const permit = await requirePermitLink(write, permitId);
-      await appendActivity(write, write.actor.memberId, {
-        type: "permit.unlinked",
-        ...permit,
-        applicantIds,
-      });
-      await markEntriesDeleted(write, { permitId });
-    }
-    await savePermitLink(write, permitId, { addedBy: link.addedBy, deleted: true });
-  });
+  }
+  await clearChosenPermit(write, permitId);
+  const applicantIds = (await findEntries(write.tx, write.tripId, { permitId })).map(
+    entry => entry.memberId,
+  );
+  if (applicantIds.length > 0) {
+    const permit = await requirePermitLink(write, permitId);
+    await appendActivity(write, write.actor.memberId, {
+      type: "permit.unlinked",
+      ...permit,
+      applicantIds,
+    });
+    await markEntriesDeleted(write, { permitId });
+  }
+  await savePermitLink(write, permitId, { addedBy: link.addedBy, deleted: true });
 }

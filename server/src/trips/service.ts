@@ -1,4 +1,3 @@
-import { createInvalidInputError } from "@trailmuster/contract/errors";
 import { getInviteStatus } from "@trailmuster/contract/invites";
 import { getGoingMembers, type Member } from "@trailmuster/contract/members";
 import type { Permit } from "@trailmuster/contract/permits";
@@ -13,6 +12,7 @@ import {
 import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
+import { parseInput } from "../core/errors";
 import { assertCurrencyCanChange } from "../costs/service";
 import type { Executor } from "../database/connection";
 import { findInvitesByIds } from "../invites/repository";
@@ -85,7 +85,7 @@ export async function getTripDetail(
     findPermitLinks(db, tripId),
   ]);
   const permitIds = links.map(link => link.permitId);
-  const permits = permitIds.length > 0 ? await findPermits(db, permitIds) : [];
+  const permits = await findPermits(db, permitIds);
   return {
     ...toTripSummary(row, getGoingMembers(members).length),
     members,
@@ -106,10 +106,7 @@ export function editTrip(
     async apply(write) {
       assertOrganizer(write.actor, "Only the organizer can edit this trip.");
       const row = await requireTrip(write.tx, tripId);
-      const merged = tripFieldsSchema.safeParse({ ...row, ...patch });
-      if (!merged.success) {
-        throw createInvalidInputError(merged.error.issues.map(issue => issue.message).join(" "));
-      }
+      const fields = parseInput(tripFieldsSchema, { ...row, ...patch });
       const { chosenPermitId, currency } = patch;
       if (chosenPermitId && chosenPermitId !== row.chosenPermitId) {
         const permit = await requirePermitLink(write, chosenPermitId);
@@ -118,20 +115,20 @@ export function editTrip(
       if (currency && currency !== row.currency) await assertCurrencyCanChange(write);
       const planMoveDays = countPlanMoveDays(row, patch);
       const planOffsetDays = row.planOffsetDays + planMoveDays;
-      await updateTrip(write, { ...merged.data, chosenPermitId, currency, planOffsetDays });
+      await updateTrip(write, { ...fields, chosenPermitId, currency, planOffsetDays });
       if (planMoveDays !== 0) await movePlanItems(write, planMoveDays);
       await recordTextEdit(write, {
         labels: TRIP_TEXT_LABELS,
         stored: row,
         patch,
-        recordName: merged.data.name,
+        recordName: fields.name,
       });
-      for (const action of listEditActions(row, merged.data)) {
+      for (const action of listEditActions(row, fields)) {
         await appendActivity(write, write.actor.memberId, action);
       }
-      if (merged.data.endDate !== row.endDate) {
+      if (fields.endDate !== row.endDate) {
         await deleteLinksIfExpired(write, row);
-        await reviewSafety(write, merged.data.endDate);
+        await reviewSafety(write, fields.endDate);
       }
       return loadTripSummary(write);
     },

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
 import { beforeEach, describe, expect, test } from "vitest";
 import { runAlertJob } from "../../src/alerts/job";
-import { refetchLotteryFeedWithRetries } from "../../src/permits/lotteryFeed";
+import { refetchLotteryFeedWithRetries } from "../../src/permits/refreshJob";
 import { listAlertKinds, setWhitneyWindows, WHITNEY_ID } from "../support/alerts";
 import { createTrip, joinTrip } from "../support/crew";
 import { useIsolatedServer } from "../support/serverFixture";

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@trailmuster/contract/durations";
 import { describe, expect, test } from "vitest";
 import { toInstant } from "../../src/database/columns";
-import { refetchLotteryFeedWithRetries } from "../../src/permits/lotteryFeed";
+import { refetchLotteryFeedWithRetries } from "../../src/permits/refreshJob";
 import { startStubbedServer } from "./stubbedServer";
 import {
   buildRun,

@@ -1,7 +1,6 @@
+import { removeUnstorableCharacters } from "@trailmuster/contract/text";
 import { compile } from "html-to-text";
 
-// PostgreSQL rejects NUL and unpaired surrogates.
-const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
 const TEST_RECORD_NAME = /\b(?:fake|test|testing|archived|do not apply)\b/i;
 const MINOR_WORDS = new Set(["and", "at", "for", "in", "of", "on", "the", "to"]);
 
@@ -21,8 +20,7 @@ const renderHtmlAsText = compile({
 
 /** Collapses spaces, no-break spaces included, and keeps line and paragraph breaks. */
 export function cleanText(text: string): string {
-  return text
-    .replace(UNSTORABLE_CHARACTERS, "")
+  return removeUnstorableCharacters(text)
     .replace(/[^\S\n]+/g, " ")
     .replace(/ ?\n ?/g, "\n")
     .replace(/\n{3,}/g, "\n\n")

@@ -1,9 +1,11 @@
 import { lotteryEntryFieldsSchema } from "@trailmuster/contract/lotteryEntries";
 import { type Router, tripParamsSchema, tripPermitParamsSchema } from "../../core/router";
-import { sendStamped } from "../../tripCore/reply";
+import { createWriteRunner, sendStamped } from "../../tripCore/reply";
 import { deleteEntry, listEntries, saveEntry } from "./service";
 
 export const lotteryEntriesRouter: Router = async (app, { context }) => {
+  const runWrite = createWriteRunner(context);
+
   app.get(
     "/trips/:tripId/entries",
     { schema: { params: tripParamsSchema } },
@@ -20,7 +22,7 @@ export const lotteryEntriesRouter: Router = async (app, { context }) => {
   app.delete(
     "/trips/:tripId/permits/:permitId/entry",
     { schema: { params: tripPermitParamsSchema } },
-    async ({ caller, params: { tripId, permitId } }, reply) =>
-      sendStamped(reply, 204, await deleteEntry(context, caller, tripId, permitId)),
+    ({ params }, reply) =>
+      runWrite(reply, params.tripId, write => deleteEntry(write, params.permitId)),
   );
 };

@@ -11,13 +11,13 @@ import { appendActivity } from "../../activity/repository";
 import type { Caller } from "../../core/caller";
 import type { AppContext } from "../../core/context";
 import { toPastInstant } from "../../database/columns";
-import { getFeedResource } from "../../permits/lotteryFeed";
 import type { WindowRow } from "../../permits/models";
 import { refetchExpiredResource } from "../../permits/refetch";
+import { getFeedResource } from "../../permits/resources";
 import { findPermitWindows } from "../../permits/windowRepository";
 import { requireTripAccess } from "../../tripCore/access";
 import type { TripWrite } from "../../tripCore/tripTransaction";
-import { type Stamped, writeTrip, writeTripWithoutResult } from "../../tripCore/writeTrip";
+import { type Stamped, writeTrip } from "../../tripCore/writeTrip";
 import { requirePermitLink } from "../service";
 import { type LotteryEntryRow, toLotteryEntry } from "./models";
 import { findEntries, findEntry, markEntryDeleted, upsertEntry } from "./repository";
@@ -103,19 +103,12 @@ export async function saveEntry(
   });
 }
 
-export function deleteEntry(
-  context: AppContext,
-  caller: Caller,
-  tripId: string,
-  permitId: string,
-): Promise<Stamped<undefined>> {
-  return writeTripWithoutResult(context, caller, tripId, async write => {
-    const { memberId } = write.actor;
-    const [row] = await findEntries(write.tx, tripId, { permitId, memberId });
-    if (!row) return;
-    await markEntryDeleted(write, row);
-    if (!isWin(row)) return;
-    const permit = await requirePermitLink(write, permitId);
-    await appendActivity(write, memberId, { type: "lottery.winWithdrawn", ...permit });
-  });
+export async function deleteEntry(write: TripWrite, permitId: string): Promise<void> {
+  const { memberId } = write.actor;
+  const [row] = await findEntries(write.tx, write.tripId, { permitId, memberId });
+  if (!row) return;
+  await markEntryDeleted(write, row);
+  if (!isWin(row)) return;
+  const permit = await requirePermitLink(write, permitId);
+  await appendActivity(write, memberId, { type: "lottery.winWithdrawn", ...permit });
 }
