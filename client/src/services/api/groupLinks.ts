@@ -1,4 +1,3 @@
-import { ApiError } from "@trailmuster/contract/errors";
 import {
   type GroupLink,
   groupLinkSchema,
@@ -9,15 +8,13 @@ import { inviteAnswerSchema } from "@trailmuster/contract/invites";
 import type { Rsvp } from "@trailmuster/contract/members";
 import { type TripPreview, tripPreviewSchema } from "@trailmuster/contract/tripPreview";
 import type { ApiClient } from "./client";
+import { catchNotFound } from "./transport";
 
 /** Resolves to null if the trip's link is off. */
-export async function fetchGroupLink(api: ApiClient, tripId: string): Promise<GroupLink | null> {
-  try {
-    return await api.request({ url: `/trips/${tripId}/link`, schema: groupLinkSchema });
-  } catch (error) {
-    if (error instanceof ApiError && error.code === "not_found") return null;
-    throw error;
-  }
+export function fetchGroupLink(api: ApiClient, tripId: string): Promise<GroupLink | null> {
+  return api
+    .request({ url: `/trips/${tripId}/link`, schema: groupLinkSchema })
+    .catch(catchNotFound);
 }
 
 export function replaceGroupLink(api: ApiClient, tripId: string): Promise<GroupLink> {

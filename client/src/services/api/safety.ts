@@ -1,19 +1,14 @@
-import { ApiError } from "@trailmuster/contract/errors";
 import { type SafetyLink, safetyLinkSchema } from "@trailmuster/contract/safety";
 import type { ApiClient } from "./client";
+import { catchNotFound } from "./transport";
 
 function getLinkUrl(tripId: string): string {
   return `/trips/${tripId}/safety/link`;
 }
 
 /** Resolves to null if the caller's link is off. */
-export async function fetchSafetyLink(api: ApiClient, tripId: string): Promise<SafetyLink | null> {
-  try {
-    return await api.request({ url: getLinkUrl(tripId), schema: safetyLinkSchema });
-  } catch (error) {
-    if (error instanceof ApiError && error.code === "not_found") return null;
-    throw error;
-  }
+export function fetchSafetyLink(api: ApiClient, tripId: string): Promise<SafetyLink | null> {
+  return api.request({ url: getLinkUrl(tripId), schema: safetyLinkSchema }).catch(catchNotFound);
 }
 
 export function createSafetyLink(api: ApiClient, tripId: string): Promise<SafetyLink> {

@@ -39,6 +39,12 @@ export function isClientError(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status < 500;
 }
 
+/** Returns null if `error` says that the record does not exist, and rethrows it otherwise. */
+export function catchNotFound(error: unknown): null {
+  if (error instanceof ApiError && error.code === "not_found") return null;
+  throw error;
+}
+
 export function createHttpClient(apiUrl: string, clock: Clock = systemClock): AxiosInstance {
   const adapter = addProgressTimeout(axios.getAdapter(axios.defaults.adapter), clock);
   return axios.create({ baseURL: apiUrl, adapter, validateStatus: null });

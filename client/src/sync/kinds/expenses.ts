@@ -5,7 +5,6 @@ import {
   buildExpense,
 } from "@trailmuster/contract/costRules";
 import {
-  type Expense,
   expensePatchSchema,
   listCostMemberIds,
   newExpenseSchema,
@@ -13,8 +12,7 @@ import {
 import { formatMoney } from "@trailmuster/contract/money";
 import * as z from "zod";
 import { type ChangeDefinition, defineTripChange } from "../changeDefinition";
-import { type Collection, putRecord } from "../trips/collections";
-import type { TripSnapshot } from "../trips/snapshot";
+import { type Collection, putRecord, updateRecord } from "../trips/collections";
 import { buildRuleContext, COST_SET_ID, costKeys, formatTypedAmount } from "./costChanges";
 
 export const collection: Collection<"expenses"> = { name: "expenses", ...costKeys };
@@ -32,15 +30,6 @@ const expenseSubject = {
 
 function getExpenseUrl({ tripId, expenseId }: ExpenseChange): string {
   return `/trips/${tripId}/expenses/${expenseId}`;
-}
-
-function updateExpense(
-  snapshot: TripSnapshot,
-  expenseId: string,
-  update: (expense: Expense) => Expense,
-): TripSnapshot {
-  const expense = snapshot.expenses.find(({ id }) => id === expenseId);
-  return expense ? putRecord(snapshot, collection, update(expense)) : snapshot;
 }
 
 export const changes = [
@@ -80,7 +69,7 @@ export const changes = [
       data: { ...patch, currency },
     }),
     apply: (snapshot, { expenseId, patch, currency }, context) =>
-      updateExpense(snapshot, expenseId, expense =>
+      updateRecord(snapshot, collection, expenseId, expense =>
         applyExpensePatch(buildRuleContext(snapshot, context), expense, { ...patch, currency }),
       ),
     getSubjectIds: ({ expenseId }) => [expenseId],
@@ -101,7 +90,7 @@ export const changes = [
     ...expenseSubject,
     buildRequest: change => ({ method: "DELETE", url: getExpenseUrl(change) }),
     apply: (snapshot, { expenseId }, context) =>
-      updateExpense(snapshot, expenseId, expense =>
+      updateRecord(snapshot, collection, expenseId, expense =>
         applyExpenseDeletion(buildRuleContext(snapshot, context), expense),
       ),
     getSubjectIds: ({ expenseId }) => [expenseId, COST_SET_ID],

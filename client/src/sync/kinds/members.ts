@@ -7,14 +7,12 @@ import {
 } from "@trailmuster/contract/memberRules";
 import {
   MEMBER_DETAIL_FIELDS,
-  type Member,
   memberPatchSchema,
   newGuestSchema,
 } from "@trailmuster/contract/members";
 import * as z from "zod";
 import { type ChangeDefinition, defineTripChange } from "../changeDefinition";
-import { type Collection, putRecord } from "../trips/collections";
-import type { TripSnapshot } from "../trips/snapshot";
+import { type Collection, putRecord, updateRecord } from "../trips/collections";
 
 export const collection: Collection<"members"> = {
   name: "members",
@@ -28,15 +26,6 @@ const memberSubject = {
   getSubjectName: ({ memberId }, { view }) =>
     view?.members.find(({ id }) => id === memberId)?.displayName,
 } satisfies Partial<ChangeDefinition<{ memberId: string }>>;
-
-function applyMemberRule(
-  snapshot: TripSnapshot,
-  memberId: string,
-  applyRule: (member: Member) => Member,
-): TripSnapshot {
-  const member = snapshot.members.find(({ id }) => id === memberId);
-  return member ? putRecord(snapshot, collection, applyRule(member)) : snapshot;
-}
 
 export const changes = [
   defineTripChange({
@@ -69,7 +58,9 @@ export const changes = [
       data: patch,
     }),
     apply: (snapshot, { memberId, patch }, { actor }) =>
-      applyMemberRule(snapshot, memberId, member => applyMemberPatch(actor, member, patch)),
+      updateRecord(snapshot, collection, memberId, member =>
+        applyMemberPatch(actor, member, patch),
+      ),
     describe: ({ patch: { rsvp } }, name) =>
       rsvp === undefined ? `Edit the details of ${name}` : `Mark ${name} as ${rsvp}`,
     listTypedText: ({ patch }) => [
@@ -87,7 +78,7 @@ export const changes = [
       url: `/trips/${tripId}/guests/${memberId}`,
     }),
     apply: (snapshot, { memberId }, { actor }) =>
-      applyMemberRule(snapshot, memberId, member => {
+      updateRecord(snapshot, collection, memberId, member => {
         assertManagesGuest(actor, member);
         return { ...member, ...DEPARTED_FIELDS, hasDeparted: true };
       }),

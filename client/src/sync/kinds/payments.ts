@@ -5,12 +5,11 @@ import {
   buildPayment,
   findDuplicatePayment,
 } from "@trailmuster/contract/costRules";
-import { newPaymentSchema, type Payment, paymentPatchSchema } from "@trailmuster/contract/costs";
+import { newPaymentSchema, paymentPatchSchema } from "@trailmuster/contract/costs";
 import { formatMoney } from "@trailmuster/contract/money";
 import * as z from "zod";
 import { type ChangeDefinition, defineTripChange } from "../changeDefinition";
-import { type Collection, putRecord } from "../trips/collections";
-import type { TripSnapshot } from "../trips/snapshot";
+import { type Collection, putRecord, updateRecord } from "../trips/collections";
 import { buildRuleContext, COST_SET_ID, costKeys, formatTypedAmount } from "./costChanges";
 
 export const collection: Collection<"payments"> = { name: "payments", ...costKeys };
@@ -31,15 +30,6 @@ const paymentSubject = {
 
 function getPaymentUrl({ tripId, paymentId }: PaymentChange): string {
   return `/trips/${tripId}/payments/${paymentId}`;
-}
-
-function updatePayment(
-  snapshot: TripSnapshot,
-  paymentId: string,
-  update: (payment: Payment) => Payment,
-): TripSnapshot {
-  const payment = snapshot.payments.find(({ id }) => id === paymentId);
-  return payment ? putRecord(snapshot, collection, update(payment)) : snapshot;
 }
 
 export const changes = [
@@ -81,7 +71,7 @@ export const changes = [
       data: { ...patch, currency },
     }),
     apply: (snapshot, { paymentId, patch, currency }, context) =>
-      updatePayment(snapshot, paymentId, payment =>
+      updateRecord(snapshot, collection, paymentId, payment =>
         applyPaymentPatch(buildRuleContext(snapshot, context), payment, { ...patch, currency }),
       ),
     buildRetry(change, view) {
@@ -102,7 +92,7 @@ export const changes = [
     ...paymentSubject,
     buildRequest: change => ({ method: "DELETE", url: getPaymentUrl(change) }),
     apply: (snapshot, { paymentId }, context) =>
-      updatePayment(snapshot, paymentId, payment =>
+      updateRecord(snapshot, collection, paymentId, payment =>
         applyPaymentDeletion(buildRuleContext(snapshot, context), payment),
       ),
     getSubjectIds: ({ paymentId }) => [paymentId, COST_SET_ID],

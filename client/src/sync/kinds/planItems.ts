@@ -7,13 +7,11 @@ import {
 import {
   getPlanItemSortKey,
   newPlanItemSchema,
-  type PlanItem,
   planItemPatchSchema,
 } from "@trailmuster/contract/planItems";
 import * as z from "zod";
 import { type ChangeDefinition, defineTripChange } from "../changeDefinition";
-import { type Collection, putRecord } from "../trips/collections";
-import type { TripSnapshot } from "../trips/snapshot";
+import { type Collection, putRecord, updateRecord } from "../trips/collections";
 import { prepareCreation } from "./planChanges";
 
 export const collection: Collection<"planItems"> = {
@@ -36,15 +34,6 @@ const itemSubject = {
 
 function getItemUrl({ tripId, itemId }: ItemChange): string {
   return `/trips/${tripId}/plan-items/${itemId}`;
-}
-
-function applyItemRule(
-  snapshot: TripSnapshot,
-  itemId: string,
-  applyRule: (item: PlanItem) => PlanItem,
-): TripSnapshot {
-  const item = snapshot.planItems.find(({ id }) => id === itemId);
-  return item ? putRecord(snapshot, collection, applyRule(item)) : snapshot;
 }
 
 export const changes = [
@@ -74,7 +63,9 @@ export const changes = [
     ...itemSubject,
     buildRequest: change => ({ method: "PATCH", url: getItemUrl(change), data: change.patch }),
     apply: (snapshot, { itemId, patch }) =>
-      applyItemRule(snapshot, itemId, item => applyPlanItemPatch(snapshot.trip, item, patch)),
+      updateRecord(snapshot, collection, itemId, item =>
+        applyPlanItemPatch(snapshot.trip, item, patch),
+      ),
     describe: (_change, title) => `Edit ${title}`,
     listTypedText: ({ patch }) => [patch.title, patch.note],
   }),
@@ -88,7 +79,9 @@ export const changes = [
       url: `${getItemUrl(change)}/members/${change.memberId}`,
     }),
     apply: (snapshot, { itemId, memberId, isAssigned }) =>
-      applyItemRule(snapshot, itemId, item => setPlanItemMember(item, memberId, isAssigned)),
+      updateRecord(snapshot, collection, itemId, item =>
+        setPlanItemMember(item, memberId, isAssigned),
+      ),
     getRequiredIds: ({ memberId }) => [memberId],
     describe: ({ isAssigned }, title) => `${isAssigned ? "Sign up for" : "Withdraw from"} ${title}`,
     listTypedText: () => [],
@@ -100,7 +93,7 @@ export const changes = [
     ...itemSubject,
     buildRequest: change => ({ method: "DELETE", url: getItemUrl(change) }),
     apply: (snapshot, { itemId }) =>
-      applyItemRule(snapshot, itemId, item => ({ ...item, deleted: true })),
+      updateRecord(snapshot, collection, itemId, item => ({ ...item, deleted: true })),
     describe: (_change, title) => `Delete ${title}`,
     listTypedText: () => [],
   }),

@@ -9,7 +9,7 @@ import {
 } from "@trailmuster/contract/tasks";
 import * as z from "zod";
 import { type ChangeDefinition, defineTripChange } from "../changeDefinition";
-import { type Collection, putRecord } from "../trips/collections";
+import { type Collection, putRecord, updateRecord } from "../trips/collections";
 import { prepareCreation } from "./planChanges";
 
 export const collection: Collection<"tasks"> = {
@@ -61,10 +61,8 @@ export const changes = [
     fields: { taskId: z.string(), patch: taskPatchSchema },
     ...taskSubject,
     buildRequest: change => ({ method: "PATCH", url: getTaskUrl(change), data: change.patch }),
-    apply(snapshot, { taskId, patch }, { actor }) {
-      const task = snapshot.tasks.find(({ id }) => id === taskId);
-      return task ? putRecord(snapshot, collection, applyTaskPatch(actor, task, patch)) : snapshot;
-    },
+    apply: (snapshot, { taskId, patch }, { actor }) =>
+      updateRecord(snapshot, collection, taskId, task => applyTaskPatch(actor, task, patch)),
     getRequiredIds: ({ patch }) => [patch.assigneeId, patch.memberId],
     describe: ({ patch: { done } }, title) =>
       done === undefined ? `Edit “${title}”` : `Mark “${title}” as ${done ? "done" : "not done"}`,

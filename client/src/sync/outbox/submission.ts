@@ -38,10 +38,16 @@ export function listSubjectIds(submissions: readonly Submission[], queueId: stri
     .flatMap(({ change }) => getSubjectIds(change));
 }
 
+export interface AcceptedStamp {
+  /** The submission's id. */
+  id: string;
+  stamp: number;
+}
+
 export function listAcceptedStamps(
   submissions: readonly Submission[],
   queueId: string,
-): { id: string; stamp: number }[] {
+): AcceptedStamp[] {
   return submissions.flatMap(({ id, change, state }) =>
     getQueueId(change) === queueId && state.status === "accepted" ? { id, stamp: state.stamp } : [],
   );

@@ -1,11 +1,11 @@
 import { type ApiError, isRefusal, isTripAccessCode } from "@trailmuster/contract/errors";
-import type { TripChanges, TripEvent } from "@trailmuster/contract/events";
+import type { TripEvent } from "@trailmuster/contract/events";
 import { fetchTripChanges } from "@/services/api/trips";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { memoizeByKey, omitKey } from "../keyed";
 import type { OutboxStore } from "../outbox/outboxStore";
-import { isAwaitingCreation, listAcceptedStamps, type Submission } from "../outbox/submission";
+import { type AcceptedStamp, isAwaitingCreation, listAcceptedStamps } from "../outbox/submission";
 import { createTask } from "../task";
 import { recordLostTrip, removeLostTrip } from "./lostTrips";
 import { reduceChanges, reduceEvents } from "./reducer";
@@ -20,7 +20,7 @@ const EVENT_BATCH_MS = 16;
 const LOST_CHANGE_REASON = "The server was restored from a backup that lacks this change.";
 
 /** A 400 response means a malformed trip id, which only a link can supply. */
-function describeRefusal({ status, message }: ApiError): string {
+function describeUnavailableTrip({ status, message }: ApiError): string {
   return status === 400 ? "The link may be incomplete or out of date." : message;
 }
 
@@ -47,53 +47,49 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
   const { store, state, clock, appVersion } = context;
   const { connection, outbox, trips } = parts;
 
-  async function fetchWholeTrip(tripId: string): Promise<void> {
-    const snapshot = await fetchSnapshot(context, connection.api, tripId);
-    const isOvertaken = snapshot.stamp < (trips.get(tripId)?.stamp ?? 0);
-    trips.put(snapshot);
-    if (isOvertaken) await fetchChanges(tripId);
+  function listAcceptedAfter(tripId: string, since: number): AcceptedStamp[] {
+    return listAcceptedStamps(store.get(state.outbox), tripId).filter(({ stamp }) => stamp > since);
   }
 
-  /** An accepted stamp that `changes` skips was replaced by a later change, or lost in a restore. */
-  async function refuseSkippedSubmissions(
+  /**
+   * `accepted` was read before the fetch that returned `fetchedStamps`. A stamp that those lack was
+   * replaced by a later change, or lost in a restore.
+   */
+  async function refuseLostSubmissions(
     tripId: string,
-    since: number,
-    changes: TripChanges,
+    accepted: AcceptedStamp[],
+    fetchedStamps: number[],
   ): Promise<void> {
-    const accepted = listAcceptedStamps(store.get(state.outbox), tripId).filter(
-      ({ stamp }) => stamp > since && stamp <= changes.stamp,
-    );
-    for (const { id, stamp } of accepted.reverse()) {
-      if (changes.events.some(event => event.stamp === stamp)) return;
+    for (const { id, stamp } of [...accepted].reverse()) {
+      if (fetchedStamps.includes(stamp)) return;
       if (!(await fetchTripChanges(connection.api, tripId, stamp)).diverged) return;
       await outbox.refuse([id], LOST_CHANGE_REASON);
     }
   }
 
+  async function fetchWholeTrip(tripId: string): Promise<void> {
+    const accepted = listAcceptedAfter(tripId, 0);
+    const snapshot = await fetchSnapshot(context, connection.api, tripId);
+    await refuseLostSubmissions(tripId, accepted, [snapshot.stamp]);
+    const isOvertaken = snapshot.stamp < (trips.get(tripId)?.stamp ?? 0);
+    trips.put(snapshot);
+    if (isOvertaken) await fetchChanges(tripId);
+  }
+
   async function fetchChanges(tripId: string): Promise<void> {
     const initial = trips.get(tripId);
     if (initial?.appVersion !== appVersion) return fetchWholeTrip(tripId);
+    const accepted = listAcceptedAfter(tripId, initial.stamp);
     const changes = await fetchTripChanges(connection.api, tripId, initial.stamp);
     if (changes.diverged) {
       await fetchWholeTrip(tripId);
       store.set(state.notice, { kind: "tripRestored", tripName: initial.trip.name });
       return;
     }
-    await refuseSkippedSubmissions(tripId, initial.stamp, changes);
+    const fetchedStamps = changes.events.map(event => event.stamp);
+    await refuseLostSubmissions(tripId, accepted, fetchedStamps);
     trips.put(reduceChanges(trips.get(tripId) ?? initial, changes));
     if (changes.more) await fetchChanges(tripId);
-  }
-
-  /** `submissions` is the outbox before a fetch, which should have reached every accepted stamp. */
-  async function refuseLostSubmissions(
-    tripId: string,
-    submissions: readonly Submission[],
-  ): Promise<void> {
-    const stamp = trips.get(tripId)?.stamp ?? Number.POSITIVE_INFINITY;
-    const lostIds = listAcceptedStamps(submissions, tripId)
-      .filter(accepted => accepted.stamp > stamp)
-      .map(({ id }) => id);
-    await outbox.refuse(lostIds, LOST_CHANGE_REASON);
   }
 
   function dropTrip(tripId: string, reason: string): void {
@@ -105,11 +101,9 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
   const getFetchTask = memoizeByKey(tripId =>
     createTask(context, async () => {
       await trips.load(tripId);
-      const submissions = store.get(state.outbox);
-      if (isAwaitingCreation(submissions, tripId)) return;
+      if (isAwaitingCreation(store.get(state.outbox), tripId)) return;
       try {
         await fetchChanges(tripId);
-        await refuseLostSubmissions(tripId, submissions);
         store.set(state.accessErrors, errors => omitKey(errors, tripId));
         removeLostTrip(context, tripId);
       } catch (error) {
@@ -117,7 +111,7 @@ export function createCatchUp(context: SyncContext, parts: CatchUpParts): CatchU
         const isFinal = isRefusal(error) && (isTripAccessCode(error.code) || !trips.get(tripId));
         if (!isFinal) throw error;
         await recordLostTrip(context, tripId, error.code);
-        dropTrip(tripId, describeRefusal(error));
+        dropTrip(tripId, describeUnavailableTrip(error));
       }
       await trips.flush();
     }),

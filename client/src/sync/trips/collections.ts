@@ -42,6 +42,18 @@ export function putRecord<Name extends KindName>(
   return { ...snapshot, [name]: records };
 }
 
+/** Replaces the record that has `key` with the result of `update`, if there is such a record. */
+export function updateRecord<Name extends KindName>(
+  snapshot: TripSnapshot,
+  collection: Collection<Name>,
+  key: string,
+  update: (record: RecordOf<Name>) => RecordOf<Name>,
+): TripSnapshot {
+  const collections: Collections = snapshot;
+  const record = collections[collection.name].find(other => collection.getKey(other) === key);
+  return record ? putRecord(snapshot, collection, update(record)) : snapshot;
+}
+
 /** Returns `records` in sort order, without tombstones. */
 export function sortRecords<Name extends KindName>(
   { getSortKey }: Collection<Name>,
