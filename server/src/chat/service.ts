@@ -68,6 +68,7 @@ export function sendMessage(
       const quotedRow = replyToId ? await requireMessage(tx, tripId, replyToId) : undefined;
       // Someone may have left since an offline device mentioned them.
       const mentionIds = await filterJoinedIds(write, input.mentionIds ?? []);
+      const previous = write.getLatestStamp();
       const stamp = takeStamp();
       const row = {
         id,
@@ -87,7 +88,9 @@ export function sendMessage(
       if (await insertMessage(tx, row)) {
         // Checked only for a new row, so that a repeat still succeeds after a hand-over.
         if (mentionsEveryone) assertOrganizer(actor, "Only the organizer can mention everyone.");
-        return toMessage(row);
+        const message = toMessage(row);
+        write.announceMessage({ type: "message.new", message, stamp, previous });
+        return message;
       }
       discardStamps();
       const existingRow = await findMessage(tx, tripId, id);

@@ -1,22 +1,40 @@
+import type { TripEvent } from "@trailmuster/contract/events";
 import { sql } from "drizzle-orm";
 import type { Logger } from "pino";
 import type { Database } from "../database/connection";
 import { createBatchQueue } from "./batchQueue";
 
-export const TRIP_CHANNEL = "trip_changed";
+/** Its payload is a `TripAnnouncement` as JSON. */
+export const TRIP_CHANNEL = "trip_announcement";
+// PostgreSQL rejects a longer NOTIFY payload.
+const MAX_PAYLOAD_BYTES = 7999;
+
+export interface TripAnnouncement {
+  tripId: string;
+  /** All events of a commit that only added messages. Without them, the receiver reads the feed. */
+  events?: TripEvent[];
+}
 
 export interface TripAnnouncer {
-  announce(tripId: string): void;
+  announce(announcement: TripAnnouncement): void;
   flush(): Promise<void>;
+}
+
+function serializeAnnouncement({ tripId, events }: TripAnnouncement): string {
+  const payload = JSON.stringify({ tripId, events });
+  return Buffer.byteLength(payload) <= MAX_PAYLOAD_BYTES ? payload : JSON.stringify({ tripId });
 }
 
 /** Sends NOTIFY after the commit and in batches, because it takes a database-wide lock. */
 export function createTripAnnouncer(db: Database, logger: Logger): TripAnnouncer {
-  const queue = createBatchQueue<string>(async tripIds => {
+  // The parameter is a JSON array, because `pg` would escape every quote in a text array.
+  const notifyQuery = db
+    .select({ count: sql`count(pg_notify(${TRIP_CHANNEL}, payload::text))` })
+    .from(sql`json_array_elements(${sql.placeholder("payloads")}) as payload`)
+    .prepare("notify_trip_changes");
+  const queue = createBatchQueue<string>(async payloads => {
     try {
-      await db.execute(
-        sql`select pg_notify(${TRIP_CHANNEL}, unnest(${sql.param(tripIds)}::text[]))`,
-      );
+      await notifyQuery.execute({ payloads: `[${payloads.join(",")}]` });
     } catch (error) {
       logger.warn(
         { err: error },
@@ -24,5 +42,8 @@ export function createTripAnnouncer(db: Database, logger: Logger): TripAnnouncer
       );
     }
   });
-  return { announce: queue.add, flush: queue.flush };
+  return {
+    announce: announcement => queue.add(serializeAnnouncement(announcement)),
+    flush: queue.flush,
+  };
 }

@@ -1,3 +1,4 @@
+import { type Column, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "./connection";
 
 export type PreparedQuery<Result> = (executor: Executor) => {
@@ -14,4 +15,9 @@ export function definePreparedQuery<Query extends object>(
     queries.set(executor, query);
     return query;
   };
+}
+
+/** The subquery hides the array's length. Otherwise PostgreSQL replans for each short array. */
+export function matchAnyId(column: Column, placeholderName: string): SQL {
+  return sql`${column} = any((select ${sql.placeholder(placeholderName)}::uuid[])::uuid[])`;
 }

@@ -3,7 +3,7 @@ import { type KindName, mapKinds } from "@trailmuster/contract/kinds";
 import { and, eq, getTableColumns, gt, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { selectJsonRows } from "../database/jsonRows";
-import { definePreparedQuery } from "../database/preparedQuery";
+import { definePreparedQuery, matchAnyId } from "../database/preparedQuery";
 import { type TripRow, trips } from "../tripCore/models";
 import { isDivergedStamp } from "../tripCore/stamps";
 import { SERVER_KINDS } from "./kinds";
@@ -57,8 +57,7 @@ const findChangedRecordsQuery = definePreparedQuery(executor =>
       rows: mapKinds(selectChangedRows),
     })
     .from(trips)
-    // The subquery hides the array's length. Otherwise PostgreSQL replans for each short array.
-    .where(sql`${trips.id} = any(array(select unnest(${cursorTripIds})))`)
+    .where(matchAnyId(trips.id, "tripIds"))
     .prepare("find_changed_trip_records"),
 );
 

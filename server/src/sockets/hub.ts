@@ -2,7 +2,7 @@ import { ApiError, createSignedOutError } from "@trailmuster/contract/errors";
 import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { SESSION_CHANNEL } from "../auth/sessionChannel";
-import { TRIP_CHANNEL } from "../core/announcer";
+import { TRIP_CHANNEL, type TripAnnouncement } from "../core/announcer";
 import type { AppContext } from "../core/context";
 import { startListener } from "../database/listener";
 import {
@@ -48,9 +48,9 @@ export function startHub(context: AppContext): Hub {
   const logCheckFailure = (error: unknown): void =>
     context.logger.warn({ err: error }, "socket check failed; the periodic check will retry it");
 
-  function refreshRoom(tripId: string): void {
+  function refreshRoom({ tripId, events }: TripAnnouncement): void {
     const room = roomsByTripId.get(tripId);
-    if (room) refreshQueue.add(room);
+    if (room) refreshQueue.add(room, events);
   }
 
   async function refreshOutdatedRooms(): Promise<void> {
@@ -58,7 +58,7 @@ export function startHub(context: AppContext): Hub {
     if (tripIds.length === 0) return;
     const latestStamps = await findLatestStamps(context.db, tripIds);
     for (const tripId of tripIds) {
-      if (roomsByTripId.get(tripId)?.stamp !== latestStamps.get(tripId)) refreshRoom(tripId);
+      if (roomsByTripId.get(tripId)?.stamp !== latestStamps.get(tripId)) refreshRoom({ tripId });
     }
   }
 
@@ -104,7 +104,7 @@ export function startHub(context: AppContext): Hub {
     databaseUrl: context.settings.DATABASE_URL,
     logger: context.logger,
     handlers: {
-      [TRIP_CHANNEL]: refreshRoom,
+      [TRIP_CHANNEL]: payload => refreshRoom(JSON.parse(payload)),
       [ACCOUNT_CHANNEL]: handleAccountChange,
       [SESSION_CHANNEL]: userId => checkSessions(getUserConnections(userId)),
     },

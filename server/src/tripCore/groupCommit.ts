@@ -1,13 +1,19 @@
 // Writes that wait for the same trip run in one transaction, so that they share its commit.
 import type { AppContext } from "../core/context";
-import { runStampedTransaction, type TripTransaction } from "./tripTransaction";
+import type { Executor } from "../database/connection";
+import { runStampedTransaction, type TripWrite } from "./tripTransaction";
 
 // Bounds how long the first write of a group waits for its answer.
 const MAX_GROUP_SIZE = 16;
 
+/** `write` is undefined unless the user has joined the trip. */
+type MemberWork<Result> = (tx: Executor, write: TripWrite | undefined) => Promise<Result>;
+
 interface WaitingWrite {
+  tripId: string;
+  userId: string;
   /** Resolves to the function that answers the caller, once the transaction has committed. */
-  run(transaction: TripTransaction): Promise<() => void>;
+  run: MemberWork<() => void>;
   reject(error: unknown): void;
 }
 
@@ -18,11 +24,13 @@ async function runGroup(context: AppContext, waiting: Set<WaitingWrite>): Promis
   const started: WaitingWrite[] = [];
   const answers: (() => void)[] = [];
   try {
-    await runStampedTransaction(context, async transaction => {
+    await runStampedTransaction(context, async ({ tx, lockTripAsMember }) => {
       for (const write of waiting) {
         waiting.delete(write);
         started.push(write);
-        answers.push(await write.run(transaction));
+        const nextUserIds = [...waiting].slice(0, MAX_GROUP_SIZE).map(next => next.userId);
+        const tripWrite = await lockTripAsMember(write.tripId, write.userId, nextUserIds);
+        answers.push(await write.run(tx, tripWrite));
         if (started.length === MAX_GROUP_SIZE) break;
       }
     });
@@ -42,7 +50,8 @@ async function runGroup(context: AppContext, waiting: Set<WaitingWrite>): Promis
 export function runWithGroupCommit<Result>(
   context: AppContext,
   tripId: string,
-  work: (transaction: TripTransaction) => Promise<Result>,
+  userId: string,
+  work: MemberWork<Result>,
 ): Promise<Result> {
   const waitingByTripId =
     waitingWritesByContext.get(context) ?? new Map<string, Set<WaitingWrite>>();
@@ -51,7 +60,9 @@ export function runWithGroupCommit<Result>(
 
   return new Promise((resolve, reject) => {
     const write: WaitingWrite = {
-      run: transaction => work(transaction).then(result => () => resolve(result)),
+      tripId,
+      userId,
+      run: (tx, tripWrite) => work(tx, tripWrite).then(result => () => resolve(result)),
       reject,
     };
     waiting.add(write);

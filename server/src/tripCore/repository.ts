@@ -1,7 +1,7 @@
 import type { Actor } from "@trailmuster/contract/members";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, eq, gt, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
-import { definePreparedQuery } from "../database/preparedQuery";
+import { definePreparedQuery, matchAnyId } from "../database/preparedQuery";
 import { deletedTrips, memberships, newsChecks, type TripRow, trips } from "./models";
 
 export interface TripAccess {
@@ -9,30 +9,42 @@ export interface TripAccess {
   latestStamp: number;
 }
 
-function selectAccess(executor: Executor) {
+export interface LockedAccess extends TripAccess {
+  tripId: string;
+  userId: string | null;
+}
+
+function selectAccess(executor: Executor, userFilter: SQL) {
   return executor
     .select({
+      tripId: trips.id,
+      userId: memberships.userId,
       actor: { memberId: memberships.id, role: memberships.role, guestIds: memberships.guestIds },
       latestStamp: trips.latestStamp,
     })
     .from(trips)
     .innerJoin(memberships, eq(memberships.tripId, trips.id))
     .where(
-      and(
-        eq(trips.id, sql.placeholder("tripId")),
-        eq(memberships.userId, sql.placeholder("userId")),
-        eq(memberships.status, "joined"),
-      ),
+      and(eq(trips.id, sql.placeholder("tripId")), userFilter, eq(memberships.status, "joined")),
     );
 }
 
+const isOneUser = eq(memberships.userId, sql.placeholder("userId"));
+
 const findAccessQuery = definePreparedQuery(executor =>
-  selectAccess(executor).prepare("find_trip_access"),
+  selectAccess(executor, isOneUser).prepare("find_trip_access"),
 );
 
 // Locking the membership too makes PostgreSQL re-read it after waiting for the trip's lock.
 const lockAccessQuery = definePreparedQuery(executor =>
-  selectAccess(executor).for("no key update").prepare("lock_trip_access"),
+  selectAccess(executor, isOneUser).for("no key update").prepare("lock_trip_access"),
+);
+
+// Its plan scans the whole crew, so a lone write does not use it.
+const lockAccessesQuery = definePreparedQuery(executor =>
+  selectAccess(executor, matchAnyId(memberships.userId, "userIds"))
+    .for("no key update")
+    .prepare("lock_trip_accesses"),
 );
 
 export async function findTripAccess(
@@ -44,13 +56,15 @@ export async function findTripAccess(
   return access;
 }
 
-export async function lockTripAccess(
+/** Returns a row for each of `userIds` who has joined the trip. */
+export function lockTripAccesses(
   tx: Executor,
   tripId: string,
-  userId: string,
-): Promise<TripAccess | undefined> {
-  const [access] = await lockAccessQuery(tx).execute({ tripId, userId });
-  return access;
+  userIds: string[],
+): Promise<LockedAccess[]> {
+  return userIds.length === 1
+    ? lockAccessQuery(tx).execute({ tripId, userId: userIds[0] })
+    : lockAccessesQuery(tx).execute({ tripId, userIds });
 }
 
 export async function lockTripRow(

@@ -26,8 +26,7 @@ export function writeTrip<Result>(
   tripId: string,
   operation: TripOperation<Result>,
 ): Promise<Stamped<Result>> {
-  return runWithGroupCommit(context, tripId, async ({ tx, lockTripAsMember }) => {
-    const write = await lockTripAsMember(tripId, caller.userId);
+  return runWithGroupCommit(context, tripId, caller.userId, async (tx, write) => {
     if (!write) throw await buildAccessError(tx, tripId);
     const { isRepeat, recordIds } = await registerRequest(context, tx, caller, operation.recordIds);
     const result = isRepeat
@@ -47,8 +46,7 @@ export function writeTripWithoutResult(
   tripId: string,
   apply: (write: TripWrite) => Promise<void>,
 ): Promise<Stamped<undefined>> {
-  return runWithGroupCommit(context, tripId, async ({ tx, lockTripAsMember }) => {
-    const write = await lockTripAsMember(tripId, caller.userId);
+  return runWithGroupCommit(context, tripId, caller.userId, async (tx, write) => {
     const { isRepeat } = await registerRequest(context, tx, caller);
     if (!isRepeat) {
       if (!write) throw await buildAccessError(tx, tripId);

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { sendMessage } from "../../src/chat/service";
+import { removeMember } from "../../src/departures/service";
 import { useSharedServer } from "../support/serverFixture";
 import { createCrew } from "../support/tripScenario";
 
@@ -41,4 +42,27 @@ test("a repeat leaves the trip at the stamp of the write before it", async () =>
   const { stamp, events } = await sendTogether([message, message]);
 
   expect(events).toMatchObject([{ stamp }]);
+});
+
+test("each write in a shared transaction has its own sender", async () => {
+  const { organizer, member, trip } = await createCrew(server);
+
+  const replies = await Promise.all(
+    [member, organizer].map(({ id }) =>
+      sendMessage(server.context, { userId: id }, trip.id, { text: "Hi" }),
+    ),
+  );
+
+  expect(replies.map(({ result }) => result.senderId)).toEqual([member.id, organizer.id]);
+});
+
+test("a member who was removed earlier in the transaction is refused", async () => {
+  const { organizer, member, trip } = await createCrew(server);
+
+  const [, reply] = await Promise.allSettled([
+    removeMember(server.context, { userId: organizer.id }, trip.id, member.id, {}),
+    sendMessage(server.context, { userId: member.id }, trip.id, { text: "Hi" }),
+  ]);
+
+  expect(reply).toMatchObject({ reason: { code: "not_a_member" } });
 });
