@@ -43,16 +43,16 @@ const STYLE_SHEET = `
 * { box-sizing: border-box; margin: 0 }
 body { background: var(--card); color: var(--text); font: 1rem/1.4 system-ui, sans-serif; overflow-wrap: anywhere }
 body > svg { display: block; width: 100%; height: 28vh }
-main { display: grid; gap: 12px; width: 100%; max-width: 440px; margin: 0 auto; padding: 20px }
-h1 { font-size: 1.75rem; line-height: 1.25; letter-spacing: -0.02em }
+main { display: grid; gap: 12px; width: 100%; max-width: 27.5rem; margin: 0 auto; padding: 20px }
 p, small { color: var(--quiet) }
 small { display: block; font-size: 0.8125rem; font-weight: 400 }
 main > small { text-align: center }
-ul { padding: 0; border: 1px solid var(--line); border-radius: 12px }
+ul { container-type: inline-size; padding: 0; border: 1px solid var(--line); border-radius: 12px }
 li { display: flex; align-items: center; gap: 12px; padding: 10px 14px; font-weight: 500 }
 li + li { border-top: 1px solid var(--line) }
 li svg { flex: none; width: 36px; height: 36px; padding: 7px; border-radius: 8px; background: var(--page); color: var(--quiet) }
 li:first-child svg { color: var(--accent) }
+@container (max-width: 11rem) { li svg { display: none } }
 a { display: grid; place-items: center; min-height: 48px; padding: 8px 16px; border-radius: 8px;
   color: var(--accent); font-weight: 600; text-align: center; text-decoration: none }
 a:active { opacity: 0.6 }

@@ -5,8 +5,8 @@ import type { PageContent } from "./content";
 const STYLE_SHEET = `
 * { box-sizing: border-box; margin: 0 }
 body { background: var(--card); color: var(--text); font: 1rem/1.4 system-ui, sans-serif; overflow-wrap: anywhere }
-main { display: grid; gap: 16px; max-width: 600px; margin: 0 auto; padding: 20px }
-h1 { margin-top: 4px; font-size: 1.75rem; line-height: 1.25; letter-spacing: -0.02em }
+main { display: grid; gap: 16px; max-width: 37.5rem; margin: 0 auto; padding: 20px }
+h1 { margin-top: 4px }
 h2, small { color: var(--quiet); font-size: 0.8125rem }
 h2, strong { font-weight: 600 }
 p { white-space: pre-line }

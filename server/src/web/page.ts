@@ -39,22 +39,24 @@ function renderColorVariables(colors: Record<string, string>): string {
   return `:root { ${declarations.join("; ")} }`;
 }
 
-const COLOR_VARIABLES = `
+// The heading's size is limited by the window, so that large text does not break its words.
+const BASE_STYLE_SHEET = `
 ${renderColorVariables(brandColors)}
-@media (prefers-color-scheme: dark) { ${renderColorVariables(darkBrandColors)} }`;
+@media (prefers-color-scheme: dark) { ${renderColorVariables(darkBrandColors)} }
+h1 { font-size: clamp(1rem, 10.5vw, 1.75rem); line-height: 1.25; letter-spacing: -0.02em }`;
 
 const STYLE_SHEET = `
-body { max-width: 680px; margin: 0 auto; padding: 16px; background: var(--page); color: var(--text);
+body { max-width: 42.5rem; margin: 0 auto; padding: 16px 3vw; background: var(--page); color: var(--text);
   font: 1rem/1.55 system-ui, sans-serif; overflow-wrap: anywhere }
 a { display: inline-block; padding: 10px 0; color: var(--accent); font-weight: 600 }
 header a { margin: 0 4px 8px; font-size: 1.25rem; font-weight: 700; text-decoration: none }
-main { padding: 24px; border: 1px solid var(--line); border-radius: 12px; background: var(--card) }
-h1 { margin: 0 0 12px; font-size: 1.75rem; line-height: 1.25 }
-h2 { margin: 28px 0 8px; font-size: 1.25rem }
+main { padding: 24px min(24px, 4vw); border: 1px solid var(--line); border-radius: 12px; background: var(--card) }
+h1 { margin: 0 0 12px }
+h2 { margin: 28px 0 8px; font-size: clamp(1rem, 8vw, 1.25rem) }
 p, ul { margin: 8px 0 }
-ul { padding-left: 20px }
+ul { padding-left: 1em }
 li { margin: 6px 0 }
-button { min-height: 48px; margin-top: 12px; padding: 0 20px; border: 0; border-radius: 8px;
+button { min-height: 48px; margin-top: 12px; padding: 4px 16px; border: 0; border-radius: 8px;
   background: var(--accent); color: var(--onAccent); font: inherit; font-weight: 600; cursor: pointer }`;
 
 function renderBlock(block: PageBlock): string {
@@ -86,7 +88,7 @@ function renderDocument({ title, styleSheet, headHtml = "", bodyHtml }: HtmlDocu
 <meta name="color-scheme" content="light dark">
 <title>${escapeHtml(title)} · Trailmuster</title>
 ${headHtml}
-<style>${COLOR_VARIABLES}${styleSheet}</style>
+<style>${BASE_STYLE_SHEET}${styleSheet}</style>
 </head>
 <body>
 ${bodyHtml}
