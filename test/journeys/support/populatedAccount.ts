@@ -34,7 +34,8 @@ export async function createPopulatedAccount(server: TestServer) {
   await postOrFail(member, `${tripPath}/gear/${stove.id}/claim`, { claimedAt: stove.createdAt });
   await addGear({ name: "Fuel canister", category: "Kitchen", quantity: 2, weightGrams: 369 });
   await addGear({ name: "Sleeping bag", category: "Shelter", everyoneBrings: true });
-  await addGear({ name: "Freestanding three-season tent with footprint and stakes" });
+  const tent = await addGear({ name: "Freestanding three-season tent with footprint and stakes" });
+  await postOrFail(organizer, `${tripPath}/gear/${tent.id}/claim`, { claimedAt: tent.createdAt });
 
   await postOrFail(organizer, `${tripPath}/messages`, { text: "I can drive, room for four." });
   await postOrFail(member, `${tripPath}/messages`, { text: "Forecast: https://example.com/snow" });
@@ -48,13 +49,16 @@ export async function createPopulatedAccount(server: TestServer) {
   setWhitneyWindows(server, [{ opensInMs: 0 }]);
   await runAlertJob(server.context);
 
-  const invite = await createInvite(member, (await createTrip(member)).id);
+  const otherTrip = await createTrip(member);
+  const invite = await createInvite(member, otherTrip.id);
+  const { body: groupLink } = await member.put(`/trips/${otherTrip.id}/link`, {});
   return {
     organizer,
     member,
     apiPath: tripPath,
     tripPath: `/app${tripPath}`,
     inviteCode: invite.code,
+    groupLinkPath: `/app/link/${groupLink.token}`,
     addRecord: (collection: string, fields: object) =>
       postOrFail(member, `${tripPath}/${collection}`, { id: randomUUID(), ...fields }),
   };

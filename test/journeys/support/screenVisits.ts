@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import { addFile, PNG } from "@trailmuster/server/test/files/sampleFiles";
-import { enterInviteCode, getButton, sendMessage } from "./crewActions";
+import { enterInviteCode, getButton, selectMenuItem, sendMessage } from "./crewActions";
 import { type createPopulatedAccount, LONG_TRIP_NAME } from "./populatedAccount";
 import { chooseTripOption, pressDialogButton } from "./tripPages";
 
@@ -58,6 +58,8 @@ async function visitCrew({ page, account, checkScreen }: VisitContext) {
   await getButton(page, "Back").click();
   await enterInviteCode(page, account.inviteCode);
   await checkScreen("Invite Accept", getButton(page, "Join"));
+  await page.goto(account.groupLinkPath);
+  await checkScreen("Group link", getButton(page, "I'm going"));
 }
 
 async function visitGear({ page, checkScreen }: VisitContext) {
@@ -69,6 +71,9 @@ async function visitGear({ page, checkScreen }: VisitContext) {
   await pressDialogButton(page, "Assign to someone");
   await checkScreen("Item assignment", getButton(page, "Fewer pieces"));
   await pressDialogButton(page, "Cancel");
+  await selectMenuItem(page, "Gear list options", "Enter my weights");
+  await checkScreen("My weights", getButton(page, "Save"));
+  await getButton(page, "Back").click();
   await getButton(page, "Add item").click();
   await checkScreen("Quick add", getButton(page, "More details"));
   await getButton(page, "More details").click();
