@@ -3,16 +3,13 @@ import { addSeenText } from "@trailmuster/contract/seenText";
 import { TRIP_TEXT_LABELS, type Trip, type TripFields } from "@trailmuster/contract/trips";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/controls/Button";
+import { IconButton } from "@/components/controls/IconButton";
 import { EmptyState } from "@/components/feedback/EmptyState";
-import { Icon } from "@/components/images/Icon";
-import { Card } from "@/components/layout/Card";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TripGate } from "@/components/layout/TripGate";
-import { ListRow } from "@/components/lists/ListRow";
 import type { ScreenProps } from "@/core/routes";
-import { useTheme } from "@/hooks/useTheme";
 import { useTripEdit } from "@/screens/plan/useTripEdit";
 import { ExitTripDialog } from "./ExitTripDialog";
 import { TripEditor } from "./editor/TripEditor";
@@ -33,7 +30,6 @@ function ExistingTripEditor({
   ...editorProps
 }: ExistingTripEditorProps): ReactNode {
   const { editTrip, movePlanDialog } = useTripEdit(trip.id);
-  const { colors } = useTheme();
   // Comparing with the live trip would revert edits that arrive while the editor is open.
   const [original] = useState(trip);
 
@@ -44,16 +40,13 @@ function ExistingTripEditor({
   }
 
   return (
-    <TripEditor {...editorProps} title={TITLE} initialFields={original} onSave={saveTrip}>
-      <Card>
-        <ListRow
-          title="Delete trip"
-          titleColor="error"
-          leading={<Icon icon={deleteIcon} color={colors.error} />}
-          trailing={null}
-          onPress={onDelete}
-        />
-      </Card>
+    <TripEditor
+      {...editorProps}
+      title={TITLE}
+      initialFields={original}
+      onSave={saveTrip}
+      headerAction={<IconButton icon={deleteIcon} label="Delete trip" onPress={onDelete} />}
+    >
       {movePlanDialog}
     </TripEditor>
   );

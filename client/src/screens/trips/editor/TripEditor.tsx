@@ -12,6 +12,7 @@ import { buildFormValues, type TripFormValues, tripFormSchema } from "./tripForm
 
 interface TripEditorProps extends PropsWithChildren {
   title: string;
+  headerAction?: ReactNode;
   initialFields: TripFields;
   /** Turns the unsaved-changes guard off, so that a deletion can close the screen. */
   isDeleting?: boolean;
@@ -24,6 +25,7 @@ interface TripEditorProps extends PropsWithChildren {
 /** `children` appear below the fields. */
 export function TripEditor({
   title,
+  headerAction,
   initialFields,
   isDeleting,
   onSave,
@@ -52,6 +54,7 @@ export function TripEditor({
   return (
     <FormScreen
       title={title}
+      headerAction={headerAction}
       isDirty={formState.isDirty && !isDeleting}
       isSaved={isSaved}
       onSave={submitForm}
