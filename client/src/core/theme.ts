@@ -7,6 +7,8 @@ const lightColors = {
   /** Borders of inputs and switches, which need a contrast of 3. */
   outline: "#8190A5",
   track: "#E8EDF4",
+  /** The selected segment on a track. */
+  thumb: "#FFFFFF",
   text: "#0F172A",
   quiet: "#56657A",
   accent: "#2563EB",
@@ -49,6 +51,7 @@ export const darkTheme: Theme = {
     line: "#2A374D",
     outline: "#6B7C96",
     track: "#232F45",
+    thumb: "#32415B",
     text: "#F1F5F9",
     quiet: "#A3B1C6",
     accent: "#7DB0FF",

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
+import { Decoration } from "@/components/images/Decoration";
 import type { IconData } from "@/core/iconData";
 import { type ColorName, radii, sizes, spacing } from "@/core/theme";
 import { createStyles, useTheme } from "@/hooks/useTheme";
@@ -22,6 +23,7 @@ export interface ButtonProps extends Pick<TouchableProps, "aria-label" | "disabl
   compact?: boolean;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -31,6 +33,7 @@ export function Button({
   icon,
   compact,
   loading,
+  maxFontSizeMultiplier,
   disabled,
   style,
   ...props
@@ -46,11 +49,16 @@ export function Button({
       style={[styles.button, styles[variant], compact && styles.compact, style]}
     >
       {loading && <ActivityIndicator color={color} aria-hidden />}
-      {icon && !loading && <Icon icon={icon} size={20} color={color} />}
+      {icon && !loading && (
+        <Decoration>
+          <Icon icon={icon} size={20} color={color} />
+        </Decoration>
+      )}
       <Text
         variant={compact ? "small" : "body"}
         weight="semibold"
         color={labelColor}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}
@@ -61,6 +69,7 @@ export function Button({
 
 const useStyles = createStyles(({ colors }) => ({
   button: {
+    maxWidth: "100%",
     minHeight: sizes.control,
     flexDirection: "row",
     alignItems: "center",

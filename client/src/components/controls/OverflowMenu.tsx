@@ -1,11 +1,12 @@
 import dotsVerticalIcon from "@iconify-icons/mdi/dots-vertical";
 import { type ReactNode, useRef, useState } from "react";
-import { Keyboard, Platform, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Menu } from "react-native-paper";
+import { Decoration } from "@/components/images/Decoration";
 import type { IconData } from "@/core/iconData";
 import { sizes, spacing } from "@/core/theme";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
-import { useTheme } from "@/hooks/useTheme";
+import { createStyles, useTheme } from "@/hooks/useTheme";
 import { Icon } from "../images/Icon";
 import { Text } from "../text/Text";
 import { IconButton } from "./IconButton";
@@ -26,7 +27,9 @@ interface OverflowMenuProps {
 }
 
 export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
+  const styles = useStyles();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const buttonRef = useRef<View>(null);
   // Paper's own handler lets the press through, which would close the screen too.
@@ -55,7 +58,9 @@ export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
         }}
         style={styles.item}
       >
-        <Icon icon={action.icon} color={colors[color]} />
+        <Decoration>
+          <Icon icon={action.icon} color={colors[color]} />
+        </Decoration>
         <Text color={color} style={styles.itemLabel}>
           {action.label}
         </Text>
@@ -70,7 +75,10 @@ export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
       {isOpen && (
         <View style={StyleSheet.absoluteFill}>
           <Menu
+            // Paper positions the menu only when it mounts.
+            key={`${width}/${fontScale}`}
             visible
+            contentStyle={styles.menu}
             onDismiss={closeMenu}
             // The Android window is edge-to-edge, so the anchor's position includes the status bar.
             statusBarHeight={0}
@@ -87,7 +95,9 @@ export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  // The shadow alone is invisible in the dark theme.
+  menu: { borderWidth: 1, borderColor: colors.line },
   anchor: { width: sizes.touchTarget, height: sizes.touchTarget },
   item: {
     maxWidth: 280,
@@ -100,4 +110,4 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   itemLabel: { flexShrink: 1 },
-});
+}));

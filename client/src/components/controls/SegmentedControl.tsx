@@ -61,5 +61,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.track,
     borderRadius: radii.control,
   },
-  selected: { backgroundColor: colors.card },
+  selected: { backgroundColor: colors.thumb },
 }));

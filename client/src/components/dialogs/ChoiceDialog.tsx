@@ -1,6 +1,7 @@
 import checkIcon from "@iconify-icons/mdi/check";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Decoration } from "@/components/images/Decoration";
 import { sizes, spacing } from "@/core/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { Touchable } from "../controls/Touchable";
@@ -46,7 +47,7 @@ export function ChoiceDialog({
             }}
             style={styles.option}
           >
-            {option.leading}
+            <Decoration>{option.leading}</Decoration>
             <Text style={styles.label}>{option.label}</Text>
             {option.value === value && <Icon icon={checkIcon} color={colors.accent} />}
           </Touchable>
@@ -58,5 +59,5 @@ export function ChoiceDialog({
 
 const styles = StyleSheet.create({
   option: { minHeight: sizes.control, flexDirection: "row", alignItems: "center", gap: spacing.md },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -1,13 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { type ReactNode, useEffect, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Dialog as PaperDialog } from "react-native-paper";
 import { radii, sizes, spacing } from "@/core/theme";
+import { createStyles } from "@/hooks/useTheme";
 import { Button } from "../controls/Button";
 import { Text } from "../text/Text";
 import { DialogLayer, type DialogLayerProps } from "./DialogLayer";
 
 const WINDOW_WIDTH_RATIO = 0.92;
+const CONTENT_BOTTOM_PADDING = spacing.md;
 
 interface DialogProps extends DialogLayerProps {
   /** Adds a button that calls `onDismiss`, before `actions`. */
@@ -26,8 +28,12 @@ export function Dialog({
   actions,
   children,
 }: DialogProps): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigation();
   const width = Math.min(useWindowDimensions().width * WINDOW_WIDTH_RATIO, sizes.formWidth);
+  const [visibleHeight, setVisibleHeight] = useState(Number.POSITIVE_INFINITY);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasHiddenContent = contentHeight - CONTENT_BOTTOM_PADDING > visibleHeight;
   // A link, a notification or the browser's Back can change the screen under the dialog.
   useEffect(() => navigation.addListener("blur", () => onDismiss()), [navigation, onDismiss]);
   return (
@@ -37,13 +43,16 @@ export function Dialog({
           style={styles.scrollArea}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
+          persistentScrollbar
+          onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
           <Text role="heading" aria-level={2} variant="title">
             {title}
           </Text>
           {children}
         </ScrollView>
-        <View style={styles.actions}>
+        <View style={[styles.actions, hasHiddenContent && styles.divider]}>
           {dismissLabel && <Button variant="text" label={dismissLabel} onPress={onDismiss} />}
           {actions}
         </View>
@@ -52,7 +61,7 @@ export function Dialog({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   // On iOS, Paper applies `maxWidth` and `maxHeight` to an inner view, so they cannot size the card.
   dialog: {
     flexShrink: 1,
@@ -68,7 +77,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.lg,
-    paddingBottom: spacing.md,
+    paddingBottom: CONTENT_BOTTOM_PADDING,
   },
   actions: {
     flexDirection: "row",
@@ -77,5 +86,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
     paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: "transparent",
   },
-});
+  divider: { borderColor: colors.line },
+}));

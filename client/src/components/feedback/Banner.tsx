@@ -36,13 +36,18 @@ export function Banner({
       role="status"
       aria-live="polite"
       style={[
-        isStacked ? styles.stack : styles.row,
+        styles.row,
+        isStacked && styles.wrapping,
         !fullWidth && styles.rounded,
         { backgroundColor: background },
       ]}
     >
       {!isStacked && <Icon icon={icon} size={18} color={color} />}
-      <Text {...textProps} weight="medium" style={[!isStacked && styles.rowMessage, { color }]}>
+      <Text
+        {...textProps}
+        weight="medium"
+        style={[styles.message, !isStacked && styles.rowMessage, { color }]}
+      >
         {message}
       </Text>
       {action && (
@@ -60,16 +65,17 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  stack: { alignItems: "flex-start", paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
+  wrapping: { flexWrap: "wrap", justifyContent: "space-between" },
   rounded: { borderRadius: radii.control },
-  rowMessage: { flex: 1, paddingVertical: spacing.sm },
+  message: { maxWidth: "100%", paddingVertical: spacing.sm },
+  rowMessage: { flex: 1 },
   action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: "center" },
   rowAction: { maxWidth: "45%" },
   actionLabel: { textAlign: "right", textDecorationLine: "underline" },

@@ -1,7 +1,9 @@
 import type { LandscapeName } from "@trailmuster/contract/tripTypeStyles";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Decoration } from "@/components/images/Decoration";
 import { radii, spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { Landscape } from "../images/Landscape";
 import { Text } from "../text/Text";
 
@@ -11,18 +13,21 @@ interface EmptyStateProps extends PropsWithChildren {
   landscape?: LandscapeName;
 }
 
-/** Fills a scrolling parent that has nothing to show. `children` are its buttons. */
+/** Fills a padded, scrolling parent that has nothing to show. `children` are its buttons. */
 export function EmptyState({
   title,
   message,
   landscape = "forest",
   children,
 }: EmptyStateProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.container}>
-      <View style={styles.illustration}>
-        <Landscape name={landscape} />
-      </View>
+    <View style={[styles.container, !isTextLarge && styles.narrow]}>
+      <Decoration>
+        <View style={styles.illustration}>
+          <Landscape name={landscape} />
+        </View>
+      </Decoration>
       <Text role="heading" aria-level={2} variant="title" style={styles.text}>
         {title}
       </Text>
@@ -40,12 +45,12 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: "100%",
-    maxWidth: 344,
     alignSelf: "center",
     justifyContent: "center",
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingVertical: spacing.lg,
   },
+  narrow: { maxWidth: 344, paddingHorizontal: spacing.lg },
   illustration: {
     width: 160,
     height: 160,

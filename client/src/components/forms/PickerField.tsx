@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Keyboard, type StyleProp, View, type ViewStyle } from "react-native";
 import type { IconData } from "@/core/iconData";
 import { radii, sizes, spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { createStyles } from "@/hooks/useTheme";
 import { Touchable } from "../controls/Touchable";
 import { Icon } from "../images/Icon";
@@ -17,7 +18,7 @@ export interface PickerFieldProps {
   valueText: string | undefined;
   icon: IconData;
   leading?: ReactNode;
-  /** Truncates `valueText`, which otherwise wraps. */
+  /** Truncates `valueText`, except at large text sizes. */
   numberOfLines?: number;
   error?: string;
   /** For an error that is displayed elsewhere. */
@@ -39,6 +40,7 @@ export function PickerField({
   onPress,
 }: PickerFieldProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.field, containerStyle]}>
       <FieldLabel text={label} />
@@ -50,10 +52,10 @@ export function PickerField({
         }}
         style={[styles.button, isInvalid && styles.invalid]}
       >
-        {leading && <View style={styles.leading}>{leading}</View>}
+        {leading && !isTextLarge && <View style={styles.leading}>{leading}</View>}
         <Text
           color={valueText ? "text" : "quiet"}
-          numberOfLines={numberOfLines}
+          numberOfLines={isTextLarge ? undefined : numberOfLines}
           style={styles.value}
         >
           {valueText ?? PLACEHOLDER}

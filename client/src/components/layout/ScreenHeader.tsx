@@ -1,6 +1,7 @@
 import arrowLeftIcon from "@iconify-icons/mdi/arrow-left";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
+import { Button, type ButtonProps } from "@/components/controls/Button";
 import { spacing } from "@/core/theme";
 import { useGoBack } from "@/hooks/useGoBack";
 import { createStyles } from "@/hooks/useTheme";
@@ -50,6 +51,10 @@ export function ScreenHeader({
       {children}
     </View>
   );
+}
+
+export function HeaderButton(props: Pick<ButtonProps, "label" | "onPress">): ReactNode {
+  return <Button {...props} variant="text" compact maxFontSizeMultiplier={MAX_TEXT_SCALE} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.md,
   },
-  title: { flexGrow: 1, maxWidth: "100%" },
+  title: { flexGrow: 1, maxWidth: "100%", paddingVertical: spacing.xs },
   action: { marginHorizontal: -spacing.md },
   content: { gap: spacing.md },
 });

@@ -21,6 +21,7 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
     paddingTop: spacing.lg,

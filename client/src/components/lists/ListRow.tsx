@@ -2,6 +2,7 @@ import chevronRightIcon from "@iconify-icons/mdi/chevron-right";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { type ColorName, spacing } from "@/core/theme";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { Touchable } from "../controls/Touchable";
 import { Badge, type BadgeProps } from "../feedback/Badge";
@@ -14,7 +15,7 @@ interface ListRowProps extends PropsWithChildren {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
-  /** Decoration, left out at large text sizes. */
+  /** Decoration, left out at large text sizes and where it would squeeze the title. */
   leading?: ReactNode;
   /** Static content at the end of the row. A pressable row defaults to a chevron. */
   trailing?: ReactNode;
@@ -24,6 +25,8 @@ interface ListRowProps extends PropsWithChildren {
   badge?: BadgeProps;
   /** An interactive element, placed outside the row's own press target. */
   control?: ReactNode;
+  /** For a text button or several icon buttons, which go under the row at large text sizes. */
+  isControlWide?: boolean;
   onPress?(): void;
 }
 
@@ -37,10 +40,13 @@ export function ListRow({
   value,
   badge,
   control,
+  isControlWide,
   onPress,
   children,
 }: ListRowProps): ReactNode {
   const isTextLarge = useIsTextLarge();
+  const isCrowded = useIsNarrow() && Boolean(value || isControlWide || (badge && control));
+  const controlStyles = isTextLarge && isControlWide ? stackedControlStyles : inlineControlStyles;
   const isBadgeStacked = badge && (isTextLarge || badge.label.length > MAX_TRAILING_BADGE_LENGTH);
 
   function renderTrailing(): ReactNode {
@@ -50,10 +56,10 @@ export function ListRow({
     return trailing;
   }
 
-  const contentStyle = [styles.content, Boolean(control) && styles.beforeControl];
+  const contentStyle = [styles.content, Boolean(control) && controlStyles.content];
   const content = (
     <>
-      {!isTextLarge && leading}
+      {!isTextLarge && !isCrowded && leading}
       <View style={styles.texts}>
         <Text weight="medium" color={titleColor}>
           {title}
@@ -75,7 +81,7 @@ export function ListRow({
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={controlStyles.row}>
       {onPress ? (
         <Touchable onPress={() => onPress()} style={contentStyle}>
           {content}
@@ -83,7 +89,7 @@ export function ListRow({
       ) : (
         <View style={contentStyle}>{content}</View>
       )}
-      {control ? <View style={styles.control}>{control}</View> : null}
+      {control ? <View style={controlStyles.control}>{control}</View> : null}
     </View>
   );
 }
@@ -100,7 +106,17 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     outlineOffset: -2,
   },
-  beforeControl: { paddingRight: spacing.xs },
   texts: { flex: 1, gap: 2 },
+});
+
+const inlineControlStyles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  content: { paddingRight: spacing.xs },
   control: { paddingRight: spacing.sm },
+});
+
+const stackedControlStyles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap" },
+  content: { minWidth: "100%" },
+  control: { width: "100%", paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -8,8 +8,8 @@ import {
 import { type ColorName, fontFamilies, typography } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 
-// The app's name fits one line of a 320-point screen up to this scale.
-const MAX_DISPLAY_SCALE = 1.6;
+// A word of 12 letters fits one line of a 320-point screen up to this scale.
+const MAX_DISPLAY_SCALE = 1.45;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -29,7 +29,13 @@ export const Text = memo(function Text({
     <NativeText
       maxFontSizeMultiplier={variant === "display" ? MAX_DISPLAY_SCALE : undefined}
       {...props}
-      style={[variantStyles[variant], weight && weightStyles[weight], colorStyles[color], style]}
+      style={[
+        styles.text,
+        variantStyles[variant],
+        weight && weightStyles[weight],
+        colorStyles[color],
+        style,
+      ]}
     />
   );
 });
@@ -44,6 +50,8 @@ function buildStyles(
   );
 }
 
+// Without it, a browser widens a row to its longest word, where a phone breaks the word.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });
 const variantStyles = StyleSheet.create({ ...typography });
 const weightStyles = StyleSheet.create(buildStyles("fontFamily", fontFamilies));
 const useColorStyles = createStyles(({ colors }) => buildStyles("color", colors));

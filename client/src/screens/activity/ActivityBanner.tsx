@@ -2,6 +2,7 @@ import bellIcon from "@iconify-icons/mdi/bell-outline";
 import { useNavigation } from "@react-navigation/native";
 import { PAGE_SIZES } from "@trailmuster/contract/kinds";
 import { memo, type ReactNode, useEffect } from "react";
+import { useWindowDimensions } from "react-native";
 import { Banner } from "@/components/feedback/Banner";
 import { describeActivity } from "@/core/activityText";
 import { useNow } from "@/hooks/useNow";
@@ -10,7 +11,7 @@ import { useSync } from "@/hooks/useSync";
 import { useActor, useTripField } from "@/hooks/useTrips";
 import { useUnseenActivity } from "./useUnseenActivity";
 
-/** A longer sentence would take the room of the tab under the banner. */
+/** At a font scale of 1. A longer sentence would take the room of the tab under the banner. */
 const MAX_SENTENCE_LENGTH = 110;
 
 /** Shows, on every tab of a trip, that something of the user's changed, until they open Activity. */
@@ -21,6 +22,7 @@ export const ActivityBanner = memo(function ActivityBanner({
 }): ReactNode {
   const navigation = useNavigation();
   const sync = useSync();
+  const { fontScale } = useWindowDimensions();
   const nowMs = useNow();
   const members = useTripField(tripId, "members");
   const memberId = useActor(tripId)?.memberId;
@@ -36,7 +38,8 @@ export const ActivityBanner = memo(function ActivityBanner({
 
   if (!newestRow || !members || !memberId) return null;
   const sentence = describeActivity(newestRow, { members, memberId, nowMs });
-  const summary = sentence.length > MAX_SENTENCE_LENGTH ? "Something of yours changed" : sentence;
+  const maxLength = MAX_SENTENCE_LENGTH / fontScale;
+  const summary = sentence.length > maxLength ? "Something of yours changed" : sentence;
   return (
     <Banner
       fullWidth

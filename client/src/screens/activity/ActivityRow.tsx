@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Badge } from "@/components/feedback/Badge";
 import { Avatar } from "@/components/images/Avatar";
+import { Decoration } from "@/components/images/Decoration";
 import { CardSegment } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { Text } from "@/components/text/Text";
@@ -66,9 +67,11 @@ export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps): R
         isLast={endsSection}
         style={styles.row}
       >
-        <View aria-hidden>
-          <Avatar person={findSender(members, { senderId: actorId })} />
-        </View>
+        <Decoration>
+          <View aria-hidden>
+            <Avatar person={findSender(members, { senderId: actorId })} />
+          </View>
+        </Decoration>
         <View style={styles.texts}>
           <Text weight={isNew ? "medium" : "regular"}>
             {describeActivity(activity, { members, memberId: ownMemberId, nowMs })}

@@ -26,8 +26,10 @@ export function LegalFooter(): ReactNode {
         <Text variant="caption" color="quiet">
           No ads. No subscriptions.
         </Text>
-        <LegalLink label="Terms" page="terms" />
-        <LegalLink label="Privacy" page="privacy" />
+        <View style={styles.links}>
+          <LegalLink label="Terms" page="terms" />
+          <LegalLink label="Privacy" page="privacy" />
+        </View>
       </View>
     </View>
   );
@@ -41,7 +43,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "center",
-    columnGap: spacing.xs,
+    columnGap: spacing.md,
   },
   link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: "center" },
   linkLabel: { textAlign: "center", textDecorationLine: "underline" },

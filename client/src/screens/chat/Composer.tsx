@@ -12,6 +12,7 @@ import { FieldError } from "@/components/forms/FieldError";
 import { getMemberName } from "@/core/members";
 import { spacing } from "@/core/theme";
 import { useDraft } from "@/hooks/useDraft";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useSync } from "@/hooks/useSync";
 import { createStyles } from "@/hooks/useTheme";
 import { ComposerInput } from "./ComposerInput";
@@ -50,6 +51,7 @@ interface ComposerProps {
 export const Composer = memo(function Composer(props: ComposerProps): ReactNode {
   const { tripId, members, actor, replyToId, onChangeReplyTo, onSend } = props;
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const sync = useSync();
   const [draft, setDraft] = useDraft(tripId);
   const text = messageTextSchema.safeParse(draft).data;
@@ -124,7 +126,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
           <ComposerInput
             ref={inputRef}
             label="Message the crew"
-            placeholder="Message the crew"
+            placeholder={isTextLarge ? "Message" : "Message the crew"}
             hideLabel
             value={draft}
             onChangeText={setDraft}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { FlatList, type ListRenderItemInfo, View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
 import { Avatar } from "@/components/images/Avatar";
+import { Decoration } from "@/components/images/Decoration";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
 import { sizes, spacing } from "@/core/theme";
@@ -28,11 +29,13 @@ export function MentionPicker({ targets, onSelect }: MentionPickerProps): ReactN
         onPress={() => onSelect(target)}
         style={styles.row}
       >
-        {target.member ? (
-          <Avatar person={target.member} size={AVATAR_SIZE} />
-        ) : (
-          <Icon icon={everyoneIcon} size={AVATAR_SIZE} />
-        )}
+        <Decoration>
+          {target.member ? (
+            <Avatar person={target.member} size={AVATAR_SIZE} />
+          ) : (
+            <Icon icon={everyoneIcon} size={AVATAR_SIZE} />
+          )}
+        </Decoration>
         <Text weight="medium" numberOfLines={1} style={styles.name}>
           {target.member ? target.name : "Everyone"}
         </Text>

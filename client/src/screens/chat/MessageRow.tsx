@@ -8,6 +8,7 @@ import { Avatar } from "@/components/images/Avatar";
 import { Text } from "@/components/text/Text";
 import { getMemberName } from "@/core/members";
 import { spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { createStyles } from "@/hooks/useTheme";
 import { DaySeparator } from "./DaySeparator";
 import { MessageBubble } from "./MessageBubble";
@@ -33,6 +34,7 @@ interface MessageRowProps extends MessageLayout {
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
   const { message, members, ownMemberId, startsGroup, endsGroup, nowMs } = props;
   const styles = useStyles();
+  const hasAvatar = !useIsTextLarge();
   const [isHovered, setIsHovered] = useState(false);
   const isOwn = message.senderId === ownMemberId;
   const senderName = getMemberName(members, message.senderId);
@@ -60,7 +62,11 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
       ]}
     >
       {props.startsDay && <DaySeparator sentAt={message.sentAt} nowMs={nowMs} />}
-      <View style={isOwn ? styles.ownContent : styles.receivedContent}>
+      <View
+        style={
+          isOwn ? styles.ownContent : [styles.receivedContent, hasAvatar && styles.avatarColumn]
+        }
+      >
         {!isOwn && startsGroup && (
           <Text variant="caption" color="quiet">
             {senderName} · {time}
@@ -71,7 +77,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           onPointerLeave={() => setIsHovered(false)}
           style={[styles.body, isOwn && styles.ownBody]}
         >
-          {!isOwn && startsGroup && (
+          {!isOwn && startsGroup && hasAvatar && (
             <View aria-hidden style={styles.avatar}>
               <Avatar person={findSender(members, message)} size={AVATAR_SIZE} />
             </View>
@@ -106,7 +112,8 @@ const useStyles = createStyles(({ tints }) => ({
   lastInGroup: { paddingBottom: spacing.md },
   highlighted: { backgroundColor: tints.blue.background },
   ownContent: { alignItems: "flex-end", gap: spacing.xs },
-  receivedContent: { gap: spacing.xs, paddingLeft: AVATAR_SIZE + spacing.sm },
+  receivedContent: { gap: spacing.xs },
+  avatarColumn: { paddingLeft: AVATAR_SIZE + spacing.sm },
   body: { alignSelf: "stretch", flexDirection: "row", alignItems: "center" },
   ownBody: { flexDirection: "row-reverse" },
   avatar: { position: "absolute", top: 0, left: -(AVATAR_SIZE + spacing.sm) },

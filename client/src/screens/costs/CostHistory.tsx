@@ -89,9 +89,10 @@ export function CostHistory({ scope, cost, activity }: CostHistoryProps): ReactN
           <ListRow
             title={formatCount(missingCount, "earlier change")}
             subtitle={request.error ? getErrorMessage(request.error) : "Loading…"}
+            isControlWide
             control={
               request.error && (
-                <Button variant="text" compact label="Retry" onPress={request.refetch} />
+                <Button variant="outlined" compact label="Retry" onPress={request.refetch} />
               )
             }
           />

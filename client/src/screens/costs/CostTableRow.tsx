@@ -13,7 +13,7 @@ import { buildRowText } from "./costRowText";
 const COLUMNS = [
   { heading: "Date", styleName: "narrow" },
   { heading: "What for", styleName: "title" },
-  { heading: "Paid by", styleName: "narrow" },
+  { heading: "Paid by", styleName: "payer" },
   { heading: "Details", styleName: "detail" },
   { heading: "Amount", styleName: "amount" },
   { heading: "Your part", styleName: "amount" },
@@ -61,7 +61,7 @@ export const CostTableRow = memo(function CostTableRow({
         </Text>
         {isPending && <PendingMark />}
       </View>
-      <Text variant="small" numberOfLines={1} style={styles.narrow}>
+      <Text variant="small" numberOfLines={1} style={styles.payer}>
         {text.payerName}
       </Text>
       <Text variant="small" color="quiet" numberOfLines={2} style={styles.detail}>
@@ -89,6 +89,7 @@ const useStyles = createStyles(({ colors }) => ({
   row: { minHeight: sizes.control, outlineOffset: -2 },
   narrow: { flex: 4 },
   title: { flex: 10 },
+  payer: { flex: 6 },
   detail: { flex: 5 },
   amount: { flex: 5, textAlign: "right" },
 }));

@@ -3,15 +3,11 @@ import { canRecordPayment } from "@trailmuster/contract/costRules";
 import { describeTransfer } from "@trailmuster/contract/costText";
 import type { Transfer } from "@trailmuster/contract/ledger";
 import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
-import { spacing } from "@/core/theme";
 import { useCopyText } from "@/hooks/useCopyText";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
-import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import type { CostScope } from "./costScope";
 import { MemberAvatar } from "./MemberAvatar";
 
@@ -23,8 +19,6 @@ const TransferRow = memo(function TransferRow({
   const { fromId, toId } = transfer;
   const navigation = useNavigation();
   const copyText = useCopyText();
-  const isStacked = useIsTextLarge();
-  const isNarrow = useIsNarrow();
   const title = describeTransfer(transfer, trip.currency, getName);
   const payTo = toId === actor.memberId ? "" : members.find(({ id }) => id === toId)?.payTo;
   const button = canRecordPayment(scope, transfer) && (
@@ -34,33 +28,26 @@ const TransferRow = memo(function TransferRow({
       label="Mark paid"
       aria-label={`Mark paid: ${title}`}
       onPress={() => navigation.navigate("PaymentEditor", { tripId: trip.id, fromId, toId })}
-      style={isStacked ? styles.stackedButton : styles.button}
     />
   );
   return (
-    <>
-      <ListRow
-        title={title}
-        leading={
-          !isNarrow && (
-            <MemberAvatar scope={scope} memberId={fromId === actor.memberId ? toId : fromId} />
-          )
-        }
-        trailing={null}
-        control={!isStacked && button}
-        onPress={payTo ? () => copyText(payTo) : undefined}
-      >
-        {payTo ? (
-          <Text variant="caption" color="quiet">
-            {`${payTo} · `}
-            <Text variant="caption" weight="semibold" color="accent">
-              Copy
-            </Text>
+    <ListRow
+      title={title}
+      leading={<MemberAvatar scope={scope} memberId={fromId === actor.memberId ? toId : fromId} />}
+      trailing={null}
+      control={button}
+      isControlWide
+      onPress={payTo ? () => copyText(payTo) : undefined}
+    >
+      {payTo ? (
+        <Text variant="caption" color="quiet">
+          {`${payTo} · `}
+          <Text variant="caption" weight="semibold" color="accent">
+            Copy
           </Text>
-        ) : null}
-      </ListRow>
-      {isStacked && button}
-    </>
+        </Text>
+      ) : null}
+    </ListRow>
   );
 });
 
@@ -79,8 +66,3 @@ export function TransferList({
     </CardList>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { marginRight: spacing.xs },
-  stackedButton: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-});

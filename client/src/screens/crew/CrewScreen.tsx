@@ -3,12 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
-import { Button } from "@/components/controls/Button";
 import { SyncBanner } from "@/components/feedback/SyncBanner";
 import { IconTile } from "@/components/images/IconTile";
 import { CardList, CardSegment } from "@/components/layout/Card";
 import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { HeaderButton, ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Section } from "@/components/layout/Section";
 import { TripGate } from "@/components/layout/TripGate";
 import { ListRow } from "@/components/lists/ListRow";
@@ -91,9 +90,7 @@ export function CrewScreen({ route, navigation }: ScreenProps<"Crew">): ReactNod
       {view => (
         <Screen>
           <ScreenHeader title="Crew" subtitle={formatCrewHeadcount(view.members)}>
-            <Button
-              variant="text"
-              compact
+            <HeaderButton
               label="Invite"
               onPress={() => navigation.navigate("Invite", { tripId })}
             />

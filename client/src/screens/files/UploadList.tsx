@@ -31,7 +31,12 @@ function UploadRow({ upload }: { upload: Upload }): ReactNode {
     </View>
   );
   return (
-    <ListRow leading={<IconTile icon={uploadIcon} />} title={name} control={buttons}>
+    <ListRow
+      leading={<IconTile icon={uploadIcon} />}
+      title={name}
+      control={buttons}
+      isControlWide={failure?.canRetry}
+    >
       {failure ? (
         <FieldError message={`Not added. ${failure.message}`} />
       ) : (

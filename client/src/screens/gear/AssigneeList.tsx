@@ -32,6 +32,7 @@ export function AssigneeList({ scope, onChoose }: AssigneeListProps): ReactNode 
               formatUnweighed(unweighed.filter(item => item.assigneeId === member.id).length),
             ])}
             leading={<Avatar person={member} />}
+            trailing={null}
             onPress={() => onChoose(member.id)}
           />
         );

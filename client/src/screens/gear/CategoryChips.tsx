@@ -55,6 +55,7 @@ const useStyles = createStyles(({ colors }) => ({
   chips: { gap: spacing.sm },
   target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: "center" },
   chip: {
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.control,

@@ -1,11 +1,10 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { GearFields } from "@trailmuster/contract/gear";
 import { type ReactNode, useEffect, useState } from "react";
-import { Button } from "@/components/controls/Button";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { UnsavedChangesGuard } from "@/components/forms/UnsavedChangesGuard";
 import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { HeaderButton, ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TripGate } from "@/components/layout/TripGate";
 import type { RootStackParams, ScreenProps } from "@/core/routes";
@@ -60,7 +59,7 @@ function GearImport({
         title={list?.title ?? TITLE}
         subtitle={`For ${trip.name}`}
       >
-        {list && <Button variant="text" compact label="Change" onPress={closePreview} />}
+        {list && <HeaderButton label="Change" onPress={closePreview} />}
       </ScreenHeader>
       {list ? (
         <ChosenListPreview

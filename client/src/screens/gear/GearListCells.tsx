@@ -6,6 +6,7 @@ import { Avatar, AvatarStack } from "@/components/images/Avatar";
 import { Text } from "@/components/text/Text";
 import { joinDetails } from "@/core/joinDetails";
 import { spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { formatBringer, formatGuestReminder, formatItemWeight } from "./itemLabels";
 import type { GearScope } from "./useGearScope";
 
@@ -19,6 +20,7 @@ export interface GearCellsProps {
 
 /** An item's row on a narrow screen, between its controls. */
 export function GearListCells({ scope, item, isPending }: GearCellsProps): ReactNode {
+  const hasAvatars = !useIsTextLarge();
   const assignee = scope.crew.find(member => member.id === item.assigneeId);
   const packers = scope.crew.filter(member => item.packedBy.includes(member.id));
   const weight = !item.everyoneBrings && formatItemWeight(item, scope.unitSystem);
@@ -42,8 +44,10 @@ export function GearListCells({ scope, item, isPending }: GearCellsProps): React
         )}
         {isPending && <PendingMark />}
       </View>
-      {assignee && <Avatar person={assignee} size={28} />}
-      {packers.length > 0 && <AvatarStack people={packers} maxCount={MAX_PACKER_AVATARS} />}
+      {hasAvatars && assignee && <Avatar person={assignee} size={28} />}
+      {hasAvatars && packers.length > 0 && (
+        <AvatarStack people={packers} maxCount={MAX_PACKER_AVATARS} />
+      )}
     </>
   );
 }

@@ -2,14 +2,21 @@ import type { GearItem } from "@trailmuster/contract/gear";
 import { formatTotalWeight } from "@trailmuster/contract/weight";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/controls/Button";
 import { Avatar, type AvatarPerson } from "@/components/images/Avatar";
+import { Decoration } from "@/components/images/Decoration";
 import { Text } from "@/components/text/Text";
 import { joinDetails } from "@/core/joinDetails";
 import { spacing } from "@/core/theme";
+import { useExpansion } from "@/hooks/useExpansion";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { ListLayout } from "@/hooks/useListLayout";
 import { listUnweighed, sumWeightByAssignee } from "./gearWeight";
 import { formatUnweighed } from "./itemLabels";
 import type { GearScope } from "./useGearScope";
+
+/** A larger crew starts with only the user's load, so that the items stay on the first screen. */
+const MAX_EXPANDED_COUNTS: Record<ListLayout, number> = { list: 6, stacked: 2, table: 10 };
 
 interface MemberLoadProps {
   member: AvatarPerson;
@@ -26,17 +33,20 @@ const MemberLoad = memo(function MemberLoad({
   unweighedCount,
   layout,
 }: MemberLoadProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const isIncomplete = unweighedCount > 0;
   return (
     <View
       accessible
       role="img"
       aria-label={`${name} carries ${weight}${isIncomplete ? ` and ${formatUnweighed(unweighedCount)}` : ""}`}
-      style={[styles.load, columnStyles[layout]]}
+      style={[styles.load, columnStyles[layout], layout === "list" && isNarrow && styles.halfWidth]}
     >
-      <Avatar person={member} size={24} />
+      <Decoration>
+        <Avatar person={member} size={24} />
+      </Decoration>
       <View style={styles.texts}>
-        <Text variant="caption" color="quiet">
+        <Text variant="caption" color="quiet" numberOfLines={layout === "stacked" ? undefined : 1}>
           {name}
         </Text>
         <Text variant="caption" weight="medium">
@@ -55,6 +65,7 @@ interface GearLoadsProps {
 
 /** Takes no room on a trip whose shared gear has no weights. */
 export function GearLoads({ scope, gear, layout }: GearLoadsProps): ReactNode {
+  const { isExpanded, toggleAction } = useExpansion();
   const gramsByAssignee = sumWeightByAssignee(gear);
   if (gramsByAssignee.size === 0) return null;
   const unweighed = listUnweighed(gear);
@@ -64,13 +75,21 @@ export function GearLoads({ scope, gear, layout }: GearLoadsProps): ReactNode {
     gramsByAssignee.has(null) && `${formatLoad(null)} still to share out`,
     formatUnweighed(unweighed.length),
   ]);
+  const isCollapsible = scope.crew.length > MAX_EXPANDED_COUNTS[layout];
+  const shownMembers =
+    isCollapsible && !isExpanded
+      ? scope.crew.filter(({ id }) => id === scope.actor.memberId)
+      : scope.crew;
   return (
     <View style={styles.section}>
-      <Text variant="caption" weight="semibold" color="quiet">
-        {joinDetails(["Shared gear, per person", layout === "table" && remarks])}
-      </Text>
+      <View style={styles.heading}>
+        <Text variant="caption" weight="semibold" color="quiet" style={styles.title}>
+          {joinDetails(["Shared gear, per person", layout === "table" && remarks])}
+        </Text>
+        {isCollapsible && <Button {...toggleAction} variant="text" compact style={styles.toggle} />}
+      </View>
       <View style={styles.loads}>
-        {scope.crew.map(member => (
+        {shownMembers.map(member => (
           <MemberLoad
             key={member.id}
             member={member}
@@ -92,13 +111,17 @@ export function GearLoads({ scope, gear, layout }: GearLoadsProps): ReactNode {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
+  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
+  title: { flexGrow: 1, maxWidth: "100%" },
+  toggle: { paddingHorizontal: 0 },
   loads: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
   load: { flexDirection: "row", alignItems: "center", gap: 6 },
+  halfWidth: { width: "50%" },
   texts: { flex: 1, paddingRight: spacing.xs },
 });
 
 const columnStyles = StyleSheet.create({
-  list: { width: "33.3%", minWidth: 104 },
+  list: { width: "33.3%" },
   stacked: { width: "100%" },
   table: { width: "20%" },
 });

@@ -1,19 +1,23 @@
 import type { GearItem } from "@trailmuster/contract/gear";
 import { canActFor } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Checkbox } from "@/components/controls/Checkbox";
 import { Badge } from "@/components/feedback/Badge";
 import { Avatar } from "@/components/images/Avatar";
+import { Decoration } from "@/components/images/Decoration";
 import { Text } from "@/components/text/Text";
 import { isPacked } from "@/core/gearProgress";
 import { joinDetails } from "@/core/joinDetails";
 import { sizes, spacing } from "@/core/theme";
 import type { GearScope } from "./useGearScope";
 
+const MIN_NAME_WIDTH = 112;
+
 /** Lists the members who bring `item`, and whether each has packed it. A host ticks for guests. */
 export function PackerList({ scope, item }: { scope: GearScope; item: GearItem }): ReactNode {
   const { actor, crew, getName, actions } = scope;
+  const { fontScale } = useWindowDimensions();
   const packers = crew.filter(member => item.everyoneBrings || member.id === item.assigneeId);
   if (packers.length === 0) return null;
 
@@ -35,11 +39,15 @@ export function PackerList({ scope, item }: { scope: GearScope; item: GearItem }
     <View role="list" aria-label="Brought by">
       {packers.map(member => (
         <View key={member.id} role="listitem" style={styles.row}>
-          <Avatar person={member} size={28} />
-          <Text style={styles.name}>
-            {joinDetails([getName(member.id), member.rsvp === "maybe" && "Maybe"])}
-          </Text>
-          {renderStatus(member.id)}
+          <Decoration>
+            <Avatar person={member} size={28} />
+          </Decoration>
+          <View style={styles.content}>
+            <Text style={[styles.name, { width: MIN_NAME_WIDTH * fontScale }]}>
+              {joinDetails([getName(member.id), member.rsvp === "maybe" && "Maybe"])}
+            </Text>
+            {renderStatus(member.id)}
+          </View>
         </View>
       ))}
     </View>
@@ -53,5 +61,15 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
   },
-  name: { flex: 1 },
+  // The status goes under a name that leaves it no room.
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  name: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -17,6 +17,9 @@ import { AssigneeList } from "./AssigneeList";
 import { formatItems } from "./itemLabels";
 import type { GearScope } from "./useGearScope";
 
+// The count and its button fit one line of a 320-point screen up to this scale.
+const MAX_HEADING_SCALE = 1.4;
+
 interface SelectionBarProps {
   scope: GearScope;
   /** The items in the current filter. A selected item outside it is left alone. */
@@ -61,12 +64,18 @@ export function SelectionBar({
     <ActionBar>
       <View style={styles.heading}>
         <IconButton icon={closeIcon} label="Stop selecting" onPress={onClose} />
-        <Text weight="semibold" aria-live="polite" style={styles.fill}>
+        <Text
+          weight="semibold"
+          maxFontSizeMultiplier={MAX_HEADING_SCALE}
+          aria-live="polite"
+          style={styles.fill}
+        >
           {`${selected.length} selected`}
         </Text>
         <Button
           variant="text"
           compact
+          maxFontSizeMultiplier={MAX_HEADING_SCALE}
           label={isAllSelected ? "Select none" : "Select all"}
           onPress={() =>
             onSelect(

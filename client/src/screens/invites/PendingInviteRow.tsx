@@ -77,7 +77,7 @@ export function PendingInviteRow({
     </View>
   );
   return (
-    <ListRow title={name ?? "Unnamed invite"} control={controls}>
+    <ListRow title={name ?? "Unnamed invite"} control={controls} isControlWide>
       {invite && !isExpired && (
         <Text weight="semibold" color="accent" selectable style={styles.code}>
           {invite.code}

@@ -3,6 +3,7 @@ import type { Permit } from "@trailmuster/contract/permits";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
+import { Decoration } from "@/components/images/Decoration";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
@@ -17,7 +18,9 @@ export function WatchOffer({ permits }: { permits: readonly Permit[] }): ReactNo
   const hasSeveral = unwatched.length > 1;
   return (
     <View style={styles.offer}>
-      <Icon icon={bellIcon} size={16} />
+      <Decoration>
+        <Icon icon={bellIcon} size={16} />
+      </Decoration>
       <Text variant="small" color="quiet" style={styles.message}>
         Want lottery alerts?
       </Text>
@@ -27,6 +30,7 @@ export function WatchOffer({ permits }: { permits: readonly Permit[] }): ReactNo
         label={hasSeveral ? `Watch all ${unwatched.length}` : "Watch"}
         aria-label={hasSeveral ? undefined : `Watch ${first.name}`}
         onPress={() => watchPermits(unwatched)}
+        style={styles.button}
       />
     </View>
   );
@@ -35,10 +39,11 @@ export function WatchOffer({ permits }: { permits: readonly Permit[] }): ReactNo
 const styles = StyleSheet.create({
   offer: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     marginVertical: -spacing.sm,
-    marginRight: -spacing.md,
   },
-  message: { flex: 1 },
+  message: { flexGrow: 1, maxWidth: "100%", paddingVertical: spacing.sm },
+  button: { marginHorizontal: -spacing.md },
 });

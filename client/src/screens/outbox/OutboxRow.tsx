@@ -2,6 +2,7 @@ import { formatTimestamp } from "@trailmuster/contract/dates";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
+import { Decoration } from "@/components/images/Decoration";
 import { IconTile } from "@/components/images/IconTile";
 import { Text } from "@/components/text/Text";
 import { joinDetails } from "@/core/joinDetails";
@@ -28,10 +29,12 @@ export function OutboxRow({ submission, nowMs, onDiscard }: OutboxRowProps): Rea
   const isTextRepeated = title === `Add ${typedText}` || typedText === labels.tripName;
   return (
     <View role="group" aria-label={title} style={styles.row}>
-      <IconTile
-        icon={getDefinition(change).icon}
-        tint={state.status === "refused" ? "red" : "neutral"}
-      />
+      <Decoration>
+        <IconTile
+          icon={getDefinition(change).icon}
+          tint={state.status === "refused" ? "red" : "neutral"}
+        />
+      </Decoration>
       <View style={styles.content}>
         <Text weight="medium">{title}</Text>
         <Text variant="caption" color="quiet">

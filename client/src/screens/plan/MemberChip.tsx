@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { Touchable, type TouchableProps } from "@/components/controls/Touchable";
 import { Avatar } from "@/components/images/Avatar";
+import { Decoration } from "@/components/images/Decoration";
 import { Icon } from "@/components/images/Icon";
 import { Text } from "@/components/text/Text";
 import { sizes, spacing } from "@/core/theme";
@@ -27,7 +28,13 @@ export function MemberChip({ label, member, onPress, ...props }: MemberChipProps
       <View
         style={[styles.chip, member ? styles.filled : styles.vacant, isChecked && styles.checked]}
       >
-        {member && <Avatar person={member} size={24} />}
+        {member && (
+          <Decoration>
+            <View style={styles.avatar}>
+              <Avatar person={member} size={24} />
+            </View>
+          </Decoration>
+        )}
         <Text variant="small" color={member ? "text" : "quiet"} style={styles.label}>
           {label}
         </Text>
@@ -50,12 +57,13 @@ const useStyles = createStyles(({ colors, tints }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
-    paddingRight: 10,
+    paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: CHIP_HEIGHT / 2,
   },
-  filled: { paddingLeft: spacing.xs, backgroundColor: tints.neutral.background },
-  vacant: { paddingLeft: 10, borderWidth: 1, borderStyle: "dashed", borderColor: colors.outline },
+  avatar: { marginLeft: -6 },
+  filled: { backgroundColor: colors.track },
+  vacant: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.outline },
   checked: { backgroundColor: tints.blue.background },
   label: { flexShrink: 1 },
 }));

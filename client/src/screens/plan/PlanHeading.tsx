@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, type ButtonProps } from "@/components/controls/Button";
 import { Text } from "@/components/text/Text";
-import { sizes } from "@/core/theme";
+import { sizes, spacing } from "@/core/theme";
 
 interface PlanHeadingProps {
   title: string;
@@ -32,6 +32,6 @@ export function PlanHeading({ title, isHighlighted, action }: PlanHeadingProps):
 
 const styles = StyleSheet.create({
   heading: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center" },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   action: { minWidth: sizes.touchTarget, justifyContent: "flex-end", paddingRight: 0 },
 });

@@ -21,9 +21,10 @@ function BlockedUserRow({ id, displayName }: Profile["blockedUsers"][number]): R
     <ListRow
       title={displayName}
       leading={<Avatar person={{ id, displayName, avatarUrl: null }} />}
+      isControlWide
       control={
         <Button
-          variant="text"
+          variant="outlined"
           compact
           label="Unblock"
           aria-label={`Unblock ${displayName}`}

@@ -7,6 +7,7 @@ import { SkeletonList } from "@/components/feedback/Skeleton";
 import { SyncBanner } from "@/components/feedback/SyncBanner";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { Screen } from "@/components/layout/Screen";
+import { HeaderButton } from "@/components/layout/ScreenHeader";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
@@ -26,7 +27,7 @@ export function TripsScreen(): ReactNode {
   return (
     <Screen isTab>
       <TabHeader title="Trips">
-        {hasTrips && <Button variant="text" compact label="Enter a code" onPress={openCodeEntry} />}
+        {hasTrips && <HeaderButton label="Enter a code" onPress={openCodeEntry} />}
         <AlertsButton />
       </TabHeader>
       <SyncBanner />

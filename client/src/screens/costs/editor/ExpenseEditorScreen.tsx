@@ -6,11 +6,11 @@ import { randomUUID } from "expo-crypto";
 import { type ReactNode, useMemo, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { Platform } from "react-native";
-import { Button } from "@/components/controls/Button";
 import { DateField } from "@/components/forms/DateField";
 import { FieldPair, FormScreen } from "@/components/forms/FormScreen";
 import { FormTextField } from "@/components/forms/FormTextField";
 import { MemberField } from "@/components/forms/MemberField";
+import { HeaderButton } from "@/components/layout/ScreenHeader";
 import { TripGate } from "@/components/layout/TripGate";
 import type { ScreenProps } from "@/core/routes";
 import type { TripView } from "@/sync/views";
@@ -74,12 +74,7 @@ function ExpenseForm({
     <FormScreen
       title={`${original ? "Edit" : "Add"} ${isRefund ? "refund" : "expense"}`}
       headerAction={
-        <Button
-          variant="text"
-          compact
-          label={isRefund ? "Not a refund" : "Refund"}
-          onPress={toggleRefund}
-        />
+        <HeaderButton label={isRefund ? "Not a refund" : "Refund"} onPress={toggleRefund} />
       }
       isDirty={isDirty}
       isSaved={isSaved}

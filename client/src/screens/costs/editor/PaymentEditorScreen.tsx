@@ -107,7 +107,10 @@ function PaymentForm({ view, original, transfer }: PaymentFormProps): ReactNode 
           <ListRow
             title={payTo}
             subtitle={`How to pay ${getName(toId.value)}`}
-            control={<Button variant="text" compact label="Copy" onPress={() => copyText(payTo)} />}
+            isControlWide
+            control={
+              <Button variant="outlined" compact label="Copy" onPress={() => copyText(payTo)} />
+            }
           />
         </Card>
       ) : null}

@@ -8,6 +8,7 @@ import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
+import { useIsWide } from "@/hooks/useIsWide";
 import { formatShares } from "../costRowText";
 import { AmountField } from "./AmountField";
 import type { ExpenseFormControl, SplitFormValues } from "./expenseForm";
@@ -31,7 +32,8 @@ function useRowLayout(
   name: string,
 ): { isStacked: boolean; isPartBelowName: boolean } {
   const hasLongWord = name.split(" ").some(word => word.length > MAX_WORD_LENGTH_FOR_ONE_LINE);
-  const isStacked = useIsTextLarge() || (hasLongWord && mode !== "equally");
+  const isWide = useIsWide();
+  const isStacked = useIsTextLarge() || (hasLongWord && mode !== "equally" && !isWide);
   const isNarrow = useIsNarrow();
   return { isStacked, isPartBelowName: isNarrow && mode === "shares" && !isStacked };
 }
@@ -93,18 +95,22 @@ export const SplitRow = memo(function SplitRow({
           style={styles.amountInput}
         />
       )}
-      {mode === "shares" && person.isIncluded && (
-        <Stepper
-          label={`shares for ${name}`}
-          value={person.shares}
-          min={SHARE_STEP}
-          max={MAX_SHARES}
-          step={SHARE_STEP}
-          formatValue={formatShares}
-          onChange={shares => field.onChange({ ...person, shares })}
-        />
+      {!isByAmounts && (
+        <View style={styles.share}>
+          {mode === "shares" && person.isIncluded && (
+            <Stepper
+              label={`shares for ${name}`}
+              value={person.shares}
+              min={SHARE_STEP}
+              max={MAX_SHARES}
+              step={SHARE_STEP}
+              formatValue={formatShares}
+              onChange={shares => field.onChange({ ...person, shares })}
+            />
+          )}
+          {!isPartBelowName && part}
+        </View>
       )}
-      {!isPartBelowName && part}
     </View>
   );
 });
@@ -120,8 +126,16 @@ const styles = StyleSheet.create({
   },
   stackedRow: { flexWrap: "wrap", justifyContent: "flex-end" },
   withoutCheckbox: { paddingLeft: spacing.lg },
-  names: { flex: 1 },
-  stackedNames: { flexGrow: 1, width: "75%" },
+  names: { flex: 1, paddingVertical: spacing.xs },
+  stackedNames: { flexGrow: 1, width: "75%", paddingVertical: spacing.xs },
+  share: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: spacing.xs,
+  },
   amount: { width: 128 },
   stackedAmount: { width: "100%" },
   amountInput: { textAlign: "right" },

@@ -5,6 +5,7 @@ import { Button } from "@/components/controls/Button";
 import { Text } from "@/components/text/Text";
 import { getWindowName } from "@/core/lotteryText";
 import { spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useNow } from "@/hooks/useNow";
 import { UNLISTED_OPTION, WindowOptions } from "../WindowOptions";
 
@@ -14,13 +15,14 @@ interface WindowFieldProps extends ComponentProps<typeof WindowOptions> {
 }
 
 export function WindowField({ isAmbiguous, ...optionProps }: WindowFieldProps): ReactNode {
+  const isRow = !useIsTextLarge();
   const nowMs = useNow();
   const [isChanging, setIsChanging] = useState(false);
   const window = findWindow(optionProps.windows, optionProps.windowId);
   const isExpanded = isAmbiguous || isChanging;
   return (
-    <View style={styles.row}>
-      <View style={styles.field}>
+    <View style={isRow && styles.row}>
+      <View style={isRow && styles.field}>
         <Text variant="small" weight="medium" color="quiet">
           {isExpanded ? "Which lottery?" : "Lottery"}
         </Text>
@@ -37,7 +39,7 @@ export function WindowField({ isAmbiguous, ...optionProps }: WindowFieldProps): 
           label="Change"
           aria-label="Change the lottery"
           onPress={() => setIsChanging(true)}
-          style={styles.button}
+          style={isRow ? styles.button : styles.stackedButton}
         />
       )}
     </View>
@@ -48,4 +50,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   field: { flex: 1 },
   button: { marginRight: -spacing.md },
+  stackedButton: { alignSelf: "flex-start", marginLeft: -spacing.md },
 });

@@ -9,6 +9,7 @@ import { Text } from "@/components/text/Text";
 import { listLotteryMembers } from "@/core/applicants";
 import { getMemberNames } from "@/core/members";
 import { sizes, spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { createStyles } from "@/hooks/useTheme";
 import type { CrewLottery, LotterySources } from "../crewLotteries";
 import { ApplyCell, EntryCell } from "./EntryCell";
@@ -40,6 +41,7 @@ export function EntryGrid({
 }: EntryGridProps): ReactNode {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const scale = Math.max(fontScale, 1);
   const headingSize = { height: sizes.touchTarget * scale };
   const rowStyle = [styles.row, { height: ROW_HEIGHT * scale }];
@@ -102,7 +104,7 @@ export function EntryGrid({
 
   return (
     <Card style={styles.grid}>
-      <View style={styles.names}>
+      <View style={isTextLarge ? styles.wideNames : styles.names}>
         <View style={headingSize} />
         {people.map(member => (
           <View key={member.id} aria-hidden style={[rowStyle, styles.person]}>
@@ -123,6 +125,7 @@ export function EntryGrid({
 const useStyles = createStyles(({ colors }) => ({
   grid: { flexDirection: "row" },
   names: { maxWidth: "32%" },
+  wideNames: { maxWidth: "44%" },
   person: {
     flexDirection: "row",
     alignItems: "center",

@@ -7,6 +7,7 @@ import { IconButton } from "@/components/controls/IconButton";
 import { TextField } from "@/components/forms/TextField";
 import { Icon } from "@/components/images/Icon";
 import { sizes, spacing } from "@/core/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 
 interface SearchFieldProps {
   text: string;
@@ -14,6 +15,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ text, onChange }: SearchFieldProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const inputRef = useRef<TextInput>(null);
 
   function clearText(): void {
@@ -27,7 +29,7 @@ export function SearchField({ text, onChange }: SearchFieldProps): ReactNode {
         ref={inputRef}
         label="Search permits"
         hideLabel
-        placeholder="Permit, park or booking link"
+        placeholder={isTextLarge ? "Permit or park" : "Permit, park or booking link"}
         value={text}
         onChangeText={onChange}
         maxLength={TEXT_LIMITS.searchQuery}

@@ -1,5 +1,6 @@
 import infoIcon from "@iconify-icons/mdi/information-outline";
 import { memo, type ReactNode } from "react";
+import { Decoration } from "@/components/images/Decoration";
 import { Icon } from "@/components/images/Icon";
 import { CardSegment } from "@/components/layout/Card";
 import { Text } from "@/components/text/Text";
@@ -25,7 +26,9 @@ export const FoodNeeds = memo(function FoodNeeds({
       isLast
       style={styles.row}
     >
-      <Icon icon={infoIcon} size={16} />
+      <Decoration>
+        <Icon icon={infoIcon} size={16} />
+      </Decoration>
       <Text variant="caption" color="quiet" style={styles.text}>
         {text}
       </Text>

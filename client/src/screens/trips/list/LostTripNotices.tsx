@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
+import { Decoration } from "@/components/images/Decoration";
 import { IconTile } from "@/components/images/IconTile";
 import { Card } from "@/components/layout/Card";
 import { Text } from "@/components/text/Text";
@@ -27,7 +28,9 @@ function NoticeCard({ notice }: { notice: LostTripNotice }): ReactNode {
   const dismissNotice = (): void => lostTrips.dismissNotice(notice.tripId);
   return (
     <Card role="status" style={styles.card}>
-      <IconTile icon={lostIcon} tint="amber" />
+      <Decoration>
+        <IconTile icon={lostIcon} tint="amber" />
+      </Decoration>
       <View style={styles.content}>
         <Text weight="medium">{describeLoss(notice)}</Text>
         <Text variant="caption" color="quiet">

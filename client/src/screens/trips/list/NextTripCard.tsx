@@ -8,6 +8,7 @@ import { Touchable } from "@/components/controls/Touchable";
 import { PendingMark } from "@/components/feedback/PendingMark";
 import { AvatarStack } from "@/components/images/Avatar";
 import { CoverImage } from "@/components/images/CoverImage";
+import { Decoration } from "@/components/images/Decoration";
 import { Icon } from "@/components/images/Icon";
 import { Landscape } from "@/components/images/Landscape";
 import { Card } from "@/components/layout/Card";
@@ -40,7 +41,9 @@ function CrewLine({ item }: { item: TripListItem }): ReactNode {
   const crew = getJoinedMembers(useTripField(item.trip.id, "members") ?? []);
   return (
     <View style={[styles.row, styles.crewRow]}>
-      <AvatarStack people={getGoingMembers(crew)} />
+      <Decoration>
+        <AvatarStack people={getGoingMembers(crew)} />
+      </Decoration>
       <Text variant="caption" color="quiet" style={styles.fill}>
         {item.memberCount} going
       </Text>
