@@ -123,3 +123,17 @@ test("two people offline who each take 3 of 4 coolers never make 6", async ({
     expect(coolers.map(({ quantity }) => quantity).sort()).toEqual([1, 3]);
   }
 });
+
+test("a late duplicate of a refused claim is not applied", async ({ crew }) => {
+  const { jonas, device, tripId, tripUrl, itemId } = crew;
+  await postOrFail(jonas, `${tripUrl}/gear/${itemId}/claim`, CLAIM);
+  device.network.writeFaults.push("repeatLater");
+  await device.engine.submit({ type: "gear.claim", tripId, itemId, claim: CLAIM });
+  await waitForIdle(device);
+  await jonas.delete(`${tripUrl}/gear/${itemId}/claim`);
+
+  device.network.releaseDelayed();
+  await waitForIdle(device);
+
+  expect(await fetchItems(jonas, `${tripUrl}/gear`)).toMatchObject([{ assigneeId: null }]);
+});

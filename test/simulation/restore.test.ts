@@ -76,3 +76,15 @@ test("it is listed also when someone has written since the restore", async ({ cl
 
   expect(device.read(device.engine.selectors.refusedSubmissions)).toMatchObject(LOST_SUBMISSIONS);
 });
+
+test("it is listed also when an upgrade fetches the trip whole", async ({ cluster, crew }) => {
+  const { jonas, device, tripUrl } = crew;
+  await loseAcceptedClaim({ cluster, crew });
+  await postOrFail(jonas, `${tripUrl}/messages`, { text: "After" });
+
+  device.appVersion = "2.0.1";
+  await device.restart();
+  await advanceTime(1000, device);
+
+  expect(device.read(device.engine.selectors.refusedSubmissions)).toMatchObject(LOST_SUBMISSIONS);
+});

@@ -23,6 +23,12 @@ export async function startCluster() {
         server.clock.advance(SECOND_MS);
       };
     },
+    /** Keeps the dumps of a long run small. */
+    async deleteCrews() {
+      await server.context.db.$client.query(
+        "delete from trips; delete from deleted_trips; delete from profiles; delete from idempotency_keys",
+      );
+    },
     getUrl: () => instance.url,
     async restart() {
       const previous = instance;

@@ -160,6 +160,7 @@ async function runSchedule(world: World, steps: object[]) {
 
 /** Runs `schedules` on a new crew, and throws if an invariant does not hold after one of them. */
 export async function runSchedules(cluster: Cluster, schedules: object[][], defect?: Defect) {
+  await cluster.deleteCrews();
   const world = await createWorld(cluster, defect);
   try {
     for (const steps of schedules) await runSchedule(world, steps);
