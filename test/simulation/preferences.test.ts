@@ -44,3 +44,19 @@ test("a sent preference gives way to a later one from another device", async ({
 
   expect(device.session.profile.unitSystem).toBe("us");
 });
+
+test("deleting a trip removes its notification level from the device", async ({
+  crew,
+  openDevice,
+}) => {
+  const { jonas, tripId, tripUrl } = crew;
+  const device = await openDevice(jonas);
+  await device.engine.submit({ type: "notifications.set", tripId, level: "off" });
+  await waitForIdle(device);
+
+  await device.engine.api.request({ method: "DELETE", url: tripUrl });
+  await device.engine.refreshTrip(tripId);
+  await waitForIdle(device);
+
+  expect(device.session.profile.notificationLevels).toEqual({});
+});

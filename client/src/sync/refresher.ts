@@ -46,6 +46,11 @@ export function createRefresher(context: SyncContext, parts: EngineParts): Refre
     if (connection.isOnline()) refreshAll();
   }
 
+  /** The profile holds each trip's notification level, which goes with a deleted trip. */
+  function handleAccessChange(): void {
+    if (connection.isOnline()) profile.refresh();
+  }
+
   return {
     refreshAll,
     start() {
@@ -53,6 +58,7 @@ export function createRefresher(context: SyncContext, parts: EngineParts): Refre
         store.sub(state.connection, handleConnectionChange),
         store.sub(state.tripIndex, linkedPermitsTask.run),
         store.sub(state.watchlist, linkedPermitsTask.run),
+        store.sub(state.accessErrors, handleAccessChange),
         store.sub(state.accountChangeCount, refreshAll),
       ];
       signal.addEventListener("abort", () => {

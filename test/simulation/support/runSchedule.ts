@@ -131,6 +131,8 @@ async function endFaults(world: World) {
     device.network.clearFaults();
   }
   await restartKilledDevices(world);
+  // A released repeat is a fault too, until it has been answered.
+  await waitForIdle(...world.devices);
 }
 
 async function upgradeOutdatedDevices({ devices }: World) {
