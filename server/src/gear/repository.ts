@@ -11,8 +11,10 @@ import {
   sql,
 } from "drizzle-orm";
 import type { Executor } from "../database/connection";
+import { selectJsonRows } from "../database/jsonRows";
 import { definePreparedQuery, type PreparedQuery } from "../database/preparedQuery";
 import { buildExcludedValues } from "../database/upsert";
+import { trips } from "../tripCore/models";
 import { type GearItemRow, gearItems } from "./models";
 
 const columns = Object.entries(getTableColumns(gearItems));
@@ -26,21 +28,23 @@ const rowsFromJson = sql`select * from json_to_recordset(${sql.placeholder("rows
 const isInTrip = eq(gearItems.tripId, sql.placeholder("tripId"));
 const isListed = and(isInTrip, not(gearItems.deleted));
 
-const countItemsQuery = definePreparedQuery(executor =>
-  executor
-    .select({ itemCount: count() })
-    .from(gearItems)
-    .where(isListed)
-    .prepare("count_gear_items"),
-);
-
-const insertItemsQuery = definePreparedQuery(executor =>
-  executor
-    .insert(gearItems)
-    .select(rowsFromJson)
-    .onConflictDoNothing()
-    .prepare("insert_gear_items"),
-);
+const insertItemsQuery = definePreparedQuery(executor => {
+  const inserted = executor
+    .$with("inserted")
+    .as(
+      executor
+        .insert(gearItems)
+        .select(rowsFromJson)
+        .onConflictDoNothing()
+        .returning({ id: gearItems.id }),
+    );
+  // A statement does not see its own rows in the table, so `earlierCount` excludes them.
+  return executor
+    .with(inserted)
+    .select({ insertedCount: count(), earlierCount: executor.$count(gearItems, isListed) })
+    .from(inserted)
+    .prepare("insert_gear_items");
+});
 
 // An upsert always finds its rows by the primary key, whatever plan is cached.
 const updateItemsQuery = definePreparedQuery(executor =>
@@ -65,7 +69,15 @@ function defineItemsQuery(name: string, condition: SQL | undefined): PreparedQue
   );
 }
 
-const findListQuery = defineItemsQuery("find_gear_list", isListed);
+// As one JSON value, which Node parses much faster than the driver and Drizzle map rows.
+const findListQuery = definePreparedQuery(executor => {
+  const source = sql`${gearItems} where ${isListed} order by ${gearItems.createdStamp}, ${gearItems.id}`;
+  return executor
+    .select({ rows: selectJsonRows(getTableColumns(gearItems), source) as SQL<GearItemRow[]> })
+    .from(trips)
+    .where(eq(trips.id, sql.placeholder("tripId")))
+    .prepare("find_gear_list");
+});
 const findItemQuery = defineItemsQuery(
   "find_gear_item",
   and(isInTrip, eq(gearItems.id, sql.placeholder("itemId"))),
@@ -75,15 +87,14 @@ const findPartsQuery = defineItemsQuery(
   and(isListed, eq(gearItems.createdStamp, sql.placeholder("createdStamp"))),
 );
 
-export async function countGearItems(executor: Executor, tripId: string): Promise<number> {
-  const [row] = await countItemsQuery(executor).execute({ tripId });
-  return row?.itemCount ?? 0;
-}
-
-/** Skips each row whose id exists, and returns the number inserted. */
-export async function insertGearItems(tx: Executor, rows: GearItemRow[]): Promise<number> {
-  const { rowCount } = await insertItemsQuery(tx).execute({ rows: JSON.stringify(rows) });
-  return rowCount ?? 0;
+/** Skips each row whose id exists. `earlierCount` is the length of the trip's list before. */
+export async function insertGearItems(
+  tx: Executor,
+  tripId: string,
+  rows: GearItemRow[],
+): Promise<{ insertedCount: number; earlierCount: number }> {
+  const [counts] = await insertItemsQuery(tx).execute({ tripId, rows: JSON.stringify(rows) });
+  return counts ?? { insertedCount: 0, earlierCount: 0 };
 }
 
 export async function updateGearItems(tx: Executor, rows: GearItemRow[]): Promise<void> {
@@ -113,8 +124,9 @@ export function findGearItems(
     .orderBy(gearItems.createdStamp);
 }
 
-export function findGearList(executor: Executor, tripId: string): Promise<GearItemRow[]> {
-  return findListQuery(executor).execute({ tripId });
+export async function findGearList(executor: Executor, tripId: string): Promise<GearItemRow[]> {
+  const [list] = await findListQuery(executor).execute({ tripId });
+  return list?.rows ?? [];
 }
 
 /** Returns the rows into which the item created at `createdStamp` is split. */

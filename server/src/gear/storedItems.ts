@@ -5,13 +5,7 @@ import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { findCurrentMembers, findMember } from "../members/repository";
 import type { LockedTrip, TripWrite } from "../tripCore/tripTransaction";
 import { type GearItemRow, toGearItem, toGearItemRow } from "./models";
-import {
-  countGearItems,
-  findGearItem,
-  findGearItems,
-  insertGearItems,
-  updateGearItems,
-} from "./repository";
+import { findGearItem, findGearItems, insertGearItems, updateGearItems } from "./repository";
 
 type StoredItem = GearRuleContext & Pick<GearItemRow, "claimedAt">;
 
@@ -75,15 +69,11 @@ export async function insertWithinLimit(
   { tx, tripId }: LockedTrip,
   rows: GearItemRow[],
 ): Promise<number> {
-  const itemCount = await countGearItems(tx, tripId);
-  if (itemCount + rows.length <= COUNT_LIMITS.gearItemsPerTrip) return insertGearItems(tx, rows);
-  const existingRows = await findGearItems(
-    tx,
-    tripId,
-    rows.map(({ id }) => id),
-  );
-  if (existingRows.length < rows.length) throw createLimitError(GEAR_LIMIT_MESSAGE);
-  return 0;
+  const { insertedCount, earlierCount } = await insertGearItems(tx, tripId, rows);
+  if (insertedCount > 0 && earlierCount + insertedCount > COUNT_LIMITS.gearItemsPerTrip) {
+    throw createLimitError(GEAR_LIMIT_MESSAGE);
+  }
+  return insertedCount;
 }
 
 export async function assertAssigneesJoined(

@@ -49,10 +49,9 @@ export async function loadTripSummary({
 
 export async function listTrips({ db }: AppContext, caller: Caller): Promise<TripSummary[]> {
   const rows = await findJoinedTrips(db, caller.userId);
-  return rows.map(row => ({
-    ...toTripSummary(row, row.memberCount),
-    readMark: row.readMark ?? undefined,
-  }));
+  return rows.map(row =>
+    Object.assign(toTripSummary(row, row.memberCount), { readMark: row.readMark ?? undefined }),
+  );
 }
 
 /** Someone who only opened an invite is listed while it is active. */
