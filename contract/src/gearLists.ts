@@ -76,7 +76,8 @@ const lineReportSchema = z.object({ line: z.int(), reason: z.string() });
 
 export const gearListPreviewSchema = z.object({
   items: z.array(gearListItemSchema),
-  skipped: z.array(lineReportSchema),
+  /** `item` is the row read as an item, for a user who includes it after all. */
+  skipped: z.array(lineReportSchema.extend({ item: gearListItemSchema.optional() })),
   altered: z.array(lineReportSchema.extend({ itemIndex: z.int() })),
   /** The columns of every table, in order. */
   columns: z.array(gearListColumnSchema),

@@ -143,7 +143,8 @@ export function readChecklist(lines: TextLine[], hasTableItems: boolean): ListRo
       lastRow.note += lastRow.note ? ` ${line.text}` : line.text;
     } else {
       const reason = findSkipReason(line, category, traits);
-      rows.push(reason ? { line: line.line, reason } : readItemLine(line, category));
+      const itemRow = readItemLine(line, category);
+      rows.push(reason ? { line: line.line, reason, itemRow } : itemRow);
     }
   }
   return rows;

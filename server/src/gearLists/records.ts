@@ -39,7 +39,13 @@ export function isAmount(cell: string): boolean {
 
 /** `predicate` completes a sentence whose subject is the record's text. */
 export function skipRecord({ line, cells }: TableRecord, predicate: string): SkippedRow {
-  return { line, reason: `${quoteExcerpt(cells.filter(Boolean).join(", "))} ${predicate}` };
+  const values = cells.filter(Boolean);
+  const [name = "", ...otherValues] = values;
+  return {
+    line,
+    reason: `${quoteExcerpt(values.join(", "))} ${predicate}`,
+    itemRow: { line, name, category: "", quantity: "", note: otherValues.join(", "), warnings: [] },
+  };
 }
 
 /**

@@ -33,6 +33,8 @@ export interface ItemRow {
 export interface SkippedRow {
   line: number;
   reason: string;
+  /** The row read as an item, for a user who includes it after all. */
+  itemRow?: ItemRow;
 }
 
 export type ListRow = ItemRow | SkippedRow;

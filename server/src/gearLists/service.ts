@@ -23,6 +23,7 @@ import {
   MAX_LINE_LENGTH,
   MAX_ROW_COUNT,
   quoteExcerpt,
+  type SkippedRow,
 } from "./rows";
 import { readTables, type TableContent } from "./tables";
 import type { NumberSource } from "./weightCells";
@@ -88,12 +89,26 @@ function readText(lines: string[], options: GearListOptions): ParsedList {
   return readGrid(readDelimitedRecords(lines, delimiter), numberSource, options);
 }
 
+function addSkippedRow(
+  preview: GearListPreview,
+  { line, reason, itemRow }: SkippedRow,
+  unit: WeightUnit | undefined,
+): void {
+  if (!itemRow || !hasVisibleCharacter(itemRow.name)) {
+    preview.skipped.push({ line, reason });
+    return;
+  }
+  const quantity = parseQuantity(itemRow).count === 0 ? "" : itemRow.quantity;
+  preview.skipped.push({ line, reason, item: buildItem({ ...itemRow, quantity }, unit).item });
+}
+
 function addItemRow(preview: GearListPreview, row: ItemRow, unit: WeightUnit | undefined): void {
   const { line } = row;
   if (!hasVisibleCharacter(row.name)) {
-    preview.skipped.push({ line, reason: "This line has no item name." });
+    addSkippedRow(preview, { line, reason: "This line has no item name." }, unit);
   } else if (parseQuantity(row).count === 0) {
-    preview.skipped.push({ line, reason: `${quoteExcerpt(row.name)} has quantity 0.` });
+    const reason = `${quoteExcerpt(row.name)} has quantity 0.`;
+    addSkippedRow(preview, { line, reason, itemRow: row }, unit);
   } else {
     const { item, alterations } = buildItem(row, unit);
     const itemIndex = preview.items.length;
@@ -118,7 +133,7 @@ function buildPreview(
     needsUnit: false,
   };
   for (const row of rows.toSorted((first, second) => first.line - second.line)) {
-    if ("reason" in row) preview.skipped.push(row);
+    if ("reason" in row) addSkippedRow(preview, row, unit);
     else addItemRow(preview, row, unit);
   }
   if (preview.items.length > COUNT_LIMITS.gearListRows) throw createRowLimitError();

@@ -11,14 +11,21 @@ import type { WeightFormat } from "./weightCells";
 
 const SUM_TOLERANCE = 0.001;
 
-function findSkippedRow(record: TableRecord, columns: Column[]): SkippedRow | undefined {
+function findSkippedRow(
+  record: TableRecord,
+  columns: Column[],
+  readItem: (record: TableRecord) => ItemRow,
+): SkippedRow | undefined {
   const nameIndex = findColumn(columns, "name")?.index;
   if (nameIndex === undefined) return skipRecord(record, "is in a table with no Item column.");
   const struckName = record.styledCells?.[nameIndex]?.struckPrefix;
-  if (struckName)
-    return { line: record.line, reason: `${quoteExcerpt(struckName)} is struck out.` };
+  if (struckName) {
+    const reason = `${quoteExcerpt(struckName)} is struck out.`;
+    return { line: record.line, reason, itemRow: { ...readItem(record), name: struckName } };
+  }
   if (!record.cells[nameIndex]) return skipRecord(record, "has no item name.");
-  return isTotalRow(record, columns) ? skipRecord(record, "is a total, not an item.") : undefined;
+  if (!isTotalRow(record, columns)) return undefined;
+  return { ...skipRecord(record, "is a total, not an item."), itemRow: readItem(record) };
 }
 
 /** The result is for comparison with other rows: a number without a unit counts as grams. */
@@ -62,18 +69,23 @@ function readRecords(table: Table, columns: Column[], format: WeightFormat): Lis
   const rows: ListRow[] = [];
   let category = table.title;
 
+  function readItem(record: TableRecord): ItemRow {
+    const row = readTableItem(record, columns, format);
+    row.category ||= category;
+    return row;
+  }
+
   for (const record of table.records) {
     const title = titles.get(record);
-    const skippedRow = findSkippedRow(record, columns);
     if (carriesCategories) category = readCell(record.cells, columns, "category") || category;
+    const skippedRow = findSkippedRow(record, columns, readItem);
     if (title) {
       category = title.text;
       if (title.isGuess) rows.push(skipRecord(record, "was read as a category."));
     } else if (skippedRow) {
       rows.push(skippedRow);
     } else {
-      const row = readTableItem(record, columns, format);
-      row.category ||= category;
+      const row = readItem(record);
       row.warnings.push(...findShapeWarnings(record, table));
       appendRows(rows, assignBringers(row, record.cells, columns));
     }

@@ -109,6 +109,19 @@ test("Gear Import adds the items of a picked file", async () => {
   });
 });
 
+test("Gear Import adds a skipped row once it is ticked", async () => {
+  const { maya, tripPath } = await createCrew();
+  await launchAppAs(maya, `/app${tripPath}/gear`);
+  await pressButton("Import a file or text");
+  await fillField("Or paste a list", "Item,Qty\nFuel,2\nDutch oven,0");
+  await pressButton("Preview");
+  await pressControl("checkbox", "Include Dutch oven");
+  await pressButton("Add 2 items");
+  await expectOnServer(maya, `${tripPath}/gear`, {
+    items: [{ name: "Fuel" }, { name: "Dutch oven", quantity: 1 }],
+  });
+});
+
 test("Chat sends a message", async () => {
   const { maya, jonas, tripPath } = await createCrew();
   await launchAppAs(maya, `/app${tripPath}/chat`);

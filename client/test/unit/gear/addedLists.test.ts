@@ -106,3 +106,23 @@ test("a copy joins the equal parts of a split item", () => {
 
   expect(buildCopiedItems(gear).map(({ quantity }) => quantity)).toEqual([4, 1, 1]);
 });
+
+const LIST_WITH_SKIPPED_ROW = {
+  items: [],
+  skipped: [{ line: 2, reason: "“Stove” has quantity 0.", item: { ...stove, line: 2 } }],
+};
+
+test("a skipped row starts unselected, with its reason", () => {
+  expect(buildEntries(LIST_WITH_SKIPPED_ROW, [], new Map())).toMatchObject([
+    { isSelected: false, warning: "Line 2: “Stove” has quantity 0." },
+  ]);
+});
+
+test("a skipped row can be selected", () => {
+  const [{ key }] = buildEntries(LIST_WITH_SKIPPED_ROW, [], new Map());
+  const choices = new Map([[key, { isSelected: true }]]);
+
+  expect(buildEntries(LIST_WITH_SKIPPED_ROW, [], choices)).toMatchObject([
+    { isSelected: true, item: stove },
+  ]);
+});

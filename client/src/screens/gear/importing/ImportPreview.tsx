@@ -72,12 +72,13 @@ export function ImportPreview({
   const [openEntry, setOpenEntry] = useState<PreviewEntry>();
 
   const selectedEntries = entries.filter(entry => entry.isSelected);
-  const omittedDuplicateCount = entries.filter(
+  const listedEntries = entries.filter(entry => entry.isSelected || !entry.isSkipped);
+  const omittedDuplicateCount = listedEntries.filter(
     entry => entry.isDuplicate && !entry.isSelected,
   ).length;
   const bringers = listBringers(selectedEntries, scope, bringerChoices);
   const totalGrams = sumWeight(selectedEntries.map(entry => entry.item));
-  const isAllSelected = selectedEntries.length === entries.length;
+  const isAllSelected = selectedEntries.length === listedEntries.length;
   const isOverLimit = target.gear.length + selectedEntries.length > COUNT_LIMITS.gearItemsPerTrip;
 
   function renderRow(row: PreviewRow): ReactElement {
@@ -133,7 +134,7 @@ export function ImportPreview({
               <View style={styles.selection}>
                 <Text weight="semibold" style={styles.fill}>
                   {joinDetails([
-                    `${selectedEntries.length} of ${list.items.length} selected`,
+                    `${selectedEntries.length} of ${listedEntries.length} selected`,
                     totalGrams > 0 && formatTotalWeight(totalGrams, unitSystem),
                   ])}
                 </Text>
@@ -141,7 +142,7 @@ export function ImportPreview({
                   variant="text"
                   compact
                   label={isAllSelected ? "Select none" : "Select all"}
-                  onPress={() => selectEntries(entries, !isAllSelected)}
+                  onPress={() => selectEntries(listedEntries, !isAllSelected)}
                 />
               </View>
             </View>

@@ -26,8 +26,10 @@ export interface PreviewEntry {
   item: GearFields;
   /** A name as the file has it. */
   broughtBy: string | null;
-  /** What the reader guessed or changed. */
+  /** What the reader guessed or changed, or why it skipped the row. */
   warning?: string;
+  /** The reader left the row out, so it starts unselected. */
+  isSkipped: boolean;
   isFixed: boolean;
   /** The trip already has an item of this name and category. */
   isDuplicate: boolean;
@@ -39,29 +41,46 @@ export function addBringerToNote(note: string, name: string | null): string {
   return name === null ? note : `Brought by ${name}\n${note}`.trim();
 }
 
+interface SourceRow {
+  item: PreviewList["items"][number];
+  reason: string | undefined;
+  isSkipped: boolean;
+}
+
+function listSourceRows({ items, altered = [], skipped = [] }: PreviewList): SourceRow[] {
+  const reasons = new Map(altered.map(({ itemIndex, reason }) => [itemIndex, reason]));
+  return [
+    ...items.map((item, index) => ({ item, reason: reasons.get(index), isSkipped: false })),
+    ...skipped.flatMap(({ item, line, reason }) =>
+      item ? { item, reason: `Line ${line}: ${reason}`, isSkipped: true } : [],
+    ),
+  ];
+}
+
 export function buildEntries(
-  { items, altered = [] }: PreviewList,
+  list: PreviewList,
   gear: readonly GearFields[],
   choices: ReadonlyMap<string, EntryChoice>,
 ): PreviewEntry[] {
   const existingKeys = new Set(gear.map(getDuplicateKey));
-  const warnings = new Map(altered.map(({ itemIndex, reason }) => [itemIndex, reason]));
   const itemCountsByLine = new Map<number, number>();
-  return items.map(({ line = 0, broughtBy = null, ...fields }, itemIndex) => {
+  return listSourceRows(list).map(({ item: listedItem, reason, isSkipped }) => {
+    const { line = 0, broughtBy = null, ...fields } = listedItem;
     const indexInLine = itemCountsByLine.get(line) ?? 0;
     itemCountsByLine.set(line, indexInLine + 1);
     const key = `${line}.${indexInLine}`;
-    const { isSelected = true, wasDuplicate = false, fixedFields } = choices.get(key) ?? {};
+    const { isSelected = !isSkipped, wasDuplicate = false, fixedFields } = choices.get(key) ?? {};
     const item = { ...fields, ...fixedFields };
     const isDuplicate = existingKeys.has(getDuplicateKey(item));
     const isNoteFull =
       countCharacters(addBringerToNote(item.note, broughtBy)) > TEXT_LIMITS.gearNote;
-    const entryWarnings = [warnings.get(itemIndex), isNoteFull && FULL_NOTE_WARNING];
+    const entryWarnings = [reason, isNoteFull && FULL_NOTE_WARNING];
     return {
       key,
       item,
       broughtBy: item.everyoneBrings ? null : broughtBy,
       warning: entryWarnings.filter(Boolean).join(" ") || undefined,
+      isSkipped,
       isFixed: fixedFields !== undefined,
       isDuplicate,
       isSelected: isSelected && (wasDuplicate || !isDuplicate),

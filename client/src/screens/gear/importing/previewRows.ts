@@ -28,24 +28,28 @@ function buildSections(
   entries: PreviewEntry[],
   skipped: PreviewList["skipped"] = [],
 ): PreviewSection[] {
-  const skippedRows = skipped.map(
-    ({ line, reason }, index): RowContent => ({
-      type: "report",
-      key: `skipped:${index}`,
-      title: `Line ${line}`,
-      reason,
-    }),
-  );
+  const reportRows = skipped
+    .filter(({ item }) => !item)
+    .map(
+      ({ line, reason }, index): RowContent => ({
+        type: "report",
+        key: `skipped:${index}`,
+        title: `Line ${line}`,
+        reason,
+      }),
+    );
   const itemRows = entries.map(entry => ({
     type: "item" as const,
     key: `item:${entry.key}`,
     category: entry.item.category,
     entry,
   }));
+  const skippedRows = itemRows.filter(row => row.entry.isSkipped);
+  const readRows = itemRows.filter(row => !row.entry.isSkipped);
   return [
-    { key: SKIPPED_KEY, title: "Skipped rows", rows: skippedRows },
-    { key: "altered", title: "Rows to check", rows: itemRows.filter(row => row.entry.warning) },
-    ...groupByCategory(itemRows.filter(row => !row.entry.warning)).map(group => ({
+    { key: SKIPPED_KEY, title: "Skipped rows", rows: [...skippedRows, ...reportRows] },
+    { key: "altered", title: "Rows to check", rows: readRows.filter(row => row.entry.warning) },
+    ...groupByCategory(readRows.filter(row => !row.entry.warning)).map(group => ({
       key: `category:${group.key}`,
       title: group.title,
       rows: group.items,
