@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { chatActions } from "./actions/chat";
 import { costActions } from "./actions/costs";
-import type { ActionDefinition } from "./actions/definition";
+import type { ActionDefinition, ActionTextContext } from "./actions/definition";
 import { fileActions } from "./actions/files";
 import { gearActions } from "./actions/gear";
 import { lotteryActions } from "./actions/lottery";
@@ -35,6 +35,18 @@ export function getActionDefinition({ type }: ActivityAction): ActionDefinition<
   return DEFINITIONS.find(
     definition => definition.type === type,
   ) as ActionDefinition<ActivityAction>;
+}
+
+/** Returns the action's sentence, followed by what it did to the reader and their guests, `ownIds`. */
+export function describeAction(
+  action: ActivityAction,
+  context: ActionTextContext,
+  { ownIds, isBrief = false }: { ownIds: readonly string[]; isBrief?: boolean },
+): string {
+  const { describe, summarize = describe, describeEffect } = getActionDefinition(action);
+  const effects = ownIds.flatMap(memberId => describeEffect?.(action, memberId, context) ?? []);
+  if (effects.length === 0) return describe(action, context);
+  return `${(isBrief ? summarize : describe)(action, context)} (${effects.join("; ")})`;
 }
 
 /** One row of a trip's history: who did what. */

@@ -1,6 +1,6 @@
-import { type Activity, getActionDefinition } from "@trailmuster/contract/activity";
+import { type Activity, describeAction } from "@trailmuster/contract/activity";
 import type { Member } from "@trailmuster/contract/members";
-import { createNameGetter } from "./members";
+import { createNameGetter, listOwnIds } from "./members";
 
 interface Reader {
   members: readonly Member[];
@@ -12,9 +12,11 @@ interface Reader {
 export function describeActivity(
   { actorId, action }: Activity,
   { members, memberId, nowMs }: Reader,
+  { isBrief = false } = {},
 ): string {
   if (!action) return "";
   const getName = createNameGetter(members, memberId);
   const actorName = actorId === memberId ? "You" : getName(actorId);
-  return getActionDefinition(action).describe(action, { actorName, getName, nowMs });
+  const ownIds = listOwnIds(members, memberId);
+  return describeAction(action, { actorName, getName, nowMs }, { ownIds, isBrief });
 }

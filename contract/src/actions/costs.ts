@@ -119,6 +119,7 @@ export const costActions = [
       }
       return `${context.actorName} changed ${after.title}: ${changes.join(", ")}`;
     },
+    summarize: ({ after }, { actorName }) => `${actorName} changed ${after.title}`,
     describeEffect: describePartChange,
     listAffectedIds({ costId, authorId, before, after }) {
       const chargedIds = listPartChanges(costId, before, after).map(change => change.memberId);
@@ -133,6 +134,7 @@ export const costActions = [
       const { amount, payer, date } = formatExpenseValues(before, currency, context);
       return `${context.actorName} deleted ${before.title}, ${amount}, paid by ${payer} on ${date} for ${describeSplit(before.split)}`;
     },
+    summarize: ({ before }, { actorName }) => `${actorName} deleted ${before.title}`,
     describeEffect: describePartChange,
     listAffectedIds: ({ authorId, before }) => [
       ...new Set([authorId, ...listCostMemberIds(before)]),
@@ -142,8 +144,13 @@ export const costActions = [
   defineAction({
     type: "payment.added",
     fields: { ...costFields, after: paymentValuesSchema },
-    describe: ({ after, currency }, context) =>
-      `${context.actorName} recorded that ${describePayment(after, currency, context)}`,
+    describe({ authorId, after, currency }, context) {
+      const { actorName, getName } = context;
+      const summary = `${actorName} recorded a payment of ${formatMoney(after.amount, currency)}`;
+      if (authorId === after.fromId) return `${summary} to ${getName(after.toId)}`;
+      if (authorId === after.toId) return `${summary} from ${getName(after.fromId)}`;
+      return `${actorName} recorded that ${describePayment(after, currency, context)}`;
+    },
     listAffectedIds: ({ after }) => listCostMemberIds(after),
   }),
 

@@ -12,7 +12,9 @@ export interface ActionTextContext {
 export interface ActionDefinition<Action> {
   /** Returns a sentence without its full stop, such as "Dana removed Ben". */
   describe(action: Action, context: ActionTextContext): string;
-  /** Returns what it did to one member, such as "your part is $30.00". Trip news appends it. */
+  /** Returns a shorter sentence than `describe`, which leaves room for the effects. */
+  summarize?(action: Action, context: ActionTextContext): string;
+  /** Returns what it did to one member, such as "your part is $30.00". */
   describeEffect?(action: Action, memberId: string, context: ActionTextContext): string | undefined;
   /** The members who are told, because it gave them something or changed something of theirs. */
   listAffectedIds(action: Action): string[];

@@ -7,8 +7,9 @@ import { guestActions } from "./guests";
 export const memberActions = [
   defineAction({
     type: "member.joined",
-    fields: { memberId: z.string() },
-    describe: (_action, { actorName }) => `${actorName} joined`,
+    fields: { memberId: z.string(), rsvp: rsvpSchema.optional() },
+    describe: ({ rsvp }, { actorName }) =>
+      `${actorName} joined${rsvp === "maybe" ? " as a maybe" : ""}`,
     listAffectedIds: () => [],
     isQuietLine: true,
   }),

@@ -82,7 +82,7 @@ export async function admitUser(
     removedStamp: 0,
   });
   await settleInvites(applicant, invite, memberId);
-  await appendActivity(trip, memberId, { type: "member.joined", memberId });
+  await appendActivity(trip, memberId, { type: "member.joined", memberId, rsvp });
 }
 
 export async function recordDecline(applicant: Applicant, invite: InviteRow): Promise<void> {

@@ -1,5 +1,5 @@
 import type { ActionTextContext } from "@trailmuster/contract/actions/definition";
-import { getActionDefinition } from "@trailmuster/contract/activity";
+import { describeAction } from "@trailmuster/contract/activity";
 import { formatTripDates } from "@trailmuster/contract/dates";
 import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members";
 import { truncateText } from "@trailmuster/contract/text";
@@ -44,15 +44,12 @@ function getDisplayName({ members }: Reader, memberId: string): string {
 }
 
 function describeActivity({ action, actorId }: ActivityRow, reader: Reader): string {
-  const { describe, describeEffect } = getActionDefinition(action);
   const context: ActionTextContext = {
     actorName: actorId === reader.memberId ? "You" : getDisplayName(reader, actorId),
     getName: memberId => (memberId === reader.memberId ? "you" : getDisplayName(reader, memberId)),
     nowMs: reader.nowMs,
   };
-  const ownIds = listOwnIds(reader.members, reader.memberId);
-  const effects = ownIds.flatMap(memberId => describeEffect?.(action, memberId, context) ?? []);
-  return describe(action, context) + (effects.length > 0 ? ` (${effects.join("; ")})` : "");
+  return describeAction(action, context, { ownIds: listOwnIds(reader.members, reader.memberId) });
 }
 
 function describeMention({ senderId, mentionIds, quote }: MessageRow, reader: Reader): string {

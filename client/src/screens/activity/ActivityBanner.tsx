@@ -37,7 +37,7 @@ export const ActivityBanner = memo(function ActivityBanner({
   }, [canSkipRows, coveredStamp, sync, tripId]);
 
   if (!newestRow || !members || !memberId) return null;
-  const sentence = describeActivity(newestRow, { members, memberId, nowMs });
+  const sentence = describeActivity(newestRow, { members, memberId, nowMs }, { isBrief: true });
   const maxLength = MAX_SENTENCE_LENGTH / fontScale;
   const summary = sentence.length > maxLength ? "Something of yours changed" : sentence;
   return (
