@@ -71,7 +71,9 @@ test("three people go from a lottery to the trailhead", async ({ server, openApp
   });
 
   await test.step("Maya loses, and Priya wins with an accept-by date", async () => {
-    await saveEntry(mayaPage, "Lost");
+    await saveEntry(mayaPage, "Lost", () =>
+      expect(mayaPage.getByRole("button", { name: PERMIT_NAME })).toContainText("Results are out"),
+    );
     await saveEntry(priyaPage, "Won", async () => {
       await getButton(priyaPage, "Accept by, Choose").click();
       await getButton(priyaPage, "Next month").click();

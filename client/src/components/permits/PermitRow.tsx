@@ -14,6 +14,8 @@ interface PermitRowProps extends PropsWithChildren {
   control?: ReactNode;
   /** For a list whose heading gives the age of its lottery dates. */
   hideAge?: boolean;
+  /** Replaces the badge of the permit's current lottery. */
+  badge?: ReactNode;
   onPress?(): void;
 }
 
@@ -22,6 +24,7 @@ export function PermitRow({
   permit,
   control,
   hideAge,
+  badge,
   onPress,
   children,
 }: PermitRowProps): ReactNode {
@@ -39,10 +42,12 @@ export function PermitRow({
       onPress={onPress}
     >
       <View style={styles.badge}>
-        <LotteryBadge
-          windows={permit.windows}
-          fetchedAt={hideAge ? null : permit.windowsFetchedAt}
-        />
+        {badge ?? (
+          <LotteryBadge
+            windows={permit.windows}
+            fetchedAt={hideAge ? null : permit.windowsFetchedAt}
+          />
+        )}
       </View>
       {children}
     </ListRow>

@@ -89,7 +89,7 @@ function PollContent({ view }: { view: TripView }): ReactNode {
           title={
             summary.awaitedMembers.length > 0
               ? `Waiting on ${formatMemberList(summary.awaitedMembers, view)}`
-              : "Ready for the organizer to pick"
+              : `Ready for ${view.actor.role === "organizer" ? "you" : "the organizer"} to pick`
           }
         />
       ) : (

@@ -51,7 +51,7 @@ function PermitEntries({ view, permitId, isFormOnly }: PermitEntriesProps): Reac
   );
   if (!lottery) return <UnlinkedPermit />;
 
-  const { link, permit, applicants, wins } = lottery;
+  const { link, applicants, wins } = lottery;
   const ownApplicant = applicants.find(({ member }) => member.id === view.actor.memberId);
   const otherApplicants = applicants.filter(applicant => applicant !== ownApplicant);
   return (
@@ -66,7 +66,7 @@ function PermitEntries({ view, permitId, isFormOnly }: PermitEntriesProps): Reac
       <SyncBanner tripId={view.trip.id} />
       <ScrollContent refreshControl={refreshControl}>
         {!isFormOnly && wins.map(win => <WinCard key={win.holderId} win={win} sources={view} />)}
-        {!isFormOnly && <PermitCard link={link} permit={permit} />}
+        {!isFormOnly && <PermitCard lottery={lottery} />}
         {ownApplicant && (
           <OwnEntrySection
             key={permitId}

@@ -42,7 +42,12 @@ const FEATURE_DETAILS: Record<Feature, FeatureDetails> = {
     icon: safetyIcon,
     destination: { screen: "TripSheet" },
   },
-  datePoll: { name: "Date poll", icon: pollIcon, destination: { screen: "DatePoll" } },
+  datePoll: {
+    name: "Dates",
+    label: "Which dates work?",
+    icon: pollIcon,
+    destination: { screen: "DatePoll" },
+  },
   location: { name: "Location", icon: markerIcon, destination: { screen: "EditTrip" } },
   notes: { name: "Notes", icon: notesIcon, destination: { screen: "EditTrip" } },
 };

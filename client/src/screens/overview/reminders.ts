@@ -48,6 +48,7 @@ function listPermitReminders(sources: OverviewSources, nowMs: number): Reminder[
 }
 
 function listResultReminders(sources: OverviewSources, nowMs: number): Reminder[] {
+  if (listCurrentWins(sources, nowMs).some(win => win.isChosen && !win.hasHolderLeft)) return [];
   const lottery = listActiveLotteries(sources, nowMs).find(({ applicants }) =>
     applicants.some(
       ({ member, entry, window, isEarlier }) =>
@@ -61,9 +62,8 @@ function listResultReminders(sources: OverviewSources, nowMs: number): Reminder[
   if (!lottery) return [];
   const { permitId, permitName } = lottery.link;
   const title = "Record your lottery result";
-  return [
-    { kind: "result", title, subtitle: permitName, isUrgent: true, destination: { permitId } },
-  ];
+  const destination = { permitId, mode: "edit" } as const;
+  return [{ kind: "result", title, subtitle: permitName, isUrgent: true, destination }];
 }
 
 function listPollReminders(sources: OverviewSources, stage: TripStage | undefined): Reminder[] {
@@ -151,7 +151,7 @@ export function listReminders(
       ]
     : [
         ...listPermitReminders(sources, nowMs),
-        ...listResultReminders(sources, nowMs),
+        ...(stage === "results" ? [] : listResultReminders(sources, nowMs)),
         // Third at most, so that it is never cut off: it is Overview's only link to an open poll.
         ...listPollReminders(sources, stage),
         ...listTaskReminders(isDueSoon),

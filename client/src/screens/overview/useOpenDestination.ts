@@ -7,7 +7,7 @@ export type Destination =
   | { tab: "Gear" | "Costs" }
   | { section: PlanSection }
   | { screen: "DatePoll" | "LotteryEntries" | "LinkPermit" | "Files" | "TripSheet" | "EditTrip" }
-  | { permitId: string };
+  | { permitId: string; mode?: "edit" };
 
 export function useOpenDestination(tripId: string): (destination: Destination) => void {
   const navigation = useNavigation();
@@ -18,8 +18,8 @@ export function useOpenDestination(tripId: string): (destination: Destination) =
         navigation.navigate("Trip", { tripId, screen: "Plan", params }),
       )
       .with({ screen: P.select() }, screen => navigation.navigate(screen, { tripId }))
-      .with({ permitId: P.select() }, permitId =>
-        navigation.navigate("TripPermit", { tripId, permitId }),
+      .with({ permitId: P.string }, params =>
+        navigation.navigate("TripPermit", { tripId, ...params }),
       )
       .exhaustive();
 }

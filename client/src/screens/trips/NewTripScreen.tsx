@@ -1,3 +1,7 @@
+import { TEXT_LIMITS } from "@trailmuster/contract/limits";
+import { getPermitHeading } from "@trailmuster/contract/permitNames";
+import type { Permit } from "@trailmuster/contract/permits";
+import { truncateText } from "@trailmuster/contract/text";
 import type { TripFields } from "@trailmuster/contract/trips";
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
@@ -19,6 +23,15 @@ const BLANK_TRIP: TripFields = {
   notes: "",
 };
 
+/** A trip that depends on a lottery gets its dates from the win. */
+function suggestFields({ name, windows }: Permit): TripFields {
+  return {
+    ...BLANK_TRIP,
+    name: truncateText(getPermitHeading(name), TEXT_LIMITS.tripName),
+    datesTentative: Boolean(windows?.length),
+  };
+}
+
 export function NewTripScreen({ navigation, route }: ScreenProps<"NewTrip">): ReactNode {
   const sync = useSync();
   // One id per editor, so that a repeated save cannot create a second trip.
@@ -35,7 +48,7 @@ export function NewTripScreen({ navigation, route }: ScreenProps<"NewTrip">): Re
   return (
     <TripEditor
       title="New trip"
-      initialFields={BLANK_TRIP}
+      initialFields={permit ? suggestFields(permit) : BLANK_TRIP}
       onSave={saveTrip}
       onSaved={() => navigation.replace("Trip", { tripId, screen: "Overview" })}
     />

@@ -72,7 +72,12 @@ describe("lottery", () => {
       overline: "The lottery closes in 2 days",
       title: "1 application so far",
     });
-    expect(listActionLabels(highlight)).toEqual(["Record mine", "See who applied"]);
+  });
+
+  test("an application is recorded in the grid, which has every permit", () => {
+    expect(pickAt("2027-02-13T12:00", fields).actions).toEqual([
+      { label: "Record mine", destination: { screen: "LotteryEntries" } },
+    ]);
   });
 
   test("a user who has applied is not asked again", () => {
@@ -88,6 +93,24 @@ describe("lottery", () => {
       overline: "Results on Feb 20",
       title: "1 application in the draw",
     });
+  });
+
+  test("once results are out, an applicant is asked for theirs", () => {
+    const entries = [buildWindowEntry("Maya"), buildWindowEntry("Jonas")];
+    expect(pickAt("2027-02-21T12:00", { ...fields, entries })).toMatchObject({
+      overline: "Results are out",
+      title: "Did you win?",
+      details: ["2 results still to record"],
+    });
+  });
+
+  test("a user who lost sees that results are missing", () => {
+    const entries = [buildWindowEntry("Maya", { status: "lost" }), buildWindowEntry("Jonas")];
+    expect(pickAt("2027-02-21T12:00", { ...fields, entries }).title).toBe("No win so far");
+  });
+
+  test("a result that is never recorded leaves the card after two weeks", () => {
+    expect(pickAt("2027-03-08T12:00", fields).stage).toBe("dates");
   });
 
   test("a crew that holds a permit is not asked to apply", () => {

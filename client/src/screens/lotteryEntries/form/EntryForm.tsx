@@ -46,7 +46,7 @@ export function EntryForm({
 }: EntryFormProps): ReactNode {
   const sync = useSync();
   const nowMs = useNow();
-  const { control, handleSubmit, resetField, formState } = useForm({
+  const { control, handleSubmit, resetField, getValues, setValue, formState } = useForm({
     resolver: zodResolver(entryFormSchema),
     defaultValues: buildEntryFormValues(entry),
   });
@@ -66,6 +66,9 @@ export function EntryForm({
     status.onChange(value);
     // A hidden field's error would block saving, with nothing to show why.
     if (!isWin({ status: value })) resetField("groupSize");
+    else if (requestedDates.value?.length === 1 && !getValues("wonDate")) {
+      setValue("wonDate", requestedDates.value[0]);
+    }
   }
 
   const saveEntry = handleSubmit(async values => {

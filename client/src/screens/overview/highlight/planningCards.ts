@@ -1,7 +1,8 @@
 import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
+import { DAY_MS } from "@trailmuster/contract/durations";
 import { getHoldState, type HeldPermit } from "@trailmuster/contract/heldPermits";
 import type { Trip } from "@trailmuster/contract/trips";
-import { findCrewWindow } from "@/core/applicants";
+import { findCrewWindow, listCurrentApplicants } from "@/core/applicants";
 import { summarizeDatePoll } from "@/core/datePoll";
 import { formatCount } from "@/core/pluralize";
 import { getTripPhase } from "@/core/tripPhase";
@@ -10,10 +11,14 @@ import { buildClosingHighlight, buildWinHighlight } from "@/screens/lotteryEntri
 import type { OverviewSources } from "../overviewSources";
 import type { HighlightAction, TripHighlight } from "./types";
 
+/** Someone may never record their result, which must not hold up the rest of the planning. */
+const RESULTS_CARD_DURATION_MS = 14 * DAY_MS;
+
 const SEE_ENTRIES: HighlightAction = {
   label: "See who applied",
   destination: { screen: "LotteryEntries" },
 };
+const RECORD_ENTRY: HighlightAction = { ...SEE_ENTRIES, label: "Record mine" };
 
 export function buildInviteCard({ members }: OverviewSources): TripHighlight | null {
   if (members.filter(member => member.status === "joined").length > 1) return null;
@@ -77,7 +82,7 @@ export function buildWinCard(sources: OverviewSources, nowMs: number): TripHighl
   return { stage: "win", win, tint, overline, title, actions: [] };
 }
 
-function buildResultsCard(lotteries: readonly CrewLottery[], nowMs: number): TripHighlight | null {
+function buildDrawCard(lotteries: readonly CrewLottery[], nowMs: number): TripHighlight | null {
   const resultTimes = lotteries.flatMap(({ applicants }) => {
     const resultsAt = findCrewWindow(applicants)?.resultsAt;
     if (!resultsAt || Date.parse(resultsAt) <= nowMs) return [];
@@ -94,20 +99,41 @@ function buildResultsCard(lotteries: readonly CrewLottery[], nowMs: number): Tri
   };
 }
 
-/** An open lottery, or else one that awaits its results. Returns null once the crew has a permit. */
+function buildResultsCard(
+  lotteries: readonly CrewLottery[],
+  ownMemberId: string,
+  nowMs: number,
+): TripHighlight | null {
+  const applications = lotteries
+    .flatMap(({ applicants }) => listCurrentApplicants(applicants))
+    .filter(({ window }) => {
+      if (!window?.resultsAt) return false;
+      const ageMs = nowMs - Date.parse(window.resultsAt);
+      return ageMs >= 0 && ageMs < RESULTS_CARD_DURATION_MS;
+    });
+  const unrecorded = applications.filter(({ entry }) => entry?.status === "applied");
+  if (unrecorded.length === 0) return null;
+  const needsOwnResult = unrecorded.some(({ member }) => member.id === ownMemberId);
+  return {
+    stage: "results",
+    tint: "blue",
+    overline: "Results are out",
+    title: needsOwnResult ? "Did you win?" : "No win so far",
+    details: [`${formatCount(unrecorded.length, "result")} still to record`],
+    actions: [needsOwnResult ? RECORD_ENTRY : SEE_ENTRIES],
+  };
+}
+
+/** An open lottery, or else one that is drawn or awaits its draw. Null once the crew has a permit. */
 export function buildLotteryCard(sources: OverviewSources, nowMs: number): TripHighlight | null {
   if (listCurrentWins(sources, nowMs).some(win => !win.hasHolderLeft)) return null;
   const lotteries = listActiveLotteries(sources, nowMs);
   const { memberId } = sources.actor;
   const closing = buildClosingHighlight(lotteries, memberId, nowMs);
-  if (!closing) return buildResultsCard(lotteries, nowMs);
-
-  const permitId = lotteries.find(
-    lottery => buildClosingHighlight([lottery], memberId, nowMs)?.needsOwnEntry,
-  )?.link.permitId;
-  const { tint, overline, title } = closing;
-  const actions = permitId
-    ? [{ label: "Record mine", destination: { permitId } }, SEE_ENTRIES]
-    : [SEE_ENTRIES];
+  if (!closing) {
+    return buildResultsCard(lotteries, memberId, nowMs) ?? buildDrawCard(lotteries, nowMs);
+  }
+  const { tint, overline, title, needsOwnEntry } = closing;
+  const actions = [needsOwnEntry ? RECORD_ENTRY : SEE_ENTRIES];
   return { stage: "lottery", tint, overline, title, actions };
 }

@@ -14,7 +14,17 @@ interface HighlightContent extends Highlight {
 
 export type TripHighlight = HighlightContent &
   (
-    | { stage: "invite" | "dates" | "lottery" | "countdown" | "today" | "checkOut" | "balance" }
+    | {
+        stage:
+          | "invite"
+          | "dates"
+          | "lottery"
+          | "results"
+          | "countdown"
+          | "today"
+          | "checkOut"
+          | "balance";
+      }
     | { stage: "win"; win: HeldPermit }
   );
 
