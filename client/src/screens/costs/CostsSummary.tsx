@@ -34,6 +34,8 @@ export function CostsSummary({ scope }: { scope: CostScope }): ReactNode {
   const isCollapsed = !isExpanded && transfers.length > COLLAPSED_TRANSFER_COUNT + 1;
   const visibleTransfers = isCollapsed ? transfers.slice(0, COLLAPSED_TRANSFER_COUNT) : transfers;
   const openCount = ledger.transfers.length;
+  const needsPayTo =
+    balance.amount > 0 && scope.members.find(({ id }) => id === memberId)?.payTo === "";
 
   return (
     <>
@@ -70,6 +72,14 @@ export function CostsSummary({ scope }: { scope: CostScope }): ReactNode {
             compact
             label={`Show ${transfers.length - visibleTransfers.length} more`}
             onPress={() => setIsExpanded(true)}
+          />
+        )}
+        {needsPayTo && (
+          <Button
+            variant="text"
+            compact
+            label="Say how to pay you"
+            onPress={() => navigation.navigate("EditMember", { tripId, memberId })}
           />
         )}
       </Section>

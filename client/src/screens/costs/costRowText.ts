@@ -8,6 +8,7 @@ import {
 import { formatDay } from "@trailmuster/contract/dates";
 import { computeBalance, sumCosts } from "@trailmuster/contract/ledger";
 import { formatMoney } from "@trailmuster/contract/money";
+import { joinDetails } from "@/core/joinDetails";
 import type { CostScope } from "./costScope";
 
 /** A field that does not apply to the cost is "". */
@@ -54,15 +55,18 @@ export function buildRowText(
   };
 }
 
-/** Returns "Left the trip", "Guest of Dana", or "" for any other member. */
+/** Returns "Left the trip", "Maybe", "Guest of Dana", or "" for any other member. */
 export function describeMembership(
   { members, actor, getName }: CostScope,
   memberId: string,
 ): string {
   const member = members.find(({ id }) => id === memberId);
   if (member?.status !== "joined") return "Left the trip";
-  if (member.hostId === null) return "";
-  return member.hostId === actor.memberId ? "Your guest" : `Guest of ${getName(member.hostId)}`;
+  const { rsvp, hostId } = member;
+  return joinDetails([
+    rsvp === "maybe" && "Maybe",
+    hostId !== null && (hostId === actor.memberId ? "Your guest" : `Guest of ${getName(hostId)}`),
+  ]);
 }
 
 /** Formats 0.5 as "½" and 2.5 as "2½". */
