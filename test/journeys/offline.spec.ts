@@ -114,7 +114,7 @@ test("a refused message is explained and its text can be copied", async ({ openA
   await chat.maya.delete(tripUrl);
 
   await page.context().setOffline(false);
-  await getButton(page, "View").click();
+  await getButton(page, "Review").last().click();
 
   await expect(page.getByRole("group", { name: "Send a message" })).toContainText(
     "This trip was deleted.",

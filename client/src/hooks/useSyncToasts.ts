@@ -31,7 +31,7 @@ export function useSyncToasts(): void {
   useEffect(() => {
     if (!notice) return;
     setNotice(null);
-    const action = { label: "View", onPress: () => navigation.navigate("Outbox") };
+    const action = { label: "Review", onPress: () => navigation.navigate("Outbox") };
     showToast({
       message: describeNotice(notice),
       action: notice.kind === "refused" ? action : undefined,

@@ -4,7 +4,7 @@ import { setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
 import { Paths } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { Share } from "react-native";
+import { Platform, Share } from "react-native";
 import { shareFile } from "@/services/device/files";
 import {
   expectText,
@@ -39,6 +39,16 @@ describe("Add to calendar", () => {
         allDay: true,
       },
     ]);
+  });
+
+  test("says what was added, where the system reports a save", async () => {
+    await pressControl("menuitem", "Add to calendar");
+    const expectedCount = Platform.OS === "ios" ? 1 : 0;
+    await waitFor(() =>
+      expect(screen.queryAllByText("Added the trip's dates to your calendar")).toHaveLength(
+        expectedCount,
+      ),
+    );
   });
 
   test("reports a missing calendar app", async () => {

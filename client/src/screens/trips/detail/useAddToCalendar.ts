@@ -6,7 +6,7 @@ import { useTripField } from "@/hooks/useTrips";
 import { openEventDialog } from "@/services/device/calendar";
 
 const RESULT_MESSAGES = {
-  saved: "Added to your calendar",
+  saved: "Added the trip's dates to your calendar",
   denied: "To add the trip, allow calendar access for Trailmuster in your phone's Settings.",
 };
 
