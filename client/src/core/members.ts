@@ -45,6 +45,12 @@ export function listOwnIds(members: readonly Member[], memberId: string): string
   return [memberId, ...getHostedGuests(members, memberId).map(guest => guest.id)];
 }
 
+/** Moves `ownMemberId` and that member's guests to the front. */
+export function sortOwnFirst(members: readonly Member[], ownMemberId: string): Member[] {
+  const isOwn = ({ id, hostId }: Member): boolean => id === ownMemberId || hostId === ownMemberId;
+  return [...members].sort((first, second) => Number(isOwn(second)) - Number(isOwn(first)));
+}
+
 /** A `userId` that is absent from `members` gets the role with the fewest rights. */
 export function findActor(members: readonly Member[], userId: string): Actor {
   const ownMember = members.find(member => member.userId === userId);

@@ -15,6 +15,7 @@ import { MemberPendingMark } from "./MemberPendingMark";
 const STATUS_TINTS: Record<CrewStatus, TintName> = {
   organizer: "blue",
   joined: "green",
+  maybe: "amber",
   invited: "amber",
   expired: "neutral",
   declined: "neutral",

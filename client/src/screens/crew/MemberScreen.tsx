@@ -74,6 +74,7 @@ function MemberProfile({
   const notes = [
     member.role === "organizer" && "Organizer",
     member.rsvp === "going" && "Going",
+    row.status === "maybe" && "Maybe",
     row.subtitle,
     isGuest(member) && member.paysOwnWay && "Pays their own way",
   ];

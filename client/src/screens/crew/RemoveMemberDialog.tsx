@@ -6,10 +6,9 @@ import { useTripField } from "@/hooks/useTrips";
 import { removeMember } from "@/services/api/members";
 import { useGroupLink } from "../invites/useGroupLink";
 import { TripActionDialog } from "../trips/TripActionDialog";
-import { describeGuestDeparture } from "./departureText";
+import { describeGuestDeparture, describeRelease } from "./departureText";
 
-const LOST_ACCESS_TEXT =
-  "They lose access to this trip, and the gear they claimed becomes unclaimed. ";
+const LOST_ACCESS_TEXT = `They lose access to this trip. ${describeRelease("their")} `;
 const NO_RETURN_TEXT =
   "Their pending invites are revoked, and they'd need a new invite of their own to come back.";
 

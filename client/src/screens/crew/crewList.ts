@@ -14,14 +14,15 @@ import {
   listHostsWithGuests,
 } from "@/core/members";
 
-export type CrewStatus = "organizer" | "joined" | "invited" | "expired" | "declined" | "left";
+export type CrewStatus =
+  "organizer" | "joined" | "maybe" | "invited" | "expired" | "declined" | "left";
 
 export interface CrewRow {
   key: string;
   /** No other row has it. */
   name: string;
   status: CrewStatus;
-  /** Such as "Maybe · Guest of Sam". It may be empty. */
+  /** Such as "Guest of Sam · Invite sent". It may be empty. */
   subtitle: string;
   /** Null for a named invite that nobody has opened. */
   member: Member | null;
@@ -29,14 +30,7 @@ export interface CrewRow {
   invite: InviteSummary | null;
 }
 
-const STATUS_ORDER: CrewStatus[] = [
-  "organizer",
-  "joined",
-  "invited",
-  "expired",
-  "declined",
-  "left",
-];
+const OUTSIDER_ORDER: CrewStatus[] = ["invited", "expired", "declined", "left"];
 
 const GUEST_INVITE_NOTES: Record<InviteSummary["status"], string> = {
   active: "Invite sent",
@@ -84,16 +78,14 @@ export function buildCrewList(
           .filter(({ guestId, status }) => guestId === member.id && status !== "revoked")
           .at(-1)
       : undefined;
+    const isOrganizer = member.role === "organizer";
+    const status = member.rsvp === "maybe" ? "maybe" : "joined";
     const notes = [
-      member.rsvp === "maybe" && "Maybe",
+      isOrganizer && status === "maybe" && "Maybe",
       isGuest(member) && `Guest of ${names.get(member.hostId)}`,
       invite && GUEST_INVITE_NOTES[getInviteStatus(invite, nowMs)],
     ];
-    const row = buildRow(
-      member,
-      member.role === "organizer" ? "organizer" : "joined",
-      invite ?? null,
-    );
+    const row = buildRow(member, isOrganizer ? "organizer" : status, invite ?? null);
     return { ...row, subtitle: joinDetails(notes) };
   }
 
@@ -123,7 +115,8 @@ export function buildCrewList(
       };
     });
 
-  return [...joinedRows, ...outsiderRows, ...unopenedRows].sort(
-    (first, second) => STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status),
+  const sortedRows = [...outsiderRows, ...unopenedRows].sort(
+    (first, second) => OUTSIDER_ORDER.indexOf(first.status) - OUTSIDER_ORDER.indexOf(second.status),
   );
+  return [...joinedRows, ...sortedRows];
 }

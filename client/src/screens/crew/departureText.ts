@@ -16,3 +16,8 @@ export function describeGuestDeparture(members: readonly Member[], hostId: strin
     stayingNames && `\n\nGuests who pay their own way stay, with the organizer: ${stayingNames}.`,
   ].join("");
 }
+
+/** Says what happens to the records of someone who leaves or is removed. */
+export function describeRelease(possessive: "your" | "their"): string {
+  return `This frees ${possessive} gear, meals, tasks and seats, and deletes ${possessive} details, cars and boats.`;
+}

@@ -16,6 +16,7 @@ import { RevokeInviteDialog } from "../invites/RevokeInviteDialog";
 import { GuestInviteDialog, ResendInviteDialog } from "../invites/SendInviteDialog";
 import { TripActionDialog } from "../trips/TripActionDialog";
 import type { CrewRow } from "./crewList";
+import { describeRelease } from "./departureText";
 import { MakeOrganizerDialog } from "./HandOverDialog";
 import { type MemberDialogProps, RemoveMemberDialog } from "./RemoveMemberDialog";
 
@@ -29,7 +30,7 @@ function RemoveGuestDialog({
   return (
     <ConfirmDialog
       title={`Remove ${name}?`}
-      message={`Their gear becomes unclaimed, and their details are erased. Costs that they already share stay as they are.${balanceWarning}`}
+      message={`${describeRelease("their")} Costs that they already share stay as they are.${balanceWarning}`}
       confirmLabel="Remove"
       destructive
       onConfirm={() => {
@@ -112,6 +113,7 @@ export function useCrewActions(trip: Trip, actor: Actor): CrewActions {
     const removal = { ...REMOVAL, dialog: <RemoveMemberDialog {...props} /> };
     switch (status) {
       case "joined":
+      case "maybe":
         return [
           {
             label: "Make organizer",

@@ -9,6 +9,7 @@ import { Decoration } from "@/components/images/Decoration";
 import { Text } from "@/components/text/Text";
 import { isPacked } from "@/core/gearProgress";
 import { joinDetails } from "@/core/joinDetails";
+import { sortOwnFirst } from "@/core/members";
 import { sizes, spacing } from "@/core/theme";
 import type { GearScope } from "./useGearScope";
 
@@ -18,7 +19,9 @@ const MIN_NAME_WIDTH = 112;
 export function PackerList({ scope, item }: { scope: GearScope; item: GearItem }): ReactNode {
   const { actor, crew, getName, actions } = scope;
   const { fontScale } = useWindowDimensions();
-  const packers = crew.filter(member => item.everyoneBrings || member.id === item.assigneeId);
+  const packers = sortOwnFirst(crew, actor.memberId).filter(
+    member => item.everyoneBrings || member.id === item.assigneeId,
+  );
   if (packers.length === 0) return null;
 
   function renderStatus(memberId: string): ReactNode {

@@ -8,7 +8,7 @@ import { useActor, useTripField } from "@/hooks/useTrips";
 import { removeMember } from "@/services/api/members";
 import { deleteTrip } from "@/services/api/trips";
 import { useCrewBalanceWarning } from "../costs/useBalanceWarnings";
-import { describeGuestDeparture } from "../crew/departureText";
+import { describeGuestDeparture, describeRelease } from "../crew/departureText";
 import { TripActionDialog } from "./TripActionDialog";
 
 interface ExitTripDialogProps {
@@ -36,7 +36,7 @@ export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactN
       <TripActionDialog
         tripId={trip.id}
         title="Delete this trip?"
-        message={`This deletes “${trip.name}” for the whole crew, with its gear, messages, invites and permit links. It can't be undone.${balanceWarning}`}
+        message={`This deletes “${trip.name}” for the whole crew, with its plan, gear, costs, messages, files, invites and lottery entries. It can't be undone.${balanceWarning}`}
         confirmLabel="Delete"
         destructive
         successMessage={`Deleted “${trip.name}”`}
@@ -51,7 +51,7 @@ export function ExitTripDialog({ trip, onDismiss }: ExitTripDialogProps): ReactN
       tripId={trip.id}
       departingMemberId={actor?.memberId}
       title="Leave this trip?"
-      message={`You'll lose access to its gear list and chat, what you claimed becomes unclaimed, and your details are erased. You'd need the group link or a new invite to come back.${describeGuestDeparture(members, actor?.memberId ?? profile.id)}`}
+      message={`You lose access to it. ${describeRelease("your")} You'd need the group link or a new invite to come back.${describeGuestDeparture(members, actor?.memberId ?? profile.id)}`}
       confirmLabel="Leave"
       destructive
       successMessage={`You left “${trip.name}”`}

@@ -37,3 +37,12 @@ test("a group link takes a member's running app to the trip", async () => {
 
   await expectText("Jonas (you)");
 });
+
+test("leaving warns that the member's part of the plan goes too", async () => {
+  const { jonas, tripPath } = await createCrew();
+  await launchAppAs(jonas, `/app${tripPath}`);
+
+  await pressButton("Leave Trip");
+
+  await expectText(/frees your gear, meals, tasks and seats, and deletes your details, cars/);
+});

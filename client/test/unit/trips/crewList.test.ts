@@ -40,13 +40,19 @@ test("lists the organizer, the joined with their guests, the invited, then the r
     listRows(members, [buildInvite("old", "Kit", EXPIRED), buildInvite("new", "Sam")]),
   ).toEqual([
     "Maya: organizer",
-    "Jonas: joined: Maybe",
+    "Jonas: maybe",
     "Ollie: joined: Guest of Jonas",
     "Sam: invited",
     "Kit: expired",
     "Leo: declined",
     "Ana: left",
   ]);
+});
+
+test("an organizer who is a maybe shows both", () => {
+  const maya = buildMember("Maya", { role: "organizer", rsvp: "maybe" });
+
+  expect(listRows([maya], [])).toEqual(["Maya: organizer: Maybe"]);
 });
 
 test("omits whoever was removed or only ever opened a code", () => {

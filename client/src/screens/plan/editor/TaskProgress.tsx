@@ -6,7 +6,7 @@ import { Avatar } from "@/components/images/Avatar";
 import { CardList } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { ListRow } from "@/components/lists/ListRow";
-import { getMemberNames } from "@/core/members";
+import { getMemberNames, sortOwnFirst } from "@/core/members";
 import { useSync } from "@/hooks/useSync";
 import type { TripView } from "@/sync/views";
 
@@ -18,7 +18,7 @@ export function TaskProgress({ task, view }: { task: Task; view: TripView }): Re
   return (
     <Section title="Who has done it">
       <CardList>
-        {getGoingMembers(view.members).map(member => {
+        {sortOwnFirst(getGoingMembers(view.members), view.actor.memberId).map(member => {
           const { id: memberId } = member;
           const name = names.get(memberId) ?? member.displayName;
           const isDone = task.doneBy.includes(memberId);

@@ -19,11 +19,17 @@ export function formatDueDate(dueDate: string, today: string): string {
 }
 
 export function formatOwner(task: Task, scope: PlanScope): string {
-  const { members, goingIds } = scope;
+  const { actor, members, ownIds, goingIds } = scope;
   if (task.assigneeId) return formatCrew(findMembers(members, [task.assigneeId]), scope);
   if (!task.everyone) return task.done ? "" : "Nobody yet";
-  const doneCount = goingIds.length - listPendingMemberIds(task, goingIds).length;
-  return `Everyone · ${doneCount} of ${goingIds.length} done`;
+  const pendingIds = listPendingMemberIds(task, goingIds);
+  const progress = `Everyone · ${goingIds.length - pendingIds.length} of ${goingIds.length} done`;
+  // The row's checkbox is the actor's own, so it looks finished while their guests are pending.
+  const guestIds = task.doneBy.includes(actor.memberId)
+    ? pendingIds.filter(id => ownIds.includes(id))
+    : [];
+  if (guestIds.length === 0) return progress;
+  return `${progress} · Still to do for ${formatCrew(findMembers(members, guestIds), scope)}`;
 }
 
 /** "2 left for you · 5 in all". */
