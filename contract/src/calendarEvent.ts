@@ -14,12 +14,12 @@ export interface CalendarEvent {
 }
 
 export type CalendarSources = HeldPermitSources & { trip: Trip };
-export type AcceptDeadline = HeldPermit & { acceptBy: string };
+export type UnacceptedWin = HeldPermit & { acceptBy: string };
 
 /** Returns the wins that their holders have yet to accept, by `today` or later. */
-export function listAcceptDeadlines(sources: CalendarSources, today: string): AcceptDeadline[] {
+export function listUnacceptedWins(sources: CalendarSources, today: string): UnacceptedWin[] {
   return listTripWins(sources).filter(
-    (win): win is AcceptDeadline => win.acceptBy !== null && getHoldState(win, today) === "won",
+    (win): win is UnacceptedWin => win.acceptBy !== null && getHoldState(win, today) === "won",
   );
 }
 
@@ -31,7 +31,7 @@ function buildNotes(sources: CalendarSources, today: string): string {
   const lines = [
     `Crew: ${[...names, ...maybeNames].join(", ")}`,
     ...listHeldPermitLines(sources).map(line => `Permit: ${line}`),
-    ...listAcceptDeadlines(sources, today).map(
+    ...listUnacceptedWins(sources, today).map(
       ({ holderName, permitName, acceptBy }) =>
         `${holderName} must accept ${permitName} by ${format(parseISO(acceptBy), "MMMM d, yyyy")}.`,
     ),

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from "@trailmuster/contract/durations";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { isSameDay } from "date-fns/isSameDay";
 import { isSameMonth } from "date-fns/isSameMonth";
 import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
+import { getDayNumber } from "./calendarDays";
 import type { TripDates } from "./trips";
 
 /** Returns `YYYY-MM-DD` in the device's time zone. */
@@ -41,8 +41,8 @@ export function formatTripDates(trip: TripDates, nowMs: number): string {
 }
 
 /** Counts both the first and the last day. */
-export function countTripDays({ startDate, endDate }: TripDates): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+export function countTripDays(trip: TripDates): number {
+  return getDayNumber(trip, trip.endDate);
 }
 
 /** "Thu, Aug 12", with the year if it is not the current one. */

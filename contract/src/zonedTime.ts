@@ -59,7 +59,7 @@ export function toZonedInstant(clockTime: ClockTime, timeZone: string): string {
 }
 
 /** "3 PM", "3:30 PM" or "noon". */
-export function formatShortTime(time: string): string {
+function formatShortTime(time: string): string {
   if (time === "12:00") return "noon";
   return format(parseISO(`2000-01-01T${time}`), time.endsWith(":00") ? "h a" : "h:mm a");
 }

@@ -1,7 +1,7 @@
 import {
-  type AcceptDeadline,
   buildCalendarEvent,
-  listAcceptDeadlines,
+  listUnacceptedWins,
+  type UnacceptedWin,
 } from "@trailmuster/contract/calendarEvent";
 import { findDailyOpeningTimes, isShortWindow } from "@trailmuster/contract/dailyLottery";
 import { DAY_MS } from "@trailmuster/contract/durations";
@@ -51,8 +51,8 @@ function buildTripEvent(sources: PermitSources, today: string): ICalEventData {
   };
 }
 
-function buildAcceptEvent(trip: Trip, deadline: AcceptDeadline): ICalEventData {
-  const { permitId, permitName, holderId, holderName, acceptBy } = deadline;
+function buildAcceptEvent(trip: Trip, win: UnacceptedWin): ICalEventData {
+  const { permitId, permitName, holderId, holderName, acceptBy } = win;
   return {
     id: `${trip.id}-${permitId}-${holderId}-acceptBy@trailmuster`,
     ...buildAllDayFields(acceptBy, acceptBy),
@@ -108,7 +108,7 @@ export function listCalendarEvents(sources: PermitSources, nowMs: number): ICalE
   const today = getClockTime(nowMs, LAST_TIME_ZONE).date;
   return [
     buildTripEvent(sources, today),
-    ...listAcceptDeadlines(sources, today).map(deadline => buildAcceptEvent(trip, deadline)),
+    ...listUnacceptedWins(sources, today).map(win => buildAcceptEvent(trip, win)),
     ...permits.flatMap(permit => buildLotteryEvents(permit, entries, nowMs)),
   ];
 }
