@@ -139,7 +139,7 @@ test("a revoked invite leaves the list and is refused", async ({ server, openApp
   const { code } = await createInvite(organizer, trip.id, "Sam");
   const organizerPage = await openApp(organizer, { path: invitePath });
 
-  await selectMenuItem(organizerPage, `Options for invite ${code}`, "Revoke");
+  await selectMenuItem(organizerPage, `Options for invite ${code}`, "Revoke invite");
   await getButton(organizerPage, "Revoke").click();
 
   await expect(organizerPage.getByText("No pending invites")).toBeVisible();

@@ -31,7 +31,7 @@ test("a January party over three rivers ends in a dated trip", async ({ server, 
   const danaPage = await openAtParty(dana, "/app/permits/234623");
 
   await test.step("Dana starts a trip with no dates from the Middle Fork", async () => {
-    await getButton(danaPage, "Link to Trip").click();
+    await getButton(danaPage, "Link to trip").click();
     await pressDialogButton(danaPage, "Create a trip");
     await danaPage.getByLabel("Trip name").fill("River trip");
     await danaPage.getByRole("radio", { name: "Sometime between" }).click();

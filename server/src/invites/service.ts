@@ -73,7 +73,7 @@ export async function insertInviteWithUniqueCode(
 export async function assertWithinOpenInviteLimit({ tx, tripId, nowMs }: TripWrite): Promise<void> {
   if ((await countOpenInvites(tx, tripId, toInstant(nowMs))) > COUNT_LIMITS.openInvitesPerTrip) {
     throw createLimitError(
-      `A trip can have at most ${COUNT_LIMITS.openInvitesPerTrip} open invites. Revoke some first.`,
+      `A trip can have at most ${COUNT_LIMITS.openInvitesPerTrip} pending invites. Revoke some first.`,
     );
   }
 }

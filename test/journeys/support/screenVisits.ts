@@ -121,8 +121,8 @@ async function visitPermits({ page, checkScreen }: VisitContext) {
   await pressDialogButton(page, "Cancel");
   await pressRow(page, "Enchantment");
   await checkScreen("Permit", page.getByRole("region", { name: "Lottery" }).getByText("Updated"));
-  await getButton(page, "Link to Trip").click();
-  await checkScreen("Link to Trip", page.getByRole("dialog"));
+  await getButton(page, "Link to trip").click();
+  await checkScreen("Link to trip", page.getByRole("dialog"));
 }
 
 async function visitSettings({ page, checkScreen }: VisitContext) {

@@ -22,11 +22,11 @@ import { RsvpControl } from "./RsvpControl";
 import { useCrewActions } from "./useCrewActions";
 import { useCrewList } from "./useCrewList";
 
-const SECTION_TITLES = ["Going", "Maybe", "Invited", "Not coming"] as const;
+const SECTION_TITLES = ["Going", "Maybe", "Invited", "Not going"] as const;
 
 function getSectionTitle({ status, member }: CrewRow): (typeof SECTION_TITLES)[number] {
   if (member?.status === "joined") return member.rsvp === "going" ? "Going" : "Maybe";
-  return status === "invited" || status === "expired" ? "Invited" : "Not coming";
+  return status === "invited" || status === "expired" ? "Invited" : "Not going";
 }
 
 function OwnSection({ member }: { member: Member }): ReactNode {
@@ -95,7 +95,7 @@ export function CrewScreen({ route, navigation }: ScreenProps<"Crew">): ReactNod
               onPress={() => navigation.navigate("Invite", { tripId })}
             />
           </ScreenHeader>
-          <SyncBanner />
+          <SyncBanner tripId={tripId} />
           <CrewList view={view} />
         </Screen>
       )}

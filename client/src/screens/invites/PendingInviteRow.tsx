@@ -67,7 +67,7 @@ export function PendingInviteRow({
             onPress: () => onShowDialog(<ResendInviteDialog trip={view.trip} {...dialogProps} />),
           },
           canManage && {
-            label: "Revoke",
+            label: "Revoke invite",
             icon: revokeIcon,
             destructive: true,
             onPress: () => onShowDialog(<RevokeInviteDialog {...dialogProps} />),

@@ -52,7 +52,7 @@ export function LinkToTripDialog({ permit, onDismiss }: LinkToTripDialogProps): 
 
   return (
     <Dialog
-      title="Link to Trip"
+      title="Link to trip"
       dismissLabel="Cancel"
       onDismiss={onDismiss}
       actions={
