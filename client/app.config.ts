@@ -151,7 +151,8 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        photosPermission: "Trailmuster uses the photo that you choose as your profile photo.",
+        photosPermission:
+          "Trailmuster uses only the photos that you choose, for your profile or a trip.",
         cameraPermission:
           "Trailmuster doesn't use the camera. It only opens photos that you choose.",
         microphonePermission: false,
