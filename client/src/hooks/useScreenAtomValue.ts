@@ -1,11 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
+import { NavigationContext } from "@react-navigation/native";
 import { type Atom, useStore } from "jotai";
-import { startTransition, useEffect, useState } from "react";
+import { startTransition, use, useEffect, useState } from "react";
 
 /** Like `useAtomValue`, but a covered screen or tab renders a change after the focused one has. */
 export function useScreenAtomValue<Value>(valueAtom: Atom<Value>): Value {
   const store = useStore();
-  const navigation = useNavigation();
+  // Undefined in a dialog, which renders outside its screen.
+  const navigation = use(NavigationContext);
   const [snapshot, setSnapshot] = useState(() => ({ valueAtom, value: store.get(valueAtom) }));
   if (snapshot.valueAtom !== valueAtom) setSnapshot({ valueAtom, value: store.get(valueAtom) });
 
@@ -18,7 +19,7 @@ export function useScreenAtomValue<Value>(valueAtom: Atom<Value>): Value {
     // The value may have changed between the render and this effect.
     updateSnapshot();
     return store.sub(valueAtom, () => {
-      if (navigation.isFocused()) updateSnapshot();
+      if (navigation?.isFocused() ?? true) updateSnapshot();
       else startTransition(updateSnapshot);
     });
   }, [store, navigation, valueAtom]);

@@ -9,7 +9,7 @@ import { useScreenAtomValue } from "./useScreenAtomValue";
 
 /** The items are in no particular order. */
 export function useTripList(): { items: TripListItem[]; isLoading: boolean } {
-  return useAtomValue(useEngine().selectors.tripList);
+  return useScreenAtomValue(useEngine().selectors.tripList);
 }
 
 /** Loads the trip and keeps it live while the component is mounted. */
@@ -30,13 +30,10 @@ export function useTripField<Field extends keyof TripView>(
 ): TripView[Field] | undefined {
   useOpenTrip(tripId);
   const viewAtom = useEngine().selectors.getTripView(tripId);
-  return useAtomValue(useMemo(() => atom(get => get(viewAtom)?.[field]), [viewAtom, field]));
+  return useScreenAtomValue(useMemo(() => atom(get => get(viewAtom)?.[field]), [viewAtom, field]));
 }
 
-/**
- * Like `useTripField`, for several fields. `fields` must keep its identity between renders. It
- * reads the screen's focus, so a dialog's content cannot call it.
- */
+/** Like `useTripField`, for several fields. `fields` must keep its identity between renders. */
 export function useTripFields<Field extends keyof TripView>(
   tripId: string,
   fields: readonly Field[],

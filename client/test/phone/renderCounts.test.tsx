@@ -1,13 +1,11 @@
+import { NavigationContext } from "@react-navigation/native";
 import { act, render, screen } from "@testing-library/react-native";
 import { atom, getDefaultStore, useAtomValue } from "jotai";
 import { Text, View } from "react-native";
 import { VirtualList } from "@/components/lists/VirtualList";
 import { useScreenAtomValue } from "@/hooks/useScreenAtomValue";
 
-const mockNavigation = { isFocused: jest.fn() };
-
 jest.useFakeTimers();
-jest.mock("@react-navigation/native", () => ({ useNavigation: () => mockNavigation }));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () =>
   require("./support/fakeListLayout"),
 );
@@ -52,16 +50,15 @@ test.each([
   ["a focused screen renders a change in the first pass", true, ["screen 1", "sibling 1"]],
   ["a covered screen renders a change in a later pass", false, ["sibling 1", "screen 1"]],
 ])("%s", async (_name, isFocused, expectedRenders) => {
-  mockNavigation.isFocused.mockReturnValue(isFocused);
   const countAtom = atom(0);
   const logRender = jest.fn((_description: string) => null);
   const Screen = () => logRender(`screen ${useScreenAtomValue(countAtom)}`);
   const Sibling = () => logRender(`sibling ${useAtomValue(countAtom)}`);
   render(
-    <View>
+    <NavigationContext value={{ isFocused: () => isFocused }}>
       <Screen />
       <Sibling />
-    </View>,
+    </NavigationContext>,
   );
   logRender.mockClear();
 

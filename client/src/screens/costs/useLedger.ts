@@ -1,8 +1,8 @@
 import type { Ledger } from "@trailmuster/contract/ledger";
-import { useAtomValue } from "jotai";
 import { useEngine } from "@/contexts/SessionContext";
+import { useScreenAtomValue } from "@/hooks/useScreenAtomValue";
 
 /** The ledger is empty until another hook has opened the trip. */
 export function useLedger(tripId: string): Ledger {
-  return useAtomValue(useEngine().selectors.getLedger(tripId));
+  return useScreenAtomValue(useEngine().selectors.getLedger(tripId));
 }

@@ -11,6 +11,7 @@ import { CardSegment } from "@/components/layout/Card";
 import { isPacked } from "@/core/gearProgress";
 import { sizes, spacing } from "@/core/theme";
 import type { ListLayout } from "@/hooks/useListLayout";
+import { useRowRecord } from "@/hooks/useRowRecord";
 import { useTheme } from "@/hooks/useTheme";
 import { GearListCells } from "./GearListCells";
 import { ACTION_COLUMN_WIDTH, GearTableCells } from "./GearTableCells";
@@ -33,7 +34,7 @@ export const GearRow = memo(function GearRow({
   onOpen,
   ...cellProps
 }: RowProps & { onOpen(item: GearItem, task?: ItemTask): void }): ReactNode {
-  const { item } = cellProps;
+  const [item, changeItem] = useRowRecord("gear", cellProps.item);
   const { actor, actions } = cellProps.scope;
   const contentRef = useRef<View>(null);
   const Cells = layout === "table" ? GearTableCells : GearListCells;
@@ -41,9 +42,9 @@ export const GearRow = memo(function GearRow({
 
   function claimItem(): void {
     // The Claim button is about to be removed, and the keyboard focus would go with it.
-    if (Platform.OS === "web") contentRef.current?.focus();
+    if (Platform.OS === "web") setTimeout(() => contentRef.current?.focus());
     if (item.quantity > 1) onOpen(item, "bringSome");
-    else actions.claimItem(item);
+    else changeItem(() => actions.claimItem(item));
   }
 
   return (
@@ -57,7 +58,7 @@ export const GearRow = memo(function GearRow({
       <Checkbox
         label={`Packed: ${item.name}`}
         checked={isPacked(item, [actor.memberId])}
-        onChange={packed => actions.setPacked(item, packed, actor.memberId)}
+        onChange={packed => changeItem(() => actions.setPacked(item, packed, actor.memberId))}
       />
       <Touchable
         // A browser returns the focus here after a dialog, and would scroll to a recycled element.
@@ -66,7 +67,7 @@ export const GearRow = memo(function GearRow({
         onPress={() => onOpen(item)}
         style={[styles.content, layout === "table" && !canClaim && styles.emptyActionColumn]}
       >
-        <Cells {...cellProps} />
+        <Cells {...cellProps} item={item} />
       </Touchable>
       {canClaim && (
         <Button

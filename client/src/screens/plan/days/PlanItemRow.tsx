@@ -10,6 +10,7 @@ import { AvatarStack } from "@/components/images/Avatar";
 import { IconTile } from "@/components/images/IconTile";
 import { CardSegment } from "@/components/layout/Card";
 import { formatClockTime } from "@/core/clockTime";
+import { useRowRecord } from "@/hooks/useRowRecord";
 import { useSync } from "@/hooks/useSync";
 import { PlanRow } from "../PlanRow";
 import { findMembers, formatCrew } from "../planMembers";
@@ -33,10 +34,11 @@ interface PlanItemRowProps {
 
 export const PlanItemRow = memo(function PlanItemRow({
   scope,
-  item,
+  item: listedItem,
   isPending,
   ...segmentProps
 }: PlanItemRowProps): ReactNode {
+  const [item, changeItem] = useRowRecord("planItems", listedItem);
   const { id: itemId, tripId, title, kind, time } = item;
   const navigation = useNavigation();
   const { submit } = useSync();
@@ -46,7 +48,9 @@ export const PlanItemRow = memo(function PlanItemRow({
 
   function offerToCook(): void {
     const { memberId } = scope.actor;
-    submit({ type: "planItem.assign", tripId, itemId, memberId, isAssigned: true });
+    changeItem(() =>
+      submit({ type: "planItem.assign", tripId, itemId, memberId, isAssigned: true }),
+    );
   }
 
   return (

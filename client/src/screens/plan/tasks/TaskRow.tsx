@@ -5,6 +5,7 @@ import { Checkbox } from "@/components/controls/Checkbox";
 import { Avatar } from "@/components/images/Avatar";
 import { CardSegment } from "@/components/layout/Card";
 import { Text } from "@/components/text/Text";
+import { useRowRecord } from "@/hooks/useRowRecord";
 import { useSync } from "@/hooks/useSync";
 import { PlanRow } from "../PlanRow";
 import type { PlanScope } from "../usePlanScope";
@@ -21,11 +22,12 @@ interface TaskRowProps {
 
 export const TaskRow = memo(function TaskRow({
   scope,
-  task,
+  task: listedTask,
   today,
   isPending,
   ...segmentProps
 }: TaskRowProps): ReactNode {
+  const [task, changeTask] = useRowRecord("tasks", listedTask);
   const { id: taskId, tripId, title, everyone, dueDate } = task;
   const { memberId } = scope.actor;
   const navigation = useNavigation();
@@ -37,7 +39,7 @@ export const TaskRow = memo(function TaskRow({
   const needsOwner = !everyone && !assignee && !isFinished;
 
   function editTask(patch: TaskPatch): void {
-    submit({ type: "task.edit", tripId, taskId, patch });
+    changeTask(() => submit({ type: "task.edit", tripId, taskId, patch }));
   }
 
   return (
