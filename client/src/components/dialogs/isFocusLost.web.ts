@@ -2,5 +2,5 @@
 export function isFocusLost(): boolean {
   const { activeElement, body } = document;
   if (!activeElement || activeElement === body) return true;
-  return getComputedStyle(activeElement).visibility === "hidden";
+  return activeElement.closest("[data-covered=true]") !== null;
 }

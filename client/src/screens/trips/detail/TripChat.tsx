@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { memo, type ReactNode, useDeferredValue } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/text/Text";
 import { spacing } from "@/core/theme";
@@ -8,10 +8,7 @@ import { ChatTab } from "@/screens/chat/ChatTab";
 
 /** The chat, which marks messages as read only while its screen or tab is focused. */
 export function TripChat({ tripId }: { tripId: string }): ReactNode {
-  const isFocused = useIsFocused();
-  // When the user leaves, the next tab or screen paints before the chat renders again.
-  const wasFocused = useDeferredValue(isFocused);
-  return <ChatTab tripId={tripId} isVisible={isFocused || wasFocused} />;
+  return <ChatTab tripId={tripId} isVisible={useIsFocused()} />;
 }
 
 export const TripChatPane = memo(function TripChatPane({ tripId }: { tripId: string }): ReactNode {

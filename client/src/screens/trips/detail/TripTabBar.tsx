@@ -1,6 +1,6 @@
 import type { MaterialTopTabBarProps } from "@react-navigation/material-top-tabs";
 import { memo, type ReactNode, useCallback, useEffect, useRef } from "react";
-import { Animated, type LayoutRectangle, ScrollView, View } from "react-native";
+import { Animated, Dimensions, type LayoutRectangle, ScrollView, View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
 import { UnreadBadge } from "@/components/feedback/Badge";
 import { Text } from "@/components/text/Text";
@@ -11,8 +11,14 @@ import { useUnreadCount } from "@/hooks/useTrips";
 // A taller bar would leave too little room for the tab's content.
 const MAX_LABEL_SCALE = 1.6;
 
-interface TripTabProps extends Pick<MaterialTopTabBarProps, "navigation" | "position"> {
-  route: MaterialTopTabBarProps["state"]["routes"][number];
+export interface TabBarProps extends Pick<MaterialTopTabBarProps, "jumpTo"> {
+  state: Pick<MaterialTopTabBarProps["state"], "index" | "routes">;
+  /** The pager's offset in tabs, which the indicator follows during a swipe. */
+  position?: MaterialTopTabBarProps["position"];
+}
+
+interface TripTabProps extends Pick<TabBarProps, "jumpTo" | "position"> {
+  route: TabBarProps["state"]["routes"][number];
   index: number;
   isSelected: boolean;
   unreadCount: number;
@@ -25,13 +31,13 @@ const TripTab = memo(function TripTab({
   index,
   isSelected,
   unreadCount,
-  navigation,
+  jumpTo,
   position,
   onReveal,
 }: TripTabProps): ReactNode {
   const styles = useStyles();
   const layoutRef = useRef<LayoutRectangle>(null);
-  const opacity = position.interpolate({
+  const opacity = position?.interpolate({
     inputRange: [index - 1, index, index + 1],
     outputRange: [0, 1, 0],
     extrapolate: "clamp",
@@ -45,7 +51,7 @@ const TripTab = memo(function TripTab({
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      onPress={() => navigation.navigate(route.name, route.params)}
+      onPress={() => jumpTo(route.key)}
       onLayout={({ nativeEvent: { layout } }) => {
         layoutRef.current = layout;
         if (isSelected) onReveal(layout);
@@ -61,7 +67,11 @@ const TripTab = memo(function TripTab({
         {route.name}
       </Text>
       <UnreadBadge count={unreadCount} />
-      <Animated.View style={[styles.indicator, { opacity }]} />
+      {opacity ? (
+        <Animated.View style={[styles.indicator, { opacity }]} />
+      ) : (
+        isSelected && <View style={styles.indicator} />
+      )}
     </Touchable>
   );
 });
@@ -70,21 +80,26 @@ const TripTab = memo(function TripTab({
 export function TripTabBar({
   tripId,
   state,
-  navigation,
+  jumpTo,
   position,
-  layout,
-}: MaterialTopTabBarProps & { tripId: string }): ReactNode {
+}: TabBarProps & { tripId: string }): ReactNode {
   const styles = useStyles();
   const unreadCount = useUnreadCount(tripId);
   const scrollRef = useRef<ScrollView>(null);
+  const widthRef = useRef(Dimensions.get("window").width);
   const centerTab = useCallback(
     (tab: LayoutRectangle) =>
-      scrollRef.current?.scrollTo({ x: Math.max(0, tab.x + (tab.width - layout.width) / 2) }),
-    [layout.width],
+      scrollRef.current?.scrollTo({ x: Math.max(0, tab.x + (tab.width - widthRef.current) / 2) }),
+    [],
   );
 
   return (
-    <View style={styles.bar}>
+    <View
+      onLayout={({ nativeEvent }) => {
+        widthRef.current = nativeEvent.layout.width;
+      }}
+      style={styles.bar}
+    >
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -101,7 +116,7 @@ export function TripTabBar({
               index={index}
               isSelected={index === state.index}
               unreadCount={route.name === "Chat" ? unreadCount : 0}
-              navigation={navigation}
+              jumpTo={jumpTo}
               position={position}
               onReveal={centerTab}
             />

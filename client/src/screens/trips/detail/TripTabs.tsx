@@ -1,8 +1,5 @@
-import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
 import type { Trip } from "@trailmuster/contract/trips";
 import { memo, type ReactNode } from "react";
-import { Platform } from "react-native";
-import { FocusBoundary } from "@/components/dialogs/FocusBoundary";
 import { SyncBanner } from "@/components/feedback/SyncBanner";
 import type { TripTabParams } from "@/core/routes";
 import { ActivityBanner } from "@/screens/activity/ActivityBanner";
@@ -10,16 +7,13 @@ import { CostsTab } from "@/screens/costs/CostsTab";
 import { GearTab } from "@/screens/gear/GearTab";
 import { OverviewTab } from "@/screens/overview/OverviewTab";
 import { PlanTab } from "@/screens/plan/PlanTab";
+import { PreloadedTab } from "./PreloadedTab";
 import { TripChat } from "./TripChat";
 import { TripTabBar } from "./TripTabBar";
+import { createTabNavigator } from "./tabNavigator";
 
-const Tabs = createMaterialTopTabNavigator<TripTabParams>();
+const Tabs = createTabNavigator<TripTabParams>();
 
-// On the web a horizontal drag selects text, and the outgoing tab is hidden before it could slide.
-const HAS_PAGING = Platform.OS !== "web";
-const SCREEN_OPTIONS = { lazy: true, swipeEnabled: HAS_PAGING, animationEnabled: HAS_PAGING };
-// A browser scrolls an `overflow: hidden` box to reveal a focused element, which offsets the tabs.
-const NAVIGATOR_STYLE = Platform.select<object>({ web: { overflow: "clip" } });
 // The gallery and the map handle horizontal drags.
 const OVERVIEW_OPTIONS = { swipeEnabled: false };
 
@@ -38,9 +32,9 @@ export const TripTabs = memo(function TripTabs({
   return (
     <Tabs.Navigator
       backBehavior="none"
-      style={NAVIGATOR_STYLE}
-      screenOptions={SCREEN_OPTIONS}
-      screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
+      screenLayout={({ route, children }) => (
+        <PreloadedTab name={route.name}>{children}</PreloadedTab>
+      )}
       tabBar={props => (
         <>
           <TripTabBar {...props} tripId={tripId} />
