@@ -61,6 +61,18 @@ test("sending scrolls to the sent message", async ({ server, openApp }) => {
   await expect(getMessage(page, "Caught up")).toBeInViewport();
 });
 
+test("the Send button leaves the focus in the field", async ({ server, openApp }) => {
+  const { maya, path } = await createLongChat(server, 1);
+  const page = await openApp(maya, { path });
+  const field = page.getByRole("textbox", { name: "Message the crew" });
+  await field.fill("On my way");
+
+  await getButton(page, "Send").click();
+
+  await expect(getMessage(page, "On my way")).toBeVisible();
+  await expect(field).toBeFocused();
+});
+
 test("scrolling to the top loads older messages without a jump", async ({ server, openApp }) => {
   const { maya, path } = await createLongChat(server, 230);
   const page = await openApp(maya, { path, serviceWorkers: "block" });
@@ -107,6 +119,33 @@ test("returning to the chat opens it at what arrived meanwhile", async ({ server
   const page = await openApp(maya, { path });
   await page.getByRole("tab", { name: "Overview" }).click();
   for (let number = 1; number <= 30; number++) await postAsJonas(`Later ${number}`);
+
+  await page.getByRole("tab", { name: "30 unread" }).click();
+
+  await expect(page.getByText("30 new", { exact: true })).toBeInViewport();
+});
+
+test("a chat that was mounted in the background opens at the newest message", async ({
+  server,
+  openApp,
+}) => {
+  const { maya, tripPath } = await createLongChat(server, 60);
+  const page = await openApp(maya, { path: `/app${tripPath}` });
+  await expect(page.getByText("Message 60")).toBeAttached();
+
+  await page.getByRole("tab", { name: "Chat" }).click();
+
+  await expect(getMessage(page, "Message 60")).toBeInViewport({ ratio: 1 });
+});
+
+test("a chat that was mounted in the background marks nothing as read", async ({
+  server,
+  openApp,
+}) => {
+  const { maya, tripPath, postAsJonas } = await createLongChat(server, 5, 4);
+  const page = await openApp(maya, { path: `/app${tripPath}` });
+  await expect(page.getByText("Message 5")).toBeAttached();
+  for (let number = 1; number <= 29; number++) await postAsJonas(`Later ${number}`);
 
   await page.getByRole("tab", { name: "30 unread" }).click();
 

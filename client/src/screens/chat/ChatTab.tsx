@@ -8,6 +8,7 @@ import { Composer } from "./Composer";
 import { MessageActions } from "./MessageActions";
 import type { MessageListHandle } from "./MessageList";
 import { PinnedBar } from "./PinnedBar";
+import type { SendingRowHandle } from "./SendingRow";
 
 interface ChatTabProps {
   tripId: string;
@@ -21,7 +22,8 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
   const listRef = useRef<MessageListHandle>(null);
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const [replyToId, setReplyToId] = useState<string | null>(null);
-  const scrollToBottom = useCallback(() => listRef.current?.scrollToBottom(), []);
+  const sendingRowRef = useRef<SendingRowHandle>(null);
+  const showSendingRow = useCallback(() => sendingRowRef.current?.show(), []);
   if (!members || !actor) return null;
 
   return (
@@ -33,6 +35,7 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
       />
       <ChatTimeline
         ref={listRef}
+        sendingRowRef={sendingRowRef}
         tripId={tripId}
         members={members}
         ownMemberId={actor.memberId}
@@ -45,7 +48,7 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
         actor={actor}
         replyToId={replyToId}
         onChangeReplyTo={setReplyToId}
-        onSend={scrollToBottom}
+        onSend={showSendingRow}
       />
       {selectedMessage && (
         <MessageActions

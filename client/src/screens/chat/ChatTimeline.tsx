@@ -9,6 +9,7 @@ import { useTripField } from "@/hooks/useTrips";
 import { buildChatRows } from "./chatRows";
 import { MessageList, type MessageListHandle } from "./MessageList";
 import { NewMessageAnnouncement } from "./NewMessageAnnouncement";
+import type { SendingRowHandle } from "./SendingRow";
 import { excludeBlockedSenders } from "./senders";
 import { useUnreadRange } from "./useUnreadRange";
 
@@ -19,6 +20,7 @@ const MAX_ACTIVITY_LOAD_COUNT = 5 * PAGE_SIZES.activity;
 
 interface ChatTimelineProps {
   ref: Ref<MessageListHandle>;
+  sendingRowRef: Ref<SendingRowHandle>;
   tripId: string;
   members: readonly Member[];
   ownMemberId: string;
@@ -71,7 +73,9 @@ export const ChatTimeline = memo(function ChatTimeline({
     <>
       <MessageList
         // A new key opens the list again, at the unread line.
-        key={unreadRow ? `${unreadRange.afterStamp}:${isLoading}` : "read"}
+        key={
+          unreadRow ? `${unreadRange.afterStamp}:${unreadRange.untilStamp}:${isLoading}` : "read"
+        }
         {...props}
         rows={rows}
         hasMessages={messages.length > 0}

@@ -5,7 +5,7 @@ import type { Actor, Member } from "@trailmuster/contract/members";
 import { messageTextSchema } from "@trailmuster/contract/messages";
 import { countCharacters } from "@trailmuster/contract/text";
 import { randomUUID } from "expo-crypto";
-import { memo, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
+import { memo, type ReactNode, startTransition, useEffect, useMemo, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 import { IconButton } from "@/components/controls/IconButton";
 import { FieldError } from "@/components/forms/FieldError";
@@ -29,6 +29,8 @@ import { QuoteBlock } from "./QuoteBlock";
 import { useMessage } from "./useMessage";
 
 const MAX_INPUT_HEIGHT = 140;
+// A browser would move the focus to the button, which closes an on-screen keyboard.
+const KEEP_FOCUS_PROPS = { onMouseDown: (event: Event) => event.preventDefault() };
 
 /** A blank draft cannot be sent, but it is not an error. */
 function getDraftError(draft: string): string | undefined {
@@ -77,24 +79,29 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
     inputRef.current?.focus();
   }
 
-  async function sendMessage(): Promise<void> {
-    if (!text) return;
-    const submission = sync.submit({
+  async function submitMessage(validText: string): Promise<void> {
+    const receipt = await sync.submit({
       type: "message.send",
       tripId,
       messageId: randomUUID(),
-      text,
+      text: validText,
       writtenAt: new Date().toISOString(),
       replyToId: replyTo?.id,
-      ...findMentions(text, targets),
+      ...findMentions(validText, targets),
+    });
+    if (receipt) return;
+    setDraft(draft);
+    onChangeReplyTo(replyToId);
+  }
+
+  function sendMessage(): void {
+    if (!text) return;
+    startTransition(() => {
+      submitMessage(text);
+      onSend();
     });
     setDraft("");
     onChangeReplyTo(null);
-    onSend();
-    const isStored = (await submission) !== null;
-    if (isStored) return;
-    setDraft(draft);
-    onChangeReplyTo(replyToId);
   }
 
   /** Completes an unfinished name, or else sends. */
@@ -135,7 +142,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
             containerStyle={styles.field}
             style={styles.input}
           />
-          <View style={styles.sendButton}>
+          <View {...KEEP_FOCUS_PROPS} style={styles.sendButton}>
             <IconButton
               icon={sendIcon}
               label="Send"

@@ -16,6 +16,7 @@ import { EmptyState } from "@/components/feedback/EmptyState";
 import { OlderPageButton } from "@/components/lists/OlderPageButton";
 import { VirtualList } from "@/components/lists/VirtualList";
 import { describeActivity } from "@/core/activityText";
+import { spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";
 import { useSync } from "@/hooks/useSync";
 import { useTripField } from "@/hooks/useTrips";
@@ -24,6 +25,7 @@ import { LatestButton } from "./LatestButton";
 import { MessageRow } from "./MessageRow";
 import { getMessageLayout } from "./messageLayout";
 import { NoticeRow } from "./NoticeRow";
+import { SendingRow, type SendingRowHandle } from "./SendingRow";
 import { useFollowBottom } from "./useFollowBottom";
 import { useShowMessage } from "./useShowMessage";
 
@@ -35,12 +37,12 @@ const getRowKey = (row: ChatRow): string => row.key;
 const getRowType = (row: ChatRow): string => row.type;
 
 export interface MessageListHandle {
-  scrollToBottom(): void;
   showMessage(messageId: string): void;
 }
 
 interface MessageListProps {
   ref: Ref<MessageListHandle>;
+  sendingRowRef: Ref<SendingRowHandle>;
   tripId: string;
   rows: readonly ChatRow[];
   members: readonly Member[];
@@ -69,10 +71,7 @@ export function MessageList(props: MessageListProps): ReactNode {
     unreadIndex === -1 ? undefined : unreadIndex,
   );
   const { showMessage, highlightedId } = useShowMessage(tripId, listedRows, scrollToRow);
-  useImperativeHandle(props.ref, () => ({ scrollToBottom, showMessage }), [
-    scrollToBottom,
-    showMessage,
-  ]);
+  useImperativeHandle(props.ref, () => ({ showMessage }), [showMessage]);
 
   /** The user's own rows are skipped, because an unconfirmed one has only the device's time. */
   function getNewestStamp(candidates: readonly ChatRow[]): number {
@@ -94,24 +93,30 @@ export function MessageList(props: MessageListProps): ReactNode {
     if (hasOlderMessages && !pageRequest.isPending) pageRequest.mutate();
   }
 
+  function renderMessage(message: Message, previousRow: ChatRow | undefined): ReactElement {
+    return (
+      <MessageRow
+        {...getMessageLayout(previousRow, message)}
+        message={message}
+        members={members}
+        ownMemberId={ownMemberId}
+        isPending={pendingIds?.has(message.id) ?? false}
+        isHighlighted={message.id === highlightedId}
+        nowMs={nowMs}
+        onSelect={props.onSelect}
+        onShowMessage={showMessage}
+      />
+    );
+  }
+
+  function renderUnlistedMessage(message: Message): ReactNode {
+    const lastRow = rows.at(-1);
+    return lastRow?.key !== message.id && renderMessage(message, lastRow);
+  }
+
   function renderRow(row: ChatRow, listIndex: number): ReactElement {
-    const index = listIndex + hiddenCount;
-    const layout = getMessageLayout(rows[index - 1], row, rows[index + 1]);
-    if (row.type === "message") {
-      return (
-        <MessageRow
-          {...layout}
-          message={row.message}
-          members={members}
-          ownMemberId={ownMemberId}
-          isPending={pendingIds?.has(row.key) ?? false}
-          isHighlighted={row.key === highlightedId}
-          nowMs={nowMs}
-          onSelect={props.onSelect}
-          onShowMessage={showMessage}
-        />
-      );
-    }
+    const previousRow = rows[listIndex + hiddenCount - 1];
+    if (row.type === "message") return renderMessage(row.message, previousRow);
     const text = match(row)
       .with({ type: "quietLine" }, ({ activity }) =>
         describeActivity(activity, { members, memberId: ownMemberId, nowMs }),
@@ -126,7 +131,7 @@ export function MessageList(props: MessageListProps): ReactNode {
         rowKey={row.key}
         text={text}
         sentAt={row.sentAt}
-        startsDay={layout.startsDay}
+        startsDay={getMessageLayout(previousRow, row).startsDay}
         nowMs={nowMs}
         onExpand={props.onExpand}
       />
@@ -144,6 +149,7 @@ export function MessageList(props: MessageListProps): ReactNode {
         renderRow={renderRow}
         maintainVisibleContentPosition={CONTENT_POSITION}
         drawDistance={DRAW_DISTANCE}
+        contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         onStartReached={loadOlderMessages}
@@ -160,10 +166,21 @@ export function MessageList(props: MessageListProps): ReactNode {
             />
           )
         }
+        ListFooterComponent={
+          <SendingRow
+            ref={props.sendingRowRef}
+            tripId={tripId}
+            renderMessage={renderUnlistedMessage}
+            onShow={scrollToBottom}
+          />
+        }
       />
       {position === "above" && <LatestButton tripId={tripId} onPress={scrollToBottom} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingBottom: spacing.sm },
+});

@@ -32,7 +32,7 @@ interface MessageRowProps extends MessageLayout {
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
-  const { message, members, ownMemberId, startsGroup, endsGroup, nowMs } = props;
+  const { message, members, ownMemberId, startsGroup, nowMs } = props;
   const styles = useStyles();
   const hasAvatar = !useIsTextLarge();
   const [isHovered, setIsHovered] = useState(false);
@@ -44,7 +44,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   function renderFooter(): ReactNode {
     if (message.state === "queued") return <PendingMark label="sending" />;
     if (props.isPending) return <PendingMark />;
-    if (!isOwn || !endsGroup) return null;
+    if (!isOwn) return null;
     return (
       <Text variant="caption" color="quiet">
         {time}
@@ -57,7 +57,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
       role="article"
       style={[
         styles.row,
-        endsGroup && styles.lastInGroup,
+        startsGroup && styles.firstInGroup,
         props.isHighlighted && styles.highlighted,
       ]}
     >
@@ -109,9 +109,9 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
 
 const useStyles = createStyles(({ tints }) => ({
   row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  lastInGroup: { paddingBottom: spacing.md },
+  firstInGroup: { paddingTop: spacing.sm },
   highlighted: { backgroundColor: tints.blue.background },
-  ownContent: { alignItems: "flex-end", gap: spacing.xs },
+  ownContent: { alignItems: "flex-end", gap: 2, paddingBottom: spacing.xs },
   receivedContent: { gap: spacing.xs },
   avatarColumn: { paddingLeft: AVATAR_SIZE + spacing.sm },
   body: { alignSelf: "stretch", flexDirection: "row", alignItems: "center" },

@@ -53,16 +53,16 @@ export const NoticeRow = memo(function NoticeRow(props: NoticeRowProps): ReactNo
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { paddingHorizontal: spacing.lg },
+  row: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   text: { textAlign: "center" },
-  line: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  line: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   foldButton: { minHeight: sizes.touchTarget, justifyContent: "center" },
   unread: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.xs,
   },
   rule: { flex: 1, height: 1, backgroundColor: colors.accent },
 }));

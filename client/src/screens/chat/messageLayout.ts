@@ -13,7 +13,6 @@ const MIN_NOTABLE_DELAY_MS = 15 * MINUTE_MS;
 export interface MessageLayout {
   startsDay: boolean;
   startsGroup: boolean;
-  endsGroup: boolean;
 }
 
 type Row = Pick<ChatRow, "senderId" | "sentAt">;
@@ -31,16 +30,11 @@ function continuesGroup(message: Row, previous: Row): boolean {
   );
 }
 
-/** Reads only the adjacent rows, so rendering cost is independent of the chat's length. */
-export function getMessageLayout(
-  previous: Row | undefined,
-  message: Row,
-  next: Row | undefined,
-): MessageLayout {
+/** Reads only the previous row, so a new message changes no row above it. */
+export function getMessageLayout(previous: Row | undefined, message: Row): MessageLayout {
   return {
     startsDay: !previous || isOnLaterDay(message, previous),
     startsGroup: !previous || !continuesGroup(message, previous),
-    endsGroup: !next || !continuesGroup(next, message),
   };
 }
 

@@ -36,41 +36,48 @@ export function useFollowBottom(initialIndex: number | undefined): BottomFollowe
     initialIndex === undefined ? "bottom" : "unknown",
   );
 
+  const positionRef = useRef(position);
+  // React can render again even if a state is set to its current value.
+  const changePosition = useCallback((nextPosition: BottomFollower["position"]) => {
+    if (positionRef.current !== nextPosition) setPosition(nextPosition);
+    positionRef.current = nextPosition;
+  }, []);
+
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const bottomDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    if (bottomDistance <= BOTTOM_TOLERANCE) setPosition("bottom");
-    else if (contentOffset.y < lastOffsetRef.current) setPosition("above");
+    if (bottomDistance <= BOTTOM_TOLERANCE) changePosition("bottom");
+    else if (contentOffset.y < lastOffsetRef.current) changePosition("above");
     lastOffsetRef.current = contentOffset.y;
   }
 
   const scrollToBottom = useCallback(() => {
-    setPosition("bottom");
+    changePosition("bottom");
     // FlashList's scrollToEnd is deferred by a timer, which would override a scroll by the user.
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }, []);
+  }, [changePosition]);
 
   const scrollToRow = useCallback(
     (index: number) => {
       const list = listRef.current;
       if (!list || fitsFromIndex(list, index)) return scrollToBottom();
-      setPosition("above");
+      changePosition("above");
       list.scrollToIndex({ index, viewOffset: -spacing.xl });
     },
-    [scrollToBottom],
+    [scrollToBottom, changePosition],
   );
 
   function handleLoad(): void {
     const list = listRef.current;
     if (list && initialIndex !== undefined && !fitsFromIndex(list, initialIndex)) {
-      setPosition("above");
+      changePosition("above");
     } else {
       scrollToBottom();
     }
   }
 
   function handleResize(): void {
-    if (position === "bottom") scrollToBottom();
+    if (positionRef.current === "bottom") scrollToBottom();
   }
 
   return {

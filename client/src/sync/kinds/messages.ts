@@ -47,7 +47,8 @@ export const changes = [
     }),
     apply(snapshot, change, { actor, isAccepted }) {
       if (snapshot.messages.some(({ id }) => id === change.messageId)) return snapshot;
-      const quoted = snapshot.messages.find(({ id }) => id === change.replyToId);
+      const quoted =
+        change.replyToId && snapshot.messages.find(({ id }) => id === change.replyToId);
       const message: Message = {
         id: change.messageId,
         tripId: change.tripId,
