@@ -3,6 +3,7 @@ const { assertApiUrlIsSet } = require("./plugins/withRequiredApiUrl");
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("woff2");
+config.transformer.minifierPath = require.resolve("./minifier");
 
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = async (entryFiles, options, getDependencies) => {

@@ -1,20 +1,16 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { signInCodeSchema } from "@trailmuster/contract/auth";
 import { ApiError } from "@trailmuster/contract/errors";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import * as z from "zod";
 import { ResendCodeButton } from "@/components/account/ResendCodeButton";
 import { Button } from "@/components/controls/Button";
-import { FormTextField } from "@/components/forms/FormTextField";
+import { TextField } from "@/components/forms/TextField";
 import { getErrorMessage } from "@/core/errorMessage";
 import { CODE_INPUT_PROPS } from "@/core/inputProps";
 import { fontFamilies, spacing, typography } from "@/core/theme";
 import type { PendingSignIn } from "./pendingSignIn";
+import { useField } from "./useField";
 import { useSignIn } from "./useSignIn";
-
-const formSchema = z.object({ code: signInCodeSchema });
 
 interface CodeFormProps {
   pending: PendingSignIn;
@@ -30,31 +26,28 @@ function describeError(error: Error): string {
 export function CodeForm({ pending, onResent, onChangeEmail }: CodeFormProps): ReactNode {
   const { email, path, sentAtMs, idempotencyKey } = pending;
   const signIn = useSignIn(idempotencyKey);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { code: "" },
-  });
-  const submitForm = handleSubmit(({ code }) => {
-    if (!signIn.isPending) signIn.mutate({ email, code });
-  });
+  const code = useField(signInCodeSchema);
 
-  const completeCode = signInCodeSchema.safeParse(useWatch({ control, name: "code" })).data;
+  function submitForm(): void {
+    code.showError();
+    if (code.value && !signIn.isPending) signIn.mutate({ email, code: code.value });
+  }
+
   const submitCompleteCode = useEffectEvent(submitForm);
   useEffect(() => {
-    if (completeCode) submitCompleteCode();
-  }, [completeCode]);
+    if (code.value) submitCompleteCode();
+  }, [code.value]);
 
   return (
     <>
-      <FormTextField
+      <TextField
         {...CODE_INPUT_PROPS}
-        control={control}
-        name="code"
+        {...code.inputProps}
         label="Code"
         autoFocus
         hint="No e-mail? Check your spam folder."
-        onSubmitEditing={() => submitForm()}
-        error={signIn.error && completeCode ? describeError(signIn.error) : undefined}
+        onSubmitEditing={submitForm}
+        error={signIn.error && code.value ? describeError(signIn.error) : code.error}
         style={styles.code}
       />
       <Button label="Sign in" loading={signIn.isPending} onPress={submitForm} />

@@ -1,14 +1,13 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
 import { type CodeRequest, codeRequestSchema } from "@trailmuster/contract/auth";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { Button } from "@/components/controls/Button";
-import { FormTextField } from "@/components/forms/FormTextField";
+import { TextField } from "@/components/forms/TextField";
 import { getErrorMessage } from "@/core/errorMessage";
 import { EMAIL_INPUT_PROPS } from "@/core/inputProps";
 import { useApi } from "@/hooks/useApi";
 import { requestCode } from "@/services/api/auth";
+import { useField } from "./useField";
 import { getPendingPath } from "./useSignInStep";
 
 interface EmailFormProps {
@@ -19,33 +18,29 @@ interface EmailFormProps {
 
 export function EmailForm({ defaultEmail, onCodeSent, onUsePassword }: EmailFormProps): ReactNode {
   const api = useApi();
-  const { control, handleSubmit, getValues } = useForm({
-    resolver: zodResolver(codeRequestSchema),
-    defaultValues: { email: defaultEmail },
-  });
+  const email = useField(codeRequestSchema.shape.email, defaultEmail);
   const request = useMutation({ mutationFn: (body: CodeRequest) => requestCode(api, body) });
-  const submitForm = handleSubmit(({ email }) => {
-    const body = { email, path: getPendingPath() };
-    if (!request.isPending) request.mutate(body, { onSuccess: () => onCodeSent(body) });
-  });
+
+  function submitForm(): void {
+    email.showError();
+    if (!email.value || request.isPending) return;
+    const body = { email: email.value, path: getPendingPath() };
+    request.mutate(body, { onSuccess: () => onCodeSent(body) });
+  }
+
   return (
     <>
-      <FormTextField
+      <TextField
         {...EMAIL_INPUT_PROPS}
-        control={control}
-        name="email"
+        {...email.inputProps}
         label="E-mail"
         enterKeyHint="send"
         submitBehavior="submit"
-        onSubmitEditing={() => submitForm()}
-        error={request.error ? getErrorMessage(request.error) : undefined}
+        onSubmitEditing={submitForm}
+        error={email.error ?? (request.error ? getErrorMessage(request.error) : undefined)}
       />
       <Button label="Send me a code" loading={request.isPending} onPress={submitForm} />
-      <Button
-        variant="text"
-        label="Use a password"
-        onPress={() => onUsePassword(getValues("email"))}
-      />
+      <Button variant="text" label="Use a password" onPress={() => onUsePassword(email.text)} />
     </>
   );
 }

@@ -1,14 +1,11 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { codeRequestSchema, passwordSchema } from "@trailmuster/contract/auth";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { Button } from "@/components/controls/Button";
-import { FormTextField } from "@/components/forms/FormTextField";
+import { TextField } from "@/components/forms/TextField";
 import { getErrorMessage } from "@/core/errorMessage";
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from "@/core/inputProps";
+import { useField } from "./useField";
 import { useSignIn } from "./useSignIn";
-
-const formSchema = codeRequestSchema.extend({ password: passwordSchema });
 
 interface PasswordFormProps {
   defaultEmail: string;
@@ -17,37 +14,40 @@ interface PasswordFormProps {
 
 export function PasswordForm({ defaultEmail, onUseCode }: PasswordFormProps): ReactNode {
   const signIn = useSignIn();
-  const { control, handleSubmit, getValues, setFocus } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { email: defaultEmail, password: "" },
-  });
-  const submitForm = handleSubmit(credentials => {
-    if (!signIn.isPending) signIn.mutate(credentials);
-  });
+  const email = useField(codeRequestSchema.shape.email, defaultEmail);
+  const password = useField(passwordSchema);
+
+  function submitForm(): void {
+    // The last invalid one keeps the focus.
+    password.showError();
+    email.showError();
+    if (!email.value || !password.value || signIn.isPending) return;
+    signIn.mutate({ email: email.value, password: password.value });
+  }
+
   return (
     <>
-      <FormTextField
+      <TextField
         {...EMAIL_INPUT_PROPS}
-        control={control}
-        name="email"
+        {...email.inputProps}
         label="E-mail"
         autoComplete="username"
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus("password")}
+        onSubmitEditing={password.focus}
+        error={email.error}
       />
-      <FormTextField
+      <TextField
         {...PASSWORD_INPUT_PROPS}
-        control={control}
-        name="password"
+        {...password.inputProps}
         label="Password"
         hint="New here, or forgot it? Use a code, then set a password in Settings."
         enterKeyHint="go"
-        onSubmitEditing={() => submitForm()}
-        error={signIn.error ? getErrorMessage(signIn.error) : undefined}
+        onSubmitEditing={submitForm}
+        error={password.error ?? (signIn.error ? getErrorMessage(signIn.error) : undefined)}
       />
       <Button label="Sign in" loading={signIn.isPending} onPress={submitForm} />
-      <Button variant="text" label="Use a code" onPress={() => onUseCode(getValues("email"))} />
+      <Button variant="text" label="Use a code" onPress={() => onUseCode(email.text)} />
     </>
   );
 }
