@@ -8,6 +8,7 @@ import type { Transport } from "@/services/api/transport";
 import type { SyncContext } from "./context";
 import { startCopySync } from "./files/copySync";
 import type { Selectors } from "./optimistic/selectors";
+import { shareValue } from "./optimistic/sharing";
 import { followOtherTabs } from "./otherTabs";
 import type { Submitter } from "./outbox/submitter";
 import { createEngineParts, type EngineParts } from "./parts";
@@ -63,6 +64,7 @@ export async function startEngine(context: SyncContext, transport: Transport): P
   const parts = createEngineParts(context, transport);
   const { api, connection, trips, catchUp, permits, submitter } = parts;
   const refresher = createRefresher(context, parts);
+  const openCounts = new Map<string, number>();
   await restoreState(context, parts);
   followOtherTabs(context, parts);
   startCopySync(context, parts);
@@ -73,13 +75,17 @@ export async function startEngine(context: SyncContext, transport: Transport): P
     if (!trips.get(tripId)) catchUp.run(tripId);
   }
 
+  function changeOpenCount(tripId: string, step: number): void {
+    const count = (openCounts.get(tripId) ?? 0) + step;
+    if (count > 0) openCounts.set(tripId, count);
+    else openCounts.delete(tripId);
+    store.set(state.openTripIds, ids => shareValue([...openCounts.keys()], ids));
+  }
+
   function openTrip(tripId: string): () => void {
-    store.set(state.openTripIds, ids => [...ids, tripId]);
+    changeOpenCount(tripId, 1);
     loadTrip(tripId);
-    return () =>
-      store.set(state.openTripIds, ids =>
-        ids.filter((_id, index) => index !== ids.indexOf(tripId)),
-      );
+    return () => changeOpenCount(tripId, -1);
   }
 
   return {

@@ -66,7 +66,8 @@ export function createRefresher(context: SyncContext, parts: EngineParts): Refre
       });
       startPolling(syncTrips, TRIP_POLL_INTERVAL_MS);
       startPolling(refreshAccount, ACCOUNT_POLL_INTERVAL_MS);
-      connection.check();
+      // The saved trips render first.
+      clock.waitForNextTask().then(connection.check);
     },
   };
 }

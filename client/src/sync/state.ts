@@ -51,7 +51,7 @@ export interface SyncState {
   exitingTripIds: ByTripId<true>;
   /** Trips whose snapshot was looked up in storage, whether or not one was found. */
   loadedTripIds: ByTripId<true>;
-  /** One element per mounted screen. */
+  /** The trips that a mounted screen reads. */
   openTripIds: PrimitiveAtom<readonly string[]>;
   readMarks: ByTripId<DeviceReadMark>;
   drafts: ByTripId<string>;

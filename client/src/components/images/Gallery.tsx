@@ -11,6 +11,7 @@ import { useIsWide } from "@/hooks/useIsWide";
 import { useSwipePager } from "@/hooks/useSwipePager";
 import { createStyles, useTheme } from "@/hooks/useTheme";
 import { Touchable } from "../controls/Touchable";
+import { AfterPaint } from "../layout/AfterPaint";
 import { Text } from "../text/Text";
 import { Icon } from "./Icon";
 import { Photo } from "./Photo";
@@ -58,13 +59,7 @@ function PageControl({ label, onMove }: PageControlProps): ReactNode {
   );
 }
 
-function Carousel({
-  photos,
-  aspectRatio,
-}: {
-  photos: GalleryPhoto[];
-  aspectRatio: number;
-}): ReactNode {
+function Carousel({ photos }: { photos: GalleryPhoto[] }): ReactNode {
   const styles = useStyles();
   // An estimate, so that a swipe works before the first layout event.
   const [width, setWidth] = useState(Dimensions.get("window").width);
@@ -79,7 +74,7 @@ function Carousel({
       role="group"
       aria-label="Photos"
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.frame, { aspectRatio }]}
+      style={StyleSheet.absoluteFill}
     >
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={StyleSheet.absoluteFill}>
@@ -128,7 +123,11 @@ export function Gallery({ permits, compact }: GalleryProps): ReactNode {
   if (photos.length === 0) return null;
   return (
     <View style={isWide && styles.wideFrame}>
-      <Carousel photos={photos} aspectRatio={compact ? 3.4 : 2.1} />
+      <View style={[styles.frame, { aspectRatio: compact ? 3.4 : 2.1 }]}>
+        <AfterPaint>
+          <Carousel photos={photos} />
+        </AfterPaint>
+      </View>
     </View>
   );
 }

@@ -10,7 +10,12 @@ export function ScreenTitle(props: ScreenTitleProps): ReactNode {
   const headingRef = useRef<HTMLHeadingElement>(null);
 
   useEffect(() => {
-    if (isScreenFocused && isFocusLost()) headingRef.current?.focus({ preventScroll: true });
+    if (!isScreenFocused) return;
+    // After the screen's first paint, which moving the focus would delay.
+    const timer = setTimeout(() => {
+      if (isFocusLost()) headingRef.current?.focus({ preventScroll: true });
+    });
+    return () => clearTimeout(timer);
   }, [isScreenFocused]);
 
   return (

@@ -1,8 +1,9 @@
 import leaveIcon from "@iconify-icons/mdi/logout";
 import type { Trip } from "@trailmuster/contract/trips";
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { Gallery } from "@/components/images/Gallery";
+import { AfterPaint } from "@/components/layout/AfterPaint";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useNow } from "@/hooks/useNow";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
@@ -45,25 +46,9 @@ interface OverviewTabProps {
   onExit(trip: Trip): void;
 }
 
-/** Most of these start below the screen's edge, so they mount after the first paint. */
-function LowerSections({ trip, onExit }: { trip: Trip; onExit(trip: Trip): void }): ReactNode {
-  const actor = useActor(trip.id);
-  const isFirstRender = useDeferredValue(false, true);
-  if (isFirstRender) return null;
-  return (
-    <>
-      <CrewSection trip={trip} />
-      {trip.notes !== "" && <NotesSection notes={trip.notes} />}
-      <AddToTripRow tripId={trip.id} />
-      {actor?.role === "member" && (
-        <Button variant="text" icon={leaveIcon} label="Leave Trip" onPress={() => onExit(trip)} />
-      )}
-    </>
-  );
-}
-
 export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
   const trip = useTripField(tripId, "trip");
+  const actor = useActor(tripId);
   const refreshControl = useRefreshControl();
   if (!trip) return null;
   return (
@@ -71,7 +56,14 @@ export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
       <CurrentStage tripId={tripId} />
       <DetailsCard trip={trip} />
       <LinkedPermitsSection tripId={tripId} />
-      <LowerSections trip={trip} onExit={onExit} />
+      <AfterPaint>
+        <CrewSection trip={trip} />
+        {trip.notes !== "" && <NotesSection notes={trip.notes} />}
+        <AddToTripRow tripId={tripId} />
+        {actor?.role === "member" && (
+          <Button variant="text" icon={leaveIcon} label="Leave Trip" onPress={() => onExit(trip)} />
+        )}
+      </AfterPaint>
     </ScrollContent>
   );
 }

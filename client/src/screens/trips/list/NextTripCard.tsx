@@ -11,6 +11,7 @@ import { CoverImage } from "@/components/images/CoverImage";
 import { Decoration } from "@/components/images/Decoration";
 import { Icon } from "@/components/images/Icon";
 import { Landscape } from "@/components/images/Landscape";
+import { AfterPaint } from "@/components/layout/AfterPaint";
 import { Card } from "@/components/layout/Card";
 import { HighlightText } from "@/components/layout/HighlightCard";
 import { Text } from "@/components/text/Text";
@@ -25,7 +26,6 @@ import { useTripField } from "@/hooks/useTrips";
 import { pickHighlight } from "@/screens/overview/highlight/pickHighlight";
 import { useGalleryPermits } from "@/screens/overview/useGalleryPermits";
 import { useOverviewSources } from "@/screens/overview/useOverviewSources";
-import type { TripListItem } from "@/sync/views";
 import type { TripRowProps } from "./TripRow";
 import { UnreadMessages } from "./UnreadMessages";
 
@@ -36,29 +36,19 @@ function PermitPhoto({ tripId }: { tripId: string }): ReactNode {
   return <CoverImage url={url} />;
 }
 
-function CrewLine({ item }: { item: TripListItem }): ReactNode {
-  const styles = useStyles();
-  const crew = getJoinedMembers(useTripField(item.trip.id, "members") ?? []);
+function CrewAvatars({ tripId }: { tripId: string }): ReactNode {
+  const crew = getJoinedMembers(useTripField(tripId, "members") ?? []);
   return (
-    <View style={[styles.row, styles.crewRow]}>
-      <Decoration>
-        <AvatarStack people={getGoingMembers(crew)} />
-      </Decoration>
-      <Text variant="caption" color="quiet" style={styles.fill}>
-        {item.memberCount} going
-      </Text>
-      {item.unreadCount > 0 && <UnreadMessages count={item.unreadCount} />}
-    </View>
+    <Decoration>
+      <AvatarStack people={getGoingMembers(crew)} />
+    </Decoration>
   );
 }
 
 function StageSummary({ tripId, nowMs }: { tripId: string; nowMs: number }): ReactNode {
-  const styles = useStyles();
   const sources = useOverviewSources(tripId);
   const highlight = sources && pickHighlight(sources, nowMs);
-  return (
-    <View style={styles.summary}>{highlight && <HighlightText {...highlight} compact />}</View>
-  );
+  return highlight && <HighlightText {...highlight} compact />;
 }
 
 function ShowPermitButton({ tripId }: { tripId: string }): ReactNode {
@@ -92,7 +82,9 @@ export function NextTripCard({ item, nowMs }: TripRowProps): ReactNode {
       >
         <View style={isWide ? styles.wideCover : styles.cover}>
           <Landscape name={landscape} />
-          <PermitPhoto tripId={trip.id} />
+          <AfterPaint>
+            <PermitPhoto tripId={trip.id} />
+          </AfterPaint>
         </View>
         <View style={styles.details}>
           <Text variant="title" weight="semibold">
@@ -107,9 +99,21 @@ export function NextTripCard({ item, nowMs }: TripRowProps): ReactNode {
             </Text>
           </View>
           {item.isPending && <PendingMark />}
-          <CrewLine item={item} />
+          <View style={[styles.row, styles.crewRow]}>
+            <AfterPaint>
+              <CrewAvatars tripId={trip.id} />
+            </AfterPaint>
+            <Text variant="caption" color="quiet" style={styles.fill}>
+              {item.memberCount} going
+            </Text>
+            {item.unreadCount > 0 && <UnreadMessages count={item.unreadCount} />}
+          </View>
         </View>
-        <StageSummary tripId={trip.id} nowMs={nowMs} />
+        <View style={styles.summary}>
+          <AfterPaint>
+            <StageSummary tripId={trip.id} nowMs={nowMs} />
+          </AfterPaint>
+        </View>
       </Touchable>
       {hasTripStarted(trip, getLocalDate(nowMs)) && <ShowPermitButton tripId={trip.id} />}
     </Card>
