@@ -22,7 +22,7 @@ import { EntryGrid } from "./grid/EntryGrid";
 import { RulesNote } from "./grid/RulesNote";
 import { SharedDateHints } from "./grid/SharedDateHints";
 import { useQuickApply } from "./grid/useQuickApply";
-import { buildClosingHighlight } from "./highlights";
+import { buildClosingHighlight, buildResultsHighlight } from "./highlights";
 import { WinCard } from "./WinCard";
 
 const TITLE = "Lottery entries";
@@ -54,6 +54,8 @@ function CrewEntries({ view }: { view: TripView }): ReactNode {
   const foldedCount = lotteries.filter(lottery => lottery.isFolded).length;
   const wins = shown.flatMap(lottery => lottery.wins);
   const closing = wins.length === 0 && buildClosingHighlight(lotteries, view.actor.memberId, nowMs);
+  const results =
+    wins.length === 0 && !closing && buildResultsHighlight(shown, view.actor.memberId, nowMs);
   return (
     <>
       {wins.map(win => (
@@ -64,6 +66,15 @@ function CrewEntries({ view }: { view: TripView }): ReactNode {
           <Text variant="small" color="quiet">
             Apply on Recreation.gov, then tap “I applied”. Tap your entry again to add its dates.
           </Text>
+        </HighlightCard>
+      )}
+      {results && (
+        <HighlightCard {...results}>
+          {results.needsOwnResult && (
+            <Text variant="small" color="quiet">
+              Check on Recreation.gov, then tap your entry and choose Won or Lost.
+            </Text>
+          )}
         </HighlightCard>
       )}
       <EntryGrid

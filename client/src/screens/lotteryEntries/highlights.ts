@@ -4,6 +4,7 @@ import { describeWin } from "@trailmuster/contract/actions/lottery";
 import { addCalendarDays, countDaysBetween } from "@trailmuster/contract/calendarDays";
 import type { DateOption, DateRange } from "@trailmuster/contract/datePolls";
 import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
+import { DAY_MS } from "@trailmuster/contract/durations";
 import { getWindowStage, listEntryWindows } from "@trailmuster/contract/entryWindows";
 import { getHoldState, type HeldPermit } from "@trailmuster/contract/heldPermits";
 import { getGoingMembers } from "@trailmuster/contract/members";
@@ -15,6 +16,9 @@ import { formatTimeUntil } from "@/core/lotteryText";
 import { formatCount } from "@/core/pluralize";
 import type { CrewLottery, LotterySources } from "./crewLotteries";
 import { HOLD_STATE_DETAILS } from "./entryStatuses";
+
+/** Someone may never record their result, which must not hold up the rest of the planning. */
+const RESULTS_HIGHLIGHT_DURATION_MS = 14 * DAY_MS;
 
 export interface ClosingHighlight extends Highlight {
   needsOwnEntry: boolean;
@@ -51,6 +55,30 @@ export function buildClosingHighlight(
     needsOwnEntry: openLotteries.some(
       ({ applicants }) => !applicants.some(({ member }) => member.id === ownMemberId),
     ),
+  };
+}
+
+/** "Results are out", over "Did you win?". Null unless a recent draw has an unrecorded result. */
+export function buildResultsHighlight(
+  lotteries: readonly CrewLottery[],
+  ownMemberId: string,
+  nowMs: number,
+): (Highlight & { needsOwnResult: boolean }) | null {
+  const unrecorded = lotteries
+    .flatMap(({ applicants }) => listCurrentApplicants(applicants))
+    .filter(({ entry, window }) => {
+      if (entry?.status !== "applied" || !window?.resultsAt) return false;
+      const ageMs = nowMs - Date.parse(window.resultsAt);
+      return ageMs >= 0 && ageMs < RESULTS_HIGHLIGHT_DURATION_MS;
+    });
+  if (unrecorded.length === 0) return null;
+  const needsOwnResult = unrecorded.some(({ member }) => member.id === ownMemberId);
+  return {
+    tint: "blue",
+    overline: "Results are out",
+    title: needsOwnResult ? "Did you win?" : "No win so far",
+    details: [`${formatCount(unrecorded.length, "result")} still to record`],
+    needsOwnResult,
   };
 }
 

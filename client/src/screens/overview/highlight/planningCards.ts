@@ -1,18 +1,18 @@
 import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
-import { DAY_MS } from "@trailmuster/contract/durations";
 import { getHoldState, type HeldPermit } from "@trailmuster/contract/heldPermits";
 import type { Trip } from "@trailmuster/contract/trips";
-import { findCrewWindow, listCurrentApplicants } from "@/core/applicants";
+import { findCrewWindow } from "@/core/applicants";
 import { summarizeDatePoll } from "@/core/datePoll";
 import { formatCount } from "@/core/pluralize";
 import { getTripPhase } from "@/core/tripPhase";
 import { type CrewLottery, listCrewLotteries } from "@/screens/lotteryEntries/crewLotteries";
-import { buildClosingHighlight, buildWinHighlight } from "@/screens/lotteryEntries/highlights";
+import {
+  buildClosingHighlight,
+  buildResultsHighlight,
+  buildWinHighlight,
+} from "@/screens/lotteryEntries/highlights";
 import type { OverviewSources } from "../overviewSources";
 import type { HighlightAction, TripHighlight } from "./types";
-
-/** Someone may never record their result, which must not hold up the rest of the planning. */
-const RESULTS_CARD_DURATION_MS = 14 * DAY_MS;
 
 const SEE_ENTRIES: HighlightAction = {
   label: "See who applied",
@@ -104,24 +104,10 @@ function buildResultsCard(
   ownMemberId: string,
   nowMs: number,
 ): TripHighlight | null {
-  const applications = lotteries
-    .flatMap(({ applicants }) => listCurrentApplicants(applicants))
-    .filter(({ window }) => {
-      if (!window?.resultsAt) return false;
-      const ageMs = nowMs - Date.parse(window.resultsAt);
-      return ageMs >= 0 && ageMs < RESULTS_CARD_DURATION_MS;
-    });
-  const unrecorded = applications.filter(({ entry }) => entry?.status === "applied");
-  if (unrecorded.length === 0) return null;
-  const needsOwnResult = unrecorded.some(({ member }) => member.id === ownMemberId);
-  return {
-    stage: "results",
-    tint: "blue",
-    overline: "Results are out",
-    title: needsOwnResult ? "Did you win?" : "No win so far",
-    details: [`${formatCount(unrecorded.length, "result")} still to record`],
-    actions: [needsOwnResult ? RECORD_ENTRY : SEE_ENTRIES],
-  };
+  const results = buildResultsHighlight(lotteries, ownMemberId, nowMs);
+  if (!results) return null;
+  const { needsOwnResult, ...highlight } = results;
+  return { ...highlight, stage: "results", actions: [needsOwnResult ? RECORD_ENTRY : SEE_ENTRIES] };
 }
 
 /** An open lottery, or else one that is drawn or awaits its draw. Null once the crew has a permit. */
