@@ -14,7 +14,8 @@ export type PlanSection = "days" | "tasks" | "rides";
 export type TripTabParams = {
   Overview: undefined;
   Plan: { section?: PlanSection } | undefined;
-  Gear: undefined;
+  /** `filter` is applied once, on arrival. */
+  Gear: { filter?: "mine" | "unclaimed" } | undefined;
   Costs: undefined;
   Chat: undefined;
 };

@@ -18,6 +18,7 @@ const mockSync = {
 
 jest.useFakeTimers();
 jest.mock("@react-navigation/native", () => ({
+  useRoute: () => ({}),
   useNavigation: () => ({ addListener: jest.fn() }),
 }));
 jest.mock("@/hooks/useRefreshControl", () => ({ useRefreshControl: () => undefined }));

@@ -1,5 +1,5 @@
 import { type GearItem, getCategoryKey } from "@trailmuster/contract/gear";
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { VirtualList, type VirtualListHandle } from "@/components/lists/VirtualList";
 import { Text } from "@/components/text/Text";
@@ -8,12 +8,7 @@ import { spacing } from "@/core/theme";
 import type { ListLayout } from "@/hooks/useListLayout";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useTripField } from "@/hooks/useTrips";
-import {
-  buildChecklistRows,
-  type ChecklistRow,
-  filterGear,
-  type GearFilter,
-} from "./checklistRows";
+import { buildChecklistRows, type ChecklistRow, filterGear } from "./checklistRows";
 import { GearRow, SelectableGearRow } from "./GearRow";
 import { GearSummary } from "./GearSummary";
 import { GearTableHeader } from "./GearTableCells";
@@ -21,6 +16,7 @@ import { GearToolbar } from "./GearToolbar";
 import type { ItemTask } from "./ItemDetailsDialog";
 import { SectionToggle } from "./SectionToggle";
 import { SelectionBar } from "./SelectionBar";
+import { useGearFilter } from "./useGearFilter";
 import type { GearScope } from "./useGearScope";
 import { useKeySet } from "./useKeySet";
 
@@ -59,7 +55,7 @@ export function GearChecklist({
   const gearRef = useRef(gear);
   const pendingIds = useTripField(scope.tripId, "pendingIds");
   const refreshControl = useRefreshControl();
-  const [filter, setFilter] = useState<GearFilter>("all");
+  const [filter, setFilter] = useGearFilter();
   const [collapsedKeys, setCollapsed] = useKeySet<string>();
   const [selectedIds, setSelected] = useKeySet<string>();
 
@@ -84,7 +80,7 @@ export function GearChecklist({
     }
     revealedItemRef.current = addedItem;
     listRef.current?.scrollToIndex({ index: addedIndex, viewPosition: 0.5, animated: true });
-  }, [addedItem, addedIndex, setCollapsed]);
+  }, [addedItem, addedIndex, setCollapsed, setFilter]);
 
   function endSelection(): void {
     setSelected([...selectedIds], false);

@@ -115,7 +115,7 @@ function listPackingReminders(sources: OverviewSources): Reminder[] {
   const unpacked = filterGear(sources.gear, "mine", ownIds).filter(item => !isPacked(item, ownIds));
   if (unpacked.length === 0) return [];
   const title = `${formatCount(unpacked.length, "item")} left to pack`;
-  return [{ kind: "packing", title, destination: { tab: "Gear" } }];
+  return [{ kind: "packing", title, destination: { filter: "mine" } }];
 }
 
 function listBalanceReminders({ trip, actor, ledger }: OverviewSources): Reminder[] {

@@ -1,6 +1,6 @@
 import "../support/nativeModules";
 import { randomUUID } from "node:crypto";
-import { waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { Share } from "react-native";
@@ -92,6 +92,14 @@ test("Gear adds, claims and packs an item", async () => {
   await expectOnServer(maya, `${tripPath}/gear`, {
     items: [{ name: "Stove", assigneeId: maya.id, packed: true }],
   });
+});
+
+test("Overview's count of unclaimed gear opens only those items", async () => {
+  const { maya, tripPath } = await createCrew();
+  await maya.request("POST", `${tripPath}/gear`, { name: "Stove" });
+  await launchAppAs(maya, `/app${tripPath}`);
+  await pressButton("See the gear");
+  expect(await screen.findByRole("radio", { name: "Unclaimed", checked: true })).toBeTruthy();
 });
 
 test("Gear Import adds the items of a picked file", async () => {

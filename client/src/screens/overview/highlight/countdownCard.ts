@@ -28,7 +28,7 @@ function listUnclaimed({ gear, planItems, tasks, vehicles, members }: OverviewSo
   const summaries: (Summary | false)[] = [
     itemCount > 0 && {
       text: `${formatCount(itemCount, "item is", "items are")} unclaimed`,
-      action: { label: "See the gear", destination: { tab: "Gear" } },
+      action: { label: "See the gear", destination: { filter: "unclaimed" } },
     },
     mealCount > 0 && {
       text: `${formatCount(mealCount, "meal has", "meals have")} no cook`,
