@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   rowMessage: { flex: 1 },
   action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: "center" },
   rowAction: { maxWidth: "45%" },
-  actionLabel: { textAlign: "right", textDecorationLine: "underline" },
+  actionLabel: { paddingVertical: spacing.sm, textAlign: "right", textDecorationLine: "underline" },
 });

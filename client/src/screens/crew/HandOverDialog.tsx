@@ -64,6 +64,7 @@ export function HandOverDialog({ members, onDismiss }: HandOverDialogProps): Rea
                   <Avatar person={member} />
                 </View>
               }
+              trailing={null}
               onPress={() => setSuccessor(member)}
             />
           ))}

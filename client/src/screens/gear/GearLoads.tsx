@@ -23,7 +23,7 @@ interface MemberLoadProps {
   name: string;
   weight: string;
   unweighedCount: number;
-  layout: ListLayout;
+  columnCount: number;
 }
 
 const MemberLoad = memo(function MemberLoad({
@@ -31,22 +31,21 @@ const MemberLoad = memo(function MemberLoad({
   name,
   weight,
   unweighedCount,
-  layout,
+  columnCount,
 }: MemberLoadProps): ReactNode {
-  const isNarrow = useIsNarrow();
   const isIncomplete = unweighedCount > 0;
   return (
     <View
       accessible
       role="img"
       aria-label={`${name} carries ${weight}${isIncomplete ? ` and ${formatUnweighed(unweighedCount)}` : ""}`}
-      style={[styles.load, columnStyles[layout], layout === "list" && isNarrow && styles.halfWidth]}
+      style={[styles.load, { width: `${Math.floor(100 / columnCount)}%` }]}
     >
       <Decoration>
         <Avatar person={member} size={24} />
       </Decoration>
       <View style={styles.texts}>
-        <Text variant="caption" color="quiet" numberOfLines={layout === "stacked" ? undefined : 1}>
+        <Text variant="caption" color="quiet" numberOfLines={columnCount > 1 ? 1 : undefined}>
           {name}
         </Text>
         <Text variant="caption" weight="medium">
@@ -66,6 +65,7 @@ interface GearLoadsProps {
 /** Takes no room on a trip whose shared gear has no weights. */
 export function GearLoads({ scope, gear, layout }: GearLoadsProps): ReactNode {
   const { isExpanded, toggleAction } = useExpansion();
+  const isNarrow = useIsNarrow();
   const gramsByAssignee = sumWeightByAssignee(gear);
   if (gramsByAssignee.size === 0) return null;
   const unweighed = listUnweighed(gear);
@@ -80,6 +80,8 @@ export function GearLoads({ scope, gear, layout }: GearLoadsProps): ReactNode {
     isCollapsible && !isExpanded
       ? scope.crew.filter(({ id }) => id === scope.actor.memberId)
       : scope.crew;
+  const maxColumnCounts = { list: isNarrow ? 2 : 3, stacked: 1, table: 5 };
+  const columnCount = Math.min(maxColumnCounts[layout], shownMembers.length);
   return (
     <View style={styles.section}>
       <View style={styles.heading}>
@@ -96,7 +98,7 @@ export function GearLoads({ scope, gear, layout }: GearLoadsProps): ReactNode {
             name={scope.getName(member.id)}
             weight={formatLoad(member.id)}
             unweighedCount={unweighed.filter(item => item.assigneeId === member.id).length}
-            layout={layout}
+            columnCount={columnCount}
           />
         ))}
       </View>
@@ -116,12 +118,5 @@ const styles = StyleSheet.create({
   toggle: { paddingHorizontal: 0 },
   loads: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
   load: { flexDirection: "row", alignItems: "center", gap: 6 },
-  halfWidth: { width: "50%" },
   texts: { flex: 1, paddingRight: spacing.xs },
-});
-
-const columnStyles = StyleSheet.create({
-  list: { width: "33.3%" },
-  stacked: { width: "100%" },
-  table: { width: "20%" },
 });

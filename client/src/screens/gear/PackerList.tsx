@@ -13,7 +13,7 @@ import { sortOwnFirst } from "@/core/members";
 import { sizes, spacing } from "@/core/theme";
 import type { GearScope } from "./useGearScope";
 
-const MIN_NAME_WIDTH = 112;
+const MIN_NAME_WIDTH = 96;
 
 /** Lists the members who bring `item`, and whether each has packed it. A host ticks for guests. */
 export function PackerList({ scope, item }: { scope: GearScope; item: GearItem }): ReactNode {

@@ -8,7 +8,7 @@ function listDayTitles(trip, plannedDates: string[], today = "2026-12-01") {
   const items = plannedDates.map(date => ({ id: `item/${date}`, date, kind: "camp" }));
   return buildDayRows(trip, items, { today, hasFoodNeeds: false })
     .filter(row => row.type === "heading")
-    .map(row => formatDayTitle(trip, row.date, today));
+    .map(row => formatDayTitle(trip, row.date, today).replace("\u00A0", " "));
 }
 
 afterEach(() => vi.unstubAllEnvs());

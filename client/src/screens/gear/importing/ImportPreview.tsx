@@ -14,6 +14,7 @@ import { Button } from "@/components/controls/Button";
 import { FieldError } from "@/components/forms/FieldError";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { CardSegment } from "@/components/layout/Card";
+import { Section } from "@/components/layout/Section";
 import { ListRow } from "@/components/lists/ListRow";
 import { VirtualList } from "@/components/lists/VirtualList";
 import { Text } from "@/components/text/Text";
@@ -131,20 +132,16 @@ export function ImportPreview({
                   }
                 />
               )}
-              <View style={styles.selection}>
-                <Text weight="semibold" style={styles.fill}>
-                  {joinDetails([
-                    `${selectedEntries.length} of ${listedEntries.length} selected`,
-                    totalGrams > 0 && formatTotalWeight(totalGrams, unitSystem),
-                  ])}
-                </Text>
-                <Button
-                  variant="text"
-                  compact
-                  label={isAllSelected ? "Select none" : "Select all"}
-                  onPress={() => selectEntries(listedEntries, !isAllSelected)}
-                />
-              </View>
+              <Section
+                title={joinDetails([
+                  `${selectedEntries.length} of ${listedEntries.length} selected`,
+                  totalGrams > 0 && formatTotalWeight(totalGrams, unitSystem),
+                ])}
+                action={{
+                  label: isAllSelected ? "Select none" : "Select all",
+                  onPress: () => selectEntries(entries, !isAllSelected),
+                }}
+              />
             </View>
           }
         />
@@ -182,5 +179,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   header: { gap: spacing.sm, paddingTop: spacing.md },
-  selection: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },
 });

@@ -10,6 +10,7 @@ import { listLotteryMembers } from "@/core/applicants";
 import { getMemberNames } from "@/core/members";
 import { sizes, spacing } from "@/core/theme";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
+import { useIsWide } from "@/hooks/useIsWide";
 import { createStyles } from "@/hooks/useTheme";
 import type { CrewLottery, LotterySources } from "../crewLotteries";
 import { ApplyCell, EntryCell } from "./EntryCell";
@@ -42,6 +43,7 @@ export function EntryGrid({
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
+  const isWide = useIsWide();
   const scale = Math.max(fontScale, 1);
   const headingSize = { height: sizes.touchTarget * scale };
   const rowStyle = [styles.row, { height: ROW_HEIGHT * scale }];
@@ -104,7 +106,7 @@ export function EntryGrid({
 
   return (
     <Card style={styles.grid}>
-      <View style={isTextLarge ? styles.wideNames : styles.names}>
+      <View style={isTextLarge && !isWide ? styles.wideNames : styles.names}>
         <View style={headingSize} />
         {people.map(member => (
           <View key={member.id} aria-hidden style={[rowStyle, styles.person]}>

@@ -40,7 +40,7 @@ export function PermitSearch({ renderRow, preferredPermits = [] }: PermitSearchP
       <View style={styles.controls}>
         <SearchField text={text} onChange={setText} />
         <View style={styles.filterRow}>
-          <Text variant="caption" color="quiet">
+          <Text variant="caption" color="quiet" style={styles.summary}>
             {hasResults &&
               `${formatCount(permits.length, "permit")} · ${formatUpdatedTime(permits, nowMs)}`}
           </Text>
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     marginTop: spacing.xs,
   },
+  summary: { flexGrow: 1, width: "50%" },
 });

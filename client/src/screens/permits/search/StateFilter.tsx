@@ -43,5 +43,5 @@ export function StateFilter({ state, onChange }: StateFilterProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: "100%", marginRight: -spacing.md },
+  button: { marginRight: -spacing.md },
 });

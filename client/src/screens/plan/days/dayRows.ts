@@ -57,7 +57,7 @@ function formatDayNumber(trip: TripDates, date: string): string {
   const dayNumber = getDayNumber(trip, date);
   if (dayNumber < 1) return `${formatCount(1 - dayNumber, "day")} before`;
   const daysPastEnd = dayNumber - getDayNumber(trip, trip.endDate);
-  return daysPastEnd > 0 ? `${formatCount(daysPastEnd, "day")} after` : `Day ${dayNumber}`;
+  return daysPastEnd > 0 ? `${formatCount(daysPastEnd, "day")} after` : `Day\u00A0${dayNumber}`;
 }
 
 /** "Fri, Jul 9 · Day 4" or "Today · Day 3". Tentative dates give only "Day 4". */
