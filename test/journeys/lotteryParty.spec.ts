@@ -46,7 +46,7 @@ test("a January party over three rivers ends in a dated trip", async ({ server, 
   });
 
   await test.step("she links two more at once, the watched one first", async () => {
-    await getButton(danaPage, "Link Permit").click();
+    await getButton(danaPage, "Link permit").click();
     await expect(danaPage.getByRole("checkbox").first()).toHaveAccessibleName(/Selway/);
     await danaPage.getByRole("checkbox").first().click();
     await danaPage.getByLabel("Search permits").fill("main salmon");

@@ -45,8 +45,8 @@ async function visitCrew({ page, account, checkScreen }: VisitContext) {
   await chooseTripOption(page, "Trip sheet");
   await checkScreen("Trip sheet", page.getByRole("switch").first());
   await getButton(page, "Back").click();
-  await getButton(page, "Link Permit").click();
-  await checkScreen("Link Permit", page.getByRole("button", { name: "Salmon" }).first());
+  await getButton(page, "Link permit").click();
+  await checkScreen("Link permit", page.getByRole("button", { name: "Salmon" }).first());
   await getButton(page, "Back").click();
   await pressRow(page, "1 of 2 applied");
   await getButton(page, "Add my entry").click();

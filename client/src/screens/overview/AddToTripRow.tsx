@@ -31,7 +31,7 @@ interface FeatureDetails {
 const FEATURE_DETAILS: Record<Feature, FeatureDetails> = {
   permit: {
     name: "Permit",
-    label: "Link Permit",
+    label: "Link permit",
     icon: ticketIcon,
     destination: { screen: "LinkPermit" },
   },

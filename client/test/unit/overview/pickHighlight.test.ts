@@ -76,7 +76,7 @@ describe("lottery", () => {
 
   test("an application is recorded in the grid, which has every permit", () => {
     expect(pickAt("2027-02-13T12:00", fields).actions).toEqual([
-      { label: "Record mine", destination: { screen: "LotteryEntries" } },
+      { label: "Add my entry", destination: { screen: "LotteryEntries" } },
     ]);
   });
 

@@ -18,7 +18,7 @@ const SEE_ENTRIES: HighlightAction = {
   label: "See who applied",
   destination: { screen: "LotteryEntries" },
 };
-const RECORD_ENTRY: HighlightAction = { ...SEE_ENTRIES, label: "Record mine" };
+const RECORD_ENTRY: HighlightAction = { ...SEE_ENTRIES, label: "Add my entry" };
 
 export function buildInviteCard({ members }: OverviewSources): TripHighlight | null {
   if (members.filter(member => member.status === "joined").length > 1) return null;
