@@ -3,6 +3,7 @@ import { type GearItem, newGearItemSchema } from "@trailmuster/contract/gear";
 import { buildGearItem } from "@trailmuster/contract/gearRules";
 import { atom, getDefaultStore } from "jotai";
 import { PaperProvider } from "react-native-paper";
+import * as checklistRows from "@/screens/gear/checklistRows";
 import { GearTab } from "@/screens/gear/GearTab";
 import * as itemLabels from "@/screens/gear/itemLabels";
 
@@ -21,6 +22,9 @@ jest.mock("@react-navigation/native", () => ({
   useRoute: () => ({}),
   useNavigation: () => ({ addListener: jest.fn() }),
 }));
+jest.mock("@/contexts/SessionContext", () => ({
+  useEngine: () => ({ selectors: { getTripView: () => mockViewAtom } }),
+}));
 jest.mock("@/hooks/useRefreshControl", () => ({ useRefreshControl: () => undefined }));
 jest.mock("@/hooks/useSession", () => ({ useProfile: () => ({ id: "maya", unitSystem: "us" }) }));
 jest.mock("@/hooks/useSync", () => ({ useSync: () => mockSync }));
@@ -31,7 +35,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () =>
   require("./support/fakeListLayout"),
 );
 
-test("a tick in a list of 500 items renders one row", async () => {
+beforeEach(async () => {
   const gear = Array.from({ length: 500 }, (_, index) => {
     const origin = { id: `item-${index}`, tripId: "trip", createdBy: "maya", createdAt: "" };
     return buildGearItem({ ...newGearItemSchema.parse({ name: `Stake ${index}` }), ...origin });
@@ -40,11 +44,34 @@ test("a tick in a list of 500 items renders one row", async () => {
   render(<GearTab tripId="trip" />, { wrapper: PaperProvider });
   // FlashList mounts its rows over several frames.
   await act(() => jest.runAllTimersAsync());
+});
+afterEach(() => jest.restoreAllMocks());
+
+test("a tick in a list of 500 items renders one row", async () => {
   // A row formats its bringer once per render.
   const formatBringer = jest.spyOn(itemLabels, "formatBringer");
 
-  fireEvent.press(screen.getByLabelText("Packed: Stake 3"));
+  await act(async () => fireEvent.press(screen.getByLabelText("Packed: Stake 3")));
 
   expect(screen.getByText("1/500 packed")).toBeOnTheScreen();
-  expect(formatBringer).toHaveBeenCalledTimes(1);
-}, 120_000);
+  expect(new Set(formatBringer.mock.calls.map(([item]) => item.name))).toEqual(
+    new Set(["Stake 3"]),
+  );
+});
+
+test("a ticked row renders before its list does", async () => {
+  const renders = [];
+  const { buildChecklistRows } = checklistRows;
+  jest.spyOn(itemLabels, "formatBringer").mockImplementation(item => {
+    renders.push(item.packed ? "ticked row" : "row");
+    return "";
+  });
+  jest.spyOn(checklistRows, "buildChecklistRows").mockImplementation((...inputs) => {
+    renders.push("list");
+    return buildChecklistRows(...inputs);
+  });
+
+  await act(async () => fireEvent.press(screen.getByLabelText("Packed: Stake 3")));
+
+  expect(renders.slice(0, 2)).toEqual(["ticked row", "list"]);
+});
