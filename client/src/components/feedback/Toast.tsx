@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Snackbar, type SnackbarProps } from "react-native-paper";
-import { sizes } from "@/core/theme";
+import { fontFamilies, sizes } from "@/core/theme";
 import type { ToastAction } from "@/hooks/useToast";
 import { guardPress } from "../controls/DoubleTapGuard";
 
@@ -20,6 +20,9 @@ interface ToastProps {
 function guardAction({ label, onPress }: ToastAction): SnackbarProps["action"] {
   return {
     label,
+    labelStyle: styles.actionLabel,
+    contentStyle: styles.action,
+    maxFontSizeMultiplier: MAX_TEXT_SCALE,
     onPress(event) {
       guardPress(event);
       onPress();
@@ -45,6 +48,8 @@ export function Toast({ message, action, durationMs, onDismiss }: ToastProps): R
 
 const styles = StyleSheet.create({
   toast: { marginTop: 0 },
+  action: { minHeight: sizes.touchTarget },
+  actionLabel: { fontFamily: fontFamilies.semibold },
   wrapper: {
     position: "relative",
     maxWidth: sizes.formWidth,

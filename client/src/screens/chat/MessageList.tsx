@@ -159,11 +159,13 @@ export function MessageList(props: MessageListProps): ReactNode {
           props.hasMessages || hasOlderMessages ? (
             <OlderPageButton name="messages" hasOlder={hasOlderMessages} request={pageRequest} />
           ) : (
-            <EmptyState
-              landscape="alpine"
-              title="No messages yet"
-              message="Say hello. Anything you write without signal is sent when you're back in range."
-            />
+            <View style={styles.emptyState}>
+              <EmptyState
+                landscape="alpine"
+                title="No messages yet"
+                message="Say hello. Anything you write without signal is sent when you're back in range."
+              />
+            </View>
           )
         }
         ListFooterComponent={
@@ -182,5 +184,6 @@ export function MessageList(props: MessageListProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  emptyState: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxl },
   content: { paddingBottom: spacing.sm },
 });

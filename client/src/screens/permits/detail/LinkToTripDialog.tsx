@@ -79,6 +79,7 @@ export function LinkToTripDialog({ permit, onDismiss }: LinkToTripDialogProps): 
                 title={trip.name}
                 subtitle={formatTripDates(trip, nowMs)}
                 badge={isLinked ? { label: "Linked", tint: "green" } : undefined}
+                trailing={null}
                 onPress={isLinked ? undefined : () => selectTrip(trip)}
               />
             );

@@ -8,8 +8,8 @@ import { sizes, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 import { useUnreadCount } from "@/hooks/useTrips";
 
-// A taller bar would leave too little room for the tab's content.
-const MAX_LABEL_SCALE = 1.6;
+// At a larger scale, the last tab would be wholly outside a 320-point screen.
+const MAX_LABEL_SCALE = 1.35;
 
 export interface TabBarProps extends Pick<MaterialTopTabBarProps, "jumpTo"> {
   state: Pick<MaterialTopTabBarProps["state"], "index" | "routes">;
