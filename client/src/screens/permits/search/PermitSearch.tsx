@@ -1,5 +1,5 @@
 import type { Permit } from "@trailmuster/contract/permits";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
@@ -21,10 +21,12 @@ interface PermitSearchProps {
   preferredPermits?: readonly Permit[];
 }
 
-/** The search controls and their results. It fills the screen below the header. */
-export function PermitSearch({ renderRow, preferredPermits = [] }: PermitSearchProps): ReactNode {
+const SearchResults = memo(function SearchResults({
+  text,
+  renderRow,
+  preferredPermits = [],
+}: PermitSearchProps & { text: string }): ReactNode {
   const nowMs = useNow();
-  const [text, setText] = useState("");
   const [state, setState] = useState("");
   const { permits: results, request } = usePermitSearch({ q: text.trim(), state });
   const isPreferred = ({ id }: Permit): boolean =>
@@ -37,15 +39,12 @@ export function PermitSearch({ renderRow, preferredPermits = [] }: PermitSearchP
   const hasResults = permits.length > 0;
   return (
     <>
-      <View style={styles.controls}>
-        <SearchField text={text} onChange={setText} />
-        <View style={styles.filterRow}>
-          <Text variant="caption" color="quiet" style={styles.summary}>
-            {hasResults &&
-              `${formatCount(permits.length, "permit")} · ${formatUpdatedTime(permits, nowMs)}`}
-          </Text>
-          <StateFilter state={state} onChange={setState} />
-        </View>
+      <View style={[styles.column, styles.filterRow]}>
+        <Text variant="caption" color="quiet" style={styles.summary}>
+          {hasResults &&
+            `${formatCount(permits.length, "permit")} · ${formatUpdatedTime(permits, nowMs)}`}
+        </Text>
+        <StateFilter state={state} onChange={setState} />
       </View>
       {hasResults ? (
         <ResultList
@@ -71,16 +70,30 @@ export function PermitSearch({ renderRow, preferredPermits = [] }: PermitSearchP
       )}
     </>
   );
+});
+
+/** The search controls and their results. It fills the screen below the header. */
+export function PermitSearch(props: PermitSearchProps): ReactNode {
+  const [text, setText] = useState("");
+  const searchedText = useDeferredValue(text);
+  return (
+    <>
+      <View style={[styles.column, styles.field]}>
+        <SearchField text={text} onChange={setText} />
+      </View>
+      <SearchResults {...props} text={searchedText} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
-  controls: {
+  column: {
     width: "100%",
     maxWidth: sizes.contentWidth,
     alignSelf: "center",
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
   },
+  field: { paddingTop: spacing.md },
   filterRow: {
     flexDirection: "row",
     flexWrap: "wrap",
