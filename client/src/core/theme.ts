@@ -86,6 +86,12 @@ export const avatarColors = [
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { control: 8, card: 12, round: 999 } as const;
 export const sizes = { touchTarget: 44, control: 48, contentWidth: 720, formWidth: 440 } as const;
+
+export const centeredColumn = {
+  width: "100%",
+  maxWidth: sizes.contentWidth,
+  alignSelf: "center",
+} as const;
 export const breakpoints = { wide: 768, extraWide: 1080 } as const;
 
 export { fontFamilies };

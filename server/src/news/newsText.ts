@@ -2,6 +2,7 @@ import type { ActionTextContext } from "@trailmuster/contract/actions/definition
 import { describeAction } from "@trailmuster/contract/activity";
 import { formatTripDates } from "@trailmuster/contract/dates";
 import { DELETED_ACCOUNT_NAME, type Member } from "@trailmuster/contract/members";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { truncateText } from "@trailmuster/contract/text";
 import type { ActivityRow } from "../activity/models";
 import type { MessageRow } from "../chat/models";
@@ -33,10 +34,6 @@ export interface Reader {
   memberId: string;
   members: readonly Member[];
   nowMs: number;
-}
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }
 
 function getDisplayName({ members }: Reader, memberId: string): string {

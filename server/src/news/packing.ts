@@ -1,7 +1,9 @@
 // Three days before leaving: what each person still has to pack or do.
+
 import { formatDay } from "@trailmuster/contract/dates";
 import { DAY_MS, HOUR_MS } from "@trailmuster/contract/durations";
 import { getGoingMembers } from "@trailmuster/contract/members";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
 import { SERVER_KINDS } from "../feed/kinds";
@@ -10,13 +12,7 @@ import type { OpenItemList } from "../tripCore/kind";
 import type { TripRow } from "../tripCore/models";
 import type { TripHistory } from "./historyRepository";
 import type { NewsPlan, PlanInput } from "./newsPlan";
-import {
-  buildSection,
-  buildTripCaption,
-  formatCount,
-  type NoticeText,
-  type Reader,
-} from "./newsText";
+import { buildSection, buildTripCaption, type NoticeText, type Reader } from "./newsText";
 
 const LEAD_TIME_MS = 3 * DAY_MS;
 /** For a member who had nothing to pack or do: the next two mornings, then the last evening. */

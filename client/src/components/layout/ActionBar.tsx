@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
-import { sizes, spacing } from "@/core/theme";
+import { centeredColumn, spacing } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 
 /** Holds a screen's main action below its scrolling content, where it covers nothing. */
@@ -16,9 +16,7 @@ export function ActionBar({ children }: PropsWithChildren): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
   content: {
-    width: "100%",
-    maxWidth: sizes.contentWidth,
-    alignSelf: "center",
+    ...centeredColumn,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

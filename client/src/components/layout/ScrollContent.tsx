@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
-import { sizes, spacing } from "@/core/theme";
+import { centeredColumn, spacing } from "@/core/theme";
 
 interface ScrollContentProps extends Pick<ScrollViewProps, "children" | "refreshControl"> {
   /** Shown above the content, without padding. */
@@ -21,6 +21,6 @@ export function ScrollContent({ hero, refreshControl, children }: ScrollContentP
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, width: "100%", maxWidth: sizes.contentWidth, alignSelf: "center" },
+  container: { flexGrow: 1, ...centeredColumn },
   column: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
 });

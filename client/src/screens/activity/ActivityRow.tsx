@@ -12,7 +12,7 @@ import { CardSegment } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { Text } from "@/components/text/Text";
 import { describeActivity } from "@/core/activityText";
-import { radii, sizes, spacing } from "@/core/theme";
+import { centeredColumn, radii, spacing } from "@/core/theme";
 import { useCopyText } from "@/hooks/useCopyText";
 import { createStyles } from "@/hooks/useTheme";
 import { findSender } from "@/screens/chat/senders";
@@ -91,9 +91,7 @@ export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps): R
 
 const useStyles = createStyles(({ tints }) => ({
   container: {
-    width: "100%",
-    maxWidth: sizes.contentWidth,
-    alignSelf: "center",
+    ...centeredColumn,
     paddingHorizontal: spacing.lg,
   },
   title: { paddingTop: spacing.md },

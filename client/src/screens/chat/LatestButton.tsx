@@ -1,7 +1,7 @@
 import arrowDownIcon from "@iconify-icons/mdi/arrow-down";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { ReactNode } from "react";
 import { FloatingButton } from "@/components/controls/FloatingButton";
-import { formatCount } from "@/core/pluralize";
 import { useUnreadCount } from "@/hooks/useTrips";
 
 export function LatestButton({ tripId, onPress }: { tripId: string; onPress(): void }): ReactNode {

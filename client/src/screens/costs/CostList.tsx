@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CardSegment } from "@/components/layout/Card";
 import { VirtualList } from "@/components/lists/VirtualList";
-import { sizes, spacing } from "@/core/theme";
+import { centeredColumn, spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 
 const getRowKey = (cost: Cost): string => cost.id;
@@ -46,7 +46,7 @@ export function CostList({ costs, header, columnHeadings, renderCost }: CostList
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: "100%", maxWidth: sizes.contentWidth, alignSelf: "center" },
+  column: { flex: 1, ...centeredColumn },
   content: { padding: spacing.lg },
   header: { gap: spacing.sm },
 });

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { getBalance } from "@trailmuster/contract/ledger";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { Card } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
 import { ListRow } from "@/components/lists/ListRow";
-import { formatCount } from "@/core/pluralize";
 import { BalanceCard } from "./BalanceCard";
 import type { CostScope } from "./costScope";
 import { DuplicatePayments } from "./DuplicatePayments";

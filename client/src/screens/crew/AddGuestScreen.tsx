@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { guestFieldsSchema } from "@trailmuster/contract/members";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -10,7 +11,6 @@ import { FormTextField } from "@/components/forms/FormTextField";
 import { TripGate } from "@/components/layout/TripGate";
 import { Text } from "@/components/text/Text";
 import { getJoinedMembers } from "@/core/members";
-import { formatCount } from "@/core/pluralize";
 import type { ScreenProps } from "@/core/routes";
 import { useSync } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";

@@ -12,7 +12,7 @@ import { Section } from "@/components/layout/Section";
 import { TripGate } from "@/components/layout/TripGate";
 import { ListRow } from "@/components/lists/ListRow";
 import type { ScreenProps } from "@/core/routes";
-import { sizes, spacing } from "@/core/theme";
+import { centeredColumn, spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import type { TripView } from "@/sync/views";
 import { AddGuestRow } from "./AddGuestRow";
@@ -105,9 +105,7 @@ export function CrewScreen({ route, navigation }: ScreenProps<"Crew">): ReactNod
 
 const styles = StyleSheet.create({
   content: {
-    width: "100%",
-    maxWidth: sizes.contentWidth,
-    alignSelf: "center",
+    ...centeredColumn,
     padding: spacing.lg,
     paddingTop: spacing.sm,
   },

@@ -1,9 +1,9 @@
 import filesIcon from "@iconify-icons/mdi/paperclip";
 import { useNavigation } from "@react-navigation/native";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { ReactNode } from "react";
 import { IconTile } from "@/components/images/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
-import { formatCount } from "@/core/pluralize";
 import { useSavedFileCount } from "@/hooks/useFiles";
 import { useTripField } from "@/hooks/useTrips";
 import { SAVED_TEXT } from "./fileText";

@@ -1,7 +1,7 @@
 import type { GearFields, GearItem } from "@trailmuster/contract/gear";
 import { canManageItem } from "@trailmuster/contract/gearRules";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { type ReactNode, useState } from "react";
-import { formatCount } from "@/core/pluralize";
 import { GearFormDialog } from "./GearFormDialog";
 import { type GearFormValues, pickEditedFields, toGearFormValues } from "./gearForm";
 import type { GearScope } from "./useGearScope";

@@ -17,7 +17,7 @@ import { TripGate } from "@/components/layout/TripGate";
 import { Text } from "@/components/text/Text";
 import { joinDetails } from "@/core/joinDetails";
 import type { ScreenProps } from "@/core/routes";
-import { sizes, spacing } from "@/core/theme";
+import { centeredColumn, spacing } from "@/core/theme";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import type { TripView } from "@/sync/views";
 import { groupByCategory } from "./categories";
@@ -168,9 +168,7 @@ export function GearWeightsScreen({ route, navigation }: ScreenProps<"GearWeight
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    width: "100%",
-    maxWidth: sizes.contentWidth,
-    alignSelf: "center",
+    ...centeredColumn,
     padding: spacing.lg,
   },
   hint: { marginBottom: spacing.md },

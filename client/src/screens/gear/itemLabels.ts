@@ -1,7 +1,7 @@
 import type { GearFields, GearItem } from "@trailmuster/contract/gear";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { UnitSystem } from "@trailmuster/contract/profiles";
 import { formatWeight } from "@trailmuster/contract/weight";
-import { formatCount } from "@/core/pluralize";
 import type { GearScope } from "./useGearScope";
 
 /** Returns the name of a single item, or else the count. */

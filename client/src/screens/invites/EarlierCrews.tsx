@@ -1,6 +1,7 @@
 import crewIcon from "@iconify-icons/mdi/account-group-outline";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { EarlierCrew } from "@trailmuster/contract/invitations";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { CheckboxRow } from "@/components/controls/CheckboxRow";
@@ -10,7 +11,6 @@ import { Section } from "@/components/layout/Section";
 import { ListRow } from "@/components/lists/ListRow";
 import { createNameAllocator } from "@/core/members";
 import { formatNameList } from "@/core/nameList";
-import { formatCount } from "@/core/pluralize";
 import { useApi } from "@/hooks/useApi";
 import { useExpansion } from "@/hooks/useExpansion";
 import { useSyncStatus } from "@/hooks/useSync";

@@ -1,6 +1,7 @@
 import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
 import { getHoldState } from "@trailmuster/contract/heldPermits";
 import { isWin, type LotteryEntry } from "@trailmuster/contract/lotteryEntries";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { ReactNode } from "react";
 import { Avatar } from "@/components/images/Avatar";
 import { ListRow } from "@/components/lists/ListRow";
@@ -8,7 +9,6 @@ import { Text } from "@/components/text/Text";
 import type { Applicant } from "@/core/applicants";
 import { joinDetails } from "@/core/joinDetails";
 import { getWindowName } from "@/core/lotteryText";
-import { formatCount } from "@/core/pluralize";
 import type { CrewLottery } from "./crewLotteries";
 import { ENTRY_STATUS_DETAILS, HOLD_STATE_DETAILS } from "./entryStatuses";
 

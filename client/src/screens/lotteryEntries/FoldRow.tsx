@@ -1,9 +1,9 @@
 import expandIcon from "@iconify-icons/mdi/chevron-down";
 import collapseIcon from "@iconify-icons/mdi/chevron-up";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { ReactNode } from "react";
 import { Icon } from "@/components/images/Icon";
 import { ListRow } from "@/components/lists/ListRow";
-import { formatCount } from "@/core/pluralize";
 
 interface FoldRowProps {
   foldedCount: number;

@@ -1,11 +1,11 @@
 import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
 import { getHoldState, type HeldPermit } from "@trailmuster/contract/heldPermits";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { match } from "ts-pattern";
 import type { BadgeProps } from "@/components/feedback/Badge";
 import { type Applicant, findCrewWindow, listCurrentApplicants } from "@/core/applicants";
 import { joinDetails } from "@/core/joinDetails";
 import { describeWindowStage } from "@/core/lotteryText";
-import { formatCount } from "@/core/pluralize";
 import type { CrewLottery } from "./crewLotteries";
 import { HOLD_STATE_DETAILS } from "./entryStatuses";
 

@@ -8,12 +8,12 @@ import { DAY_MS } from "@trailmuster/contract/durations";
 import { getWindowStage, listEntryWindows } from "@trailmuster/contract/entryWindows";
 import { getHoldState, type HeldPermit } from "@trailmuster/contract/heldPermits";
 import { getGoingMembers } from "@trailmuster/contract/members";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { Trip } from "@trailmuster/contract/trips";
 import { match } from "ts-pattern";
 import type { Highlight } from "@/components/layout/HighlightCard";
 import { findCrewWindow, listCurrentApplicants } from "@/core/applicants";
 import { formatTimeUntil } from "@/core/lotteryText";
-import { formatCount } from "@/core/pluralize";
 import type { CrewLottery, LotterySources } from "./crewLotteries";
 import { HOLD_STATE_DETAILS } from "./entryStatuses";
 

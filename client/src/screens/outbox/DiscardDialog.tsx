@@ -1,6 +1,6 @@
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { ReactNode } from "react";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
-import { formatCount } from "@/core/pluralize";
 import { describeSubmission, type Submission } from "@/sync/outbox/submission";
 
 const MAX_NAMED_DEPENDENTS = 3;

@@ -1,4 +1,5 @@
 import { countTripDays, formatWeekdayRange } from "@trailmuster/contract/dates";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { Trip } from "@trailmuster/contract/trips";
 import type { ReactNode } from "react";
 import { PendingMark } from "@/components/feedback/PendingMark";
@@ -8,7 +9,6 @@ import { ListRow } from "@/components/lists/ListRow";
 import { LocationDetails } from "@/components/map/LocationMap";
 import { Text } from "@/components/text/Text";
 import { getCoordinates } from "@/core/coordinates";
-import { formatCount } from "@/core/pluralize";
 import { TRIP_TYPE_DETAILS } from "@/core/tripTypes";
 import { useNow } from "@/hooks/useNow";
 import { useTripField } from "@/hooks/useTrips";

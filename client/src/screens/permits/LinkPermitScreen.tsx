@@ -1,6 +1,7 @@
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { getPermitHeading } from "@trailmuster/contract/permitNames";
 import type { Permit } from "@trailmuster/contract/permits";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { Checkbox } from "@/components/controls/Checkbox";
@@ -11,7 +12,6 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { TripGate } from "@/components/layout/TripGate";
 import { PermitRow } from "@/components/permits/PermitRow";
 import { Text } from "@/components/text/Text";
-import { formatCount } from "@/core/pluralize";
 import type { ScreenProps } from "@/core/routes";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useWatchlist } from "@/hooks/useSavedPermits";

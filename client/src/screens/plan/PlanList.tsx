@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { VirtualList, type VirtualListProps } from "@/components/lists/VirtualList";
-import { sizes, spacing } from "@/core/theme";
+import { centeredColumn, spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 
 /** The virtualized list of one section of the Plan tab. */
@@ -19,6 +19,6 @@ export function PlanList<Row extends object>(props: VirtualListProps<Row>): Reac
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: "100%", maxWidth: sizes.contentWidth, alignSelf: "center" },
+  column: { flex: 1, ...centeredColumn },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import type { PlanSection } from "@/core/routes";
-import { sizes, spacing } from "@/core/theme";
+import { centeredColumn, spacing } from "@/core/theme";
 import { DayList } from "./days/DayList";
 import { RideList } from "./rides/RideList";
 import { TaskList } from "./tasks/TaskList";
@@ -42,9 +42,7 @@ export function PlanTab({ tripId, section, onChangeSection }: PlanTabProps): Rea
 const styles = StyleSheet.create({
   tab: { flex: 1 },
   sections: {
-    width: "100%",
-    maxWidth: sizes.contentWidth,
-    alignSelf: "center",
+    ...centeredColumn,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,

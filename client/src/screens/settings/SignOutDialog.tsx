@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { ConfirmDialog } from "@/components/dialogs/ConfirmDialog";
 import { useEngine } from "@/contexts/SessionContext";
-import { formatCount } from "@/core/pluralize";
 import { useSignOut } from "./useSignOut";
 
 export function SignOutDialog({ onDismiss }: { onDismiss(): void }): ReactNode {

@@ -7,8 +7,8 @@ import {
 } from "@trailmuster/contract/gear";
 import { buildGearItem } from "@trailmuster/contract/gearRules";
 import { buildGuest } from "@trailmuster/contract/memberRules";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import * as z from "zod";
-import { formatCount } from "@/core/pluralize";
 import { defineTripChange } from "../changeDefinition";
 import { putRecord } from "../trips/collections";
 import { listIds } from "./gearSubjects";

@@ -1,6 +1,6 @@
 // How a gear change names the items that it alters or depends on.
 import icon from "@iconify-icons/mdi/bag-personal-outline";
-import { formatCount } from "@/core/pluralize";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { ChangeDefinition } from "../changeDefinition";
 import type { TripView } from "../views";
 

@@ -1,6 +1,7 @@
 import guestIcon from "@iconify-icons/mdi/account-plus-outline";
 import nobodyIcon from "@iconify-icons/mdi/note-text-outline";
 import { guestFieldsSchema } from "@trailmuster/contract/members";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { type ReactNode, useState } from "react";
 import { Dialog } from "@/components/dialogs/Dialog";
 import { CardList } from "@/components/layout/Card";
@@ -9,7 +10,6 @@ import { ActionList } from "@/components/lists/ActionList";
 import { ListRow } from "@/components/lists/ListRow";
 import { Text } from "@/components/text/Text";
 import { joinDetails } from "@/core/joinDetails";
-import { formatCount } from "@/core/pluralize";
 import { AssigneeList } from "../AssigneeList";
 import type { GearScope } from "../useGearScope";
 import type { Bringer, BringerChoice } from "./bringers";

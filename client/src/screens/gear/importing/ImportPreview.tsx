@@ -1,5 +1,6 @@
 import { GEAR_LIMIT_MESSAGE, type GearFields } from "@trailmuster/contract/gear";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { formatTotalWeight } from "@trailmuster/contract/weight";
 import { randomUUID } from "expo-crypto";
 import {
@@ -19,8 +20,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { VirtualList } from "@/components/lists/VirtualList";
 import { Text } from "@/components/text/Text";
 import { joinDetails } from "@/core/joinDetails";
-import { formatCount } from "@/core/pluralize";
-import { sizes, spacing } from "@/core/theme";
+import { centeredColumn, spacing } from "@/core/theme";
 import { sumWeight } from "../gearWeight";
 import { SectionToggle } from "../SectionToggle";
 import { useGearScope } from "../useGearScope";
@@ -175,7 +175,7 @@ export function ImportPreview({
 }
 
 const styles = StyleSheet.create({
-  column: { width: "100%", maxWidth: sizes.contentWidth, alignSelf: "center" },
+  column: centeredColumn,
   fill: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   header: { gap: spacing.sm, paddingTop: spacing.md },

@@ -1,4 +1,4 @@
-import { formatCount } from "@/core/pluralize";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { useSync } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
 import { buildDeletion } from "../useGearActions";

@@ -1,11 +1,11 @@
 import { formatDay } from "@trailmuster/contract/dates";
 import { getPermitHeading } from "@trailmuster/contract/permitNames";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/text/Text";
 import { listSharedDates } from "@/core/applicants";
 import { formatNameList } from "@/core/nameList";
-import { formatCount } from "@/core/pluralize";
 import { spacing } from "@/core/theme";
 import type { CrewLottery } from "../crewLotteries";
 import { SharedDateDot } from "./EntryCell";

@@ -1,9 +1,9 @@
 import { formatDay, getLocalDate } from "@trailmuster/contract/dates";
 import { getHoldState, type HeldPermit } from "@trailmuster/contract/heldPermits";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { Trip } from "@trailmuster/contract/trips";
 import { findCrewWindow } from "@/core/applicants";
 import { summarizeDatePoll } from "@/core/datePoll";
-import { formatCount } from "@/core/pluralize";
 import { getTripPhase } from "@/core/tripPhase";
 import { type CrewLottery, listCrewLotteries } from "@/screens/lotteryEntries/crewLotteries";
 import {

@@ -1,12 +1,12 @@
 import type { Permit } from "@trailmuster/contract/permits";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { memo, type ReactNode, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Text } from "@/components/text/Text";
-import { formatCount } from "@/core/pluralize";
-import { sizes, spacing } from "@/core/theme";
+import { centeredColumn, spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";
 import { formatUpdatedTime } from "../formatUpdatedTime";
 import { RequestPlaceholder } from "../RequestStatus";
@@ -88,9 +88,7 @@ export function PermitSearch(props: PermitSearchProps): ReactNode {
 
 const styles = StyleSheet.create({
   column: {
-    width: "100%",
-    maxWidth: sizes.contentWidth,
-    alignSelf: "center",
+    ...centeredColumn,
     paddingHorizontal: spacing.lg,
   },
   field: { paddingTop: spacing.md },

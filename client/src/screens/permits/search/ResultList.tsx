@@ -7,7 +7,7 @@ import { Banner } from "@/components/feedback/Banner";
 import { CardSegment } from "@/components/layout/Card";
 import { VirtualList, type VirtualListHandle } from "@/components/lists/VirtualList";
 import { Text } from "@/components/text/Text";
-import { sizes, spacing } from "@/core/theme";
+import { centeredColumn, spacing } from "@/core/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { RequestBanner } from "../RequestStatus";
 import type { PermitRequest } from "../usePermitRequest";
@@ -64,9 +64,7 @@ export function ResultList({ permits, searchKey, renderRow, request }: ResultLis
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.sm },
   column: {
-    width: "100%",
-    maxWidth: sizes.contentWidth,
-    alignSelf: "center",
+    ...centeredColumn,
     paddingHorizontal: spacing.lg,
   },
   footer: { padding: spacing.lg, textAlign: "center" },

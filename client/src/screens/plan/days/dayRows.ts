@@ -2,10 +2,10 @@ import { addCalendarDays, getDayNumber } from "@trailmuster/contract/calendarDay
 import { formatWeekday } from "@trailmuster/contract/dates";
 import type { Member } from "@trailmuster/contract/members";
 import { isMeal, type PlanItem } from "@trailmuster/contract/planItems";
+import { formatCount } from "@trailmuster/contract/pluralize";
 import type { TripDates } from "@trailmuster/contract/trips";
 import { parseISO } from "date-fns/parseISO";
 import { getJoinedMembers, getMemberNames } from "@/core/members";
-import { formatCount } from "@/core/pluralize";
 
 const MAX_FULLY_LISTED_DAYS = 45;
 

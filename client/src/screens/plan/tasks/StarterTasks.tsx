@@ -1,3 +1,4 @@
+import { formatCount } from "@trailmuster/contract/pluralize";
 import { isTitleListed, newTaskSchema, type Task } from "@trailmuster/contract/tasks";
 import type { Trip } from "@trailmuster/contract/trips";
 import { randomUUID } from "expo-crypto";
@@ -5,7 +6,6 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { Card } from "@/components/layout/Card";
 import { Text } from "@/components/text/Text";
-import { formatCount } from "@/core/pluralize";
 import { useSync } from "@/hooks/useSync";
 import { useToast } from "@/hooks/useToast";
 import { PlanHeading } from "../PlanHeading";

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useMemo } from "react";
 import { SectionList, type SectionListRenderItemInfo, StyleSheet, View } from "react-native";
 import { CardSegment } from "@/components/layout/Card";
 import { Section } from "@/components/layout/Section";
-import { sizes, spacing } from "@/core/theme";
+import { centeredColumn, spacing } from "@/core/theme";
 import { useNow } from "@/hooks/useNow";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { InvitationCards } from "@/screens/invites/InvitationCards";
@@ -73,9 +73,7 @@ export function TripList({ items }: { items: readonly TripListItem[] }): ReactNo
 
 const styles = StyleSheet.create({
   content: {
-    width: "100%",
-    maxWidth: sizes.contentWidth,
-    alignSelf: "center",
+    ...centeredColumn,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
