@@ -3,9 +3,8 @@ import { sql } from "drizzle-orm";
 import type { Logger } from "pino";
 import type { Database } from "../database/connection";
 import { createBatchQueue } from "./batchQueue";
+import { tripChannel } from "./models";
 
-/** Its payload is a `TripAnnouncement` as JSON. */
-export const TRIP_CHANNEL = "trip_announcement";
 // PostgreSQL rejects a longer NOTIFY payload.
 const MAX_PAYLOAD_BYTES = 7999;
 
@@ -20,6 +19,13 @@ export interface TripAnnouncer {
   flush(): Promise<void>;
 }
 
+/** Returns the secret name of the channel whose payload is a `TripAnnouncement` as JSON. */
+export async function findTripChannel(db: Database): Promise<string> {
+  const [row] = await db.select().from(tripChannel);
+  if (!row) throw new Error("trip_channel has no row");
+  return row.name;
+}
+
 function serializeAnnouncement({ tripId, events }: TripAnnouncement): string {
   const payload = JSON.stringify({ tripId, events });
   return Buffer.byteLength(payload) <= MAX_PAYLOAD_BYTES ? payload : JSON.stringify({ tripId });
@@ -29,7 +35,7 @@ function serializeAnnouncement({ tripId, events }: TripAnnouncement): string {
 export function createTripAnnouncer(db: Database, logger: Logger): TripAnnouncer {
   // The parameter is a JSON array, because `pg` would escape every quote in a text array.
   const notifyQuery = db
-    .select({ count: sql`count(pg_notify(${TRIP_CHANNEL}, payload::text))` })
+    .select({ count: sql`count(pg_notify((select name from ${tripChannel}), payload::text))` })
     .from(sql`json_array_elements(${sql.placeholder("payloads")}) as payload`)
     .prepare("notify_trip_changes");
   const queue = createBatchQueue<string>(async payloads => {

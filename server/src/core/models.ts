@@ -1,5 +1,5 @@
 import { type Column, type SQL, sql } from "drizzle-orm";
-import { bigint, index, integer, pgTable, varchar } from "drizzle-orm/pg-core";
+import { bigint, index, integer, pgTable, text, varchar } from "drizzle-orm/pg-core";
 
 /** A key is the limit's name, a colon and the hash of its subject. */
 export function extractSubjectHash(key: Column): SQL {
@@ -16,3 +16,6 @@ export const rateLimits = pgTable(
   },
   table => [index("rate_limits_subject_hash").on(extractSubjectHash(table.key))],
 );
+
+/** One row. Any role that can connect may LISTEN and NOTIFY, but only ours can read this name. */
+export const tripChannel = pgTable("trip_channel", { name: text().primaryKey() });

@@ -9,8 +9,8 @@ const TIMEOUT_MS = 5000;
 interface ListenerOptions {
   databaseUrl: string;
   logger: Logger;
-  /** Payload handlers by channel name. */
-  handlers: Record<string, (payload: string) => void>;
+  /** Returns the payload handlers by channel name. */
+  loadHandlers(): Promise<Record<string, (payload: string) => void>>;
   /** Called whenever LISTEN takes effect. Notifications sent before that were not received. */
   onListening(): void;
 }
@@ -27,10 +27,11 @@ async function listenOnce(options: ListenerOptions, stopSignal: AbortSignal): Pr
   const { signal } = connection;
   stopSignal.addEventListener("abort", () => connection.abort(), { signal });
   client.on("error", error => connection.abort(error));
-  client.on("notification", ({ channel, payload = "" }) => options.handlers[channel]?.(payload));
   try {
+    const handlers = await options.loadHandlers();
+    client.on("notification", ({ channel, payload = "" }) => handlers[channel]?.(payload));
     await client.connect();
-    for (const channel of Object.keys(options.handlers)) {
+    for (const channel of Object.keys(handlers)) {
       await client.query(`listen ${pg.escapeIdentifier(channel)}`);
     }
     signal.throwIfAborted();

@@ -2,7 +2,7 @@ import { ApiError, createSignedOutError } from "@trailmuster/contract/errors";
 import { REQUEST_TIMEOUT_MS } from "@trailmuster/contract/http";
 import { COUNT_LIMITS } from "@trailmuster/contract/limits";
 import { SESSION_CHANNEL } from "../auth/sessionChannel";
-import { TRIP_CHANNEL, type TripAnnouncement } from "../core/announcer";
+import { findTripChannel, type TripAnnouncement } from "../core/announcer";
 import type { AppContext } from "../core/context";
 import { startListener } from "../database/listener";
 import {
@@ -103,11 +103,11 @@ export function startHub(context: AppContext): Hub {
   const listener = startListener({
     databaseUrl: context.settings.DATABASE_URL,
     logger: context.logger,
-    handlers: {
-      [TRIP_CHANNEL]: payload => refreshRoom(JSON.parse(payload)),
+    loadHandlers: async () => ({
+      [await findTripChannel(context.db)]: payload => refreshRoom(JSON.parse(payload)),
       [ACCOUNT_CHANNEL]: handleAccountChange,
       [SESSION_CHANNEL]: userId => checkSessions(getUserConnections(userId)),
-    },
+    }),
     onListening() {
       checkSessions(getConnections());
       checkStamps();

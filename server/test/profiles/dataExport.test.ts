@@ -30,6 +30,7 @@ const IMPERSONAL_TABLES = [
   "permit_source_events",
   "deleted_trips",
   "stamp_gaps",
+  "trip_channel",
   "news_checks",
   "deleted_trip_codes",
   "group_links",
