@@ -45,6 +45,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   padded: { gap: spacing.md, padding: spacing.lg },
   divider: { borderTopWidth: 1, borderColor: colors.line },
-  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  // The borders of adjacent rows overlap, because FlashList can misplace a row by one point.
+  openTop: { marginTop: -1, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 }));
