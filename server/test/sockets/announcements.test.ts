@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { sendMessage } from "../../src/chat/service";
 import type { TripAnnouncement } from "../../src/core/announcer";
 import { removeMember } from "../../src/departures/service";
+import { writeTripWithoutResult } from "../../src/tripCore/writeTrip";
 import { postOrFail } from "../support/crew";
 import { useSharedServer } from "../support/serverFixture";
 import { connectSocket, type SocketClient } from "../support/socketClient";
@@ -22,7 +23,11 @@ async function createRecordingRoom() {
   const context = { ...server.context, announcer };
   const caller = { userId: crew.organizer.id, tokenHash: "" };
   const sendText = (text: string) => sendMessage(context, caller, crew.trip.id, { text });
-  return { ...crew, client, announcements, context, caller, sendText };
+  const removeCrewMember = () =>
+    writeTripWithoutResult(context, caller, crew.trip.id, write =>
+      removeMember(write, crew.member.id, {}),
+    );
+  return { ...crew, client, announcements, context, caller, sendText, removeCrewMember };
 }
 
 async function waitForTexts(client: SocketClient, lastText: string) {
@@ -46,9 +51,9 @@ test("a message's announced event equals the one in `changes`", async () => {
 });
 
 test("a commit that also changes another record announces no events", async () => {
-  const { member, trip, announcements, context, caller, sendText } = await createRecordingRoom();
+  const { trip, announcements, sendText, removeCrewMember } = await createRecordingRoom();
 
-  await Promise.all([sendText("Bye"), removeMember(context, caller, trip.id, member.id, {})]);
+  await Promise.all([sendText("Bye"), removeCrewMember()]);
 
   expect(announcements).toEqual([{ tripId: trip.id }]);
 });
@@ -77,9 +82,8 @@ test("messages that are announced in reverse order arrive once, in stamp order",
 });
 
 test("a message does not reach a member whose removal was never announced", async () => {
-  const { organizer, member, trip, tripPath, client, context, caller } =
-    await createRecordingRoom();
-  await removeMember(context, caller, trip.id, member.id, {});
+  const { organizer, tripPath, client, removeCrewMember } = await createRecordingRoom();
+  await removeCrewMember();
 
   await postOrFail(organizer, `${tripPath}/messages`, { text: "Sam is out" });
 
