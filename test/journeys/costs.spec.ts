@@ -149,7 +149,7 @@ test("a crew of fourteen splits the costs of a river trip", async ({ server, ope
 
   await test.step("leaving warns of the open balance", async () => {
     await page.getByRole("tab", { name: "Overview" }).click();
-    await getButton(page, "Leave trip").click();
+    await getButton(page, "Leave Trip").click();
     await expect(page.getByRole("dialog")).toContainText("You owe $262.47");
     await pressDialogButton(page, "Cancel");
     await page.getByRole("tab", { name: "Costs" }).click();

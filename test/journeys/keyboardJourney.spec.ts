@@ -48,7 +48,7 @@ test("two people plan a trip by keyboard alone", async ({ server, openSignedOut,
     await tabAndPress(mayaPage.getByRole("button", { name: "Mt. Whitney" }));
     await tabAndPress(getButton(mayaPage, "Watch"));
     await expect(getButton(mayaPage, "Unwatch")).toBeFocused();
-    await tabAndPress(getButton(mayaPage, "Link to trip"));
+    await tabAndPress(getButton(mayaPage, "Link to Trip"));
     await tabAndPress(mayaPage.getByRole("button", { name: TRIP_NAME }));
     await tabAndPress(getButton(mayaPage, "Back"));
   });

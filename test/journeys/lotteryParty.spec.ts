@@ -31,7 +31,7 @@ test("a January party over three rivers ends in a dated trip", async ({ server, 
   const danaPage = await openAtParty(dana, "/app/permits/234623");
 
   await test.step("Dana starts a trip with no dates from the Middle Fork", async () => {
-    await getButton(danaPage, "Link to trip").click();
+    await getButton(danaPage, "Link to Trip").click();
     await pressDialogButton(danaPage, "Create a trip");
     await danaPage.getByLabel("Trip name").fill("River trip");
     await danaPage.getByRole("radio", { name: "Sometime between" }).click();
@@ -46,7 +46,7 @@ test("a January party over three rivers ends in a dated trip", async ({ server, 
   });
 
   await test.step("she links two more at once, the watched one first", async () => {
-    await getButton(danaPage, "Link permit").click();
+    await getButton(danaPage, "Link Permit").click();
     await expect(danaPage.getByRole("checkbox").first()).toHaveAccessibleName(/Selway/);
     await danaPage.getByRole("checkbox").first().click();
     await danaPage.getByLabel("Search permits").fill("main salmon");

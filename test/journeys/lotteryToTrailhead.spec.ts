@@ -38,7 +38,7 @@ test("three people go from a lottery to the trailhead", async ({ server, openApp
   const theoPage = await openApp(theo, { path });
 
   await test.step("Maya links a permit, and Theo takes the offer to watch it", async () => {
-    await addToTrip(mayaPage, "Link permit");
+    await addToTrip(mayaPage, "Link Permit");
     await mayaPage.getByLabel("Search permits").fill("enchantments");
     await mayaPage.getByRole("button", { name: PERMIT_NAME }).click();
     await getButton(mayaPage, "Link 1 permit").click();

@@ -63,7 +63,7 @@ test("every kind of change survives eight days offline and reaches the crew", as
   await test.step("watch, link and unwatch permits", async () => {
     await page.goto(`/app/permits/${WHITNEY_ID}`);
     await getButton(page, "Watch").click();
-    await getButton(page, "Link to trip").click();
+    await getButton(page, "Link to Trip").click();
     await page.getByRole("dialog").getByRole("button", { name: trip.name }).click();
     await page.goto(`/app/permits/${DESOLATION_ID}`);
     await getButton(page, "Unwatch").click();

@@ -116,11 +116,11 @@ test("a blocked booking site shows the error and copies the link", async ({ serv
   await expect.poll(() => readClipboard(page)).toBe(WHITNEY_BOOKING_URL);
 });
 
-test("Link to trip links the permit to the chosen trip", async ({ server, openApp }) => {
+test("Link to Trip links the permit to the chosen trip", async ({ server, openApp }) => {
   const user = await server.createUser();
   const trip = await createTrip(user, { name: "Summit weekend" });
   const page = await openApp(user, WHITNEY_PAGE);
-  await page.getByRole("button", { name: "Link to trip" }).click();
+  await page.getByRole("button", { name: "Link to Trip" }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Summit weekend" }).click();
   await expect
     .poll(() => user.get(`/trips/${trip.id}`))

@@ -72,11 +72,11 @@ test("offline, saved results show with an Updated time", async ({ server, openAp
   await expect(getResult(page, "Mt. Whitney")).toBeVisible();
 });
 
-test("Link permit links the chosen permit and offers to watch it", async ({ server, openApp }) => {
+test("Link Permit links the chosen permit and offers to watch it", async ({ server, openApp }) => {
   const user = await server.createUser();
   const trip = await createTrip(user);
   const page = await openApp(user, { path: `/app/trips/${trip.id}` });
-  await addToTrip(page, "Link permit");
+  await addToTrip(page, "Link Permit");
   await getSearchField(page).fill("mt whitney");
   await getResult(page, "Mt. Whitney").click();
   await page.getByRole("button", { name: "Link 1 permit" }).click();

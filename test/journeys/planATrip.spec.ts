@@ -41,7 +41,7 @@ test("two people plan a trip from sign-in to chat", async ({ server, openSignedO
     await mayaPage.getByRole("button", { name: "Mt. Whitney" }).click();
     await getButton(mayaPage, "Watch").click();
     await expect(getButton(mayaPage, "Unwatch")).toBeVisible();
-    await getButton(mayaPage, "Link to trip").click();
+    await getButton(mayaPage, "Link to Trip").click();
     await mayaPage.getByRole("button", { name: TRIP_NAME }).click();
     await getButton(mayaPage, "Back").click();
   });

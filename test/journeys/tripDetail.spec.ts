@@ -102,14 +102,14 @@ test.describe("deleting and leaving", () => {
 
   test("a member leaves from Overview", async ({ crew, openApp }) => {
     const page = await openApp(crew.member, { path: crew.path });
-    await page.getByRole("button", { name: "Leave trip" }).click();
+    await page.getByRole("button", { name: "Leave Trip" }).click();
     await pressDialogButton(page, "Leave");
 
     await expect(page.getByRole("heading", { name: "No trips yet" })).toBeVisible();
     expect((await crew.organizer.get("/trips")).body.items).toMatchObject([{ memberCount: 1 }]);
   });
 
-  test("a member's menu offers Leave trip in place of Edit and Delete", async ({
+  test("a member's menu offers Leave Trip in place of Edit and Delete", async ({
     crew,
     openApp,
   }) => {
@@ -123,7 +123,7 @@ test.describe("deleting and leaving", () => {
       "Trip sheet",
       "Add to calendar",
       "Notifications",
-      "Leave trip",
+      "Leave Trip",
     ]);
   });
 });
@@ -156,7 +156,7 @@ test.describe("the crew list", () => {
 
     await expect(getCrewRow(page, "Jonas")).toContainText("organizer");
     await expect(getCrewRow(page, "Maya (you)")).toContainText("joined");
-    await expect(page.getByRole("button", { name: "Leave trip" })).toBeVisible();
+    await expect(page.getByRole("button", { name: "Leave Trip" })).toBeVisible();
   });
 });
 

@@ -45,8 +45,8 @@ async function visitCrew({ page, account, checkScreen }: VisitContext) {
   await chooseTripOption(page, "Trip sheet");
   await checkScreen("Trip sheet", page.getByRole("switch").first());
   await getButton(page, "Back").click();
-  await getButton(page, "Link permit").click();
-  await checkScreen("Link permit", page.getByRole("button", { name: "Salmon" }).first());
+  await getButton(page, "Link Permit").click();
+  await checkScreen("Link Permit", page.getByRole("button", { name: "Salmon" }).first());
   await getButton(page, "Back").click();
   await pressRow(page, "1 of 2 applied");
   await getButton(page, "Add my entry").click();
@@ -121,8 +121,8 @@ async function visitPermits({ page, checkScreen }: VisitContext) {
   await pressDialogButton(page, "Cancel");
   await pressRow(page, "Enchantment");
   await checkScreen("Permit", page.getByRole("region", { name: "Lottery" }).getByText("Updated"));
-  await getButton(page, "Link to trip").click();
-  await checkScreen("Link to trip", page.getByRole("dialog"));
+  await getButton(page, "Link to Trip").click();
+  await checkScreen("Link to Trip", page.getByRole("dialog"));
 }
 
 async function visitSettings({ page, checkScreen }: VisitContext) {

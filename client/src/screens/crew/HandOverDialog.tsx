@@ -50,7 +50,7 @@ export function HandOverDialog({ members, onDismiss }: HandOverDialogProps): Rea
     <Dialog title="Hand over, then leave" dismissLabel="Cancel" onDismiss={onDismiss}>
       <Text color="quiet">
         {candidates.length > 0
-          ? "A trip needs an organizer. Choose who takes over, and Leave trip appears in this menu."
+          ? "A trip needs an organizer. Choose who takes over, and Leave Trip appears in this menu."
           : "A trip needs an organizer, and nobody else with an account has joined. Invite someone to take over, or delete the trip."}
       </Text>
       {candidates.length > 0 && (

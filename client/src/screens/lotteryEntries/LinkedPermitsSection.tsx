@@ -79,7 +79,7 @@ export function LinkedPermitsSection({ tripId }: { tripId: string }): ReactNode 
     <Section
       title="Permits"
       action={{
-        label: "Link permit",
+        label: "Link Permit",
         onPress: () => navigation.navigate("LinkPermit", { tripId }),
       }}
     >

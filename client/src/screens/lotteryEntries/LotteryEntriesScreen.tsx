@@ -45,7 +45,7 @@ function CrewEntries({ view }: { view: TripView }): ReactNode {
         title="No permits linked"
         message="Link the permits you're trying for, then see who applied for each."
       >
-        <Button label="Link permit" onPress={() => navigation.navigate("LinkPermit", { tripId })} />
+        <Button label="Link Permit" onPress={() => navigation.navigate("LinkPermit", { tripId })} />
       </EmptyState>
     );
   }

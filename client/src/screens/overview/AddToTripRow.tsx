@@ -31,7 +31,7 @@ interface FeatureDetails {
 const FEATURE_DETAILS: Record<Feature, FeatureDetails> = {
   permit: {
     name: "Permit",
-    label: "Link permit",
+    label: "Link Permit",
     icon: ticketIcon,
     destination: { screen: "LinkPermit" },
   },

@@ -61,7 +61,7 @@ export function OverviewTab({ tripId, onExit }: OverviewTabProps): ReactNode {
         {trip.notes !== "" && <NotesSection notes={trip.notes} />}
         <AddToTripRow tripId={tripId} />
         {actor?.role === "member" && (
-          <Button variant="text" icon={leaveIcon} label="Leave trip" onPress={() => onExit(trip)} />
+          <Button variant="text" icon={leaveIcon} label="Leave Trip" onPress={() => onExit(trip)} />
         )}
       </AfterPaint>
     </ScrollContent>

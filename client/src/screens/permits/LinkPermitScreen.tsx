@@ -19,7 +19,7 @@ import type { TripView } from "@/sync/views";
 import { PermitSearch } from "./search/PermitSearch";
 import { useLinkPermits } from "./useLinkPermits";
 
-const TITLE = "Link permit";
+const TITLE = "Link Permit";
 
 function PermitChooser({ view }: { view: TripView }): ReactNode {
   const goBack = useGoBack();

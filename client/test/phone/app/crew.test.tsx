@@ -42,7 +42,7 @@ test("leaving warns that the member's part of the plan goes too", async () => {
   const { jonas, tripPath } = await createCrew();
   await launchAppAs(jonas, `/app${tripPath}`);
 
-  await pressButton("Leave trip");
+  await pressButton("Leave Trip");
 
   await expectText(/frees your gear, meals, tasks and seats, and deletes your details, cars/);
 });

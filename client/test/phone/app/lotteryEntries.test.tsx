@@ -8,7 +8,7 @@ const ENCHANTMENTS_ID = "FAC-233273-233273";
 test("a trip started from a lottery has the permit's name and tentative dates", async () => {
   await launchAppAs(await createUser(), `/app/permits/${ENCHANTMENTS_ID}`);
   await expectText("Open now");
-  await pressButton("Link to trip");
+  await pressButton("Link to Trip");
 
   await pressButton("Create a trip");
 

@@ -58,11 +58,11 @@ test("Watchlist mutes a permit", async () => {
   await expectOnServer(maya, "/watch", { items: [{ notify: false }] });
 });
 
-test("Link permit links a permit, whose photos then show in Overview", async () => {
+test("Link Permit links a permit, whose photos then show in Overview", async () => {
   const { maya, tripPath } = await createCrew();
   await launchAppAs(maya, `/app${tripPath}`);
   await pressButton(/Add to this trip/);
-  await pressButton("Link permit");
+  await pressButton("Link Permit");
   await fillField("Search permits", "whitney");
   await expectText(/^1 permit ·/);
   await pressButton(/Mt\. Whitney/);

@@ -49,7 +49,7 @@ test("the trip editor saves a pin, which Overview shows without a Maps key", asy
 test("Overview lets a member leave", async () => {
   const { jonas, tripPath } = await createCrew();
   await launchAppAs(jonas, `/app${tripPath}`);
-  await pressButton("Leave trip");
+  await pressButton("Leave Trip");
   await pressButton("Leave");
   await expectText("No trips yet");
 });

@@ -52,7 +52,7 @@ export function LinkToTripDialog({ permit, onDismiss }: LinkToTripDialogProps): 
 
   return (
     <Dialog
-      title="Link to trip"
+      title="Link to Trip"
       dismissLabel="Cancel"
       onDismiss={onDismiss}
       actions={

@@ -38,7 +38,7 @@ export function PermitActions({ permit }: { permit: Permit }): ReactNode {
       )}
       <Button
         variant="outlined"
-        label="Link to trip"
+        label="Link to Trip"
         onPress={() => setIsLinking(true)}
         style={styles.action}
       />

@@ -72,7 +72,7 @@ export const TripHeader = memo(function TripHeader({
             onPress: () => navigation.navigate("TripNotifications", params),
           },
           !isOrganizer && {
-            label: "Leave trip",
+            label: "Leave Trip",
             icon: leaveIcon,
             destructive: true,
             onPress: () => onExit(trip),
