@@ -31,7 +31,7 @@ function fitsFromIndex(list: VirtualListHandle, index: number): boolean {
  */
 export function useFollowBottom(initialIndex: number | undefined): BottomFollower {
   const listRef = useRef<VirtualListHandle>(null);
-  const lastOffsetRef = useRef(0);
+  const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
   const [position, setPosition] = useState<BottomFollower["position"]>(
     initialIndex === undefined ? "bottom" : "unknown",
   );
@@ -46,9 +46,12 @@ export function useFollowBottom(initialIndex: number | undefined): BottomFollowe
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const bottomDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const { offset, contentHeight } = lastScrollRef.current;
+    // FlashList itself lowers the offset when the rows above shrink, as they can on a rotation.
+    const hasContentShrunk = contentSize.height < contentHeight;
     if (bottomDistance <= BOTTOM_TOLERANCE) changePosition("bottom");
-    else if (contentOffset.y < lastOffsetRef.current) changePosition("above");
-    lastOffsetRef.current = contentOffset.y;
+    else if (contentOffset.y < offset && !hasContentShrunk) changePosition("above");
+    lastScrollRef.current = { offset: contentOffset.y, contentHeight: contentSize.height };
   }
 
   const scrollToBottom = useCallback(() => {
