@@ -152,6 +152,23 @@ test("a chat that was mounted in the background marks nothing as read", async ({
   await expect(page.getByText("30 new", { exact: true })).toBeInViewport();
 });
 
+test("a chat that was mounted in the background loads no older page", async ({
+  server,
+  openApp,
+}) => {
+  const { maya, tripPath } = await createLongChat(server, 230, 2);
+  const page = await openApp(maya, { path: `/app${tripPath}`, serviceWorkers: "block" });
+  const pageRequests: Route[] = [];
+  await page.route("**/messages?before=*", route => pageRequests.push(route));
+  await expect(page.getByText("Load older messages")).toBeAttached();
+
+  // The round trip outlasts the list's first layout, which would request the page.
+  await maya.patch(tripPath, { name: "Larch March" });
+  await expect(page.getByRole("heading", { name: "Larch March" })).toBeVisible();
+
+  expect(pageRequests).toHaveLength(0);
+});
+
 test("a pin of a message on an older page shows, and leads to it", async ({ server, openApp }) => {
   const { maya, path, tripPath, messages } = await createLongChat(server, 230);
   await maya.put(`${tripPath}/messages/${messages[9].id}/pin`);

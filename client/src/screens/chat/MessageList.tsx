@@ -152,7 +152,8 @@ export function MessageList(props: MessageListProps): ReactNode {
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
-        onStartReached={loadOlderMessages}
+        // A chat that is mounted in the background can open at its first row.
+        onStartReached={isActive ? loadOlderMessages : undefined}
         onStartReachedThreshold={2}
         onViewableItemsChanged={markViewedRows}
         ListHeaderComponent={
