@@ -40,11 +40,20 @@ export const GearRow = memo(function GearRow({
   const Cells = layout === "table" ? GearTableCells : GearListCells;
   const canClaim = isUnclaimed(item);
 
+  // A claim removes the Claim button, and the keyboard focus would go with it.
+  function focusContent(): void {
+    if (Platform.OS === "web") contentRef.current?.focus();
+  }
+
   function claimItem(): void {
-    // The Claim button is about to be removed, and the keyboard focus would go with it.
-    if (Platform.OS === "web") setTimeout(() => contentRef.current?.focus());
-    if (item.quantity > 1) onOpen(item, "bringSome");
-    else changeItem(() => actions.claimItem(item));
+    if (item.quantity > 1) {
+      // Not deferred, because the dialog returns the focus to the element that had it on opening.
+      focusContent();
+      onOpen(item, "bringSome");
+    } else {
+      setTimeout(focusContent);
+      changeItem(() => actions.claimItem(item));
+    }
   }
 
   return (
