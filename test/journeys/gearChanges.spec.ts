@@ -42,6 +42,32 @@ test("a member claims some pieces, and enters their weights down one column", as
   await expect(page.getByText("1 item with no weight")).toBeVisible();
 });
 
+test("the focus returns to a row after its pieces are claimed", async ({ openApp }) => {
+  await trip.addItem({ name: "Cooler", quantity: 4 });
+  const page = await openApp(trip.maya, { path });
+
+  await page.getByRole("button", { name: "Claim Cooler" }).press("Enter");
+  await page.getByRole("button", { name: "All 4" }).press("Enter");
+
+  await expect(getGearRow(page, "Cooler").getByRole("button").first()).toBeFocused();
+});
+
+test("a toast stays above the quick add bar", async ({ openApp }) => {
+  for (const name of ["Stove", "Pot"]) await trip.addItem({ name });
+  const page = await openApp(trip.maya, { path });
+  await pressButton(page, "Add item");
+  const barTop = await page
+    .getByRole("button", { name: "Close", exact: true })
+    .evaluate(button => button.getBoundingClientRect().top);
+
+  await chooseItemAction(getGearRow(page, "Pot"), "Delete");
+
+  const toastBottom = await page
+    .getByRole("button", { name: "Undo" })
+    .evaluate(button => button.getBoundingClientRect().bottom);
+  expect(toastBottom).toBeLessThan(barTop);
+});
+
 test("the first of two quick deletes can be undone", async ({ openApp }) => {
   for (const name of ["Stove", "Pot", "Pan"]) await trip.addItem({ name });
   const page = await openApp(trip.maya, { path });

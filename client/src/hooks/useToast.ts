@@ -16,6 +16,9 @@ interface Toast {
 /** Oldest first. */
 export const toastsAtom = atom<readonly (Toast & { sequence: number })[]>([]);
 
+/** The bars on the focused screen, which toasts must not cover. */
+export const bottomBarsAtom = atom<readonly { height: number }[]>([]);
+
 const sequenceAtom = atom(0);
 
 const showToastAtom = atom(null, (get, set, toast: Toast) => {

@@ -1,17 +1,23 @@
-import { useAtom } from "jotai";
+import { useAtom, useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { toastsAtom } from "@/hooks/useToast";
+import { bottomBarsAtom, toastsAtom } from "@/hooks/useToast";
 import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 import { Toast } from "./Toast";
 
-// Clears the tab bar, a bottom action bar and the chat composer.
-const BOTTOM_CLEARANCE = 68;
+// Clears the tab bar.
+const MIN_CLEARANCE = 68;
+
+function BottomSpacer(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const barHeights = useAtomValue(bottomBarsAtom).map(bar => bar.height);
+  const height = Math.max(MIN_CLEARANCE, ...barHeights) + insets.bottom;
+  return <View style={{ height, pointerEvents: "none" }} />;
+}
 
 export function ToastHost(): ReactNode {
   const [toasts, setToasts] = useAtom(toastsAtom);
-  const insets = useSafeAreaInsets();
   useVoiceOverAnnouncement(toasts.at(-1)?.message);
   // Mounted without a toast too, because it does not notice a keyboard that is already open.
   return (
@@ -23,7 +29,7 @@ export function ToastHost(): ReactNode {
           onDismiss={() => setToasts(current => current.filter(other => other !== toast))}
         />
       ))}
-      <View style={{ height: BOTTOM_CLEARANCE + insets.bottom, pointerEvents: "none" }} />
+      {toasts.length > 0 && <BottomSpacer />}
     </KeyboardAvoidingView>
   );
 }

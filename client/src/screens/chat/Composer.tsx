@@ -6,15 +6,15 @@ import { messageTextSchema } from "@trailmuster/contract/messages";
 import { countCharacters } from "@trailmuster/contract/text";
 import { randomUUID } from "expo-crypto";
 import { memo, type ReactNode, startTransition, useEffect, useMemo, useRef, useState } from "react";
-import { type TextInput, View } from "react-native";
+import { StyleSheet, type TextInput, View } from "react-native";
 import { IconButton } from "@/components/controls/IconButton";
 import { FieldError } from "@/components/forms/FieldError";
+import { BottomBar } from "@/components/layout/BottomBar";
 import { getMemberName } from "@/core/members";
 import { spacing } from "@/core/theme";
 import { useDraft } from "@/hooks/useDraft";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useSync } from "@/hooks/useSync";
-import { createStyles } from "@/hooks/useTheme";
 import { ComposerInput } from "./ComposerInput";
 import { MentionPicker } from "./MentionPicker";
 import {
@@ -52,7 +52,6 @@ interface ComposerProps {
 
 export const Composer = memo(function Composer(props: ComposerProps): ReactNode {
   const { tripId, members, actor, replyToId, onChangeReplyTo, onSend } = props;
-  const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   const sync = useSync();
   const [draft, setDraft] = useDraft(tripId);
@@ -114,7 +113,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
   return (
     <>
       {suggestions.length > 0 && <MentionPicker targets={suggestions} onSelect={selectMention} />}
-      <View style={styles.composer}>
+      <BottomBar style={styles.composer}>
         {replyTo && (
           <View style={styles.reply}>
             <QuoteBlock
@@ -152,19 +151,16 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
             />
           </View>
         </View>
-      </View>
+      </BottomBar>
     </>
   );
 });
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   composer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
   },
   reply: {
     flexDirection: "row",
@@ -176,4 +172,4 @@ const useStyles = createStyles(({ colors }) => ({
   field: { flex: 1 },
   input: { maxHeight: MAX_INPUT_HEIGHT },
   sendButton: { paddingBottom: 2 },
-}));
+});

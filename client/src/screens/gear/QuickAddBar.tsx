@@ -2,11 +2,11 @@ import closeIcon from "@iconify-icons/mdi/close";
 import plusIcon from "@iconify-icons/mdi/plus";
 import detailsIcon from "@iconify-icons/mdi/tune-variant";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/controls/IconButton";
 import { FormTextField } from "@/components/forms/FormTextField";
+import { BottomBar } from "@/components/layout/BottomBar";
 import { sizes, spacing } from "@/core/theme";
-import { createStyles } from "@/hooks/useTheme";
 import { useTripField } from "@/hooks/useTrips";
 import { CategoryChips } from "./CategoryChips";
 import { suggestCategories } from "./categories";
@@ -27,11 +27,10 @@ export function QuickAddBar({
   onShowDetails,
   onClose,
 }: QuickAddBarProps): ReactNode {
-  const styles = useStyles();
   const categories = suggestCategories(useTripField(tripId, "gear") ?? []);
   const focusName = (): void => form.setFocus("name");
   return (
-    <View style={styles.bar}>
+    <BottomBar style={styles.bar}>
       <View style={styles.row}>
         <CategoryChips control={form.control} categories={categories} onSelect={focusName} />
         <IconButton icon={closeIcon} label="Close" onPress={onClose} />
@@ -62,19 +61,16 @@ export function QuickAddBar({
           }}
         />
       </View>
-    </View>
+    </BottomBar>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   bar: {
     alignItems: "center",
     gap: spacing.xs,
     padding: spacing.md,
     paddingTop: spacing.xs,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
   },
   row: {
     width: "100%",
@@ -84,4 +80,4 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.xs,
   },
   field: { flex: 1 },
-}));
+});
