@@ -76,8 +76,16 @@ async function submitChange(world: World, device: SimulatedDevice, step) {
   const isUndone = isHeld && step.choice % 3 === 0;
   if (!isCancellation) world.submissions.push({ id: result.changeId, device, change, isHeld });
   if (isUndone) await device.engine.cancel(result.changeId);
-  if ((isCancellation || isUndone) && !world.killedDevices.has(device))
-    world.cancelledIds.add(result.changeId);
+  if (!(isCancellation || isUndone) || world.killedDevices.has(device)) return;
+  world.cancelledIds.add(result.changeId);
+  if (isCancellation) markDependentsCancelled(world, change.messageId);
+}
+
+/** The reactions to a cancelled message, and its pin, go with it. */
+function markDependentsCancelled({ submissions, cancelledIds }: World, messageId: string) {
+  for (const { id, change } of submissions) {
+    if (change.messageId === messageId) cancelledIds.add(id);
+  }
 }
 
 /** Makes several changes offline, so that they leave as a batch, which meets `fault`. */
