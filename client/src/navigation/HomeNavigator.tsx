@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import type { HomeTabParams } from "@/core/routes";
 import { useIsWide } from "@/hooks/useIsWide";
-import { BottomBar } from "./BottomBar";
+import { HomeTabBar } from "./HomeTabBar";
 import { HOME_TABS } from "./homeTabs";
 import { renderScreenLayout } from "./screenLayout";
 
@@ -15,7 +15,7 @@ export function HomeNavigator(): ReactNode {
       backBehavior="history"
       screenOptions={{ headerShown: false }}
       screenLayout={renderScreenLayout}
-      tabBar={props => (isWide ? null : <BottomBar {...props} />)}
+      tabBar={props => (isWide ? null : <HomeTabBar {...props} />)}
     >
       {HOME_TABS.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />

@@ -11,7 +11,7 @@ import { HOME_TABS } from "./homeTabs";
 // Four labels fit a 320-point screen up to this scale.
 const MAX_LABEL_SCALE = 1.4;
 
-export function BottomBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
