@@ -69,6 +69,15 @@ async function sumExportedColumns(page: Page) {
   return Object.fromEntries(sums.slice(headers.indexOf("Currency") + 1));
 }
 
+test("saving an empty expense focuses its first field", async ({ server, openApp }) => {
+  const { member, tripPath } = await createCrew(server);
+  const page = await openApp(member, { path: `/app${tripPath}/expense` });
+
+  await getButton(page, "Save").click();
+
+  await expect(page.getByRole("textbox", { name: "What for" })).toBeFocused();
+});
+
 test("an open expense form says that the currency changed", async ({ server, openApp }) => {
   const { organizer, member, tripPath } = await createCrew(server);
   const page = await openApp(member, { path: `/app${tripPath}/expense` });

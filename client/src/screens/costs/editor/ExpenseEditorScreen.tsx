@@ -41,7 +41,7 @@ function ExpenseForm({
   const [defaultValues] = useState(() =>
     buildExpenseFormValues(view, original, getLocalDate(Date.now())),
   );
-  const { control, handleSubmit, setFocus, setValue, clearErrors, formState } = useForm<
+  const { control, register, handleSubmit, setFocus, setValue, clearErrors, formState } = useForm<
     ExpenseFormValues,
     unknown,
     ExpenseValues
@@ -49,6 +49,8 @@ function ExpenseForm({
     resolver: useMemo(() => zodResolver(createExpenseFormSchema(currency)), [currency]),
     defaultValues,
   });
+  // A failed save focuses the first invalid field in the order of registration.
+  register("title");
   const amount = useController({ control, name: "amount", rules: { deps: ["mode"] } });
   const paidBy = useController({ control, name: "paidBy" }).field;
   const date = useController({ control, name: "date" });
