@@ -10,6 +10,8 @@ import { DialogLayer, type DialogLayerProps } from "./DialogLayer";
 
 const WINDOW_WIDTH_RATIO = 0.92;
 const CONTENT_BOTTOM_PADDING = spacing.md;
+// On a 320-point screen, a larger title breaks names apart and pushes the content out of view.
+const MAX_TITLE_SCALE = 1.6;
 
 interface DialogProps extends DialogLayerProps {
   /** Adds a button that calls `onDismiss`, before `actions`. */
@@ -47,7 +49,12 @@ export function Dialog({
           onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
           onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
-          <Text role="heading" aria-level={2} variant="title">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </Text>
           {children}
