@@ -1,3 +1,4 @@
+import personIcon from "@iconify-icons/mdi/account";
 import type { Member } from "@trailmuster/contract/members";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -5,9 +6,10 @@ import { useServices } from "@/contexts/ServicesContext";
 import { getInitial } from "@/core/initials";
 import { avatarColors, radii } from "@/core/theme";
 import { useMemberInitials } from "@/hooks/useMemberInitials";
-import { createStyles } from "@/hooks/useTheme";
+import { createStyles, useTheme } from "@/hooks/useTheme";
 import { Text } from "../text/Text";
 import { CoverImage } from "./CoverImage";
+import { Icon } from "./Icon";
 
 /** With `tripId`, the person is a member, whose initials differ from the rest of that crew's. */
 export type AvatarPerson = Pick<Member, "id" | "displayName" | "avatarUrl"> & { tripId?: string };
@@ -28,25 +30,29 @@ function AvatarCircle({
   initials = getInitial(person.displayName),
 }: AvatarProps & { initials?: string }): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { apiUrl } = useServices();
+  const hasName = person.displayName !== "";
+  const backgroundColor = hasName ? getAvatarColor(person.id) : colors.track;
   return (
     <View
       accessible
       role="img"
       aria-label={person.displayName || "No photo"}
-      style={[
-        styles.avatar,
-        { width: size, height: size, backgroundColor: getAvatarColor(person.id) },
-      ]}
+      style={[styles.avatar, { width: size, height: size, backgroundColor }]}
     >
-      <Text
-        weight="semibold"
-        color="onDark"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.42, lineHeight: size }}
-      >
-        {initials}
-      </Text>
+      {hasName ? (
+        <Text
+          weight="semibold"
+          color="onDark"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.42, lineHeight: size }}
+        >
+          {initials}
+        </Text>
+      ) : (
+        <Icon icon={personIcon} size={size * 0.6} />
+      )}
       {person.avatarUrl && <CoverImage url={`${apiUrl}${person.avatarUrl}`} />}
     </View>
   );
