@@ -21,12 +21,12 @@ export function PinDialog({ initialPin, onSelect, onDismiss }: PinDialogProps): 
       onDismiss={onDismiss}
       actions={<Button label="Use this pin" disabled={!pin} onPress={() => pin && onSelect(pin)} />}
     >
-      <Card>
-        <PinMap pin={pin} height={320} onPress={setPin} />
-      </Card>
       <Text variant="small" color="quiet" aria-live="polite">
         {pin ? formatCoordinates(pin) : "Tap the map to drop a pin."}
       </Text>
+      <Card>
+        <PinMap pin={pin} height={320} onPress={setPin} />
+      </Card>
     </Dialog>
   );
 }
