@@ -187,6 +187,20 @@ test.describe("the composer", () => {
 
     await expect(getComposer(page)).toHaveValue("Half a thought");
   });
+
+  test("keeps its reply when the chat moves to the side pane", async ({ server, openApp }) => {
+    const { maya, path, postAsJonas } = await createChat(server);
+    const question = await postAsJonas("Who has a spare oar?");
+    const page = await openApp(maya, { path });
+    await page.getByRole("button", { name: "Options for Jonas's message" }).press("Enter");
+    await getButton(page, "Reply").click();
+    await getComposer(page).fill("I do");
+
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await page.getByRole("region", { name: "Chat" }).getByRole("button", { name: "Send" }).click();
+
+    await expect(getMessage(page, "I do")).toContainText(question.text);
+  });
 });
 
 test("a screen reader is told of an incoming message, not of earlier ones", async ({

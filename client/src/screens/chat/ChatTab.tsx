@@ -9,6 +9,7 @@ import { MessageActions } from "./MessageActions";
 import type { MessageListHandle } from "./MessageList";
 import { PinnedBar } from "./PinnedBar";
 import type { SendingRowHandle } from "./SendingRow";
+import { useReplyToId } from "./useReplyToId";
 
 interface ChatTabProps {
   tripId: string;
@@ -21,7 +22,7 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
   const actor = useActor(tripId);
   const listRef = useRef<MessageListHandle>(null);
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
-  const [replyToId, setReplyToId] = useState<string | null>(null);
+  const [replyToId, setReplyToId] = useReplyToId(tripId);
   const sendingRowRef = useRef<SendingRowHandle>(null);
   const showSendingRow = useCallback(() => sendingRowRef.current?.show(), []);
   if (!members || !actor) return null;

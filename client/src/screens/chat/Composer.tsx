@@ -63,8 +63,12 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
   const query = findMentionQuery(draft, caretIndex);
   const suggestions = query ? suggestTargets(targets, query) : [];
 
+  // A reply that was started before this mount must not open the keyboard over another tab.
+  const previousReplyToIdRef = useRef(replyToId);
   useEffect(() => {
-    if (replyToId === null) return;
+    const isNewReply = replyToId !== null && replyToId !== previousReplyToIdRef.current;
+    previousReplyToIdRef.current = replyToId;
+    if (!isNewReply) return;
     // Deferred, because the closing dialog first returns the focus to the message.
     const frame = requestAnimationFrame(() => inputRef.current?.focus());
     return () => cancelAnimationFrame(frame);
