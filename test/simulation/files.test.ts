@@ -95,6 +95,23 @@ test("a download waits while a change is being sent", async ({ crew }) => {
   expect(listDownloadedIds(device)).toEqual([id]);
 });
 
+test("a file whose deletion the device missed does not hold up the next one", async ({ crew }) => {
+  const { jonas, device, tripId, tripUrl } = crew;
+  device.network.writeFaults = ["delayReply"];
+  await device.engine.submit({ type: "preferences.edit", patch: { unitSystem: "metric" } });
+  const deletedFile = await addFile(jonas, tripUrl);
+  const nextFile = await addFile(jonas, tripUrl, { bytes: LARGE_PDF });
+  await device.engine.refreshTrip(tripId);
+  await advanceTime(1000, device);
+  device.network.makeSocketsHalfOpen();
+  await jonas.delete(deletedFile.path);
+
+  device.network.releaseDelayed();
+  await advanceTime(1000, device);
+
+  expect(listDownloadedIds(device)).toEqual([deletedFile.id, nextFile.id, nextFile.id]);
+});
+
 test("a chunk takes two seconds on a link of 50 kbit/s", () => {
   expect(getNextChunkBytes(62_500, 10_000)).toBe(12_500);
 });

@@ -1,4 +1,5 @@
 import { getLocalDate, isUpcoming } from "@trailmuster/contract/dates";
+import { isRefusal } from "@trailmuster/contract/errors";
 import type { TripFile } from "@trailmuster/contract/files";
 import { atom } from "jotai/vanilla";
 import { sleep } from "@/services/device/clock";
@@ -13,7 +14,7 @@ const MAX_OUTBOX_POLL_COUNT = 40;
 /** Downloads the files of upcoming trips, and removes each copy whose file or trip is gone. */
 export function startCopySync(context: SyncContext, parts: EngineParts): void {
   const { store, state, clock, signal } = context;
-  const { connection, trips, copies, uploads } = parts;
+  const { connection, trips, catchUp, copies, uploads } = parts;
 
   function listUploadingIds(): string[] {
     return store.get(uploads.items).flatMap(({ id, failure }) => (failure ? [] : id));
@@ -58,6 +59,19 @@ export function startCopySync(context: SyncContext, parts: EngineParts): void {
     }
   }
 
+  /** Resolves to false if the file's trip is outdated. Its update then starts the task again. */
+  async function downloadChunk(file: TripFile): Promise<boolean> {
+    try {
+      await copies.downloadChunk(file);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      // The device has probably missed the file's deletion, or the end of its access.
+      if (!(await catchUp.run(file.tripId))) return false;
+      if (listCurrentIds().includes(file.id)) throw error;
+    }
+    return true;
+  }
+
   const task = createTask(context, async () => {
     await copies.restored;
     // Offline nothing is removed, so a damaged index cannot cost a copy where it is irreplaceable.
@@ -66,7 +80,7 @@ export function startCopySync(context: SyncContext, parts: EngineParts): void {
       const file = await findNextFile();
       if (!file || store.get(copies.requestCount) > 0) return;
       await waitForOutbox();
-      await copies.downloadChunk(file);
+      if (!(await downloadChunk(file))) return;
     }
   });
 
