@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { sendMessage } from "../../src/chat/service";
 import { removeMember } from "../../src/departures/service";
+import { writeTripWithoutResult } from "../../src/tripCore/writeTrip";
 import { useSharedServer } from "../support/serverFixture";
 import { createCrew } from "../support/tripScenario";
 
@@ -60,7 +61,9 @@ test("a member who was removed earlier in the transaction is refused", async () 
   const { organizer, member, trip } = await createCrew(server);
 
   const [, reply] = await Promise.allSettled([
-    removeMember(server.context, { userId: organizer.id }, trip.id, member.id, {}),
+    writeTripWithoutResult(server.context, { userId: organizer.id }, trip.id, write =>
+      removeMember(write, member.id, {}),
+    ),
     sendMessage(server.context, { userId: member.id }, trip.id, { text: "Hi" }),
   ]);
 
