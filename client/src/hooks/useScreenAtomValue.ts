@@ -18,10 +18,16 @@ export function useScreenAtomValue<Value>(valueAtom: Atom<Value>): Value {
 
     // The value may have changed between the render and this effect.
     updateSnapshot();
-    return store.sub(valueAtom, () => {
+    const unsubscribeFromAtom = store.sub(valueAtom, () => {
       if (navigation?.isFocused() ?? true) updateSnapshot();
       else startTransition(updateSnapshot);
     });
+    // A form closes right after its change, which must not stay in a transition.
+    const unsubscribeFromFocus = navigation?.addListener("focus", updateSnapshot);
+    return () => {
+      unsubscribeFromAtom();
+      unsubscribeFromFocus?.();
+    };
   }, [store, navigation, valueAtom]);
 
   return snapshot.value;

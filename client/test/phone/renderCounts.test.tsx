@@ -46,23 +46,39 @@ describe("a virtual list", () => {
   });
 });
 
-test.each([
-  ["a focused screen renders a change in the first pass", true, ["screen 1", "sibling 1"]],
-  ["a covered screen renders a change in a later pass", false, ["sibling 1", "screen 1"]],
-])("%s", async (_name, isFocused, expectedRenders) => {
-  const countAtom = atom(0);
-  const logRender = jest.fn((_description: string) => null);
-  const Screen = () => logRender(`screen ${useScreenAtomValue(countAtom)}`);
-  const Sibling = () => logRender(`sibling ${useAtomValue(countAtom)}`);
-  render(
-    <NavigationContext value={{ isFocused: () => isFocused }}>
-      <Screen />
-      <Sibling />
-    </NavigationContext>,
-  );
-  logRender.mockClear();
+describe("a screen's atom value", () => {
+  /** Returns the order in which a screen and an ordinary subscriber render one change. */
+  async function recordRenders({ isFocused = false, gainsFocus = false }) {
+    const countAtom = atom(0);
+    const navigation = { isFocused: () => isFocused, addListener: jest.fn() };
+    const logRender = jest.fn((_description: string) => null);
+    const Screen = () => logRender(`screen ${useScreenAtomValue(countAtom)}`);
+    const Sibling = () => logRender(`sibling ${useAtomValue(countAtom)}`);
+    render(
+      <NavigationContext value={navigation}>
+        <Screen />
+        <Sibling />
+      </NavigationContext>,
+    );
+    logRender.mockClear();
+    const [, emitFocus] = navigation.addListener.mock.lastCall;
 
-  await act(async () => getDefaultStore().set(countAtom, 1));
+    await act(async () => {
+      getDefaultStore().set(countAtom, 1);
+      if (gainsFocus) emitFocus();
+    });
+    return [...new Set(logRender.mock.calls.flat())];
+  }
 
-  expect([...new Set(logRender.mock.calls.flat())]).toEqual(expectedRenders);
+  test("a focused screen renders a change in the first pass", async () => {
+    expect(await recordRenders({ isFocused: true })).toEqual(["screen 1", "sibling 1"]);
+  });
+
+  test("a covered screen renders a change in a later pass", async () => {
+    expect(await recordRenders({})).toEqual(["sibling 1", "screen 1"]);
+  });
+
+  test("a screen that is uncovered meanwhile renders it in the first pass", async () => {
+    expect(await recordRenders({ gainsFocus: true })).toEqual(["screen 1", "sibling 1"]);
+  });
 });
