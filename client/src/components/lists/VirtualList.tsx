@@ -1,5 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { createContext, type ReactElement, type ReactNode, type Ref, use, useMemo } from "react";
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from "react";
 import { ListCell } from "./ListCell";
 
 export type VirtualListHandle = FlashListRef<string>;
@@ -44,7 +53,7 @@ const extractKey = (key: string): string => key;
  * FlashList renders a cell again whenever its item or `renderItem` has a new identity. It is given
  * only keys and a constant function here, so a change to one row renders no other row's cell.
  */
-export function VirtualList<Row extends object>({
+function KeyedList<Row extends object>({
   rows,
   renderRow,
   getRowKey,
@@ -71,4 +80,14 @@ export function VirtualList<Row extends object>({
       />
     </RenderKeyContext>
   );
+}
+
+/**
+ * FlashList changes its layouts while it renders, so an interrupted transition would corrupt them.
+ * It gets new props in a synchronous render that follows the caller's commit and effects.
+ */
+export function VirtualList<Row extends object>(props: VirtualListProps<Row>): ReactNode {
+  const [committedProps, setCommittedProps] = useState(props);
+  useLayoutEffect(() => setCommittedProps(props), [props]);
+  return useMemo(() => <KeyedList {...committedProps} />, [committedProps]);
 }

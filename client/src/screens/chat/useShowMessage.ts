@@ -22,7 +22,8 @@ export function useShowMessage(
     if (targetId === null || isLoading) return;
     if (targetIndex === -1)
       showToast({ message: "That message is older, and needs a connection to load." });
-    else scrollToRow(targetIndex);
+    // The list gets its new rows after this effect.
+    else queueMicrotask(() => scrollToRow(targetIndex));
     setHighlightedId(targetId);
     setTargetId(null);
   }, [targetId, targetIndex, isLoading, scrollToRow, showToast]);

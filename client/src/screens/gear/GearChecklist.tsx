@@ -79,7 +79,10 @@ export function GearChecklist({
       return;
     }
     revealedItemRef.current = addedItem;
-    listRef.current?.scrollToIndex({ index: addedIndex, viewPosition: 0.5, animated: true });
+    // The list gets its new row after this effect.
+    queueMicrotask(() =>
+      listRef.current?.scrollToIndex({ index: addedIndex, viewPosition: 0.5, animated: true }),
+    );
   }, [addedItem, addedIndex, setCollapsed, setFilter]);
 
   function endSelection(): void {
