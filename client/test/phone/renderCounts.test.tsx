@@ -1,6 +1,7 @@
 import { NavigationContext } from "@react-navigation/native";
-import { act, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { atom, getDefaultStore, useAtomValue } from "jotai";
+import { Suspense, startTransition, use, useState } from "react";
 import { Text, View } from "react-native";
 import { VirtualList } from "@/components/lists/VirtualList";
 import { useScreenAtomValue } from "@/hooks/useScreenAtomValue";
@@ -44,6 +45,32 @@ describe("a virtual list", () => {
     const texts = screen.getAllByTestId("row").map(row => row.props.children);
     expect(texts.sort()).toEqual(["0 Map", "1 Stove", "2 Tent"]);
   });
+});
+
+test("a virtual list survives a resize during an unfinished transition", async () => {
+  const pendingForever = new Promise(() => {});
+  const Suspender = () => use(pendingForever);
+  const getRowKey = row => row.key;
+  let setRowCount: (count: number) => void;
+  function Screen() {
+    const [rowCount, setCount] = useState(3);
+    setRowCount = setCount;
+    const rows = Array.from({ length: rowCount }, (_, index) => ({ key: `Row ${index}` }));
+    return (
+      <Suspense>
+        <VirtualList rows={rows} getRowKey={getRowKey} renderRow={row => <Text>{row.key}</Text>} />
+        {rowCount === 1 && <Suspender />}
+      </Suspense>
+    );
+  }
+  render(<Screen />);
+  await act(() => jest.runAllTimersAsync());
+  await act(async () => startTransition(() => setRowCount(1)));
+
+  const layout = { x: 0, y: 0, width: 300, height: 500 };
+  await act(async () => fireEvent(screen.root, "layout", { nativeEvent: { layout } }));
+
+  expect(screen.getByText("Row 2")).toBeOnTheScreen();
 });
 
 describe("a screen's atom value", () => {

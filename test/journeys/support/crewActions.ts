@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 export function getButton(page: Page, name: string) {
   return page.getByRole("button", { name, exact: true });
@@ -30,7 +30,14 @@ export async function enterInviteCode(page: Page, code: string) {
 
 export async function selectMenuItem(page: Page, menuName: string, itemName: string) {
   await getButton(page, menuName).click();
-  await page.getByRole("menuitem", { name: itemName }).click();
+  const item = page.getByRole("menuitem", { name: itemName });
+  // A menu that is still growing can move between the press and the release.
+  await expect
+    .poll(() =>
+      item.evaluate(element => element.offsetWidth - element.getBoundingClientRect().width),
+    )
+    .toBeLessThan(1);
+  await item.click();
 }
 
 export function readClipboard(page: Page) {
