@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { addFile, GPX, PNG } from "@trailmuster/server/test/files/sampleFiles";
 import { createCrew } from "@trailmuster/server/test/support/tripScenario";
-import { getButton } from "./support/crewActions";
+import { getButton, selectMenuItem } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
 import { goOffline } from "./support/offline";
 import { chooseTripOption, pressDialogButton } from "./support/tripPages";
@@ -34,8 +34,7 @@ test("files that one member adds open on another's device with no signal", async
       { name: "Menu.pdf", mimeType: "application/pdf", buffer: Buffer.from("<html>") },
     ]);
     await expect(mayaPage.getByText("Not added. That file isn't a PDF")).toBeVisible();
-    await getButton(mayaPage, "Options for Permit.png").click();
-    await mayaPage.getByRole("menuitem", { name: "Mark as the permit" }).click();
+    await selectMenuItem(mayaPage, "Options for Permit.png", "Mark as the permit");
   });
 
   await test.step("Sam restarts with no signal", async () => {

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { MINUTE_MS } from "@trailmuster/contract/durations";
 import { createGearTrip, type GearTrip } from "@trailmuster/server/test/gear/gearTrip";
 import { addGuest } from "@trailmuster/server/test/members/guests";
+import { selectMenuItem } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
 import { chooseItemAction, getGearRow } from "./support/gearPages";
 import { pressDialogButton } from "./support/tripPages";
@@ -19,8 +20,7 @@ function pressButton(page: Page, name: string | RegExp) {
 }
 
 async function chooseListOption(page: Page, name: string) {
-  await pressButton(page, "Gear list options");
-  await page.getByRole("menuitem", { name }).click();
+  await selectMenuItem(page, "Gear list options", name);
 }
 
 test("a member claims some pieces, and enters their weights down one column", async ({

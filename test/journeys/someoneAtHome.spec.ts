@@ -1,7 +1,7 @@
 import { getLocalDate } from "@trailmuster/contract/dates";
 import { DAY_MS } from "@trailmuster/contract/durations";
 import { createCrew } from "@trailmuster/server/test/support/tripScenario";
-import { getButton } from "./support/crewActions";
+import { getButton, selectMenuItem } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
 import { goOffline } from "./support/offline";
 import { pressDialogButton } from "./support/tripPages";
@@ -52,8 +52,7 @@ test("someone at home follows a trip from its due-out time to “We're out”", 
   });
 
   await test.step("Sam turns the link off", async () => {
-    await getButton(page, "Link options").click();
-    await page.getByRole("menuitem", { name: "Turn off" }).click();
+    await selectMenuItem(page, "Link options", "Turn off");
     await pressDialogButton(page, "Turn off");
     await expect(page.getByText("Your link is on")).toBeHidden();
     await homePage.reload();

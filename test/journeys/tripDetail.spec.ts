@@ -7,7 +7,7 @@ import {
   postOrFail,
 } from "@trailmuster/server/test/support/crew";
 import type { TestUser } from "@trailmuster/server/test/support/testServer";
-import { readClipboard } from "./support/crewActions";
+import { readClipboard, selectMenuItem } from "./support/crewActions";
 import { test as base, expect } from "./support/fixtures";
 import { chooseTripOption, getCrewRow, pressDialogButton } from "./support/tripPages";
 
@@ -140,8 +140,7 @@ test.describe("the crew list", () => {
 
   test("the organizer removes a member", async ({ crew, openApp }) => {
     const page = await openApp(crew.organizer, { path: crew.path });
-    await page.getByRole("button", { name: "Options for Jonas" }).click();
-    await page.getByRole("menuitem", { name: "Remove from trip" }).click();
+    await selectMenuItem(page, "Options for Jonas", "Remove from trip");
     await pressDialogButton(page, "Remove");
 
     await expect(page.getByText("Removed Jonas")).toBeVisible();
@@ -150,8 +149,7 @@ test.describe("the crew list", () => {
 
   test("after a hand-over, the organizer is an ordinary member", async ({ crew, openApp }) => {
     const page = await openApp(crew.organizer, { path: crew.path });
-    await page.getByRole("button", { name: "Options for Jonas" }).click();
-    await page.getByRole("menuitem", { name: "Make organizer" }).click();
+    await selectMenuItem(page, "Options for Jonas", "Make organizer");
     await pressDialogButton(page, "Make organizer");
 
     await expect(getCrewRow(page, "Jonas")).toContainText("organizer");
