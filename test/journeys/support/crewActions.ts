@@ -34,7 +34,7 @@ export async function selectMenuItem(page: Page, menuName: string, itemName: str
   // A menu that is still growing can move between the press and the release.
   await expect
     .poll(() =>
-      item.evaluate(element => element.offsetWidth - element.getBoundingClientRect().width),
+      item.evaluate(element => element.clientWidth - element.getBoundingClientRect().width),
     )
     .toBeLessThan(1);
   await item.click();
