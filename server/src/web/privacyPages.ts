@@ -3,7 +3,7 @@ import type { Page } from "./page";
 const DELETED_DATA =
   "Deleting your account immediately erases your e-mail address, name, photo, password, messages, reactions, files, lottery entries, answers about dates, watchlist and alerts, and text of yours that a trip's activity kept. You leave every trip, which releases your gear, meals, tasks and seats and deletes the vehicles you drive.";
 const RETAINED_DATA =
-  "Each trip you organize passes to its longest-standing member, or is deleted if nobody else has joined. The trip details, plans, gear, expenses and payments you added stay with the crew, as does your balance, without your name. Guests who pay their own way stay, and your other guests' names are erased. Backups, and mail that was already sent, keep their copies until they are discarded.";
+  "Each trip you organize passes to its longest-standing member with an account, or is deleted if it has none. The trip details, plans, gear, expenses and payments you added stay with the crew, as does your balance, without your name. Guests who pay their own way stay, and your other guests' names are erased. Backups, and mail that was already sent, keep their copies until they are discarded.";
 
 export function buildPrivacyPage(supportEmail: string): Page {
   return {
@@ -14,10 +14,10 @@ export function buildPrivacyPage(supportEmail: string): Page {
       {
         items: [
           "Your e-mail address, to sign you in and send news of your trips and the lottery alerts you ask for. Other people in the app never see it.",
-          "Your name and photo. Your crews see them, and can invite you to another trip. Photos are shrunk and lose their location tags.",
+          "Your name and photo. Your crews see them, and can invite you to another trip. The photo loses its location tags, and opens for anyone who is given its unguessable link.",
           "Your trips with their map pins, invites, guests, answers, lottery entries, day plans, tasks, vehicles and plates, gear, expenses, payments, chat messages, the trip sheet, and who changed what. The members of each trip see them, and someone who has left still sees the costs they are in. They are not end-to-end encrypted.",
-          "The optional phone number, food needs, emergency contact and way to be paid that you enter for yourself or a guest. Only that trip's members see them. They are never copied to another trip unless you ask, and are erased when you or the guest leave. One copy outlasts that: a cost statement gives your way to be paid to someone who owes you, even if they have left, and keeps it for a year or until your account is deleted.",
-          "The files you add to a trip. Only its members can get them, and their devices keep copies. A file is stored as it is, so a photo keeps any location tag.",
+          "Any phone number, food needs, emergency contact and way to be paid that you enter for yourself or a guest. Only that trip's members see them, and they are erased when you or the guest leave. The exception is a cost statement, which shows someone who owes you how to pay, for a year or until you delete your account.",
+          "The files you add to a trip, with any location tags in them. Only its members can get them, and their devices keep copies.",
           "Your watchlist, alerts, settings, how far you have read each trip and when you last opened it, the people you block, which messages you reported and why, when you accepted the terms of use, and whether your account is suspended.",
           "An account id, when each sign-in was last used, why a change in the last two days didn't go through, and a notification id if your phone registers for push. Passwords and sign-in codes, links and tokens are kept only as hashes.",
         ],
