@@ -30,9 +30,8 @@ export async function findExportedRecords(
 ): Promise<ExportedRecord[]> {
   const isOwnRow = table === memberships;
   const isChangedLater = isOwnRow ? sql<boolean>`false` : matchChangeAfterDeparture(table);
-  const includesLaterChanges = sql<boolean>`(${dataExport.includesLaterChanges ?? false})::boolean`;
   const query = executor
-    .select({ ...getTableColumns(table), ...lookups, isChangedLater, includesLaterChanges })
+    .select({ ...getTableColumns(table), ...lookups, isChangedLater, ownMemberId: memberships.id })
     .from(table)
     .where(and(eq(memberships.userId, userId), dataExport.filter))
     .orderBy(table.tripId, table.stamp)
@@ -42,8 +41,9 @@ export async function findExportedRecords(
   return rows.map(row => {
     const record: ExportedRecord = { ...toRecord(row), ...dataExport.redactedFields };
     if (!row.isChangedLater) return record;
+    if (dataExport.includesLaterChanges) return { ...record, note: undefined };
     const { id, tripId, createdBy } = record;
-    return row.includesLaterChanges ? { ...record, note: undefined } : { id, tripId, createdBy };
+    return { id, tripId, createdBy, ...dataExport.getOwnFields?.(toRecord(row), row.ownMemberId) };
   });
 }
 

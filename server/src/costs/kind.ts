@@ -1,3 +1,5 @@
+import type { Cost } from "@trailmuster/contract/costs";
+import { sumCosts, type Totals } from "@trailmuster/contract/ledger";
 import { and, eq, not, or, sql } from "drizzle-orm";
 import { omitStamp } from "../database/columns";
 import { defineServerKind } from "../tripCore/kind";
@@ -8,9 +10,13 @@ import { listStatementLines } from "./statements";
 const isSharedByMember = sql`${expenses.split} -> 'parts'
   @> jsonb_build_array(jsonb_build_object('memberId', ${memberships.id}))`;
 
-// A former member still sees changes to these costs, because their balance depends on them.
 const isMemberExpense = or(eq(expenses.paidBy, memberships.id), isSharedByMember);
 const isMemberPayment = or(eq(payments.fromId, memberships.id), eq(payments.toId, memberships.id));
+
+/** A former member's balance still depends on these. */
+function computeOwnTotals(cost: Cost, memberId: string): Totals | undefined {
+  return sumCosts([cost]).get(memberId);
+}
 
 export const expenseKind = defineServerKind({
   name: "expenses",
@@ -22,7 +28,7 @@ export const expenseKind = defineServerKind({
   listStatementLines,
   dataExport: {
     key: "expenses",
-    includesLaterChanges: isMemberExpense,
+    getOwnFields: computeOwnTotals,
     filter: and(not(expenses.deleted), or(eq(expenses.createdBy, memberships.id), isMemberExpense)),
   },
 });
@@ -36,7 +42,7 @@ export const paymentKind = defineServerKind({
   onAccountDeletion: "keep",
   dataExport: {
     key: "payments",
-    includesLaterChanges: isMemberPayment,
+    getOwnFields: computeOwnTotals,
     filter: and(not(payments.deleted), or(eq(payments.createdBy, memberships.id), isMemberPayment)),
   },
 });

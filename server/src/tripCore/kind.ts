@@ -70,8 +70,10 @@ export interface ServerKind<
   /** The rows of "Download my data". In `filter`, `memberships` is the person's row in that trip. */
   dataExport: {
     key: string;
-    /** These rows lose only their `note` if they changed after the person left. Others keep only ids. */
-    includesLaterChanges?: true | SQL;
+    /** A row that changed after the person left loses only its `note`. By default it keeps only ids. */
+    includesLaterChanges?: true;
+    /** Returns what such a row says about `memberId` alone, which it keeps beside its ids. */
+    getOwnFields?(record: RecordOf<Name>, memberId: string): object | undefined;
     filter: SQL | undefined;
     /** Replaces the fields that hold other people's content. */
     redactedFields?: Partial<RecordOf<Name>>;
