@@ -3,6 +3,8 @@ import { BLANK_CONTENT, type Message } from "@trailmuster/contract/messages";
 import { and, desc, eq, inArray, lt, not, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { definePreparedQuery } from "../database/preparedQuery";
+import type { IdempotencyKeyRow } from "../idempotency/models";
+import { selectRecordRefusal } from "../idempotency/repository";
 import { memberships } from "../tripCore/models";
 import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type MessageRow, messages } from "./models";
@@ -25,6 +27,7 @@ const insertMessageQuery = definePreparedQuery(executor =>
       mentionsEveryone: sql.placeholder("mentionsEveryone"),
     })
     .onConflictDoNothing()
+    .returning({ refusal: selectRecordRefusal(sql.placeholder("userId"), sql.placeholder("id")) })
     .prepare("insert_message"),
 );
 
@@ -43,10 +46,14 @@ const findMessagePageQuery = definePreparedQuery(executor =>
     .prepare("find_message_page"),
 );
 
-/** Returns false if `row.id` already exists. */
-export async function insertMessage(tx: Executor, row: MessageRow): Promise<boolean> {
-  const { rowCount } = await insertMessageQuery(tx).execute(row);
-  return rowCount === 1;
+/** Returns undefined if `row.id` already exists, and otherwise the user's stored refusal for it. */
+export async function insertMessage(
+  tx: Executor,
+  row: MessageRow,
+  userId: string,
+): Promise<Pick<IdempotencyKeyRow, "refusal"> | undefined> {
+  const [insertion] = await insertMessageQuery(tx).execute({ ...row, userId });
+  return insertion;
 }
 
 export async function findMessage(

@@ -15,6 +15,7 @@ import { appendActivity } from "../activity/repository";
 import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import type { Executor } from "../database/connection";
+import { assertNotRefused } from "../idempotency/service";
 import { assertOrganizer, requireTripAccess } from "../tripCore/access";
 import type { LockedTrip } from "../tripCore/tripTransaction";
 import { type Stamped, writeTrip, writeTripWithoutResult } from "../tripCore/writeTrip";
@@ -85,7 +86,10 @@ export function sendMessage(
         mentionsEveryone,
         reactions: {},
       };
-      if (await insertMessage(tx, row)) {
+      const insertion = await insertMessage(tx, row, caller.userId);
+      if (insertion) {
+        // A delayed frame has no Idempotency-Key, so its id finds the refusal of its HTTP retry.
+        assertNotRefused(insertion);
         // Checked only for a new row, so that a repeat still succeeds after a hand-over.
         if (mentionsEveryone) assertOrganizer(actor, "Only the organizer can mention everyone.");
         const message = toMessage(row);

@@ -11,7 +11,7 @@ export const idempotencyKeys = pgTable(
     key: text().notNull(),
     /** Hash of the method and URL, which detects a key reused for another request. */
     requestHash: text().notNull(),
-    /** Ids of the records to answer a repeat with. */
+    /** Ids of the records to answer a repeat with, or the `id` in a refused request's body. */
     recordIds: uuid().array().notNull(),
     /** Set if the request was refused and changed nothing. A repeat gets the same error. */
     refusal: jsonb().$type<ErrorBody & { status: number }>(),
@@ -21,6 +21,9 @@ export const idempotencyKeys = pgTable(
     primaryKey({ columns: [table.userId, table.key] }),
     index("idempotency_keys_created_at").on(table.createdAt),
     index("idempotency_keys_refused_at").on(table.createdAt).where(isNotNull(table.refusal)),
+    index("idempotency_keys_refused_record_ids")
+      .on(table.userId, table.recordIds)
+      .where(isNotNull(table.refusal)),
   ],
 );
 export type IdempotencyKeyRow = typeof idempotencyKeys.$inferSelect;

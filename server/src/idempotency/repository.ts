@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, lt, sql } from "drizzle-orm";
+import { and, eq, isNotNull, lt, type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { Database, Executor } from "../database/connection";
 import { deleteInBatches } from "../database/deleteInBatches";
 import { definePreparedQuery } from "../database/preparedQuery";
@@ -32,6 +32,20 @@ export async function insertOrFindKey(
     .from(idempotencyKeys)
     .where(and(eq(idempotencyKeys.userId, row.userId), eq(idempotencyKeys.key, row.key)));
   return existingRow;
+}
+
+/** A subquery for the stored refusal of the user's request to create `recordId`, or null. */
+export function selectRecordRefusal(
+  userId: Placeholder,
+  recordId: Placeholder,
+): SQL<IdempotencyKeyRow["refusal"]> {
+  const { refusal, recordIds } = idempotencyKeys;
+  const condition = and(
+    eq(idempotencyKeys.userId, userId),
+    eq(recordIds, sql`array[${recordId}::uuid]`),
+    isNotNull(refusal),
+  );
+  return sql`(select ${refusal} from ${idempotencyKeys} where ${condition} limit 1)`;
 }
 
 export function deleteKeysCreatedBefore(db: Database, cutoff: string): Promise<void> {

@@ -4,6 +4,7 @@ import type { Caller } from "../core/caller";
 import type { AppContext } from "../core/context";
 import { toInstant } from "../database/columns";
 import type { Executor } from "../database/connection";
+import type { IdempotencyKeyRow } from "./models";
 import {
   deleteKeysCreatedBefore,
   deleteRefusalsCreatedBefore,
@@ -14,6 +15,10 @@ import {
 const KEY_RETENTION_MS = 360 * DAY_MS;
 // Longer than a network delays a request. It is short because a message can name a member.
 const REFUSAL_RETENTION_MS = DAY_MS;
+
+export function assertNotRefused({ refusal }: Pick<IdempotencyKeyRow, "refusal">): void {
+  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message);
+}
 
 /**
  * Stores the caller's idempotency key, if it sent one, in the transaction that makes the change.
@@ -37,8 +42,7 @@ export async function registerRequest(
       "That Idempotency-Key was used for another request.",
     );
   }
-  const { refusal } = firstRequest;
-  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message);
+  assertNotRefused(firstRequest);
   return { isRepeat: true, recordIds: firstRequest.recordIds };
 }
 

@@ -3,6 +3,7 @@ import { DAY_MS } from "@trailmuster/contract/durations";
 import { expect, test } from "vitest";
 import { deleteExpiredIdempotencyKeys } from "../../src/idempotency/service";
 import { useSharedServer } from "../support/serverFixture";
+import { connectSocket } from "../support/socketClient";
 import { createCrew } from "../support/tripScenario";
 
 const server = useSharedServer();
@@ -56,4 +57,30 @@ test("concurrent requests with one key are all accepted or all refused", async (
   );
 
   expect(first.status).toBe(second.status);
+});
+
+/** A member's mention of everyone is refused. Then they become the organizer, who may send it. */
+async function createRefusedMessage() {
+  const crew = await createCrew(server);
+  const { organizer, member, tripPath } = crew;
+  const message = { id: randomUUID(), text: "@everyone Leave at 6", mentionsEveryone: true };
+  const refusal = await member.post(`${tripPath}/messages`, message, createHeaders());
+  await organizer.put(`${tripPath}/organizer`, { userId: member.id });
+  return { ...crew, message, refusal };
+}
+
+test("a delayed frame gets the refusal of the request that repeated it", async () => {
+  const { member, trip, message, refusal } = await createRefusedMessage();
+  const client = await connectSocket(server.url, member.token, trip.id);
+
+  const reply = await client.sendFrame({ type: "message.send", ...message });
+
+  expect(reply).toEqual({ type: "error", id: message.id, status: 403, ...refusal.body });
+});
+
+test("one user's refusal does not block another's message with that id", async () => {
+  const { organizer, trip, message } = await createRefusedMessage();
+  const client = await connectSocket(server.url, organizer.token, trip.id);
+
+  expect(await client.sendMessage("Hello", message.id)).toMatchObject({ type: "ack" });
 });

@@ -1,0 +1,1 @@
+CREATE INDEX "idempotency_keys_refused_record_ids" ON "idempotency_keys" USING btree ("user_id","record_ids") WHERE "idempotency_keys"."refusal" is not null;
