@@ -11,6 +11,6 @@ function getVariableName(index) {
 
 module.exports = function minifyModule({ config, ...options }) {
   const mangle = { ...config.mangle, nth_identifier: { get: getVariableName } };
-  // Metro's defaults keep its wrapper's parameter names and escape non-ASCII text. Both cost bytes.
-  return minify({ ...options, reserved: [], config: { ...config, mangle, output: {} } });
+  // By default Metro keeps its wrapper's parameter names, which costs bytes.
+  return minify({ ...options, reserved: [], config: { ...config, mangle } });
 };
