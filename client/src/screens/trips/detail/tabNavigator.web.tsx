@@ -1,5 +1,11 @@
 // In a browser a horizontal drag selects text, so the tabs are stacked and need no pager.
-import { createNavigatorFactory, TabRouter, useNavigationBuilder } from "@react-navigation/native";
+import {
+  createNavigatorFactory,
+  type NavigationHelpers,
+  type ParamListBase,
+  TabRouter,
+  useNavigationBuilder,
+} from "@react-navigation/native";
 import { type ReactNode, startTransition, useCallback, useOptimistic } from "react";
 import { StyleSheet, View } from "react-native";
 import { FocusBoundary } from "@/components/dialogs/FocusBoundary";
@@ -13,23 +19,25 @@ interface TabNavigatorProps {
 
 interface TabViewProps extends Pick<TabNavigatorProps, "tabBar">, Pick<TabBarProps, "state"> {
   scenes: ReactNode[];
-  onNavigate(index: number): void;
+  navigation: NavigationHelpers<ParamListBase>;
 }
 
-function TabView({ state, scenes, tabBar, onNavigate }: TabViewProps): ReactNode {
+function TabView({ state, scenes, tabBar, navigation }: TabViewProps): ReactNode {
   const [shownIndex, setShownIndex] = useOptimistic(state.index);
 
   // Like the pager, this shows the tab first, because navigating renders every navigator again.
   const jumpTo = useCallback(
     (routeKey: string) => {
-      const index = state.routes.findIndex(({ key }) => key === routeKey);
+      const { routes } = navigation.getState();
+      const route = routes.find(({ key }) => key === routeKey);
+      if (!route) return;
       startTransition(async () => {
-        setShownIndex(index);
+        setShownIndex(routes.indexOf(route));
         await systemClock.waitForNextTask();
-        onNavigate(index);
+        navigation.navigate(route.name, route.params);
       });
     },
-    [state, setShownIndex, onNavigate],
+    [navigation, setShownIndex],
   );
 
   return (
@@ -52,18 +60,13 @@ function TabNavigator({ tabBar, ...options }: TabNavigatorProps): ReactNode {
     options,
   );
 
-  function navigateToTab(index: number): void {
-    const route = state.routes[index];
-    if (route) navigation.navigate(route.name, route.params);
-  }
-
   return (
     <NavigationContent>
       <TabView
         state={state}
         scenes={state.routes.map(({ key }) => descriptors[key]?.render())}
         tabBar={tabBar}
-        onNavigate={navigateToTab}
+        navigation={navigation}
       />
     </NavigationContent>
   );
