@@ -91,3 +91,8 @@ export function VirtualList<Row extends object>(props: VirtualListProps<Row>): R
   useLayoutEffect(() => setCommittedProps(props), [props]);
   return useMemo(() => <KeyedList {...committedProps} />, [committedProps]);
 }
+
+/** For an effect that scrolls to a new row, which the list gets only after that effect. */
+export function runAfterListUpdate(callback: () => void): void {
+  queueMicrotask(callback);
+}

@@ -1,5 +1,6 @@
 import { SECOND_MS } from "@trailmuster/contract/durations";
 import { useEffect, useState } from "react";
+import { runAfterListUpdate } from "@/components/lists/VirtualList";
 import { useOlderPages } from "@/hooks/useOlderPages";
 import { useToast } from "@/hooks/useToast";
 import type { ChatRow } from "./chatRows";
@@ -20,10 +21,11 @@ export function useShowMessage(
 
   useEffect(() => {
     if (targetId === null || isLoading) return;
-    if (targetIndex === -1)
+    if (targetIndex === -1) {
       showToast({ message: "That message is older, and needs a connection to load." });
-    // The list gets its new rows after this effect.
-    else queueMicrotask(() => scrollToRow(targetIndex));
+    } else {
+      runAfterListUpdate(() => scrollToRow(targetIndex));
+    }
     setHighlightedId(targetId);
     setTargetId(null);
   }, [targetId, targetIndex, isLoading, scrollToRow, showToast]);

@@ -1,7 +1,11 @@
 import { type GearItem, getCategoryKey } from "@trailmuster/contract/gear";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { VirtualList, type VirtualListHandle } from "@/components/lists/VirtualList";
+import {
+  runAfterListUpdate,
+  VirtualList,
+  type VirtualListHandle,
+} from "@/components/lists/VirtualList";
 import { Text } from "@/components/text/Text";
 import { countPacked } from "@/core/gearProgress";
 import { spacing } from "@/core/theme";
@@ -79,8 +83,7 @@ export function GearChecklist({
       return;
     }
     revealedItemRef.current = addedItem;
-    // The list gets its new row after this effect.
-    queueMicrotask(() =>
+    runAfterListUpdate(() =>
       listRef.current?.scrollToIndex({ index: addedIndex, viewPosition: 0.5, animated: true }),
     );
   }, [addedItem, addedIndex, setCollapsed, setFilter]);
