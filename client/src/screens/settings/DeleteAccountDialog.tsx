@@ -7,7 +7,7 @@ import { useSignOut } from "./useSignOut";
 
 const MESSAGE = [
   "Your profile, messages, files, lottery entries and watchlist are erased, and you leave every trip. Your costs stay with the crew. This can't be undone.",
-  "Each trip you organize passes to its longest-standing member, or is deleted if nobody else has joined.",
+  "Each trip you organize passes to its longest-standing member, or is deleted if nobody else on it has an account.",
 ].join("\n\n");
 
 export function DeleteAccountDialog({ onDismiss }: { onDismiss(): void }): ReactNode {
