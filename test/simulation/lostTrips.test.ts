@@ -10,7 +10,7 @@ function readNotices(device: SimulatedDevice) {
 test("a deleted trip leaves a notice with the draft, which survives a restart", async ({
   crew: { device, tripId, tripUrl, jonas },
 }) => {
-  device.engine.saveDraft(tripId, "Half a thought");
+  device.engine.saveDraft(tripId, { text: "Half a thought" });
   await jonas.delete(tripUrl);
   await expectLive(device, () => device.tripList).toEqual([]);
 
@@ -38,7 +38,7 @@ test("a removal while the device was offline leaves a notice", async ({
 test("a dismissed notice leaves neither the name nor the draft", async ({
   crew: { device, tripId, tripUrl, jonas },
 }) => {
-  device.engine.saveDraft(tripId, "Half a thought");
+  device.engine.saveDraft(tripId, { text: "Half a thought" });
   await jonas.delete(tripUrl);
   await device.engine.refreshTrip(tripId);
 
@@ -62,7 +62,7 @@ test("leaving on this device leaves no notice", async ({
 test("joining again removes the notice and keeps the draft", async ({
   crew: { device, tripId, tripUrl, maya, jonas },
 }) => {
-  device.engine.saveDraft(tripId, "Half a thought");
+  device.engine.saveDraft(tripId, { text: "Half a thought" });
   await jonas.delete(`${tripUrl}/members/${maya.id}`);
   await device.engine.refreshTrip(tripId);
 
@@ -70,7 +70,7 @@ test("joining again removes the notice and keeps the draft", async ({
   await device.engine.refresh();
 
   expect(readNotices(device)).toEqual([]);
-  expect(device.read(device.engine.selectors.getDraft(tripId))).toBe("Half a thought");
+  expect(device.read(device.engine.selectors.getDraft(tripId)).text).toBe("Half a thought");
 });
 
 test("a draft whose trip was deleted while the user was signed out gets a notice", async ({
@@ -78,7 +78,7 @@ test("a draft whose trip was deleted while the user was signed out gets a notice
   crew: { device, tripId, tripUrl, maya, jonas },
 }) => {
   const { profile } = device.session;
-  device.engine.saveDraft(tripId, "Half a thought");
+  device.engine.saveDraft(tripId, { text: "Half a thought" });
   await maya.post("/auth/sign-out");
   await expectLive(device, () => device.session.status).toBe("signedOut");
   await jonas.delete(tripUrl);

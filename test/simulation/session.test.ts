@@ -6,7 +6,7 @@ import { waitForIdle } from "./support/simulatedDevice";
 test("an account deleted on another device leaves nothing on this one", async ({
   crew: { device, maya, tripId },
 }) => {
-  device.engine.saveDraft(tripId, "Half a thought");
+  device.engine.saveDraft(tripId, { text: "Half a thought" });
   await maya.delete("/me");
 
   await expectLive(device, () => device.session).toEqual({
@@ -21,13 +21,13 @@ test("a draft survives the end of the session", async ({
   crew: { device, tripId, maya },
 }) => {
   const { profile } = device.session;
-  device.engine.saveDraft(tripId, "Half a thought");
+  device.engine.saveDraft(tripId, { text: "Half a thought" });
   await maya.post("/auth/sign-out");
   await expectLive(device, () => device.session.status).toBe("signedOut");
 
   await device.manager.signIn({ token: await cluster.createToken(maya.id), profile });
 
-  expect(device.read(device.engine.selectors.getDraft(tripId))).toBe("Half a thought");
+  expect(device.read(device.engine.selectors.getDraft(tripId)).text).toBe("Half a thought");
 });
 
 test("sign-out clears the device without waiting for the server's reply", async ({
@@ -87,7 +87,7 @@ test("unsent input counts a draft, a held delete and a change that was just made
   crew: { device, tripId, itemId },
 }) => {
   device.setConnected(false, false);
-  device.engine.saveDraft(tripId, "Half a thought");
+  device.engine.saveDraft(tripId, { text: "Half a thought" });
   await device.engine.submit({ type: "gear.delete", tripId, itemId }, { holdMs: 5000 });
   await submitMessage(device, tripId, "Leaving now");
 

@@ -1,10 +1,8 @@
 import { useAtomValue } from "jotai";
-import { useCallback } from "react";
 import { useEngine } from "@/contexts/SessionContext";
+import type { Draft } from "@/sync/trips/drafts";
 
-/** The trip's unsent chat text, which survives leaving the screen and restarting the app. */
-export function useDraft(tripId: string): [text: string, setText: (text: string) => void] {
-  const { selectors, saveDraft } = useEngine();
-  const setText = useCallback((text: string) => saveDraft(tripId, text), [saveDraft, tripId]);
-  return [useAtomValue(selectors.getDraft(tripId)), setText];
+/** The trip's unsent message, which survives leaving the screen and restarting the app. */
+export function useDraft(tripId: string): Draft {
+  return useAtomValue(useEngine().selectors.getDraft(tripId));
 }

@@ -16,7 +16,7 @@ import type { SavedPermit } from "./permits/savedPermits";
 import { createRefresher } from "./refresher";
 import { restoreState } from "./restore";
 import type { SyncState } from "./state";
-import { saveDraft } from "./trips/drafts";
+import { type Draft, restoreDraft, saveDraft } from "./trips/drafts";
 import { createLostTrips, type LostTrips } from "./trips/lostTrips";
 import { loadOlderPage } from "./trips/olderPages";
 import type { ReadMarks } from "./trips/readMarks";
@@ -31,6 +31,8 @@ export interface SyncActions extends Pick<Submitter, "submit" | "cancel"> {
   loadOlderPage(tripId: string, name: PagedKindName): Promise<void>;
   markRead: ReadMarks["markRead"];
   markOpened: ReadMarks["markOpened"];
+  saveDraft(tripId: string, fields: Partial<Draft>): void;
+  restoreDraft(tripId: string, unsent: Draft): void;
   saveProfile(profile: Profile): Promise<unknown>;
   savePermit(permit: SavedPermit): void;
   saveLotterySchedule(permitId: string, schedule: LotterySchedule): void;
@@ -49,7 +51,6 @@ export interface SyncEngine
   unsentInput: Atom<UnsentInput>;
   /** Loads the trip and keeps it live until the returned function is called. */
   openTrip(tripId: string): () => void;
-  saveDraft(tripId: string, text: string): void;
   handleNetworkChange(isConnected: boolean): void;
   /** Sends what is waiting, then fetches and stores what is new. Resolves to false if offline. */
   synchronize(): Promise<boolean>;
@@ -108,7 +109,8 @@ export async function startEngine(context: SyncContext, transport: Transport): P
     loadOlderPage: (tripId, name) => loadOlderPage(api, trips, tripId, name),
     markRead: parts.readMarks.markRead,
     markOpened: parts.readMarks.markOpened,
-    saveDraft: (tripId, text) => saveDraft(context, tripId, text),
+    saveDraft: (tripId, fields) => saveDraft(context, tripId, fields),
+    restoreDraft: (tripId, unsent) => restoreDraft(context, tripId, unsent),
     saveProfile: parts.profile.save,
     savePermit: permit => permits.save([permit]),
     saveLotterySchedule: permits.saveSchedule,

@@ -6,6 +6,7 @@ import type { Submission } from "./outbox/submission";
 import type { UnreadableSubmission } from "./outbox/unreadable";
 import type { SavedPermits } from "./permits/savedPermits";
 import type { DeviceReadMark } from "./trips/deviceReadMark";
+import type { Draft } from "./trips/drafts";
 import type { LostTrip } from "./trips/lostTrips";
 import type { TripSnapshot } from "./trips/snapshot";
 import type { TripIndex } from "./trips/tripIndex";
@@ -54,7 +55,7 @@ export interface SyncState {
   /** The trips that a mounted screen reads. */
   openTripIds: PrimitiveAtom<readonly string[]>;
   readMarks: ByTripId<DeviceReadMark>;
-  drafts: ByTripId<string>;
+  drafts: ByTripId<Draft>;
   permits: PrimitiveAtom<SavedPermits>;
   /** Null until it has been fetched once. */
   watchlist: PrimitiveAtom<readonly WatchItem[] | null>;

@@ -14,6 +14,6 @@ export function createUnsentInputAtom(state: SyncState): Atom<UnsentInput> {
     changeCount:
       get(state.outbox).filter(submission => submission.state.status !== "accepted").length +
       get(state.unreadableSubmissions).length,
-    draftCount: Object.values(get(state.drafts)).filter(text => text.trim() !== "").length,
+    draftCount: Object.values(get(state.drafts)).filter(({ text }) => text.trim() !== "").length,
   }));
 }

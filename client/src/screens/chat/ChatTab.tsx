@@ -1,15 +1,12 @@
-import type { Message } from "@trailmuster/contract/messages";
-import { memo, type ReactNode, useCallback, useRef, useState } from "react";
+import { memo, type ReactNode, use, useCallback, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { getMemberName } from "@/core/members";
 import { useActor, useTripField } from "@/hooks/useTrips";
 import { ChatTimeline } from "./ChatTimeline";
 import { Composer } from "./Composer";
-import { MessageActions } from "./MessageActions";
+import { SelectMessageContext } from "./MessageActionsHost";
 import type { MessageListHandle } from "./MessageList";
 import { PinnedBar } from "./PinnedBar";
 import type { SendingRowHandle } from "./SendingRow";
-import { useReplyToId } from "./useReplyToId";
 
 interface ChatTabProps {
   tripId: string;
@@ -21,8 +18,7 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
   const members = useTripField(tripId, "members");
   const actor = useActor(tripId);
   const listRef = useRef<MessageListHandle>(null);
-  const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
-  const [replyToId, setReplyToId] = useReplyToId(tripId);
+  const selectMessage = use(SelectMessageContext);
   const sendingRowRef = useRef<SendingRowHandle>(null);
   const showSendingRow = useCallback(() => sendingRowRef.current?.show(), []);
   if (!members || !actor) return null;
@@ -41,26 +37,9 @@ export const ChatTab = memo(function ChatTab({ tripId, isVisible }: ChatTabProps
         members={members}
         ownMemberId={actor.memberId}
         isVisible={isVisible}
-        onSelect={setSelectedMessage}
+        onSelect={selectMessage}
       />
-      <Composer
-        tripId={tripId}
-        members={members}
-        actor={actor}
-        replyToId={replyToId}
-        onChangeReplyTo={setReplyToId}
-        onSend={showSendingRow}
-      />
-      {selectedMessage && (
-        <MessageActions
-          message={selectedMessage}
-          senderName={getMemberName(members, selectedMessage.senderId)}
-          members={members}
-          ownMemberId={actor.memberId}
-          onReply={() => setReplyToId(selectedMessage.id)}
-          onDismiss={() => setSelectedMessage(null)}
-        />
-      )}
+      <Composer tripId={tripId} members={members} actor={actor} onSend={showSendingRow} />
     </View>
   );
 });

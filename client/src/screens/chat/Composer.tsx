@@ -15,6 +15,7 @@ import { spacing } from "@/core/theme";
 import { useDraft } from "@/hooks/useDraft";
 import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useSync } from "@/hooks/useSync";
+import { EMPTY_DRAFT } from "@/sync/trips/drafts";
 import { ComposerInput } from "./ComposerInput";
 import { MentionPicker } from "./MentionPicker";
 import {
@@ -45,22 +46,20 @@ interface ComposerProps {
   tripId: string;
   members: readonly Member[];
   actor: Actor;
-  replyToId: string | null;
-  onChangeReplyTo(messageId: string | null): void;
   onSend(): void;
 }
 
 export const Composer = memo(function Composer(props: ComposerProps): ReactNode {
-  const { tripId, members, actor, replyToId, onChangeReplyTo, onSend } = props;
+  const { tripId, members, actor, onSend } = props;
   const isTextLarge = useIsTextLarge();
   const sync = useSync();
-  const [draft, setDraft] = useDraft(tripId);
-  const text = messageTextSchema.safeParse(draft).data;
+  const { text: draftText, replyToId } = useDraft(tripId);
+  const text = messageTextSchema.safeParse(draftText).data;
   const inputRef = useRef<TextInput>(null);
   const replyTo = useMessage(tripId, replyToId);
   const [caretIndex, setCaretIndex] = useState(0);
   const targets = useMemo(() => listMentionTargets(members, actor), [members, actor]);
-  const query = findMentionQuery(draft, caretIndex);
+  const query = findMentionQuery(draftText, caretIndex);
   const suggestions = query ? suggestTargets(targets, query) : [];
 
   // A reply that was started before this mount must not open the keyboard over another tab.
@@ -76,8 +75,8 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
 
   function selectMention(target: MentionTarget): void {
     if (!query) return;
-    const result = insertMention(draft, query, target);
-    setDraft(result.text);
+    const result = insertMention(draftText, query, target);
+    sync.saveDraft(tripId, { text: result.text });
     setCaretIndex(result.caretIndex);
     inputRef.current?.focus();
   }
@@ -92,9 +91,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
       replyToId: replyTo?.id,
       ...findMentions(validText, targets),
     });
-    if (receipt) return;
-    setDraft(draft);
-    onChangeReplyTo(replyToId);
+    if (!receipt) sync.restoreDraft(tripId, { text: draftText, replyToId });
   }
 
   function sendMessage(): void {
@@ -103,8 +100,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
       submitMessage(text);
       onSend();
     });
-    setDraft("");
-    onChangeReplyTo(null);
+    sync.saveDraft(tripId, EMPTY_DRAFT);
   }
 
   /** Completes an unfinished name, or else sends. */
@@ -127,19 +123,19 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
             <IconButton
               icon={closeIcon}
               label="Cancel reply"
-              onPress={() => onChangeReplyTo(null)}
+              onPress={() => sync.saveDraft(tripId, { replyToId: null })}
             />
           </View>
         )}
-        <FieldError message={getDraftError(draft)} />
+        <FieldError message={getDraftError(draftText)} />
         <View style={styles.controls}>
           <ComposerInput
             ref={inputRef}
             label="Message the crew"
             placeholder={isTextLarge ? "Message" : "Message the crew"}
             hideLabel
-            value={draft}
-            onChangeText={setDraft}
+            value={draftText}
+            onChangeText={newText => sync.saveDraft(tripId, { text: newText })}
             onSelectionChange={({ nativeEvent }) => setCaretIndex(nativeEvent.selection.end)}
             onEnter={handleEnter}
             containerStyle={styles.field}

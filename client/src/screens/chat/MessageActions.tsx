@@ -27,7 +27,6 @@ import { useMessage } from "./useMessage";
 interface MessageActionsProps extends MessageDialogProps {
   members: readonly Member[];
   ownMemberId: string;
-  onReply(): void;
 }
 
 /** Lists what the user can do with `message`, then shows the chosen action's dialog. */
@@ -47,7 +46,7 @@ export function MessageActions(props: MessageActionsProps): ReactNode {
   }
 
   function startReply(): void {
-    props.onReply();
+    sync.saveDraft(tripId, { replyToId: messageId });
     onDismiss();
   }
 

@@ -6,6 +6,7 @@ import { TripGate } from "@/components/layout/TripGate";
 import type { ScreenProps } from "@/core/routes";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useMarkOpened } from "@/hooks/useReadMark";
+import { MessageActionsHost } from "@/screens/chat/MessageActionsHost";
 import { TripChatPane } from "./detail/TripChat";
 import { TripHeader, type TripHeaderProps } from "./detail/TripHeader";
 import { TripTabs } from "./detail/TripTabs";
@@ -16,13 +17,15 @@ const TripPanes = memo(function TripPanes({ trip, members, onExit }: TripHeaderP
   const isWide = useIsWide();
   return (
     <Screen>
-      <View style={styles.panes}>
-        <View style={styles.mainPane}>
-          <TripHeader trip={trip} members={members} onExit={onExit} />
-          <TripTabs tripId={trip.id} hasChatTab={!isWide} onExit={onExit} />
+      <MessageActionsHost tripId={trip.id}>
+        <View style={styles.panes}>
+          <View style={styles.mainPane}>
+            <TripHeader trip={trip} members={members} onExit={onExit} />
+            <TripTabs tripId={trip.id} hasChatTab={!isWide} onExit={onExit} />
+          </View>
+          {isWide && <TripChatPane tripId={trip.id} />}
         </View>
-        {isWide && <TripChatPane tripId={trip.id} />}
-      </View>
+      </MessageActionsHost>
     </Screen>
   );
 });

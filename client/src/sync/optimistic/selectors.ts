@@ -8,6 +8,7 @@ import type { UnreadableSubmission } from "../outbox/unreadable";
 import type { SavedPermits } from "../permits/savedPermits";
 import type { SyncState } from "../state";
 import { type DeviceReadMark, getEffectiveReadMark } from "../trips/deviceReadMark";
+import { type Draft, EMPTY_DRAFT } from "../trips/drafts";
 import { getFetchProgress } from "../trips/snapshotFetcher";
 import type { SyncStatus, TripListItem, TripStatus, TripView, WatchlistItem } from "../views";
 import { listCheckOutSubmissions } from "./checkOut";
@@ -38,7 +39,7 @@ export interface Selectors {
   getReadMark(tripId: string): Atom<DeviceReadMark>;
   getLedger(tripId: string): Atom<Ledger>;
   getCheckOutSubmissions(tripId: string): Atom<Submission[]>;
-  getDraft(tripId: string): Atom<string>;
+  getDraft(tripId: string): Atom<Draft>;
 }
 
 export function createSelectors(state: SyncState): Selectors {
@@ -111,6 +112,6 @@ export function createSelectors(state: SyncState): Selectors {
     getCheckOutSubmissions: memoizeByKey(tripId =>
       createSharedAtom(get => listCheckOutSubmissions(get(state.outbox), tripId)),
     ),
-    getDraft: memoizeByKey(tripId => atom(get => get(state.drafts)[tripId] ?? "")),
+    getDraft: memoizeByKey(tripId => atom(get => get(state.drafts)[tripId] ?? EMPTY_DRAFT)),
   };
 }

@@ -6,7 +6,7 @@ import { createSharedAtom } from "../optimistic/sharing";
 import type { SyncState } from "../state";
 import { writeUserInput } from "../storage/budget";
 import { KEYS } from "../storage/format";
-import { saveDraft } from "./drafts";
+import { EMPTY_DRAFT, saveDraft } from "./drafts";
 
 const lostTripSchema = z.object({
   /** Empty if only the draft was on the device, as after a session has ended. */
@@ -53,7 +53,7 @@ export async function recordLostTrip(
   const { store, state } = context;
   const tripName = store.get(state.tripIndex)[tripId]?.trip.name ?? "";
   const isUnexpected = tripName !== "" && !store.get(state.exitingTripIds)[tripId];
-  const hasDraft = Boolean(store.get(state.drafts)[tripId]?.trim());
+  const hasDraft = Boolean(store.get(state.drafts)[tripId]?.text.trim());
   clearExitMark(context, tripId);
   if (store.get(state.lostTrips)[tripId] || !(isUnexpected || hasDraft)) return;
   const lostTrip = { tripName, isDeleted: errorCode === "trip_deleted" };
@@ -72,7 +72,7 @@ function createNoticesAtom(state: SyncState): Atom<LostTripNotice[]> {
     Object.entries(get(state.lostTrips)).map(([tripId, lostTrip]) => ({
       ...lostTrip,
       tripId,
-      draft: get(state.drafts)[tripId]?.trim() ?? "",
+      draft: get(state.drafts)[tripId]?.text.trim() ?? "",
     })),
   );
 }
@@ -82,7 +82,7 @@ export function createLostTrips(context: SyncContext): LostTrips {
   return {
     notices: createNoticesAtom(state),
     dismissNotice(tripId) {
-      saveDraft(context, tripId, "");
+      saveDraft(context, tripId, EMPTY_DRAFT);
       removeLostTrip(context, tripId);
     },
     async runExitRequest(tripId, sendRequest) {

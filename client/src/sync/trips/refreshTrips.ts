@@ -40,8 +40,7 @@ function findUnsettledTripIds(
   const droppedIds = Object.keys(store.get(state.accessErrors));
   const openIds = store.get(state.openTripIds).filter(id => !droppedIds.includes(id));
   const indexedIds = Object.keys(store.get(state.tripIndex));
-  const drafts = store.get(state.drafts);
-  const draftIds = Object.keys(drafts).filter(id => drafts[id] && !droppedIds.includes(id));
+  const draftIds = Object.keys(store.get(state.drafts)).filter(id => !droppedIds.includes(id));
   const unlisted = [...indexedIds, ...openIds, ...draftIds].filter(id => !serverStamps.has(id));
   const relisted = droppedIds.filter(id => serverStamps.has(id));
   const withAcceptedChanges = store

@@ -56,13 +56,29 @@ test("nothing saved expires after a year offline", async () => {
   expect(await readMessageTexts(device)).toEqual(["Still here"]);
 });
 
-test("a draft survives a restart", async () => {
+test("a draft and the message that it replies to survive a restart", async () => {
   const device = await launchWithTrips(buildTripSnapshot());
-  device.engine.saveDraft("trip", "Half a thought");
+  device.engine.saveDraft("trip", { replyToId: "question" });
+  device.engine.saveDraft("trip", { text: "Half a thought" });
 
   await device.restart();
 
-  expect(device.read(device.engine.selectors.getDraft("trip"))).toBe("Half a thought");
+  expect(device.read(device.engine.selectors.getDraft("trip"))).toEqual({
+    text: "Half a thought",
+    replyToId: "question",
+  });
+});
+
+test("a restored draft keeps what was typed since", async () => {
+  const device = await launchWithTrips(buildTripSnapshot());
+  device.engine.saveDraft("trip", { text: "Second" });
+
+  device.engine.restoreDraft("trip", { text: "First", replyToId: "question" });
+
+  expect(device.read(device.engine.selectors.getDraft("trip"))).toEqual({
+    text: "First\nSecond",
+    replyToId: "question",
+  });
 });
 
 test("on a full disk, a past trip is evicted to store a change", async () => {

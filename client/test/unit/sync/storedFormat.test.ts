@@ -113,5 +113,5 @@ test("the profile opens with the outbox applied", () => {
 });
 
 test("the draft opens", () => {
-  expect(device.read(device.engine.selectors.getDraft(tripId))).toBe("One more thing");
+  expect(device.read(device.engine.selectors.getDraft(tripId)).text).toBe("One more thing");
 });
