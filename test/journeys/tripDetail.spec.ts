@@ -78,6 +78,17 @@ test.describe("deleting and leaving", () => {
     expect((await crew.member.get(`/trips/${crew.trip.id}`)).status).toBe(404);
   });
 
+  test("the deletion's toast stays above Create on Trips", async ({ crew, openApp }) => {
+    await createTrip(crew.organizer);
+    const page = await openApp(crew.organizer, { path: crew.path });
+    await chooseTripOption(page, "Delete");
+    await pressDialogButton(page, "Delete");
+
+    const toastBox = await page.getByText(/^Deleted/).boundingBox();
+    const buttonBox = await page.getByRole("button", { name: "Create" }).boundingBox();
+    expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
+  });
+
   test("a deletion in progress does not offer to be cancelled", async ({ crew, openApp }) => {
     const page = await openApp(crew.organizer, { path: crew.path, serviceWorkers: "block" });
     // The request is never answered.

@@ -17,7 +17,7 @@ interface Toast {
 export const toastsAtom = atom<readonly (Toast & { sequence: number })[]>([]);
 
 /** The bars on the focused screen, which toasts must not cover. */
-export const bottomBarsAtom = atom<readonly { height: number }[]>([]);
+export const bottomBarsAtom = atom<readonly { height: number; isAboveTabBar: boolean }[]>([]);
 
 const sequenceAtom = atom(0);
 

@@ -6,13 +6,15 @@ import { bottomBarsAtom, toastsAtom } from "@/hooks/useToast";
 import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 import { Toast } from "./Toast";
 
-// Clears the tab bar.
-const MIN_CLEARANCE = 68;
+// The tab bar is lower than this at any text size.
+const TAB_BAR_CLEARANCE = 68;
 
 function BottomSpacer(): ReactNode {
   const insets = useSafeAreaInsets();
-  const barHeights = useAtomValue(bottomBarsAtom).map(bar => bar.height);
-  const height = Math.max(MIN_CLEARANCE, ...barHeights) + insets.bottom;
+  const barClearances = useAtomValue(bottomBarsAtom).map(
+    bar => bar.height + (bar.isAboveTabBar ? TAB_BAR_CLEARANCE : 0),
+  );
+  const height = Math.max(TAB_BAR_CLEARANCE, ...barClearances) + insets.bottom;
   return <View style={{ height, pointerEvents: "none" }} />;
 }
 

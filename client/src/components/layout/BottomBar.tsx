@@ -1,19 +1,23 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, use, useEffect, useState } from "react";
 import { View, type ViewProps } from "react-native";
+import { useIsWide } from "@/hooks/useIsWide";
 import { createStyles } from "@/hooks/useTheme";
 import { bottomBarsAtom } from "@/hooks/useToast";
 
 function ToastClearance({ height }: { height: number }): ReactNode {
   const isFocused = useIsFocused();
+  const isInHomeTab = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = !useIsWide() && isInHomeTab;
   const setBottomBars = useSetAtom(bottomBarsAtom);
   useEffect(() => {
     if (!isFocused) return;
-    const bar = { height };
+    const bar = { height, isAboveTabBar };
     setBottomBars(bars => [...bars, bar]);
     return () => setBottomBars(bars => bars.filter(other => other !== bar));
-  }, [isFocused, height, setBottomBars]);
+  }, [isFocused, height, isAboveTabBar, setBottomBars]);
   return null;
 }
 
