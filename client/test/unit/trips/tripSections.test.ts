@@ -37,7 +37,20 @@ describe("examples", () => {
     });
   });
 
-  test("a trip is upcoming through its last day", () => {
+  test("trips that have started are under their own heading", () => {
+    const items = [
+      buildItem("august", "2027-08-01"),
+      buildItem("dayHike", TODAY),
+      buildItem("river", "2027-07-08", "2027-07-12"),
+    ];
+    expect(buildTripSections(items, TODAY)).toEqual([
+      { key: "next", title: "Underway", data: [items[2]] },
+      { key: "underway", data: [items[1]] },
+      { key: "later", title: "Upcoming", data: [items[0]] },
+    ]);
+  });
+
+  test("a trip is featured through its last day", () => {
     expect(getIdsBySection([buildItem("trip", "2027-07-01", TODAY)])).toEqual({ next: ["trip"] });
   });
 
@@ -64,10 +77,10 @@ describe("properties", () => {
     );
   });
 
-  test("upcoming trips ascend by start date", () => {
+  test("trips that have not ended ascend by start date", () => {
     fc.assert(
       fc.property(itemsArbitrary, items => {
-        const startDates = getTrips(items, "next", "later").map(trip => trip.startDate);
+        const startDates = getTrips(items, "next", "underway", "later").map(trip => trip.startDate);
         expect(startDates).toEqual([...startDates].sort());
       }),
       SEED,
