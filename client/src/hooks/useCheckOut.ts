@@ -6,6 +6,8 @@ import { useTripField } from "./useTrips";
 
 interface CheckOutControls {
   state: CheckOutState;
+  /** True once "We're out" is said, even if it is not sent yet. */
+  isOut: boolean;
   /** Says "We're out". */
   checkOut(): void;
   /** Takes it back. A check-out that was never sent is cancelled. */
@@ -16,8 +18,10 @@ export function useCheckOut(tripId: string): CheckOutControls {
   const { selectors, submit, cancel } = useEngine();
   const safety = useTripField(tripId, "safety")?.[0];
   const submissions = useAtomValue(selectors.getCheckOutSubmissions(tripId));
+  const state = getCheckOutState(safety, submissions);
   return {
-    state: getCheckOutState(safety, submissions),
+    state,
+    isOut: state.status === "sent" || state.status === "unsent",
     checkOut() {
       for (const { id, state } of submissions) if (state.status === "refused") cancel(id);
       const checkOut = {

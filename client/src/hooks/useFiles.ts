@@ -5,6 +5,7 @@ import { useCallback, useMemo } from "react";
 import { useEngine } from "@/contexts/SessionContext";
 import { openCopyExternally, PREVIEW_FILE_TYPES } from "@/services/device/fileViewer";
 import type { CopyState } from "@/sync/files/copies";
+import { useCheckOut } from "./useCheckOut";
 import { useTripField } from "./useTrips";
 
 /** Returns undefined if the device has no copy and is not downloading one. */
@@ -38,9 +39,10 @@ export function useOpenFile(): (file: TripFile) => Promise<void> {
   );
 }
 
-/** Returns a function that opens the file marked as the permit, or undefined if none is. */
+/** Returns a function that opens the permit's file, or undefined without one or after check-out. */
 export function useShowPermit(tripId: string): (() => void) | undefined {
   const openFile = useOpenFile();
   const permitFile = useTripField(tripId, "files")?.find(file => file.isPermit);
-  return permitFile && (() => openFile(permitFile));
+  const { isOut } = useCheckOut(tripId);
+  return permitFile && !isOut ? () => openFile(permitFile) : undefined;
 }

@@ -13,10 +13,9 @@ export function CheckOutCard({
   details,
   children,
 }: PropsWithChildren<{ tripId: string; details?: readonly string[] }>): ReactNode {
-  const { state, checkOut, withdraw } = useCheckOut(tripId);
+  const { state, isOut, checkOut, withdraw } = useCheckOut(tripId);
   const safety = useTripField(tripId, "safety")?.[0] ?? buildBlankSafety(tripId);
   const { message, ...highlight } = getCheckOutHighlight(state, safety);
-  const isOut = state.status === "sent" || state.status === "unsent";
   return (
     <HighlightCard {...highlight} details={details}>
       <Text variant="small" aria-live="polite">

@@ -1,5 +1,7 @@
 import "../support/nativeModules";
 import { screen, waitFor } from "@testing-library/react-native";
+import { addCalendarDays } from "@trailmuster/contract/calendarDays";
+import { getLocalDate } from "@trailmuster/contract/dates";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
@@ -11,18 +13,23 @@ import {
   launchApp,
   launchAppAs,
   pressButton,
+  pressControl,
   setNetworkConnected,
 } from "../support/app";
-import { createCrew } from "../support/server";
+import { createCrew, type TestUser } from "../support/server";
 
-test("a picked PDF is uploaded, downloads by itself, and opens with no signal", async () => {
-  const { maya, tripPath } = await createCrew();
+async function uploadPdf(user: TestUser, tripPath: string) {
   const picked = new File(Paths.cache, "picked");
   picked.write("%PDF-1.4 é");
   getDocumentAsync.mockResolvedValue({ assets: [{ name: "Permit.pdf", uri: picked.uri }] });
-  await launchAppAs(maya, `/app${tripPath}/files`);
+  await launchAppAs(user, `/app${tripPath}/files`);
   await pressButton("Add a file");
   await expectText("Saved on this device");
+}
+
+test("a picked PDF is uploaded, downloads by itself, and opens with no signal", async () => {
+  const { maya, tripPath } = await createCrew();
+  await uploadPdf(maya, tripPath);
   await killAppInBackground();
   await removeStoredFiles();
   await launchApp(`/app${tripPath}/files`);
@@ -37,4 +44,21 @@ test("a picked PDF is uploaded, downloads by itself, and opens with no signal", 
     android: () => expect(startActivityAsync.mock.lastCall[1].type).toBe("application/pdf"),
   });
   await waitFor(expectViewer);
+});
+
+test("Show permit is offered until the check-out", async () => {
+  const { maya, tripPath } = await createCrew();
+  const today = getLocalDate(Date.now());
+  await maya.request("PATCH", tripPath, { startDate: today, endDate: addCalendarDays(today, 1) });
+  await uploadPdf(maya, tripPath);
+  await pressButton("Options for Permit.pdf");
+  await pressControl("menuitem", "Mark as the permit");
+  await pressButton("Back");
+  await expectText("Show permit");
+
+  const checkOut = { checkedOutAt: new Date().toISOString(), expectedDueOutAt: null };
+  await maya.request("PUT", `${tripPath}/safety/check-out`, checkOut);
+
+  await expectText("Take it back");
+  expect(screen.queryByText("Show permit")).toBeNull();
 });
