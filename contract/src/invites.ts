@@ -14,6 +14,8 @@ export const inviteSummarySchema = z.object({
   tripId: z.string(),
   label: z.string(),
   createdBy: z.string(),
+  /** Orders the invites of one batch, which share `expiresAt`. Earlier releases saved none. */
+  createdAt: z.string().default(""),
   expiresAt: z.string(),
   status: z.enum(INVITE_STATUSES),
   usedBy: z.string().nullable(),

@@ -6,7 +6,7 @@ import {
 } from "@trailmuster/contract/invites";
 import { isNotNull } from "drizzle-orm";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { instant, stamp } from "../database/columns";
+import { instant, stamp, toInstant } from "../database/columns";
 import { tripRecordColumns } from "../tripCore/models";
 
 export const invites = pgTable(
@@ -42,7 +42,8 @@ export const deletedTripCodes = pgTable("deleted_trip_codes", {
 
 export function toInviteSummary(row: InviteRow): InviteSummary {
   const { id, tripId, label, createdBy, expiresAt, status, usedBy, guestId } = row;
-  return { id, tripId, label, createdBy, expiresAt, status, usedBy, guestId };
+  const createdAt = toInstant(row.createdStamp);
+  return { id, tripId, label, createdBy, createdAt, expiresAt, status, usedBy, guestId };
 }
 
 export function toInvite(row: InviteRow, nowMs: number): Invite {

@@ -14,6 +14,7 @@ import type { TripView } from "@/sync/views";
 import { useCrewList } from "../crew/useCrewList";
 import { PendingInviteRow } from "./PendingInviteRow";
 
+/** Invites made together compare equal, so they stay in the order typed. */
 function compareNewestFirst(first: InviteSummary, second: InviteSummary): number {
   return Date.parse(second.expiresAt) - Date.parse(first.expiresAt);
 }

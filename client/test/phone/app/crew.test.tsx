@@ -1,4 +1,5 @@
 import "../support/nativeModules";
+import { screen } from "@testing-library/react-native";
 import {
   expectText,
   launchApp,
@@ -45,4 +46,16 @@ test("leaving warns that the member's part of the plan goes too", async () => {
   await pressButton("Leave Trip");
 
   await expectText(/frees your gear, meals, tasks and seats, and deletes your details, cars/);
+});
+
+test("invites made together are listed in the order typed, above earlier ones", async () => {
+  const { maya, tripPath } = await createCrew();
+  const labels = ["Zed", "Ana", "Leo", "Bo", "Sam"].map(name => `${name} Lee`);
+  await maya.request("POST", `${tripPath}/invites`, { label: "Ivy Lee" });
+  await maya.request("POST", `${tripPath}/invites/batch`, { labels });
+
+  await launchAppAs(maya, `/app${tripPath}/invite`);
+
+  const titles = await screen.findAllByText(/ Lee$/);
+  expect(titles.map(title => title.props.children)).toEqual([...labels, "Ivy Lee"]);
 });
