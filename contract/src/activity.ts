@@ -10,6 +10,7 @@ import { planActions } from "./actions/plan";
 import { safetyActions } from "./actions/safety";
 import { textActions } from "./actions/text";
 import { tripActions } from "./actions/trip";
+import { truncateText } from "./text";
 
 const DEFINITIONS = [
   ...tripActions,
@@ -37,16 +38,21 @@ export function getActionDefinition({ type }: ActivityAction): ActionDefinition<
   ) as ActionDefinition<ActivityAction>;
 }
 
-/** Returns the action's sentence, followed by what it did to the reader and their guests, `ownIds`. */
+/**
+ * Returns the action's sentence, followed by what it did to the reader and their guests, `ownIds`.
+ * To fit `maxLength`, it omits the details, then the effects, and then truncates the rest.
+ */
 export function describeAction(
   action: ActivityAction,
   context: ActionTextContext,
-  { ownIds, isBrief = false }: { ownIds: readonly string[]; isBrief?: boolean },
+  { ownIds, maxLength = Infinity }: { ownIds: readonly string[]; maxLength?: number },
 ): string {
   const { describe, summarize = describe, describeEffect } = getActionDefinition(action);
   const effects = ownIds.flatMap(memberId => describeEffect?.(action, memberId, context) ?? []);
-  if (effects.length === 0) return describe(action, context);
-  return `${(isBrief ? summarize : describe)(action, context)} (${effects.join("; ")})`;
+  const effectText = effects.length > 0 ? ` (${effects.join("; ")})` : "";
+  const summary = summarize(action, context);
+  const sentences = [describe(action, context) + effectText, summary + effectText];
+  return sentences.find(({ length }) => length <= maxLength) ?? truncateText(summary, maxLength);
 }
 
 /** One row of a trip's history: who did what. */

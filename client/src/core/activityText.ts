@@ -12,11 +12,11 @@ interface Reader {
 export function describeActivity(
   { actorId, action }: Activity,
   { members, memberId, nowMs }: Reader,
-  { isBrief = false } = {},
+  maxLength?: number,
 ): string {
   if (!action) return "";
   const getName = createNameGetter(members, memberId);
   const actorName = actorId === memberId ? "You" : getName(actorId);
   const ownIds = listOwnIds(members, memberId);
-  return describeAction(action, { actorName, getName, nowMs }, { ownIds, isBrief });
+  return describeAction(action, { actorName, getName, nowMs }, { ownIds, maxLength });
 }

@@ -69,6 +69,13 @@ function describePayment(
   return `${getName(fromId)} paid ${getName(toId)} ${formatMoney(amount, currency)}`;
 }
 
+function summarizePaymentEdit(
+  { fromId, toId }: PaymentValues,
+  { actorName, getName }: ActionTextContext,
+): string {
+  return `${actorName} changed a payment that ${getName(fromId)} made to ${getName(toId)}`;
+}
+
 /** A new expense has no `before`, and a deleted one no `after`. */
 interface ExpenseChange {
   costId: string;
@@ -158,13 +165,13 @@ export const costActions = [
     type: "payment.edited",
     fields: { ...costFields, before: paymentValuesSchema, after: paymentValuesSchema },
     describe({ before, after, currency }, context) {
-      const { actorName, getName } = context;
       const changes = listValueChanges(
         formatPaymentValues(before, currency, context),
         formatPaymentValues(after, currency, context),
       );
-      return `${actorName} changed a payment that ${getName(after.fromId)} made to ${getName(after.toId)}: ${changes.join(", ")}`;
+      return `${summarizePaymentEdit(after, context)}: ${changes.join(", ")}`;
     },
+    summarize: ({ after }, context) => summarizePaymentEdit(after, context),
     listAffectedIds: ({ authorId, before, after }) => [
       ...new Set([authorId, ...listCostMemberIds(before), ...listCostMemberIds(after)]),
     ],

@@ -12,7 +12,7 @@ export interface ActionTextContext {
 export interface ActionDefinition<Action> {
   /** Returns a sentence without its full stop, such as "Dana removed Ben". */
   describe(action: Action, context: ActionTextContext): string;
-  /** Returns a shorter sentence than `describe`, which leaves room for the effects. */
+  /** Returns a shorter sentence than `describe`, for where the details do not fit. */
   summarize?(action: Action, context: ActionTextContext): string;
   /** Returns what it did to one member, such as "your part is $30.00". */
   describeEffect?(action: Action, memberId: string, context: ActionTextContext): string | undefined;

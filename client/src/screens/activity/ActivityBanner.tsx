@@ -2,17 +2,18 @@ import bellIcon from "@iconify-icons/mdi/bell-outline";
 import { useNavigation } from "@react-navigation/native";
 import { PAGE_SIZES } from "@trailmuster/contract/kinds";
 import { memo, type ReactNode, useEffect } from "react";
-import { useWindowDimensions } from "react-native";
 import { Banner } from "@/components/feedback/Banner";
 import { describeActivity } from "@/core/activityText";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useNow } from "@/hooks/useNow";
 import { useReadMarkField } from "@/hooks/useReadMark";
 import { useSync } from "@/hooks/useSync";
 import { useActor, useTripField } from "@/hooks/useTrips";
 import { useUnseenActivity } from "./useUnseenActivity";
 
-/** At a font scale of 1. A longer sentence would take the room of the tab under the banner. */
+// A longer sentence would take the room of the tab under the banner.
 const MAX_SENTENCE_LENGTH = 110;
+const MAX_LARGE_SENTENCE_LENGTH = 72;
 
 /** Shows, on every tab of a trip, that something of the user's changed, until they open Activity. */
 export const ActivityBanner = memo(function ActivityBanner({
@@ -22,7 +23,7 @@ export const ActivityBanner = memo(function ActivityBanner({
 }): ReactNode {
   const navigation = useNavigation();
   const sync = useSync();
-  const { fontScale } = useWindowDimensions();
+  const maxLength = useIsTextLarge() ? MAX_LARGE_SENTENCE_LENGTH : MAX_SENTENCE_LENGTH;
   const nowMs = useNow();
   const members = useTripField(tripId, "members");
   const memberId = useActor(tripId)?.memberId;
@@ -37,15 +38,12 @@ export const ActivityBanner = memo(function ActivityBanner({
   }, [canSkipRows, coveredStamp, sync, tripId]);
 
   if (!newestRow || !members || !memberId) return null;
-  const sentence = describeActivity(newestRow, { members, memberId, nowMs }, { isBrief: true });
-  const maxLength = MAX_SENTENCE_LENGTH / fontScale;
-  const summary = sentence.length > maxLength ? "Something of yours changed" : sentence;
   return (
     <Banner
       fullWidth
       icon={bellIcon}
       tint="blue"
-      message={summary}
+      message={describeActivity(newestRow, { members, memberId, nowMs }, maxLength)}
       action={{
         label: addressedRows.length > 1 ? `View all ${addressedRows.length}` : "View",
         onPress: () => navigation.navigate("Activity", { tripId }),
