@@ -103,8 +103,8 @@ export function ImportPreview({
           <PreviewItem
             entry={row.entry}
             unitSystem={unitSystem}
-            onSelect={isSelected => selectEntries([row.entry], isSelected)}
-            onOpen={() => setOpenEntry(row.entry)}
+            onSelect={selectEntries}
+            onOpen={setOpenEntry}
           />
         )}
       </CardSegment>

@@ -1,7 +1,8 @@
 import editIcon from "@iconify-icons/mdi/pencil-outline";
 import { formatItemTitle } from "@trailmuster/contract/gear";
 import type { UnitSystem } from "@trailmuster/contract/profiles";
-import type { ReactNode } from "react";
+import isEqual from "fast-deep-equal";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Checkbox } from "@/components/controls/Checkbox";
 import { Touchable } from "@/components/controls/Touchable";
@@ -15,11 +16,17 @@ import type { PreviewEntry } from "./previewEntries";
 interface PreviewItemProps {
   entry: PreviewEntry;
   unitSystem: UnitSystem;
-  onSelect(isSelected: boolean): void;
-  onOpen(): void;
+  onSelect(entries: PreviewEntry[], isSelected: boolean): void;
+  onOpen(entry: PreviewEntry): void;
 }
 
-export function PreviewItem({ entry, unitSystem, onSelect, onOpen }: PreviewItemProps): ReactNode {
+// Props are compared by value, because every edit rebuilds all the entries.
+export const PreviewItem = memo(function PreviewItem({
+  entry,
+  unitSystem,
+  onSelect,
+  onOpen,
+}: PreviewItemProps): ReactNode {
   const { item, broughtBy, warning, isFixed, isDuplicate, isSelected } = entry;
   const details = joinDetails([
     isFixed && "Edited",
@@ -32,8 +39,16 @@ export function PreviewItem({ entry, unitSystem, onSelect, onOpen }: PreviewItem
   ]);
   return (
     <View style={styles.row}>
-      <Checkbox label={`Include ${item.name}`} checked={isSelected} onChange={onSelect} />
-      <Touchable accessibilityHint="Edits this row" onPress={onOpen} style={styles.content}>
+      <Checkbox
+        label={`Include ${item.name}`}
+        checked={isSelected}
+        onChange={checked => onSelect([entry], checked)}
+      />
+      <Touchable
+        accessibilityHint="Edits this row"
+        onPress={() => onOpen(entry)}
+        style={styles.content}
+      >
         <View style={styles.texts}>
           <Text weight="medium" color={isSelected ? "text" : "quiet"}>
             {formatItemTitle(item)}
@@ -58,7 +73,7 @@ export function PreviewItem({ entry, unitSystem, onSelect, onOpen }: PreviewItem
       </Touchable>
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.xs, padding: spacing.xs },

@@ -1,5 +1,5 @@
 import type { GearFields } from "@trailmuster/contract/gear";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import {
   buildEntries,
   type EntryChoice,
@@ -9,6 +9,7 @@ import {
 
 interface PreviewEntries {
   entries: PreviewEntry[];
+  /** Its identity is stable. */
   selectEntries(entries: PreviewEntry[], isSelected: boolean): void;
   fixEntry(entry: PreviewEntry, fields: Partial<GearFields>): void;
 }
@@ -18,28 +19,22 @@ export function usePreviewEntries(list: PreviewList, gear: readonly GearFields[]
   const [choices, setChoices] = useState<ReadonlyMap<string, EntryChoice>>(new Map());
   const entries = useMemo(() => buildEntries(list, gear, choices), [list, gear, choices]);
 
-  function updateChoices(
-    changedEntries: PreviewEntry[],
-    buildChange: (entry: PreviewEntry) => EntryChoice,
-  ): void {
+  const selectEntries = useCallback((changedEntries: PreviewEntry[], isSelected: boolean) => {
     setChoices(previous => {
       const next = new Map(previous);
-      for (const entry of changedEntries) {
-        next.set(entry.key, { ...previous.get(entry.key), ...buildChange(entry) });
+      for (const { key, isDuplicate } of changedEntries) {
+        next.set(key, { ...previous.get(key), isSelected, wasDuplicate: isDuplicate });
       }
       return next;
     });
+  }, []);
+
+  function fixEntry({ key }: PreviewEntry, fields: Partial<GearFields>): void {
+    if (Object.keys(fields).length === 0) return;
+    const choice = choices.get(key);
+    const fixedFields = { ...choice?.fixedFields, ...fields };
+    setChoices(new Map(choices).set(key, { ...choice, fixedFields }));
   }
 
-  return {
-    entries,
-    selectEntries: (changedEntries, isSelected) =>
-      updateChoices(changedEntries, entry => ({ isSelected, wasDuplicate: entry.isDuplicate })),
-    fixEntry(entry, fields) {
-      if (Object.keys(fields).length === 0) return;
-      updateChoices([entry], () => ({
-        fixedFields: { ...choices.get(entry.key)?.fixedFields, ...fields },
-      }));
-    },
-  };
+  return { entries, selectEntries, fixEntry };
 }
