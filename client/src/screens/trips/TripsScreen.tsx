@@ -32,12 +32,7 @@ export function TripsScreen(): ReactNode {
       </TabHeader>
       <SyncBanner />
       {hasTrips ? (
-        <>
-          <TripList items={items} />
-          <ActionBar>
-            <Button icon={plusIcon} label="Create" onPress={openNewTrip} />
-          </ActionBar>
-        </>
+        <TripList items={items} />
       ) : (
         <ScrollContent refreshControl={refreshControl}>
           <LostTripNotices />
@@ -49,11 +44,15 @@ export function TripsScreen(): ReactNode {
               title="No trips yet"
               message="Start one and invite your crew, or join with a code from a friend."
             >
-              <Button label="Create" onPress={openNewTrip} />
-              <Button variant="text" label="Enter a code" onPress={openCodeEntry} />
+              <Button variant="outlined" label="Enter a code" onPress={openCodeEntry} />
             </EmptyState>
           )}
         </ScrollContent>
+      )}
+      {(hasTrips || !isLoading) && (
+        <ActionBar>
+          <Button icon={plusIcon} label="Create" onPress={openNewTrip} />
+        </ActionBar>
       )}
     </Screen>
   );
