@@ -46,6 +46,8 @@ export function Dialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           persistentScrollbar
+          // A keyboard can scroll only what takes the focus, and the content may be all text.
+          tabIndex={hasHiddenContent ? 0 : undefined}
           onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
           onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
