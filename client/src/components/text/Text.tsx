@@ -8,11 +8,13 @@ import {
 import { type ColorName, fontFamilies, typography } from "@/core/theme";
 import { createStyles } from "@/hooks/useTheme";
 
-// A word of 12 letters fits one line of a 320-point screen up to this scale.
-const MAX_DISPLAY_SCALE = 1.45;
+type Variant = keyof typeof typography;
+
+// A word of 12 letters fits one line of a 320-point screen up to these scales, a title in a card too.
+const MAX_SCALES: Partial<Record<Variant, number>> = { display: 1.45, title: 1.8 };
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typography;
+  variant?: Variant;
   weight?: keyof typeof fontFamilies;
   color?: ColorName;
 }
@@ -27,7 +29,7 @@ export const Text = memo(function Text({
   const colorStyles = useColorStyles();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === "display" ? MAX_DISPLAY_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_SCALES[variant]}
       {...props}
       style={[
         styles.text,

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Dialog } from "@/components/dialogs/Dialog";
+import { Decoration } from "@/components/images/Decoration";
 import { Icon } from "@/components/images/Icon";
 import { CardList } from "@/components/layout/Card";
 import { ListRow } from "@/components/lists/ListRow";
@@ -41,7 +42,11 @@ export function RulesNote({ links }: { links: readonly TripPermit[] }): ReactNod
               <ListRow
                 key={link.permitId}
                 title={link.permitName}
-                trailing={<Icon icon={openIcon} size={20} />}
+                trailing={
+                  <Decoration>
+                    <Icon icon={openIcon} size={20} />
+                  </Decoration>
+                }
                 onPress={() => openRules(link)}
               />
             ))}
