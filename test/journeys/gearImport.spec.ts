@@ -57,7 +57,7 @@ async function pasteList(page: Page, text: string) {
 
 async function chooseField(page: Page, columnName: string, fieldLabel: string) {
   await page.getByRole("button", { name: new RegExp(`^${columnName}`) }).click();
-  await page.getByRole("button", { name: fieldLabel, exact: true }).click();
+  await page.getByRole("radio", { name: fieldLabel, exact: true }).click();
 }
 
 test("a fixed row survives a choice of columns, also one that fails at first", async ({

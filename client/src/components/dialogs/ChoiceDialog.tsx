@@ -1,7 +1,8 @@
 import checkIcon from "@iconify-icons/mdi/check";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Decoration } from "@/components/images/Decoration";
+import { joinDetails } from "@/core/joinDetails";
 import { sizes, spacing } from "@/core/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { Touchable } from "../controls/Touchable";
@@ -12,10 +13,11 @@ import { Dialog } from "./Dialog";
 export interface Choice {
   value: string;
   label: string;
+  hint?: string;
   leading?: ReactNode;
 }
 
-interface ChoiceDialogProps {
+interface ChoiceDialogProps extends PropsWithChildren {
   title: string;
   options: readonly Choice[];
   value: string | undefined;
@@ -24,22 +26,25 @@ interface ChoiceDialogProps {
   onDismiss(): void;
 }
 
+/** `children` appear above the options. */
 export function ChoiceDialog({
   title,
   options,
   value,
   onSelect,
   onDismiss,
+  children,
 }: ChoiceDialogProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Dialog title={title} dismissLabel="Cancel" onDismiss={onDismiss}>
+      {children}
       <View role="radiogroup" aria-label={title}>
         {options.map(option => (
           <Touchable
             key={option.value}
             role="radio"
-            aria-label={option.label}
+            aria-label={joinDetails([option.label, option.hint])}
             aria-checked={option.value === value}
             onPress={() => {
               onDismiss();
@@ -48,7 +53,14 @@ export function ChoiceDialog({
             style={styles.option}
           >
             <Decoration>{option.leading}</Decoration>
-            <Text style={styles.label}>{option.label}</Text>
+            <View style={styles.texts}>
+              <Text>{option.label}</Text>
+              {option.hint !== undefined && (
+                <Text variant="caption" color="quiet">
+                  {option.hint}
+                </Text>
+              )}
+            </View>
             {option.value === value && <Icon icon={checkIcon} color={colors.accent} />}
           </Touchable>
         ))}
@@ -59,5 +71,5 @@ export function ChoiceDialog({
 
 const styles = StyleSheet.create({
   option: { minHeight: sizes.control, flexDirection: "row", alignItems: "center", gap: spacing.md },
-  label: { flex: 1, paddingVertical: spacing.sm },
+  texts: { flex: 1, paddingVertical: spacing.sm },
 });

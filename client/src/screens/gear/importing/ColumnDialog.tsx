@@ -1,11 +1,12 @@
 import type { GearListColumn } from "@trailmuster/contract/gearLists";
 import type { ReactNode } from "react";
-import { Dialog } from "@/components/dialogs/Dialog";
-import { CardList } from "@/components/layout/Card";
-import { ListRow } from "@/components/lists/ListRow";
+import { ChoiceDialog } from "@/components/dialogs/ChoiceDialog";
 import { Text } from "@/components/text/Text";
 import { joinDetails } from "@/core/joinDetails";
 import { COLUMN_CHOICES, type ColumnChoice, findChoice } from "./columnChoices";
+
+// The label is the value, because two choices share a field.
+const OPTIONS = COLUMN_CHOICES.map(({ label, hint }) => ({ value: label, label, hint }));
 
 interface ColumnDialogProps {
   name: string;
@@ -15,28 +16,22 @@ interface ColumnDialogProps {
 }
 
 export function ColumnDialog({ name, column, onChoose, onDismiss }: ColumnDialogProps): ReactNode {
+  function selectChoice(label: string): void {
+    const choice = COLUMN_CHOICES.find(candidate => candidate.label === label);
+    if (choice) onChoose(choice);
+  }
+
   return (
-    <Dialog title={`What is in “${name}”?`} dismissLabel="Cancel" onDismiss={onDismiss}>
+    <ChoiceDialog
+      title={`What is in “${name}”?`}
+      options={OPTIONS}
+      value={findChoice(column.field)?.label}
+      onSelect={selectChoice}
+      onDismiss={onDismiss}
+    >
       <Text variant="small" color="quiet" numberOfLines={3}>
         {joinDetails(column.samples)}
       </Text>
-      <CardList>
-        {COLUMN_CHOICES.map(choice => (
-          <ListRow
-            key={choice.label}
-            title={choice.label}
-            subtitle={choice.hint}
-            badge={
-              choice === findChoice(column.field) ? { label: "Current", tint: "blue" } : undefined
-            }
-            trailing={null}
-            onPress={() => {
-              onChoose(choice);
-              onDismiss();
-            }}
-          />
-        ))}
-      </CardList>
-    </Dialog>
+    </ChoiceDialog>
   );
 }
