@@ -1,6 +1,8 @@
+import inviteIcon from "@iconify-icons/mdi/account-plus-outline";
+import sendIcon from "@iconify-icons/mdi/send-outline";
 import type { ReactNode } from "react";
-import { Button } from "@/components/controls/Button";
 import { Dialog } from "@/components/dialogs/Dialog";
+import { ActionList } from "@/components/lists/ActionList";
 import { Text } from "@/components/text/Text";
 
 interface RepeatedNamesDialogProps {
@@ -20,22 +22,23 @@ export function RepeatedNamesDialog({
   return (
     <Dialog
       title={`Already invited: ${names.join(", ")}`}
+      dismissLabel="Cancel"
       onDismiss={onDismiss}
-      actions={
-        <>
-          <Button
-            variant="text"
-            label={names.length === 1 ? "Someone else" : "Other people"}
-            onPress={onCreateNew}
-          />
-          <Button label="Send again" onPress={onSendAgain} />
-        </>
-      }
     >
       <Text color="quiet">
         Sending again replaces the earlier code. Someone else with the same name gets an invite of
         their own.
       </Text>
+      <ActionList
+        actions={[
+          { label: "Send again", icon: sendIcon, onPress: onSendAgain },
+          {
+            label: names.length === 1 ? "Invite someone else" : "Invite other people",
+            icon: inviteIcon,
+            onPress: onCreateNew,
+          },
+        ]}
+      />
     </Dialog>
   );
 }
