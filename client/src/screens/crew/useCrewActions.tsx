@@ -96,6 +96,7 @@ export function useCrewActions(trip: Trip, actor: Actor): CrewActions {
     const revoke = {
       label: "Revoke invite",
       icon: clearIcon,
+      destructive: true,
       dialog: <RevokeInviteDialog {...props} />,
     };
     return isUnanswered ? [resend, revoke] : [resend];

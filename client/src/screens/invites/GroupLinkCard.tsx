@@ -121,6 +121,7 @@ export function GroupLinkCard({ view: { trip, members, actor } }: { view: TripVi
               actions={Object.values(LINK_CHANGES).map(option => ({
                 label: option.confirmLabel,
                 icon: option.icon,
+                destructive: true,
                 onPress: () => setChange(option),
               }))}
             />

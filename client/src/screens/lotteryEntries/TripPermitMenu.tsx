@@ -51,6 +51,7 @@ export function TripPermitMenu({
           hasEntry && {
             label: "Remove my entry",
             icon: deleteIcon,
+            destructive: true,
             onPress: () => setDialog("removeEntry"),
           },
           canClearChoice && {

@@ -1,5 +1,5 @@
+import downloadIcon from "@iconify-icons/mdi/download-outline";
 import openIcon from "@iconify-icons/mdi/open-in-new";
-import downloadIcon from "@iconify-icons/mdi/tray-arrow-down";
 import { useNavigation } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { formatCount } from "@trailmuster/contract/pluralize";

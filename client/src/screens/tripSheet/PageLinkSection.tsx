@@ -1,7 +1,7 @@
 import copyIcon from "@iconify-icons/mdi/content-copy";
-import linkIcon from "@iconify-icons/mdi/link-variant";
-import offIcon from "@iconify-icons/mdi/link-variant-off";
+import offIcon from "@iconify-icons/mdi/link-off";
 import openIcon from "@iconify-icons/mdi/open-in-new";
+import shareIcon from "@iconify-icons/mdi/share-variant-outline";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { SAFETY_LINK_VALIDITY_DAYS, type SafetyLink } from "@trailmuster/contract/safety";
 import type { Trip } from "@trailmuster/contract/trips";
@@ -112,7 +112,7 @@ export function PageLinkSection({ trip }: { trip: Trip }): ReactNode {
         </Text>
         <View style={styles.actions}>
           <Button
-            icon={linkIcon}
+            icon={shareIcon}
             label="Share my link"
             loading={creation.isPending}
             onPress={() => (link ? shareLink(link) : creation.mutate())}

@@ -1,4 +1,4 @@
-import guestIcon from "@iconify-icons/mdi/account-plus-outline";
+import guestIcon from "@iconify-icons/mdi/account-multiple-plus-outline";
 import nobodyIcon from "@iconify-icons/mdi/note-text-outline";
 import { guestFieldsSchema } from "@trailmuster/contract/members";
 import { formatCount } from "@trailmuster/contract/pluralize";

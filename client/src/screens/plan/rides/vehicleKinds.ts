@@ -1,4 +1,4 @@
-import carIcon from "@iconify-icons/mdi/car-hatchback";
+import carIcon from "@iconify-icons/mdi/car-outline";
 import boatIcon from "@iconify-icons/mdi/kayaking";
 
 export const VEHICLE_KIND_DETAILS = {

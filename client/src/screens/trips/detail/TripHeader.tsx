@@ -1,11 +1,11 @@
 import inviteIcon from "@iconify-icons/mdi/account-plus-outline";
 import notificationsIcon from "@iconify-icons/mdi/bell-outline";
 import calendarIcon from "@iconify-icons/mdi/calendar-plus";
-import sheetIcon from "@iconify-icons/mdi/file-document-outline";
 import activityIcon from "@iconify-icons/mdi/history";
 import leaveIcon from "@iconify-icons/mdi/logout";
 import filesIcon from "@iconify-icons/mdi/paperclip";
 import editIcon from "@iconify-icons/mdi/pencil-outline";
+import sheetIcon from "@iconify-icons/mdi/shield-home-outline";
 import deleteIcon from "@iconify-icons/mdi/trash-can-outline";
 import { useNavigation } from "@react-navigation/native";
 import { getGoingMembers } from "@trailmuster/contract/members";

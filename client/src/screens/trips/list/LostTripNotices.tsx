@@ -58,6 +58,7 @@ function NoticeCard({ notice }: { notice: LostTripNotice }): ReactNode {
           title="Discard your message?"
           message="It is only on this device. Copy it first if you want to keep it."
           confirmLabel="Discard"
+          cancelLabel="Keep"
           destructive
           onConfirm={dismissNotice}
           onDismiss={() => setIsConfirming(false)}
