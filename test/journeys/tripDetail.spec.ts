@@ -153,7 +153,7 @@ test.describe("the crew list", () => {
     await selectMenuItem(page, "Options for Jonas", "Remove from trip");
     await pressDialogButton(page, "Remove");
 
-    await expect(page.getByText("Removed Jonas")).toBeVisible();
+    await expect(page.getByText("Removed Jonas", { exact: true })).toBeVisible();
     await expect(getCrewRow(page, "Jonas")).toBeHidden();
   });
 
