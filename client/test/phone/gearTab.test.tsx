@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { type GearItem, newGearItemSchema } from "@trailmuster/contract/gear";
 import { buildGearItem } from "@trailmuster/contract/gearRules";
 import { atom, getDefaultStore } from "jotai";
@@ -74,4 +74,17 @@ test("a ticked row renders before its list does", async () => {
   await act(async () => fireEvent.press(screen.getByLabelText("Packed: Stake 3")));
 
   expect(renders.slice(0, 2)).toEqual(["ticked row", "list"]);
+});
+
+test("a press whose row leaves the list before the release ticks no other item", async () => {
+  const store = getDefaultStore();
+  const gear = store.get(mockViewAtom).gear.filter(({ name }) => name !== "Stake 3");
+  const checkbox = screen.getByLabelText("Packed: Stake 3");
+  setTimeout(() => act(() => store.set(mockViewAtom, view => ({ ...view, gear }))), 50);
+
+  // `userEvent` sends only the responder events of a touch.
+  fireEvent(checkbox, "touchStart");
+  await userEvent.longPress(checkbox, { duration: 100 });
+
+  expect(store.get(mockViewAtom).gear.filter(({ packed }) => packed)).toEqual([]);
 });

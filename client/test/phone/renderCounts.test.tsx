@@ -45,6 +45,23 @@ describe("a virtual list", () => {
     const texts = screen.getAllByTestId("row").map(row => row.props.children);
     expect(texts.sort()).toEqual(["0 Map", "1 Stove", "2 Tent"]);
   });
+
+  test("recycles a removed row's element", () => {
+    const row = screen.getByText("1 Tent");
+
+    screen.rerender(buildList({ stove: "Stove", map: "Map" }));
+
+    expect(row).toHaveTextContent("1 Map");
+  });
+
+  test("unmounts a removed row's element if it has the focus", () => {
+    const row = screen.getByText("1 Tent");
+    fireEvent(row, "focus");
+
+    screen.rerender(buildList({ stove: "Stove", map: "Map" }));
+
+    expect(row).not.toBeOnTheScreen();
+  });
 });
 
 test("a virtual list survives a resize during an unfinished transition", async () => {

@@ -9,6 +9,7 @@ import {
   useMemo,
   useState,
 } from "react";
+import { View } from "react-native";
 import { ListCell } from "./ListCell";
 
 export type VirtualListHandle = FlashListRef<string>;
@@ -41,8 +42,24 @@ const DEFAULT_PROPS = {
 
 const RenderKeyContext = createContext<(key: string) => ReactNode>(() => null);
 
+/**
+ * A row that was touched or focused is remounted, not recycled. Otherwise, if it left the list,
+ * the unfinished press or the next key press would act on the row that took over its cell.
+ */
 function RowContent({ rowKey }: { rowKey: string }): ReactNode {
-  return use(RenderKeyContext)(rowKey);
+  const renderKey = use(RenderKeyContext);
+  const [activeKey, setActiveKey] = useState<string | null>(null);
+  const [remountCount, setRemountCount] = useState(0);
+  if (activeKey !== null && activeKey !== rowKey) {
+    setActiveKey(null);
+    setRemountCount(remountCount + 1);
+  }
+  const markActive = (): void => setActiveKey(rowKey);
+  return (
+    <View key={remountCount} onTouchStart={markActive} onFocus={markActive}>
+      {renderKey(rowKey)}
+    </View>
+  );
 }
 
 // Not by index, because FlashList does not call this again for a row that has only moved.

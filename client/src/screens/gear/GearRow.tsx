@@ -70,8 +70,6 @@ export const GearRow = memo(function GearRow({
         onChange={packed => changeItem(() => actions.setPacked(item, packed, actor.memberId))}
       />
       <Touchable
-        // A browser returns the focus here after a dialog, and would scroll to a recycled element.
-        key={Platform.OS === "web" ? item.id : undefined}
         ref={contentRef}
         onPress={() => onOpen(item)}
         style={[styles.content, layout === "table" && !canClaim && styles.emptyActionColumn]}
