@@ -27,6 +27,7 @@ import { useMessage } from "./useMessage";
 interface MessageActionsProps extends MessageDialogProps {
   members: readonly Member[];
   ownMemberId: string;
+  onReply(): void;
 }
 
 /** Lists what the user can do with `message`, then shows the chosen action's dialog. */
@@ -47,6 +48,7 @@ export function MessageActions(props: MessageActionsProps): ReactNode {
 
   function startReply(): void {
     sync.saveDraft(tripId, { replyToId: messageId });
+    props.onReply();
     onDismiss();
   }
 

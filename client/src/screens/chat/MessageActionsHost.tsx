@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import type { Message } from "@trailmuster/contract/messages";
 import { createContext, type PropsWithChildren, type ReactNode, useState } from "react";
 import { getMemberName } from "@/core/members";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useActor, useTripField } from "@/hooks/useTrips";
 import { MessageActions } from "./MessageActions";
 
@@ -13,7 +15,15 @@ export function MessageActionsHost({
 }: PropsWithChildren<{ tripId: string }>): ReactNode {
   const members = useTripField(tripId, "members");
   const actor = useActor(tripId);
+  const navigation = useNavigation();
+  const isWide = useIsWide();
   const [message, setMessage] = useState<Message | null>(null);
+
+  // A rotation may have moved the chat from the side pane to a covered tab.
+  function showChat(): void {
+    if (!isWide) navigation.navigate("Trip", { tripId, screen: "Chat" });
+  }
+
   return (
     <SelectMessageContext value={setMessage}>
       {children}
@@ -23,6 +33,7 @@ export function MessageActionsHost({
           senderName={getMemberName(members, message.senderId)}
           members={members}
           ownMemberId={actor.memberId}
+          onReply={showChat}
           onDismiss={() => setMessage(null)}
         />
       )}

@@ -1,9 +1,9 @@
 import "../support/nativeModules";
 import { randomUUID } from "node:crypto";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
-import { Share } from "react-native";
+import { Dimensions, Share } from "react-native";
 import {
   expectOnServer,
   expectText,
@@ -17,6 +17,10 @@ import {
 import { createCrew, createUser } from "../support/server";
 
 const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+
+function setWindowWidth(width: number) {
+  return act(async () => Dimensions.set({ window: { ...Dimensions.get("window"), width } }));
+}
 
 test("the trip editor creates a trip with dates from the calendar", async () => {
   const maya = await createUser();
@@ -144,6 +148,18 @@ test("Chat receives a message over the socket", async () => {
   await expectText("No messages yet");
   await jonas.request("POST", `${tripPath}/messages`, { id: randomUUID(), text: "I'll drive" });
   await expectText("I'll drive");
+});
+
+test("Reply opens the Chat tab if a rotation has closed the side pane", async () => {
+  const { maya, jonas, tripPath } = await createCrew();
+  await jonas.request("POST", `${tripPath}/messages`, { text: "Who drives?" });
+  await launchAppAs(maya, `/app${tripPath}`);
+  await setWindowWidth(844);
+  await pressButton(/Options for Jonas's message/);
+  await setWindowWidth(390);
+  await pressButton("Reply");
+  expect(screen.getByRole("tab", { name: /Chat/ })).toBeSelected();
+  await expectText("Replying to Jonas");
 });
 
 test("Unsent Changes sends a message that was written offline before a restart", async () => {
