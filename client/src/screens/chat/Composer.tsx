@@ -1,5 +1,6 @@
 import closeIcon from "@iconify-icons/mdi/close";
 import sendIcon from "@iconify-icons/mdi/send";
+import { useIsFocused } from "@react-navigation/native";
 import { TEXT_LIMITS } from "@trailmuster/contract/limits";
 import type { Actor, Member } from "@trailmuster/contract/members";
 import { messageTextSchema } from "@trailmuster/contract/messages";
@@ -40,6 +41,11 @@ function getDraftError(draft: string): string | undefined {
   const error = messageTextSchema.safeParse(draft).error?.issues.at(-1)?.message;
   const excessCount = characterCount - TEXT_LIMITS.message;
   return excessCount > 0 ? `${error} Shorten it by ${excessCount} to send.` : error;
+}
+
+/** Renders nothing in a covered tab, because VoiceOver reads an error as soon as it mounts. */
+function DraftError({ draft }: { draft: string }): ReactNode {
+  return useIsFocused() && <FieldError message={getDraftError(draft)} />;
 }
 
 interface ComposerProps {
@@ -127,7 +133,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
             />
           </View>
         )}
-        <FieldError message={getDraftError(draftText)} />
+        <DraftError draft={draftText} />
         <View style={styles.controls}>
           <ComposerInput
             ref={inputRef}

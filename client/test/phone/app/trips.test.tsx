@@ -1,9 +1,11 @@
 import "../support/nativeModules";
 import { randomUUID } from "node:crypto";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { TEXT_LIMITS } from "@trailmuster/contract/limits";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
-import { Dimensions, Share } from "react-native";
+import { AccessibilityInfo, Dimensions, Platform, Share } from "react-native";
+import PagerView from "react-native-pager-view";
 import {
   expectOnServer,
   expectText,
@@ -161,6 +163,25 @@ test("Reply opens the Chat tab if a rotation has closed the side pane", async ()
   expect(screen.getByRole("tab", { name: /Chat/ })).toBeSelected();
   await expectText("Replying to Jonas");
 });
+
+if (Platform.OS === "ios") {
+  test("VoiceOver does not read a draft's error from a preloaded Chat tab", async () => {
+    const { maya, tripPath } = await createCrew();
+    await launchAppAs(maya, `/app${tripPath}/chat`);
+    await fillField("Message the crew", "a".repeat(TEXT_LIMITS.message + 1));
+    await screen.unmountAsync();
+    await launchAppAs(maya, `/app${tripPath}`);
+    await screen.findByRole("tab", { name: "Overview", selected: true });
+    AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+    // The pager renders its other tabs only after its first layout.
+    const layout = Dimensions.get("window");
+    await fireEventAsync(screen.UNSAFE_getByType(PagerView), "layout", { nativeEvent: { layout } });
+    await screen.findByLabelText("Message the crew", { includeHiddenElements: true });
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).not.toHaveBeenCalled();
+  });
+}
 
 test("Unsent Changes sends a message that was written offline before a restart", async () => {
   const { maya, jonas, tripPath } = await createCrew();
