@@ -6,8 +6,11 @@ import { runStampedTransaction, type TripWrite } from "./tripTransaction";
 // Bounds how long the first write of a group waits for its answer.
 const MAX_GROUP_SIZE = 16;
 
-/** `write` is undefined unless the user has joined the trip. */
-type MemberWork<Result> = (tx: Executor, write: TripWrite | undefined) => Promise<Result>;
+/** `lockTrip` resolves to undefined unless the user has joined the trip. */
+type MemberWork<Result> = (
+  tx: Executor,
+  lockTrip: () => Promise<TripWrite | undefined>,
+) => Promise<Result>;
 
 interface WaitingWrite {
   tripId: string;
@@ -29,8 +32,8 @@ async function runGroup(context: AppContext, waiting: Set<WaitingWrite>): Promis
         waiting.delete(write);
         started.push(write);
         const nextUserIds = [...waiting].slice(0, MAX_GROUP_SIZE).map(next => next.userId);
-        const tripWrite = await lockTripAsMember(write.tripId, write.userId, nextUserIds);
-        answers.push(await write.run(tx, tripWrite));
+        const { tripId, userId } = write;
+        answers.push(await write.run(tx, () => lockTripAsMember(tripId, userId, nextUserIds)));
         if (started.length === MAX_GROUP_SIZE) break;
       }
     });
@@ -62,7 +65,7 @@ export function runWithGroupCommit<Result>(
     const write: WaitingWrite = {
       tripId,
       userId,
-      run: (tx, tripWrite) => work(tx, tripWrite).then(result => () => resolve(result)),
+      run: (tx, lockTrip) => work(tx, lockTrip).then(result => () => resolve(result)),
       reject,
     };
     waiting.add(write);

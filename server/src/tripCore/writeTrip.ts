@@ -26,9 +26,13 @@ export function writeTrip<Result>(
   tripId: string,
   operation: TripOperation<Result>,
 ): Promise<Stamped<Result>> {
-  return runWithGroupCommit(context, tripId, caller.userId, async (tx, write) => {
+  return runWithGroupCommit(context, tripId, caller.userId, async (tx, lockTrip) => {
+    // The statements run in this order, in one round trip.
+    const [write, { isRepeat, recordIds }] = await Promise.all([
+      lockTrip(),
+      registerRequest(context, tx, caller, operation.recordIds),
+    ]);
     if (!write) throw await buildAccessError(tx, tripId);
-    const { isRepeat, recordIds } = await registerRequest(context, tx, caller, operation.recordIds);
     const result = isRepeat
       ? await operation.replay(write, recordIds)
       : await operation.apply(write);
@@ -46,8 +50,11 @@ export function writeTripWithoutResult(
   tripId: string,
   apply: (write: TripWrite) => Promise<void>,
 ): Promise<Stamped<undefined>> {
-  return runWithGroupCommit(context, tripId, caller.userId, async (tx, write) => {
-    const { isRepeat } = await registerRequest(context, tx, caller);
+  return runWithGroupCommit(context, tripId, caller.userId, async (tx, lockTrip) => {
+    const [write, { isRepeat }] = await Promise.all([
+      lockTrip(),
+      registerRequest(context, tx, caller),
+    ]);
     if (!isRepeat) {
       if (!write) throw await buildAccessError(tx, tripId);
       await apply(write);

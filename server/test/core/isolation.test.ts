@@ -70,8 +70,10 @@ test("a gear item that waits for one trip's lock does not hold up another trip's
 test("a write that cannot get its lock is told to retry", async () => {
   const { member, trip, tripPath } = await createCrew(server);
   await holdTripLock(trip.id);
+  // The key's insert fails too, and its error must not hide the lock timeout.
+  const headers = { "idempotency-key": randomUUID() };
 
-  const response = await member.post(`${tripPath}/messages`, { text: "Hi" });
+  const response = await member.post(`${tripPath}/messages`, { text: "Hi" }, headers);
 
   expect(response).toMatchObject({ status: 503, body: { code: "server_busy" } });
   expect(response.headers.get("retry-after")).toBe("1");
