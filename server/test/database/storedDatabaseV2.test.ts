@@ -1,4 +1,4 @@
-// Every release must open this dump, which has a record of each kind of 2.0.0. Never regenerate it.
+// Every release must open this dump, which has a record of each kind of 2.0.0. Never regenerate it after its release.
 import { expect, onTestFinished, test } from "vitest";
 import recorded from "../fixtures/database.v2.json";
 import { createApiClient } from "../support/apiClient";

@@ -1,4 +1,4 @@
-// The fixture has a record of each kind, and a waiting change of each type, of 2.0.0. Never regenerate it.
+// The fixture has a record of each kind, and a waiting change of each type, of 2.0.0. Never regenerate it after its release.
 import { beforeAll, expect, test } from "vitest";
 import { describeSubmission } from "@/sync/outbox/submission";
 import { readTrip } from "@/sync/storage/tripValues";
@@ -46,4 +46,10 @@ test("the saved trip opens with the outbox applied", async () => {
   const view = await device.openTrip(manifest.trip.id);
 
   expect(view.pendingIds).toContain(manifest.trip.id);
+});
+
+test("the draft is read with the message that it replies to", () => {
+  const [stored] = listStoredData("/draft/");
+
+  expect(device.read(device.engine.selectors.getDraft(manifest.trip.id))).toEqual(stored);
 });
