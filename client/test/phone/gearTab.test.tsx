@@ -19,6 +19,7 @@ const mockSync = {
 
 jest.useFakeTimers();
 jest.mock("@react-navigation/native", () => ({
+  ...jest.requireActual("@react-navigation/native"),
   useRoute: () => ({}),
   useNavigation: () => ({ addListener: jest.fn() }),
 }));
