@@ -1,5 +1,6 @@
 import type { Locator, Page, Route } from "@playwright/test";
 import { createLongChat } from "./support/chatFixture";
+import { getCoveredText } from "./support/coveredScreens";
 import { getButton, getMessage, sendMessage } from "./support/crewActions";
 import { expect, test } from "./support/fixtures";
 
@@ -131,7 +132,7 @@ test("a chat that was mounted in the background opens at the newest message", as
 }) => {
   const { maya, tripPath } = await createLongChat(server, 60);
   const page = await openApp(maya, { path: `/app${tripPath}` });
-  await expect(page.getByText("Message 60")).toBeAttached();
+  await expect(getCoveredText(page, "Message 60")).toBeAttached();
 
   await page.getByRole("tab", { name: "Chat" }).click();
 
@@ -144,7 +145,7 @@ test("a chat that was mounted in the background marks nothing as read", async ({
 }) => {
   const { maya, tripPath, postAsJonas } = await createLongChat(server, 5, 4);
   const page = await openApp(maya, { path: `/app${tripPath}` });
-  await expect(page.getByText("Message 5")).toBeAttached();
+  await expect(getCoveredText(page, "Message 5")).toBeAttached();
   for (let number = 1; number <= 29; number++) await postAsJonas(`Later ${number}`);
 
   await page.getByRole("tab", { name: "30 unread" }).click();
@@ -160,7 +161,7 @@ test("a chat that was mounted in the background loads no older page", async ({
   const page = await openApp(maya, { path: `/app${tripPath}`, serviceWorkers: "block" });
   const pageRequests: Route[] = [];
   await page.route("**/messages?before=*", route => pageRequests.push(route));
-  await expect(page.getByText("Load older messages")).toBeAttached();
+  await expect(getCoveredText(page, "Load older messages")).toBeAttached();
 
   // The round trip outlasts the list's first layout, which would request the page.
   await maya.patch(tripPath, { name: "Larch March" });

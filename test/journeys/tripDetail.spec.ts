@@ -7,6 +7,7 @@ import {
   postOrFail,
 } from "@trailmuster/server/test/support/crew";
 import type { TestUser } from "@trailmuster/server/test/support/testServer";
+import { getCoveredText } from "./support/coveredScreens";
 import { readClipboard, selectMenuItem } from "./support/crewActions";
 import { test as base, expect } from "./support/fixtures";
 import { chooseTripOption, getCrewRow, pressDialogButton } from "./support/tripPages";
@@ -199,12 +200,11 @@ test("the Chat tab counts unread messages until it is opened", async ({ crew, op
 
 test("revealing an element of a hidden tab does not offset the tabs", async ({ crew, openApp }) => {
   const page = await openApp(crew.member, { path: `${crew.path}/gear` });
-  const gearButton = page.getByText("Add item", { exact: true });
-  await expect(gearButton).toBeVisible();
+  await expect(page.getByText("Add item", { exact: true })).toBeVisible();
   const overviewTab = page.getByRole("tab", { name: "Overview" });
   await overviewTab.click();
   await expect(getCrewRow(page, "Maya")).toBeInViewport();
-  await gearButton.evaluate(element => element.scrollIntoView());
+  await getCoveredText(page, "Add item").evaluate(element => element.scrollIntoView());
 
   await expect(overviewTab).toBeInViewport({ ratio: 1 });
 });

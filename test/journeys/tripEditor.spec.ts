@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { createTrip, joinTrip } from "@trailmuster/server/test/support/crew";
 import { chooseNextMonthDates, pressDay } from "./support/calendar";
+import { getCoveredText } from "./support/coveredScreens";
 import { expect, test } from "./support/fixtures";
 import { chooseTripOption, pressDialogButton } from "./support/tripPages";
 
@@ -82,7 +83,7 @@ test("an edit keeps a field that another device changed meanwhile", async ({ ser
   await page.getByLabel("Trip name").fill("Marble Basin");
   await maya.patch(`/trips/${trip.id}`, { notes: "From the tablet" });
   // Overview is still mounted under the editor.
-  await expect(page.getByText("From the tablet")).toBeAttached();
+  await expect(getCoveredText(page, "From the tablet")).toBeAttached();
   await getSaveButton(page).click();
 
   await expect(page.getByRole("heading", { name: "Marble Basin" })).toBeVisible();

@@ -7,6 +7,7 @@ import {
 } from "@playwright/test";
 import { signInByCode } from "@trailmuster/server/test/support/signIn";
 import { startTestServer, type TestServer } from "@trailmuster/server/test/support/testServer";
+import { excludeCoveredScreens } from "./coveredScreens";
 
 type PageOptions = BrowserContextOptions & { path?: string };
 
@@ -37,6 +38,7 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       context.on("weberror", webError => uncaughtErrors.push(webError.error()));
       const page = await context.newPage();
+      excludeCoveredScreens(page);
       await page.goto(path);
       return page;
     });
