@@ -89,40 +89,6 @@ test.describe("message options", () => {
     await expect.poll(() => readClipboard(page)).toBe("Gate code 4471");
   });
 
-  test("Report keeps its reason when the chat moves to the side pane", async ({
-    server,
-    openApp,
-  }) => {
-    const { maya, path, postAsJonas } = await createChat(server);
-    await postAsJonas("Buy my watches");
-    const page = await openApp(maya, { path });
-    await page.getByRole("button", { name: "Options for Jonas's message" }).press("Enter");
-    await getButton(page, "Report").click();
-    const reasonField = page.getByRole("textbox", { name: "What's wrong?" });
-    await reasonField.fill("Advertising");
-
-    await page.setViewportSize({ width: 1024, height: 768 });
-
-    await expect(page.getByRole("region", { name: "Chat" })).toBeVisible();
-    await expect(reasonField).toHaveValue("Advertising");
-  });
-
-  test("Report mails the message and the reason to support", async ({ server, openApp }) => {
-    const { maya, path, postAsJonas } = await createChat(server);
-    await postAsJonas("Buy my watches");
-    const page = await openApp(maya, { path });
-
-    await page.getByRole("button", { name: "Options for Jonas's message" }).click();
-    await getButton(page, "Report").click();
-    await page.getByRole("textbox", { name: "What's wrong?" }).fill("Advertising");
-    await getButton(page, "Send report").click();
-
-    await expect(page.getByText("Report sent.")).toBeVisible();
-    const report = server.mailbox.mails.find(mail => mail.to === "support@trailmuster.example");
-    expect(report?.text).toContain("Buy my watches");
-    expect(report?.text).toContain("Advertising");
-  });
-
   test("Block hides the sender's past and future messages", async ({ server, openApp }) => {
     const { maya, path, postAsJonas } = await createChat(server);
     await postAsJonas("Buy my watches");

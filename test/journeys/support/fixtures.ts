@@ -11,7 +11,7 @@ import { excludeCoveredScreens } from "./coveredScreens";
 
 type PageOptions = BrowserContextOptions & { path?: string };
 
-interface Fixtures {
+export interface Fixtures {
   /** The real server on a database of its own, serving the production web build. */
   server: TestServer;
   /** Opens the app signed out, in a browser context of its own. */
